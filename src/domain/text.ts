@@ -1,0 +1,24 @@
+import pluralize from 'pluralize';
+
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
+
+/** Length as the limits count it: in code points. */
+export const lengthOf = (text: string): number => text.replace(SURROGATE_PAIR, '_').length;
+
+export const cutTo = (text: string, limit: number): string => [...text].slice(0, limit).join('');
+
+/** Names that must be unique are twins when their keys are equal. */
+export const nameKey = (name: string): string => name.trim().normalize('NFC').toLowerCase();
+
+const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'accent' });
+
+export const byName = (a: { name: string }, b: { name: string }): number => collator.compare(a.name, b.name);
+
+const numbers = new Intl.NumberFormat('en-US');
+
+export const formatNumber = (value: number): string => (value < 1000 ? String(value) : numbers.format(value));
+
+/** "1 item", "1,200 items". */
+export const counted = (count: number, noun: string): string => `${formatNumber(count)} ${pluralize(noun, count)}`;
+
+export const quoted = (text: string): string => `“${text}”`;
