@@ -19,10 +19,10 @@ export const TELLING_WORDS: readonly (readonly [Kind, string])[] = [
   ],
   [
     'cosmetics',
-    `makeup, cosmetic, beauty, skincare, skin, face, facial, lip, eye, eyebrow, brow, lash, eyelash, eyeshadow, eyeliner,
+    `makeup, cosmetic, beauty, skincare, skin, face, facial, lip, eye, eyebrow, brow, lash, eyelash, eyeshadow,
     cheek, blush, concealer, foundation, contour, hair, scalp, beard, shaving, shave, grooming, nail, cuticle, manicure,
     pedicure, body, acne, cleansing, exfoliating, moisturizing, moisturising, tanning, waxing, perfume, deodorant,
-    sunscreen, dental, toiletry`,
+    sunscreen, eyeliner, dental, toiletry`,
   ],
   ['kitchenware', 'kitchen, cooking, baking, serving, pastry, piping, icing, cocktail, cutlery, utensil, sushi'],
   ['storageBox', 'keepsake, souvenir, memento, heirloom, childhood, commemorative, collectible, packing'],
