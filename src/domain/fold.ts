@@ -45,4 +45,7 @@ export const joined = (folded: string): string => folded.replace(/['-]/g, '');
 /** The runs of letters and digits in folded text. */
 export const wordsOf = (folded: string): string[] => folded.replace(/'/g, '').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
+// Household words that the library takes apart wrongly, which would split a singular from its plural.
+pluralize.addSingularRule(/^(fuse|beanie|hoodie|cookie|onesie|bootie|scrunchie|thermos|canvas|lens)(?:e?s)?$/, '$1');
+
 export const singular = perString((word) => (word.length > 2 ? pluralize.singular(word) : word));

@@ -1,0 +1,43 @@
+import { BUILT_IN_CATEGORIES, CATEGORY_COLORS, type BuiltInKey } from '../content/builtInCategories';
+import { putUnique } from './names';
+import type { Category, Item } from './records';
+import { edited, find, type Change, type Edit, type Snapshot } from './snapshot';
+import { nameKey } from './text';
+
+export type CategoryFields = Pick<Category, 'name' | 'color'>;
+
+export const saveCategory =
+  (id: string, edit: Edit<CategoryFields>): Change =>
+  (home) =>
+    putUnique(home, 'categories', { id, ...edited(find(home.categories, id), edit) });
+
+/** A built-in by its id, or by its name if it was deleted and made again. */
+export function findBuiltIn(categories: readonly Category[], key: BuiltInKey): Category | undefined {
+  const { id, name } = BUILT_IN_CATEGORIES[key];
+  return find(categories, id) ?? categories.find((category) => nameKey(category.name) === nameKey(name));
+}
+
+export const isSeasonal = (categories: readonly Category[], id: string | null): boolean =>
+  findBuiltIn(categories, 'seasonal')?.id === id;
+
+/** The filter for a category. Seasonal also takes in every item with the seasonal flag. */
+export function inCategory(categories: readonly Category[], id: string): (item: Item) => boolean {
+  const withFlag = isSeasonal(categories, id);
+  return (item) => item.categoryId === id || (withFlag && item.seasonal);
+}
+
+export interface CategoryCount {
+  category: Category;
+  count: number;
+}
+
+export function countByCategory(categories: readonly Category[], items: readonly Item[]): CategoryCount[] {
+  return categories.map((category) => ({ category, count: items.filter(inCategory(categories, category.id)).length }));
+}
+
+/** How many records lose the category if it is deleted. */
+export const usesOf = (home: Snapshot, id: string) =>
+  [...home.items, ...home.plans, ...home.checklists].filter(({ categoryId }) => categoryId === id).length;
+
+export const freshColor = (categories: readonly Category[]): string =>
+  (CATEGORY_COLORS.find(({ color }) => !categories.some((used) => used.color === color)) ?? CATEGORY_COLORS[0]).color;

@@ -1,0 +1,75 @@
+import { perObject } from './memo';
+import { checked, type Checklist, type Task } from './records';
+import {
+  amend,
+  byOrder,
+  edited,
+  find,
+  groupBy,
+  linkTo,
+  need,
+  nextOrder,
+  put,
+  reordered,
+  type Change,
+  type Edit,
+} from './snapshot';
+
+export type ChecklistFields = Pick<Checklist, 'name' | 'categoryId'>;
+
+const NO_TASKS: readonly Task[] = [];
+
+const tasksByList = perObject((tasks: readonly Task[]) =>
+  groupBy([...tasks].sort(byOrder), ({ checklistId }) => checklistId),
+);
+
+export const tasksOf = (tasks: readonly Task[], checklistId: string | undefined): readonly Task[] =>
+  tasksByList(tasks).get(checklistId ?? '') ?? NO_TASKS;
+
+export interface Progress {
+  done: number;
+  total: number;
+}
+
+export const progressOf = (tasks: readonly Task[]): Progress => ({
+  done: tasks.filter(({ done }) => done).length,
+  total: tasks.length,
+});
+
+export const percentOf = ({ done, total }: Progress): number => Math.floor((done * 100) / total);
+
+export const addTasks =
+  (checklistId: string, texts: readonly string[]): Change =>
+  (home, { newId }) => {
+    need(home, 'checklists', checklistId);
+    const first = nextOrder(tasksOf(home.checklistItems, checklistId));
+    const added = texts.map((text, index) =>
+      checked('checklistItems', { id: newId(), checklistId, text, done: false, order: first + index }),
+    );
+    return { ...home, checklistItems: [...home.checklistItems, ...added] };
+  };
+
+export const saveChecklist =
+  (id: string, edit: Edit<ChecklistFields>, newTasks: readonly string[]): Change =>
+  (home, context) => {
+    const current = find(home.checklists, id);
+    const { name, categoryId } = edited(current, edit);
+    const list = { id, name, categoryId: linkTo(home.categories, categoryId), planId: current?.planId ?? null };
+    return addTasks(id, newTasks)(put(home, 'checklists', list), context);
+  };
+
+export const updateTask =
+  (id: string, fields: Partial<Pick<Task, 'text' | 'done'>>): Change =>
+  (home) =>
+    put(home, 'checklistItems', { ...need(home, 'checklistItems', id), ...fields });
+
+export const reorderTasks =
+  (ids: readonly string[]): Change =>
+  (home) => ({ ...home, checklistItems: reordered(home.checklistItems, ids) });
+
+export const resetChecklist =
+  (id: string): Change =>
+  (home) => ({
+    ...home,
+    checklistItems: amend(home.checklistItems, ({ checklistId }) => checklistId === id && { done: false }),
+  });

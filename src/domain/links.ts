@@ -1,0 +1,36 @@
+import type { Collection, QuickSearch } from './records';
+import { amend, byId, keep, type Change, type Snapshot } from './snapshot';
+
+/**
+ * The spec's cascade rules. A record whose owner has gone goes too; an optional link to a missing record, or to a
+ * container in another space, becomes null.
+ */
+export function settle(home: Snapshot): Snapshot {
+  const live = (list: readonly { id: string }[], id: string | null) => (id !== null && byId(list).has(id) ? id : null);
+  const inSpace = ({ spaceId }: { spaceId: string }) => byId(home.spaces).has(spaceId);
+  const spaceLink = ({ spaceId }: Pick<QuickSearch, 'spaceId'>) => live(home.spaces, spaceId);
+  const categoryLink = ({ categoryId }: { categoryId: string | null }) => live(home.categories, categoryId);
+
+  const containers = keep(home.containers, inSpace);
+  const checklists = keep(home.checklists, ({ planId }) => planId === live(home.plans, planId));
+  return {
+    ...home,
+    containers,
+    items: amend(keep(home.items, inSpace), (item) => ({
+      containerId: byId(containers).get(item.containerId ?? '')?.spaceId === item.spaceId ? item.containerId : null,
+      categoryId: categoryLink(item),
+    })),
+    quickSearches: amend(home.quickSearches, (search) => ({ spaceId: spaceLink(search) })),
+    plans: amend(home.plans, (plan) => ({ spaceId: spaceLink(plan), categoryId: categoryLink(plan) })),
+    checklists: amend(checklists, (list) => ({ categoryId: categoryLink(list) })),
+    checklistItems: keep(home.checklistItems, ({ checklistId }) => byId(checklists).has(checklistId)),
+  };
+}
+
+/** Deletes records and applies the cascade. */
+export const remove =
+  (collection: Collection, ids: readonly string[]): Change =>
+  (home) => {
+    const doomed = new Set(ids);
+    return settle({ ...home, [collection]: keep<{ id: string }>(home[collection], ({ id }) => !doomed.has(id)) });
+  };

@@ -1,0 +1,42 @@
+import { findBuiltIn } from '../categories';
+import { perObject } from '../memo';
+import type { Item } from '../records';
+import { groupBy, type Snapshot } from '../snapshot';
+import { guessBuiltIn, mainNoun } from './everydayWords';
+import { sameThings } from './ownItems';
+
+/** Names of one kind share their main noun and its sense: "Red pen" and "Blue pen", but not two sorts of "case". */
+const kindOf = (name: string) => `${guessBuiltIn(name)}/${mainNoun(name) ?? name}`;
+
+const kindOfItem = perObject((item: Item) => kindOf(item.name));
+const hasCategory = ({ categoryId }: Item) => categoryId !== null;
+const sortedByKind = perObject((items: readonly Item[]) => groupBy(items.filter(hasCategory), kindOfItem));
+const byContainer = perObject((items: readonly Item[]) => groupBy(items, ({ containerId }) => containerId));
+
+/** The category of at least three quarters of the items. */
+const shared = perObject((items: readonly Item[]): string | null => {
+  const groups = [...groupBy(items, ({ categoryId }) => categoryId)];
+  return groups.find(([, group]) => group.length >= items.length * 0.75)?.[0] ?? null;
+});
+
+/** The category to preselect for a name, or null when unsure. */
+export function suggestCategory(
+  { items, categories }: Pick<Snapshot, 'items' | 'categories'>,
+  name: string,
+  containerId: string | null,
+): string | null {
+  if (!name.trim()) return null;
+  const earlier = sameThings(items, name).filter(hasCategory);
+  if (earlier.length > 0) return earlier.reduce((a, b) => (b.updatedAt >= a.updatedAt ? b : a)).categoryId;
+
+  const ofKind = sortedByKind(items).get(kindOf(name));
+  const learned = ofKind && shared(ofKind);
+  if (learned) return learned;
+
+  const guess = guessBuiltIn(name);
+  const builtIn = guess && guess !== 'none' ? findBuiltIn(categories, guess) : undefined;
+  if (builtIn) return builtIn.id;
+
+  const neighbours = containerId === null ? undefined : byContainer(items).get(containerId);
+  return neighbours && neighbours.length > 1 ? shared(neighbours) : null;
+}

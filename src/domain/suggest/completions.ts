@@ -1,0 +1,34 @@
+import { fold } from '../fold';
+import { perObject } from '../memo';
+import type { Item } from '../records';
+import { foldedName } from '../search/searchIndex';
+import { EVERYDAY_NAMES } from './everydayWords';
+
+const MOST = 5;
+
+type Names = readonly { name: string }[];
+
+const everyday: Names = EVERYDAY_NAMES.map((name) => ({ name }));
+
+/** Distinct names by their folded form. */
+const distinct = perObject((records: Names) => [
+  ...new Map(records.map((record) => [foldedName(record), record.name])),
+]);
+
+function completing(records: Names, typed: string) {
+  const laterWord = ` ${typed}`;
+  const fitting = distinct(records).filter(([name]) => name.startsWith(typed) || name.includes(laterWord));
+  const rank = (name: string) => name.length + (name.startsWith(typed) ? 0 : 1000);
+  return fitting.sort(([a], [b]) => rank(a) - rank(b)).slice(0, MOST + 1);
+}
+
+/** Names that complete what was typed: the user's own, then everyday ones. */
+export function completions(items: readonly Item[], text: string): string[] {
+  const typed = fold(text);
+  if (!typed) return [];
+  const names = new Map<string, string>();
+  for (const [folded, name] of [...completing(items, typed), ...completing(everyday, typed)]) {
+    if (folded !== typed && !names.has(folded)) names.set(folded, name);
+  }
+  return [...names.values()].slice(0, MOST);
+}
