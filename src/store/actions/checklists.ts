@@ -1,0 +1,27 @@
+import * as checklists from '../../domain/checklists';
+import { remove } from '../../domain/links';
+import type { Checklist, Task } from '../../domain/records';
+import type { Edit } from '../../domain/snapshot';
+import { quoted } from '../../domain/text';
+import { commit } from '../home';
+
+export const saveChecklist = (id: string, edit: Edit<checklists.ChecklistFields>, newTasks: readonly string[]) =>
+  commit(checklists.saveChecklist(id, edit, newTasks), { form: true });
+
+export const deleteChecklist = (list: Checklist) =>
+  commit(remove('checklists', [list.id]), { done: `Deleted ${quoted(list.name)}`, undoable: true });
+
+export const resetChecklist = (id: string) =>
+  commit(checklists.resetChecklist(id), { done: 'Unticked every task', undoable: true });
+
+export const addTask = (checklistId: string, text: string) =>
+  commit(checklists.addTasks(checklistId, [text]), { form: true });
+
+export const tickTask = (id: string, done: boolean) => commit(checklists.updateTask(id, { done }));
+
+export const renameTask = (id: string, text: string) => commit(checklists.updateTask(id, { text }), { form: true });
+
+export const reorderTasks = (ids: readonly string[]) => commit(checklists.reorderTasks(ids));
+
+export const deleteTask = (task: Task) =>
+  commit(remove('checklistItems', [task.id]), { done: `Deleted ${quoted(task.text)}`, undoable: true });
