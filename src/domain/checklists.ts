@@ -13,7 +13,9 @@ import {
   reordered,
   type Change,
   type Edit,
+  type Snapshot,
 } from './snapshot';
+import { byName } from './text';
 
 export type ChecklistFields = Pick<Checklist, 'name' | 'categoryId'>;
 
@@ -25,6 +27,17 @@ const tasksByList = perObject((tasks: readonly Task[]) =>
 
 export const tasksOf = (tasks: readonly Task[], checklistId: string | undefined): readonly Task[] =>
   tasksByList(tasks).get(checklistId ?? '') ?? NO_TASKS;
+
+/** The checklists that belong to no plan, by name. */
+export const ownChecklists = (home: Snapshot) => home.checklists.filter(({ planId }) => planId === null).sort(byName);
+
+export function checklistsByCategory(home: Snapshot) {
+  const groups = groupBy(ownChecklists(home), ({ categoryId }) => categoryId);
+  return [...home.categories, null].flatMap((category) => {
+    const lists = groups.get(category?.id ?? null);
+    return lists ? [{ category, lists }] : [];
+  });
+}
 
 export interface Progress {
   done: number;

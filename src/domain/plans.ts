@@ -3,7 +3,7 @@ import { nextDay } from './dates';
 import { LIMITS } from './limits';
 import { perObject } from './memo';
 import type { Checklist, Plan } from './records';
-import { edited, find, linkTo, need, put, type Change, type Edit, type Snapshot } from './snapshot';
+import { edited, find, groupBy, linkTo, need, put, type Change, type Edit, type Snapshot } from './snapshot';
 import { cutTo } from './text';
 
 export type PlanFields = Omit<Plan, 'id' | 'status' | 'completedAt'>;
@@ -18,10 +18,17 @@ export const isOverdue = (plan: Plan, today: string): boolean => plan.status ===
 const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
 /** By date, then time. A plan without a time comes first on its day. */
-export const bySchedule = (a: Plan, b: Plan) => compare(a.date, b.date) || compare(a.time ?? '', b.time ?? '');
+const bySchedule = (a: Plan, b: Plan) => compare(a.date, b.date) || compare(a.time ?? '', b.time ?? '');
 
 export const upcomingPlans = (plans: readonly Plan[]) =>
   plans.filter(({ status }) => status === 'planned').sort(bySchedule);
+
+export const plansAfter = (plans: readonly Plan[], day: string) =>
+  upcomingPlans(plans.filter(({ date }) => date > day));
+
+export const plansByDay = perObject((plans: readonly Plan[]) =>
+  groupBy([...plans].sort(bySchedule), ({ date }) => date),
+);
 
 export const donePlans = (plans: readonly Plan[]) =>
   plans

@@ -30,7 +30,7 @@ const instant = z.string().datetime({ offset: true, message: 'Its timestamp is n
 
 const QUANTITY = `Quantity must be a whole number from 1 to ${LIMITS.quantity}`;
 
-export const REPEATS = ['none', 'weekly', 'monthly', 'yearly'] as const;
+const REPEATS = ['none', 'weekly', 'monthly', 'yearly'] as const;
 
 /** One schema per record. Forms, backup import and the stored data all pass through these. */
 export const SCHEMAS = {

@@ -1,8 +1,7 @@
 import { CHECKLIST_TEMPLATES } from '../content/checklistTemplates';
 import { findBuiltIn } from './categories';
-import { tasksOf } from './checklists';
+import { ownChecklists, tasksOf } from './checklists';
 import type { Snapshot } from './snapshot';
-import { byName } from './text';
 
 export interface Template {
   id: string;
@@ -14,16 +13,13 @@ export interface Template {
 
 /** The user's checklists that belong to no plan, then the bundled ones. */
 export function templatesOf(home: Snapshot): Template[] {
-  const own = home.checklists
-    .filter(({ planId }) => planId === null)
-    .sort(byName)
-    .map(({ id, name, categoryId }) => ({
-      id,
-      name,
-      own: true,
-      categoryId,
-      tasks: tasksOf(home.checklistItems, id).map(({ text }) => text),
-    }));
+  const own = ownChecklists(home).map(({ id, name, categoryId }) => ({
+    id,
+    name,
+    own: true,
+    categoryId,
+    tasks: tasksOf(home.checklistItems, id).map(({ text }) => text),
+  }));
   const bundled = CHECKLIST_TEMPLATES.map(({ name, category, tasks }) => ({
     id: name,
     own: false,

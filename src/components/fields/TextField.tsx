@@ -1,0 +1,54 @@
+import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { lengthOf } from '../../domain/text';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+import { Field, INPUT_TEXT, NO_RING, useFieldFocus, type FieldProps } from './Field';
+
+interface Props extends FieldProps, TextInputProps {
+  ref?: Ref<{ focus(): void }>;
+  value: string;
+  limit?: number;
+}
+
+/** Android shows no keyboard for a field that takes the focus before its sheet or screen has. */
+const LATE_FOCUS = Platform.OS === 'android';
+
+export function TextField({ ref, label, error, note, before, after, limit, autoFocus, style, ...input }: Props) {
+  const native = useRef<TextInput>(null);
+  const { frame, focused, onFocus, onBlur } = useFieldFocus();
+  useImperativeHandle(ref, () => ({ focus: () => native.current?.focus() }));
+
+  useEffect(() => {
+    const timer = autoFocus && LATE_FOCUS ? setTimeout(() => native.current?.focus(), 200) : undefined;
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
+  useEffect(() => {
+    if (error) native.current?.focus();
+  }, [error]);
+
+  return (
+    <Field ref={frame} {...{ label, error, note, before, after, limit, focused }} length={lengthOf(input.value.trim())}>
+      <TextInput
+        ref={native}
+        aria-label={label}
+        aria-invalid={!!error}
+        autoFocus={autoFocus && !LATE_FOCUS}
+        autoComplete="off"
+        placeholderTextColor={colors.secondary}
+        submitBehavior={input.multiline ? 'newline' : 'submit'}
+        blurOnSubmit={false}
+        {...input}
+        onFocus={onFocus}
+        onBlur={onBlur}
+        style={[INPUT_TEXT, NO_RING, input.multiline && styles.multiline, style]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 88, maxHeight: 180, paddingVertical: spacing.md, textAlignVertical: 'top' },
+});

@@ -1,0 +1,18 @@
+import { useMemo, useState } from 'react';
+
+import { countByCategory, inCategory } from '../../domain/categories';
+import type { Item } from '../../domain/records';
+import { useHome } from '../../store/home';
+
+/** The categories in use among some items, and those items narrowed to the chosen one. */
+export function useCategoryFilter(items: readonly Item[], initialId?: string) {
+  const categories = useHome((home) => home.categories);
+  const [chosenId, choose] = useState(initialId ?? null);
+  const inUse = useMemo(() => countByCategory(categories, items).filter(({ count }) => count > 0), [categories, items]);
+  const chosen = inUse.find(({ category }) => category.id === chosenId)?.category;
+  const shown = useMemo(
+    () => (chosen ? items.filter(inCategory(categories, chosen.id)) : items),
+    [categories, chosen, items],
+  );
+  return { inUse, chosen, shown, choose };
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+
+import { formatNumber } from '../../domain/text';
+import { colors } from '../../theme/colors';
+import { radii, spacing, TOUCH } from '../../theme/metrics';
+import { IconButton } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  count?: number;
+  icon?: IconName;
+  iconColor?: string;
+  selected?: boolean;
+  onPress(): void;
+  onRemove?(): void;
+}
+
+export function Chip({ label, count, icon, iconColor, selected, onPress, onRemove }: Props) {
+  return (
+    <View style={styles.chip}>
+      <View style={[styles.pill, selected && styles.selected]} />
+      <Touchable
+        aria-label={count === undefined ? label : `${label}, ${count}`}
+        selected={selected}
+        onPress={onPress}
+        style={[styles.content, onRemove && styles.beforeRemove]}
+      >
+        {icon && <Icon name={icon} size={16} color={selected ? colors.text : iconColor} />}
+        <Text variant="label" numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {count !== undefined && (
+          <Text variant="detail" tone={selected ? 'text' : 'secondary'}>
+            {formatNumber(count)}
+          </Text>
+        )}
+      </Touchable>
+      {onRemove && (
+        <IconButton label={`Remove ${label}`} icon="close" size={16} color={colors.text} onPress={onRemove} />
+      )}
+    </View>
+  );
+}
+
+/** One line of chips that scrolls sideways. `inset` keeps them in line with the page when the row runs edge to edge. */
+export function ChipRow({ children, inset }: { children: ReactNode; inset?: boolean }) {
+  return (
+    <ScrollView
+      horizontal
+      // A mouse cannot swipe, so a browser keeps its scroll bar.
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
+      keyboardShouldPersistTaps="always"
+      style={styles.scroller}
+      contentContainerStyle={[styles.row, inset && styles.inset]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexDirection: 'row', minHeight: TOUCH, maxWidth: 280 },
+  pill: {
+    position: 'absolute',
+    top: 5,
+    bottom: 5,
+    left: 0,
+    right: 0,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  content: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.gap,
+  },
+  beforeRemove: { paddingRight: 0 },
+  label: { flexShrink: 1 },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { gap: spacing.sm },
+  inset: { paddingHorizontal: spacing.page },
+});

@@ -1,0 +1,70 @@
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/metrics';
+import { createRowMetrics } from './rowMetrics';
+
+const HEADER = 'header';
+/** Rows before the one scrolled to that stay in view. */
+const CONTEXT = 130;
+
+export interface ListHandle {
+  scrollToRow(index: number): void;
+}
+
+interface Props<T> {
+  ref?: Ref<ListHandle>;
+  rows: readonly T[];
+  /** The usual height of a row with its gap. Rows may be any height. */
+  rowHeight: number;
+  renderRow(row: T): ReactNode;
+  header?: ReactNode;
+  empty?: ReactElement;
+}
+
+/** A virtualized list that can jump to any row, however far down and however its rows wrap. */
+export function List<T extends { id: string }>({ ref, rows, rowHeight, renderRow, header, empty }: Props<T>) {
+  const list = useRef<FlatList<T>>(null);
+  const [metrics] = useState(() => createRowMetrics(rowHeight));
+  const keys = useMemo(() => [HEADER, ...rows.map(({ id }) => id)], [rows]);
+
+  useImperativeHandle(ref, () => ({
+    scrollToRow(index) {
+      const offset = index === 0 ? 0 : Math.max(0, metrics.layoutOf(keys, index).offset - CONTEXT);
+      list.current?.scrollToOffset({ offset, animated: false });
+    },
+  }));
+
+  const measuring = (key: string, style: object, children: ReactNode) => (
+    <View style={style} onLayout={({ nativeEvent }) => metrics.measured(key, nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      data={rows}
+      tabIndex={0}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => measuring(item.id, styles.row, renderRow(item))}
+      getItemLayout={(_, index) => metrics.layoutOf(keys, index)}
+      ListHeaderComponent={measuring(HEADER, styles.header, header)}
+      ListEmptyComponent={empty}
+      initialNumToRender={12}
+      maxToRenderPerBatch={12}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      // In a browser this would also take the focus from a field whenever the list is scrolled by code.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The foot has room for a toast.
+  content: { paddingHorizontal: spacing.page, paddingBottom: 72 },
+  header: { paddingTop: spacing.md },
+  row: { paddingBottom: spacing.sm },
+});

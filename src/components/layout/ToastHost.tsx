@@ -1,0 +1,105 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { dismiss, useNotices, type Notice } from '../../store/notices';
+import { colors } from '../../theme/colors';
+import { radii, spacing, TOUCH } from '../../theme/metrics';
+import { shapes } from '../../theme/shapes';
+import { IconButton } from '../kit/Button';
+import { Icon } from '../kit/Icon';
+import { Text } from '../kit/Text';
+import { Touchable } from '../kit/Touchable';
+
+/** Where the body of the screen in front ends. Toasts sit on this line, clear of the main button and the keyboard. */
+export const useToastFloor = create(() => ({ floor: 0 }));
+
+function NoticeCard({ text, failed, undo }: Notice) {
+  return (
+    <View
+      testID="toast"
+      role={failed ? 'alert' : undefined}
+      style={[styles.card, failed && styles.failed, !undo && styles.seeThrough]}
+    >
+      <Icon name={failed ? 'alert-circle-outline' : 'check-circle-outline'} size={20} color={colors.card} />
+      <Text variant="label" tone="card" style={[shapes.fill, styles.text]}>
+        {text}
+      </Text>
+      {undo && (
+        <View style={styles.actions}>
+          <Touchable aria-label="Undo" onPress={undo} style={styles.undo}>
+            <Text variant="heading" style={styles.undoText}>
+              Undo
+            </Text>
+          </Touchable>
+          <IconButton label="Dismiss" icon="close" size={18} color={colors.card} onPress={() => dismiss('offer')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Notices({ failuresOnly }: { failuresOnly?: boolean }) {
+  const { message, offer } = useNotices();
+  return (
+    <View aria-live="polite" style={styles.notices}>
+      {message && (message.failed || !failuresOnly) && <NoticeCard {...message} />}
+      {offer && !failuresOnly && <NoticeCard {...offer} />}
+    </View>
+  );
+}
+
+const CONFIG = { page: () => <Notices />, sheet: () => <Notices failuresOnly /> };
+
+/** A modal hides whatever is outside it, so the sheets mount a host of their own, at the top. */
+export function ToastHost({ over }: { over: keyof typeof CONFIG }) {
+  const showing = useNotices(({ message, offer }) => message !== null || offer !== null);
+  const floor = useToastFloor((state) => state.floor);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => (showing ? Toast.show({ type: over }) : Toast.hide()), [showing, over]);
+
+  return (
+    <View style={[styles.host, over === 'page' && floor > 0 ? { height: floor } : styles.full]}>
+      <Toast
+        config={CONFIG}
+        type={over}
+        position={over === 'page' ? 'bottom' : 'top'}
+        topOffset={top + spacing.sm}
+        bottomOffset={spacing.sm}
+        autoHide={false}
+        swipeable={false}
+        avoidKeyboard={false}
+      />
+    </View>
+  );
+}
+
+export function useNoticeAnnouncements(): void {
+  useAnnouncement(useNotices(({ message }) => message?.text));
+  useAnnouncement(useNotices(({ offer }) => offer?.text));
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  full: { bottom: 0 },
+  notices: { alignSelf: 'stretch', gap: 6, paddingHorizontal: spacing.page, pointerEvents: 'box-none' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: TOUCH,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+  },
+  failed: { backgroundColor: colors.danger },
+  seeThrough: { pointerEvents: 'none' },
+  text: { paddingVertical: spacing.gap },
+  actions: { flexDirection: 'row', marginRight: -spacing.md },
+  undo: { justifyContent: 'center', paddingLeft: spacing.sm },
+  undoText: { color: colors.accent },
+});

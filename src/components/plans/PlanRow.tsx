@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { progressOf } from '../../domain/checklists';
+import { shortDay } from '../../domain/dates';
+import { isOverdue, tasksOfPlan } from '../../domain/plans';
+import type { Plan } from '../../domain/records';
+import { find } from '../../domain/snapshot';
+import { useHome } from '../../store/home';
+import { ProgressBar } from '../kit/ProgressBar';
+import { Row } from '../kit/Row';
+import { Text } from '../kit/Text';
+
+/** When and where a plan happens, whether it is overdue or done, and how far along it is. */
+export function PlanSummary({ plan, today }: { plan: Plan; today: string }) {
+  const space = useHome((home) => find(home.spaces, plan.spaceId));
+  const progress = useHome(useShallow((home) => progressOf(tasksOfPlan(home, plan.id))));
+  const overdue = isOverdue(plan, today);
+  const done = plan.status === 'done';
+  const when = [overdue && 'Overdue', done && 'Done', plan.date === today ? 'Today' : shortDay(plan.date), plan.time];
+  const where = [space?.name, plan.repeat !== 'none' && `Repeats ${plan.repeat}`].filter(Boolean).join(' · ');
+  return (
+    <>
+      <Text variant="label" tone={overdue ? 'danger' : done ? 'success' : 'accentText'}>
+        {when.filter(Boolean).join(' · ')}
+      </Text>
+      {where ? <Text variant="detail">{where}</Text> : null}
+      <ProgressBar {...progress} />
+    </>
+  );
+}
+
+interface Props {
+  plan: Plan;
+  today: string;
+  onOpen(planId: string): void;
+}
+
+export const PLAN_ROW_HEIGHT = 108;
+
+export const PlanRow = memo(function PlanRow({ plan, today, onOpen }: Props) {
+  return (
+    <Row testID="plan-row" title={plan.title} leads onPress={() => onOpen(plan.id)}>
+      <PlanSummary plan={plan} today={today} />
+    </Row>
+  );
+});

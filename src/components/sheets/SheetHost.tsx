@@ -1,0 +1,49 @@
+import { useRef } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+
+import { colors } from '../../theme/colors';
+import { COLUMN } from '../../theme/metrics';
+import { ErrorBoundary } from '../layout/ErrorBoundary';
+import { ToastHost, useNoticeAnnouncements } from '../layout/ToastHost';
+import { SheetContext, useSheets } from './sheetStack';
+
+/** Every sheet lives in this one modal, because iOS cannot present a modal while it is dismissing another. */
+export function SheetHost() {
+  const sheets = useSheets((state) => state.sheets);
+  const backHandlers = useRef(new WeakMap<object, () => void>());
+  useNoticeAnnouncements();
+
+  const top = sheets.at(-1);
+  if (!top) return <ToastHost over="page" />;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Dialog"
+      onRequestClose={() => (backHandlers.current.get(top) ?? top.cancel)()}
+    >
+      {sheets.map((sheet) => (
+        <KeyboardAvoidingView
+          key={sheet.key}
+          behavior="padding"
+          aria-hidden={sheet !== top}
+          style={[StyleSheet.absoluteFill, styles.layer, sheet !== top && styles.covered]}
+        >
+          <SheetContext value={{ cancel: sheet.cancel, onBack: (handler) => backHandlers.current.set(sheet, handler) }}>
+            <ErrorBoundary onLeave={sheet.cancel}>{sheet.content}</ErrorBoundary>
+          </SheetContext>
+        </KeyboardAvoidingView>
+      ))}
+      <View style={styles.column}>
+        <ToastHost over="sheet" />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  covered: { display: 'none' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center', pointerEvents: 'box-none' },
+});
