@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { CategorizePrompt } from '../../components/items/CategorizePrompt';
+import { createCategory } from '../../components/items/categoryForm';
+import { Button, IconButton } from '../../components/kit/Button';
+import { EmptyState } from '../../components/kit/EmptyState';
+import { categoryIcon } from '../../components/kit/Icon';
+import { Row } from '../../components/kit/Row';
+import { List } from '../../components/layout/List';
+import { Screen } from '../../components/layout/Screen';
+import { countByCategory } from '../../domain/categories';
+import { counted } from '../../domain/text';
+import type { RouteProps } from '../../navigation/routes';
+import { useHome } from '../../store/home';
+import { shapes } from '../../theme/shapes';
+import { showCategoryMenu } from './categoryMenu';
+
+export function CategoriesScreen({ navigation }: RouteProps<'Categories'>) {
+  const items = useHome((home) => home.items);
+  const categories = useHome((home) => home.categories);
+  const rows = countByCategory(categories, items).map((entry) => ({ ...entry, id: entry.category.id }));
+
+  return (
+    <Screen title="Categories" footer={<Button label="+ Category" onPress={createCategory} />}>
+      <List
+        rows={rows}
+        rowHeight={70}
+        header={<CategorizePrompt items={items} />}
+        empty={<EmptyState icon="tag-outline" title="No categories" hint="Add one to group things across spaces." />}
+        renderRow={({ id, category, count }) => (
+          <View testID="category-row" style={[shapes.card, shapes.holder]}>
+            <Row
+              bare
+              title={category.name}
+              detail={counted(count, 'item')}
+              icon={categoryIcon(id)}
+              color={category.color}
+              onPress={() => navigation.navigate('Category', { categoryId: id })}
+            />
+            <IconButton
+              label={`Options for ${category.name}`}
+              icon="dots-horizontal"
+              onPress={() => showCategoryMenu(category)}
+            />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { CategorizePrompt } from '../../components/items/CategorizePrompt';
+import { CategoryChip } from '../../components/items/CategoryChip';
+import { useCategoryFilter } from '../../components/items/useCategoryFilter';
+import { Button, IconButton } from '../../components/kit/Button';
+import { EmptyState } from '../../components/kit/EmptyState';
+import { categoryIcon } from '../../components/kit/Icon';
+import { Row } from '../../components/kit/Row';
+import { Text } from '../../components/kit/Text';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import type { Space } from '../../domain/records';
+import { spacesInOrder } from '../../domain/shelves';
+import { counted } from '../../domain/text';
+import { useBackButton } from '../../hooks/useBackButton';
+import type { RouteProps } from '../../navigation/routes';
+import { addStarterSpaces } from '../../store/actions/spaces';
+import { useHome } from '../../store/home';
+import { shapes } from '../../theme/shapes';
+import { FloorPlan } from './components/FloorPlan';
+import { showSpaceMenu } from './components/spaceMenu';
+
+export function HomeScreen({ navigation }: RouteProps<'Start'>) {
+  const spaces = useHome((home) => spacesInOrder(home.spaces));
+  const items = useHome((home) => home.items);
+  const { inUse, chosen, shown, choose } = useCategoryFilter(items);
+
+  const [editMode, setEditMode] = useState(false);
+  const editing = editMode && spaces.length > 0;
+  const startEditing = useCallback(() => setEditMode(true), []);
+  const stopEditing = useCallback(() => setEditMode(false), []);
+  useBackButton(editing, stopEditing);
+  useFocusEffect(stopEditing);
+
+  const openTile = useCallback(
+    (space: Space) =>
+      editing
+        ? showSpaceMenu(space, () => navigation.navigate('SpaceForm', { spaceId: space.id }))
+        : navigation.navigate('Space', { spaceId: space.id, categoryId: chosen?.id }),
+    [editing, navigation, chosen],
+  );
+  const addSpace = <IconButton label="Add space" icon="plus" onPress={() => navigation.navigate('SpaceForm', {})} />;
+
+  if (spaces.length === 0) {
+    const create = () => addStarterSpaces().then(stopEditing);
+    return (
+      <Screen
+        title="Home"
+        leading={null}
+        actions={addSpace}
+        footer={<Button label="Create starter spaces" onPress={create} />}
+      >
+        <ScrollBody>
+          <EmptyState
+            icon="floor-plan"
+            title="Where did I put it?"
+            hint="Lay out your home, note what is in each space, and find anything in seconds. Start with eight common spaces, or add your own with +."
+          />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="Home"
+      subtitle={
+        chosen
+          ? `${chosen.name}: ${counted(shown.length, 'item')}`
+          : `${counted(items.length, 'item')} in ${counted(spaces.length, 'space')}`
+      }
+      leading={null}
+      actions={
+        <>
+          <Button kind="link" label={editing ? 'Done' : 'Edit'} onPress={editing ? stopEditing : startEditing} />
+          {addSpace}
+        </>
+      }
+    >
+      <ScrollBody>
+        <FloorPlan
+          spaces={spaces}
+          items={shown}
+          mapColor={chosen?.color}
+          editing={editing}
+          onPress={openTile}
+          onHold={startEditing}
+        />
+        {editing && (
+          <Text tone="secondary">Hold a tile and drag to move it. Tap one to rename, resize or delete it.</Text>
+        )}
+        {!editing && items.length === 0 && <Text tone="secondary">Tap a space and add what you keep there.</Text>}
+        {!editing && inUse.length > 0 && (
+          <View style={shapes.wrap}>
+            {inUse.map((entry) => (
+              <CategoryChip key={entry.category.id} {...entry} chosenId={chosen?.id} onChoose={choose} />
+            ))}
+          </View>
+        )}
+        {!editing && chosen && (
+          <Row
+            title={`See all in ${chosen.name}`}
+            icon={categoryIcon(chosen.id)}
+            color={chosen.color}
+            leads
+            onPress={() => navigation.navigate('Category', { categoryId: chosen.id })}
+          />
+        )}
+        {!editing && !chosen && <CategorizePrompt items={items} />}
+      </ScrollBody>
+    </Screen>
+  );
+}

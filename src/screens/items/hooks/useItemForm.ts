@@ -1,0 +1,61 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { isSeasonal } from '../../../domain/categories';
+import { categoryChoice, readQuantity, type ItemFields, type Place } from '../../../domain/items';
+import { find } from '../../../domain/snapshot';
+import { suggestCategory } from '../../../domain/suggest/category';
+import { useForm } from '../../../hooks/useForm';
+import { saveItem } from '../../../store/actions/items';
+import { currentHome, useHome } from '../../../store/home';
+import { spotlight } from '../../../store/spotlight';
+
+/** An undefined category or flag has not been touched, and follows the suggestion. */
+type Values = Place &
+  Pick<ItemFields, 'name' | 'memo'> &
+  Partial<Pick<ItemFields, 'categoryId' | 'seasonal'>> & { quantity: string };
+
+const blank = ({ spaceId, containerId }: Place): Values => ({
+  name: '',
+  spaceId,
+  containerId,
+  categoryId: undefined,
+  quantity: '1',
+  memo: '',
+  seasonal: undefined,
+});
+
+export function useItemForm(params: { itemId: string } | Place) {
+  const home = useHome((snapshot) => snapshot);
+  const [item] = useState(() => ('itemId' in params ? find(currentHome().items, params.itemId) : undefined));
+  const place = 'itemId' in params ? { spaceId: '', containerId: null } : params;
+  const form = useForm<Values>(item ? { ...item, quantity: String(item.quantity) } : blank(place), item?.id);
+
+  function resolve({ name, spaceId, containerId, memo, ...values }: Values): ItemFields {
+    const categoryId = values.categoryId === undefined ? suggestCategory(home, name, containerId) : values.categoryId;
+    const seasonal = values.seasonal ?? isSeasonal(home.categories, categoryId);
+    return { name, spaceId, containerId, categoryId, quantity: readQuantity(values.quantity), memo, seasonal };
+  }
+  const fields = resolve(form.values);
+
+  const lastSaved = useRef<string | null>(null);
+  useEffect(() => () => void (lastSaved.current && spotlight([lastSaved.current])), []);
+
+  const save = (onSaved: () => void) =>
+    form.submit(
+      ({ from }) => saveItem(form.id, { from: resolve(from), to: fields }),
+      () => {
+        lastSaved.current = form.id;
+        onSaved();
+      },
+    );
+
+  return {
+    ...form,
+    item,
+    fields,
+    suggested: form.values.categoryId === undefined && fields.categoryId !== null,
+    chooseCategory: (id: string | null) => form.change(categoryChoice(home.categories, id)),
+    save,
+    saveAndAddAnother: () => save(() => form.restart(blank(form.values), 'name')),
+  };
+}

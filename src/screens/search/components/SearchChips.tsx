@@ -1,0 +1,60 @@
+import { Chip, ChipRow } from '../../../components/kit/Chip';
+import type { SearchTerms } from '../../../domain/quickSearches';
+import type { Item } from '../../../domain/records';
+import { itemsBySpace, spacesInOrder } from '../../../domain/shelves';
+import { byOrder, find } from '../../../domain/snapshot';
+import { removeQuickSearch } from '../../../store/actions/quickSearches';
+import { useHome } from '../../../store/home';
+import { colors } from '../../../theme/colors';
+
+export function QuickSearchChips({
+  activeId,
+  onRun,
+}: {
+  activeId: string | undefined;
+  onRun(terms: SearchTerms): void;
+}) {
+  const searches = useHome((home) => home.quickSearches);
+  const spaces = useHome((home) => home.spaces);
+  return [...searches]
+    .sort(byOrder)
+    .map((search) => (
+      <Chip
+        key={search.id}
+        label={[search.query, find(spaces, search.spaceId)?.name].filter(Boolean).join(' · ')}
+        icon="star"
+        iconColor={colors.accentText}
+        selected={search.id === activeId}
+        onPress={() => onRun(search)}
+        onRemove={() => removeQuickSearch(search)}
+      />
+    ));
+}
+
+interface Props {
+  /** What was found in the whole home. */
+  found: readonly Item[];
+  spaceId: string | null;
+  onChoose(spaceId: string | null): void;
+}
+
+/** The spaces with results come first. */
+export function SpaceChips({ found, spaceId, onChoose }: Props) {
+  const spaces = useHome((home) => spacesInOrder(home.spaces))
+    .map(({ id, name }) => ({ id, name, count: itemsBySpace(found).get(id)?.length ?? 0 }))
+    .sort((a, b) => Number(a.count === 0 && a.id !== spaceId) - Number(b.count === 0 && b.id !== spaceId));
+  return (
+    <ChipRow inset>
+      <Chip label="All spaces" count={found.length} selected={spaceId === null} onPress={() => onChoose(null)} />
+      {spaces.map(({ id, name, count }) => (
+        <Chip
+          key={id}
+          label={name}
+          count={count}
+          selected={id === spaceId}
+          onPress={() => onChoose(id === spaceId ? null : id)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import type { SearchTerms } from '../../../domain/quickSearches';
+import { search } from '../../../domain/search/search';
+import { indexOf } from '../../../domain/search/searchIndex';
+import { itemsBySpace } from '../../../domain/shelves';
+import { linkTo } from '../../../domain/snapshot';
+import { useHome } from '../../../store/home';
+
+const PAUSE_MS = 200;
+
+export function useSearch() {
+  const home = useHome((snapshot) => snapshot);
+  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
+  const [chosenSpaceId, chooseSpace] = useState<string | null>(null);
+  const spaceId = linkTo(home.spaces, chosenSpaceId);
+
+  /** Searches now, with no pause. */
+  function run(terms: SearchTerms) {
+    setText(terms.query);
+    setQuery(terms.query.trim());
+    chooseSpace(terms.spaceId);
+  }
+
+  useEffect(() => {
+    const timer = setTimeout(() => setQuery(text.trim()), PAUSE_MS);
+    // The index is built during the pause, so that the results do not wait for it.
+    if (text) indexOf(home);
+    return () => clearTimeout(timer);
+  }, [text, home]);
+
+  const answer = useMemo(() => (query ? search(indexOf(home), query) : undefined), [home, query]);
+  const shown = useMemo(() => {
+    const all = answer?.items ?? [];
+    return spaceId ? (itemsBySpace(all).get(spaceId) ?? []) : all;
+  }, [answer, spaceId]);
+
+  return {
+    text,
+    query,
+    spaceId,
+    answer,
+    shown,
+    run,
+    chooseSpace,
+    // The filter is not on show without a query, so it does not outlive one.
+    type: (next: string) => (next === '' ? run({ query: '', spaceId: null }) : setText(next)),
+  };
+}

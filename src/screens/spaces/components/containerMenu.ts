@@ -1,0 +1,50 @@
+import { spaceIcon } from '../../../components/kit/Icon';
+import { confirm, showMenu } from '../../../components/sheets/dialogs';
+import { promptText } from '../../../components/sheets/promptText';
+import { contentsOf, namesakeIn } from '../../../domain/containers';
+import { LIMITS } from '../../../domain/limits';
+import type { Container, Space } from '../../../domain/records';
+import { spacesInOrder } from '../../../domain/shelves';
+import { counted, quoted } from '../../../domain/text';
+import { deleteContainer, moveContainer, renameContainer } from '../../../store/actions/spaces';
+import { currentHome } from '../../../store/home';
+
+async function moveTo(container: Container, space: Space) {
+  const namesake = namesakeIn(currentHome(), container, space.id);
+  const question = namesake && {
+    title: `${space.name} already has ${quoted(namesake.name)}`,
+    message: 'Merge the two into one container? To keep both, cancel and rename one of them.',
+    yes: 'Merge',
+    safe: true,
+  };
+  if (!question || (await confirm(question))) await moveContainer(container, space, namesake !== undefined);
+}
+
+async function askToDelete(container: Container) {
+  const count = contentsOf(currentHome(), container.id).length;
+  const message = count > 0 ? `Its ${counted(count, 'item')} will stay in this space, loose.` : 'It is empty.';
+  if (await confirm({ title: `Delete ${quoted(container.name)}?`, message })) await deleteContainer(container);
+}
+
+export function showContainerMenu(container: Container) {
+  const { id, name, spaceId } = container;
+  const others = spacesInOrder(currentHome().spaces).filter((space) => space.id !== spaceId);
+  const chooseSpace = () =>
+    showMenu(
+      `Move ${quoted(name)} to`,
+      others.map((space) => ({ title: space.name, icon: spaceIcon(space.icon), run: () => moveTo(container, space) })),
+    );
+  const rename = () =>
+    promptText({
+      title: 'Rename container',
+      initial: name,
+      limit: LIMITS.containerName,
+      save: (text) => renameContainer(id, text),
+    });
+
+  showMenu(name, [
+    others.length > 0 && { title: 'Move to another space', icon: 'arrow-right-top', run: chooseSpace },
+    { title: 'Rename', icon: 'pencil-outline', run: rename },
+    { title: 'Delete', icon: 'trash-can-outline', danger: true, run: () => askToDelete(container) },
+  ]);
+}
