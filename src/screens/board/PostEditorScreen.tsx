@@ -1,0 +1,80 @@
+import { useRef, useState } from 'react';
+
+import { TextField } from '../../components/fields/TextField';
+import { Button, IconButton } from '../../components/kit/Button';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
+import { confirm } from '../../components/sheets/dialogs';
+import { LIMITS } from '../../domain/limits';
+import type { PostFields } from '../../domain/posts';
+import type { Post } from '../../domain/records';
+import { find } from '../../domain/snapshot';
+import { quoted } from '../../domain/text';
+import { useForm } from '../../hooks/useForm';
+import type { RouteProps } from '../../navigation/routes';
+import { deletePost, savePost } from '../../store/actions/posts';
+import { currentHome } from '../../store/home';
+import { colors } from '../../theme/colors';
+import { BodyField } from './components/BodyField';
+import type { EditorHandle } from './components/editorTypes';
+
+export function PostEditorScreen({ route }: RouteProps<'PostEditor'>) {
+  const [post] = useState(() => find(currentHome().posts, route.params.postId));
+  const { id, values, errors, dirty, change, submit } = useForm<PostFields>(
+    post ?? { title: '', tag: null, bodyHtml: '' },
+    post?.id,
+  );
+  const leave = useLeaveGuard(dirty);
+  const editor = useRef<EditorHandle>(null);
+
+  const save = () =>
+    submit(async ({ from, to }) => {
+      const bodyHtml = (await editor.current?.read().catch(() => undefined)) ?? to.bodyHtml;
+      return savePost(id, { from, to: { ...to, bodyHtml } });
+    }, leave);
+
+  async function remove(doomed: Post) {
+    const sure = await confirm({
+      title: `Delete ${quoted(doomed.title)}?`,
+      message: 'It will be taken off the board.',
+    });
+    if (sure && (await deletePost(doomed)).ok) leave();
+  }
+
+  return (
+    <Screen
+      title={post ? 'Edit post' : 'New post'}
+      actions={
+        post && (
+          <IconButton label="Delete" icon="trash-can-outline" color={colors.danger} onPress={() => remove(post)} />
+        )
+      }
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <ScrollBody>
+        <TextField
+          label="Title"
+          autoFocus={!post}
+          limit={LIMITS.postTitle}
+          value={values.title}
+          error={errors.title}
+          onChangeText={(title) => change({ title })}
+        />
+        <TextField
+          label="Tag"
+          limit={LIMITS.postTag}
+          value={values.tag ?? ''}
+          error={errors.tag}
+          onChangeText={(tag) => change({ tag })}
+        />
+        <BodyField
+          editor={editor}
+          html={values.bodyHtml}
+          error={errors.bodyHtml}
+          onChange={(bodyHtml) => change({ bodyHtml })}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

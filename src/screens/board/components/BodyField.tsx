@@ -1,0 +1,51 @@
+import { useState, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Field, useFieldFocus } from '../../../components/fields/Field';
+import { IconButton } from '../../../components/kit/Button';
+import { cleanHtml, visibleLength } from '../../../domain/html';
+import { LIMITS } from '../../../domain/limits';
+import { colors } from '../../../theme/colors';
+import type { EditorHandle } from './editorTypes';
+import { RichEditor } from './RichEditor';
+
+const FORMATS = [
+  { format: 'bold', label: 'Bold', icon: 'format-bold' },
+  { format: 'italic', label: 'Italic', icon: 'format-italic' },
+  { format: 'underline', label: 'Underline', icon: 'format-underline' },
+  { format: 'unorderedList', label: 'Bulleted list', icon: 'format-list-bulleted' },
+  { format: 'orderedList', label: 'Numbered list', icon: 'format-list-numbered' },
+] as const;
+
+interface Props {
+  editor: RefObject<EditorHandle | null>;
+  html: string;
+  error?: string;
+  onChange(html: string): void;
+}
+
+export function BodyField({ editor, html, error, onChange }: Props) {
+  const [initialHtml] = useState(() => cleanHtml(html));
+  const { frame, focused, onFocus, onBlur } = useFieldFocus();
+  return (
+    <Field
+      ref={frame}
+      label="Body"
+      error={error}
+      focused={focused}
+      length={visibleLength(html)}
+      limit={LIMITS.postBody}
+    >
+      <View style={styles.toolbar}>
+        {FORMATS.map(({ format, ...button }) => (
+          <IconButton key={format} {...button} color={colors.text} onPress={() => editor.current?.format(format)} />
+        ))}
+      </View>
+      <RichEditor ref={editor} label="Body" {...{ initialHtml, onChange, onFocus, onBlur }} />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.separator },
+});

@@ -1,0 +1,48 @@
+import { CategoryPicker } from '../../../components/fields/recordPickers';
+import { TextField } from '../../../components/fields/TextField';
+import { TemplatePicker } from '../../../components/plans/TemplatePicker';
+import { FormSheet } from '../../../components/sheets/FormSheet';
+import { openSheet } from '../../../components/sheets/sheetStack';
+import type { ChecklistFields } from '../../../domain/checklists';
+import { LIMITS } from '../../../domain/limits';
+import type { Checklist } from '../../../domain/records';
+import type { Template } from '../../../domain/templates';
+import { useForm } from '../../../hooks/useForm';
+import { saveChecklist } from '../../../store/actions/checklists';
+
+function ChecklistForm({ list, onSaved }: { list?: Checklist; onSaved(id: string): void }) {
+  const { id, values, errors, dirty, change, submit } = useForm<ChecklistFields & { template?: Template }>(
+    list ?? { name: '', categoryId: null },
+    list?.id,
+  );
+  const save = () =>
+    submit(
+      (edit) => saveChecklist(id, edit, values.template?.tasks ?? []),
+      () => onSaved(id),
+    );
+
+  function chooseTemplate(template: Template | undefined) {
+    const unnamed = ['', values.template?.name].includes(values.name);
+    change({ template, ...(unnamed && { name: template?.name ?? '', categoryId: template?.categoryId ?? null }) });
+  }
+
+  return (
+    <FormSheet title={list ? 'Edit checklist' : 'New checklist'} dirty={dirty} onSave={save}>
+      <TextField
+        label="Name"
+        autoFocus
+        limit={LIMITS.checklistName}
+        value={values.name}
+        error={errors.name}
+        onChangeText={(name) => change({ name })}
+        onSubmitEditing={save}
+      />
+      <CategoryPicker value={values.categoryId} onChange={(categoryId) => change({ categoryId })} />
+      {!list && <TemplatePicker value={values.template} onChange={chooseTemplate} />}
+    </FormSheet>
+  );
+}
+
+/** Resolves with the checklist's id once it is saved. */
+export const openChecklistForm = (list?: Checklist) =>
+  openSheet<string>((close) => <ChecklistForm list={list} onSaved={close} />);

@@ -1,0 +1,76 @@
+import pluralize from 'pluralize';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/kit/Button';
+import { ErrorText } from '../../../components/kit/ErrorText';
+import { Text } from '../../../components/kit/Text';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { openSheet } from '../../../components/sheets/sheetStack';
+import { COLLECTIONS, NOUNS, type Snapshot } from '../../../domain/snapshot';
+import { formatNumber } from '../../../domain/text';
+import { useForm } from '../../../hooks/useForm';
+import { chooseBackup, replaceHome } from '../../../store/actions/wholeHome';
+import { useHomeState } from '../../../store/home';
+import { shapes } from '../../../theme/shapes';
+
+function ReplaceSheet({ backup, onReplaced }: { backup: Snapshot; onReplaced(): void }) {
+  const [{ home, status }] = useState(useHomeState.getState);
+  const { submit } = useForm({});
+  const line = (label: string, onDevice: string, inFile: string) => (
+    <View key={label} testID="count-row" accessible style={shapes.row}>
+      <Text variant="label" style={shapes.fill}>
+        {label}
+      </Text>
+      {[onDevice, inFile].map((text, column) => (
+        <Text key={column} variant={label ? 'body' : 'detail'} style={styles.count}>
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+
+  return (
+    <Sheet
+      title="Replace all data?"
+      footer={
+        <Button kind="danger" label="Replace data" onPress={() => submit(() => replaceHome(backup), onReplaced)} />
+      }
+    >
+      <ScrollBody>
+        <Text tone="secondary">Everything on this device will be replaced by what is in the file.</Text>
+        <View style={shapes.card}>
+          {line('', 'On device', 'In file')}
+          {COLLECTIONS.map((name) =>
+            line(
+              pluralize(NOUNS[name]).replace(/^./, (first) => first.toUpperCase()),
+              status === 'ready' ? formatNumber(home[name].length) : '?',
+              formatNumber(backup[name].length),
+            ),
+          )}
+        </View>
+      </ScrollBody>
+    </Sheet>
+  );
+}
+
+export function ImportButton() {
+  const [problem, setProblem] = useState<string>();
+
+  async function importBackup() {
+    setProblem(undefined);
+    const { home, ...result } = await chooseBackup();
+    setProblem(result.problem && `Couldn’t import. ${result.problem} Nothing was changed.`);
+    if (home) await openSheet((close) => <ReplaceSheet backup={home} onReplaced={close} />);
+  }
+
+  return (
+    <>
+      <Button kind="plain" label="Import backup" icon="tray-arrow-down" onPress={importBackup} />
+      <ErrorText>{problem}</ErrorText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ count: { width: 64, textAlign: 'right' } });
