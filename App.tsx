@@ -1,0 +1,54 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ICON_FONT } from './src/components/kit/Icon';
+import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
+import { SheetHost } from './src/components/sheets/SheetHost';
+import { RootStack } from './src/navigation/RootStack';
+import { createDeviceStorage } from './src/services/storage/deviceStorage';
+import { watchOtherWriters } from './src/services/storage/host';
+import { openHome, reloadHome, useHomeState } from './src/store/home';
+import { colors } from './src/theme/colors';
+import { COLUMN } from './src/theme/metrics';
+import { FONT_FILES } from './src/theme/typography';
+
+export function App() {
+  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
+  const loaded = useHomeState(({ status }) => status !== 'loading');
+  const ready = loaded && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void openHome(createDeviceStorage());
+    return watchOtherWriters?.(reloadHome);
+  }, []);
+
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="dark" />
+        <View style={styles.column}>
+          {ready && (
+            <ErrorBoundary>
+              <RootStack />
+              <SheetHost />
+            </ErrorBoundary>
+          )}
+        </View>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: colors.separator },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center', backgroundColor: colors.page },
+});

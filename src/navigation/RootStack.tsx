@@ -1,0 +1,43 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { PostEditorScreen } from '../screens/board/PostEditorScreen';
+import { AddSeveralScreen } from '../screens/items/AddSeveralScreen';
+import { ItemFormScreen } from '../screens/items/ItemFormScreen';
+import { RecoveryScreen } from '../screens/more/RecoveryScreen';
+import { PlanFormScreen } from '../screens/planner/PlanFormScreen';
+import { SpaceFormScreen } from '../screens/spaces/SpaceFormScreen';
+import { useHomeState } from '../store/home';
+import { colors } from '../theme/colors';
+import type { Routes } from './routes';
+import { STACK_OPTIONS } from './stackOptions';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card, border: colors.separator },
+};
+
+export function RootStack() {
+  const readable = useHomeState(({ status }) => status === 'ready');
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator {...STACK_OPTIONS}>
+        {readable ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="SpaceForm" component={SpaceFormScreen} />
+            <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+            <Stack.Screen name="AddSeveral" component={AddSeveralScreen} />
+            <Stack.Screen name="PlanForm" component={PlanFormScreen} />
+            <Stack.Screen name="PostEditor" component={PostEditorScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Recovery" component={RecoveryScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,67 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '../components/kit/Icon';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { PlannerScreen } from '../screens/planner/PlannerScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { colors } from '../theme/colors';
+import { radii } from '../theme/metrics';
+import { fonts } from '../theme/typography';
+import type { TabRoutes } from './routes';
+import { TabStack } from './TabStack';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TABS = [
+  { name: 'Home', icon: 'floor-plan', start: HomeScreen },
+  { name: 'Search', icon: 'magnify', start: SearchScreen },
+  { name: 'Planner', icon: 'clipboard-check-outline', start: PlannerScreen },
+  { name: 'Calendar', icon: 'calendar-month-outline', start: CalendarScreen },
+  { name: 'More', icon: 'dots-horizontal', start: MoreScreen },
+] as const;
+
+export function Tabs() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        // A tab always opens on its first screen: Home on the floor plan, Search on the search box.
+        popToTopOnBlur: true,
+        tabBarActiveTintColor: colors.text,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: 60 + bottom },
+      }}
+    >
+      {TABS.map(({ name, icon, start }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            tabBarButtonTestID: `tab-${name.toLowerCase()}`,
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ focused, color }) => (
+              <View style={[styles.icon, focused && styles.focused]}>
+                <Icon name={icon} color={color} />
+              </View>
+            ),
+          }}
+        >
+          {() => <TabStack start={start} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16, marginTop: 2 },
+  icon: { width: 52, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  focused: { backgroundColor: colors.accent },
+});
