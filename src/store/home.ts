@@ -4,7 +4,7 @@ import { Refusal, type FieldErrors } from '../domain/refusal';
 import { NEW_HOME, type Change, type Snapshot } from '../domain/snapshot';
 import { revert } from '../domain/undo';
 import type { Storage } from '../services/storage/storage';
-import { dismiss, notify, useNotices } from './notices';
+import { dismiss, notify } from './notices';
 import { createSaveQueue, type HomeState } from './saveQueue';
 
 export const useHomeState = create<HomeState>(() => ({ status: 'loading', home: NEW_HOME }));
@@ -51,23 +51,24 @@ function failureText(error: unknown): string {
 
 /** The one way that data changes. It never rejects: a failure is rolled back and reported. */
 export async function commit(change: Change, { done, undoable, form, replacesAll }: Report = {}): Promise<Outcome> {
+  dismiss('failure');
   try {
     const { before, after } = await queue.save(change, replacesAll);
     if (replacesAll) dismiss('offer');
-    if (done) notify({ text: done, undo: undoable ? undoFor(done, revert(before, after)) : undefined });
+    if (done && undoable) offerUndo(done, revert(before, after));
+    else if (done) notify('success', done);
     return { ok: true };
   } catch (error) {
     if (form && error instanceof Refusal && error.fields) return { ok: false, errors: error.fields };
-    notify({ text: failureText(error), failed: true });
+    notify('failure', failureText(error));
     return { ok: false };
   }
 }
 
-function undoFor(text: string, reversal: Change): () => Promise<void> {
-  return async function undo() {
+function offerUndo(text: string, reversal: Change): void {
+  notify('offer', text, async () => {
     dismiss('offer');
-    if ((await commit(reversal, { done: 'Undone' })).ok) return;
-    // The offer comes back beside the error, so that a failed write does not make the change final.
-    useNotices.setState({ offer: { text, undo } });
-  };
+    // If it fails, the offer comes back beside the error, so that a failed write does not make the change final.
+    if (!(await commit(reversal, { done: 'Undone' })).ok) offerUndo(text, reversal);
+  });
 }

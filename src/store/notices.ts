@@ -1,27 +1,30 @@
 import { create } from 'zustand';
 
-export interface Notice {
+interface Notice {
   text: string;
-  failed?: boolean;
   undo?: () => void;
 }
 
-/** An offer to undo has its own slot, so that a later "Saved" does not take it away. */
-type Slot = 'message' | 'offer';
+/** Each kind has its own slot, so that a later "Saved" takes away neither an error nor the offer to undo. */
+const SHOWN_MS = { failure: 7000, success: 2500, offer: 10_000 };
 
-export const useNotices = create<Record<Slot, Notice | null>>(() => ({ message: null, offer: null }));
+export type NoticeKind = keyof typeof SHOWN_MS;
 
-const timers: Partial<Record<Slot, ReturnType<typeof setTimeout>>> = {};
+export const useNotices = create<Record<NoticeKind, Notice | null>>(() => ({
+  failure: null,
+  success: null,
+  offer: null,
+}));
 
-export function dismiss(slot: Slot): void {
-  clearTimeout(timers[slot]);
-  useNotices.setState({ [slot]: null });
+const timers: Partial<Record<NoticeKind, ReturnType<typeof setTimeout>>> = {};
+
+export function dismiss(kind: NoticeKind): void {
+  clearTimeout(timers[kind]);
+  if (useNotices.getState()[kind]) useNotices.setState({ [kind]: null });
 }
 
-export function notify(notice: Notice): void {
-  const slot = notice.undo ? 'offer' : 'message';
-  dismiss('message');
-  clearTimeout(timers[slot]);
-  useNotices.setState({ [slot]: notice });
-  timers[slot] = setTimeout(() => dismiss(slot), notice.undo ? 10_000 : notice.failed ? 7000 : 2500);
+export function notify(kind: NoticeKind, text: string, undo?: () => void): void {
+  clearTimeout(timers[kind]);
+  useNotices.setState({ success: null, [kind]: { text, undo } });
+  timers[kind] = setTimeout(() => dismiss(kind), SHOWN_MS[kind]);
 }

@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { dismiss, useNotices, type Notice } from '../../store/notices';
+import { dismiss, useNotices, type NoticeKind } from '../../store/notices';
 import { colors } from '../../theme/colors';
 import { radii, spacing, TOUCH } from '../../theme/metrics';
 import { shapes } from '../../theme/shapes';
@@ -17,7 +17,11 @@ import { Touchable } from '../kit/Touchable';
 /** Where the body of the screen in front ends. Toasts sit on this line, clear of the main button and the keyboard. */
 export const useToastFloor = create(() => ({ floor: 0 }));
 
-function NoticeCard({ text, failed, undo }: Notice) {
+function NoticeCard({ kind }: { kind: NoticeKind }) {
+  const notice = useNotices((notices) => notices[kind]);
+  if (!notice) return null;
+  const { text, undo } = notice;
+  const failed = kind === 'failure';
   return (
     <View
       testID="toast"
@@ -42,25 +46,25 @@ function NoticeCard({ text, failed, undo }: Notice) {
   );
 }
 
-function Notices({ failuresOnly }: { failuresOnly?: boolean }) {
-  const { message, offer } = useNotices();
-  return (
+const showing =
+  (...kinds: NoticeKind[]) =>
+  () => (
     <View aria-live="polite" style={styles.notices}>
-      {message && (message.failed || !failuresOnly) && <NoticeCard {...message} />}
-      {offer && !failuresOnly && <NoticeCard {...offer} />}
+      {kinds.map((kind) => (
+        <NoticeCard key={kind} kind={kind} />
+      ))}
     </View>
   );
-}
 
-const CONFIG = { page: () => <Notices />, sheet: () => <Notices failuresOnly /> };
+const CONFIG = { page: showing('failure', 'success', 'offer'), sheet: showing('failure') };
 
 /** A modal hides whatever is outside it, so the sheets mount a host of their own, at the top. */
 export function ToastHost({ over }: { over: keyof typeof CONFIG }) {
-  const showing = useNotices(({ message, offer }) => message !== null || offer !== null);
+  const any = useNotices((notices) => Object.values(notices).some(Boolean));
   const floor = useToastFloor((state) => state.floor);
   const { top } = useSafeAreaInsets();
 
-  useEffect(() => (showing ? Toast.show({ type: over }) : Toast.hide()), [showing, over]);
+  useEffect(() => (any ? Toast.show({ type: over }) : Toast.hide()), [any, over]);
 
   return (
     <View style={[styles.host, over === 'page' && floor > 0 ? { height: floor } : styles.full]}>
@@ -79,8 +83,10 @@ export function ToastHost({ over }: { over: keyof typeof CONFIG }) {
 }
 
 export function useNoticeAnnouncements(): void {
-  useAnnouncement(useNotices(({ message }) => message?.text));
-  useAnnouncement(useNotices(({ offer }) => offer?.text));
+  const { failure, success, offer } = useNotices();
+  useAnnouncement(failure?.text);
+  useAnnouncement(success?.text);
+  useAnnouncement(offer?.text);
 }
 
 const styles = StyleSheet.create({

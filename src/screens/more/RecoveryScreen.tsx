@@ -11,7 +11,7 @@ import { ImportButton } from './components/ImportButton';
 
 async function retry() {
   await reloadHome();
-  if (useHomeState.getState().status !== 'ready') notify({ text: 'The data still can’t be opened.', failed: true });
+  if (useHomeState.getState().status !== 'ready') notify('failure', 'The data still can’t be opened.');
 }
 
 export function RecoveryScreen() {

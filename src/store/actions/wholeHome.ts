@@ -11,7 +11,7 @@ async function exportText(kind: string, text: string): Promise<void> {
   try {
     await offerFile(`home-organizer-${kind}-${dayOf(new Date())}.json`, text);
   } catch {
-    notify({ text: 'Couldn’t export: the file could not be written or shared.', failed: true });
+    notify('failure', 'Couldn’t export: the file could not be written or shared.');
   }
 }
 
@@ -36,7 +36,7 @@ export async function eraseHome() {
   try {
     if (outcome.ok) [removeExports, removePickedCopies].forEach((remove) => remove());
   } catch {
-    notify({ text: 'Your data is erased, but a cached backup could not be removed. Erase again.', failed: true });
+    notify('failure', 'Your data is erased, but a cached backup could not be removed. Erase again.');
   }
   return outcome;
 }
