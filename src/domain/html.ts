@@ -11,7 +11,10 @@ const allowlist = new FilterXSS({
   stripIgnoreTagBody: ['script', 'style', 'title'],
 });
 
-export const cleanHtml = (html: string): string => allowlist.process(html);
+/** A `<` that no tag name follows is text to a browser, but the allowlist would drop it with what comes after. */
+const BARE_BRACKET = /<(?![a-z/!])/gi;
+
+export const cleanHtml = (html: string): string => allowlist.process(html.replace(BARE_BRACKET, '&lt;'));
 
 /** The characters that a reader sees in clean HTML. */
 export const visibleLength = (html: string): number =>

@@ -11,7 +11,7 @@ const PERFECT = 255;
 const COST = { plural: 2, regrouped: 3, partOfWord: 2, elsewhere: SLIP - 1 };
 const MOST_WORDS = 8;
 
-export interface CloseMatches {
+interface CloseMatches {
   items: Item[];
   /** The words that were matched in place of the typed ones. */
   words: string[];
@@ -62,7 +62,8 @@ function readingsOf(index: SearchIndex, words: readonly string[]): (readonly str
 /** Items that the query would find but for typos, plurals, punctuation, or words split or joined. Closest first. */
 export function findCloseMatches(index: SearchIndex, queryWords: readonly string[]): CloseMatches {
   const typed = queryWords.flatMap(wordsOf);
-  if (typed.length === 0 || typed.length > MOST_WORDS) return { items: [], words: [] };
+  // One letter among symbols is close to everything, and so to nothing.
+  if (typed.every((word) => word.length < 2) || typed.length > MOST_WORDS) return { items: [], words: [] };
   const matched = new Set<string>();
   const known = new Map<string, Uint8Array>();
   const costs = new Map<number, number>();
