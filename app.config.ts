@@ -38,6 +38,7 @@ const config: ExpoConfig = {
   version,
   orientation: 'portrait',
   icon: './assets/icon.png',
+  updates: { enabled: false },
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,

@@ -26,7 +26,7 @@ export function inCategory(categories: readonly Category[], id: string): (item: 
   return (item) => item.categoryId === id || (withFlag && item.seasonal);
 }
 
-export interface CategoryCount {
+interface CategoryCount {
   category: Category;
   count: number;
 }

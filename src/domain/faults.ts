@@ -4,7 +4,7 @@ import { UNIQUELY_NAMED, uniqueKey } from './names';
 import type { Collection, Records } from './records';
 import { byId, COLLECTIONS, NOUNS, type Snapshot } from './snapshot';
 
-export interface Fault {
+interface Fault {
   collection: Collection;
   index: number;
   cause: string;

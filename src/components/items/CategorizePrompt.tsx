@@ -80,13 +80,17 @@ function CategorizeSheet({ items, onSaved }: { items: readonly Item[]; onSaved()
 export function CategorizePrompt({ items }: { items: readonly Item[] }) {
   const unsorted = useMemo(() => items.filter(({ categoryId }) => categoryId === null), [items]);
   if (unsorted.length === 0 || currentHome().categories.length === 0) return null;
+  const label = `Categorize ${counted(unsorted.length, 'item')}`;
   return (
     <Touchable
+      aria-label={label}
       onPress={() => openSheet((close) => <CategorizeSheet items={unsorted} onSaved={close} />)}
       style={[shapes.row, styles.prompt]}
     >
       <Icon name="tag-outline" size={18} color={colors.accentText} />
-      <Text variant="label" style={shapes.fill}>{`Categorize ${counted(unsorted.length, 'item')}`}</Text>
+      <Text variant="label" style={shapes.fill}>
+        {label}
+      </Text>
       <Icon name="chevron-right" color={colors.accentText} />
     </Touchable>
   );

@@ -9,7 +9,7 @@ import { IconButton } from '../kit/Button';
 import { Text } from '../kit/Text';
 import { SheetContext } from './sheetStack';
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   footer?: ReactNode;
   /** Takes most of the screen's height, for a list. */

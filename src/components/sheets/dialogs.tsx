@@ -40,7 +40,7 @@ export async function confirm({ title, message, yes = 'Delete', no = 'Cancel', s
 export const confirmDiscard = () =>
   confirm({ title: 'Discard your changes?', message: 'They have not been saved.', yes: 'Discard', no: 'Keep editing' });
 
-export interface MenuEntry {
+interface MenuEntry {
   title: string;
   icon: IconName;
   color?: string;

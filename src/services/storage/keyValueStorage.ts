@@ -18,7 +18,7 @@ const SHORTEST_VALUE = 1025;
 const POINTER_START = '{"parts":';
 const pointerSchema = z.object({ parts: z.array(z.string()), length: z.number() });
 
-export interface KeyValueStore {
+interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;

@@ -31,7 +31,7 @@ export function NameHints({ name, itemId, onComplete, onOpen }: Props) {
   return (
     <>
       {names.length > 0 && (
-        <View role="group" aria-label="Suggestions" style={styles.completions}>
+        <View testID="completions" role="group" aria-label="Suggestions" style={styles.completions}>
           <ChipRow>
             {names.map((label) => (
               <Chip key={label} label={label} onPress={() => onComplete(label)} />

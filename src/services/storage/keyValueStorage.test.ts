@@ -1,0 +1,151 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { androidStore } from '../../../tests/support/androidStore';
+import { NOW } from '../../../tests/support/homes';
+import { toJson } from '../../domain/format';
+import { NEW_HOME } from '../../domain/snapshot';
+import { newId } from '../ids';
+import { createKeyValueStorage, MAIN_KEY } from './keyValueStorage';
+import { ChangedElsewhere, DamagedData } from './storage';
+
+/** Each post is 30 to 40 KB. */
+const homeWith = (count, letter = '가') => ({
+  ...NEW_HOME,
+  posts: Array.from({ length: count }, (_, n) => ({
+    id: `p${n}`,
+    title: 'T',
+    bodyHtml: letter.repeat(10_000),
+    tag: null,
+    createdAt: NOW,
+    updatedAt: NOW,
+  })),
+});
+
+const storageOn = (store, options = {}) =>
+  createKeyValueStorage(store, { capacity: 16_000_000, shared: false, newId, ...options });
+
+async function opened(home, options = {}, store = androidStore()) {
+  const storage = storageOn(store, options);
+  await storage.load();
+  if (home) await storage.save(home);
+  return { store, storage };
+}
+
+const restart = ({ rows }) => storageOn(androidStore(rows)).load();
+
+it('makes version 4 UUIDs', () =>
+  expect(newId()).toMatch(/^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/));
+
+it('writes a small home as one padded JSON string under one key', async () => {
+  const { store } = await opened(NEW_HOME);
+  expect([...store.rows.keys()]).toEqual([MAIN_KEY]);
+  expect(JSON.parse(store.rows.get(MAIN_KEY))).toEqual({ version: 1, ...NEW_HOME });
+  expect(store.rows.get(MAIN_KEY).length).toBeGreaterThan(1024);
+});
+
+it.each(['가', '🧦'])(
+  'writes a large home of %s in parts that can be read back, and removes them again',
+  async (letter) => {
+    const { store, storage } = await opened(homeWith(100, letter));
+    expect(Math.max(...[...store.rows.values()].map((text) => Buffer.byteLength(text)))).toBeLessThanOrEqual(500_000);
+    expect(await restart(store)).toEqual(homeWith(100, letter));
+    await storage.save(NEW_HOME);
+    expect([...store.rows.keys()]).toEqual([MAIN_KEY]);
+  },
+);
+
+it('holds wholly the old or wholly the new data wherever a save is stopped', async () => {
+  const size = fc.integer({ min: 0, max: 60 });
+  await fc.assert(
+    fc.asyncProperty(fc.option(size), size, fc.constantFrom('가', '🧦'), async (oldSize, newSize, letter) => {
+      const [old, next] = [oldSize === null ? null : homeWith(oldSize, '나'), homeWith(newSize, letter)];
+      const outcomes = new Set();
+      for (let steps = 0, finished = false; !finished; steps++) {
+        // Room for two generations and no more, so that parts left behind would show.
+        const { store, storage } = await opened(old, {}, androidStore(new Map(), 4_900_000));
+        store.stepsLeft = steps;
+        const saved = await storage.save(next).then(
+          () => true,
+          () => false,
+        );
+        finished = store.stepsLeft >= 0;
+        outcomes.add(saved);
+
+        const again = storageOn(androidStore(store.rows, 4_900_000));
+        const loaded = await again.load();
+        expect(JSON.stringify(loaded) === JSON.stringify(saved ? next : old)).toBe(true);
+        await again.save(next);
+      }
+      expect(outcomes.size).toBe(2);
+    }),
+    {
+      seed: 1,
+      numRuns: 10,
+      examples: [
+        [29, 31, '가'],
+        [31, 29, '가'],
+        [60, 60, '🧦'],
+        [1, 2, '가'],
+        [null, 40, '가'],
+      ],
+    },
+  );
+});
+
+it('puts the cache right after a failed write on iOS', async () => {
+  const { store, storage } = await opened(NEW_HOME);
+  const write = store.setItem;
+  store.setItem = (key, value) => write(key, value).then(() => Promise.reject(new Error('cached but not written')));
+  await expect(storage.save(homeWith(1))).rejects.toThrow('cached but not written');
+  expect(await restart(store)).toEqual(NEW_HOME);
+});
+
+describe('capacity', () => {
+  it('holds 16 MB twice over and refuses more', async () => {
+    const { store, storage } = await opened(homeWith(529));
+    await storage.save(homeWith(530));
+    await expect(storage.save(homeWith(533))).rejects.toThrow('the app holds up to 16 MB');
+    expect((await restart(store)).posts).toHaveLength(530);
+  });
+
+  it('always lets data shrink', async () => {
+    const { store } = await opened(homeWith(10));
+    const { storage } = await opened(null, { capacity: 100_000 }, store);
+    await storage.save(homeWith(9));
+    expect((await restart(store)).posts).toHaveLength(9);
+  });
+});
+
+describe('a bad load', () => {
+  it('is not a fresh install, and nor is a null that follows it', async () => {
+    const store = androidStore();
+    const storage = storageOn(store);
+    store.stepsLeft = 0;
+    await expect(storage.load()).rejects.toThrow('stopped');
+    store.stepsLeft = Infinity;
+    await expect(storage.load()).rejects.toThrow('could not be found again');
+    await expect(storage.load()).rejects.toThrow('could not be found again');
+  });
+
+  it.each(['', '{"version":1,"spa', '{"parts":[1', '{"version":2}'])('hands over the raw text of %j', async (raw) => {
+    const error = await restart({ rows: new Map([[MAIN_KEY, raw]]) }).catch((problem) => problem);
+    expect(error).toBeInstanceOf(DamagedData);
+    expect(error.raw).toBe(raw);
+  });
+
+  it('hands over the parts that are left when one is missing', async () => {
+    const { store } = await opened(homeWith(40));
+    store.rows.delete(JSON.parse(store.rows.get(MAIN_KEY)).parts.at(-1));
+    const error = await restart(store).catch((problem) => problem);
+    expect(error.message).toBe('A part of the stored data is missing.');
+    expect(error.raw).toBe(toJson(homeWith(40)).slice(0, 332_000));
+  });
+});
+
+it('does not overwrite what another tab has saved', async () => {
+  const { store, storage } = await opened(NEW_HOME, { shared: true });
+  await opened(homeWith(40), { shared: true }, store);
+  await expect(storage.save(homeWith(1))).rejects.toBeInstanceOf(ChangedElsewhere);
+  expect((await restart(store)).posts).toHaveLength(40);
+});

@@ -1,0 +1,172 @@
+import fc from 'fast-check';
+import { expect, it, vi } from 'vitest';
+
+import { filled, homeOf, item, planFields } from '../../../tests/support/homes';
+import { memoryStorage } from '../../../tests/support/memoryStorage';
+import { fromFile, toJson } from '../../domain/format';
+import { newId } from '../../services/ids';
+import { currentHome, openHome } from '../home';
+import { useNotices } from '../notices';
+import * as categories from './categories';
+import * as checklists from './checklists';
+import * as items from './items';
+import * as plans from './plans';
+import * as posts from './posts';
+import * as quickSearches from './quickSearches';
+import * as spaces from './spaces';
+import { eraseHome, replaceHome } from './wholeHome';
+
+vi.mock('../../services/files', () => ({ removeExports() {}, removePickedCopies() {} }));
+vi.mock('../../services/pickedFile', () => ({}));
+
+const START = homeOf([
+  { name: 'Pegs', space: 'Storage', container: 'Tub', category: 'Household' },
+  { name: 'Hose', space: 'Veranda', container: 'TUB' },
+  { name: 'Keys', space: 'Entrance' },
+]);
+
+const ACTIONS = {
+  ...categories,
+  ...checklists,
+  ...items,
+  ...plans,
+  ...posts,
+  ...quickSearches,
+  ...spaces,
+  eraseHome,
+  replaceHome,
+};
+
+/** The arguments of each action, from `any(collection)`, which gives a record of it (now and then a stale one). */
+const argumentsFor = ({ any, id, idOrNew, ids, text, flag, place }) => ({
+  saveCategory: () => [idOrNew('categories'), filled({ name: text, color: '#123456' })],
+  deleteCategory: () => [any('categories')],
+  saveChecklist: () => [idOrNew('checklists'), filled({ name: text, categoryId: id('categories') }), [text]],
+  deleteChecklist: () => [any('checklists')],
+  resetChecklist: () => [id('checklists')],
+  addTask: () => [id('checklists'), text],
+  tickTask: () => [id('checklistItems'), flag],
+  renameTask: () => [id('checklistItems'), text],
+  reorderTasks: () => [ids('checklistItems')],
+  deleteTask: () => [any('checklistItems')],
+  saveItem: () => [idOrNew('items'), filled(item(text, '', { ...place(), categoryId: id('categories'), memo: text }))],
+  addItems: () => [[{ id: newId(), name: text, quantity: 2, categoryId: id('categories') }], place()],
+  moveItems: () => [ids('items'), place()],
+  categorizeItems: () => [new Map([[id('items'), id('categories')]])],
+  flagItems: () => [ids('items'), flag],
+  deleteItems: () => [ids('items')],
+  savePlan: () => [
+    idOrNew('plans'),
+    filled(planFields({ title: text, repeat: 'monthly', spaceId: id('spaces'), categoryId: id('categories') })),
+    [text],
+  ],
+  addPlanTask: () => [id('plans'), text],
+  markPlanDone: () => [any('plans')],
+  deletePlan: () => [any('plans')],
+  savePost: () => [idOrNew('posts'), filled({ title: text, tag: text, bodyHtml: text })],
+  deletePost: () => [any('posts')],
+  addQuickSearch: () => [{ query: text, spaceId: flag ? id('spaces') : null }],
+  removeQuickSearch: () => [any('quickSearches')],
+  addStarterSpaces: () => [],
+  saveSpace: () => [idOrNew('spaces'), filled({ name: text, icon: 'sofa', width: 1 })],
+  resizeSpace: () => [id('spaces'), 2],
+  reorderSpaces: () => [ids('spaces')],
+  deleteSpace: () => [any('spaces'), flag ? 'delete' : { moveTo: id('spaces') }],
+  addContainer: () => [{ id: newId(), spaceId: id('spaces'), name: text }],
+  renameContainer: () => [id('containers'), text],
+  moveContainer: () => [any('containers'), any('spaces'), flag],
+  deleteContainer: () => [any('containers')],
+  eraseHome: () => [],
+  replaceHome: () => [START],
+});
+
+function perform({ action, picks, text, flag }, offers) {
+  const home = currentHome();
+  let turn = 0;
+  const pick = (list) => list[picks[turn++ % picks.length] % (list.length + 1)];
+  if (action === 'undo') return pick(offers)?.undo();
+  const any = (name) => pick(home[name]) ?? home[name][0] ?? { id: 'gone', name: 'Gone', repeat: 'none' };
+  const id = (name) => any(name).id;
+  const tools = {
+    any,
+    id,
+    text,
+    flag,
+    idOrNew: (name) => pick(home[name])?.id ?? newId(),
+    ids: (name) => [id(name), id(name)],
+    place: () =>
+      pick(home.containers.map((box) => ({ spaceId: box.spaceId, containerId: box.id }))) ?? {
+        spaceId: id('spaces'),
+        containerId: id('containers'),
+      },
+  };
+  return ACTIONS[action](...argumentsFor(tools)[action]());
+}
+
+/** Checked without the app's own code for it. */
+function danglingLinks(home) {
+  const targets = {
+    spaceId: 'spaces',
+    containerId: 'containers',
+    categoryId: 'categories',
+    planId: 'plans',
+    checklistId: 'checklists',
+  };
+  return Object.values(home)
+    .flat()
+    .filter((record) =>
+      Object.entries(targets).some(
+        ([field, list]) =>
+          record[field] &&
+          !home[list].some(
+            (target) => target.id === record[field] && (field !== 'containerId' || target.spaceId === record.spaceId),
+          ),
+      ),
+    );
+}
+
+const step = fc.record({
+  action: fc.oneof(
+    { weight: 6, arbitrary: fc.constantFrom(...Object.keys(ACTIONS)) },
+    { weight: 1, arbitrary: fc.constant('undo') },
+  ),
+  picks: fc.array(fc.nat(50), { minLength: 4, maxLength: 4 }),
+  text: fc.oneof(
+    fc.constantFrom('Tub', 'tub ', 'Storage', 'Box', '<b>a</b> < b', 'half \ud83e pair', ''),
+    fc.string({ unit: 'binary' }),
+  ),
+  flag: fc.boolean(),
+  fails: fc.constantFrom(false, false, false, true),
+  waits: fc.boolean(),
+});
+
+it('has arguments for every action', () =>
+  expect(Object.keys(argumentsFor({})).sort()).toEqual(Object.keys(ACTIONS).sort()));
+
+it('stays whole, stored and exportable through any actions, undos and failed writes', async () => {
+  let writes = 0;
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 60, size: 'max' }), async (steps) => {
+      const storage = memoryStorage(START);
+      await openHome(storage);
+      // Every offer is kept, so that undo is also tried long after its change.
+      const offers = [];
+      const stop = useNotices.subscribe(({ offer }) => offer && !offers.includes(offer) && offers.push(offer));
+      const running = [];
+      for (const each of steps) {
+        storage.failures.push(each.fails);
+        running.push(perform(each, offers));
+        if (each.waits) await Promise.all(running);
+        expect(danglingLinks(currentHome())).toEqual([]);
+      }
+      await Promise.all(running);
+      stop();
+      writes += storage.writes;
+
+      expect(await storage.load()).toEqual(currentHome());
+      expect(fromFile(Buffer.from(toJson(currentHome(), 2)))).toEqual(currentHome());
+    }),
+    { seed: 1, numRuns: 400 },
+  );
+  expect(writes).toBeGreaterThan(4000);
+});
