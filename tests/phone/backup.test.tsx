@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { disk } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { toJson } from '../../src/domain/format';
+import { homeOf } from '../support/homes';
+import { openApp, press, stored, type } from './app';
+
+const HOME = homeOf(['손톱깎이']);
+
+function nextPickIs(content) {
+  const uri = 'cache/DocumentPicker/copy';
+  disk.set(uri, content);
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri, mimeType: 'application/octet-stream' }] });
+}
+
+beforeEach(async () => {
+  disk.clear();
+  await openApp(HOME);
+  await press('More', 'Backup');
+});
+
+it('shares a dated file once it is written, claims nothing, and erases it with the data', async () => {
+  let shared;
+  shareAsync.mockImplementationOnce((uri) => (shared = [uri, disk.get(uri)]));
+  await press('Export backup');
+  expect(shared).toEqual([
+    expect.stringMatching(/^cache\/exports\/home-organizer-backup-[\d-]{10}\.json$/),
+    toJson(HOME, 2),
+  ]);
+  expect(screen.queryByTestId('toast')).toBeNull();
+
+  disk.set('cache/DocumentPicker/left-behind', '');
+  await press('Back', 'Erase all data');
+  type('Type DELETE to confirm', 'DELETE');
+  await press('Erase everything');
+  expect([disk.size, (await stored()).items]).toEqual([0, []]);
+});
+
+it('imports a file of any type with a BOM, and removes the picker’s copy', async () => {
+  nextPickIs(`\ufeff${toJson(homeOf(['雨伞']))}`);
+  await press('Import backup', 'Replace data');
+  expect([disk.size, (await stored()).items[0].name]).toEqual([0, '雨伞']);
+});
+
+it('refuses an oversized file by its size, without reading it', async () => {
+  const toString = jest.fn();
+  nextPickIs({ length: 32_000_001, toString });
+  await press('Import backup');
+  expect(screen.getByText(/A backup can be at most 32 MB/)).toBeOnTheScreen();
+  expect([toString.mock.calls.length, disk.size]).toEqual([0, 0]);
+});
+
+it('says so when sharing fails', async () => {
+  shareAsync.mockRejectedValueOnce(new Error('no share sheet'));
+  await press('Export backup');
+  expect(screen.getByText(/Couldn’t export/)).toBeOnTheScreen();
+});

@@ -1,0 +1,101 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  BackHandler,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+} from 'react-native';
+
+import { ItemBadges } from '../../src/components/items/ItemRow';
+import { flagItems } from '../../src/store/actions/items';
+import { homeOf } from '../support/homes';
+import { openApp, press, settle, type } from './app';
+
+const HOME = homeOf(['Cup', 'Lamp', 'Vase']);
+
+it('keeps a form clear of the status bar, the home bar and the keyboard', async () => {
+  await openApp(HOME);
+  await press('Room, 3 items', '+ Item');
+  const frame = screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1);
+  const [host] = frame.findAllByType('View');
+  expect(host.props.children[0].props.style).toContainEqual({ paddingTop: 47 });
+  expect(host.props.children.at(-1).props.style).toEqual({ height: 34 });
+
+  fireEvent(host, 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } });
+  const event = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 544, height: 300 } }));
+  await settle();
+  expect(host).toHaveStyle({ paddingBottom: 300 - 34 });
+});
+
+it('announces errors and toasts', async () => {
+  await openApp(HOME);
+  await press('Room, 3 items', '+ Item', 'Save');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Name is required');
+  type('Name', 'Mug');
+  await press('Save');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Saved “Mug”');
+});
+
+it('asks before the system’s back closes a sheet with typed text', async () => {
+  await openApp(HOME);
+  await press('Room, 3 items', '+ Container');
+  type('Name', 'Crate');
+  act(() => void screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('Crate')).toBeOnTheScreen();
+  await press('Close', 'Discard');
+});
+
+it('refreshes today on return to the app', async () => {
+  jest.setSystemTime(new Date(2027, 0, 6, 12));
+  await openApp();
+  AppState.addEventListener.mockClear();
+  await press('Calendar');
+  jest.setSystemTime(new Date(2027, 0, 8, 12));
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(screen.getByLabelText(/January 8, 2027, today/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['a space', () => press('Room, 3 items')],
+  [
+    'search results',
+    () => press('Search').then(() => fireEvent.changeText(screen.getByTestId('search-input'), 'room')),
+  ],
+])('redraws only the edited row of %s', async (_, open) => {
+  await openApp(HOME);
+  await open();
+  await settle();
+  // A row that redraws gives its badges a new props object.
+  const drawn = () => screen.UNSAFE_getAllByType(ItemBadges).map(({ props }) => props);
+  const before = drawn();
+  await act(() => flagItems(['item-1'], true));
+  expect(drawn().map((props, at) => props !== before[at])).toEqual([false, true, false]);
+});
+
+if (Platform.OS === 'android') {
+  it('lets the back button end editing and selecting, and asks before it leaves a changed form', async () => {
+    const handlers = [];
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+      handlers.unshift(handler);
+      return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+    });
+    const back = () => (act(() => void handlers.some((handler) => handler())), settle());
+
+    await openApp(HOME);
+    await press('Edit');
+    await back();
+    await press('Room, 3 items', 'Select');
+    await back();
+    await press('+ Item');
+    type('Name', 'Mug');
+    await back();
+    await press('Discard');
+    await back();
+    expect(screen.getByLabelText('Room, 3 items')).toBeOnTheScreen();
+  });
+}
