@@ -1,0 +1,19 @@
+import { chromium, type Browser } from '@playwright/test';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import sirv from 'sirv';
+
+import { launchOptions } from './chromium';
+
+/** Serves `dist/` on this machine and opens a browser for as long as `use` runs. */
+export async function withBuild(use: (browser: Browser, baseURL: string) => Promise<void>): Promise<void> {
+  const server = createServer(sirv('dist'));
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const browser = await chromium.launch(launchOptions());
+  try {
+    await use(browser, `http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+  } finally {
+    await browser.close();
+    server.close();
+  }
+}
