@@ -1,24 +1,20 @@
-import { z } from 'zod/v3';
+import { datetimeRegex, z } from 'zod/v3';
 
 import { cleanHtml, visibleLength } from './html';
 import { LIMITS } from './limits';
 import { Refusal, type FieldErrors } from './refusal';
-import { formatNumber, lengthOf } from './text';
+import { formatNumber } from './text';
 
 const VISIBLE = /[^\s\u200b-\u200d\u2060]/;
 
 const tooLong = (label: string, limit: number) => `${label} must be ${formatNumber(limit)} characters or fewer`;
-const fits = (value: string, limit: number) => value.length <= limit || lengthOf(value) <= limit;
+// Checks are patterns where they can be: a start reads every record, and zod's refinements are several times slower.
+const atMost = (limit: number) => new RegExp(`^[\\s\\S]{0,${limit}}$`, 'u');
 
-const optionalText = (label: string, limit: number) =>
-  z.string().refine((value) => fits(value, limit), tooLong(label, limit));
+const optionalText = (label: string, limit: number) => z.string().regex(atMost(limit), tooLong(label, limit));
 
 const requiredText = (label: string, limit: number) =>
-  z
-    .string()
-    .trim()
-    .regex(VISIBLE, `${label} is required`)
-    .refine((value) => fits(value, limit), tooLong(label, limit));
+  z.string().trim().regex(VISIBLE, `${label} is required`).regex(atMost(limit), tooLong(label, limit));
 
 const orNull = <T extends z.ZodTypeAny>(schema: T) => schema.nullable().default(null);
 
@@ -26,7 +22,7 @@ const id = z.string().min(1, 'Its id is empty');
 const link = orNull(z.string().min(1, 'One of its links is empty'));
 const spaceId = z.string().min(1, 'Space is required');
 const order = z.number().int('Order must be a whole number');
-const instant = z.string().datetime({ offset: true, message: 'Its timestamp is not a real date and time' });
+const instant = z.string().regex(datetimeRegex({ offset: true }), 'Its timestamp is not a real date and time');
 
 const QUANTITY = `Quantity must be a whole number from 1 to ${LIMITS.quantity}`;
 

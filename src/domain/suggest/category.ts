@@ -3,14 +3,13 @@ import { perObject } from '../memo';
 import type { Item } from '../records';
 import { groupBy, type Snapshot } from '../snapshot';
 import { guessBuiltIn, mainNoun } from './everydayWords';
-import { sameThings } from './ownItems';
+import { itemsMaybeNamed, sameThings } from './ownItems';
 
 /** Names of one kind share their main noun and its sense: "Red pen" and "Blue pen", but not two sorts of "case". */
-const kindOf = (name: string) => `${guessBuiltIn(name)}/${mainNoun(name) ?? name}`;
+const kindOf = (name: string) => `${guessBuiltIn(name)}/${mainNoun(name)}`;
 
 const kindOfItem = perObject((item: Item) => kindOf(item.name));
 const hasCategory = ({ categoryId }: Item) => categoryId !== null;
-const sortedByKind = perObject((items: readonly Item[]) => groupBy(items.filter(hasCategory), kindOfItem));
 const byContainer = perObject((items: readonly Item[]) => groupBy(items, ({ containerId }) => containerId));
 
 /** The category of at least three quarters of the items. */
@@ -29,8 +28,10 @@ export function suggestCategory(
   const earlier = sameThings(items, name).filter(hasCategory);
   if (earlier.length > 0) return earlier.reduce((a, b) => (b.updatedAt >= a.updatedAt ? b : a)).categoryId;
 
-  const ofKind = sortedByKind(items).get(kindOf(name));
-  const learned = ofKind && shared(ofKind);
+  const noun = mainNoun(name);
+  const kind = kindOf(name);
+  const learned =
+    noun && shared(itemsMaybeNamed(items, noun).filter((item) => hasCategory(item) && kindOfItem(item) === kind));
   if (learned) return learned;
 
   const guess = guessBuiltIn(name);

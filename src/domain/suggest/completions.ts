@@ -10,16 +10,17 @@ type Names = readonly { name: string }[];
 
 const everyday: Names = EVERYDAY_NAMES.map((name) => ({ name }));
 
-/** Distinct names by their folded form. */
-const distinct = perObject((records: Names) => [
-  ...new Map(records.map((record) => [foldedName(record), record.name])),
-]);
+const foldedNames = perObject((records: Names) => records.map(foldedName));
 
+/** The shortest distinct names that start with the text, then those with a later word that does. */
 function completing(records: Names, typed: string) {
   const laterWord = ` ${typed}`;
-  const fitting = distinct(records).filter(([name]) => name.startsWith(typed) || name.includes(laterWord));
+  const fitting = new Map<string, string>();
+  foldedNames(records).forEach((name, at) => {
+    if (name.startsWith(typed) || name.includes(laterWord)) fitting.set(name, records[at]?.name ?? name);
+  });
   const rank = (name: string) => name.length + (name.startsWith(typed) ? 0 : 1000);
-  return fitting.sort(([a], [b]) => rank(a) - rank(b)).slice(0, MOST + 1);
+  return [...fitting].sort(([a], [b]) => rank(a) - rank(b)).slice(0, MOST + 1);
 }
 
 /** Names that complete what was typed: the user's own, then everyday ones. */
