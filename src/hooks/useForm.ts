@@ -10,39 +10,38 @@ export function useForm<T extends object>(initial: T, recordId?: string) {
   const [{ id, from }, setStart] = useState(() => ({ id: recordId ?? newId(), from: initial }));
   const [values, setValues] = useState(from);
   const [errors, setErrors] = useState<FieldErrors>({});
+  // A phone can deliver an autocorrection and the return key together, with no render between them.
+  const latest = useRef(from);
   // Held from a submit until it fails or the form restarts, so a double tap saves once.
-  const locked = useRef(false);
+  const submitted = useRef<T | null>(null);
+
+  function change(fields: Partial<T>): void {
+    setValues((latest.current = { ...latest.current, ...fields }));
+    setErrors({});
+  }
 
   return {
     id,
     values,
     errors,
     dirty: differs(from, values),
-
-    change(fields: Partial<T>): void {
-      setValues((current) => ({ ...current, ...fields }));
-      setErrors({});
-    },
+    change,
 
     async submit(save: (edit: Edit<T>) => Promise<Outcome>, onSaved: () => void): Promise<void> {
-      if (locked.current) return;
-      locked.current = true;
-      const outcome = await save({ from, to: values });
+      if (submitted.current) return;
+      submitted.current = latest.current;
+      const outcome = await save({ from, to: latest.current });
       if (outcome.ok) return onSaved();
-      locked.current = false;
+      submitted.current = null;
       setErrors(outcome.errors ?? {});
     },
 
     /** Starts on the next record. What was typed into `field` while the last one was being written is kept. */
     restart(next: T, field: keyof T): void {
-      const saved = String(values[field]);
+      const [saved, typed] = [String(submitted.current?.[field]), String(latest.current[field])];
       setStart({ id: newId(), from: next });
-      setValues((current) => {
-        const typed = String(current[field]);
-        return { ...next, [field]: typed.startsWith(saved) ? typed.slice(saved.length) : typed };
-      });
-      setErrors({});
-      locked.current = false;
+      change({ ...next, [field]: typed.startsWith(saved) ? typed.slice(saved.length) : typed });
+      submitted.current = null;
     },
   };
 }

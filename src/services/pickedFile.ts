@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { MEGABYTE } from '../domain/limits';
 import { Refusal } from '../domain/refusal';
@@ -10,8 +11,13 @@ const LARGEST_FILE = 2 * CAPACITY;
 
 /** The bytes of a file that the user picks, or null if they cancel. */
 export async function pickFile(): Promise<Uint8Array | null> {
-  // Any type, because Android may not know that a .json file is JSON.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true, base64: false });
+  // Any type, because Android may not know that a .json file is JSON. Android also reads the file in place, since
+  // Expo Go would put the copy where the app may not read it.
+  const { assets } = await getDocumentAsync({
+    type: '*/*',
+    copyToCacheDirectory: Platform.OS !== 'android',
+    base64: false,
+  });
   if (!assets?.[0]) return null;
   try {
     const file = openPicked(assets[0]);

@@ -2,17 +2,23 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { disk } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { toJson } from '../../src/domain/format';
 import { homeOf } from '../support/homes';
 import { openApp, press, stored, type } from './app';
 
+const cached = () => [...disk.keys()].filter((path) => path.startsWith('cache')).length;
+
 const HOME = homeOf(['손톱깎이']);
 
 function nextPickIs(content) {
-  const uri = 'cache/DocumentPicker/copy';
-  disk.set(uri, content);
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri, mimeType: 'application/octet-stream' }] });
+  getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
+    expect(copyToCacheDirectory).toBe(Platform.OS === 'ios');
+    const uri = copyToCacheDirectory ? 'cache/DocumentPicker/copy' : 'content://downloads/1';
+    disk.set(uri, content);
+    return { assets: [{ uri, mimeType: 'application/octet-stream' }] };
+  });
 }
 
 beforeEach(async () => {
@@ -35,13 +41,13 @@ it('shares a dated file once it is written, claims nothing, and erases it with t
   await press('Back', 'Erase all data');
   type('Type DELETE to confirm', 'DELETE');
   await press('Erase everything');
-  expect([disk.size, (await stored()).items]).toEqual([0, []]);
+  expect([cached(), (await stored()).items]).toEqual([0, []]);
 });
 
 it('imports a file of any type with a BOM, and removes the picker’s copy', async () => {
   nextPickIs(`\ufeff${toJson(homeOf(['雨伞']))}`);
   await press('Import backup', 'Replace data');
-  expect([disk.size, (await stored()).items[0].name]).toEqual([0, '雨伞']);
+  expect([cached(), (await stored()).items[0].name]).toEqual([0, '雨伞']);
 });
 
 it('refuses an oversized file by its size, without reading it', async () => {
@@ -49,7 +55,7 @@ it('refuses an oversized file by its size, without reading it', async () => {
   nextPickIs({ length: 32_000_001, toString });
   await press('Import backup');
   expect(screen.getByText(/A backup can be at most 32 MB/)).toBeOnTheScreen();
-  expect([toString.mock.calls.length, disk.size]).toEqual([0, 0]);
+  expect([toString.mock.calls.length, cached()]).toEqual([0, 0]);
 });
 
 it('says so when sharing fails', async () => {

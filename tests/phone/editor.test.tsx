@@ -48,3 +48,13 @@ it('keeps the body when saved before the editor has loaded', async () => {
   await press('Save');
   expect((await stored()).posts).toMatchObject([{ title: 'New rule', bodyHtml: '<b>Old</b>' }]);
 });
+
+it('comes back with the latest text after the system ends the editor’s process', () => {
+  act(() => webView().props.onLoad());
+  answer('CONTENT_CHANGE', 'Half written');
+  const dead = webView().instance;
+  act(() => webView().props.onContentProcessDidTerminate());
+  act(() => webView().props.onLoad());
+  expect(webView().instance).not.toBe(dead);
+  expect(sent()).toContainEqual({ type: 'content', name: 'setHtml', data: 'Half written' });
+});

@@ -12,7 +12,7 @@ import {
 import { ItemBadges } from '../../src/components/items/ItemRow';
 import { flagItems } from '../../src/store/actions/items';
 import { homeOf } from '../support/homes';
-import { openApp, press, settle, type } from './app';
+import { openApp, press, settle, stored, type } from './app';
 
 const HOME = homeOf(['Cup', 'Lamp', 'Vase']);
 
@@ -29,6 +29,17 @@ it('keeps a form clear of the status bar, the home bar and the keyboard', async 
   act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 544, height: 300 } }));
   await settle();
   expect(host).toHaveStyle({ paddingBottom: 300 - 34 });
+});
+
+it('saves the autocorrected name when the correction and the return key arrive together', async () => {
+  await openApp(HOME);
+  await press('Room, 3 items', '+ Item');
+  type('Name', 'Scisors');
+  const { onChangeText, onSubmitEditing } = screen.getByLabelText('Name').props;
+  act(() => void [onChangeText('Scissors'), onSubmitEditing()]);
+  await settle();
+  expect((await stored()).items.at(-1).name).toBe('Scissors');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });
 
 it('announces errors and toasts', async () => {

@@ -1,7 +1,8 @@
-import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { createHTML, RichEditor as Pell } from 'react-native-pell-rich-editor';
 
+import { cleanHtml } from '../../../domain/html';
 import { colors } from '../../../theme/colors';
 import { EDITOR_HEIGHT, type EditorProps } from './editorTypes';
 
@@ -12,33 +13,51 @@ const PAGE = {
   html: createHTML({
     color: colors.text,
     backgroundColor: 'transparent',
+    // Android's web view follows the system's text size by itself.
+    contentCSSText: `font-size: ${16 * (Platform.OS === 'ios' ? PixelRatio.getFontScale() : 1)}px;`,
     pasteAsPlainText: true,
     useContainer: false,
     autoCapitalize: 'sentences',
   }).replace('<head>', `<head><meta http-equiv="Content-Security-Policy" content="${POLICY}">`),
 };
 
+/** The page's own text box is what a screen reader meets. */
+const naming = (label: string) =>
+  `Object.entries(${JSON.stringify({ role: 'textbox', 'aria-multiline': 'true', 'aria-label': label })})` +
+  `.forEach(([name, value]) => document.getElementById('content').setAttribute(name, value)); true;`;
+
 export function RichEditor({ ref, label, initialHtml, onChange, onFocus, onBlur }: EditorProps) {
   const pell = useRef<Pell>(null);
   const loaded = useRef(false);
+  const latest = useRef(initialHtml);
+  const [page, setPage] = useState({ key: 0, html: initialHtml });
 
   useImperativeHandle(ref, () => ({
     format: (format) => pell.current?.sendAction(format, 'result'),
     // Until the page has loaded it cannot answer, and cannot have been typed in.
-    read: async () => (loaded.current && pell.current ? pell.current.getContentHtml() : initialHtml),
+    read: async () => (loaded.current && pell.current ? pell.current.getContentHtml() : latest.current),
   }));
+
+  /** A phone short of memory may end the page's process while the app is in the background. */
+  function restart() {
+    loaded.current = false;
+    setPage(({ key }) => ({ key: key + 1, html: cleanHtml(latest.current) }));
+  }
 
   return (
     <View style={styles.frame}>
       <Pell
         {...PAGE}
+        key={page.key}
         ref={pell}
-        aria-label={label}
         useContainer={false}
         scrollEnabled
-        initialContentHTML={initialHtml}
+        injectedJavaScript={naming(label)}
+        initialContentHTML={page.html}
         editorInitializedCallback={() => (loaded.current = true)}
-        onChange={onChange}
+        onContentProcessDidTerminate={restart}
+        onRenderProcessGone={restart}
+        onChange={(html) => onChange((latest.current = html))}
         onFocus={onFocus}
         onBlur={onBlur}
       />

@@ -37,12 +37,18 @@ export function useItemForm(params: { itemId: string } | Place) {
   }
   const fields = resolve(form.values);
 
+  // The first suggestion reads every name in the home. That is done while the keyboard rises, not on the first key.
+  useEffect(() => {
+    const timer = item ? undefined : setTimeout(() => suggestCategory(currentHome(), 'warm up', null), 100);
+    return () => clearTimeout(timer);
+  }, [item]);
+
   const lastSaved = useRef<string | null>(null);
   useEffect(() => () => void (lastSaved.current && spotlight([lastSaved.current])), []);
 
   const save = (onSaved: () => void) =>
     form.submit(
-      ({ from }) => saveItem(form.id, { from: resolve(from), to: fields }),
+      ({ from, to }) => saveItem(form.id, { from: resolve(from), to: resolve(to) }),
       () => {
         lastSaved.current = form.id;
         onSaved();
