@@ -1,3 +1,6 @@
+import { parseISO } from 'date-fns/parseISO';
+
+import { perObject } from './memo';
 import type { Post } from './records';
 import { edited, find, put, type Change, type Edit } from './snapshot';
 
@@ -12,5 +15,6 @@ export const savePost =
     return put(home, 'posts', { ...fields, id, tag, createdAt: current?.createdAt ?? now, updatedAt: now });
   };
 
-export const newestFirst = (posts: readonly Post[]) =>
-  [...posts].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+const createdTime = perObject((post: Post) => parseISO(post.createdAt).getTime());
+
+export const newestFirst = (posts: readonly Post[]) => [...posts].sort((a, b) => createdTime(b) - createdTime(a));

@@ -22,7 +22,12 @@ const id = z.string().min(1, 'Its id is empty');
 const link = orNull(z.string().min(1, 'One of its links is empty'));
 const spaceId = z.string().min(1, 'Space is required');
 const order = z.number().int('Order must be a whole number');
-const instant = z.string().regex(datetimeRegex({ offset: true }), 'Its timestamp is not a real date and time');
+const instant = z
+  .string()
+  .regex(
+    datetimeRegex({ offset: true }),
+    'Its timestamp must be a real date and time, written like 2027-01-31T09:00:00Z',
+  );
 
 const QUANTITY = `Quantity must be a whole number from 1 to ${LIMITS.quantity}`;
 
@@ -64,7 +69,7 @@ export const SCHEMAS = {
     date: z
       .string()
       .min(1, 'Date is required')
-      .date('Date must be a real calendar day')
+      .date('Date must be a real calendar day, written YYYY-MM-DD')
       .refine((day) => day >= '1900', 'Date must be in 1900 or later'),
     time: orNull(z.string().regex(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'Time must be between 00:00 and 23:59')),
     repeat: z.enum(REPEATS, { message: 'Repeat must be none, weekly, monthly or yearly' }),

@@ -13,14 +13,14 @@ import { Touchable } from '../kit/Touchable';
 /** The snowflake and the quantity at the end of a row. */
 export function ItemBadges({ item }: { item: Item }) {
   return (
-    <>
+    <View style={styles.badges}>
       {item.seasonal && (
         <View role="img" aria-label="Seasonal">
           <Icon name="snowflake" size={18} />
         </View>
       )}
       {item.quantity > 1 && <Text variant="label" style={styles.quantity}>{`×${item.quantity}`}</Text>}
-    </>
+    </View>
   );
 }
 
@@ -64,10 +64,11 @@ export const ItemRow = memo(function ItemRow({ item, category, checked, highligh
 const styles = StyleSheet.create({
   row: { minHeight: 58, paddingVertical: spacing.sm, paddingLeft: spacing.page, overflow: 'hidden' },
   highlighted: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
+  badges: { alignItems: 'center' },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
   quantity: {
     paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
+    paddingVertical: 1,
     borderWidth: 1,
     borderRadius: radii.tile,
     borderColor: colors.separator,

@@ -63,7 +63,7 @@ export function ChipRow({ children, inset }: { children: ReactNode; inset?: bool
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', minHeight: TOUCH, maxWidth: 280 },
+  chip: { flexDirection: 'row', minHeight: TOUCH, maxWidth: 260 },
   pill: {
     position: 'absolute',
     top: 5,

@@ -12,6 +12,8 @@ import { EmptyState } from '../kit/EmptyState';
 import { Text } from '../kit/Text';
 import { useToastFloor } from './ToastHost';
 
+const LONG_TITLE = 22;
+
 export interface ScreenProps {
   title: string;
   subtitle?: string;
@@ -48,7 +50,12 @@ export function Screen({ title, subtitle, leading, actions, toolbar, footer, chi
             leading
           )}
           <View style={shapes.fill}>
-            <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+              role="heading"
+              numberOfLines={4}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
             {subtitle ? <Text variant="detail">{subtitle}</Text> : null}

@@ -10,6 +10,8 @@ import { COLUMN, radii, spacing } from '../../../theme/metrics';
 import { HOLD_MS, SpaceTile } from './SpaceTile';
 
 const COLUMNS = 4;
+/** Room for three lines of a name. */
+const TILE_HEIGHT = 122;
 const WALL = 3;
 const OUTER_WALL = 5;
 
@@ -52,7 +54,7 @@ export function FloorPlan({ spaces, items, ...tile }: Props) {
             space={space}
             count={itemsBySpace(items).get(space.id)?.length ?? 0}
             width={space.width * (cell + WALL) - WALL}
-            height={window.height < 640 ? 110 : 120}
+            height={Math.round(TILE_HEIGHT * Math.min(Math.max(1, window.fontScale), 1.15))}
           />
         ))}
       </Sortable.Flex>

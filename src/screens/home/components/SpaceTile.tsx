@@ -36,7 +36,7 @@ export const SpaceTile = memo(function SpaceTile({
 }: Props) {
   const faded = mapColor !== undefined && count === 0;
   // Sized so that "Refrigerator" fits a narrow tile on one line.
-  const fontSize = Math.min(15, Math.floor((width - 4) / 2.95) / 2);
+  const fontSize = Math.min(space.name.length > 20 ? 13 : 15, Math.floor((width - 4) / 2.95) / 2);
   return (
     <Touchable
       testID="space-tile"
