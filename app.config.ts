@@ -47,6 +47,8 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#F5A623' },
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
+  // Relative addresses let the web build be served from any folder.
+  experiments: process.env.WEB_EXPORT ? { baseUrl: '.' } : {},
   plugins: [['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: CREAM }]],
 };
 

@@ -7,5 +7,6 @@ const args = process.argv.slice(2);
 const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env };
 // Only a phone session needs the interactive terminal with its QR code.
 if (args[0] === 'export' || args.includes('--web')) env.EXPO_UNSTABLE_HEADLESS ??= '1';
+if (args[0] === 'export' && args.includes('web')) env.WEB_EXPORT = '1';
 
 process.exit(spawnSync(process.execPath, [cli, ...args], { env, stdio: 'inherit' }).status ?? 1);
