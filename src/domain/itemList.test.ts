@@ -37,7 +37,7 @@ it.each([
 ])('keeps %j whole', (line) => expect(read(line)).toEqual([[line, 1]]));
 
 it('drops blank lines and bare bullets, with any line ending', () => {
-  expect(read('A\r\n\r\n  \n-\nB\rC\n').map(([name]) => name)).toEqual(['A', 'B', 'C']);
+  expect(read('A\r\n\r\n  \n-\n---\nB\rC\n').map(([name]) => name)).toEqual(['A', 'B', 'C']);
 });
 
 it.each([

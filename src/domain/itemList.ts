@@ -13,6 +13,8 @@ export interface ListLine {
 
 const BULLET = /^(?:[-*+–—](?:\s+|$|(?=\p{L}))|[•◦▪▫‣⁃·●○■□☐☑✓✔]\ufe0f?\s*)/u;
 const LIST_NUMBER = /^(?:\(?\d{1,4}\)\s*|\d{1,4}\.(?:\s+|$|(?=\p{L})))/u;
+/** Nothing, or a line drawn across the list. */
+const RULE = /^[-–—_=*\s]*$/;
 const CHECKBOX = /^\[[ xX]?\]\s*/;
 const COLUMN = /^(.*\S) *\t\s*[x×]?(-?[\d０-９][\d０-９.,]*)$/i;
 const TIMES = /^(.*\S)(?:\s+[xｘ]|\s*×)([\d０-９]+)$/;
@@ -26,7 +28,7 @@ const lineSchema = SCHEMAS.items.pick({ name: true, quantity: true });
 
 function readLine(raw: string, line: number): ListLine[] {
   const text = raw.trim().replace(BULLET, '').replace(LIST_NUMBER, '').replace(CHECKBOX, '');
-  if (!text) return [];
+  if (RULE.test(text)) return [];
   const forms = SIZE.test(text) ? [COLUMN] : [COLUMN, TIMES, CAPITAL_TIMES, TIMES_APART];
   const match = forms.find((form) => form.test(text))?.exec(text);
   const fields = { name: (match?.[1] ?? text).replace(/\s+/g, ' '), quantity: readQuantity(match?.[2] ?? '1') };

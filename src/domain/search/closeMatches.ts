@@ -10,6 +10,7 @@ import { respellings, SLIP } from './spelling';
 const PERFECT = 255;
 const COST = { plural: 2, regrouped: 3, partOfWord: 2, elsewhere: SLIP - 1 };
 const MOST_WORDS = 8;
+const FILLERS = new Set('a an the my our some where is are in on of for with and'.split(' '));
 
 interface CloseMatches {
   items: Item[];
@@ -52,14 +53,25 @@ function splitUp(index: SearchIndex, text: string, cutsLeft = 3): string[] | und
   return undefined;
 }
 
-/** The typed words, the same with run-together words split, and the same with each neighbouring pair joined. */
+/** The typed words, and the same with run-together words split, without fillers, and with each pair joined. */
 function readingsOf(index: SearchIndex, words: readonly string[]): (readonly string[])[] {
   const split = words.flatMap((word) => (index.words.has(word) ? word : (splitUp(index, word) ?? word)));
   const paired = words.slice(1).map((word, at) => [...words.slice(0, at), words[at] + word, ...words.slice(at + 2)]);
-  return [words, ...(split.length > words.length ? [split] : []), ...paired];
+  const telling = words.filter((word) => !FILLERS.has(word));
+  return [words, ...[split, telling].filter(({ length }) => length !== words.length), ...paired];
 }
 
-/** Items that the query would find but for typos, plurals, punctuation, or words split or joined. Closest first. */
+/** The positions of items whose whole name is among the typed words: "Remote" for "tv remote". */
+function namedWithin(index: SearchIndex, typed: readonly string[]): number[] {
+  const said = new Set(typed.map(singular));
+  const terms = typed.flatMap((word) =>
+    [word, singular(word), pluralize.plural(word)].flatMap((form) => index.words.get(form) ?? []),
+  );
+  const candidates = new Set([...new Set(terms)].flatMap(({ inName }) => inName));
+  return [...candidates].filter((at) => wordsOf(index.names[at] ?? '').every((word) => said.has(singular(word))));
+}
+
+/** Items that the query would find but for typos, plurals, punctuation, extra words, or words split or joined. Closest first. */
 export function findCloseMatches(index: SearchIndex, queryWords: readonly string[]): CloseMatches {
   const typed = queryWords.flatMap(wordsOf);
   // One letter among symbols is close to everything, and so to nothing.
@@ -82,6 +94,7 @@ export function findCloseMatches(index: SearchIndex, queryWords: readonly string
       if (cost < (costs.get(at) ?? Infinity)) costs.set(at, cost);
     }
   }
+  if (costs.size === 0) for (const at of namedWithin(index, typed)) costs.set(at, 0);
   const nameLength = (at: number) => index.names[at]?.length ?? 0;
   const ranked = [...costs].sort(([a, costA], [b, costB]) => costA - costB || nameLength(a) - nameLength(b) || a - b);
   return { items: ranked.flatMap(([at]) => index.items[at] ?? []), words: [...matched] };

@@ -107,6 +107,8 @@ describe('close matches', () => {
     ['tooth brsh', 'Toothbrush'],
     ['toothbur', 'Toothbrush'],
     ['green, scarf', 'Scarf, wool, green'],
+    ['where is my scarf', 'Scarf, wool, green'],
+    ['tv remotes', 'Remote'],
     ['mgu', 'Green mug'],
     ['livingroom', 'Remote'],
     ['wardorbe', 'Scarf, wool, green'],
