@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ICON_FONT } from './src/components/kit/Icon';
+import { TapShield } from './src/components/kit/TapShield';
 import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
 import { SheetHost } from './src/components/sheets/SheetHost';
 import { RootStack } from './src/navigation/RootStack';
@@ -43,12 +44,13 @@ export function App() {
             </ErrorBoundary>
           )}
         </View>
+        <TapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, backgroundColor: colors.separator },
+  window: { flex: 1, overflow: 'hidden', backgroundColor: colors.separator },
   column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center', backgroundColor: colors.page },
 });

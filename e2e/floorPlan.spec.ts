@@ -90,3 +90,26 @@ for (const width of [320, 360]) {
       expect((await app.text(name).boundingBox()).height).toBeLessThan(20);
   });
 }
+
+test('one long press goes on into a drag, by finger and by mouse, and opens nothing', async ({ app, page }) => {
+  await app.open(sampleHome());
+  await drag(page, app.tile('Master bedroom'), app.tile('Living room'));
+  await expect.poll(async () => (await stored(page)).spaces[1].order).toBe(0);
+
+  await app.open(sampleHome());
+  for (const [from, to, order] of [
+    ['Master bedroom', 'Living room', 0],
+    ['Living room', 'Master bedroom', 1],
+  ]) {
+    await app.tile(from).hover();
+    const { x, y, width, height } = await app.tile(to).boundingBox();
+    await page.mouse.down();
+    await page.waitForTimeout(900);
+    await page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
+    await page.waitForTimeout(300);
+    await page.mouse.up();
+    await expect.poll(async () => (await stored(page)).spaces[1].order).toBe(order);
+    await page.waitForTimeout(600);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+});

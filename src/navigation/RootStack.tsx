@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { PostEditorScreen } from '../screens/board/PostEditorScreen';
@@ -12,6 +12,7 @@ import { colors } from '../theme/colors';
 import type { Routes } from './routes';
 import { STACK_OPTIONS } from './stackOptions';
 import { Tabs } from './Tabs';
+import { useBrowserBack } from './useBrowserBack';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -22,8 +23,10 @@ const THEME = {
 
 export function RootStack() {
   const readable = useHomeState(({ status }) => status === 'ready');
+  const navigation = useNavigationContainerRef<Routes>();
+  useBrowserBack(navigation);
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigation} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator {...STACK_OPTIONS}>
         {readable ? (
           <>

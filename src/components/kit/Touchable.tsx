@@ -1,18 +1,52 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { TOUCH } from '../../theme/metrics';
+import { shieldTap } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** For a button that stays chosen, such as a filter. */
   selected?: boolean;
+  /** For a button that is meant to be tapped in quick succession, such as a stepper. */
+  repeatable?: boolean;
 }
 
 /** Whatever can be tapped: a button by default, large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ style, selected, disabled, ...rest }: TouchableProps) {
+export function Touchable({
+  style,
+  role = 'button',
+  selected,
+  repeatable,
+  disabled,
+  onPress,
+  ...rest
+}: TouchableProps) {
+  const toggles = role !== 'button' || selected !== undefined;
+
+  function press(event: GestureResponderEvent) {
+    if (!toggles && !repeatable) shieldTap(event);
+    onPress?.(event);
+  }
+
+  /** A browser presses only buttons with the space bar. */
+  function onKeyDown(event: GestureResponderEvent & { key: string }) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress?.(event);
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      onPress={press}
+      {...(role !== 'button' && { onKeyDown })}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       disabled={disabled}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -33,8 +34,12 @@ function showTaskMenu(task: Task, tasks: readonly Task[]) {
   ]);
 }
 
-function NewTask({ onAdd }: Pick<Props, 'onAdd'>) {
-  const { values, errors, change, submit, restart } = useForm({ text: '' });
+/** Half-typed tasks by their list, so that leaving the screen does not lose one. */
+const drafts = new Map<string, string>();
+
+function NewTask({ ownerId, onAdd }: Omit<Props, 'tasks'>) {
+  const { values, errors, change, submit, restart } = useForm({ text: drafts.get(ownerId) ?? '' });
+  useEffect(() => void drafts.set(ownerId, values.text), [ownerId, values.text]);
   const add = () =>
     submit(
       ({ to }) => onAdd(to.text),
@@ -54,12 +59,14 @@ function NewTask({ onAdd }: Pick<Props, 'onAdd'>) {
 }
 
 interface Props {
+  /** The id of the plan or checklist. */
+  ownerId: string;
   tasks: readonly Task[];
   onAdd(text: string): Promise<Outcome>;
 }
 
 /** The checklist of both Plan detail and Checklist detail: tick, add, drag, rename and delete. */
-export function TaskList({ tasks, onAdd }: Props) {
+export function TaskList({ tasks, ...newTask }: Props) {
   const renderTask = ({ item: task }: { item: Task }) => (
     <View testID="task-row" style={[shapes.card, shapes.holder, styles.task]}>
       <Checkbox
@@ -95,7 +102,7 @@ export function TaskList({ tasks, onAdd }: Props) {
         scrollableRef={useScroller()?.scrollRef}
         onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && reorderTasks(data.map(({ id }) => id))}
       />
-      <NewTask onAdd={onAdd} />
+      <NewTask {...newTask} />
     </>
   );
 }

@@ -20,14 +20,16 @@ interface SheetProps {
 }
 
 export function Sheet({ title, footer, tall, mayCancel, children }: SheetProps) {
-  const { cancel, onBack } = useContext(SheetContext);
+  const sheet = useContext(SheetContext);
   const insets = useSafeAreaInsets();
   const [rise] = useState(() => new Animated.Value(32));
 
   async function requestCancel() {
-    if (!mayCancel || (await mayCancel())) cancel();
+    if (!mayCancel || (await mayCancel())) sheet?.cancel();
   }
-  useEffect(() => void onBack(requestCancel));
+  useEffect(() => {
+    if (sheet) sheet.back = requestCancel;
+  });
   useEffect(() => {
     Animated.timing(rise, { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' }).start();
   }, [rise]);

@@ -1,28 +1,21 @@
-import { useRef } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 
 import { colors } from '../../theme/colors';
 import { COLUMN } from '../../theme/metrics';
+import { TapShield } from '../kit/TapShield';
 import { ErrorBoundary } from '../layout/ErrorBoundary';
 import { ToastHost, useNoticeAnnouncements } from '../layout/ToastHost';
-import { SheetContext, useSheets } from './sheetStack';
+import { backFromSheet, SheetContext, useSheets } from './sheetStack';
 
 /** Every sheet lives in this one modal, because iOS cannot present a modal while it is dismissing another. */
 export function SheetHost() {
   const sheets = useSheets((state) => state.sheets);
-  const backHandlers = useRef(new WeakMap<object, () => void>());
   useNoticeAnnouncements();
 
   const top = sheets.at(-1);
   if (!top) return <ToastHost over="page" />;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Dialog"
-      onRequestClose={() => (backHandlers.current.get(top) ?? top.cancel)()}
-    >
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Dialog" onRequestClose={backFromSheet}>
       {sheets.map((sheet) => (
         <KeyboardAvoidingView
           key={sheet.key}
@@ -30,7 +23,7 @@ export function SheetHost() {
           aria-hidden={sheet !== top}
           style={[StyleSheet.absoluteFill, styles.layer, sheet !== top && styles.covered]}
         >
-          <SheetContext value={{ cancel: sheet.cancel, onBack: (handler) => backHandlers.current.set(sheet, handler) }}>
+          <SheetContext value={sheet}>
             <ErrorBoundary onLeave={sheet.cancel}>{sheet.content}</ErrorBoundary>
           </SheetContext>
         </KeyboardAvoidingView>
@@ -38,6 +31,7 @@ export function SheetHost() {
       <View style={styles.column}>
         <ToastHost over="sheet" />
       </View>
+      <TapShield />
     </Modal>
   );
 }

@@ -7,15 +7,20 @@ interface OpenSheet {
   content: ReactNode;
   /** Closes without an answer. */
   cancel(): void;
+  /** What the back button and Escape do. A sheet with typed text sets it to ask first. */
+  back(): void;
 }
 
 export const useSheets = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 
-/** Tells a sheet how to cancel itself, and lets it take over the back button and Escape while it is on top. */
-export const SheetContext = createContext<{ cancel(): void; onBack(handler: () => void): void }>({
-  cancel: () => undefined,
-  onBack: () => undefined,
-});
+export const SheetContext = createContext<OpenSheet | null>(null);
+
+/** Passes "back" to the top sheet, and says whether there was one. */
+export function backFromSheet(): boolean {
+  const top = useSheets.getState().sheets.at(-1);
+  top?.back();
+  return top !== undefined;
+}
 
 let nextKey = 0;
 
@@ -28,7 +33,7 @@ export function openSheet<T = true>(render: (close: (answer?: T) => void) => Rea
       useSheets.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.key !== key) }));
       resolve(answer);
     };
-    const sheet = { key, content: render(close), cancel: () => close() };
+    const sheet = { key, content: render(close), cancel: () => close(), back: () => close() };
     useSheets.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
   });
 }

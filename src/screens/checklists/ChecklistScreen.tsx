@@ -46,7 +46,7 @@ export function ChecklistScreen({ navigation, route }: RouteProps<'Checklist'>) 
     >
       <ScrollBody>
         <ProgressBar {...progress} />
-        <TaskList tasks={tasks} onAdd={(text) => addTask(checklistId, text)} />
+        <TaskList ownerId={checklistId} tasks={tasks} onAdd={(text) => addTask(checklistId, text)} />
       </ScrollBody>
     </Screen>
   );

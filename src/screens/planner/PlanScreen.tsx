@@ -50,7 +50,7 @@ export function PlanScreen({ navigation, route }: RouteProps<'Plan'>) {
           <PlanSummary plan={plan} today={today} />
         </View>
         {plan.note ? <Text tone="secondary">{plan.note}</Text> : null}
-        <TaskList tasks={tasks} onAdd={(text) => addPlanTask(planId, text)} />
+        <TaskList ownerId={planId} tasks={tasks} onAdd={(text) => addPlanTask(planId, text)} />
       </ScrollBody>
     </Screen>
   );

@@ -14,6 +14,7 @@ export const addPlanTask = (planId: string, text: string) => commit(plans.addPla
 export const markPlanDone = ({ id, date, repeat }: Plan) =>
   commit(plans.markPlanDone(id), {
     done: repeat === 'none' ? 'Plan finished' : `Plan finished. The next one is on ${shortDay(nextDay(date, repeat))}.`,
+    undoable: true,
   });
 
 export const deletePlan = (plan: Plan) =>

@@ -66,11 +66,11 @@ export function MonthGrid(props: Props) {
   return (
     <View style={[shapes.card, styles.card]}>
       <View style={shapes.holder}>
-        <IconButton label="Previous month" icon="chevron-left" onPress={() => props.onShift(-1)} />
+        <IconButton repeatable label="Previous month" icon="chevron-left" onPress={() => props.onShift(-1)} />
         <Text variant="heading" aria-live="polite" style={[shapes.fill, styles.centred]}>
           {monthName(month)}
         </Text>
-        <IconButton label="Next month" icon="chevron-right" onPress={() => props.onShift(1)} />
+        <IconButton repeatable label="Next month" icon="chevron-right" onPress={() => props.onShift(1)} />
       </View>
       <View style={shapes.holder} aria-hidden>
         {WEEKDAYS.map((name) => (

@@ -1,3 +1,4 @@
+import { useCallback, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -25,7 +26,11 @@ interface Props {
   onHold(): void;
 }
 
-export function FloorPlan({ spaces, items, ...tile }: Props) {
+export function FloorPlan({ spaces, items, onPress, ...tile }: Props) {
+  // A mouse reports a click when it lets go of a dragged tile.
+  const dragging = useRef(false);
+  const press = useCallback((space: Space) => !dragging.current && onPress(space), [onPress]);
+
   const window = useWindowDimensions();
   const inside = Math.min(window.width, COLUMN) - 2 * (spacing.page + OUTER_WALL);
   const cell = Math.floor((inside - (COLUMNS - 1) * WALL) / COLUMNS);
@@ -42,7 +47,11 @@ export function FloorPlan({ spaces, items, ...tile }: Props) {
         itemEntering={null}
         itemExiting={null}
         scrollableRef={useScroller()?.scrollRef}
-        onDragStart={tile.onHold}
+        onDragStart={() => {
+          dragging.current = true;
+          tile.onHold();
+        }}
+        onActiveItemDropped={() => (dragging.current = false)}
         onDragEnd={({ order, fromIndex, toIndex }) =>
           fromIndex !== toIndex && reorderSpaces(order(spaces).map(({ id }) => id))
         }
@@ -51,6 +60,7 @@ export function FloorPlan({ spaces, items, ...tile }: Props) {
           <SpaceTile
             {...tile}
             key={space.id}
+            onPress={press}
             space={space}
             count={itemsBySpace(items).get(space.id)?.length ?? 0}
             width={space.width * (cell + WALL) - WALL}

@@ -23,8 +23,18 @@ export function QuantityField({ value, error, onChange }: Props) {
       error={error}
       onChangeText={onChange}
       style={styles.number}
-      before={<IconButton label="One fewer" icon="minus" disabled={quantity <= 1} onPress={() => step(-1)} />}
-      after={<IconButton label="One more" icon="plus" disabled={quantity >= LIMITS.quantity} onPress={() => step(1)} />}
+      before={
+        <IconButton repeatable label="One fewer" icon="minus" disabled={quantity <= 1} onPress={() => step(-1)} />
+      }
+      after={
+        <IconButton
+          repeatable
+          label="One more"
+          icon="plus"
+          disabled={quantity >= LIMITS.quantity}
+          onPress={() => step(1)}
+        />
+      }
     />
   );
 }
