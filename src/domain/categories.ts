@@ -32,7 +32,9 @@ interface CategoryCount {
 }
 
 export function countByCategory(categories: readonly Category[], items: readonly Item[]): CategoryCount[] {
-  return categories.map((category) => ({ category, count: items.filter(inCategory(categories, category.id)).length }));
+  const tallies = categories.map((category) => ({ category, count: 0, holds: inCategory(categories, category.id) }));
+  for (const item of items) for (const tally of tallies) if (tally.holds(item)) tally.count++;
+  return tallies.map(({ category, count }) => ({ category, count }));
 }
 
 /** How many records lose the category if it is deleted. */
