@@ -3,18 +3,22 @@ import { perObject, perString } from '../memo';
 import type { Item } from '../records';
 import { foldedName } from '../search/searchIndex';
 
-const runTogether = perObject((item: Item) => foldedName(item).replace(/[ '-]/g, ''));
+// Taking a name apart is slow, so it is done only for the few items that have the right letters, not for the whole home.
 
-const byFragment = perObject((items: readonly Item[]) =>
-  perString((fragment) => items.filter((item) => runTogether(item).includes(fragment))),
-);
+/** A word and its plural start with this many letters in common. */
+const STEM = 3;
+const START = '\n';
 
-/**
- * The items whose names may have this folded word, singular or plural. Taking a name apart is slow, so it is done only
- * for these few and not for the whole home.
- */
-export const itemsMaybeNamed = (items: readonly Item[], word: string): readonly Item[] =>
-  byFragment(items)(word.slice(0, 3));
+const lettersOfName = perObject((item: Item) => START + (wordsOf(foldedName(item)).join('') || foldedName(item)));
+
+const having = perObject((items: readonly Item[]) => {
+  const names = items.map(lettersOfName);
+  return perString((letters) => items.filter((_, at) => names[at]?.includes(letters)));
+});
+
+/** The items whose names may have this folded noun, singular or plural. None for a noun that is too short to tell. */
+export const itemsMaybeNamed = (items: readonly Item[], noun: string): readonly Item[] =>
+  noun.length < STEM ? [] : having(items)(noun.slice(0, STEM));
 
 /** Equal for names of the same thing: "Candles", "candle " and "CANDLES", or "Tea lights" and "tealight". */
 const thingOf = (folded: string) => wordsOf(folded).map(singular).join('') || folded;
@@ -23,8 +27,7 @@ const thingOfItem = perObject((item: Item) => thingOf(foldedName(item)));
 
 /** The items that the home already has under this name. */
 export function sameThings(items: readonly Item[], name: string): readonly Item[] {
-  const folded = fold(name);
-  const thing = thingOf(folded);
-  const [first = folded] = wordsOf(folded);
-  return itemsMaybeNamed(items, singular(first)).filter((item) => thingOfItem(item) === thing);
+  const thing = thingOf(fold(name));
+  // The first letter alone, since a plural may differ from there on: "Men’s ties", "Mice".
+  return having(items)(START + thing.slice(0, 1)).filter((item) => thingOfItem(item) === thing);
 }

@@ -53,6 +53,9 @@ it.each([
   ['Candles', 'candles '],
   ['Candles', 'Candle'],
   ['Fuses', 'fuse'],
+  ['Mice', 'mouse'],
+  ['Men’s ties', 'mens tie'],
+  ['A/C remote', 'AC remote'],
   ['T-shirts', 'tshirt'],
   ['🧦', '🧦'],
 ])('knows %s when %j is typed', (name, typed) => {
