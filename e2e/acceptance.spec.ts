@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { sampleHome } from '../scripts/sampleHome';
-import { savePlan } from '../src/domain/plans';
-import { NEW_HOME } from '../src/domain/snapshot';
+import { NEW_HOME } from '../src/domain/records/snapshot';
+import { savePlan } from '../src/domain/rules/plans';
 import { colors } from '../src/theme/colors';
 import { apply, filled, homeOf, planFields } from '../tests/support/homes';
 import { expect, exportBackup, stored, test, tileOrder } from './app';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { drive } from '../scripts/driver';
-import { toJson } from '../src/domain/format';
+import { toJson } from '../src/domain/document/format';
 import { MAIN_KEY } from '../src/services/storage/keyValueStorage';
 import { homeOf } from '../tests/support/homes';
 import { expect, stored, test } from './app';

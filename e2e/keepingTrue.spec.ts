@@ -21,9 +21,9 @@ test('the winter things come out of storage: open Seasonal, select, move', async
   await app.tap('Categories', /^Seasonal/, 'Select');
   await app.field('Select all in Storage › Winter box').tap();
   await app.tap('Move', 'Dresser');
-  await expect(app.byId('shelf-header').filter({ hasText: 'Master bedroom › Dresser' })).toContainText('4 items');
+  await expect(app.byId('group-header').filter({ hasText: 'Master bedroom › Dresser' })).toContainText('4 items');
   await app.tap('Undo');
-  await expect(app.byId('shelf-header').filter({ hasText: 'Storage › Winter box' })).toContainText('4 items');
+  await expect(app.byId('group-header').filter({ hasText: 'Storage › Winter box' })).toContainText('4 items');
 });
 
 test('a selection is packed into a new box, categorized, flagged and deleted', async ({ app, page }) => {
@@ -38,7 +38,7 @@ test('a selection is packed into a new box, categorized, flagged and deleted', a
   await app.tap('Move', 'New container in Room');
   await app.field('Name').fill('Box 1');
   await app.tap('Save');
-  await expect(app.byId('shelf-header').first()).toContainText('Box 12 items');
+  await expect(app.byId('group-header').first()).toContainText('Box 12 items');
   await selectTwo();
   await app.tap('Category', 'Kitchenware');
   await selectTwo();

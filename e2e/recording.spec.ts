@@ -34,7 +34,7 @@ test.describe('taps from Home', () => {
       await type(app, 'Name', `Adapter ${n}`);
       await app.tap(n < 10 ? 'Save and add another' : 'Save');
     }
-    await expect(app.byId('shelf-header').first()).toContainText('13 items');
+    await expect(app.byId('group-header').first()).toContainText('13 items');
     expect(await taps()).toBe(12);
   });
 
@@ -209,5 +209,5 @@ test('containers are added, shown while empty, renamed and deleted', async ({ ap
   await app.tap('Save', 'Options for Crate', 'Rename');
   await app.field('Name').fill('Attic crate');
   await app.tap('Save', 'Options for Box', 'Delete', 'Delete');
-  await expect(app.byId('shelf-header')).toHaveText([/Attic crateEmpty/, /Loose items1 item/]);
+  await expect(app.byId('group-header')).toHaveText([/Attic crateEmpty/, /Loose items1 item/]);
 });

@@ -1,4 +1,4 @@
-import { toJson } from '../src/domain/format';
+import { toJson } from '../src/domain/document/format';
 
 /** Visits every screen, sheet and dialog of a lived-in home, and calls `look` at each. */
 export async function tourFullHome(app, home, look) {

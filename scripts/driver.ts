@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { Snapshot } from '../src/domain/snapshot';
+import type { Snapshot } from '../src/domain/records/snapshot';
 import { createKeyValueStorage, MAIN_KEY } from '../src/services/storage/keyValueStorage';
 
 /** The keys and values that the app stores for a home. */

@@ -2,17 +2,18 @@ import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'node:crypto';
 
 import { CHECKLIST_TEMPLATES } from '../src/content/checklistTemplates';
-import { saveChecklist, updateTask } from '../src/domain/checklists';
-import { addContainer } from '../src/domain/containers';
-import { dayOf } from '../src/domain/dates';
-import { readList } from '../src/domain/itemList';
-import { addItems } from '../src/domain/items';
-import { savePlan, type PlanFields } from '../src/domain/plans';
-import { savePost } from '../src/domain/posts';
-import { addQuickSearch } from '../src/domain/quickSearches';
-import { amend, NEW_HOME, type Change, type Snapshot } from '../src/domain/snapshot';
-import { addStarterSpaces } from '../src/domain/spaces';
+import { readList } from '../src/domain/lists/itemList';
+import { updateRecords } from '../src/domain/records/recordLists';
+import { type Change, NEW_HOME, type Snapshot } from '../src/domain/records/snapshot';
+import { saveChecklist, updateTask } from '../src/domain/rules/checklists';
+import { addContainer } from '../src/domain/rules/containers';
+import { addItems } from '../src/domain/rules/items';
+import { type PlanFields, savePlan } from '../src/domain/rules/plans';
+import { savePost } from '../src/domain/rules/posts';
+import { addQuickSearch } from '../src/domain/rules/quickSearches';
+import { addStarterSpaces } from '../src/domain/rules/spaces';
 import { suggestCategory } from '../src/domain/suggest/category';
+import { dayOf } from '../src/domain/text/dates';
 
 const THINGS = {
   'Living room/TV cabinet': 'AA batteries x8; Spare remote; Playing cards; Candles x6',
@@ -58,7 +59,7 @@ export function sampleHome(): Snapshot {
     }));
     apply(addItems(list, { spaceId, containerId }));
   }
-  home = { ...home, items: amend(home.items, ({ name }) => ({ memo: MEMOS.get(name) ?? '' })) };
+  home = { ...home, items: updateRecords(home.items, ({ name }) => ({ memo: MEMOS.get(name) ?? '' })) };
 
   const plans: [string, number, PlanFields['repeat']][] = [
     ['Refrigerator', -1, 'monthly'],

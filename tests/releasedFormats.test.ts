@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
 
-import { fromFile } from '../src/domain/format';
+import { fromFile } from '../src/domain/document/format';
 import { createKeyValueStorage } from '../src/services/storage/keyValueStorage';
 import { androidStore } from './support/androidStore';
 

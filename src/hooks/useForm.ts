@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 
-import type { FieldErrors } from '../domain/refusal';
-import { differs, type Edit } from '../domain/snapshot';
+import type { Edit } from '../domain/records/formEdits';
+import { hasChangedFields } from '../domain/records/recordLists';
+import type { FieldErrors } from '../domain/records/refusal';
 import { newId } from '../services/ids';
 import type { Outcome } from '../store/home';
 
@@ -24,7 +25,7 @@ export function useForm<T extends object>(initial: T, recordId?: string) {
     id,
     values,
     errors,
-    dirty: differs(from, values),
+    dirty: hasChangedFields(from, values),
     change,
 
     async submit(save: (edit: Edit<T>) => Promise<Outcome>, onSaved: () => void): Promise<void> {

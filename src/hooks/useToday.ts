@@ -2,7 +2,7 @@ import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { dayOf } from '../domain/dates';
+import { dayOf } from '../domain/text/dates';
 
 /** The local day, refreshed at midnight and on return to the app. */
 export function useToday(): string {

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Place } from '../domain/items';
+import type { Place } from '../domain/rules/items';
 
 /** Screens inside every tab, above its tab bar. `Start` is the tab's own first screen. */
 type DetailRoutes = {

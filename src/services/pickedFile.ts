@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
-import { MEGABYTE } from '../domain/limits';
-import { Refusal } from '../domain/refusal';
+import { MEGABYTE } from '../domain/records/limits';
+import { Refusal } from '../domain/records/refusal';
 import { openPicked, removePickedCopies } from './files';
 import { CAPACITY } from './storage/host';
 

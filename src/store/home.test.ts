@@ -2,7 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { filled, homeOf, item } from '../../tests/support/homes';
 import { memoryStorage } from '../../tests/support/memoryStorage';
-import { NEW_HOME } from '../domain/snapshot';
+import { NEW_HOME } from '../domain/records/snapshot';
 import { ChangedElsewhere } from '../services/storage/storage';
 import { deleteItems, saveItem } from './actions/items';
 import { addContainer } from './actions/spaces';

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import { Refusal, type FieldErrors } from '../domain/refusal';
-import { NEW_HOME, type Change, type Snapshot } from '../domain/snapshot';
-import { revert } from '../domain/undo';
+import { type FieldErrors, Refusal } from '../domain/records/refusal';
+import { type Change, NEW_HOME, type Snapshot } from '../domain/records/snapshot';
+import { revert } from '../domain/rules/undo';
 import type { Storage } from '../services/storage/storage';
 import { dismiss, notify } from './notices';
 import { createSaveQueue, type HomeState } from './saveQueue';

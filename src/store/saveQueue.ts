@@ -1,5 +1,5 @@
-import { Refusal } from '../domain/refusal';
-import { NEW_HOME, type Change, type Snapshot } from '../domain/snapshot';
+import { Refusal } from '../domain/records/refusal';
+import { type Change, NEW_HOME, type Snapshot } from '../domain/records/snapshot';
 import { newId } from '../services/ids';
 import { ChangedElsewhere, type Storage } from '../services/storage/storage';
 

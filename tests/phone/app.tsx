@@ -3,20 +3,20 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { App } from '../../App';
-import { fromJson, toJson } from '../../src/domain/format';
-import { NEW_HOME } from '../../src/domain/snapshot';
+import { fromJson, toJson } from '../../src/domain/document/format';
+import { NEW_HOME } from '../../src/domain/records/snapshot';
 import { MAIN_KEY } from '../../src/services/storage/keyValueStorage';
 
 jest.useFakeTimers();
 // Dragging asks the scroll view for its native tag, which the preset's stand-in lacks.
 ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
-export const settle = () => act(() => jest.advanceTimersByTimeAsync(300));
+export const letAppCatchUp = () => act(() => jest.advanceTimersByTimeAsync(300));
 
 export async function openApp(home = NEW_HOME) {
   await AsyncStorage.setItem(MAIN_KEY, toJson(home));
   render(<App />);
-  await settle();
+  await letAppCatchUp();
 }
 
 export const stored = async () => fromJson(await AsyncStorage.getItem(MAIN_KEY));
@@ -26,7 +26,7 @@ export async function press(...names) {
   for (const name of names) {
     const [target] = [...screen.queryAllByLabelText(name).reverse(), ...screen.queryAllByText(name)];
     fireEvent.press(target ?? screen.getByLabelText(name));
-    await settle();
+    await letAppCatchUp();
   }
 }
 

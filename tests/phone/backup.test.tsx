@@ -4,7 +4,7 @@ import { disk } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { toJson } from '../../src/domain/format';
+import { toJson } from '../../src/domain/document/format';
 import { homeOf } from '../support/homes';
 import { openApp, press, stored, type } from './app';
 

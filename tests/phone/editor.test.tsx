@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { WebView } from 'react-native-webview';
 
-import { NEW_HOME } from '../../src/domain/snapshot';
+import { NEW_HOME } from '../../src/domain/records/snapshot';
 import { NOW } from '../support/homes';
-import { openApp, press, settle, stored, type } from './app';
+import { letAppCatchUp, openApp, press, stored, type } from './app';
 
 const POST = {
   id: 'p',
@@ -39,7 +39,7 @@ it('formats through the editor, and saves its latest text through the allowlist'
   answer('CONTENT_CHANGE', 'Lagging');
   await press('Save');
   answer('CONTENT_HTML_RESPONSE', '<div style="color:red">Latest</div><script>run()</script>');
-  await settle();
+  await letAppCatchUp();
   expect((await stored()).posts[0].bodyHtml).toBe('<div>Latest</div>');
 });
 

@@ -12,7 +12,7 @@ import {
 import { ItemBadges } from '../../src/components/items/ItemRow';
 import { flagItems } from '../../src/store/actions/items';
 import { homeOf } from '../support/homes';
-import { openApp, press, settle, stored, type } from './app';
+import { letAppCatchUp, openApp, press, stored, type } from './app';
 
 const HOME = homeOf(['Cup', 'Lamp', 'Vase']);
 
@@ -27,7 +27,7 @@ it('keeps a form clear of the status bar, the home bar and the keyboard', async 
   fireEvent(host, 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } });
   const event = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
   act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 544, height: 300 } }));
-  await settle();
+  await letAppCatchUp();
   expect(host).toHaveStyle({ paddingBottom: 300 - 34 });
 });
 
@@ -37,7 +37,7 @@ it('saves the autocorrected name when the correction and the return key arrive t
   type('Name', 'Scisors');
   const { onChangeText, onSubmitEditing } = screen.getByLabelText('Name').props;
   act(() => void [onChangeText('Scissors'), onSubmitEditing()]);
-  await settle();
+  await letAppCatchUp();
   expect((await stored()).items.at(-1).name).toBe('Scissors');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });
@@ -80,7 +80,7 @@ it.each([
 ])('redraws only the edited row of %s', async (_, open) => {
   await openApp(HOME);
   await open();
-  await settle();
+  await letAppCatchUp();
   // A row that redraws gives its badges a new props object.
   const drawn = () => screen.UNSAFE_getAllByType(ItemBadges).map(({ props }) => props);
   const before = drawn();
@@ -95,7 +95,7 @@ if (Platform.OS === 'android') {
       handlers.unshift(handler);
       return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
     });
-    const back = () => (act(() => void handlers.some((handler) => handler())), settle());
+    const back = () => (act(() => void handlers.some((handler) => handler())), letAppCatchUp());
 
     await openApp(HOME);
     await press('Edit');

@@ -1,4 +1,4 @@
-import { NEW_HOME } from '../../src/domain/snapshot';
+import { NEW_HOME } from '../../src/domain/records/snapshot';
 
 export const NOW = '2027-01-06T09:00:00.000Z';
 

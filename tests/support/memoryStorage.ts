@@ -1,4 +1,4 @@
-import { fromJson, toJson } from '../../src/domain/format';
+import { fromJson, toJson } from '../../src/domain/document/format';
 
 /** The storage interface in memory. Each entry of `failures` decides one coming write. */
 export function memoryStorage(initial = null) {

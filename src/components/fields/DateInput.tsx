@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform, StyleSheet } from 'react-native';
 
-import { dayOf, momentOf, shortDay, timeOf } from '../../domain/dates';
+import { dayOf, momentOf, shortDay, timeOf } from '../../domain/text/dates';
 import { colors } from '../../theme/colors';
 import { askInSheet } from './askInSheet';
 import { ValueButton } from './ValueButton';

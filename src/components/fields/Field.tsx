@@ -1,7 +1,7 @@
-import { useRef, useState, type ReactNode, type Ref } from 'react';
+import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber } from '../../domain/text';
+import { formatNumber } from '../../domain/text/plainText';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { shapes } from '../../theme/shapes';

@@ -1,11 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
-import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, View } from 'react-native';
 
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { Icon } from '../kit/Icon';
 import { askInSheet } from './askInSheet';
-import { Field, INPUT_TEXT, type FieldProps } from './Field';
+import { Field, type FieldProps, INPUT_TEXT } from './Field';
 import { ValueButton } from './ValueButton';
 
 interface Props<Id> extends FieldProps {

@@ -1,10 +1,10 @@
-import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
+import { type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { lengthOf } from '../../domain/text';
+import { lengthOf } from '../../domain/text/plainText';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
-import { Field, INPUT_TEXT, NO_RING, useFieldFocus, type FieldProps } from './Field';
+import { Field, type FieldProps, INPUT_TEXT, NO_RING, useFieldFocus } from './Field';
 
 interface Props extends FieldProps, TextInputProps {
   ref?: Ref<{ focus(): void }>;

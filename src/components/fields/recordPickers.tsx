@@ -1,5 +1,5 @@
-import type { Place } from '../../domain/items';
-import { containersIn, spacesInOrder } from '../../domain/shelves';
+import type { Place } from '../../domain/rules/items';
+import { containersIn, spacesInOrder } from '../../domain/rules/placeGroups';
 import { useHome } from '../../store/home';
 import { createCategory } from '../items/categoryForm';
 import { createContainer } from '../items/createContainer';

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { placeName } from '../../domain/items';
-import type { Item } from '../../domain/records';
-import { find } from '../../domain/snapshot';
+import { findById } from '../../domain/records/recordLists';
+import type { Item } from '../../domain/records/schemas';
+import { placeName } from '../../domain/rules/items';
 import { suggestCategory } from '../../domain/suggest/category';
-import { byName, counted, formatNumber } from '../../domain/text';
+import { byName, counted, formatNumber } from '../../domain/text/plainText';
 import { useForm } from '../../hooks/useForm';
 import { categorizeItems } from '../../store/actions/items';
 import { currentHome } from '../../store/home';
@@ -36,7 +36,7 @@ function CategorizeSheet({ items, onSaved }: { items: readonly Item[]; onSaved()
   const chosen = new Map([...values.choices].filter(([, categoryId]) => categoryId !== null));
 
   function renderRow(item: Item) {
-    const category = find(home.categories, values.choices.get(item.id));
+    const category = findById(home.categories, values.choices.get(item.id));
     const choose = (id: string | null) => change({ choices: new Map(values.choices).set(item.id, id) });
     return (
       <View testID="categorize-row" style={[shapes.card, styles.card]}>

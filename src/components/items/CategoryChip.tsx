@@ -1,4 +1,4 @@
-import type { Category } from '../../domain/records';
+import type { Category } from '../../domain/records/schemas';
 import { Chip } from '../kit/Chip';
 import { categoryIcon } from '../kit/Icon';
 

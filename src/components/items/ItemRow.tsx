@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Category, Item } from '../../domain/records';
+import type { Category, Item } from '../../domain/records/schemas';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { shapes } from '../../theme/shapes';

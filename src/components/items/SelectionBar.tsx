@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Item } from '../../domain/records';
-import { counted } from '../../domain/text';
+import type { Item } from '../../domain/records/schemas';
+import { counted } from '../../domain/text/plainText';
 import { categorizeItems, deleteItems, flagItems, moveItems } from '../../store/actions/items';
 import { currentHome, type Outcome } from '../../store/home';
 import { colors } from '../../theme/colors';

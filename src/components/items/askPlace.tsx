@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Place } from '../../domain/items';
-import type { Space } from '../../domain/records';
-import { containersIn, spacesInOrder } from '../../domain/shelves';
+import type { Space } from '../../domain/records/schemas';
+import type { Place } from '../../domain/rules/items';
+import { containersIn, spacesInOrder } from '../../domain/rules/placeGroups';
 import { currentHome } from '../../store/home';
 import { spacing } from '../../theme/metrics';
 import { shapes } from '../../theme/shapes';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_COLORS } from '../../content/builtInCategories';
-import { freshColor, type CategoryFields } from '../../domain/categories';
-import { LIMITS } from '../../domain/limits';
-import type { Category } from '../../domain/records';
+import { LIMITS } from '../../domain/records/limits';
+import type { Category } from '../../domain/records/schemas';
+import { type CategoryFields, freshColor } from '../../domain/rules/categories';
 import { useForm } from '../../hooks/useForm';
 import { saveCategory } from '../../store/actions/categories';
 import { currentHome } from '../../store/home';

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../domain/limits';
+import { LIMITS } from '../../domain/records/limits';
 import { newId } from '../../services/ids';
 import { addContainer } from '../../store/actions/spaces';
 import { promptText } from '../sheets/promptText';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { countByCategory, inCategory } from '../../domain/categories';
-import type { Item } from '../../domain/records';
+import type { Item } from '../../domain/records/schemas';
+import { countByCategory, inCategory } from '../../domain/rules/categories';
 import { useHome } from '../../store/home';
 
 /** The categories in use among some items, and those items narrowed to the chosen one. */

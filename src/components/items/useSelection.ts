@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import type { Item } from '../../domain/records';
+import type { Item } from '../../domain/records/schemas';
 import { useBackButton } from '../../hooks/useBackButton';
 
 /** Selecting among the items on show. One that a filter hides, or that has gone, does not count as selected. */

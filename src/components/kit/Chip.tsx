@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
-import { formatNumber } from '../../domain/text';
+import { formatNumber } from '../../domain/text/plainText';
 import { colors } from '../../theme/colors';
 import { radii, spacing, TOUCH } from '../../theme/metrics';
 import { IconButton } from './Button';

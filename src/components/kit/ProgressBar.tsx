@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { percentOf, type Progress } from '../../domain/checklists';
+import { percentOf, type Progress } from '../../domain/rules/checklists';
 import { colors } from '../../theme/colors';
 import { shapes } from '../../theme/shapes';
 import { Text } from './Text';

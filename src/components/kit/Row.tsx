@@ -15,14 +15,14 @@ interface Props extends Omit<TouchableProps, 'children'> {
   color?: string;
   danger?: boolean;
   /** Whether the row leads to another screen. */
-  leads?: boolean;
+  opensScreen?: boolean;
   /** Without a card of its own, to share one with buttons. */
   bare?: boolean;
   children?: ReactNode;
 }
 
 /** A tappable card with an icon disc, a title and a line of detail. */
-export function Row({ title, detail, icon, color, danger, leads, bare, children, style, ...rest }: Props) {
+export function Row({ title, detail, icon, color, danger, opensScreen, bare, children, style, ...rest }: Props) {
   return (
     <Touchable
       aria-label={detail || children ? undefined : title}
@@ -37,7 +37,7 @@ export function Row({ title, detail, icon, color, danger, leads, bare, children,
         {detail ? <Text variant="detail">{detail}</Text> : null}
         {children}
       </View>
-      {leads && <Icon name="chevron-right" />}
+      {opensScreen && <Icon name="chevron-right" />}
     </Touchable>
   );
 }

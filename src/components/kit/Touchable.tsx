@@ -1,9 +1,9 @@
 import {
-  Pressable,
-  StyleSheet,
   type GestureResponderEvent,
+  Pressable,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 

@@ -1,6 +1,6 @@
-import { createContext, useContext, useMemo, useRef, type ReactNode } from 'react';
+import { createContext, type ReactNode, useContext, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
+import Animated, { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
 
 import { spacing } from '../../theme/metrics';
 

@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { dismiss, useNotices, type NoticeKind } from '../../store/notices';
+import { dismiss, type NoticeKind, useNotices } from '../../store/notices';
 import { colors } from '../../theme/colors';
 import { radii, spacing, TOUCH } from '../../theme/metrics';
 import { shapes } from '../../theme/shapes';

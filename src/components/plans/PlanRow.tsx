@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { progressOf } from '../../domain/checklists';
-import { shortDay } from '../../domain/dates';
-import { isOverdue, tasksOfPlan } from '../../domain/plans';
-import type { Plan } from '../../domain/records';
-import { find } from '../../domain/snapshot';
+import { findById } from '../../domain/records/recordLists';
+import type { Plan } from '../../domain/records/schemas';
+import { progressOf } from '../../domain/rules/checklists';
+import { isOverdue, tasksOfPlan } from '../../domain/rules/plans';
+import { shortDay } from '../../domain/text/dates';
 import { useHome } from '../../store/home';
 import { ProgressBar } from '../kit/ProgressBar';
 import { Row } from '../kit/Row';
@@ -13,7 +13,7 @@ import { Text } from '../kit/Text';
 
 /** When and where a plan happens, whether it is overdue or done, and how far along it is. */
 export function PlanSummary({ plan, today }: { plan: Plan; today: string }) {
-  const space = useHome((home) => find(home.spaces, plan.spaceId));
+  const space = useHome((home) => findById(home.spaces, plan.spaceId));
   const progress = useHome(useShallow((home) => progressOf(tasksOfPlan(home, plan.id))));
   const overdue = isOverdue(plan, today);
   const done = plan.status === 'done';
@@ -40,7 +40,7 @@ export const PLAN_ROW_HEIGHT = 108;
 
 export const PlanRow = memo(function PlanRow({ plan, today, onOpen }: Props) {
   return (
-    <Row testID="plan-row" title={plan.title} leads onPress={() => onOpen(plan.id)}>
+    <Row testID="plan-row" title={plan.title} opensScreen onPress={() => onOpen(plan.id)}>
       <PlanSummary plan={plan} today={today} />
     </Row>
   );

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { LIMITS } from '../../domain/limits';
-import type { Task } from '../../domain/records';
-import { shifted } from '../../domain/snapshot';
+import { LIMITS } from '../../domain/records/limits';
+import { idsWithOneShifted } from '../../domain/records/ordering';
+import type { Task } from '../../domain/records/schemas';
 import { useForm } from '../../hooks/useForm';
 import { deleteTask, renameTask, reorderTasks, tickTask } from '../../store/actions/checklists';
 import type { Outcome } from '../../store/home';
@@ -29,7 +29,7 @@ function showTaskMenu(task: Task, tasks: readonly Task[]) {
     });
   showMenu(task.text, [
     { title: 'Rename', icon: 'pencil-outline', run: rename },
-    ...stepEntries(tasks.indexOf(task), tasks.length, (step) => reorderTasks(shifted(tasks, task.id, step))),
+    ...stepEntries(tasks.indexOf(task), tasks.length, (step) => reorderTasks(idsWithOneShifted(tasks, task.id, step))),
     { title: 'Delete', icon: 'trash-can-outline', danger: true, run: () => deleteTask(task) },
   ]);
 }

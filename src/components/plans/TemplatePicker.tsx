@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { templatesOf, type Template } from '../../domain/templates';
-import { counted } from '../../domain/text';
+import { type Template, templatesOf } from '../../domain/rules/templates';
+import { counted } from '../../domain/text/plainText';
 import { currentHome } from '../../store/home';
 import { PickerField } from '../fields/PickerField';
 import { Text } from '../kit/Text';

@@ -1,8 +1,8 @@
 import pluralize from 'pluralize';
 
-import { singular, wordsOf } from '../fold';
-import type { Item } from '../records';
-import { FIT, fitsOf, raise } from './matches';
+import type { Item } from '../records/schemas';
+import { singular, wordsOf } from '../text/fold';
+import { FIT, fitsOf, raiseScores } from './matches';
 import type { SearchIndex } from './searchIndex';
 import { respellings, SLIP } from './spelling';
 
@@ -35,8 +35,8 @@ function scoresOf(index: SearchIndex, typed: string, matched: Set<string>): Uint
   for (const [word, cost] of respellings(index, typed)) {
     matched.add(word);
     for (const term of index.words.get(word) ?? []) {
-      raise(scores, term.inName, PERFECT - cost);
-      for (const positions of term.elsewhere) raise(scores, positions, PERFECT - cost - COST.elsewhere);
+      raiseScores(scores, term.inName, PERFECT - cost);
+      for (const positions of term.elsewhere) raiseScores(scores, positions, PERFECT - cost - COST.elsewhere);
     }
   }
   return scores;

@@ -1,4 +1,4 @@
-import { CHARACTER, foldCharacter, joined } from '../fold';
+import { CHARACTER, foldCharacter, withoutJoiners } from '../text/fold';
 
 export interface Segment {
   text: string;
@@ -11,13 +11,13 @@ export function emphasize(text: string, words: readonly string[]): Segment[] {
   const owners: number[] = [];
   let bare = '';
   characters.forEach((character, at) => {
-    bare += joined(foldCharacter(character));
+    bare += withoutJoiners(foldCharacter(character));
     while (owners.length < bare.length) owners.push(at);
   });
 
   const marked = characters.map(() => false);
   for (const word of words) {
-    const form = [joined(word), word.replace(/-/g, ' ')].find((each) => each.trim() && bare.includes(each));
+    const form = [withoutJoiners(word), word.replace(/-/g, ' ')].find((each) => each.trim() && bare.includes(each));
     if (!form) continue;
     const wordStart = ` ${bare}`.indexOf(` ${form}`);
     const start = wordStart < 0 ? bare.indexOf(form) : wordStart;

@@ -1,6 +1,6 @@
-import { fold, joined } from '../fold';
-import type { Item } from '../records';
-import { foldedMemo, foldedName, lettersOf, type SearchIndex, type Term } from './searchIndex';
+import type { Item } from '../records/schemas';
+import { fold, withoutJoiners } from '../text/fold';
+import { foldedMemo, foldedName, letterMaskOf, type SearchIndex, type Term } from './searchIndex';
 
 /** How well one query word fits one item. Higher is better; 0 is no match. */
 export const FIT = { elsewhere: 1, inside: 2, wordStart: 3, wholeWord: 4 } as const;
@@ -8,7 +8,7 @@ export const FIT = { elsewhere: 1, inside: 2, wordStart: 3, wholeWord: 4 } as co
 /** The words of a query, folded. A stray dash among real words is punctuation, not something to find. */
 export function queryWords(query: string): string[] {
   const all = fold(query).split(' ').filter(Boolean);
-  const real = all.filter(joined);
+  const real = all.filter(withoutJoiners);
   return real.length > 0 ? real : all;
 }
 
@@ -17,7 +17,7 @@ function fitInName({ bare, words }: Term, word: string): number {
   return bare.startsWith(word) || words.some((part) => part.startsWith(word)) ? FIT.wordStart : FIT.inside;
 }
 
-export function raise(scores: Uint8Array, positions: readonly number[], score: number): void {
+export function raiseScores(scores: Uint8Array, positions: readonly number[], score: number): void {
   for (const position of positions) if ((scores[position] ?? 0) < score) scores[position] = score;
 }
 
@@ -27,14 +27,14 @@ function raisePhrase({ home, items }: SearchIndex, phrase: string, fits: Uint8Ar
   const holders = [...home.spaces, ...home.containers, ...home.categories];
   const named = new Set<string | null>(holders.filter((record) => has(foldedName(record))).map(({ id }) => id));
   items.forEach((item, position) => {
-    if (has(foldedName(item))) raise(fits, [position], FIT.wordStart);
+    if (has(foldedName(item))) raiseScores(fits, [position], FIT.wordStart);
     else if (
       has(foldedMemo(item)) ||
       named.has(item.spaceId) ||
       named.has(item.containerId) ||
       named.has(item.categoryId)
     ) {
-      raise(fits, [position], FIT.elsewhere);
+      raiseScores(fits, [position], FIT.elsewhere);
     }
   });
 }
@@ -42,12 +42,12 @@ function raisePhrase({ home, items }: SearchIndex, phrase: string, fits: Uint8Ar
 /** The fit of one word, for every position in the index. */
 export function fitsOf(index: SearchIndex, word: string): Uint8Array {
   const fits = new Uint8Array(index.items.length);
-  const bare = joined(word);
-  const letters = lettersOf(bare);
+  const bare = withoutJoiners(word);
+  const letters = letterMaskOf(bare);
   for (const term of index.terms) {
     if ((term.letters & letters) !== letters || !(bare ? term.bare.includes(bare) : term.text.includes(word))) continue;
-    if (term.inName.length > 0) raise(fits, term.inName, fitInName(term, bare || word));
-    for (const positions of term.elsewhere) raise(fits, positions, FIT.elsewhere);
+    if (term.inName.length > 0) raiseScores(fits, term.inName, fitInName(term, bare || word));
+    for (const positions of term.elsewhere) raiseScores(fits, positions, FIT.elsewhere);
   }
   if (/[^-]-[^-]/.test(word)) raisePhrase(index, word.replace(/-/g, ' '), fits);
   return fits;
@@ -74,7 +74,7 @@ export function findMatches(index: SearchIndex, words: readonly string[]): Item[
   for (const fits of others) {
     for (let at = 0; at < weakest.length; at++) weakest[at] = Math.min(weakest[at] ?? 0, fits[at] ?? 0);
   }
-  const query = joined(words.join(''));
+  const query = withoutJoiners(words.join(''));
   const ranks = Array.from({ length: RANK.weakestFit }, (): Item[] => []);
   for (let at = 0; at < weakest.length; at++) {
     const fit = weakest[at];

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { apply, homeOf } from '../../../tests/support/homes';
-import { renameContainer } from '../containers';
-import { saveItem } from '../items';
+import { renameContainer } from '../rules/containers';
+import { saveItem } from '../rules/items';
 import { emphasize, snippet } from './emphasis';
 import { search } from './search';
-import { buildIndex, indexOf } from './searchIndex';
+import { buildIndex, currentSearchIndex } from './searchIndex';
 
 function ask(home, query) {
   const { close, items } = search(buildIndex(home), query);
@@ -129,7 +129,7 @@ describe('close matches', () => {
 });
 
 describe('the index', () => {
-  const names = (home, query) => search(indexOf(home), query).items.map(({ name }) => name);
+  const names = (home, query) => search(currentSearchIndex(home), query).items.map(({ name }) => name);
 
   it('follows edits and renames', () => {
     expect(names(HOME, 'battery')).toEqual(['AA battery', 'AAA battery', 'Remote']);
@@ -144,9 +144,9 @@ describe('the index', () => {
     home.items = home.items.map((record) =>
       Object.defineProperty({ ...record }, 'name', { get: () => (read.add(record.id), record.name) }),
     );
-    indexOf(home);
+    currentSearchIndex(home);
     read.clear();
-    indexOf({ ...home, items: [...home.items, { ...home.items[0], id: 'added', name: 'Bolt 250b' }] });
+    currentSearchIndex({ ...home, items: [...home.items, { ...home.items[0], id: 'added', name: 'Bolt 250b' }] });
     // Only the nine or so that the binary search compares it with.
     expect(read.size).toBeLessThanOrEqual(10);
   });

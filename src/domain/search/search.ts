@@ -1,4 +1,4 @@
-import type { Item } from '../records';
+import type { Item } from '../records/schemas';
 import { findCloseMatches } from './closeMatches';
 import { findMatches, queryWords } from './matches';
 import type { SearchIndex } from './searchIndex';

@@ -1,9 +1,9 @@
-import { findBuiltIn } from '../categories';
-import { fold, joined, wordsOf } from '../fold';
-import { perObject } from '../memo';
-import type { Item } from '../records';
-import type { Snapshot } from '../snapshot';
-import { byName } from '../text';
+import { memoizeByObject } from '../memoize';
+import type { Item } from '../records/schemas';
+import type { Snapshot } from '../records/snapshot';
+import { findBuiltIn } from '../rules/categories';
+import { fold, withoutJoiners, wordsOf } from '../text/fold';
+import { byName } from '../text/plainText';
 
 export type Searchable = Pick<Snapshot, 'items' | 'spaces' | 'containers' | 'categories'>;
 
@@ -30,11 +30,11 @@ export interface SearchIndex {
   words: ReadonlyMap<string, Term[]>;
 }
 
-export const foldedName = perObject((record: { name: string }) => fold(record.name));
-export const foldedMemo = perObject((item: Item) => fold(item.memo));
+export const foldedName = memoizeByObject((record: { name: string }) => fold(record.name));
+export const foldedMemo = memoizeByObject((item: Item) => fold(item.memo));
 
 /** A 32-bit sketch of which letters a text has, to rule most terms out without comparing strings. */
-export function lettersOf(text: string): number {
+export function letterMaskOf(text: string): number {
   let letters = 0;
   for (let at = 0; at < text.length; at++) letters |= 1 << text.charCodeAt(at);
   return letters;
@@ -68,8 +68,8 @@ const PLAIN_WORD = /^[a-z\d]+$/;
 
 function newTerm(text: string): Term {
   const plain = PLAIN_WORD.test(text);
-  const [bare, words] = plain ? [text, [text]] : [joined(text), wordsOf(text)];
-  return { text, bare, words, letters: lettersOf(text), inName: [], elsewhere: [[]] };
+  const [bare, words] = plain ? [text, [text]] : [withoutJoiners(text), wordsOf(text)];
+  return { text, bare, words, letters: letterMaskOf(text), inName: [], elsewhere: [[]] };
 }
 
 /** Builds the index. Texts are folded once per record, and `previous` lends its order. */
@@ -116,7 +116,7 @@ type Members = Map<string, number[]>;
 let latest: SearchIndex | undefined;
 
 /** The index of the current data, rebuilt only after something searchable has changed. */
-export function indexOf(home: Searchable): SearchIndex {
+export function currentSearchIndex(home: Searchable): SearchIndex {
   const lists = ['items', 'spaces', 'containers', 'categories'] as const;
   if (!latest || lists.some((list) => latest?.home[list] !== home[list])) latest = buildIndex(home, latest);
   return latest;

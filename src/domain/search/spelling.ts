@@ -1,7 +1,7 @@
 import distance from 'damerau-levenshtein';
 
-import { perObject } from '../memo';
-import { lettersOf, type SearchIndex } from './searchIndex';
+import { memoizeByObject } from '../memoize';
+import { letterMaskOf, type SearchIndex } from './searchIndex';
 
 /** A word as it sounds, roughly: its first letter and its consonants, without doubles. */
 const outline = (word: string) =>
@@ -18,8 +18,8 @@ function countBits(bits: number): number {
   return count;
 }
 
-const vocabularyOf = perObject((index: SearchIndex) =>
-  [...index.words.keys()].map((word) => ({ word, letters: lettersOf(word) })),
+const vocabularyOf = memoizeByObject((index: SearchIndex) =>
+  [...index.words.keys()].map((word) => ({ word, letters: letterMaskOf(word) })),
 );
 
 /** The cost of one slip. Slips that keep the sound or the letters cost less, and a wrong first letter more. */
@@ -44,7 +44,7 @@ function costOf(typed: string, word: string, slips: number, sameLetters: boolean
 export function respellings(index: SearchIndex, typed: string): [word: string, cost: number][] {
   if (typed.length < 3 || /\d/.test(typed)) return [];
   const slips = typed.length < 6 ? 1 : 2;
-  const typedLetters = lettersOf(typed);
+  const typedLetters = letterMaskOf(typed);
   const found: [string, number][] = [];
   for (const { word, letters } of vocabularyOf(index)) {
     if (word.length < Math.max(3, typed.length - slips - 1) || countBits(typedLetters & ~letters) > 2) continue;

@@ -1,19 +1,20 @@
-import { findBuiltIn } from '../categories';
-import { perObject } from '../memo';
-import type { Item } from '../records';
-import { groupBy, type Snapshot } from '../snapshot';
+import { memoizeByObject } from '../memoize';
+import { groupBy } from '../records/recordLists';
+import type { Item } from '../records/schemas';
+import type { Snapshot } from '../records/snapshot';
+import { findBuiltIn } from '../rules/categories';
 import { guessBuiltIn, mainNoun } from './everydayWords';
 import { itemsMaybeNamed, sameThings } from './ownItems';
 
 /** Names of one kind share their main noun and its sense: "Red pen" and "Blue pen", but not two sorts of "case". */
 const kindOf = (name: string) => `${guessBuiltIn(name)}/${mainNoun(name)}`;
 
-const kindOfItem = perObject((item: Item) => kindOf(item.name));
+const kindOfItem = memoizeByObject((item: Item) => kindOf(item.name));
 const hasCategory = ({ categoryId }: Item) => categoryId !== null;
-const byContainer = perObject((items: readonly Item[]) => groupBy(items, ({ containerId }) => containerId));
+const byContainer = memoizeByObject((items: readonly Item[]) => groupBy(items, ({ containerId }) => containerId));
 
 /** The category of at least three quarters of the items. */
-const shared = perObject((items: readonly Item[]): string | null => {
+const shared = memoizeByObject((items: readonly Item[]): string | null => {
   const groups = [...groupBy(items, ({ categoryId }) => categoryId)];
   return groups.find(([, group]) => group.length >= items.length * 0.75)?.[0] ?? null;
 });

@@ -1,7 +1,7 @@
-import { fold } from '../fold';
-import { perObject } from '../memo';
-import type { Item } from '../records';
+import { memoizeByObject } from '../memoize';
+import type { Item } from '../records/schemas';
 import { foldedName } from '../search/searchIndex';
+import { fold } from '../text/fold';
 import { EVERYDAY_NAMES } from './everydayWords';
 
 const MOST = 5;
@@ -10,7 +10,7 @@ type Names = readonly { name: string }[];
 
 const everyday: Names = EVERYDAY_NAMES.map((name) => ({ name }));
 
-const foldedNames = perObject((records: Names) => records.map(foldedName));
+const foldedNames = memoizeByObject((records: Names) => records.map(foldedName));
 
 /** The shortest distinct names that start with the text, then those with a later word that does. */
 function completing(records: Names, typed: string) {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { WORD_LISTS } from '../../content/categoryWords';
 import { phrasesOf } from '../../content/categoryWords/wordList';
-import { fold, singular, wordsOf } from '../fold';
+import { fold, singular, wordsOf } from '../text/fold';
 import { EVERYDAY_NAMES, guessBuiltIn, mainNoun } from './everydayWords';
 
 const LISTED = WORD_LISTS.flatMap(([kind, list]) =>

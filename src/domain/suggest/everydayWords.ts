@@ -2,7 +2,7 @@ import type { BuiltInKey } from '../../content/builtInCategories';
 import { type Kind, WORD_LISTS } from '../../content/categoryWords';
 import { AMOUNTS, HOLDERS, TELLING_WORDS, TRAILING_WORDS } from '../../content/categoryWords/modifiers';
 import { phrasesOf } from '../../content/categoryWords/wordList';
-import { fold, singular, wordsOf } from '../fold';
+import { fold, singular, wordsOf } from '../text/fold';
 
 const LONGEST_PHRASE = 4;
 /** Starts a remark on where a thing is or what came with it, except in "roll on deodorant" or "2 in 1 shampoo". */

@@ -1,7 +1,7 @@
-import { fold, singular, wordsOf } from '../fold';
-import { perObject, perString } from '../memo';
-import type { Item } from '../records';
+import { memoizeByObject, memoizeByString } from '../memoize';
+import type { Item } from '../records/schemas';
 import { foldedName } from '../search/searchIndex';
+import { fold, singular, wordsOf } from '../text/fold';
 
 // Taking a name apart is slow, so it is done only for the few items that have the right letters, not for the whole home.
 
@@ -9,11 +9,11 @@ import { foldedName } from '../search/searchIndex';
 const STEM = 3;
 const START = '\n';
 
-const lettersOfName = perObject((item: Item) => START + (wordsOf(foldedName(item)).join('') || foldedName(item)));
+const lettersOfName = memoizeByObject((item: Item) => START + (wordsOf(foldedName(item)).join('') || foldedName(item)));
 
-const having = perObject((items: readonly Item[]) => {
+const having = memoizeByObject((items: readonly Item[]) => {
   const names = items.map(lettersOfName);
-  return perString((letters) => items.filter((_, at) => names[at]?.includes(letters)));
+  return memoizeByString((letters) => items.filter((_, at) => names[at]?.includes(letters)));
 });
 
 /** The items whose names may have this folded noun, singular or plural. None for a noun that is too short to tell. */
@@ -23,7 +23,7 @@ export const itemsMaybeNamed = (items: readonly Item[], noun: string): readonly 
 /** Equal for names of the same thing: "Candles", "candle " and "CANDLES", or "Tea lights" and "tealight". */
 const thingOf = (folded: string) => wordsOf(folded).map(singular).join('') || folded;
 
-const thingOfItem = perObject((item: Item) => thingOf(foldedName(item)));
+const thingOfItem = memoizeByObject((item: Item) => thingOf(foldedName(item)));
 
 /** The items that the home already has under this name. */
 export function sameThings(items: readonly Item[], name: string): readonly Item[] {

@@ -5,8 +5,8 @@ import { EmptyState } from '../../components/kit/EmptyState';
 import { Row } from '../../components/kit/Row';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
-import { dayOfInstant, shortDay } from '../../domain/dates';
-import { newestFirst } from '../../domain/posts';
+import { newestFirst } from '../../domain/rules/posts';
+import { dayOfInstant, shortDay } from '../../domain/text/dates';
 import type { RouteProps } from '../../navigation/routes';
 import { useHome } from '../../store/home';
 
@@ -30,7 +30,7 @@ export function BoardScreen({ navigation }: RouteProps<'Board'>) {
             testID="post-row"
             title={title}
             detail={[tag, shortDay(dayOfInstant(createdAt))].filter(Boolean).join(' · ')}
-            leads
+            opensScreen
             onPress={() => navigation.navigate('PostEditor', { postId: id })}
           />
         )}

@@ -6,11 +6,11 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { confirm } from '../../components/sheets/dialogs';
-import { LIMITS } from '../../domain/limits';
-import type { PostFields } from '../../domain/posts';
-import type { Post } from '../../domain/records';
-import { find } from '../../domain/snapshot';
-import { quoted } from '../../domain/text';
+import { LIMITS } from '../../domain/records/limits';
+import { findById } from '../../domain/records/recordLists';
+import type { Post } from '../../domain/records/schemas';
+import type { PostFields } from '../../domain/rules/posts';
+import { quoted } from '../../domain/text/plainText';
 import { useForm } from '../../hooks/useForm';
 import type { RouteProps } from '../../navigation/routes';
 import { deletePost, savePost } from '../../store/actions/posts';
@@ -20,7 +20,7 @@ import { BodyField } from './components/BodyField';
 import type { EditorHandle } from './components/editorTypes';
 
 export function PostEditorScreen({ route }: RouteProps<'PostEditor'>) {
-  const [post] = useState(() => find(currentHome().posts, route.params.postId));
+  const [post] = useState(() => findById(currentHome().posts, route.params.postId));
   const { id, values, errors, dirty, change, submit } = useForm<PostFields>(
     post ?? { title: '', tag: null, bodyHtml: '' },
     post?.id,

@@ -1,14 +1,14 @@
 import { useCallback, useMemo } from 'react';
 
-import { ShelvesScreen } from '../../components/items/ShelvesScreen';
+import { ItemListScreen } from '../../components/items/ItemListScreen';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { categoryIcon } from '../../components/kit/Icon';
 import { GoneScreen } from '../../components/layout/Screen';
-import { inCategory } from '../../domain/categories';
-import { placeName } from '../../domain/items';
-import { shelve, spacesInOrder, type Shelf } from '../../domain/shelves';
-import { find } from '../../domain/snapshot';
-import { counted } from '../../domain/text';
+import { findById } from '../../domain/records/recordLists';
+import { inCategory } from '../../domain/rules/categories';
+import { placeName } from '../../domain/rules/items';
+import { groupByPlace, type PlaceGroup, spacesInOrder } from '../../domain/rules/placeGroups';
+import { counted } from '../../domain/text/plainText';
 import type { RouteProps } from '../../navigation/routes';
 import { useHome } from '../../store/home';
 
@@ -17,24 +17,24 @@ export function CategoryScreen({ navigation, route }: RouteProps<'Category'>) {
   const home = useHome((snapshot) => snapshot);
   const { spaces, containers, categories, items: all } = home;
   const items = useMemo(() => all.filter(inCategory(categories, categoryId)), [all, categories, categoryId]);
-  const shelves = useMemo(
-    () => shelve(spacesInOrder(spaces), containers, items).filter((shelf) => shelf.items.length > 0),
+  const groups = useMemo(
+    () => groupByPlace(spacesInOrder(spaces), containers, items).filter((group) => group.items.length > 0),
     [spaces, containers, items],
   );
   const titleOf = useCallback(
-    ({ space, container }: Shelf) =>
+    ({ space, container }: PlaceGroup) =>
       placeName({ spaces, containers }, { spaceId: space.id, containerId: container?.id ?? null }),
     [spaces, containers],
   );
   const openItem = useCallback((itemId: string) => navigation.navigate('ItemForm', { itemId }), [navigation]);
 
-  const category = find(categories, categoryId);
+  const category = findById(categories, categoryId);
   if (!category) return <GoneScreen noun="category" />;
   return (
-    <ShelvesScreen
+    <ItemListScreen
       title={category.name}
       subtitle={counted(items.length, 'item')}
-      shelves={shelves}
+      groups={groups}
       titleOf={titleOf}
       onOpenItem={openItem}
       empty={

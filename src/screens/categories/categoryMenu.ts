@@ -1,8 +1,8 @@
 import { editCategory } from '../../components/items/categoryForm';
 import { confirm, showMenu } from '../../components/sheets/dialogs';
-import { usesOf } from '../../domain/categories';
-import type { Category } from '../../domain/records';
-import { counted, quoted } from '../../domain/text';
+import type { Category } from '../../domain/records/schemas';
+import { usesOf } from '../../domain/rules/categories';
+import { counted, quoted } from '../../domain/text/plainText';
 import { deleteCategory } from '../../store/actions/categories';
 import { currentHome } from '../../store/home';
 

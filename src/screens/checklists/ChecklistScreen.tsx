@@ -4,9 +4,9 @@ import { GoneScreen, Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TaskList } from '../../components/plans/TaskList';
 import { confirm, showMenu } from '../../components/sheets/dialogs';
-import { progressOf, tasksOf } from '../../domain/checklists';
-import { find } from '../../domain/snapshot';
-import { quoted } from '../../domain/text';
+import { findById } from '../../domain/records/recordLists';
+import { progressOf, tasksOf } from '../../domain/rules/checklists';
+import { quoted } from '../../domain/text/plainText';
 import type { RouteProps } from '../../navigation/routes';
 import { addTask, deleteChecklist, resetChecklist } from '../../store/actions/checklists';
 import { useHome } from '../../store/home';
@@ -14,8 +14,8 @@ import { openChecklistForm } from './components/checklistForm';
 
 export function ChecklistScreen({ navigation, route }: RouteProps<'Checklist'>) {
   const { checklistId } = route.params;
-  const list = useHome((home) => find(home.checklists, checklistId));
-  const category = useHome((home) => find(home.categories, list?.categoryId));
+  const list = useHome((home) => findById(home.checklists, checklistId));
+  const category = useHome((home) => findById(home.categories, list?.categoryId));
   const tasks = useHome((home) => tasksOf(home.checklistItems, checklistId));
   if (!list) return <GoneScreen noun="checklist" />;
 

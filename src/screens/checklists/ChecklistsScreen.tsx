@@ -4,8 +4,8 @@ import { ProgressBar } from '../../components/kit/ProgressBar';
 import { Row, SectionTitle } from '../../components/kit/Row';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
-import { checklistsByCategory, progressOf, tasksOf } from '../../domain/checklists';
-import type { Checklist } from '../../domain/records';
+import type { Checklist } from '../../domain/records/schemas';
+import { checklistsByCategory, progressOf, tasksOf } from '../../domain/rules/checklists';
 import type { RouteProps } from '../../navigation/routes';
 import { useHome } from '../../store/home';
 import { openChecklistForm } from './components/checklistForm';
@@ -36,7 +36,7 @@ export function ChecklistsScreen({ navigation }: RouteProps<'Checklists'>) {
           'heading' in row ? (
             <SectionTitle>{row.heading}</SectionTitle>
           ) : (
-            <Row testID="checklist-row" title={row.name} leads onPress={() => open(row.id)}>
+            <Row testID="checklist-row" title={row.name} opensScreen onPress={() => open(row.id)}>
               <ProgressBar {...progressOf(tasksOf(home.checklistItems, row.id))} />
             </Row>
           )

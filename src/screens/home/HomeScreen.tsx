@@ -12,9 +12,9 @@ import { Row } from '../../components/kit/Row';
 import { Text } from '../../components/kit/Text';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import type { Space } from '../../domain/records';
-import { spacesInOrder } from '../../domain/shelves';
-import { counted } from '../../domain/text';
+import type { Space } from '../../domain/records/schemas';
+import { spacesInOrder } from '../../domain/rules/placeGroups';
+import { counted } from '../../domain/text/plainText';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { RouteProps } from '../../navigation/routes';
 import { addStarterSpaces } from '../../store/actions/spaces';
@@ -105,7 +105,7 @@ export function HomeScreen({ navigation }: RouteProps<'Start'>) {
             title={`See all in ${chosen.name}`}
             icon={categoryIcon(chosen.id)}
             color={chosen.color}
-            leads
+            opensScreen
             onPress={() => navigation.navigate('Category', { categoryId: chosen.id })}
           />
         )}

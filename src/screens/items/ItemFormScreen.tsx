@@ -11,10 +11,10 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { confirm } from '../../components/sheets/dialogs';
-import { placeName } from '../../domain/items';
-import { LIMITS } from '../../domain/limits';
-import type { Item } from '../../domain/records';
-import { quoted } from '../../domain/text';
+import { LIMITS } from '../../domain/records/limits';
+import type { Item } from '../../domain/records/schemas';
+import { placeName } from '../../domain/rules/items';
+import { quoted } from '../../domain/text/plainText';
 import type { RouteProps, TabName } from '../../navigation/routes';
 import { deleteItems } from '../../store/actions/items';
 import { currentHome } from '../../store/home';
@@ -73,7 +73,7 @@ export function ItemFormScreen({ navigation, route }: RouteProps<'ItemForm'>) {
             title={placeName(currentHome(), item)}
             detail="Show in space"
             icon="map-marker-outline"
-            leads
+            opensScreen
             onPress={() => showInSpace(item)}
           />
         )}

@@ -4,7 +4,7 @@ import { Button } from '../../components/kit/Button';
 import { Text } from '../../components/kit/Text';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { MEGABYTE } from '../../domain/limits';
+import { MEGABYTE } from '../../domain/records/limits';
 import { CAPACITY } from '../../services/storage/host';
 import { exportBackup } from '../../store/actions/wholeHome';
 import { shapes } from '../../theme/shapes';

@@ -18,7 +18,7 @@ export function MoreScreen({ navigation }: RouteProps<'Start'>) {
     <Screen title="More" leading={null}>
       <ScrollBody>
         {LINKS.map((link) => (
-          <Row key={link.title} {...link} leads onPress={() => navigation.navigate(link.title)} />
+          <Row key={link.title} {...link} opensScreen onPress={() => navigation.navigate(link.title)} />
         ))}
         <Row title="Erase all data" icon="trash-can-outline" danger onPress={askToErase} />
         <Text variant="detail">

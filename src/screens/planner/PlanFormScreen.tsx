@@ -8,11 +8,11 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { TemplatePicker } from '../../components/plans/TemplatePicker';
-import { LIMITS } from '../../domain/limits';
-import type { PlanFields } from '../../domain/plans';
-import { spacesInOrder } from '../../domain/shelves';
-import { find } from '../../domain/snapshot';
-import type { Template } from '../../domain/templates';
+import { LIMITS } from '../../domain/records/limits';
+import { findById } from '../../domain/records/recordLists';
+import { spacesInOrder } from '../../domain/rules/placeGroups';
+import type { PlanFields } from '../../domain/rules/plans';
+import type { Template } from '../../domain/rules/templates';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
@@ -30,7 +30,7 @@ const REPEATS = [
 export function PlanFormScreen({ route: { params } }: RouteProps<'PlanForm'>) {
   const spaces = useHome((home) => spacesInOrder(home.spaces));
   const today = useToday();
-  const plan = find(currentHome().plans, params.planId) ?? { ...BLANK, date: params.date ?? today };
+  const plan = findById(currentHome().plans, params.planId) ?? { ...BLANK, date: params.date ?? today };
   const { id, values, errors, dirty, change, submit } = useForm<PlanFields & { template?: Template }>(
     plan,
     params.planId,

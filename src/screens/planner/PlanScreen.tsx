@@ -7,20 +7,20 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PlanSummary } from '../../components/plans/PlanRow';
 import { TaskList } from '../../components/plans/TaskList';
 import { confirm } from '../../components/sheets/dialogs';
-import { tasksOfPlan } from '../../domain/plans';
-import { find } from '../../domain/snapshot';
-import { quoted } from '../../domain/text';
+import { findById } from '../../domain/records/recordLists';
+import { tasksOfPlan } from '../../domain/rules/plans';
+import { quoted } from '../../domain/text/plainText';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
 import { addPlanTask, deletePlan, markPlanDone } from '../../store/actions/plans';
-import { useHome, type Outcome } from '../../store/home';
+import { type Outcome, useHome } from '../../store/home';
 import { colors } from '../../theme/colors';
 import { shapes } from '../../theme/shapes';
 
 export function PlanScreen({ navigation, route }: RouteProps<'Plan'>) {
   const { planId } = route.params;
-  const plan = useHome((home) => find(home.plans, planId));
-  const category = useHome((home) => find(home.categories, plan?.categoryId));
+  const plan = useHome((home) => findById(home.plans, planId));
+  const category = useHome((home) => findById(home.categories, plan?.categoryId));
   const tasks = useHome((home) => tasksOfPlan(home, planId));
   const today = useToday();
   if (!plan) return <GoneScreen noun="plan" />;

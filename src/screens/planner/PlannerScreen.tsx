@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/kit/EmptyState';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { PLAN_ROW_HEIGHT, PlanRow } from '../../components/plans/PlanRow';
-import { donePlans, upcomingPlans } from '../../domain/plans';
+import { donePlans, upcomingPlans } from '../../domain/rules/plans';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
 import { useHome } from '../../store/home';

@@ -1,13 +1,13 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect, useRef } from 'react';
-import { View, type TextInput } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { List, type ListHandle } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { findQuickSearch } from '../../domain/quickSearches';
+import { findQuickSearch } from '../../domain/rules/quickSearches';
 import type { RouteProps, TabRoutes } from '../../navigation/routes';
 import { addQuickSearch } from '../../store/actions/quickSearches';
 import { useHome } from '../../store/home';

@@ -6,9 +6,9 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { SPACE_ICONS } from '../../content/spaceIcons';
-import { LIMITS } from '../../domain/limits';
-import { find } from '../../domain/snapshot';
-import type { SpaceFields } from '../../domain/spaces';
+import { LIMITS } from '../../domain/records/limits';
+import { findById } from '../../domain/records/recordLists';
+import type { SpaceFields } from '../../domain/rules/spaces';
 import { useForm } from '../../hooks/useForm';
 import type { RouteProps } from '../../navigation/routes';
 import { saveSpace } from '../../store/actions/spaces';
@@ -17,7 +17,7 @@ import { currentHome } from '../../store/home';
 const ICONS = SPACE_ICONS.map(({ key, label, glyph }) => ({ value: key, label, picture: <IconDisc name={glyph} /> }));
 
 export function SpaceFormScreen({ route: { params } }: RouteProps<'SpaceForm'>) {
-  const { name = '', icon = 'home', width = 1 } = find(currentHome().spaces, params.spaceId) ?? {};
+  const { name = '', icon = 'home', width = 1 } = findById(currentHome().spaces, params.spaceId) ?? {};
   const { id, values, errors, dirty, change, submit } = useForm<SpaceFields>({ name, icon, width }, params.spaceId);
   const leave = useLeaveGuard(dirty);
   const save = () => submit((edit) => saveSpace(id, edit), leave);

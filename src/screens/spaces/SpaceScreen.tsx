@@ -4,17 +4,17 @@ import { View } from 'react-native';
 import { CategorizePrompt } from '../../components/items/CategorizePrompt';
 import { CategoryChip } from '../../components/items/CategoryChip';
 import { createContainer } from '../../components/items/createContainer';
-import { shelfId, ShelvesScreen } from '../../components/items/ShelvesScreen';
+import { ItemListScreen, placeRowId } from '../../components/items/ItemListScreen';
 import { useCategoryFilter } from '../../components/items/useCategoryFilter';
 import { Button, IconButton } from '../../components/kit/Button';
 import { Chip, ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { spaceIcon } from '../../components/kit/Icon';
 import { GoneScreen } from '../../components/layout/Screen';
-import type { Item } from '../../domain/records';
-import { itemsBySpace, shelve, type Shelf } from '../../domain/shelves';
-import { find } from '../../domain/snapshot';
-import { counted, formatNumber } from '../../domain/text';
+import { findById } from '../../domain/records/recordLists';
+import type { Item } from '../../domain/records/schemas';
+import { groupByPlace, itemsBySpace, type PlaceGroup } from '../../domain/rules/placeGroups';
+import { counted, formatNumber } from '../../domain/text/plainText';
 import type { RouteProps } from '../../navigation/routes';
 import { useHome } from '../../store/home';
 import { spotlight, useSpotlight } from '../../store/spotlight';
@@ -25,7 +25,7 @@ const NO_ITEMS: readonly Item[] = [];
 
 export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space'>) {
   const { spaceId } = params;
-  const space = useHome((home) => find(home.spaces, spaceId));
+  const space = useHome((home) => findById(home.spaces, spaceId));
   const containers = useHome((home) => home.containers);
   const items = useHome((home) => itemsBySpace(home.items).get(spaceId) ?? NO_ITEMS);
   const { inUse, chosen, shown, choose } = useCategoryFilter(items, params.categoryId);
@@ -40,16 +40,16 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
     [items, shown, choose],
   );
 
-  const shelves = useMemo(
+  const groups = useMemo(
     () =>
-      shelve(space ? [space] : [], containers, shown).filter(
-        (shelf) => shelf.items.length > 0 || (shelf.container && !chosen),
+      groupByPlace(space ? [space] : [], containers, shown).filter(
+        (group) => group.items.length > 0 || (group.container && !chosen),
       ),
     [space, containers, shown, chosen],
   );
-  const hasContainers = shelves.some(({ container }) => container);
+  const hasContainers = groups.some(({ container }) => container);
   const titleOf = useCallback(
-    ({ container }: Shelf) => container?.name ?? (hasContainers ? 'Loose items' : null),
+    ({ container }: PlaceGroup) => container?.name ?? (hasContainers ? 'Loose items' : null),
     [hasContainers],
   );
   const openItem = useCallback((itemId: string) => navigation.navigate('ItemForm', { itemId }), [navigation]);
@@ -63,14 +63,14 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
     const id = await createContainer(spaceId);
     if (!id) return;
     choose(null);
-    spotlight([shelfId(spaceId, id)]);
+    spotlight([placeRowId(spaceId, id)]);
   }
 
   return (
-    <ShelvesScreen
+    <ItemListScreen
       title={space.name}
       subtitle={(chosen ? `${formatNumber(shown.length)} of ` : '') + counted(items.length, 'item')}
-      shelves={shelves}
+      groups={groups}
       titleOf={titleOf}
       onOpenItem={openItem}
       toolbar={
@@ -91,7 +91,7 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
           hint="Add one item, or type a whole list with Add several."
         />
       }
-      shelfActions={({ container }) =>
+      groupActions={({ container }) =>
         container && (
           <>
             <IconButton label={`Add to ${container.name}`} icon="plus" onPress={() => add('ItemForm', container.id)} />

@@ -2,14 +2,14 @@ import { Text } from '../../components/kit/Text';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import TIPS from '../../content/tips.json';
-import { find } from '../../domain/snapshot';
+import { findById } from '../../domain/records/recordLists';
 import type { RouteProps } from '../../navigation/routes';
 import { TOPICS } from './topics';
 
 export function TipScreen({ route }: RouteProps<'Tip'>) {
-  const tip = find(TIPS, route.params.tipId);
+  const tip = findById(TIPS, route.params.tipId);
   return (
-    <Screen title="Tip" subtitle={find(TOPICS, tip?.topic)?.name}>
+    <Screen title="Tip" subtitle={findById(TOPICS, tip?.topic)?.name}>
       <ScrollBody>
         <Text variant="display" role="heading" aria-level={2}>
           {tip?.title}

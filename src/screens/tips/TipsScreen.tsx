@@ -5,7 +5,7 @@ import { Row } from '../../components/kit/Row';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import TIPS from '../../content/tips.json';
-import { find } from '../../domain/snapshot';
+import { findById } from '../../domain/records/recordLists';
 import type { RouteProps } from '../../navigation/routes';
 import { TOPICS } from './topics';
 
@@ -26,14 +26,14 @@ export function TipsScreen({ navigation }: RouteProps<'Tips'>) {
         rows={TIPS.filter(({ topic }) => chosen === null || topic === chosen)}
         rowHeight={80}
         renderRow={({ id, title, topic }) => {
-          const { name, icon } = find(TOPICS, topic) ?? {};
+          const { name, icon } = findById(TOPICS, topic) ?? {};
           return (
             <Row
               testID="tip-row"
               title={title}
               detail={name}
               icon={icon}
-              leads
+              opensScreen
               onPress={() => navigation.navigate('Tip', { tipId: id })}
             />
           );

@@ -1,4 +1,4 @@
-import { MEGABYTE } from '../../domain/limits';
+import { MEGABYTE } from '../../domain/records/limits';
 
 export const CAPACITY = 16 * MEGABYTE;
 

@@ -1,4 +1,4 @@
-import { MEGABYTE } from '../../domain/limits';
+import { MEGABYTE } from '../../domain/records/limits';
 import { MAIN_KEY } from './keyValueStorage';
 
 /** Half of a browser's 5 MB, because a save holds the old and the new data for a moment. */

@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 
 import { androidStore } from '../../../tests/support/androidStore';
 import { NOW } from '../../../tests/support/homes';
-import { toJson } from '../../domain/format';
-import { NEW_HOME } from '../../domain/snapshot';
+import { toJson } from '../../domain/document/format';
+import { NEW_HOME } from '../../domain/records/snapshot';
 import { newId } from '../ids';
 import { createKeyValueStorage, MAIN_KEY } from './keyValueStorage';
 import { ChangedElsewhere, DamagedData } from './storage';

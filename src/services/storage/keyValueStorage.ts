@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
-import { FORMAT_VERSION, fromJson, toJson } from '../../domain/format';
-import { MEGABYTE } from '../../domain/limits';
-import { Refusal } from '../../domain/refusal';
+import { FORMAT_VERSION, fromJson, toJson } from '../../domain/document/format';
+import { MEGABYTE } from '../../domain/records/limits';
+import { Refusal } from '../../domain/records/refusal';
 import { ChangedElsewhere, DamagedData, type Storage } from './storage';
 
 export const MAIN_KEY = 'home-organizer';

@@ -1,4 +1,4 @@
-import type { Snapshot } from '../../domain/snapshot';
+import type { Snapshot } from '../../domain/records/snapshot';
 
 export interface Storage {
   /** Null on a fresh install. */

@@ -1,15 +1,15 @@
-import * as checklists from '../../domain/checklists';
-import { remove } from '../../domain/links';
-import type { Checklist, Task } from '../../domain/records';
-import type { Edit } from '../../domain/snapshot';
-import { quoted } from '../../domain/text';
+import type { Edit } from '../../domain/records/formEdits';
+import { deleteRecords } from '../../domain/records/links';
+import type { Checklist, Task } from '../../domain/records/schemas';
+import * as checklists from '../../domain/rules/checklists';
+import { quoted } from '../../domain/text/plainText';
 import { commit } from '../home';
 
 export const saveChecklist = (id: string, edit: Edit<checklists.ChecklistFields>, newTasks: readonly string[]) =>
   commit(checklists.saveChecklist(id, edit, newTasks), { form: true });
 
 export const deleteChecklist = (list: Checklist) =>
-  commit(remove('checklists', [list.id]), { done: `Deleted ${quoted(list.name)}`, undoable: true });
+  commit(deleteRecords('checklists', [list.id]), { done: `Deleted ${quoted(list.name)}`, undoable: true });
 
 export const resetChecklist = (id: string) =>
   commit(checklists.resetChecklist(id), { done: 'Unticked every task', undoable: true });
@@ -24,4 +24,4 @@ export const renameTask = (id: string, text: string) => commit(checklists.update
 export const reorderTasks = (ids: readonly string[]) => commit(checklists.reorderTasks(ids));
 
 export const deleteTask = (task: Task) =>
-  commit(remove('checklistItems', [task.id]), { done: `Deleted ${quoted(task.text)}`, undoable: true });
+  commit(deleteRecords('checklistItems', [task.id]), { done: `Deleted ${quoted(task.text)}`, undoable: true });

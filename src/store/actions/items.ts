@@ -1,19 +1,20 @@
-import * as items from '../../domain/items';
-import { remove } from '../../domain/links';
-import { find, type Edit } from '../../domain/snapshot';
-import { counted, quoted } from '../../domain/text';
+import type { Edit } from '../../domain/records/formEdits';
+import { deleteRecords } from '../../domain/records/links';
+import { findById } from '../../domain/records/recordLists';
+import * as items from '../../domain/rules/items';
+import { counted, quoted } from '../../domain/text/plainText';
 import { commit, currentHome } from '../home';
 
 /** One item by its name, several by their number. */
 function named(ids: readonly string[]): string {
-  const only = ids.length === 1 && find(currentHome().items, ids[0]);
+  const only = ids.length === 1 && findById(currentHome().items, ids[0]);
   return only ? quoted(only.name) : counted(ids.length, 'item');
 }
 
 export const saveItem = (id: string, edit: Edit<items.ItemFields>) =>
   commit(items.saveItem(id, edit), {
     done: `Saved ${quoted(edit.to.name.trim())}`,
-    undoable: find(currentHome().items, id) !== undefined,
+    undoable: findById(currentHome().items, id) !== undefined,
     form: true,
   });
 
@@ -36,4 +37,4 @@ export const flagItems = (ids: readonly string[], seasonal: boolean) =>
   });
 
 export const deleteItems = (ids: readonly string[]) =>
-  commit(remove('items', ids), { done: `Deleted ${named(ids)}`, undoable: true });
+  commit(deleteRecords('items', ids), { done: `Deleted ${named(ids)}`, undoable: true });

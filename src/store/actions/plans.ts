@@ -1,9 +1,9 @@
-import { nextDay, shortDay } from '../../domain/dates';
-import { remove } from '../../domain/links';
-import * as plans from '../../domain/plans';
-import type { Plan } from '../../domain/records';
-import type { Edit } from '../../domain/snapshot';
-import { quoted } from '../../domain/text';
+import type { Edit } from '../../domain/records/formEdits';
+import { deleteRecords } from '../../domain/records/links';
+import type { Plan } from '../../domain/records/schemas';
+import * as plans from '../../domain/rules/plans';
+import { nextDay, shortDay } from '../../domain/text/dates';
+import { quoted } from '../../domain/text/plainText';
 import { commit } from '../home';
 
 export const savePlan = (id: string, edit: Edit<plans.PlanFields>, newTasks: readonly string[]) =>
@@ -18,4 +18,4 @@ export const markPlanDone = ({ id, date, repeat }: Plan) =>
   });
 
 export const deletePlan = (plan: Plan) =>
-  commit(remove('plans', [plan.id]), { done: `Deleted ${quoted(plan.title)}`, undoable: true });
+  commit(deleteRecords('plans', [plan.id]), { done: `Deleted ${quoted(plan.title)}`, undoable: true });

@@ -3,7 +3,7 @@ import { expect, it, vi } from 'vitest';
 
 import { filled, homeOf, item, planFields } from '../../../tests/support/homes';
 import { memoryStorage } from '../../../tests/support/memoryStorage';
-import { fromFile, toJson } from '../../domain/format';
+import { fromFile, toJson } from '../../domain/document/format';
 import { newId } from '../../services/ids';
 import { currentHome, openHome } from '../home';
 import { useNotices } from '../notices';

@@ -1,9 +1,9 @@
-import * as containers from '../../domain/containers';
-import { remove } from '../../domain/links';
-import type { Container, Space } from '../../domain/records';
-import type { Edit } from '../../domain/snapshot';
-import * as spaces from '../../domain/spaces';
-import { quoted } from '../../domain/text';
+import type { Edit } from '../../domain/records/formEdits';
+import { deleteRecords } from '../../domain/records/links';
+import type { Container, Space } from '../../domain/records/schemas';
+import * as containers from '../../domain/rules/containers';
+import * as spaces from '../../domain/rules/spaces';
+import { quoted } from '../../domain/text/plainText';
 import { commit } from '../home';
 
 export const addStarterSpaces = () => commit(spaces.addStarterSpaces);
@@ -30,4 +30,4 @@ export const moveContainer = (container: Container, space: Space, merge: boolean
   });
 
 export const deleteContainer = (container: Container) =>
-  commit(remove('containers', [container.id]), { done: `Deleted ${quoted(container.name)}`, undoable: true });
+  commit(deleteRecords('containers', [container.id]), { done: `Deleted ${quoted(container.name)}`, undoable: true });

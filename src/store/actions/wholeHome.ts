@@ -1,7 +1,7 @@
-import { dayOf } from '../../domain/dates';
-import { fromFile, toJson } from '../../domain/format';
-import { Refusal } from '../../domain/refusal';
-import { NEW_HOME, type Snapshot } from '../../domain/snapshot';
+import { fromFile, toJson } from '../../domain/document/format';
+import { Refusal } from '../../domain/records/refusal';
+import { NEW_HOME, type Snapshot } from '../../domain/records/snapshot';
+import { dayOf } from '../../domain/text/dates';
 import { offerFile, removeExports, removePickedCopies } from '../../services/files';
 import { pickFile } from '../../services/pickedFile';
 import { commit, currentHome } from '../home';

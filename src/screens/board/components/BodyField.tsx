@@ -1,10 +1,10 @@
-import { useState, type RefObject } from 'react';
+import { type RefObject, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Field, useFieldFocus } from '../../../components/fields/Field';
 import { IconButton } from '../../../components/kit/Button';
-import { cleanHtml, visibleLength } from '../../../domain/html';
-import { LIMITS } from '../../../domain/limits';
+import { LIMITS } from '../../../domain/records/limits';
+import { cleanHtml, visibleLength } from '../../../domain/text/html';
 import { colors } from '../../../theme/colors';
 import type { EditorHandle } from './editorTypes';
 import { RichEditor } from './RichEditor';

@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { createHTML, RichEditor as Pell } from 'react-native-pell-rich-editor';
 
-import { cleanHtml } from '../../../domain/html';
+import { cleanHtml } from '../../../domain/text/html';
 import { colors } from '../../../theme/colors';
 import { EDITOR_HEIGHT, type EditorProps } from './editorTypes';
 

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ClipboardEvent } from 'react';
+import { type ClipboardEvent, useImperativeHandle, useRef, useState } from 'react';
 
 import { INPUT_TEXT } from '../../../components/fields/Field';
 import { spacing } from '../../../theme/metrics';

@@ -3,10 +3,10 @@ import { TextField } from '../../../components/fields/TextField';
 import { TemplatePicker } from '../../../components/plans/TemplatePicker';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import { openSheet } from '../../../components/sheets/sheetStack';
-import type { ChecklistFields } from '../../../domain/checklists';
-import { LIMITS } from '../../../domain/limits';
-import type { Checklist } from '../../../domain/records';
-import type { Template } from '../../../domain/templates';
+import { LIMITS } from '../../../domain/records/limits';
+import type { Checklist } from '../../../domain/records/schemas';
+import type { ChecklistFields } from '../../../domain/rules/checklists';
+import type { Template } from '../../../domain/rules/templates';
 import { useForm } from '../../../hooks/useForm';
 import { saveChecklist } from '../../../store/actions/checklists';
 

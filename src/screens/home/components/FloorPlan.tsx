@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { useScroller } from '../../../components/layout/ScrollBody';
-import type { Item, Space } from '../../../domain/records';
-import { itemsBySpace } from '../../../domain/shelves';
+import type { Item, Space } from '../../../domain/records/schemas';
+import { itemsBySpace } from '../../../domain/rules/placeGroups';
 import { reorderSpaces } from '../../../store/actions/spaces';
 import { colors } from '../../../theme/colors';
 import { COLUMN, radii, spacing } from '../../../theme/metrics';

@@ -5,8 +5,8 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon, IconDisc, spaceIcon } from '../../../components/kit/Icon';
 import { Text } from '../../../components/kit/Text';
 import { Touchable } from '../../../components/kit/Touchable';
-import type { Space } from '../../../domain/records';
-import { counted } from '../../../domain/text';
+import type { Space } from '../../../domain/records/schemas';
+import { counted } from '../../../domain/text/plainText';
 import { colors } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
 

@@ -1,9 +1,9 @@
 import { spaceIcon } from '../../../components/kit/Icon';
 import { confirm, showMenu, stepEntries } from '../../../components/sheets/dialogs';
-import type { Space } from '../../../domain/records';
-import { containersIn, itemsBySpace, spacesInOrder } from '../../../domain/shelves';
-import { shifted } from '../../../domain/snapshot';
-import { counted, quoted } from '../../../domain/text';
+import { idsWithOneShifted } from '../../../domain/records/ordering';
+import type { Space } from '../../../domain/records/schemas';
+import { containersIn, itemsBySpace, spacesInOrder } from '../../../domain/rules/placeGroups';
+import { counted, quoted } from '../../../domain/text/plainText';
 import { deleteSpace, reorderSpaces, resizeSpace } from '../../../store/actions/spaces';
 import { currentHome } from '../../../store/home';
 
@@ -44,7 +44,9 @@ export function showSpaceMenu(space: Space, openForm: () => void) {
     space.width === 1
       ? { title: 'Make wide (2×1)', icon: 'arrow-expand-horizontal', run: () => resizeSpace(space.id, 2) }
       : { title: 'Make small (1×1)', icon: 'arrow-collapse-horizontal', run: () => resizeSpace(space.id, 1) },
-    ...stepEntries(spaces.indexOf(space), spaces.length, (step) => reorderSpaces(shifted(spaces, space.id, step))),
+    ...stepEntries(spaces.indexOf(space), spaces.length, (step) =>
+      reorderSpaces(idsWithOneShifted(spaces, space.id, step)),
+    ),
     { title: 'Delete', icon: 'trash-can-outline', danger: true, run: () => askToDelete(space) },
   ]);
 }

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/kit/Text';
-import type { ListLine } from '../../../domain/itemList';
-import { find } from '../../../domain/snapshot';
-import { counted } from '../../../domain/text';
+import type { ListLine } from '../../../domain/lists/itemList';
+import { findById } from '../../../domain/records/recordLists';
+import { counted } from '../../../domain/text/plainText';
 import { useHome } from '../../../store/home';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
@@ -22,7 +22,7 @@ export function ListPreview({ lines, categoryOf }: Props) {
   return (
     <View style={[shapes.card, styles.card]}>
       {lines.slice(0, MOST_SHOWN).map((line, index) => {
-        const category = find(categories, categoryOf(line));
+        const category = findById(categories, categoryOf(line));
         return (
           <View key={line.line} testID="preview-row" style={[shapes.row, styles.line, index > 0 && styles.ruled]}>
             <View style={shapes.fill}>

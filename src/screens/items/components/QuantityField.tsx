@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { TextField } from '../../../components/fields/TextField';
 import { IconButton } from '../../../components/kit/Button';
-import { readQuantity } from '../../../domain/items';
-import { LIMITS } from '../../../domain/limits';
+import { LIMITS } from '../../../domain/records/limits';
+import { readQuantity } from '../../../domain/rules/items';
 
 interface Props {
   value: string;

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { isSeasonal } from '../../../domain/categories';
-import { categoryChoice, readQuantity, type ItemFields, type Place } from '../../../domain/items';
-import { find } from '../../../domain/snapshot';
+import { findById } from '../../../domain/records/recordLists';
+import { isSeasonal } from '../../../domain/rules/categories';
+import { categoryChoice, type ItemFields, type Place, readQuantity } from '../../../domain/rules/items';
 import { suggestCategory } from '../../../domain/suggest/category';
 import { useForm } from '../../../hooks/useForm';
 import { saveItem } from '../../../store/actions/items';
@@ -26,7 +26,7 @@ const blank = ({ spaceId, containerId }: Place): Values => ({
 
 export function useItemForm(params: { itemId: string } | Place) {
   const home = useHome((snapshot) => snapshot);
-  const [item] = useState(() => ('itemId' in params ? find(currentHome().items, params.itemId) : undefined));
+  const [item] = useState(() => ('itemId' in params ? findById(currentHome().items, params.itemId) : undefined));
   const place = 'itemId' in params ? { spaceId: '', containerId: null } : params;
   const form = useForm<Values>(item ? { ...item, quantity: String(item.quantity) } : blank(place), item?.id);
 

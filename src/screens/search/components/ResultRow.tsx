@@ -1,14 +1,14 @@
 import { memo } from 'react';
-import { StyleSheet, Text as Span, View } from 'react-native';
+import { Text as Span, StyleSheet, View } from 'react-native';
 
 import { ItemBadges } from '../../../components/items/ItemRow';
 import { IconDisc, spaceIcon } from '../../../components/kit/Icon';
 import { Text } from '../../../components/kit/Text';
 import { Touchable } from '../../../components/kit/Touchable';
-import { placeName } from '../../../domain/items';
-import type { Item } from '../../../domain/records';
-import { emphasize, snippet, type Segment } from '../../../domain/search/emphasis';
-import { byId } from '../../../domain/snapshot';
+import { byId } from '../../../domain/records/recordLists';
+import type { Item } from '../../../domain/records/schemas';
+import { placeName } from '../../../domain/rules/items';
+import { emphasize, type Segment, snippet } from '../../../domain/search/emphasis';
 import { useHome } from '../../../store/home';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';

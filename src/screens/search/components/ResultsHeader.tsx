@@ -4,7 +4,7 @@ import { Button } from '../../../components/kit/Button';
 import { SectionTitle } from '../../../components/kit/Row';
 import { Text } from '../../../components/kit/Text';
 import type { Answer } from '../../../domain/search/search';
-import { counted } from '../../../domain/text';
+import { counted } from '../../../domain/text/plainText';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/metrics';
 

@@ -1,8 +1,9 @@
 import { Chip, ChipRow } from '../../../components/kit/Chip';
-import type { SearchTerms } from '../../../domain/quickSearches';
-import type { Item } from '../../../domain/records';
-import { itemsBySpace, spacesInOrder } from '../../../domain/shelves';
-import { byOrder, find } from '../../../domain/snapshot';
+import { byOrder } from '../../../domain/records/ordering';
+import { findById } from '../../../domain/records/recordLists';
+import type { Item } from '../../../domain/records/schemas';
+import { itemsBySpace, spacesInOrder } from '../../../domain/rules/placeGroups';
+import type { SearchTerms } from '../../../domain/rules/quickSearches';
 import { removeQuickSearch } from '../../../store/actions/quickSearches';
 import { useHome } from '../../../store/home';
 import { colors } from '../../../theme/colors';
@@ -21,7 +22,7 @@ export function QuickSearchChips({
     .map((search) => (
       <Chip
         key={search.id}
-        label={[search.query, find(spaces, search.spaceId)?.name].filter(Boolean).join(' · ')}
+        label={[search.query, findById(spaces, search.spaceId)?.name].filter(Boolean).join(' · ')}
         icon="star"
         iconColor={colors.accentText}
         selected={search.id === activeId}

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { SearchTerms } from '../../../domain/quickSearches';
+import { linkIfExists } from '../../../domain/records/recordLists';
+import { itemsBySpace } from '../../../domain/rules/placeGroups';
+import type { SearchTerms } from '../../../domain/rules/quickSearches';
 import { search } from '../../../domain/search/search';
-import { indexOf } from '../../../domain/search/searchIndex';
-import { itemsBySpace } from '../../../domain/shelves';
-import { linkTo } from '../../../domain/snapshot';
+import { currentSearchIndex } from '../../../domain/search/searchIndex';
 import { useHome } from '../../../store/home';
 
 const PAUSE_MS = 200;
@@ -14,7 +14,7 @@ export function useSearch() {
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
   const [chosenSpaceId, chooseSpace] = useState<string | null>(null);
-  const spaceId = linkTo(home.spaces, chosenSpaceId);
+  const spaceId = linkIfExists(home.spaces, chosenSpaceId);
 
   /** Searches now, with no pause. */
   function run(terms: SearchTerms) {
@@ -26,11 +26,11 @@ export function useSearch() {
   useEffect(() => {
     const timer = setTimeout(() => setQuery(text.trim()), PAUSE_MS);
     // The index is built during the pause, so that the results do not wait for it.
-    if (text) indexOf(home);
+    if (text) currentSearchIndex(home);
     return () => clearTimeout(timer);
   }, [text, home]);
 
-  const answer = useMemo(() => (query ? search(indexOf(home), query) : undefined), [home, query]);
+  const answer = useMemo(() => (query ? search(currentSearchIndex(home), query) : undefined), [home, query]);
   const shown = useMemo(() => {
     const all = answer?.items ?? [];
     return spaceId ? (itemsBySpace(all).get(spaceId) ?? []) : all;

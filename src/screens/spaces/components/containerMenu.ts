@@ -1,11 +1,11 @@
 import { spaceIcon } from '../../../components/kit/Icon';
 import { confirm, showMenu } from '../../../components/sheets/dialogs';
 import { promptText } from '../../../components/sheets/promptText';
-import { contentsOf, namesakeIn } from '../../../domain/containers';
-import { LIMITS } from '../../../domain/limits';
-import type { Container, Space } from '../../../domain/records';
-import { spacesInOrder } from '../../../domain/shelves';
-import { counted, quoted } from '../../../domain/text';
+import { LIMITS } from '../../../domain/records/limits';
+import type { Container, Space } from '../../../domain/records/schemas';
+import { contentsOf, namesakeIn } from '../../../domain/rules/containers';
+import { spacesInOrder } from '../../../domain/rules/placeGroups';
+import { counted, quoted } from '../../../domain/text/plainText';
 import { deleteContainer, moveContainer, renameContainer } from '../../../store/actions/spaces';
 import { currentHome } from '../../../store/home';
 

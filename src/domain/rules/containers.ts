@@ -1,0 +1,34 @@
+import { deleteRecords } from '../records/links';
+import type { Container } from '../records/schemas';
+import { type Change, requireRecord, type Snapshot } from '../records/snapshot';
+import { putUnique, twinOf } from '../records/uniqueNames';
+import { moveItems } from './items';
+
+export const addContainer =
+  (container: Container): Change =>
+  (home) => {
+    requireRecord(home, 'spaces', container.spaceId);
+    return putUnique(home, 'containers', container);
+  };
+
+export const renameContainer =
+  (id: string, name: string): Change =>
+  (home) =>
+    putUnique(home, 'containers', { ...requireRecord(home, 'containers', id), name });
+
+export const contentsOf = (home: Snapshot, id: string) => home.items.filter(({ containerId }) => containerId === id);
+
+/** The container that this one would have to merge with in another space. */
+export const namesakeIn = (home: Snapshot, container: Container, spaceId: string) =>
+  twinOf(home, 'containers', { ...container, spaceId });
+
+/** Moves a container with its contents inside. A name clash is refused unless `merge` is set. */
+export const moveContainer =
+  (id: string, spaceId: string, merge: boolean): Change =>
+  (home, context) => {
+    const container = requireRecord(home, 'containers', id);
+    const namesake = merge ? namesakeIn(home, container, spaceId) : undefined;
+    const contents = contentsOf(home, id).map((item) => item.id);
+    const placed = namesake ? deleteRecords('containers', [id]) : addContainer({ ...container, spaceId });
+    return moveItems(contents, { spaceId, containerId: namesake?.id ?? id })(placed(home, context), context);
+  };

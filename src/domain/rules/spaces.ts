@@ -1,0 +1,49 @@
+import { STARTER_SPACES } from '../../content/starterSpaces';
+import { applyEdit, type Edit } from '../records/formEdits';
+import { deleteRecords } from '../records/links';
+import { inOrderOfIds, nextOrder } from '../records/ordering';
+import { findById } from '../records/recordLists';
+import { Refusal } from '../records/refusal';
+import type { Space } from '../records/schemas';
+import { type Change, putRecord, requireRecord } from '../records/snapshot';
+import { putUnique, twinOf } from '../records/uniqueNames';
+import { moveItems } from './items';
+import { withoutTwinSearches } from './quickSearches';
+
+export type SpaceFields = Pick<Space, 'name' | 'icon' | 'width'>;
+
+export const saveSpace =
+  (id: string, edit: Edit<SpaceFields>): Change =>
+  (home, { now }) => {
+    const current = findById(home.spaces, id);
+    const base = current ?? { id, order: nextOrder(home.spaces), createdAt: now };
+    return putUnique(home, 'spaces', { ...base, ...applyEdit(current, edit) });
+  };
+
+export const addStarterSpaces: Change = (start, { now, newId }) =>
+  STARTER_SPACES.reduce((home, starter) => {
+    const space = { ...starter, id: newId(), order: nextOrder(home.spaces), createdAt: now };
+    return twinOf(home, 'spaces', space) ? home : putRecord(home, 'spaces', space);
+  }, start);
+
+export const resizeSpace =
+  (id: string, width: Space['width']): Change =>
+  (home) =>
+    putRecord(home, 'spaces', { ...requireRecord(home, 'spaces', id), width });
+
+export const reorderSpaces =
+  (ids: readonly string[]): Change =>
+  (home) => ({ ...home, spaces: inOrderOfIds(home.spaces, ids) });
+
+/** What becomes of a deleted space's items. */
+export type ItemsFate = { moveTo: string } | 'delete';
+
+export const deleteSpace =
+  (id: string, fate: ItemsFate): Change =>
+  (home, context) => {
+    if (fate !== 'delete' && fate.moveTo === id) throw new Refusal('Choose another space for the items');
+    const itemIds = home.items.filter(({ spaceId }) => spaceId === id).map((item) => item.id);
+    const emptied =
+      fate === 'delete' ? home : moveItems(itemIds, { spaceId: fate.moveTo, containerId: null })(home, context);
+    return withoutTwinSearches(deleteRecords('spaces', [id])(emptied, context));
+  };

@@ -1,0 +1,47 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Plan } from '../records/schemas';
+
+// A day is `YYYY-MM-DD` on the local calendar and a month `YYYY-MM`. Neither passes through UTC.
+
+export const dayOf = (moment: Date): string => format(moment, 'yyyy-MM-dd');
+export const timeOf = (moment: Date): string => format(moment, 'HH:mm');
+export const monthOf = (day: string): string => day.slice(0, 7);
+
+/** Noon by default, because some places skip midnight when their clocks change. */
+export const momentOf = (day: string, time = '12:00'): Date => parseISO(`${day}T${time}`);
+
+export const shortDay = (day: string): string => format(momentOf(day), 'EEE, MMM d, yyyy');
+export const longDay = (day: string): string => format(momentOf(day), 'EEEE, MMMM d, yyyy');
+export const monthName = (month: string): string => format(momentOf(`${month}-01`), 'MMMM yyyy');
+export const dayOfInstant = (instant: string): string => dayOf(parseISO(instant));
+
+export const shiftMonth = (month: string, step: number): string =>
+  monthOf(dayOf(addMonths(momentOf(`${month}-01`), step)));
+
+const STEPS = {
+  weekly: (day: Date) => addDays(day, 7),
+  monthly: (day: Date) => addMonths(day, 1),
+  yearly: (day: Date) => addYears(day, 1),
+};
+
+export const nextDay = (day: string, repeat: Exclude<Plan['repeat'], 'none'>): string =>
+  dayOf(STEPS[repeat](momentOf(day)));
+
+/** A month in rows of seven from Sunday, with null for the cells outside it. */
+export function weeksOf(month: string): (string | null)[][] {
+  const start = momentOf(`${month}-01`);
+  const cells = [
+    ...Array<null>(start.getDay()).fill(null),
+    ...eachDayOfInterval({ start, end: endOfMonth(start) }).map(dayOf),
+  ];
+  return Array.from({ length: Math.ceil(cells.length / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (__, weekday) => cells[week * 7 + weekday] ?? null),
+  );
+}
