@@ -37,6 +37,8 @@ const config: ExpoConfig = {
   slug: 'home-item-organizer-planner',
   version,
   orientation: 'portrait',
+  // On Android this takes expo-system-ui. Without it, the pickers go dark in dark mode.
+  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   updates: { enabled: false },
   ios: { bundleIdentifier: APP_ID },
@@ -49,7 +51,11 @@ const config: ExpoConfig = {
   web: { favicon: './assets/favicon.png', output: 'single' },
   // Relative addresses let the web build be served from any folder.
   experiments: process.env.WEB_EXPORT ? { baseUrl: '.' } : {},
-  plugins: [['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: CREAM }]],
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: CREAM }],
+    // iOS stops an app built with Xcode 27 at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+  ],
 };
 
 export default withoutWebViewMetrics(withDatabaseSize(config));

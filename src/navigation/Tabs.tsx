@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/kit/Icon';
+import { Text } from '../components/kit/Text';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -35,7 +36,12 @@ export function Tabs() {
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        // The bar has a fixed height and five labels to fit, so they grow only a little with the system's text.
+        tabBarLabel: ({ color, children }) => (
+          <Text numberOfLines={1} maxFontSizeMultiplier={1.15} style={[styles.label, { color }]}>
+            {children}
+          </Text>
+        ),
         tabBarStyle: { height: 60 + bottom },
       }}
     >

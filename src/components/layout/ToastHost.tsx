@@ -17,6 +17,9 @@ import { Touchable } from '../kit/Touchable';
 /** Where the body of the screen in front ends. Toasts sit on this line, clear of the main button and the keyboard. */
 export const useToastFloor = create(() => ({ floor: 0 }));
 
+/** The library takes over any touch that slides 2 dp, even with swiping off, unless the button will not let go. */
+const HOLDS_ITS_TOUCH = { cancelable: false };
+
 function NoticeCard({ kind }: { kind: NoticeKind }) {
   const notice = useNotices((notices) => notices[kind]);
   if (!notice) return null;
@@ -34,12 +37,19 @@ function NoticeCard({ kind }: { kind: NoticeKind }) {
       </Text>
       {undo && (
         <View style={styles.actions}>
-          <Touchable aria-label="Undo" onPress={undo} style={styles.undo}>
+          <Touchable {...HOLDS_ITS_TOUCH} aria-label="Undo" onPress={undo} style={styles.undo}>
             <Text variant="heading" style={styles.undoText}>
               Undo
             </Text>
           </Touchable>
-          <IconButton label="Dismiss" icon="close" size={18} color={colors.card} onPress={() => dismiss('offer')} />
+          <IconButton
+            {...HOLDS_ITS_TOUCH}
+            label="Dismiss"
+            icon="close"
+            size={18}
+            color={colors.card}
+            onPress={() => dismiss('offer')}
+          />
         </View>
       )}
     </View>
@@ -58,7 +68,12 @@ const showing =
 
 const CONFIG = { page: showing('failure', 'success', 'offer'), sheet: showing('failure') };
 
-/** A modal hides whatever is outside it, so the sheets mount a host of their own, at the top. */
+/**
+ * A modal hides whatever is outside it, so the sheets mount a host of their own, at the top.
+ *
+ * The library only slides the notices in and out. It knows one toast at a time, so its timer and its swipe would take
+ * an error or an Undo away with a mere "Saved", and its keyboard handling would not clear the main button.
+ */
 export function ToastHost({ over }: { over: keyof typeof CONFIG }) {
   const any = useNotices((notices) => Object.values(notices).some(Boolean));
   const floor = useToastFloor((state) => state.floor);

@@ -6,6 +6,13 @@ import { cleanHtml } from '../../../domain/text/html';
 import { colors } from '../../../theme/colors';
 import { EDITOR_HEIGHT, type EditorProps } from './editorTypes';
 
+// The library's own toolbar calls this, but its types leave it out.
+declare module 'react-native-pell-rich-editor' {
+  interface RichEditor {
+    showAndroidKeyboard(): void;
+  }
+}
+
 const POLICY = "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'";
 
 /** The editor's page, which may run its own inline script and load nothing at all. */
@@ -30,6 +37,7 @@ export function RichEditor({ ref, label, initialHtml, onChange, onFocus, onBlur 
   const pell = useRef<Pell>(null);
   const loaded = useRef(false);
   const latest = useRef(initialHtml);
+  const touched = useRef(false);
   const [page, setPage] = useState({ key: 0, html: initialHtml });
 
   useImperativeHandle(ref, () => ({
@@ -44,8 +52,15 @@ export function RichEditor({ ref, label, initialHtml, onChange, onFocus, onBlur 
     setPage(({ key }) => ({ key: key + 1, html: cleanHtml(latest.current) }));
   }
 
+  /** Android may close the keyboard as the focus leaves a native field. Asking moves the focus, so it is done once a touch. */
+  function takeFocus() {
+    if (touched.current) pell.current?.showAndroidKeyboard();
+    touched.current = false;
+    onFocus();
+  }
+
   return (
-    <View style={styles.frame}>
+    <View testID="editor-frame" style={styles.frame} onTouchStart={() => (touched.current = true)}>
       <Pell
         {...PAGE}
         key={page.key}
@@ -58,7 +73,7 @@ export function RichEditor({ ref, label, initialHtml, onChange, onFocus, onBlur 
         onContentProcessDidTerminate={restart}
         onRenderProcessGone={restart}
         onChange={(html) => onChange((latest.current = html))}
-        onFocus={onFocus}
+        onFocus={takeFocus}
         onBlur={onBlur}
       />
     </View>
