@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,9 +11,9 @@ import { TapShield } from './src/components/kit/TapShield';
 import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
 import { SheetHost } from './src/components/sheets/SheetHost';
 import { RootStack } from './src/navigation/RootStack';
-import { createDeviceStorage } from './src/services/storage/deviceStorage';
-import { watchOtherWriters } from './src/services/storage/host';
-import { openHome, reloadHome, useHomeState } from './src/store/home';
+import { watchOtherTabs } from './src/services/otherTabs';
+import { openDeviceStorage } from './src/services/storage/deviceStorage';
+import { followOtherTab, openHome, useHomeState } from './src/store/home';
 import { colors } from './src/theme/colors';
 import { COLUMN } from './src/theme/metrics';
 import { FONT_FILES } from './src/theme/typography';
@@ -24,9 +24,14 @@ export function App() {
   const ready = loaded && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void openHome(createDeviceStorage());
-    return watchOtherWriters?.(reloadHome);
+    const device = openDeviceStorage();
+    void openHome(device);
+    // Timers stop in the background, and the app may never come back from there.
+    const subscription = AppState.addEventListener('change', (state) => state !== 'active' && device.finishCopy());
+    return () => subscription.remove();
   }, []);
+
+  useEffect(() => watchOtherTabs(followOtherTab), []);
 
   useEffect(() => {
     if (ready) hideSplash();

@@ -1,7 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { drive } from '../scripts/driver';
-import { MAIN_KEY } from '../src/services/storage/keyValueStorage';
+import { drive, storedText } from '../scripts/driver';
 
 export { expect };
 
@@ -27,16 +26,16 @@ export const test = base.extend({
   app: ({ page }, use) => use(drive(page)),
 });
 
-export const stored = (page) => page.evaluate((key) => JSON.parse(localStorage.getItem(key)), MAIN_KEY);
+export const stored = async (page) => JSON.parse((await storedText(page)) ?? 'null');
 
 /** Makes the browser's storage refuse every write until it is switched back. */
 export const setWritesFailing = (page, failing) =>
   page.evaluate((on) => {
-    window.realSetItem ??= Storage.prototype.setItem;
+    window.realPut ??= IDBObjectStore.prototype.put;
     const fail = () => {
       throw new Error('refused');
     };
-    Storage.prototype.setItem = on ? fail : window.realSetItem;
+    IDBObjectStore.prototype.put = on ? fail : window.realPut;
   }, failing);
 
 /** Counts the taps that the page itself receives from now on. */

@@ -100,3 +100,20 @@ test('a category is renamed, recolored and deleted', async ({ app, page }) => {
   await expect(app.byId('category-row')).toHaveCount(5);
   expect((await stored(page)).items[0].categoryId).toBeNull();
 });
+
+test('ticks made under one category chip go along with a move made under another', async ({ app, page }) => {
+  await app.open(
+    homeOf([
+      { name: 'Pen', category: 'Stationery' },
+      { name: 'Pan', category: 'Kitchenware' },
+      { name: 'Hose', space: 'Shed' },
+    ]),
+  );
+  await app.tile('Room').tap();
+  await app.tap('Select', 'Stationery, 1');
+  await app.row('Pen').tap();
+  await app.tap('Kitchenware, 1');
+  await app.row('Pan').tap();
+  await app.tap('Move', 'Shed');
+  await expect.poll(async () => placesOf(await stored(page))).toEqual({ Pen: 'Shed/', Pan: 'Shed/', Hose: 'Shed/' });
+});

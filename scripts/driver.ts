@@ -1,21 +1,26 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 
+import { toJson } from '../src/domain/document/format';
 import type { Snapshot } from '../src/domain/records/snapshot';
-import { createKeyValueStorage, MAIN_KEY } from '../src/services/storage/keyValueStorage';
+import { TEXTS } from '../src/services/storage/browserDatabase';
+import { DATABASE, DOCUMENT } from '../src/services/storage/browserStorage';
 
-/** The keys and values that the app stores for a home. */
-async function rowsOf(home: Snapshot) {
-  const rows: Record<string, string> = {};
-  const store = {
-    getItem: async () => null,
-    setItem: async (key: string, value: string) => void (rows[key] = value),
-    getAllKeys: async () => [],
-    multiRemove: async () => undefined,
-  };
-  await createKeyValueStorage(store, { capacity: Infinity, shared: false, newId: randomUUID }).save(home);
-  return rows;
-}
+/** Reads the stored document in the page, after putting `text` in its place if there is one. */
+export const storedText = (page: Page, text?: string) =>
+  page.evaluate<string | undefined>(`new Promise((resolve, reject) => {
+    const [name, texts, key, text] = ${JSON.stringify([DATABASE, TEXTS, DOCUMENT, text])};
+    const opening = indexedDB.open(name, 1);
+    opening.onupgradeneeded = () => opening.result.createObjectStore(texts);
+    opening.onerror = reject;
+    opening.onsuccess = () => {
+      const transaction = opening.result.transaction(texts, text === null ? 'readonly' : 'readwrite');
+      if (text !== null) transaction.objectStore(texts).put(text, key);
+      const reading = transaction.objectStore(texts).get(key);
+      transaction.oncomplete = () => resolve(reading.result);
+      transaction.onabort = reject;
+      opening.result.close();
+    };
+  })`);
 
 /** Finds things in the web build as a person does: by the names on show. Tests, screenshots and the benchmark share it. */
 export function drive(page: Page) {
@@ -42,9 +47,9 @@ export function drive(page: Page) {
       for (const name of names) await button(name).last().tap();
     },
 
-    async importFile(content: string | Buffer) {
+    async importFile(content: string | Buffer, buttonName = 'Import backup') {
       const chooser = page.waitForEvent('filechooser');
-      await button('Import backup').tap();
+      await button(buttonName).tap();
       await (
         await chooser
       ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) });
@@ -54,8 +59,7 @@ export function drive(page: Page) {
     async open(stored?: Snapshot | string) {
       if (stored !== undefined) {
         await page.goto('/metadata.json');
-        const rows = typeof stored === 'string' ? { [MAIN_KEY]: stored } : await rowsOf(stored);
-        await page.evaluate((entries) => void Object.assign(localStorage, entries), rows);
+        await storedText(page, typeof stored === 'string' ? stored : toJson(stored));
       }
       await page.goto('/');
       await page.getByRole('heading').first().waitFor();

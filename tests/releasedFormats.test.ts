@@ -4,11 +4,13 @@ import { gunzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
 
 import { fromFile } from '../src/domain/document/format';
-import { createKeyValueStorage } from '../src/services/storage/keyValueStorage';
-import { androidStore } from './support/androidStore';
+import { newDevice } from './support/devices';
 
 const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
-const load = (json) => createKeyValueStorage(androidStore(new Map(Object.entries(JSON.parse(json)))), {}).load();
+const load = (kind, json) =>
+  newDevice(kind, { rows: new Map(Object.entries(JSON.parse(json))) })
+    .start()
+    .home.load();
 
 const { version, ...RECORDS } = JSON.parse(fixture('backup-v1.json'));
 
@@ -17,12 +19,12 @@ it('opens a version 1 backup whole', () => {
   expect(fromFile(fixture('backup-v1.json'))).toEqual(RECORDS);
 });
 
-it('opens a version 1 stored value whole', async () => {
-  expect(await load(fixture('stored-v1.json'))).toEqual(RECORDS);
+it.each(['phone', 'browser'])('opens a version 1 stored value whole on a %s', async (kind) => {
+  expect(await load(kind, fixture('stored-v1.json'))).toEqual(RECORDS);
 });
 
-it('opens a version 1 value stored in parts whole', async () => {
-  const home = await load(gunzipSync(fixture('stored-v1-parts.json.gz')));
+it.each(['phone', 'browser'])('opens a version 1 value stored in parts whole on a %s', async (kind) => {
+  const home = await load(kind, gunzipSync(fixture('stored-v1-parts.json.gz')));
   expect({ ...home, posts: RECORDS.posts }).toEqual(RECORDS);
   expect(home.posts.map(({ bodyHtml }) => bodyHtml)).toEqual(Array(31).fill('가'.repeat(10_000)));
 });

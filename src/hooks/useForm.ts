@@ -1,48 +1,84 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { Edit } from '../domain/records/formEdits';
 import { hasChangedFields } from '../domain/records/recordLists';
 import type { FieldErrors } from '../domain/records/refusal';
 import { newId } from '../services/ids';
+import { draftOf, setDraft } from '../store/deviceNotes';
 import type { Outcome } from '../store/home';
 
-/** A form's values and errors. The rules do the validating; `id` is the record's, or a fresh one for a new record. */
-export function useForm<T extends object>(initial: T, recordId?: string) {
-  const [{ id, from }, setStart] = useState(() => ({ id: recordId ?? newId(), from: initial }));
-  const [values, setValues] = useState(from);
+interface Options {
+  /** The stored record that the form edits. Without it, the form makes a new one. */
+  recordId?: string;
+  /** Keeps what is typed on the device under this name and the record's id, until it is saved or discarded. */
+  draftName?: string;
+}
+
+/**
+ * A form's values and errors; the rules do the validating. It shows the user's changes on top of `untouched`, which
+ * may change while it is open, so that an Undo or another tab's save shows in the fields that were left alone.
+ */
+export function useForm<T extends object>(untouched: T, { recordId, draftName }: Options = {}) {
+  const draft = draftName && `${draftName}/${recordId ?? ''}`;
+  const [newRecordId] = useState(newId);
+  const [changes, setChanges] = useState<Partial<T>>(() => (draft && draftOf(draft)) || {});
   const [errors, setErrors] = useState<FieldErrors>({});
   // A phone can deliver an autocorrection and the return key together, with no render between them.
-  const latest = useRef(from);
-  // Held from a submit until it fails or the form restarts, so a double tap saves once.
-  const submitted = useRef<T | null>(null);
+  const latest = useRef(changes);
+  // Held from a submit until it fails, so a double tap saves once.
+  const submitted = useRef(false);
 
-  function change(fields: Partial<T>): void {
-    setValues((latest.current = { ...latest.current, ...fields }));
+  const dirty = hasChangedFields(untouched, changes);
+  useEffect(() => {
+    if (draft) setDraft(draft, dirty ? changes : undefined);
+  }, [draft, dirty, changes]);
+  const dropDraft = () => void (draft && setDraft(draft, undefined));
+
+  function replaceChanges(next: Partial<T>): void {
+    setChanges((latest.current = next));
     setErrors({});
   }
 
+  const editWith = (fields: Partial<T>): Edit<T> => ({
+    from: untouched,
+    to: { ...untouched, ...fields },
+    ofStoredRecord: recordId !== undefined,
+  });
+
   return {
-    id,
-    values,
+    id: recordId ?? newRecordId,
+    values: { ...untouched, ...changes },
     errors,
-    dirty: hasChangedFields(from, values),
-    change,
+    dirty,
+    dropDraft,
+    change: (fields: Partial<T>) => replaceChanges({ ...latest.current, ...fields }),
 
     async submit(save: (edit: Edit<T>) => Promise<Outcome>, onSaved: () => void): Promise<void> {
       if (submitted.current) return;
-      submitted.current = latest.current;
-      const outcome = await save({ from, to: latest.current });
-      if (outcome.ok) return onSaved();
-      submitted.current = null;
+      submitted.current = true;
+      const outcome = await save(editWith(latest.current));
+      if (outcome.ok) {
+        dropDraft();
+        return onSaved();
+      }
+      submitted.current = false;
       setErrors(outcome.errors ?? {});
     },
 
-    /** Starts on the next record. What was typed into `field` while the last one was being written is kept. */
-    restart(next: T, field: keyof T): void {
-      const [saved, typed] = [String(submitted.current?.[field]), String(latest.current[field])];
-      setStart({ id: newId(), from: next });
-      change({ ...next, [field]: typed.startsWith(saved) ? typed.slice(saved.length) : typed });
-      submitted.current = null;
+    /**
+     * Saves and is at once ready for the next record, so that typing need not wait for the write.
+     * If the save fails, the values come back, and what has been typed into `field` since is added to them.
+     */
+    async submitAndRestart(save: (edit: Edit<T>) => Promise<Outcome>, field: keyof T): Promise<Outcome> {
+      const sent = latest.current;
+      replaceChanges({});
+      const outcome = await save(editWith(sent));
+      if (!outcome.ok) {
+        const text = [sent[field], latest.current[field]].filter(Boolean).join(' ');
+        replaceChanges({ ...sent, ...latest.current, [field]: text });
+        setErrors(outcome.errors ?? {});
+      }
+      return outcome;
     },
   };
 }

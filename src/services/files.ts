@@ -1,6 +1,7 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const EXPORTS = 'exports';
 /** Where the document picker puts its copy of a file. */
@@ -19,8 +20,26 @@ export async function offerFile(name: string, text: string): Promise<void> {
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json', dialogTitle: name });
 }
 
+/** Writes a JSON file into a folder that the user picks. False if they cancel. */
+export async function saveToFolder(name: string, text: string): Promise<boolean> {
+  try {
+    const folder = await Directory.pickDirectoryAsync();
+    await folder.createFile(name, 'application/json').write(text);
+    return true;
+  } catch (error) {
+    if (/cancel/i.test(String(error))) return false;
+    throw error;
+  }
+}
+
 export const openPicked = (asset: DocumentPickerAsset): Pick<Blob, 'size' | 'arrayBuffer'> => new File(asset.uri);
 
-export const removePickedCopies = (): void => removeFolder(PICKED);
+export function removePickedCopies(): void {
+  removeFolder(PICKED);
+  if (Platform.OS !== 'ios') return;
+  // iOS hands the picker a copy of its own, in tmp/<bundle id>-Inbox.
+  const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
+  if (temporary.exists) for (const entry of temporary.list()) if (entry.name.endsWith('-Inbox')) entry.delete();
+}
 
 export const removeExports = (): void => removeFolder(EXPORTS);

@@ -8,6 +8,9 @@ export async function offerFile(name: string, text: string): Promise<void> {
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }
 
+/** A browser's download goes to a folder already. */
+export const saveToFolder = (name: string, text: string) => offerFile(name, text).then(() => true);
+
 export function openPicked({ file, uri }: DocumentPickerAsset): Pick<Blob, 'size' | 'arrayBuffer'> {
   URL.revokeObjectURL(uri);
   if (!file) throw new Error('The browser gave no file');

@@ -1,10 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
-import { MEGABYTE } from '../domain/records/limits';
+import { CAPACITY, MEGABYTE } from '../domain/records/limits';
 import { Refusal } from '../domain/records/refusal';
 import { openPicked, removePickedCopies } from './files';
-import { CAPACITY } from './storage/host';
 
 /** Room for a full home written out with wide indentation. */
 const LARGEST_FILE = 2 * CAPACITY;

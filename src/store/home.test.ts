@@ -1,12 +1,13 @@
 import { beforeEach, expect, it } from 'vitest';
 
+import { deviceWith } from '../../tests/support/devices';
 import { filled, homeOf, item } from '../../tests/support/homes';
 import { memoryStorage } from '../../tests/support/memoryStorage';
 import { NEW_HOME } from '../domain/records/snapshot';
 import { ChangedElsewhere } from '../services/storage/storage';
-import { deleteItems, saveItem } from './actions/items';
-import { addContainer } from './actions/spaces';
-import { commit, currentHome, openHome, reloadHome, useHomeState } from './home';
+import { deleteItems, flagItems, moveItems, saveItem } from './actions/items';
+import { addContainer, addStarterSpaces } from './actions/spaces';
+import { commit, currentHome, followOtherTab, openHome, reloadHome, useHomeState } from './home';
 import { useNotices } from './notices';
 
 const HOME = homeOf(['Tape']);
@@ -16,7 +17,7 @@ const notices = useNotices.getState;
 
 let storage;
 beforeEach(async () => {
-  await openHome((storage = memoryStorage(HOME)));
+  await openHome(deviceWith((storage = memoryStorage(HOME))));
   useNotices.setState({ success: null, failure: null });
 });
 
@@ -94,4 +95,32 @@ it('never writes over data that could not be read, unless told to replace it', a
   expect([useHomeState.getState().status, (await add('Glue')).ok, storage.writes]).toEqual(['unreadable', false, 0]);
   await commit(() => NEW_HOME, { replacesAll: true });
   expect([useHomeState.getState().status, await storage.load()]).toEqual(['ready', NEW_HOME]);
+});
+
+it('takes a save that changes nothing for no change, and leaves the offer to undo', async () => {
+  await add('Glue');
+  await deleteItems(['Glue']);
+  const [tape] = currentHome().items;
+  await saveItem(tape.id, { from: tape, to: { ...tape, name: 'Tape ' } });
+  await moveItems([tape.id], tape);
+  await flagItems([tape.id], false);
+  expect([storage.writes, notices().offer.text]).toEqual([2, 'Deleted “Glue”']);
+});
+
+it('keeps the offer to undo through another tab’s save, and that save through the undo', async () => {
+  await deleteItems(['item-0']);
+  await storage.save({ ...HOME, items: [item('Pins', 'Room')] });
+  await followOtherTab('changed');
+  await notices().offer.undo();
+  expect(names(await storage.load())).toEqual(['Pins', 'Tape']);
+});
+
+it('keeps the ids and the time of a queued change when it is applied again', async () => {
+  storage.failNextWrite();
+  const saving = Promise.all([add('Glue'), addStarterSpaces()]);
+  const shown = currentHome().spaces;
+  await saving;
+  expect(currentHome().spaces).not.toBe(shown);
+  expect((await storage.load()).spaces).toEqual(shown);
+  expect(shown).toHaveLength(9);
 });

@@ -1,29 +1,53 @@
 import { create } from 'zustand';
 
 import { type FieldErrors, Refusal } from '../domain/records/refusal';
-import { type Change, NEW_HOME, type Snapshot } from '../domain/records/snapshot';
-import { revert } from '../domain/rules/undo';
-import type { Storage } from '../services/storage/storage';
+import { type Change, isSameHome, NEW_HOME, type Snapshot } from '../domain/records/snapshot';
+import { holdsAddedRecords, revert } from '../domain/rules/undo';
+import { allWorkIn, withChange } from '../domain/rules/unexportedWork';
+import { type TabNews, tellOtherTabs } from '../services/otherTabs';
+import { type DeviceStorage, isStorageFull } from '../services/storage/storage';
+import { eraseDeviceNotes, loadDeviceNotes, openDeviceNotes, setDeviceNote, useDeviceNotes } from './deviceNotes';
 import { dismiss, notify } from './notices';
 import { createSaveQueue, type HomeState } from './saveQueue';
 
-export const useHomeState = create<HomeState>(() => ({ status: 'loading', home: NEW_HOME }));
+export const useHomeState = create<HomeState>(() => ({ status: 'loading', home: NEW_HOME, generation: 0 }));
 
 export const useHome = <T>(select: (home: Snapshot) => T): T => useHomeState(({ home }) => select(home));
 
 export const currentHome = (): Snapshot => useHomeState.getState().home;
 
 let queue: ReturnType<typeof createSaveQueue>;
+let device: DeviceStorage;
 
-export function openHome(storage: Storage): Promise<void> {
+export function openHome(storage: DeviceStorage): Promise<void> {
   useHomeState.setState(useHomeState.getInitialState(), true);
-  queue = createSaveQueue(storage, useHomeState.setState);
+  dismiss('offer');
+  device = storage;
+  queue = createSaveQueue(device.home, useHomeState.setState);
+  openDeviceNotes(device.notes);
   return reloadHome();
 }
 
-export function reloadHome(): Promise<void> {
+export async function reloadHome(): Promise<void> {
+  await Promise.all([loadDeviceNotes(), queue.load()]);
+}
+
+/** Whatever the screens and the offer to undo held was about another home. */
+function startAfresh(): void {
   dismiss('offer');
-  return queue.load();
+  useHomeState.setState(({ generation }) => ({ generation: generation + 1 }));
+}
+
+export async function followOtherTab(news: TabNews): Promise<void> {
+  await reloadHome();
+  if (news === 'replaced') startAfresh();
+}
+
+/** Removes all that the device holds besides the home itself. */
+export async function eraseNotesAndCopies(): Promise<void> {
+  await Promise.all([eraseDeviceNotes(), device.eraseCopies()]);
+  startAfresh();
+  tellOtherTabs('replaced');
 }
 
 export interface Outcome {
@@ -43,9 +67,7 @@ interface Report {
 
 function failureText(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  const cause = /quota|full|no space/i.test(String(error))
-    ? 'the device’s storage is full'
-    : 'writing to the device failed';
+  const cause = isStorageFull(error) ? 'the device’s storage is full' : 'writing to the device failed';
   return `Couldn’t save: ${cause}. Nothing was changed.`;
 }
 
@@ -54,8 +76,11 @@ export async function commit(change: Change, { done, undoable, form, replacesAll
   dismiss('failure');
   try {
     const { before, after } = await queue.save(change, replacesAll);
-    if (replacesAll) dismiss('offer');
-    if (done && undoable) offerUndo(done, revert(before, after));
+    const changed = !isSameHome(before, after);
+    if (replacesAll) startAfresh();
+    else if (changed) countAsUnexported(before, after);
+    if (replacesAll || changed) tellOtherTabs(replacesAll ? 'replaced' : 'changed');
+    if (done && undoable && changed) offerUndo(done, before, after);
     else if (done) notify('success', done);
     return { ok: true };
   } catch (error) {
@@ -65,10 +90,17 @@ export async function commit(change: Change, { done, undoable, form, replacesAll
   }
 }
 
-function offerUndo(text: string, reversal: Change): void {
+function countAsUnexported(before: Snapshot, after: Snapshot): void {
+  const work = useDeviceNotes.getState().unexportedWork ?? allWorkIn(before);
+  setDeviceNote('unexportedWork', withChange(work, before, after, Date.now()));
+}
+
+function offerUndo(text: string, before: Snapshot, after: Snapshot): void {
   notify('offer', text, async () => {
     dismiss('offer');
     // If it fails, the offer comes back beside the error, so that a failed write does not make the change final.
-    if (!(await commit(reversal, { done: 'Undone' })).ok) offerUndo(text, reversal);
+    if (!(await commit(revert(before, after))).ok) return offerUndo(text, before, after);
+    const partly = holdsAddedRecords(currentHome(), before, after);
+    notify('success', partly ? 'Undone, except for what you have worked on since' : 'Undone');
   });
 }

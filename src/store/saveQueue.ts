@@ -1,7 +1,8 @@
 import { Refusal } from '../domain/records/refusal';
-import { type Change, NEW_HOME, type Snapshot } from '../domain/records/snapshot';
+import { type Change, isSameHome, NEW_HOME, type Snapshot } from '../domain/records/snapshot';
 import { newId } from '../services/ids';
 import { ChangedElsewhere, type Storage } from '../services/storage/storage';
+import { createTaskQueue } from '../services/taskQueue';
 
 export interface HomeState {
   status: 'loading' | 'ready' | 'unreadable';
@@ -9,6 +10,8 @@ export interface HomeState {
   home: Snapshot;
   /** Why the stored data could not be read. */
   problem?: unknown;
+  /** How often everything has been replaced. Screens start afresh each time. */
+  generation: number;
 }
 
 type Step = (home: Snapshot) => Snapshot;
@@ -30,13 +33,7 @@ export function createSaveQueue(storage: Storage, publish: (state: Partial<HomeS
   let saved = NEW_HOME;
   let readable = false;
   const pending: Step[] = [];
-  let tail: Promise<unknown> = Promise.resolve();
-
-  function enqueue<T>(task: () => Promise<T>): Promise<T> {
-    const result = tail.then(task);
-    tail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createTaskQueue();
 
   const withPending = () =>
     pending.reduce((home, step) => {
@@ -61,6 +58,7 @@ export function createSaveQueue(storage: Storage, publish: (state: Partial<HomeS
   async function write(step: Step, replacesAll: boolean): Promise<{ before: Snapshot; after: Snapshot }> {
     if (!readable && !replacesAll) throw new Refusal('The stored data could not be read, so nothing was changed.');
     const [before, after] = [saved, step(saved)];
+    if (isSameHome(before, after) && !replacesAll) return { before, after };
     try {
       await storage.save(after);
     } catch (error) {

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { disk } from 'expo-file-system';
+import { Directory, disk } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -8,7 +8,7 @@ import { toJson } from '../../src/domain/document/format';
 import { homeOf } from '../support/homes';
 import { openApp, press, stored, type } from './app';
 
-const cached = () => [...disk.keys()].filter((path) => path.startsWith('cache')).length;
+const cached = () => [...disk.keys()].filter((path) => /^(cache\/(exports|DocumentPicker)|tmp)/.test(path)).length;
 
 const HOME = homeOf(['손톱깎이']);
 
@@ -17,6 +17,7 @@ function nextPickIs(content) {
     expect(copyToCacheDirectory).toBe(Platform.OS === 'ios');
     const uri = copyToCacheDirectory ? 'cache/DocumentPicker/copy' : 'content://downloads/1';
     disk.set(uri, content);
+    if (copyToCacheDirectory) disk.set('tmp/app.homeorganizer.planner-Inbox/copy', content);
     return { assets: [{ uri, mimeType: 'application/octet-stream' }] };
   });
 }
@@ -38,10 +39,12 @@ it('shares a dated file once it is written, claims nothing, and erases it with t
   expect(screen.queryByTestId('toast')).toBeNull();
 
   disk.set('cache/DocumentPicker/left-behind', '');
+  if (Platform.OS === 'ios') disk.set('tmp/app.homeorganizer.planner-Inbox/left-behind', '');
+  await act(() => jest.advanceTimersByTimeAsync(2000));
   await press('Back', 'Erase all data');
   type('Type DELETE to confirm', 'DELETE');
   await press('Erase everything');
-  expect([cached(), (await stored()).items]).toEqual([0, []]);
+  expect([[...disk.keys()], (await stored()).items]).toEqual([[], []]);
 });
 
 it('imports a file of any type with a BOM, and removes the picker’s copy', async () => {
@@ -62,4 +65,16 @@ it('says so when sharing fails', async () => {
   shareAsync.mockRejectedValueOnce(new Error('no share sheet'));
   await press('Export backup');
   expect(screen.getByText(/Couldn’t export/)).toBeOnTheScreen();
+});
+
+it('offers a folder on Android alone, and counts only a saved file as an export', async () => {
+  if (Platform.OS === 'ios') return expect(screen.queryByLabelText('Save to a folder')).toBeNull();
+  Directory.pickDirectoryAsync.mockRejectedValueOnce(new Error('The file picker was cancelled by the user'));
+  await press('Save to a folder');
+  expect(screen.getByText('Last export: never')).toBeOnTheScreen();
+  jest.setSystemTime(new Date(2027, 0, 6, 12));
+  Directory.pickDirectoryAsync.mockResolvedValueOnce(new Directory('downloads'));
+  await press('Save to a folder');
+  expect(disk.get('downloads/home-organizer-backup-2027-01-06.json')).toBe(toJson(HOME, 2));
+  expect(screen.getByText('Last export: Wed, Jan 6, 2027')).toBeOnTheScreen();
 });

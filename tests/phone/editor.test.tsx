@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, ScrollView } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { NEW_HOME } from '../../src/domain/records/snapshot';
@@ -57,4 +58,12 @@ it('comes back with the latest text after the system ends the editor’s process
   act(() => webView().props.onLoad());
   expect(webView().instance).not.toBe(dead);
   expect(sent()).toContainEqual({ type: 'content', name: 'setHtml', data: 'Half written' });
+});
+
+it('keeps the keyboard on the way from Title to Body, and on Android asks for it once a touch', () => {
+  expect(screen.UNSAFE_getAllByType(ScrollView).at(-1).props.keyboardShouldPersistTaps).toBe('always');
+  fireEvent(screen.getByTestId('editor-frame'), 'touchStart');
+  answer('CONTENT_FOCUSED');
+  answer('CONTENT_FOCUSED');
+  expect(webView().instance.requestFocus).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

@@ -27,6 +27,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 const mockWebView = class extends Component {
   postMessage = jest.fn();
+  requestFocus = jest.fn();
   render = () => null;
 };
 jest.mock('react-native-webview', () => ({ WebView: mockWebView }));
@@ -34,11 +35,19 @@ jest.mock('react-native-webview', () => ({ WebView: mockWebView }));
 jest.mock('expo-file-system', () => {
   const disk = new Map();
   class Entry {
+    static pickDirectoryAsync = jest.fn();
     constructor(...parts) {
-      this.uri = parts.join('/');
+      this.uri = parts
+        .map((part) => part.uri ?? part)
+        .filter(Boolean)
+        .join('/');
+      this.name = this.uri.split('/').at(-1);
+    }
+    get parentDirectory() {
+      return new Entry(...this.uri.split('/').slice(0, -1));
     }
     get paths() {
-      return [...disk.keys()].filter((path) => path.startsWith(this.uri));
+      return [...disk.keys()].filter((path) => `${path}/`.startsWith(`${this.uri}/`));
     }
     get exists() {
       return this.paths.length > 0;
@@ -46,10 +55,18 @@ jest.mock('expo-file-system', () => {
     get size() {
       return disk.get(this.uri).length;
     }
-    create = () => disk.set(this.uri, '');
+    create = () => undefined;
+    createFile = (name) => new Entry(this, name);
+    list = () => [...new Set(this.paths.map((path) => path.slice(this.uri.length).split('/')[1]))].map(this.createFile);
     delete = () => this.paths.forEach((path) => disk.delete(path));
     write = async (text) => disk.set(this.uri, await text);
+    text = async () => disk.get(this.uri);
     arrayBuffer = async () => new TextEncoder().encode(disk.get(this.uri)).buffer;
   }
-  return { disk, File: Entry, Directory: Entry, Paths: { cache: 'cache' } };
+  return {
+    disk,
+    File: Entry,
+    Directory: Entry,
+    Paths: { cache: new Entry('cache'), document: new Entry('documents') },
+  };
 });

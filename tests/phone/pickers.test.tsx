@@ -48,13 +48,15 @@ it('records an item with the native pickers', async () => {
 });
 
 it('plans with the native date and time pickers, in local time', async () => {
+  jest.setSystemTime(new Date(2027, 0, 6, 12));
   await openApp();
   await press('Planner', 'Add plan');
   type('Title', 'Shed');
   await pickMoment('Date', new Date(2027, 2, 1, 0, 5));
   const reopenedOn = await pickMoment('Date', new Date(2027, 2, 14, 23, 55));
   expect(reopenedOn).toEqual(new Date(2027, 2, 1, 12));
-  await pickMoment('Time', new Date(2001, 0, 15, 2, 30));
+  // On a date of long ago, the picker and Hermes disagree about the offset in zones such as Istanbul.
+  expect(await pickMoment('Time', new Date(2027, 0, 6, 2, 30))).toEqual(new Date(2027, 0, 6, 9));
   await press('Save');
   expect((await stored()).plans).toMatchObject([{ date: '2027-03-14', time: '02:30' }]);
 });

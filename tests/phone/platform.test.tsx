@@ -42,6 +42,11 @@ it('saves the autocorrected name when the correction and the return key arrive t
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });
 
+it('lets the tab labels grow only as far as the bar has room', async () => {
+  await openApp(HOME);
+  expect(screen.getByText('Calendar').props).toMatchObject({ numberOfLines: 1, maxFontSizeMultiplier: 1.15 });
+});
+
 it('announces errors and toasts', async () => {
   await openApp(HOME);
   await press('Room, 3 items', '+ Item', 'Save');
@@ -49,6 +54,13 @@ it('announces errors and toasts', async () => {
   type('Name', 'Mug');
   await press('Save');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Saved “Mug”');
+});
+
+it('keeps a touch on Undo that the toast would take over as it slides', async () => {
+  await openApp(HOME);
+  await act(() => flagItems(['item-1'], true));
+  await letAppCatchUp();
+  expect(screen.getByLabelText('Undo').props.onResponderTerminationRequest()).toBe(false);
 });
 
 it('asks before the system’s back closes a sheet with typed text', async () => {

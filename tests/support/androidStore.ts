@@ -4,15 +4,19 @@ const ROW_LIMIT = 1_000_000;
  * AsyncStorage as on the stricter Android devices: it accepts a row that it cannot read back, and its database has a
  * size. `stepsLeft` counts down to a power cut, after which every call fails.
  */
-export function androidStore(rows = new Map(), databaseBytes = 64_000_000) {
+export function androidStore(
+  rows = new Map(),
+  databaseBytes = 64_000_000,
+  { power = undefined, rowLimit = ROW_LIMIT } = {},
+) {
   const store = { rows, stepsLeft: Infinity };
   const step = () => {
-    if (store.stepsLeft-- <= 0) throw new Error('stopped');
+    if ((power ?? store).stepsLeft-- <= 0) throw new Error('stopped');
   };
   return Object.assign(store, {
     async getItem(key) {
       step();
-      if (Buffer.byteLength(rows.get(key) ?? '') > ROW_LIMIT) throw new Error('Row too big to fit into CursorWindow');
+      if (Buffer.byteLength(rows.get(key) ?? '') > rowLimit) throw new Error('Row too big to fit into CursorWindow');
       return rows.get(key) ?? null;
     },
     async setItem(key, value) {

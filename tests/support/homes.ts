@@ -61,3 +61,16 @@ export function homeOf(things) {
 /** "Space/Container" by item name. */
 export const placesOf = (home) =>
   Object.fromEntries(home.items.map(({ name, spaceId, containerId }) => [name, `${spaceId}/${containerId ?? ''}`]));
+
+/** Each post is 30 to 40 KB. */
+export const homeWithPosts = (count, letter = '가') => ({
+  ...NEW_HOME,
+  posts: Array.from({ length: count }, (_, n) => ({
+    id: `p${n}`,
+    title: 'T',
+    bodyHtml: letter.repeat(10_000),
+    tag: null,
+    createdAt: NOW,
+    updatedAt: NOW,
+  })),
+});

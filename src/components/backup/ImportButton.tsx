@@ -2,18 +2,18 @@ import pluralize from 'pluralize';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/kit/Button';
-import { ErrorText } from '../../../components/kit/ErrorText';
-import { Text } from '../../../components/kit/Text';
-import { ScrollBody } from '../../../components/layout/ScrollBody';
-import { Sheet } from '../../../components/sheets/Sheet';
-import { openSheet } from '../../../components/sheets/sheetStack';
-import { COLLECTIONS, NOUNS, type Snapshot } from '../../../domain/records/snapshot';
-import { formatNumber } from '../../../domain/text/plainText';
-import { useForm } from '../../../hooks/useForm';
-import { chooseBackup, replaceHome } from '../../../store/actions/wholeHome';
-import { useHomeState } from '../../../store/home';
-import { shapes } from '../../../theme/shapes';
+import { COLLECTIONS, NOUNS, type Snapshot } from '../../domain/records/snapshot';
+import { formatNumber } from '../../domain/text/plainText';
+import { useForm } from '../../hooks/useForm';
+import { chooseBackup, replaceHome } from '../../store/actions/wholeHome';
+import { useHomeState } from '../../store/home';
+import { shapes } from '../../theme/shapes';
+import { Button } from '../kit/Button';
+import { ErrorText } from '../kit/ErrorText';
+import { Text } from '../kit/Text';
+import { ScrollBody } from '../layout/ScrollBody';
+import { Sheet } from '../sheets/Sheet';
+import { openSheet } from '../sheets/sheetStack';
 
 function ReplaceSheet({ backup, onReplaced }: { backup: Snapshot; onReplaced(): void }) {
   const [{ home, status }] = useState(useHomeState.getState);
@@ -55,7 +55,7 @@ function ReplaceSheet({ backup, onReplaced }: { backup: Snapshot; onReplaced(): 
   );
 }
 
-export function ImportButton() {
+export function ImportButton({ label = 'Import backup' }: { label?: string }) {
   const [problem, setProblem] = useState<string>();
 
   async function importBackup() {
@@ -67,7 +67,7 @@ export function ImportButton() {
 
   return (
     <>
-      <Button kind="plain" label="Import backup" icon="tray-arrow-down" onPress={importBackup} />
+      <Button kind="plain" label={label} icon="tray-arrow-down" onPress={importBackup} />
       <ErrorText>{problem}</ErrorText>
     </>
   );

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform, StyleSheet } from 'react-native';
 
-import { dayOf, momentOf, shortDay, timeOf } from '../../domain/text/dates';
+import { dayOf, dayWithEveryTime, momentOf, shortDay, timeOf } from '../../domain/text/dates';
 import { colors } from '../../theme/colors';
 import { askInSheet } from './askInSheet';
 import { ValueButton } from './ValueButton';
@@ -14,12 +14,11 @@ export interface DateInputProps {
   onChange(value: string): void;
 }
 
-/** Times are picked on a day when no clock changes, so that every time of day exists. */
-const ANY_DAY = '2001-01-15';
-
 export function DateInput({ label, mode, value, onChange }: DateInputProps) {
   const isDate = mode === 'date';
-  const initial = isDate ? momentOf(value || dayOf(new Date())) : momentOf(ANY_DAY, value || '09:00');
+  const initial = isDate
+    ? momentOf(value || dayOf(new Date()))
+    : momentOf(dayWithEveryTime(new Date()), value || '09:00');
   const accept = (moment: Date | undefined) => moment && onChange(isDate ? dayOf(moment) : timeOf(moment));
 
   async function open() {

@@ -13,14 +13,14 @@ import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { shapes } from '../../theme/shapes';
 import { Button } from '../kit/Button';
-import { Icon } from '../kit/Icon';
+import { Chip } from '../kit/Chip';
+import { categoryIcon, Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 import { List } from '../layout/List';
 import { confirmDiscard } from '../sheets/dialogs';
 import { Sheet } from '../sheets/Sheet';
 import { openSheet } from '../sheets/sheetStack';
-import { CategoryChip } from './CategoryChip';
 
 function CategorizeSheet({ items, onSaved }: { items: readonly Item[]; onSaved(): void }) {
   const [home] = useState(currentHome);
@@ -46,8 +46,8 @@ function CategorizeSheet({ items, onSaved }: { items: readonly Item[]; onSaved()
           {category && category.id === suggested.get(item.id) ? ' · Suggested' : ''}
         </Text>
         <View style={shapes.wrap}>
-          {(category ? [category] : home.categories).map((each) => (
-            <CategoryChip key={each.id} category={each} chosenId={category?.id} onChoose={choose} />
+          {(category ? [category] : home.categories).map(({ id, name, color }) => (
+            <Chip key={id} label={name} icon={categoryIcon(id)} iconColor={color} onPress={() => choose(id)} />
           ))}
           {category && <Button kind="link" label="Change" onPress={() => choose(null)} />}
         </View>

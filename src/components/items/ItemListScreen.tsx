@@ -50,7 +50,7 @@ export function ItemListScreen({ groups, titleOf, groupActions, header, empty, o
     [groups, titleOf],
   );
 
-  const { marked, selected, toggle, end } = useSelection(items);
+  const { marked, selected, toggle, end } = useSelection();
   const toggleOne = useCallback((id: string) => toggle([id]), [toggle]);
 
   const list = useRef<ListHandle>(null);
@@ -103,7 +103,7 @@ export function ItemListScreen({ groups, titleOf, groupActions, header, empty, o
         actions: (
           <Button
             kind="link"
-            label={selected.length === items.length ? 'Select none' : 'Select all'}
+            label={items.every(({ id }) => marked.has(id)) ? 'Select none' : 'Select all'}
             onPress={() => toggle(idsOf(items))}
           />
         ),

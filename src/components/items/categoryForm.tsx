@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_COLORS } from '../../content/builtInCategories';
 import { LIMITS } from '../../domain/records/limits';
 import type { Category } from '../../domain/records/schemas';
 import { type CategoryFields, freshColor } from '../../domain/rules/categories';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useForm } from '../../hooks/useForm';
 import { saveCategory } from '../../store/actions/categories';
 import { currentHome } from '../../store/home';
@@ -13,10 +15,12 @@ import { TextField } from '../fields/TextField';
 import { FormSheet } from '../sheets/FormSheet';
 import { openSheet } from '../sheets/sheetStack';
 
-function CategoryForm({ category, onSaved }: { category?: Category; onSaved(id: string): void }) {
+function CategoryForm({ categoryId, onSaved }: { categoryId?: string; onSaved(id: string): void }) {
+  const category = useEditedRecord('categories', categoryId);
+  const [unusedColor] = useState(() => freshColor(currentHome().categories));
   const { id, values, errors, dirty, change, submit } = useForm<CategoryFields>(
-    { name: category?.name ?? '', color: category?.color ?? freshColor(currentHome().categories) },
-    category?.id,
+    { name: category?.name ?? '', color: category?.color ?? unusedColor },
+    { recordId: category?.id },
   );
   const save = () =>
     submit(
@@ -49,6 +53,6 @@ function CategoryForm({ category, onSaved }: { category?: Category; onSaved(id: 
 export const createCategory = () => openSheet<string>((close) => <CategoryForm onSaved={close} />);
 
 export const editCategory = (category: Category) =>
-  openSheet<string>((close) => <CategoryForm category={category} onSaved={close} />);
+  openSheet<string>((close) => <CategoryForm categoryId={category.id} onSaved={close} />);
 
 const styles = StyleSheet.create({ dot: { width: 34, height: 34, borderRadius: radii.pill } });

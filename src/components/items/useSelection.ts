@@ -1,10 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import type { Item } from '../../domain/records/schemas';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useHome } from '../../store/home';
 
-/** Selecting among the items on show. One that a filter hides, or that has gone, does not count as selected. */
-export function useSelection(shown: readonly Item[]) {
+/** Selecting items. One that a filter hides stays selected, and one that has been deleted does not. */
+export function useSelection() {
+  const items = useHome((home) => home.items);
   const [marked, setMarked] = useState<ReadonlySet<string> | null>(null);
 
   /** Selects all of the ids, or lets them go if all were selected. Starts selecting if need be. */
@@ -19,6 +20,6 @@ export function useSelection(shown: readonly Item[]) {
   const end = useCallback(() => setMarked(null), []);
   useBackButton(marked !== null, end);
 
-  const selected = useMemo(() => (marked ? shown.filter(({ id }) => marked.has(id)) : []), [marked, shown]);
+  const selected = useMemo(() => (marked ? items.filter(({ id }) => marked.has(id)) : []), [marked, items]);
   return { marked, selected, toggle, end };
 }

@@ -14,7 +14,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** For a button that stays chosen, such as a filter. */
   selected?: boolean;
-  /** For a button that is meant to be tapped in quick succession, such as a stepper. */
+  /** Whether a second tap right after the first counts. By default it does only for what toggles. */
   repeatable?: boolean;
 }
 
@@ -23,15 +23,13 @@ export function Touchable({
   style,
   role = 'button',
   selected,
-  repeatable,
+  repeatable = role !== 'button' || selected !== undefined,
   disabled,
   onPress,
   ...rest
 }: TouchableProps) {
-  const toggles = role !== 'button' || selected !== undefined;
-
   function press(event: GestureResponderEvent) {
-    if (!toggles && !repeatable) shieldTap(event);
+    if (!repeatable) shieldTap(event);
     onPress?.(event);
   }
 

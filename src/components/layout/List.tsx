@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useMe
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
+import { rowKey } from './rowKey';
 import { createRowMetrics } from './rowMetrics';
 
 const HEADER = 'header';
@@ -46,7 +47,7 @@ export function List<T extends { id: string }>({ ref, rows, rowHeight, renderRow
       ref={list}
       data={rows}
       tabIndex={0}
-      keyExtractor={({ id }) => id}
+      keyExtractor={({ id }) => rowKey(id)}
       renderItem={({ item }) => measuring(item.id, styles.row, renderRow(item))}
       getItemLayout={(_, index) => metrics.layoutOf(keys, index)}
       ListHeaderComponent={measuring(HEADER, styles.header, header)}

@@ -14,8 +14,14 @@ const ScrollerContext = createContext<Scroller | null>(null);
 
 export const useScroller = () => useContext(ScrollerContext);
 
+interface Props {
+  /** For a page with a web view, where a tap that the page seems not to handle must not close the keyboard. */
+  keepsKeyboard?: boolean;
+  children: ReactNode;
+}
+
 /** A padded page that scrolls. */
-export function ScrollBody({ children }: { children: ReactNode }) {
+export function ScrollBody({ keepsKeyboard, children }: Props) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const content = useRef<View>(null);
   const view = useRef({ offset: 0, height: 0, field: null as View | null });
@@ -39,7 +45,7 @@ export function ScrollBody({ children }: { children: ReactNode }) {
     <Animated.ScrollView
       ref={scrollRef}
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+      keyboardShouldPersistTaps={keepsKeyboard ? 'always' : 'handled'}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => void (view.current.offset = nativeEvent.contentOffset.y)}
       onContentSizeChange={scroller.reveal}

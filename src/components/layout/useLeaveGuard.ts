@@ -1,24 +1,29 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
 
+import { notify } from '../../store/notices';
 import { confirmDiscard } from '../sheets/dialogs';
 
-/** Asks before a changed form is left. Returns the way out for after a save, which does not ask. */
-export function useLeaveGuard(dirty: boolean): () => void {
+interface GuardedForm {
+  dirty: boolean;
+  dropDraft(): void;
+}
+
+/** Asks before a changed form is left. Returns the way out for after a save or a delete, which does not ask. */
+export function useLeaveGuard({ dirty, dropDraft }: GuardedForm): () => void {
   const navigation = useNavigation();
   const finished = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (finished.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!finished.current && !(await confirmDiscard())) return;
+    dropDraft();
+    navigation.dispatch(data.action);
   });
 
+  const [openedOnDraft] = useState(dirty);
   useEffect(() => {
-    if (!dirty || Platform.OS !== 'web') return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [dirty]);
+    if (openedOnDraft) notify('success', 'Your unsaved draft is back');
+  }, [openedOnDraft]);
 
   return () => {
     finished.current = true;

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -14,6 +13,7 @@ import { TextField } from '../fields/TextField';
 import { IconButton } from '../kit/Button';
 import { Checkbox } from '../kit/Checkbox';
 import { Icon } from '../kit/Icon';
+import { rowKey } from '../layout/rowKey';
 import { useScroller } from '../layout/ScrollBody';
 import { showMenu, stepEntries } from '../sheets/dialogs';
 import { promptText } from '../sheets/promptText';
@@ -34,17 +34,9 @@ function showTaskMenu(task: Task, tasks: readonly Task[]) {
   ]);
 }
 
-/** Half-typed tasks by their list, so that leaving the screen does not lose one. */
-const drafts = new Map<string, string>();
-
 function NewTask({ ownerId, onAdd }: Omit<Props, 'tasks'>) {
-  const { values, errors, change, submit, restart } = useForm({ text: drafts.get(ownerId) ?? '' });
-  useEffect(() => void drafts.set(ownerId, values.text), [ownerId, values.text]);
-  const add = () =>
-    submit(
-      ({ to }) => onAdd(to.text),
-      () => restart({ text: '' }, 'text'),
-    );
+  const { values, errors, change, submitAndRestart } = useForm({ text: '' }, { draftName: `task/${ownerId}` });
+  const add = () => submitAndRestart(({ to }) => onAdd(to.text), 'text');
   return (
     <TextField
       label="New task"
@@ -91,6 +83,7 @@ export function TaskList({ tasks, ...newTask }: Props) {
         columns={1}
         customHandle
         data={[...tasks]}
+        keyExtractor={({ id }) => rowKey(id)}
         renderItem={renderTask}
         rowGap={spacing.sm}
         dragActivationDelay={0}

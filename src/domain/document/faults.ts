@@ -1,7 +1,6 @@
 import { LIMITS } from '../records/limits';
-import { applyCascades } from '../records/links';
-import { byId } from '../records/recordLists';
-import type { Collection, Records } from '../records/schemas';
+import { type AnyRecord, isBroken, type Link, LINKS, targetOf } from '../records/links';
+import { type Collection, LABEL_FIELDS, type Records } from '../records/schemas';
 import { COLLECTIONS, NOUNS, type Snapshot } from '../records/snapshot';
 import { uniqueKey, UNIQUELY_NAMED } from '../records/uniqueNames';
 
@@ -11,7 +10,8 @@ interface Fault {
   cause: string;
 }
 
-const OWNERS: Partial<Record<Collection, string>> = { checklists: 'plan', checklistItems: 'checklist' };
+/** Looser than `nameKey`, since a version 1 document may hold names that differ only in spacing or unseen characters. */
+const storedNameKey = (name: string) => name.normalize('NFC').toLowerCase();
 
 function firstRepeat<T>(list: readonly T[], keyOf: (record: T) => string | null): number {
   const seen = new Set<string>();
@@ -21,20 +21,9 @@ function firstRepeat<T>(list: readonly T[], keyOf: (record: T) => string | null)
   });
 }
 
-function brokenLink(
-  home: Snapshot,
-  collection: Collection,
-  record: Records[Collection],
-  settled?: Records[Collection],
-) {
-  if (settled?.id !== record.id) return `Its ${OWNERS[collection] ?? 'space'} is missing`;
-  if ('containerId' in record && 'containerId' in settled && record.containerId !== settled.containerId) {
-    return byId(home.containers).has(record.containerId ?? '')
-      ? 'Its container is in another space'
-      : 'Its container is missing';
-  }
-  const lostSpace = 'spaceId' in record && 'spaceId' in settled && record.spaceId !== settled.spaceId;
-  return lostSpace ? 'Its space is missing' : 'Its category is missing';
+function describeBrokenLink(home: Snapshot, link: Link, record: AnyRecord): string {
+  const state = targetOf(home, link, record) ? 'in another space' : 'missing';
+  return `Its ${link.label ?? NOUNS[link.to]} is ${state}`;
 }
 
 /** The first way in which records that are each valid do not fit together. */
@@ -43,14 +32,15 @@ export function findFault(home: Snapshot): Fault | undefined {
     const index = firstRepeat<{ id: string }>(home[collection], ({ id }) => id);
     if (index >= 0) return { collection, index, cause: `Another ${NOUNS[collection]} has the same id` };
   }
-  const settled = applyCascades(home);
-  for (const collection of COLLECTIONS) {
-    const index = home[collection].findIndex((record, at) => record !== settled[collection][at]);
-    const record = home[collection][index];
-    if (record) return { collection, index, cause: brokenLink(home, collection, record, settled[collection][index]) };
+  for (const link of LINKS) {
+    const index = home[link.from].findIndex((record) => isBroken(home, link, record));
+    const record = home[link.from][index];
+    if (record) return { collection: link.from, index, cause: describeBrokenLink(home, link, record) };
   }
   for (const collection of UNIQUELY_NAMED) {
-    const index = firstRepeat(home[collection], uniqueKey);
+    const index = firstRepeat<Records[typeof collection]>(home[collection], (record) =>
+      uniqueKey(record, storedNameKey),
+    );
     if (index >= 0) return { collection, index, cause: `Another ${NOUNS[collection]} has the same name` };
   }
   const index = firstRepeat(home.checklists, ({ planId }) => planId);
@@ -64,6 +54,8 @@ export function findFault(home: Snapshot): Fault | undefined {
 
 /** What the user calls a record, read with care because it may come from a damaged file. */
 export function labelOf(record: unknown): string | undefined {
-  const { name, title, text, query } = Object(record) as Record<string, unknown>;
-  return [name, title, text, query].find((value): value is string => typeof value === 'string' && value !== '');
+  const fields = Object(record) as Record<string, unknown>;
+  return LABEL_FIELDS.map((field) => fields[field]).find(
+    (value): value is string => typeof value === 'string' && value !== '',
+  );
 }

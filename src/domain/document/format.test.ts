@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 
+import { homeWithPosts } from '../../../tests/support/homes';
 import { Refusal } from '../records/refusal';
 import { findFault } from './faults';
 import { fromFile, fromJson, toJson } from './format';
@@ -38,6 +39,10 @@ describe('refuses', () => {
     ['name,space\nTape,Kitchen', 'The file is not a backup from this app.'],
     ['[]', 'The file is not a backup from this app.'],
     ['{"name":"a package","version":"1.0.0"}', 'The file is not a backup from this app.'],
+    ['{"version":3,"sources":[]}', 'The file is not a backup from this app.'],
+    ['{"version":3,"items":[],"categories":[]}', 'The file is not a backup from this app.'],
+    [changed((b) => (b.items[0].previousContainerId = 'gone')), 'Its earlier container is missing.'],
+    [changed((b) => (b.containers[0].previousSpaceId = 'gone')), 'Its earlier space is missing.'],
     [changed((b) => (b.version = 2)), 'newer version of the app (format 2)'],
     [changed((b) => delete b.version), 'The field “version” is missing.'],
     [changed((b) => delete b.posts), 'The list “posts” is missing.'],
@@ -64,6 +69,10 @@ describe('refuses', () => {
     [changed((b) => (b.checklists = [])), 'task 1 (“Empty one shelf”). Its checklist is missing.'],
     [changed((b) => (b.spaces[1].name = 'KITCHEN')), 'space 2 (“KITCHEN”). Another space has the same name.'],
   ])('%#: $1', (text, message) => expect(() => fromJson(text)).toThrow(message));
+
+  it('a backup of more than the app holds', () => {
+    expect(() => fromFile(Buffer.from(toJson(homeWithPosts(533))))).toThrow('The backup is too large');
+  });
 
   it('text in another encoding, which would be misread', () => {
     expect(() => fromFile(Buffer.from(TEXT.replace('Kitchen', 'Café'), 'latin1'))).toThrow('not whole UTF-8 text');

@@ -1,10 +1,10 @@
 import type { ZodIssue } from 'zod/v3';
 
-import { LIMITS } from '../records/limits';
+import { CAPACITY, LIMITS, MEGABYTE } from '../records/limits';
 import { Refusal } from '../records/refusal';
 import { type Collection, SCHEMAS } from '../records/schemas';
 import { COLLECTIONS, NOUNS, type Snapshot } from '../records/snapshot';
-import { cutTo, formatNumber, quoted } from '../text/plainText';
+import { byteLengthOf, cutTo, formatNumber, quoted } from '../text/plainText';
 import { findFault, labelOf } from './faults';
 
 /** The version of the JSON document that both the stored value and a backup hold. */
@@ -15,13 +15,16 @@ export const toJson = (home: Snapshot, indent?: number): string =>
 
 const NOT_OURS = 'The file is not a backup from this app.';
 
-const KINDS: Partial<Record<string, string>> = { string: 'text', number: 'a number', boolean: 'true or false' };
+/** Many other apps' files have a version, items and categories. */
+const FEWEST_LISTS_OF_OURS = 4;
+
+const TYPE_NAMES: Partial<Record<string, string>> = { string: 'text', number: 'a number', boolean: 'true or false' };
 
 function describeIssue(issue: ZodIssue, record: unknown): string {
   const [field] = issue.path;
   if (field === undefined) return 'It is not a record';
   if (!(field in Object(record))) return `The field ${quoted(String(field))} is missing`;
-  const kind = issue.code === 'invalid_type' && KINDS[issue.expected];
+  const kind = issue.code === 'invalid_type' && TYPE_NAMES[issue.expected];
   return kind ? `The field ${quoted(String(field))} must be ${kind}` : issue.message;
 }
 
@@ -56,11 +59,11 @@ function parseDocument(text: string): Record<string, unknown> {
 /** Reads a whole document, or refuses with the cause and the record in plain words. */
 export function fromJson(text: string): Snapshot {
   const document = parseDocument(text);
+  if (COLLECTIONS.filter((name) => name in document).length < FEWEST_LISTS_OF_OURS) throw new Refusal(NOT_OURS);
   const { version } = document;
   if (typeof version === 'number' && version > FORMAT_VERSION) {
     throw new Refusal(`The data comes from a newer version of the app (format ${version}). Update the app to open it.`);
   }
-  if (!COLLECTIONS.some((collection) => collection in document)) throw new Refusal(NOT_OURS);
   if (version !== FORMAT_VERSION) {
     throw new Refusal(`The field “version” ${version === undefined ? 'is missing' : `must be ${FORMAT_VERSION}`}.`);
   }
@@ -79,5 +82,9 @@ export function fromFile(bytes: Uint8Array): Snapshot {
   } catch {
     throw new Refusal('The file is not whole UTF-8 text: it is cut off, saved in another encoding, or not a backup.');
   }
-  return fromJson(text);
+  const home = fromJson(text);
+  if (byteLengthOf(toJson(home)) > CAPACITY) {
+    throw new Refusal(`The backup is too large: the app holds up to ${CAPACITY / MEGABYTE} MB of data.`);
+  }
+  return home;
 }

@@ -19,3 +19,6 @@ export const LIMITS = {
 } as const;
 
 export const MEGABYTE = 1_000_000;
+
+/** All of a home's data, in bytes of UTF-8. */
+export const CAPACITY = 16 * MEGABYTE;

@@ -1,32 +1,92 @@
-import { byId, filterRecords, updateRecords } from './recordLists';
-import type { Collection, QuickSearch } from './schemas';
+import { byId, filterRecords, type Identified, updateRecords } from './recordLists';
+import type { Collection, Records } from './schemas';
 import type { Change, Snapshot } from './snapshot';
 
-/**
- * The spec's cascade rules. A record whose owner has gone goes too; an optional link to a missing record, or to a
- * container in another space, becomes null.
- */
-export function applyCascades(home: Snapshot): Snapshot {
-  const live = (list: readonly { id: string }[], id: string | null) => (id !== null && byId(list).has(id) ? id : null);
-  const inSpace = ({ spaceId }: { spaceId: string }) => byId(home.spaces).has(spaceId);
-  const spaceLink = ({ spaceId }: Pick<QuickSearch, 'spaceId'>) => live(home.spaces, spaceId);
-  const categoryLink = ({ categoryId }: { categoryId: string | null }) => live(home.categories, categoryId);
-
-  const containers = filterRecords(home.containers, inSpace);
-  const checklists = filterRecords(home.checklists, ({ planId }) => planId === live(home.plans, planId));
-  return {
-    ...home,
-    containers,
-    items: updateRecords(filterRecords(home.items, inSpace), (item) => ({
-      containerId: byId(containers).get(item.containerId ?? '')?.spaceId === item.spaceId ? item.containerId : null,
-      categoryId: categoryLink(item),
-    })),
-    quickSearches: updateRecords(home.quickSearches, (search) => ({ spaceId: spaceLink(search) })),
-    plans: updateRecords(home.plans, (plan) => ({ spaceId: spaceLink(plan), categoryId: categoryLink(plan) })),
-    checklists: updateRecords(checklists, (list) => ({ categoryId: categoryLink(list) })),
-    checklistItems: filterRecords(home.checklistItems, ({ checklistId }) => byId(checklists).has(checklistId)),
-  };
+interface LinkFrom<C extends Collection> {
+  from: C;
+  field: keyof Records[C] & string;
+  to: Collection;
+  /** What becomes of the record when its target has gone. */
+  whenMissing: 'delete' | 'clear';
+  /** What the user calls the target, where its noun does not say enough. */
+  label?: string;
+  /** A field that the record and its target must agree on. */
+  shared?: keyof Records[C] & string;
+  /** A field that means nothing without this link. */
+  alsoClears?: keyof Records[C] & string;
+  /** The user sees the record as a part of its target, not as a thing of its own. */
+  isPart?: boolean;
 }
+
+export type Link = { [C in Collection]: LinkFrom<C> }[Collection];
+
+/**
+ * Every link between records. Saves, deletes, undo and the import check all read this table.
+ * A list's own links come before the links to it, so that one pass carries a delete all the way.
+ */
+export const LINKS: readonly Link[] = [
+  { from: 'containers', field: 'spaceId', to: 'spaces', whenMissing: 'delete' },
+  { from: 'containers', field: 'previousSpaceId', to: 'spaces', whenMissing: 'clear', label: 'earlier space' },
+  { from: 'items', field: 'spaceId', to: 'spaces', whenMissing: 'delete' },
+  { from: 'items', field: 'containerId', to: 'containers', whenMissing: 'clear', shared: 'spaceId' },
+  { from: 'items', field: 'categoryId', to: 'categories', whenMissing: 'clear' },
+  { from: 'items', field: 'previousSpaceId', to: 'spaces', whenMissing: 'clear', label: 'earlier space' },
+  {
+    from: 'items',
+    field: 'previousContainerId',
+    to: 'containers',
+    whenMissing: 'clear',
+    label: 'earlier container',
+    alsoClears: 'previousSpaceId',
+  },
+  { from: 'quickSearches', field: 'spaceId', to: 'spaces', whenMissing: 'clear' },
+  { from: 'plans', field: 'spaceId', to: 'spaces', whenMissing: 'clear' },
+  { from: 'plans', field: 'categoryId', to: 'categories', whenMissing: 'clear' },
+  { from: 'checklists', field: 'planId', to: 'plans', whenMissing: 'delete', isPart: true },
+  { from: 'checklists', field: 'categoryId', to: 'categories', whenMissing: 'clear' },
+  { from: 'checklistItems', field: 'checklistId', to: 'checklists', whenMissing: 'delete', isPart: true },
+];
+
+/** A record of any list, for the code that treats all lists alike. */
+export type AnyRecord = Identified & Readonly<Record<string, unknown>>;
+
+export const linksFrom = (collection: Collection) => LINKS.filter(({ from }) => from === collection);
+
+export function targetOf(home: Snapshot, link: Link, record: AnyRecord): AnyRecord | undefined {
+  const id = record[link.field];
+  return typeof id === 'string' ? byId<AnyRecord>(home[link.to]).get(id) : undefined;
+}
+
+export function isBroken(home: Snapshot, link: Link, record: AnyRecord): boolean {
+  if (!record[link.field]) return false;
+  const target = targetOf(home, link, record);
+  return !target || (link.shared !== undefined && target[link.shared] !== record[link.shared]);
+}
+
+export const clearedFields = ({ field, alsoClears = field }: Link) => ({ [field]: null, [alsoClears]: null });
+
+/** Deletes or clears whatever has a broken link. */
+export const applyCascades = (start: Snapshot): Snapshot =>
+  LINKS.reduce((home, link) => {
+    const list: readonly AnyRecord[] = home[link.from];
+    const mended =
+      link.whenMissing === 'delete'
+        ? filterRecords(list, (record) => !isBroken(home, link, record))
+        : updateRecords(list, (record) => isBroken(home, link, record) && clearedFields(link));
+    return { ...home, [link.from]: mended };
+  }, start);
+
+/** Gives records the shared fields of their targets: the contents of a container go where it goes. */
+export const followTargets = (start: Snapshot): Snapshot =>
+  LINKS.reduce((home, link) => {
+    const { from, shared } = link;
+    if (!shared) return home;
+    const followed = updateRecords<AnyRecord>(home[from], (record) => {
+      const target = targetOf(home, link, record);
+      return target && { [shared]: target[shared] };
+    });
+    return { ...home, [from]: followed };
+  }, start);
 
 /** Deletes records and applies the cascade. */
 export const deleteRecords =
@@ -35,6 +95,6 @@ export const deleteRecords =
     const doomed = new Set(ids);
     return applyCascades({
       ...home,
-      [collection]: filterRecords<{ id: string }>(home[collection], ({ id }) => !doomed.has(id)),
+      [collection]: filterRecords<Identified>(home[collection], ({ id }) => !doomed.has(id)),
     });
   };

@@ -1,3 +1,4 @@
+// The root import of zod 4 adds 742 KB of bytecode to a phone's bundle, and this one 137 KB.
 import { datetimeRegex, z } from 'zod/v3';
 
 import { cleanHtml, visibleLength } from '../text/html';
@@ -19,7 +20,8 @@ const requiredText = (label: string, limit: number) =>
 const orNull = <T extends z.ZodTypeAny>(schema: T) => schema.nullable().default(null);
 
 const id = z.string().min(1, 'Its id is empty');
-const link = orNull(z.string().min(1, 'One of its links is empty'));
+const linkedId = z.string().min(1, 'One of its links is empty');
+const link = orNull(linkedId);
 const spaceId = z.string().min(1, 'Space is required');
 const order = z.number().int('Order must be a whole number');
 const instant = z
@@ -28,6 +30,9 @@ const instant = z
     datetimeRegex({ offset: true }),
     'Its timestamp must be a real date and time, written like 2027-01-31T09:00:00Z',
   );
+
+/** Where a record was before its last move. Left out until it moves; a date with no place means the place has gone. */
+const lastMove = { movedAt: instant.nullish(), previousSpaceId: linkedId.nullish() };
 
 const QUANTITY = `Quantity must be a whole number from 1 to ${LIMITS.quantity}`;
 
@@ -43,7 +48,7 @@ export const SCHEMAS = {
     width: z.union([z.literal(1), z.literal(2)], { errorMap: () => ({ message: 'Width must be 1 or 2' }) }),
     createdAt: instant,
   }),
-  containers: z.object({ id, spaceId, name: requiredText('Name', LIMITS.containerName) }),
+  containers: z.object({ id, spaceId, name: requiredText('Name', LIMITS.containerName), ...lastMove }),
   categories: z.object({
     id,
     name: requiredText('Name', LIMITS.categoryName),
@@ -59,6 +64,8 @@ export const SCHEMAS = {
     memo: optionalText('Memo', LIMITS.memo),
     seasonal: z.boolean(),
     updatedAt: instant,
+    ...lastMove,
+    previousContainerId: linkedId.nullish(),
   }),
   quickSearches: z.object({ id, query: requiredText('A quick search', LIMITS.query), spaceId: link, order }),
   plans: z.object({
@@ -91,6 +98,9 @@ export const SCHEMAS = {
     updatedAt: instant,
   }),
 };
+
+/** Each record has one of these: the text that the user knows it by. */
+export const LABEL_FIELDS = ['name', 'title', 'text', 'query'] as const;
 
 export type Collection = keyof typeof SCHEMAS;
 export type Records = { [C in Collection]: Readonly<z.output<(typeof SCHEMAS)[C]>> };

@@ -1,7 +1,7 @@
 import { BUILT_IN_CATEGORIES } from '../../content/builtInCategories';
 import { findById } from './recordLists';
 import { Refusal } from './refusal';
-import { type Collection, type Records, SCHEMAS, validateRecord } from './schemas';
+import { type Collection, type Records, SCHEMAS } from './schemas';
 
 /** Everything that a household has recorded. Rules return a new one and share the parts that did not change. */
 export type Snapshot = { readonly [C in Collection]: readonly Records[C][] };
@@ -40,16 +40,13 @@ export const NEW_HOME: Snapshot = {
   posts: [],
 };
 
+/** Rules leave a list identical unless they change it. */
+export const isSameHome = (a: Snapshot, b: Snapshot): boolean => COLLECTIONS.every((name) => a[name] === b[name]);
+
+export const goneRefusal = (collection: Collection) => new Refusal(`That ${NOUNS[collection]} no longer exists`);
+
 export function requireRecord<C extends Collection>(home: Snapshot, collection: C, id: string): Records[C] {
   const record = findById(home[collection], id);
-  if (!record) throw new Refusal(`That ${NOUNS[collection]} no longer exists`);
+  if (!record) throw goneRefusal(collection);
   return record;
-}
-
-/** Validates a record and adds it, or replaces the one with its id. */
-export function putRecord<C extends Collection>(home: Snapshot, collection: C, record: Records[C]): Snapshot {
-  const list = [...home[collection]];
-  const index = list.findIndex(({ id }) => id === record.id);
-  list[index < 0 ? list.length : index] = validateRecord(collection, record);
-  return { ...home, [collection]: list };
 }

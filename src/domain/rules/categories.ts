@@ -11,7 +11,7 @@ export type CategoryFields = Pick<Category, 'name' | 'color'>;
 export const saveCategory =
   (id: string, edit: Edit<CategoryFields>): Change =>
   (home) =>
-    putUnique(home, 'categories', { id, ...applyEdit(findById(home.categories, id), edit) });
+    putUnique(home, 'categories', { id, ...applyEdit(home, 'categories', id, edit).fields });
 
 /** A built-in by its id, or by its name if it was deleted and made again. */
 export function findBuiltIn(categories: readonly Category[], key: BuiltInKey): Category | undefined {

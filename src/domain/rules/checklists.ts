@@ -1,9 +1,10 @@
 import { memoizeByObject } from '../memoize';
 import { applyEdit, type Edit } from '../records/formEdits';
 import { byOrder, inOrderOfIds, nextOrder } from '../records/ordering';
-import { findById, groupBy, linkIfExists, updateRecords } from '../records/recordLists';
-import { type Checklist, type Task, validateRecord } from '../records/schemas';
-import { type Change, putRecord, requireRecord, type Snapshot } from '../records/snapshot';
+import { prepareRecord, putRecord } from '../records/putRecord';
+import { groupBy, updateRecords } from '../records/recordLists';
+import type { Checklist, Task } from '../records/schemas';
+import { type Change, requireRecord, type Snapshot } from '../records/snapshot';
 import { byName } from '../text/plainText';
 
 export type ChecklistFields = Pick<Checklist, 'name' | 'categoryId'>;
@@ -43,10 +44,10 @@ export const percentOf = ({ done, total }: Progress): number => Math.floor((done
 export const addTasks =
   (checklistId: string, texts: readonly string[]): Change =>
   (home, { newId }) => {
-    requireRecord(home, 'checklists', checklistId);
+    if (texts.length === 0) return home;
     const first = nextOrder(tasksOf(home.checklistItems, checklistId));
     const added = texts.map((text, index) =>
-      validateRecord('checklistItems', { id: newId(), checklistId, text, done: false, order: first + index }),
+      prepareRecord(home, 'checklistItems', { id: newId(), checklistId, text, done: false, order: first + index }),
     );
     return { ...home, checklistItems: [...home.checklistItems, ...added] };
   };
@@ -54,9 +55,8 @@ export const addTasks =
 export const saveChecklist =
   (id: string, edit: Edit<ChecklistFields>, newTasks: readonly string[]): Change =>
   (home, context) => {
-    const current = findById(home.checklists, id);
-    const { name, categoryId } = applyEdit(current, edit);
-    const list = { id, name, categoryId: linkIfExists(home.categories, categoryId), planId: current?.planId ?? null };
+    const { stored, fields } = applyEdit(home, 'checklists', id, edit);
+    const list = { id, planId: null, ...stored, ...fields };
     return addTasks(id, newTasks)(putRecord(home, 'checklists', list), context);
   };
 

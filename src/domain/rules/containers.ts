@@ -1,4 +1,4 @@
-import { deleteRecords } from '../records/links';
+import { deleteRecords, followTargets } from '../records/links';
 import type { Container } from '../records/schemas';
 import { type Change, requireRecord, type Snapshot } from '../records/snapshot';
 import { putUnique, twinOf } from '../records/uniqueNames';
@@ -6,10 +6,8 @@ import { moveItems } from './items';
 
 export const addContainer =
   (container: Container): Change =>
-  (home) => {
-    requireRecord(home, 'spaces', container.spaceId);
-    return putUnique(home, 'containers', container);
-  };
+  (home) =>
+    putUnique(home, 'containers', container);
 
 export const renameContainer =
   (id: string, name: string): Change =>
@@ -27,8 +25,13 @@ export const moveContainer =
   (id: string, spaceId: string, merge: boolean): Change =>
   (home, context) => {
     const container = requireRecord(home, 'containers', id);
-    const namesake = merge ? namesakeIn(home, container, spaceId) : undefined;
+    if (container.spaceId === spaceId) return home;
+    const namesake = merge && namesakeIn(home, container, spaceId);
+    if (!namesake) {
+      const moved = { ...container, spaceId, movedAt: context.now, previousSpaceId: container.spaceId };
+      return followTargets(putUnique(home, 'containers', moved));
+    }
     const contents = contentsOf(home, id).map((item) => item.id);
-    const placed = namesake ? deleteRecords('containers', [id]) : addContainer({ ...container, spaceId });
-    return moveItems(contents, { spaceId, containerId: namesake?.id ?? id })(placed(home, context), context);
+    const emptied = moveItems(contents, { spaceId, containerId: namesake.id })(home, context);
+    return deleteRecords('containers', [id])(emptied, context);
   };

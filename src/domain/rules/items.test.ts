@@ -4,7 +4,7 @@ import { apply, filled, homeOf, item, NOW, placesOf } from '../../../tests/suppo
 import { BUILT_IN_CATEGORIES } from '../../content/builtInCategories';
 import { deleteRecords } from '../records/links';
 import { countByCategory } from './categories';
-import { addItems, categorizeItems, moveItems, readQuantity, saveItem } from './items';
+import { addItems, categorizeItems, flagItems, moveItems, readQuantity, saveItem } from './items';
 import { groupByPlace } from './placeGroups';
 
 const { seasonal, kitchenware } = BUILT_IN_CATEGORIES;
@@ -48,7 +48,15 @@ describe('saving an item', () => {
   it('clears the container and keeps the category when the space changes', () => {
     const [pan] = HOME.items;
     const [saved] = apply(HOME, saveItem(pan.id, { from: pan, to: { ...pan, spaceId: 'Storage' } })).items;
-    expect(saved).toEqual({ ...pan, spaceId: 'Storage', containerId: null, updatedAt: NOW });
+    expect(saved).toEqual({
+      ...pan,
+      spaceId: 'Storage',
+      containerId: null,
+      updatedAt: NOW,
+      movedAt: NOW,
+      previousSpaceId: 'Kitchen',
+      previousContainerId: 'Drawer',
+    });
   });
 
   it('leaves alone what was changed elsewhere while the form was open', () => {
@@ -88,4 +96,17 @@ it('groups by container and then loose, sorted without case and with numbers by 
   const groups = groupByPlace(home.spaces, home.containers, home.items);
   expect(groups.map(({ container }) => container?.name)).toEqual(['Bin 1', 'bin 3', 'Bin 12', undefined]);
   expect(groups[3].items.map(({ name }) => name)).toEqual(['A', 'b']);
+});
+
+it('takes the Seasonal category away with the flag, and no other', () => {
+  const home = apply(HOME, categorizeItems(new Map([['item-1', seasonal.id]])), flagItems(['item-0', 'item-1'], false));
+  expect(home.items).toMatchObject([{ categoryId: kitchenware.id }, { categoryId: null, seasonal: false }]);
+});
+
+it('does not bring back an item that was deleted while its form was open', () => {
+  const [pan] = HOME.items;
+  const edit = { from: pan, to: { ...pan, memo: 'heavy' }, ofStoredRecord: true };
+  expect(() => apply(HOME, deleteRecords('items', [pan.id]), saveItem(pan.id, edit))).toThrow(
+    'That item no longer exists',
+  );
 });

@@ -1,17 +1,14 @@
 import { applyEdit, type Edit } from '../records/formEdits';
-import { byId, findById, hasChangedFields, linkIfExists, updateRecords } from '../records/recordLists';
-import { type Category, type Item, validateRecord } from '../records/schemas';
-import { type Change, putRecord, requireRecord, type Snapshot } from '../records/snapshot';
+import { prepareRecord, putRecord } from '../records/putRecord';
+import { byId, hasChangedFields, updateRecords } from '../records/recordLists';
+import type { Category, Item } from '../records/schemas';
+import type { Change, Snapshot } from '../records/snapshot';
 import { isSeasonal } from './categories';
 
-export type ItemFields = Omit<Item, 'id' | 'updatedAt'>;
 export type Place = Pick<Item, 'spaceId' | 'containerId'>;
+export type ItemFields = Place & Pick<Item, 'name' | 'categoryId' | 'quantity' | 'memo' | 'seasonal'>;
 
-/** A place that exists. A container from another space is dropped. */
-function requirePlace(home: Snapshot, { spaceId, containerId }: Place): Place {
-  requireRecord(home, 'spaces', spaceId);
-  return { spaceId, containerId: findById(home.containers, containerId)?.spaceId === spaceId ? containerId : null };
-}
+const isSamePlace = (a: Place, b: Place): boolean => a.spaceId === b.spaceId && a.containerId === b.containerId;
 
 /** "Storage › Camping tub". */
 export function placeName(home: Pick<Snapshot, 'spaces' | 'containers'>, { spaceId, containerId }: Place): string {
@@ -26,61 +23,58 @@ export function readQuantity(text: string): number {
 }
 
 /** The fields that choosing a category sets: Seasonal turns the flag on. */
-export const categoryChoice = (categories: readonly Category[], categoryId: string | null) =>
+const categoryChoice = (categories: readonly Category[], categoryId: string | null) =>
   isSeasonal(categories, categoryId) ? { categoryId, seasonal: true } : { categoryId };
+
+/** The fields that setting the flag sets: "not seasonal" takes the Seasonal category away too. */
+export const flagChoice = (categories: readonly Category[], categoryId: string | null, seasonal: boolean) =>
+  !seasonal && isSeasonal(categories, categoryId) ? { seasonal, categoryId: null } : { seasonal };
+
+/** What a change to an item also sets: its date, and after a move the place that it came from. */
+function stampFor(stored: Item, changed: Place, now: string): Partial<Item> {
+  if (isSamePlace(stored, changed)) return { updatedAt: now };
+  return { updatedAt: now, movedAt: now, previousSpaceId: stored.spaceId, previousContainerId: stored.containerId };
+}
+
+/** The one way that stored items change. An item that ends up as it was is left untouched. */
+const updateItems =
+  (ids: readonly string[], fieldsFor: (item: Item, home: Snapshot) => Partial<ItemFields>): Change =>
+  (home, { now }) => {
+    const chosen = new Set(ids);
+    const items = updateRecords(home.items, (item) => {
+      if (!chosen.has(item.id)) return undefined;
+      const changed = prepareRecord(home, 'items', { ...item, ...fieldsFor(item, home), id: item.id }, item);
+      return hasChangedFields(item, changed) && { ...changed, ...stampFor(item, changed, now) };
+    });
+    return { ...home, items };
+  };
 
 export const saveItem =
   (id: string, edit: Edit<ItemFields>): Change =>
-  (home, { now }) => {
-    const item = validateRecord('items', { ...applyEdit(findById(home.items, id), edit), id, updatedAt: now });
-    return putRecord(home, 'items', {
-      ...item,
-      ...requirePlace(home, item),
-      categoryId: linkIfExists(home.categories, item.categoryId),
-    });
+  (home, context) => {
+    const { stored, fields } = applyEdit(home, 'items', id, edit);
+    if (stored) return updateItems([id], () => fields)(home, context);
+    return putRecord(home, 'items', { ...fields, id, updatedAt: context.now });
   };
 
 export type ListedItem = Pick<Item, 'id' | 'name' | 'quantity' | 'categoryId'>;
 
 export const addItems =
-  (list: readonly ListedItem[], target: Place): Change =>
+  (list: readonly ListedItem[], { spaceId, containerId }: Place): Change =>
   (home, { now }) => {
-    const shared = { ...requirePlace(home, target), memo: '', seasonal: false, updatedAt: now };
+    const shared = { spaceId, containerId, memo: '', seasonal: false, updatedAt: now };
     const added = list.map((entry) =>
-      validateRecord('items', {
-        ...shared,
-        ...entry,
-        ...categoryChoice(home.categories, linkIfExists(home.categories, entry.categoryId)),
-      }),
+      prepareRecord(home, 'items', { ...shared, ...entry, ...categoryChoice(home.categories, entry.categoryId) }),
     );
     return { ...home, items: [...home.items, ...added] };
   };
 
-function updateItems(home: Snapshot, now: string, changes: ReadonlyMap<string, Partial<Item>>): Snapshot {
-  const items = updateRecords(home.items, (item) => {
-    const fields = changes.get(item.id);
-    return fields && hasChangedFields(item, fields) && { ...fields, updatedAt: now };
-  });
-  return { ...home, items };
-}
+export const moveItems = (ids: readonly string[], { spaceId, containerId }: Place): Change =>
+  updateItems(ids, () => ({ spaceId, containerId }));
 
-const sameForEach = <T>(ids: readonly string[], value: T) => new Map(ids.map((id) => [id, value]));
-
-export const moveItems =
-  (ids: readonly string[], target: Place): Change =>
-  (home, { now }) =>
-    updateItems(home, now, sameForEach(ids, requirePlace(home, target)));
-
-export const flagItems =
-  (ids: readonly string[], seasonal: boolean): Change =>
-  (home, { now }) =>
-    updateItems(home, now, sameForEach(ids, { seasonal }));
+export const flagItems = (ids: readonly string[], seasonal: boolean): Change =>
+  updateItems(ids, ({ categoryId }, { categories }) => flagChoice(categories, categoryId, seasonal));
 
 /** Gives each item its own category, by item id. */
-export const categorizeItems =
-  (choices: ReadonlyMap<string, string | null>): Change =>
-  (home, { now }) => {
-    const fieldsFor = (categoryId: string | null) =>
-      categoryChoice(home.categories, linkIfExists(home.categories, categoryId));
-    return updateItems(home, now, new Map([...choices].map(([id, categoryId]) => [id, fieldsFor(categoryId)])));
-  };
+export const categorizeItems = (choices: ReadonlyMap<string, string | null>): Change =>
+  updateItems([...choices.keys()], ({ id }, { categories }) => categoryChoice(categories, choices.get(id) ?? null));

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { apply, filled, NOW, planFields } from '../../../tests/support/homes';
 import { deleteRecords } from '../records/links';
 import { NEW_HOME } from '../records/snapshot';
-import { dayOf, momentOf, shiftMonth, weeksOf } from '../text/dates';
+import { dayOf, dayWithEveryTime, momentOf, shiftMonth, timeOf, weeksOf } from '../text/dates';
 import { percentOf, reorderTasks, resetChecklist, updateTask } from './checklists';
 import { isOverdue, markPlanDone, savePlan, tasksOfPlan, upcomingPlans } from './plans';
 
@@ -47,6 +47,16 @@ describe.each([
       31, 30, 30,
     ]);
     expect(shiftMonth('2027-01', -1)).toBe('2026-12');
+  });
+
+  it.each([
+    [2, 14],
+    [8, 5],
+    [0, 6],
+  ])('picks times on a current day that has them all, in month %i', (month, day) => {
+    const picked = dayWithEveryTime(new Date(2027, month, day, 12));
+    expect(['00:30', '02:30'].map((time) => timeOf(momentOf(picked, time)))).toEqual(['00:30', '02:30']);
+    expect([day, day + 1]).toContain(momentOf(picked).getDate());
   });
 
   it('takes today from the local clock', () => {

@@ -1,11 +1,14 @@
 import { memoizeByObject } from '../memoize';
+import { derivedId } from '../records/derivedId';
 import { applyEdit, type Edit } from '../records/formEdits';
 import { LIMITS } from '../records/limits';
-import { findById, groupBy, linkIfExists } from '../records/recordLists';
-import type { Checklist, Plan } from '../records/schemas';
-import { type Change, putRecord, requireRecord, type Snapshot } from '../records/snapshot';
+import { putRecord } from '../records/putRecord';
+import { groupBy, hasChangedFields } from '../records/recordLists';
+import { Refusal } from '../records/refusal';
+import { type Checklist, type Plan, validateRecord } from '../records/schemas';
+import { type Change, requireRecord, type Snapshot } from '../records/snapshot';
 import { nextDay } from '../text/dates';
-import { cutTo } from '../text/plainText';
+import { cutTo, nameKey } from '../text/plainText';
 import { addTasks, tasksOf } from './checklists';
 
 export type PlanFields = Omit<Plan, 'id' | 'status' | 'completedAt'>;
@@ -44,7 +47,9 @@ export const addPlanTasks =
   (planId: string, texts: readonly string[]): Change =>
   (home, context) => {
     const { title, categoryId } = requireRecord(home, 'plans', planId);
-    const id = listsByPlan(home.checklists).get(planId) ?? context.newId();
+    const storedId = listsByPlan(home.checklists).get(planId);
+    if (!storedId && texts.length === 0) return home;
+    const id = storedId ?? context.newId();
     const list = { id, name: cutTo(title, LIMITS.checklistName), categoryId, planId };
     return addTasks(id, texts)(putRecord(home, 'checklists', list), context);
   };
@@ -52,15 +57,50 @@ export const addPlanTasks =
 export const savePlan =
   (id: string, edit: Edit<PlanFields>, newTasks: readonly string[]): Change =>
   (home, context) => {
-    const current = findById(home.plans, id);
-    const fields = applyEdit(current, edit);
-    const plan: Plan = {
-      ...(current ?? { id, status: 'planned', completedAt: null }),
-      ...fields,
-      spaceId: linkIfExists(home.spaces, fields.spaceId),
-      categoryId: linkIfExists(home.categories, fields.categoryId),
+    const { stored, fields } = applyEdit(home, 'plans', id, edit);
+    const plan: Plan = { id, status: 'planned', completedAt: null, ...stored, ...fields };
+    const present = new Set(tasksOfPlan(home, id).map(({ text }) => nameKey(text)));
+    const missing = newTasks.filter((text) => !present.has(nameKey(text)));
+    return addPlanTasks(id, missing)(putRecord(home, 'plans', plan), context);
+  };
+
+/** Adds the plan that follows a repeating one, with its tasks unticked, unless an earlier Mark done has made it. */
+const addNextPlan =
+  (plan: Plan, date: string): Change =>
+  (home, { newId }) => {
+    if (date.length > plan.date.length) {
+      throw new Refusal('This plan can’t repeat past the year 9999. Set Repeat to None to finish it.');
+    }
+    // Its id follows from this plan's, so it is known again however it has been edited.
+    const id = derivedId(`plan after ${plan.id}`);
+    const isNext = (other: Plan) =>
+      other.id === id ||
+      !hasChangedFields(other, {
+        date,
+        title: plan.title,
+        repeat: plan.repeat,
+        spaceId: plan.spaceId,
+        time: plan.time,
+      });
+    if (home.plans.some(isNext)) return home;
+    const list = {
+      id: newId(),
+      name: cutTo(plan.title, LIMITS.checklistName).trim(),
+      categoryId: plan.categoryId,
+      planId: id,
     };
-    return addPlanTasks(id, newTasks)(putRecord(home, 'plans', plan), context);
+    const tasks = tasksOfPlan(home, plan.id).map((task) => ({
+      ...task,
+      id: newId(),
+      checklistId: list.id,
+      done: false,
+    }));
+    return {
+      ...home,
+      plans: [...home.plans, { ...plan, id, date, completedAt: null }],
+      checklists: [...home.checklists, validateRecord('checklists', list)],
+      checklistItems: [...home.checklistItems, ...tasks],
+    };
   };
 
 export const markPlanDone =
@@ -69,8 +109,5 @@ export const markPlanDone =
     const plan = requireRecord(home, 'plans', id);
     if (plan.status === 'done') return home;
     const done = putRecord(home, 'plans', { ...plan, status: 'done', completedAt: context.now });
-    if (plan.repeat === 'none') return done;
-    const next = { ...plan, id: context.newId(), date: nextDay(plan.date, plan.repeat), completedAt: null };
-    const texts = tasksOfPlan(home, id).map(({ text }) => text);
-    return addPlanTasks(next.id, texts)(putRecord(done, 'plans', next), context);
+    return plan.repeat === 'none' ? done : addNextPlan(plan, nextDay(plan.date, plan.repeat))(done, context);
   };

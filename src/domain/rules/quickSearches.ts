@@ -1,9 +1,10 @@
 import { LIMITS } from '../records/limits';
 import { nextOrder } from '../records/ordering';
+import { putRecord } from '../records/putRecord';
 import { filterRecords, linkIfExists } from '../records/recordLists';
 import { Refusal } from '../records/refusal';
 import type { QuickSearch } from '../records/schemas';
-import { type Change, putRecord, type Snapshot } from '../records/snapshot';
+import type { Change, Snapshot } from '../records/snapshot';
 import { fold } from '../text/fold';
 
 export type SearchTerms = Pick<QuickSearch, 'query' | 'spaceId'>;

@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { apply, filled, homeOf, placesOf, planFields } from '../../../tests/support/homes';
+import { fromJson, toJson } from '../document/format';
 import { NEW_HOME } from '../records/snapshot';
 import { addContainer, moveContainer } from './containers';
 import { savePlan } from './plans';
 import { addQuickSearch } from './quickSearches';
 import { addStarterSpaces, deleteSpace, saveSpace } from './spaces';
+import { revert } from './undo';
 
 const HOME = homeOf([
   { name: 'Pegs', space: 'Storage', container: 'Tub' },
@@ -78,4 +80,26 @@ it('keeps ten quick searches, none twice', () => {
   const home = apply(HOME, ...[...'abcdefghij', ' A '].map(add));
   expect(home.quickSearches).toHaveLength(10);
   expect(() => apply(home, add('k'))).toThrow('You can keep up to 10 quick searches');
+});
+
+describe('names that only look alike or filled in', () => {
+  const named = (name, id = 'new') => saveSpace(id, filled({ name, icon: 'sofa', width: 1 }));
+
+  it.each(['Living  room', 'Living\u00a0room', 'Living room\u200e', 'Liv\u00ading\u3000ROOM', '\u3164Living\troom'])(
+    'takes %j for a twin',
+    (name) => expect(() => apply(NEW_HOME, addStarterSpaces, named(name))).toThrow('A space with this name exists'),
+  );
+
+  it.each(['\u200e', '\u3164', '\u2800 \u202e', '\ufe0f', '\u115f\u1160', '\u0007'])('takes %j for empty', (name) =>
+    expect(() => apply(NEW_HOME, named(name))).toThrow('Name is required'),
+  );
+
+  it('opens a home that holds them already, and lets them be edited, deleted and brought back', () => {
+    const names = ['Box room', 'Box  room', '\u3164'];
+    const home = fromJson(toJson(homeOf(names.map((space) => ({ name: '\u200e', space })))));
+    const edited = apply(home, ...names.map((name) => named(name, name)));
+    expect(edited.spaces.map(({ name, icon }) => [name, icon])).toEqual(names.map((name) => [name, 'sofa']));
+    const deleted = apply(home, deleteSpace('Box room', { moveTo: '\u3164' }));
+    expect(apply(deleted, revert(home, deleted))).toEqual(home);
+  });
 });

@@ -2,10 +2,10 @@ import { STARTER_SPACES } from '../../content/starterSpaces';
 import { applyEdit, type Edit } from '../records/formEdits';
 import { deleteRecords } from '../records/links';
 import { inOrderOfIds, nextOrder } from '../records/ordering';
-import { findById } from '../records/recordLists';
+import { putRecord } from '../records/putRecord';
 import { Refusal } from '../records/refusal';
 import type { Space } from '../records/schemas';
-import { type Change, putRecord, requireRecord } from '../records/snapshot';
+import { type Change, requireRecord } from '../records/snapshot';
 import { putUnique, twinOf } from '../records/uniqueNames';
 import { moveItems } from './items';
 import { withoutTwinSearches } from './quickSearches';
@@ -15,9 +15,8 @@ export type SpaceFields = Pick<Space, 'name' | 'icon' | 'width'>;
 export const saveSpace =
   (id: string, edit: Edit<SpaceFields>): Change =>
   (home, { now }) => {
-    const current = findById(home.spaces, id);
-    const base = current ?? { id, order: nextOrder(home.spaces), createdAt: now };
-    return putUnique(home, 'spaces', { ...base, ...applyEdit(current, edit) });
+    const { stored, fields } = applyEdit(home, 'spaces', id, edit);
+    return putUnique(home, 'spaces', { id, order: nextOrder(home.spaces), createdAt: now, ...stored, ...fields });
   };
 
 export const addStarterSpaces: Change = (start, { now, newId }) =>

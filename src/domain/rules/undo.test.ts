@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 
-import { apply, filled, homeOf, item, placesOf } from '../../../tests/support/homes';
+import { apply, filled, homeOf, item, placesOf, planFields } from '../../../tests/support/homes';
 import { deleteRecords } from '../records/links';
-import { moveContainer } from './containers';
+import { addContainer, moveContainer } from './containers';
 import { addItems, flagItems, moveItems, saveItem } from './items';
+import { addPlanTasks, markPlanDone, savePlan, tasksOfPlan } from './plans';
 import { deleteSpace, saveSpace } from './spaces';
 import { revert } from './undo';
 
@@ -79,4 +80,27 @@ it('refuses when the way back is gone or taken', () => {
   );
   const namesake = saveSpace('new', filled({ name: 'storage', icon: 'home', width: 1 }));
   expect(() => undone(deleteSpace('Storage', 'delete'), namesake)).toThrow('Another space has the same name');
+});
+
+it('keeps the next plan whole once a task has been added to it, and makes no second one', () => {
+  const before = apply(HOME, savePlan('p', filled(planFields({ repeat: 'weekly' })), ['Wipe']));
+  const after = apply(before, markPlanDone('p'));
+  const next = after.plans[1];
+  const renamed = savePlan(next.id, filled({ title: 'Renamed', date: '2027-03-01' }), []);
+  const home = apply(after, addPlanTasks(next.id, ['Descale']), revert(before, after));
+  expect(home.plans.map(({ status }) => status)).toEqual(['planned', 'planned']);
+  expect(tasksOfPlan(home, next.id).map(({ text }) => text)).toEqual(['Wipe', 'Descale']);
+  expect(apply(home, renamed, markPlanDone('p')).plans).toHaveLength(2);
+});
+
+it('keeps an added item that was edited since, and an added container that was filled since', () => {
+  const box = { id: 'Box', spaceId: 'Veranda', name: 'Box' };
+  const addAll = (home) =>
+    apply(home, addContainer(box), ...['a', 'b'].map((id) => saveItem(id, filled(item(id, 'Veranda')))));
+  const home = undone(
+    addAll,
+    flagItems(['a'], true),
+    moveItems(['item-1'], { spaceId: 'Veranda', containerId: 'Box' }),
+  );
+  expect(placesOf(home)).toEqual({ Pegs: 'Storage/Tub', Hose: 'Veranda/Box', Keys: 'Entrance/', a: 'Veranda/' });
 });

@@ -1,54 +1,87 @@
 import { findFault, labelOf } from '../document/faults';
-import { applyCascades } from '../records/links';
-import { byId, updateRecords } from '../records/recordLists';
+import { type AnyRecord, applyCascades, followTargets, LINKS, targetOf } from '../records/links';
+import { byId, hasChangedFields, updateRecords } from '../records/recordLists';
 import { Refusal } from '../records/refusal';
-import type { Collection, Records } from '../records/schemas';
-import { type Change, COLLECTIONS, type Snapshot } from '../records/snapshot';
+import { type Change, COLLECTIONS, NOUNS, type Snapshot } from '../records/snapshot';
+import { gainsTwin, UNIQUELY_NAMED } from '../records/uniqueNames';
 import { quoted } from '../text/plainText';
 import { withoutTwinSearches } from './quickSearches';
 
-type AnyRecord = Records[Collection];
-type Fields = Record<string, unknown>;
+/** Where a record is and where it came from are one fact: if any of it has changed since, the later move stands. */
+const PLACE_FIELDS = ['spaceId', 'containerId', 'movedAt', 'previousSpaceId', 'previousContainerId'];
+const SIGNS_OF_A_MOVE = PLACE_FIELDS.slice(0, 3);
 
-/** An item's space and container are one fact: if either has changed since, the later move stands. */
-const PLACE = ['spaceId', 'containerId'];
-
-function revertedFields(now: Fields, before: Fields, after: Fields): Fields {
-  const untouchedSince = (key: string) => (PLACE.includes(key) ? PLACE : [key]).every((k) => now[k] === after[k]);
-  return Object.fromEntries(Object.entries(before).filter(([key, was]) => was !== after[key] && untouchedSince(key)));
+function revertedFields(now: AnyRecord, before: AnyRecord, after: AnyRecord): Partial<AnyRecord> {
+  const isUntouchedSince = (field: string) =>
+    (PLACE_FIELDS.includes(field) ? SIGNS_OF_A_MOVE : [field]).every((each) => now[each] === after[each]);
+  const fields = Object.keys(after).filter((field) => before[field] !== after[field] && isUntouchedSince(field));
+  return Object.fromEntries(fields.map((field) => [field, before[field]]));
 }
 
-function revertList(now: readonly AnyRecord[], before: readonly AnyRecord[], after: readonly AnyRecord[]) {
+/** The records added or edited since `after`, with everything that they link to, and the parts of all those. */
+function laterWork(home: Snapshot, after: Snapshot): Set<AnyRecord> {
+  const work = new Set<AnyRecord>();
+  for (const name of COLLECTIONS) {
+    for (const record of home[name]) {
+      const earlier = byId<AnyRecord>(after[name]).get(record.id);
+      if (record !== earlier && (!earlier || hasChangedFields(earlier, record))) work.add(record);
+    }
+  }
+  for (const link of [...LINKS].reverse()) {
+    for (const record of home[link.from]) {
+      const target = work.has(record) && targetOf(home, link, record);
+      if (target) work.add(target);
+    }
+  }
+  for (const link of LINKS.filter(({ isPart }) => isPart)) {
+    for (const record of home[link.from]) {
+      const whole = targetOf(home, link, record);
+      if (whole && work.has(whole)) work.add(record);
+    }
+  }
+  return work;
+}
+
+type List = readonly AnyRecord[];
+
+function revertList(now: List, before: List, after: List, mustStay: ReadonlySet<AnyRecord>): List {
   if (before === after) return now;
-  if (now === after) return before;
-  const notAdded = now.filter(({ id }) => byId(before).has(id) || !byId(after).has(id));
-  const reverted = updateRecords(notAdded, (record) => {
+  const wasAdded = ({ id }: AnyRecord) => byId(after).has(id) && !byId(before).has(id);
+  const staying = now.filter((record) => !wasAdded(record) || mustStay.has(record));
+  if (now === after && !staying.some(wasAdded)) return before;
+  const reverted = updateRecords(staying, (record) => {
     const [was, became] = [byId(before).get(record.id), byId(after).get(record.id)];
-    return was && became && was !== became && (revertedFields(record, was, became) as Partial<AnyRecord>);
+    return was && became && was !== became && revertedFields(record, was, became);
   });
   return [...reverted, ...before.filter(({ id }) => !byId(after).has(id) && !byId(now).has(id))];
 }
+
+const cannotBringBack = (record: unknown, cause: string) =>
+  new Refusal(`Can’t bring back ${quoted(labelOf(record) ?? '')}. ${cause}.`);
 
 /** Reverses the change that led from `before` to `after`, and keeps whatever was done since. */
 export const revert =
   (before: Snapshot, after: Snapshot): Change =>
   (home) => {
-    const lists = COLLECTIONS.map((name) => [name, revertList(home[name], before[name], after[name])]);
-    const restored = Object.fromEntries(lists) as Snapshot;
-    // A container may have moved in the meantime, or be moving back now. Its contents go where it goes.
-    const items = updateRecords(restored.items, ({ containerId }) => {
-      const container = byId(restored.containers).get(containerId ?? '');
-      return container && { spaceId: container.spaceId };
-    });
-    if ([...items, ...restored.containers].some(({ spaceId }) => !byId(restored.spaces).has(spaceId))) {
+    const mustStay = laterWork(home, after);
+    const lists = COLLECTIONS.map((name) => [name, revertList(home[name], before[name], after[name], mustStay)]);
+    const restored = followTargets(Object.fromEntries(lists) as Snapshot);
+    const result = withoutTwinSearches(applyCascades(restored));
+    if (result.items.length < restored.items.length || result.containers.length < restored.containers.length) {
       throw new Refusal('Can’t undo: the space has been deleted since.');
     }
-    const result = withoutTwinSearches(applyCascades({ ...restored, items }));
-    const fault = findFault(result);
-    if (fault) {
-      throw new Refusal(
-        `Can’t bring back ${quoted(labelOf(result[fault.collection][fault.index]) ?? '')}. ${fault.cause}.`,
-      );
+    for (const name of UNIQUELY_NAMED) {
+      const present = new Set<AnyRecord>(home[name]);
+      const twin = result[name].find((record) => !present.has(record) && gainsTwin(result, name, record, before));
+      if (twin) throw cannotBringBack(twin, `Another ${NOUNS[name]} has the same name`);
     }
+    const fault = findFault(result);
+    if (fault) throw cannotBringBack(result[fault.collection][fault.index], fault.cause);
     return result;
   };
+
+/** Whether `home` still holds a record that the change from `before` to `after` added. */
+export const holdsAddedRecords = (home: Snapshot, before: Snapshot, after: Snapshot): boolean =>
+  COLLECTIONS.some((name) =>
+    after[name].some(({ id }) => !byId<AnyRecord>(before[name]).has(id) && byId<AnyRecord>(home[name]).has(id)),
+  );

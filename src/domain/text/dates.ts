@@ -1,10 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Plan } from '../records/schemas';
 
@@ -17,10 +20,22 @@ export const monthOf = (day: string): string => day.slice(0, 7);
 /** Noon by default, because some places skip midnight when their clocks change. */
 export const momentOf = (day: string, time = '12:00'): Date => parseISO(`${day}T${time}`);
 
-export const shortDay = (day: string): string => format(momentOf(day), 'EEE, MMM d, yyyy');
+/** A version 1 document may hold an offset that no clock has, such as +09:99. The time is then read as local. */
+export function momentOfInstant(instant: string): Date {
+  const moment = parseISO(instant);
+  return isValid(moment) ? moment : parseISO(instant.slice(0, 'YYYY-MM-DDTHH:mm'.length));
+}
+
+/** Today, or tomorrow if the clocks change today: a day on which every time exists, with the offset now in force. */
+export function dayWithEveryTime(now: Date): string {
+  const isWhole = differenceInMinutes(startOfDay(addDays(now, 1)), startOfDay(now)) === 24 * 60;
+  return dayOf(isWhole ? now : addDays(now, 1));
+}
+
+export const shortDate = (moment: Date | number): string => format(moment, 'EEE, MMM d, yyyy');
+export const shortDay = (day: string): string => shortDate(momentOf(day));
 export const longDay = (day: string): string => format(momentOf(day), 'EEEE, MMMM d, yyyy');
 export const monthName = (month: string): string => format(momentOf(`${month}-01`), 'MMMM yyyy');
-export const dayOfInstant = (instant: string): string => dayOf(parseISO(instant));
 
 export const shiftMonth = (month: string, step: number): string =>
   monthOf(dayOf(addMonths(momentOf(`${month}-01`), step)));

@@ -5,10 +5,16 @@ const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 /** Length as the limits count it: in code points. */
 export const lengthOf = (text: string): number => text.replace(SURROGATE_PAIR, '_').length;
 
+export const byteLengthOf = (text: string): number => new TextEncoder().encode(text).length;
+
 export const cutTo = (text: string, limit: number): string => [...text].slice(0, limit).join('');
 
-/** Names that must be unique are twins when their keys are equal. */
-export const nameKey = (name: string): string => name.trim().normalize('NFC').toLowerCase();
+/** Characters that draw nothing: direction marks, joiners, fillers, control codes and the blank Braille cell. */
+const INVISIBLE = /(?![\t-\r])[\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/gu;
+
+/** Equal for names that look the same but for case and spacing, and empty for a name that shows nothing. */
+export const nameKey = (name: string): string =>
+  name.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize('NFC').toLowerCase();
 
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'accent' });
 

@@ -6,7 +6,7 @@ import { Row } from '../../components/kit/Row';
 import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { newestFirst } from '../../domain/rules/posts';
-import { dayOfInstant, shortDay } from '../../domain/text/dates';
+import { momentOfInstant, shortDate } from '../../domain/text/dates';
 import type { RouteProps } from '../../navigation/routes';
 import { useHome } from '../../store/home';
 
@@ -29,7 +29,7 @@ export function BoardScreen({ navigation }: RouteProps<'Board'>) {
           <Row
             testID="post-row"
             title={title}
-            detail={[tag, shortDay(dayOfInstant(createdAt))].filter(Boolean).join(' · ')}
+            detail={[tag, shortDate(momentOfInstant(createdAt))].filter(Boolean).join(' · ')}
             opensScreen
             onPress={() => navigation.navigate('PostEditor', { postId: id })}
           />

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { TextField } from '../../components/fields/TextField';
 import { Button, IconButton } from '../../components/kit/Button';
@@ -7,31 +7,31 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { confirm } from '../../components/sheets/dialogs';
 import { LIMITS } from '../../domain/records/limits';
-import { findById } from '../../domain/records/recordLists';
 import type { Post } from '../../domain/records/schemas';
 import type { PostFields } from '../../domain/rules/posts';
 import { quoted } from '../../domain/text/plainText';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useForm } from '../../hooks/useForm';
 import type { RouteProps } from '../../navigation/routes';
 import { deletePost, savePost } from '../../store/actions/posts';
-import { currentHome } from '../../store/home';
 import { colors } from '../../theme/colors';
 import { BodyField } from './components/BodyField';
 import type { EditorHandle } from './components/editorTypes';
 
+const BLANK = { title: '', tag: null, bodyHtml: '' };
+
 export function PostEditorScreen({ route }: RouteProps<'PostEditor'>) {
-  const [post] = useState(() => findById(currentHome().posts, route.params.postId));
-  const { id, values, errors, dirty, change, submit } = useForm<PostFields>(
-    post ?? { title: '', tag: null, bodyHtml: '' },
-    post?.id,
-  );
-  const leave = useLeaveGuard(dirty);
+  const { postId } = route.params;
+  const post = useEditedRecord('posts', postId);
+  const form = useForm<PostFields>(post ?? BLANK, { recordId: postId, draftName: 'post' });
+  const { id, values, errors, change, submit } = form;
+  const leave = useLeaveGuard(form);
   const editor = useRef<EditorHandle>(null);
 
   const save = () =>
-    submit(async ({ from, to }) => {
-      const bodyHtml = (await editor.current?.read().catch(() => undefined)) ?? to.bodyHtml;
-      return savePost(id, { from, to: { ...to, bodyHtml } });
+    submit(async (edit) => {
+      const bodyHtml = (await editor.current?.read().catch(() => undefined)) ?? edit.to.bodyHtml;
+      return savePost(id, { ...edit, to: { ...edit.to, bodyHtml } });
     }, leave);
 
   async function remove(doomed: Post) {
@@ -52,7 +52,7 @@ export function PostEditorScreen({ route }: RouteProps<'PostEditor'>) {
       }
       footer={<Button label="Save" onPress={save} />}
     >
-      <ScrollBody>
+      <ScrollBody keepsKeyboard>
         <TextField
           label="Title"
           autoFocus={!post}

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
+import { ImportButton } from '../../components/backup/ImportButton';
 import { CategorizePrompt } from '../../components/items/CategorizePrompt';
 import { CategoryChip } from '../../components/items/CategoryChip';
 import { useCategoryFilter } from '../../components/items/useCategoryFilter';
@@ -20,6 +21,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { addStarterSpaces } from '../../store/actions/spaces';
 import { useHome } from '../../store/home';
 import { shapes } from '../../theme/shapes';
+import { BackupReminder } from './components/BackupReminder';
 import { FloorPlan } from './components/FloorPlan';
 import { showSpaceMenu } from './components/spaceMenu';
 
@@ -59,6 +61,7 @@ export function HomeScreen({ navigation }: RouteProps<'Start'>) {
             title="Where did I put it?"
             hint="Lay out your home, note what is in each space, and find anything in seconds. Start with eight common spaces, or add your own with +."
           />
+          <ImportButton label="Restore a backup" />
         </ScrollBody>
       </Screen>
     );
@@ -110,6 +113,7 @@ export function HomeScreen({ navigation }: RouteProps<'Start'>) {
           />
         )}
         {!editing && !chosen && <CategorizePrompt items={items} />}
+        {!editing && <BackupReminder onOpen={() => navigation.navigate('Backup')} />}
       </ScrollBody>
     </Screen>
   );

@@ -22,8 +22,9 @@ import { ListPreview } from './components/ListPreview';
 
 export function AddSeveralScreen({ route }: RouteProps<'AddSeveral'>) {
   const home = useHome((snapshot) => snapshot);
-  const { values, errors, dirty, change, submit } = useForm({ ...route.params, text: '' });
-  const leave = useLeaveGuard(dirty);
+  const form = useForm({ ...route.params, text: '' }, { draftName: 'list' });
+  const { values, errors, change, submit } = form;
+  const leave = useLeaveGuard(form);
   const lines = useMemo(() => readList(values.text), [values.text]);
   const categoryOf = ({ name }: ListLine) => suggestCategory(home, name, values.containerId);
 

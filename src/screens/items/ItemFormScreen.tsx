@@ -28,7 +28,7 @@ import { useItemForm } from './hooks/useItemForm';
 export function ItemFormScreen({ navigation, route }: RouteProps<'ItemForm'>) {
   const form = useItemForm(route.params);
   const { item, values, fields, errors, change } = form;
-  const leave = useLeaveGuard(form.dirty);
+  const leave = useLeaveGuard(form);
   const nameInput = useRef<{ focus(): void }>(null);
 
   const save = () => form.save(leave);
@@ -103,7 +103,7 @@ export function ItemFormScreen({ navigation, route }: RouteProps<'ItemForm'>) {
         <CategoryPicker
           value={fields.categoryId}
           note={form.suggested ? 'Suggested' : undefined}
-          onChange={form.chooseCategory}
+          onChange={(categoryId) => change({ categoryId })}
         />
         <View style={styles.pair}>
           <View style={shapes.fill}>
@@ -113,12 +113,7 @@ export function ItemFormScreen({ navigation, route }: RouteProps<'ItemForm'>) {
               onChange={(quantity) => change({ quantity })}
             />
           </View>
-          <Checkbox
-            label="Seasonal"
-            checked={fields.seasonal}
-            onChange={(seasonal) => change({ seasonal })}
-            style={styles.flag}
-          />
+          <Checkbox label="Seasonal" checked={fields.seasonal} onChange={form.setSeasonal} style={styles.flag} />
         </View>
         <TextField
           label="Memo"

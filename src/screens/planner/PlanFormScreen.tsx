@@ -9,15 +9,15 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { TemplatePicker } from '../../components/plans/TemplatePicker';
 import { LIMITS } from '../../domain/records/limits';
-import { findById } from '../../domain/records/recordLists';
 import { spacesInOrder } from '../../domain/rules/placeGroups';
 import type { PlanFields } from '../../domain/rules/plans';
 import type { Template } from '../../domain/rules/templates';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
 import { savePlan } from '../../store/actions/plans';
-import { currentHome, useHome } from '../../store/home';
+import { useHome } from '../../store/home';
 
 const BLANK = { title: '', spaceId: null, categoryId: null, time: null, repeat: 'none', note: '' } as const;
 
@@ -30,12 +30,10 @@ const REPEATS = [
 export function PlanFormScreen({ route: { params } }: RouteProps<'PlanForm'>) {
   const spaces = useHome((home) => spacesInOrder(home.spaces));
   const today = useToday();
-  const plan = findById(currentHome().plans, params.planId) ?? { ...BLANK, date: params.date ?? today };
-  const { id, values, errors, dirty, change, submit } = useForm<PlanFields & { template?: Template }>(
-    plan,
-    params.planId,
-  );
-  const leave = useLeaveGuard(dirty);
+  const plan = useEditedRecord('plans', params.planId) ?? { ...BLANK, date: params.date ?? today };
+  const form = useForm<PlanFields & { template?: Template }>(plan, { recordId: params.planId, draftName: 'plan' });
+  const { id, values, errors, change, submit } = form;
+  const leave = useLeaveGuard(form);
   const save = () => submit((edit) => savePlan(id, edit, values.template?.tasks ?? []), leave);
 
   const chooseTemplate = (template: Template | undefined) =>

@@ -7,19 +7,19 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { SPACE_ICONS } from '../../content/spaceIcons';
 import { LIMITS } from '../../domain/records/limits';
-import { findById } from '../../domain/records/recordLists';
 import type { SpaceFields } from '../../domain/rules/spaces';
+import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useForm } from '../../hooks/useForm';
 import type { RouteProps } from '../../navigation/routes';
 import { saveSpace } from '../../store/actions/spaces';
-import { currentHome } from '../../store/home';
 
 const ICONS = SPACE_ICONS.map(({ key, label, glyph }) => ({ value: key, label, picture: <IconDisc name={glyph} /> }));
 
 export function SpaceFormScreen({ route: { params } }: RouteProps<'SpaceForm'>) {
-  const { name = '', icon = 'home', width = 1 } = findById(currentHome().spaces, params.spaceId) ?? {};
-  const { id, values, errors, dirty, change, submit } = useForm<SpaceFields>({ name, icon, width }, params.spaceId);
-  const leave = useLeaveGuard(dirty);
+  const { name = '', icon = 'home', width = 1 } = useEditedRecord('spaces', params.spaceId) ?? {};
+  const form = useForm<SpaceFields>({ name, icon, width }, { recordId: params.spaceId, draftName: 'space' });
+  const { id, values, errors, change, submit } = form;
+  const leave = useLeaveGuard(form);
   const save = () => submit((edit) => saveSpace(id, edit), leave);
 
   return (

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 
+import { newDevice, problemOf } from '../../../tests/support/devices';
 import { filled, homeOf, item, planFields } from '../../../tests/support/homes';
-import { memoryStorage } from '../../../tests/support/memoryStorage';
 import { fromFile, toJson } from '../../domain/document/format';
+import { NEW_HOME } from '../../domain/records/snapshot';
 import { newId } from '../../services/ids';
+import { MAIN_KEY } from '../../services/storage/storedParts';
 import { currentHome, openHome } from '../home';
 import { useNotices } from '../notices';
 import * as categories from './categories';
@@ -109,6 +111,8 @@ function danglingLinks(home) {
     spaceId: 'spaces',
     containerId: 'containers',
     categoryId: 'categories',
+    previousSpaceId: 'spaces',
+    previousContainerId: 'containers',
     planId: 'plans',
     checklistId: 'checklists',
   };
@@ -143,30 +147,40 @@ const step = fc.record({
 it('has arguments for every action', () =>
   expect(Object.keys(argumentsFor({})).sort()).toEqual(Object.keys(ACTIONS).sort()));
 
-it('stays whole, stored and exportable through any actions, undos and failed writes', async () => {
-  let writes = 0;
-  await fc.assert(
-    fc.asyncProperty(fc.array(step, { maxLength: 60, size: 'max' }), async (steps) => {
-      const storage = memoryStorage(START);
-      await openHome(storage);
-      // Every offer is kept, so that undo is also tried long after its change.
-      const offers = [];
-      const stop = useNotices.subscribe(({ offer }) => offer && !offers.includes(offer) && offers.push(offer));
-      const running = [];
-      for (const each of steps) {
-        storage.failures.push(each.fails);
-        running.push(perform(each, offers));
-        if (each.waits) await Promise.all(running);
-        expect(danglingLinks(currentHome())).toEqual([]);
-      }
-      await Promise.all(running);
-      stop();
-      writes += storage.writes;
+it.each(['phone', 'browser'])(
+  'stays whole, stored, copied and exportable on a %s through any actions, undos and failed writes',
+  async (kind) => {
+    let writes = 0;
+    await fc.assert(
+      fc.asyncProperty(fc.array(step, { maxLength: 60, size: 'max' }), async (steps) => {
+        // A browser finds this in localStorage, and moves it over.
+        const device = newDevice(kind, { rows: new Map([[MAIN_KEY, toJson(START)]]) });
+        const app = device.start();
+        const failures = [];
+        const save = (home) =>
+          failures.shift() ? Promise.reject(new Error('write failed')) : app.home.save(home).then(() => writes++);
+        await openHome({ ...app, home: { ...app.home, save } });
+        // Every offer is kept, so that undo is also tried long after its change.
+        const offers = [];
+        const stop = useNotices.subscribe(({ offer }) => offer && !offers.includes(offer) && offers.push(offer));
+        const running = [];
+        for (const each of steps) {
+          failures.push(each.fails);
+          running.push(perform(each, offers));
+          if (each.waits) await Promise.all(running);
+          expect(danglingLinks(currentHome())).toEqual([]);
+        }
+        await Promise.all(running);
+        stop();
+        await app.finishCopy();
 
-      expect(await storage.load()).toEqual(currentHome());
-      expect(fromFile(Buffer.from(toJson(currentHome(), 2)))).toEqual(currentHome());
-    }),
-    { seed: 1, numRuns: 400 },
-  );
-  expect(writes).toBeGreaterThan(4000);
-});
+        expect(await device.start().home.load()).toEqual(currentHome());
+        expect(fromFile(Buffer.from(toJson(currentHome(), 2)))).toEqual(currentHome());
+        device.wipeMainStorage();
+        expect((await problemOf(device.start()))?.restorable[0].home ?? NEW_HOME).toEqual(currentHome());
+      }),
+      { seed: 1, numRuns: 700 },
+    );
+    expect(writes).toBeGreaterThan(4000);
+  },
+);

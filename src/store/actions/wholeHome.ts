@@ -1,21 +1,44 @@
 import { fromFile, toJson } from '../../domain/document/format';
 import { Refusal } from '../../domain/records/refusal';
 import { NEW_HOME, type Snapshot } from '../../domain/records/snapshot';
+import { NO_UNEXPORTED_WORK } from '../../domain/rules/unexportedWork';
 import { dayOf } from '../../domain/text/dates';
-import { offerFile, removeExports, removePickedCopies } from '../../services/files';
+import { offerFile, removeExports, removePickedCopies, saveToFolder } from '../../services/files';
+import { tellOtherTabs } from '../../services/otherTabs';
 import { pickFile } from '../../services/pickedFile';
-import { commit, currentHome } from '../home';
+import { setDeviceNote } from '../deviceNotes';
+import { commit, currentHome, eraseNotesAndCopies } from '../home';
 import { notify } from '../notices';
 
-async function exportText(kind: string, text: string): Promise<void> {
+type Destination = (name: string, text: string) => Promise<unknown>;
+
+/** Says whether the file went out, as far as the app can tell. */
+async function exportText(kind: string, text: string, send: Destination = offerFile): Promise<boolean> {
   try {
-    await offerFile(`home-organizer-${kind}-${dayOf(new Date())}.json`, text);
+    return (await send(`home-organizer-${kind}-${dayOf(new Date())}.json`, text)) !== false;
   } catch {
     notify('failure', 'Couldn’t export: the file could not be written or shared.');
+    return false;
   }
 }
 
-export const exportBackup = () => exportText('backup', toJson(currentHome(), 2));
+async function exportBackupTo(send: Destination): Promise<boolean> {
+  if (!(await exportText('backup', toJson(currentHome(), 2), send))) return false;
+  setDeviceNote('lastExportTime', Date.now());
+  restartBackupReminder();
+  return true;
+}
+
+export const exportBackup = () => exportBackupTo(offerFile);
+
+export async function saveBackupToFolder(): Promise<void> {
+  if (await exportBackupTo(saveToFolder)) notify('success', 'Backup saved');
+}
+
+export function restartBackupReminder(): void {
+  setDeviceNote('unexportedWork', NO_UNEXPORTED_WORK);
+  tellOtherTabs('changed');
+}
 
 export const exportRawText = (raw: string) => exportText('damaged', raw);
 
@@ -29,14 +52,24 @@ export async function chooseBackup(): Promise<{ home?: Snapshot; problem?: strin
   }
 }
 
-export const replaceHome = (home: Snapshot) => commit(() => home, { done: 'Backup imported', replacesAll: true });
+export async function replaceHome(home: Snapshot) {
+  const outcome = await commit(() => home, { done: 'Backup imported', replacesAll: true });
+  if (outcome.ok) restartBackupReminder();
+  return outcome;
+}
+
+export const restoreHome = (home: Snapshot) => commit(() => home, { done: 'Your data is back', replacesAll: true });
 
 export async function eraseHome() {
-  const outcome = await commit(() => NEW_HOME, { done: 'All data erased', replacesAll: true });
+  const outcome = await commit(() => NEW_HOME, { replacesAll: true });
+  if (!outcome.ok) return outcome;
   try {
-    if (outcome.ok) [removeExports, removePickedCopies].forEach((remove) => remove());
+    await eraseNotesAndCopies();
+    removeExports();
+    removePickedCopies();
+    notify('success', 'All data erased');
   } catch {
-    notify('failure', 'Your data is erased, but a cached backup could not be removed. Erase again.');
+    notify('failure', 'Your data is erased, but a copy on this device could not be removed. Erase again.');
   }
   return outcome;
 }

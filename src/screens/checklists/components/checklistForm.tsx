@@ -7,13 +7,15 @@ import { LIMITS } from '../../../domain/records/limits';
 import type { Checklist } from '../../../domain/records/schemas';
 import type { ChecklistFields } from '../../../domain/rules/checklists';
 import type { Template } from '../../../domain/rules/templates';
+import { useEditedRecord } from '../../../hooks/useEditedRecord';
 import { useForm } from '../../../hooks/useForm';
 import { saveChecklist } from '../../../store/actions/checklists';
 
-function ChecklistForm({ list, onSaved }: { list?: Checklist; onSaved(id: string): void }) {
+function ChecklistForm({ listId, onSaved }: { listId?: string; onSaved(id: string): void }) {
+  const list = useEditedRecord('checklists', listId);
   const { id, values, errors, dirty, change, submit } = useForm<ChecklistFields & { template?: Template }>(
     list ?? { name: '', categoryId: null },
-    list?.id,
+    { recordId: list?.id },
   );
   const save = () =>
     submit(
@@ -45,4 +47,4 @@ function ChecklistForm({ list, onSaved }: { list?: Checklist; onSaved(id: string
 
 /** Resolves with the checklist's id once it is saved. */
 export const openChecklistForm = (list?: Checklist) =>
-  openSheet<string>((close) => <ChecklistForm list={list} onSaved={close} />);
+  openSheet<string>((close) => <ChecklistForm listId={list?.id} onSaved={close} />);

@@ -2,6 +2,7 @@ import { useCallback, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { rowKey } from '../../../components/layout/rowKey';
 import { useScroller } from '../../../components/layout/ScrollBody';
 import type { Item, Space } from '../../../domain/records/schemas';
 import { itemsBySpace } from '../../../domain/rules/placeGroups';
@@ -59,7 +60,7 @@ export function FloorPlan({ spaces, items, onPress, ...tile }: Props) {
         {spaces.map((space) => (
           <SpaceTile
             {...tile}
-            key={space.id}
+            key={rowKey(space.id)}
             onPress={press}
             space={space}
             count={itemsBySpace(items).get(space.id)?.length ?? 0}

@@ -1,0 +1,72 @@
+import { homeOf } from '../tests/support/homes';
+import { expect, stored, test } from './app';
+
+const DRAFTS = [
+  { form: 'an item', label: 'Name', tab: 'home', taps: [/^Room, /, '+ Item'] },
+  { form: 'a list', label: 'Items', tab: 'home', taps: [/^Room, /, 'Add several'] },
+  { form: 'a plan', label: 'Title', tab: 'planner', taps: ['Add plan'] },
+  { form: 'a post', label: 'Title', tab: 'more', taps: ['Board', '+ Post'] },
+];
+
+for (const { form, label, tab, taps } of DRAFTS) {
+  test(`the draft of ${form} outlasts a reload, and neither Discard nor Save`, async ({ app, page }) => {
+    async function restartAndExpect(text) {
+      await page.waitForTimeout(200);
+      await app.open();
+      await app.tab(tab);
+      await app.tap(...taps);
+      await expect(app.field(label)).toHaveValue(text);
+      await app.field(label).fill('Half typed');
+    }
+    await app.open(homeOf(['Lamp']));
+    await restartAndExpect('');
+    await restartAndExpect('Half typed');
+    await app.tap('Back', 'Discard');
+    await restartAndExpect('');
+    await app.tap('Save');
+    await expect(app.field(label)).toHaveCount(0);
+    await restartAndExpect('');
+  });
+}
+
+test.describe('the item form', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.open(homeOf(['Lamp']));
+    await app.tile('Room').tap();
+  });
+
+  test('shows an Undo that is tapped while it is open, and saves what it shows', async ({ app, page }) => {
+    await app.row('Lamp').tap();
+    await app.field('Name').fill('Lantern');
+    await app.tap('Save');
+    await app.row('Lantern').tap();
+    await app.field('Memo').fill('brass');
+    await app.tap('Undo');
+    await expect(app.field('Name')).toHaveValue('Lamp');
+    await app.tap('Save');
+    await expect.poll(async () => (await stored(page)).items).toMatchObject([{ name: 'Lamp', memo: 'brass' }]);
+  });
+
+  test('says so when Undo has taken its item away, and does not make it again', async ({ app, page }) => {
+    await app.tap('Add several');
+    await app.field('Items').fill('Vase\nRug');
+    await app.tap('Save');
+    await app.row('Vase').tap();
+    await app.tap('Undo', 'Save');
+    await expect(page.getByRole('alert')).toContainText('That item no longer exists');
+    await expect(app.field('Name')).toHaveValue('Vase');
+    await expect.poll(async () => (await stored(page)).items).toHaveLength(1);
+  });
+
+  test('takes back a flag that only the Seasonal category set, and no other', async ({ app, page }) => {
+    const flag = page.getByRole('checkbox', { name: 'Seasonal' });
+    await app.tap('+ Item');
+    for (const ticked of [false, true]) {
+      if (ticked) await flag.tap();
+      await app.choose('Category', 'Seasonal');
+      await expect(flag).toBeChecked();
+      await app.choose('Category', 'Household');
+      await expect(flag).toBeChecked({ checked: ticked });
+    }
+  });
+});
