@@ -1,0 +1,130 @@
+import type { Topic } from './topic';
+
+/** Cleaning products and tools, bins, paper goods and pest control. */
+export const CLEANING: Topic = [
+  {
+    category: 'household',
+    kinds: 'cleaning supplies',
+    entries: `
+    all-purpose cleaner, multi-purpose cleaner, surface cleaner, surface spray, cleaning spray, spray cleaner,
+      kitchen cleaner, kitchen spray; brands: Mr Clean, Mr Muscle, Fabuloso, Formula 409, Spray n Wipe, Flash?, Method?
+    cream cleaner, scouring cream, scouring powder; brands: Cif, Ajax, Bar Keepers Friend, Pink Stuff, Gumption, Jif?
+    bleach, chlorine bleach; brands: Clorox, Domestos, White King, Javex; kinds: disinfectant, laundry; for: whiten
+    disinfectant, germicide; brands: Lysol, Dettol, Zoflora, Pine O Cleen, Jeyes Fluid; for: germs, disinfect
+    disinfectant spray, antibacterial spray, antibac spray; brands: Glen 20; kinds: disinfectant
+    disinfectant wipes, antibacterial wipes, disinfecting wipes, cleaning wipes, surface wipes, antibac wipes;
+      brands: Clorox wipes, Lysol wipes, Dettol wipes; kinds: disinfectant, wipes
+    glass cleaner, window cleaner, window spray; brands: Windex, Windolene; for: clean windows, clean mirrors
+    cooktop cleaner, hob cleaner, stove cleaner; brands: Hob Brite, Cerama Bryte
+    stainless steel cleaner; brands: Weiman
+    leather cleaner, leather conditioner, saddle soap
+    washing machine cleaner, washer cleaner; brands: Affresh
+    dishwasher cleaner
+    screen cleaner, screen wipes
+    compressed air, air duster, canned air
+    cleaning vinegar
+    toilet blocks, rim blocks, cistern blocks; brands: Bloo; kinds: toilet cleaner
+    whisk broom, hand brush, hand broom; kinds: broom
+    stick vacuum, cordless vacuum, stick vac, cordless hoover; brands: Tineco; kinds: vacuum
+    compost bags, caddy liners, food waste bags; kinds: trash bags
+    oven cleaner; brands: Easy-Off, Oven Pride
+    floor cleaner; brands: Pine-Sol, Bona
+    toilet cleaner, toilet bowl cleaner, loo cleaner; brands: Harpic, Toilet Duck
+    bathroom cleaner, bathroom spray, shower cleaner, shower spray; brands: Scrubbing Bubbles, Cillit Bang
+    drain cleaner, drain unblocker, unblocker, drain opener; brands: Drano, Liquid-Plumr; for: blocked sink, clog
+    carpet cleaner, carpet shampoo, upholstery cleaner; brands: Rug Doctor, Bissell, Resolve?; for: stain, spill
+    descaler, limescale remover, descaling solution; brands: Viakal, CLR, Lime-A-Way, Oust, Calgon; for: hard water
+    mold remover, mould remover, mildew remover, mold spray, mould spray; brands: Exit Mould, Tilex
+    degreaser, grease remover; brands: Simple Green, Elbow Grease
+    adhesive remover, sticky stuff remover; brands: Goo Gone, Goof Off
+    furniture polish, wood polish, furniture wax, beeswax polish, polish?; brands: Mr Sheen, Pledge?
+    metal polish, silver polish, brass polish, polish?; brands: Brasso, Silvo; for: tarnish
+    floor polish, floor wax
+    dish soap, washing-up liquid, dishwashing liquid, dish detergent, dish liquid, dishwashing soap;
+      brands: Fairy Liquid, Morning Fresh, Fairy?, Dawn?, Palmolive?; for: wash dishes, washing up
+    dishwasher tablets, dishwasher pods, dishwasher detergent, dishwasher tabs, dishwashing tablets, dishwasher powder;
+      brands: Finish Quantum, Finish tablets, Finish?, Cascade?; for: wash dishes
+    dishwasher salt
+    rinse aid, rinse agent; brands: Jet-Dry
+    soda crystals, washing soda, sodium carbonate; kinds: laundry
+    borax; kinds: laundry
+    ammonia
+    caustic soda, lye
+    sponges, dish sponges, kitchen sponges, washing-up sponges; brands: Scrub Daddy, Spontex; for: wash dishes
+    scouring pads, scourers, scrubbers, scrub pads; brands: Scotch-Brite, Brillo, Brillo pads; for: scrub
+    steel wool, wire wool; for: scrub
+    magic eraser, melamine sponge; for: scuffs
+    scrub brush, scrubbing brush, cleaning brush, brush?
+    dish brush, washing-up brush, dish wand; brands: Dishmatic
+    cleaning cloths, rags, cleaning rags, cloths?; brands: J-cloth, Chux; for: wipe, spill
+    microfiber cloths, microfibre cloths; brands: E-cloth; kinds: cleaning cloths
+    dishcloths, dishrags; kinds: cleaning cloths
+    floor cloth; kinds: cleaning cloths
+    chamois, shammy, chamois leather; kinds: cleaning cloths, car supplies
+    duster, dust cloth, dust rag; for: dusting
+    feather duster, cobweb brush; kinds: duster
+    broom, sweeping brush, besom, yard brush, broomstick; for: sweep
+    dustpan, dustpan and brush, brush and pan; for: sweep, crumbs
+    carpet sweeper, sweeper; brands: Ewbank
+    mop, floor mop, swab?; brands: Swiffer, Vileda, O-Cedar; for: clean floor, spill
+    mop heads, mop pads, mop refills
+    steam mop; kinds: mop, steam cleaner
+    steam cleaner, steamer?
+    bucket, pail
+    washing-up bowl, dishpan, dish tub, basin?
+    squeegee, window wiper; for: clean windows
+    spray bottle, mister, spritzer, squirt bottle, atomizer?
+    rubber gloves, cleaning gloves, dish gloves, washing-up gloves, dishwashing gloves, marigolds
+    disposable gloves, latex gloves, nitrile gloves, vinyl gloves, surgical gloves, medical gloves; kinds: first aid
+    vacuum cleaner, vacuum, hoover, vac; brands: Dyson, Vax, Sebo, Numatic, Dirt Devil, Oreck, Gtech, Shark Navigator,
+      Miele?, Shark?, Henry?, Electrolux?; kinds: appliances; for: clean carpet, vacuuming, hoovering
+    robot vacuum, robovac, robotic vacuum, robot hoover; brands: Roomba, Roborock, iRobot, Deebot; kinds: vacuum
+    handheld vacuum, hand vac, dustbuster, handheld hoover; kinds: vacuum
+    shop vac, wet and dry vacuum; kinds: vacuum
+    vacuum bags, hoover bags, vacuum cleaner bags
+    pressure washer, power washer, jet washer, jet wash, pressure cleaner, water blaster; brands: Kärcher, Gerni;
+      kinds: power tools; for: clean patio, driveway
+    trash bags, garbage bags, bin bags, bin liners, rubbish bags, refuse sacks, trash can liners, black sacks,
+      dustbin bags, refuse bags; brands: Hefty?, Glad?
+    air freshener, room spray, freshener, deodorizer, deodoriser, odor eliminator, odour eliminator;
+      brands: Febreze, Air Wick, Glade, Ambi Pur, Poo-Pourri; for: smell, odor, odour
+    moisture absorber, damp trap, desiccant, silica gel; brands: DampRid; for: damp, condensation`,
+  },
+  {
+    category: 'household',
+    entries: `
+    trash can, garbage can, rubbish bin, dustbin, trash bin, garbage bin, waste bin, litter bin, ashcan, bin?;
+      brands: Simplehuman, Brabantia; kinds: cleaning supplies
+    wastebasket, wastepaper basket, wastepaper bin; kinds: trash can
+    kitchen bin, pedal bin, step can, swing bin; kinds: trash can
+    wheelie bin, trash cart; kinds: trash can
+    recycling bin, recycle bin, recycling box; kinds: trash can
+    paper goods, paper products
+    paper towels, kitchen roll, kitchen paper, kitchen towel roll, kitchen towels?; brands: Brawny, Regina Blitz,
+      Bounty?, Plenty?; kinds: paper goods, cleaning supplies; for: spill
+    toilet paper, toilet roll, loo roll, toilet tissue, bathroom tissue, bath tissue, bog roll, loo paper,
+      lavatory paper, dunny roll, TP; brands: Andrex, Charmin, Cottonelle, Quilton, Cushelle, Sorbent, Angel Soft;
+      kinds: paper goods, bathroom supplies
+    tissues, facial tissues, kleenex, paper hankies, paper handkerchiefs; kinds: paper goods; for: runny nose, sneeze
+    wet wipes, wipes, moist towelettes, hand wipes; brands: Wet Ones; kinds: paper goods
+    pest control, pests, vermin`,
+  },
+  {
+    category: 'household',
+    kinds: 'pest control',
+    entries: `
+    insecticide, bug killer, insect killer, pesticide, insect spray, bug spray?; brands: Mortein, Raid?; for: insects
+    fly spray, fly killer; kinds: insecticide
+    wasp spray, wasp killer, hornet spray; kinds: insecticide
+    ant traps, ant bait, ant killer, ant powder; brands: Terro, Ant-Rid; kinds: insecticide
+    roach traps, cockroach baits, roach motel, cockroach traps; kinds: insecticide
+    traps, pest traps, glue traps
+    mousetrap, rat trap, rodent trap; kinds: traps; for: mice, rodents
+    rat poison, mouse poison, rodenticide, rat bait, mouse bait; brands: Ratsak, d-CON, Rentokil; for: rodents
+    fly swatter, fly swat, swatter
+    flypaper, fly strips, fly trap
+    mothballs, moth repellent, camphor balls, moth traps; for: moths
+    cedar blocks, cedar balls; for: moths
+    slug pellets, snail bait, slug bait, snail pellets; kinds: gardening`,
+  },
+];

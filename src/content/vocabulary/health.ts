@@ -1,0 +1,149 @@
+import type { Topic } from './topic';
+
+/** First aid, medicines, supplements and aids to health. */
+export const HEALTH: Topic = [
+  {
+    category: 'household',
+    kinds: 'first aid supplies',
+    entries: `
+    first aid kit, first aid box, medical kit, med kit, first aid bag; kinds: emergency supplies; for: injury, cut, burn
+    Band-Aids, plasters, adhesive bandages, sticking plasters, bandages?; brands: Elastoplast, Nexcare, Curad;
+      for: cut, graze, scrape, blister, bleeding
+    blister plasters, blister pads, blister bandages; brands: Compeed; kinds: plasters
+    bandages, roller bandages; for: wound, cut, bleeding, injury
+    elastic bandage, crepe bandage, compression bandage, Ace bandage; brands: Tubigrip; kinds: bandages; for: sprain
+    gauze, gauze pads, gauze swabs; kinds: wound dressing
+    wound dressing, sterile dressing, dressing?; brands: Melolin, Tegaderm, Mepore; for: cut, bleeding
+    butterfly stitches, Steri-Strips, wound closure strips; for: cut
+    medical tape, surgical tape, first aid tape, micropore, micropore tape
+    kinesiology tape, sports tape, strapping tape, athletic tape; brands: KT Tape; for: sprain
+    arm sling, triangular bandage, sling?
+    splint
+    knee brace, knee support
+    wrist brace, wrist support, wrist splint; for: sprain
+    ankle brace, ankle support; for: sprain
+    antiseptic, disinfectant?; brands: TCP, Bactine; for: cut, graze, wound, infection
+    antiseptic cream, antibiotic ointment, antibiotic cream, antiseptic ointment; brands: Neosporin, Savlon, Germolene,
+      Polysporin, Bacitracin; kinds: antiseptic, ointment
+    antiseptic wipes, alcohol wipes, alcohol swabs, prep pads; kinds: antiseptic
+    rubbing alcohol, surgical spirit, isopropyl alcohol, isopropanol; brands: Isocol; kinds: antiseptic
+    hydrogen peroxide, peroxide; kinds: antiseptic
+    iodine; brands: Betadine; kinds: antiseptic
+    saline, saline solution, eyewash, wound wash
+    ice pack, cold pack, cold compress, gel pack; for: swelling, bruise, sprain, bump
+    heating pad, heat pack, heat pad, wheat bag, heat wrap; brands: ThermaCare; for: cramps, back pain
+    hot water bottle, hottie, hot water bag; for: cramps, keep warm
+    thermometer, digital thermometer, ear thermometer, clinical thermometer; for: fever, temperature
+    blood pressure monitor, blood pressure cuff, BP monitor, sphygmomanometer, blood pressure machine; brands: Omron
+    pulse oximeter, oximeter, oxygen monitor
+    glucose meter, glucometer, blood sugar monitor; brands: Accu-Chek, Dexcom; for: diabetes
+    tourniquet; for: bleeding
+    neck brace, cervical collar
+    back brace, back support, lumbar support; for: back pain
+    compression stockings, compression socks, flight socks, support stockings
+    corn plasters, corn pads, bunion pads
+    test strips, glucose strips; for: diabetes
+    neti pot, sinus rinse; brands: NeilMed; for: congestion
+    nasal strips; brands: Breathe Right; for: snoring
+    pill cutter, pill splitter
+    bedpan
+    stethoscope
+    Covid tests, lateral flow tests, rapid antigen tests, RAT tests, LFT, rapid tests; brands: BinaxNOW, Flowflex
+    pregnancy test; brands: Clearblue, First Response
+    disposable face masks, surgical masks, medical masks, Covid masks, face coverings, face masks?, mask?
+    hand sanitizer, hand sanitiser, sanitizer, sanitiser, hand gel, alcohol gel; brands: Purell, Germ-X; for: germs
+    pill organizer, pill organiser, pill box, dosette box, pill case, Webster pack
+    syringes, hypodermic needles, needles?
+    medicine dropper, eyedropper, pipette, dropper
+    tick remover, tick tweezers
+    nebulizer, nebuliser; for: asthma
+    CPAP machine, CPAP; brands: ResMed; for: sleep apnea, sleep apnoea, snoring
+    TENS machine, TENS unit; for: back pain
+    hearing aids, deaf aids; brands: Phonak, Oticon
+    mobility aids, walking aids
+    crutches; kinds: mobility aids; for: broken leg
+    walking stick, cane, walking cane; kinds: mobility aids
+    walking frame, Zimmer frame, walker?, rollator, Zimmer; kinds: mobility aids
+    wheelchair; kinds: mobility aids`,
+  },
+  {
+    category: 'household',
+    kinds: 'medicine',
+    entries: `
+    pills, tablets?, caplets, capsules?
+    prescription medicine, prescriptions, prescription drugs, Rx
+    painkillers, pain relievers, pain relief, analgesics, pain medicine, pain meds, pain pills, headache tablets,
+      headache pills; brands: Excedrin, Anadin; for: headache, pain, fever, toothache, migraine
+    ibuprofen; brands: Advil, Nurofen, Motrin, Brufen, Calprofen; kinds: painkillers; for: anti-inflammatory, cramps
+    paracetamol, acetaminophen; brands: Tylenol, Panadol, Calpol, Panamax; kinds: painkillers
+    aspirin, acetylsalicylic acid; brands: Disprin, Aspro, Bayer; kinds: painkillers
+    naproxen; brands: Aleve, Naprogesic, Feminax; kinds: painkillers; for: anti-inflammatory, period pain
+    codeine, co-codamol; brands: Solpadeine, Panadeine; kinds: painkillers
+    muscle rub, pain relief gel, liniment, heat rub, embrocation; brands: Voltaren, Voltarol, Deep Heat, Bengay,
+      Icy Hot, Tiger Balm, Biofreeze; for: sore muscles, back pain, ache
+    antihistamines, allergy tablets, allergy pills, allergy medicine, hay fever tablets, allergy relief, allergy meds;
+      brands: Benadryl, Piriton, Phenergan; for: allergy, hay fever, pollen, hives, sneezing
+    cetirizine; brands: Zyrtec, Piriteze, Zirtek, Reactine; kinds: antihistamines
+    loratadine; brands: Claritin, Clarityn, Claratyne; kinds: antihistamines
+    fexofenadine; brands: Allegra, Telfast, Allevia; kinds: antihistamines
+    EpiPen, adrenaline pen, epinephrine injector, auto-injector; brands: Jext; for: anaphylaxis, allergic reaction
+    inhaler, asthma inhaler, asthma pump, puffer?; brands: Ventolin, salbutamol, albuterol, Symbicort; for: wheezing
+    antacids, indigestion tablets, heartburn tablets; brands: Tums, Rennie, Gaviscon, Rolaids, Mylanta, Quick-Eze,
+      Alka-Seltzer, Pepto-Bismol, Pepcid; for: heartburn, indigestion, reflux, upset stomach, tummy ache
+    omeprazole; brands: Prilosec, Losec, Nexium; for: heartburn, reflux
+    diarrhea medicine, diarrhoea tablets, loperamide; brands: Imodium, Gastro-Stop; for: upset stomach
+    laxatives, stool softener, senna; brands: Dulcolax, Senokot, MiraLAX, Movicol, Metamucil, Fybogel; for: constipation
+    rehydration salts, electrolytes, rehydration sachets; brands: Dioralyte, Pedialyte, Hydralyte; for: dehydration
+    travel sickness tablets, motion sickness pills, seasickness tablets; brands: Dramamine, Kwells, Stugeron, Gravol;
+      for: nausea, car sick
+    cold medicine, cold and flu tablets, cold and flu, flu medicine, cold remedy; brands: Lemsip, NyQuil, DayQuil,
+      Beechams, Night Nurse, Codral, Theraflu; for: cold, flu
+    decongestant, pseudoephedrine, sinus tablets; brands: Sudafed; for: blocked nose, stuffy nose, congestion, cold
+    cough syrup, cough medicine, cough mixture, linctus, expectorant; brands: Robitussin, Benylin, Mucinex, Covonia
+    cough drops, lozenges, throat lozenges, cough sweets, throat sweets, cough lollies, pastilles; brands: Strepsils,
+      Ricola, Fisherman's Friend, Halls?; for: sore throat
+    vapor rub, vapour rub, chest rub; brands: Vicks, Vicks VapoRub, Olbas Oil; for: congestion, cough, cold
+    nasal spray, nose spray, nose drops; brands: Flonase, Otrivin, Afrin, Beconase; for: blocked nose, hay fever
+    eye drops, artificial tears; brands: Visine, Optrex, Systane; for: dry eyes, itchy eyes
+    ear drops; brands: Otex, Debrox; for: earache, earwax
+    ointment, salve, unguent, medicated cream, cream?
+    hydrocortisone, hydrocortisone cream, steroid cream, cortisone cream; kinds: ointment; for: itch, rash, eczema
+    bite cream, sting relief, anti-itch cream, antihistamine cream; brands: Anthisan, After Bite, Stingose;
+      kinds: ointment; for: insect bite, mosquito bite, bee sting
+    calamine lotion, calamine; for: itch, rash, chickenpox, sunburn
+    burn gel, burn cream; brands: Burnshield; kinds: ointment; for: scald
+    antifungal cream, clotrimazole; brands: Canesten, Lotrimin, Lamisil, Daktarin; for: athlete's foot, thrush
+    cold sore cream, acyclovir, aciclovir; brands: Zovirax, Abreva; kinds: ointment
+    hemorrhoid cream, haemorrhoid cream, piles cream; brands: Anusol, Preparation H; kinds: ointment
+    arnica, arnica cream; kinds: ointment; for: bruise
+    teething gel, mouth ulcer gel, oral gel; brands: Bonjela, Orajel, Anbesol; for: toothache, canker sore
+    head lice treatment, nit treatment, lice shampoo; brands: Hedrin
+    antibiotics; brands: amoxicillin, penicillin, doxycycline; for: infection
+    sleeping pills, sleeping tablets, sleep aid; brands: Nytol, Unisom, ZzzQuil, Ambien; for: insomnia
+    melatonin; kinds: sleeping pills; for: jet lag
+    insulin, insulin pen; for: diabetes
+    metformin; for: diabetes
+    thyroid tablets, levothyroxine, thyroxine; brands: Synthroid
+    blood pressure tablets, blood pressure pills; brands: lisinopril, ramipril, amlodipine
+    blood thinners, anticoagulants; brands: warfarin, Eliquis
+    migraine tablets, migraine pills; brands: sumatriptan, Imigran, Migraleve; for: headache
+    wart remover, verruca gel; brands: Compound W, Bazuka
+    gas relief, simethicone; brands: Gas-X, Wind-Eze; for: bloating, trapped wind
+    statins; brands: Lipitor, atorvastatin; for: cholesterol
+    antidepressants; brands: Prozac, Zoloft, sertraline
+    contraceptives, birth control, contraception, birth control pills
+    nicotine patches, nicotine gum; brands: Nicorette, NicoDerm; for: quit smoking`,
+  },
+  {
+    entries: `
+    supplements, dietary supplements, food supplements; brands: Blackmores, Swisse, Nature Made, Solgar; kinds: medicine
+    vitamins, multivitamins, vits; brands: Centrum, Berocca, Vitabiotics; kinds: supplements
+    vitamin C, ascorbic acid; brands: Emergen-C; kinds: vitamins
+    vitamin D, vitamin D3; kinds: vitamins
+    folic acid, folate; kinds: vitamins
+    fish oil, omega-3, cod liver oil; kinds: supplements
+    iron tablets, iron pills, iron supplements; kinds: supplements; for: anemia, anaemia
+    magnesium; kinds: supplements
+    probiotics; kinds: supplements`,
+  },
+];

@@ -1,0 +1,87 @@
+import type { Topic } from './topic';
+
+/** Washing, drying and ironing, the care of clothes and shoes, and sewing. */
+export const LAUNDRY_AND_SEWING: Topic = [
+  {
+    category: 'household',
+    kinds: 'laundry supplies',
+    entries: `
+    laundry detergent, detergent, washing powder, laundry soap, laundry powder, laundry liquid, washing liquid,
+      soap powder; brands: Persil, Ariel, Omo, Daz, Woolite, Purex, Cold Power, Biozet, Dreft, Tide?, Gain?, Surf?,
+      Bold?; for: wash clothes
+    laundry pods, washing pods, washing capsules, washing tablets, laundry capsules, detergent pods;
+      brands: Tide pods; kinds: laundry detergent
+    fabric softener, fabric conditioner, softener; brands: Downy, Lenor, Comfort?, Snuggle?, Cuddly?
+    scent boosters, scent beads; brands: Unstopables
+    dryer sheets, tumble dryer sheets; brands: Bounce?; for: static
+    dryer balls
+    color catchers, colour catchers
+    stain remover, stain stick, spot remover, prewash spray; brands: OxiClean, Vanish, Napisan, Sard, Shout?; for: spill
+    spray starch, laundry starch, ironing spray, starch?
+    laundry basket, laundry hamper, hamper, washing basket, clothes basket, clothes hamper, linen basket, laundry bin
+    laundry bag, delicates bag, mesh wash bag
+    clothespins, clothes pegs, pegs, washing pegs, laundry pegs; for: hang washing
+    clothesline, washing line; for: dry clothes, hang washing
+    rotary airer, rotary clothesline, Hills hoist, whirligig; kinds: clothesline
+    drying rack, clothes airer, clothes horse, airer, laundry rack; for: dry clothes
+    iron, steam iron, clothes iron, smoothing iron, flat iron?; brands: Rowenta; kinds: appliances;
+      for: creases, wrinkles, ironing, press clothes
+    ironing board, ironing table
+    trouser press, pants press; for: creases
+    ironing board cover
+    garment steamer, clothes steamer, fabric steamer, steamer?; kinds: appliances; for: creases, wrinkles
+    lint roller, lint remover, lint brush, sticky roller; for: pet hair, fluff
+    fabric shaver, bobble remover, lint shaver, defuzzer; for: pilling
+    clothes brush
+    fabric dye, clothes dye; brands: Dylon, Rit
+    hangers, coat hangers, clothes hangers; for: hang clothes
+    garment bag, suit bag, suit carrier, suit cover, dress bag
+    vacuum storage bags, space bags, space saver bags
+    clothes rack, clothes rail, garment rack, hanging rail
+    washing machine, clothes washer, washer?, front loader, top loader, washer dryer; brands: Maytag;
+      kinds: large appliances; for: wash clothes
+    tumble dryer, clothes dryer, dryer, drier, tumble drier; kinds: large appliances; for: dry clothes`,
+  },
+  {
+    category: 'household',
+    entries: `
+    shoe care, shoe cleaning kit, shoeshine kit; kinds: cleaning supplies
+    shoe polish, boot polish, shoe cream, dubbin, blacking, polish?; brands: Kiwi?; kinds: shoe care; for: shine shoes
+    shoe brush, suede brush, boot brush; kinds: shoe care
+    shoehorn; kinds: shoe care
+    shoe trees, shoe stretchers, boot shapers; kinds: shoe care
+    waterproofing spray, suede protector, fabric protector; brands: Scotchgard, Nikwax; kinds: shoe care
+    shoe rack, shoe organizer, shoe organiser, shoe tidy; kinds: furniture`,
+  },
+  {
+    category: 'household',
+    kinds: 'sewing supplies',
+    entries: `
+    sewing kit, sewing box, mending kit, sewing basket, needle and thread, workbasket; for: mend, loose button, rip, hem
+    sewing machine; brands: Janome, Bernina, Pfaff, Singer?
+    serger, overlocker; kinds: sewing machine
+    safety pins, nappy pins, diaper pins
+    straight pins, dressmaking pins, sewing pins, pins?
+    spare buttons, buttons
+    zippers, zips, zip fasteners, slide fasteners
+    snap fasteners, press studs, poppers?, snaps?
+    hooks and eyes
+    velcro, hook and loop tape, velcro strips
+    elastic, sewing elastic
+    needle threader
+    darning needles, bodkin
+    rotary cutter
+    interfacing, interlining
+    embroidery machine; kinds: sewing machine
+    bobbins, spools
+    seam ripper, unpicker, stitch ripper, quick unpick
+    fabric scissors, dressmaking scissors, sewing scissors, dressmaking shears, pinking shears
+    tailor's chalk, dressmaker's chalk
+    sewing patterns, dress patterns
+    iron-on patches, mending patches, patches?
+    hemming tape, hem tape; brands: Wundaweb, Stitch Witchery
+    bias binding, bias tape
+    batting, wadding, fiberfill, fibrefill
+    dress form, dressmaker's dummy, tailor's dummy, mannequin`,
+  },
+];
