@@ -1,0 +1,116 @@
+import type { Topic } from './topic';
+
+/** Hats, eyewear, jewellery, bags, luggage and travel. */
+export const ACCESSORIES: Topic = [
+  {
+    kinds: 'fashion accessories',
+    entries: `
+    hat, headwear, headgear
+    baseball cap, cap, ball cap, snapback, trucker hat, baseball hat; kinds: hat
+    flat cap, newsboy cap; kinds: hat
+    fedora, trilby; kinds: hat
+    bowler hat, derby hat; kinds: hat
+    cowboy hat, Stetson; brands: Akubra; kinds: hat
+    beret; kinds: hat
+    top hat; kinds: hat
+    bucket hat; kinds: hat
+    turban; kinds: hat
+    yarmulke, kippah, skullcap; kinds: hat
+    bonnet; kinds: hat
+    fascinator; kinds: hat
+    belt
+    belt buckle, buckle
+    suspenders, braces?
+    ties, neckties; kinds: formal wear
+    bow tie, dickie bow; kinds: ties
+    cravat, ascot; kinds: ties
+    cummerbund; kinds: formal wear
+    handkerchief, hanky, hankie, pocket square
+    silk scarf, neck scarf
+    headscarf, hijab, head wrap
+    bandana, bandanna, kerchief, neckerchief
+    shawl, pashmina, stole, wrap?
+    wallet, billfold, purse?; kinds: valuables; for: money
+    coin purse, change purse; kinds: wallet
+    card holder, card wallet, money clip; kinds: wallet
+    watch, wristwatch, timepiece; brands: Rolex, Seiko, Timex, Swatch, G-Shock, Casio?, Omega?; kinds: jewelry;
+      for: tell the time
+    watch strap, watch band
+    eyewear
+    eyeglasses, spectacles, specs, prescription glasses, glasses?; brands: Specsavers, Warby Parker; kinds: eyewear;
+      for: eyesight
+    reading glasses, readers?, cheaters; kinds: eyeglasses; for: small print
+    bifocals, varifocals, multifocals; kinds: eyeglasses
+    glasses case, spectacle case, eyeglass case; kinds: eyewear`,
+  },
+  {
+    kinds: 'jewelry',
+    entries: `
+    necklace, neck chain, necklet, chain?
+    choker; kinds: necklace
+    gold chain; kinds: necklace, valuables
+    pocket watch, fob watch; kinds: watch
+    signet ring, class ring; kinds: rings
+    rosary, rosary beads, prayer beads
+    amulet, talisman, lucky charm
+    gemstones, gems, precious stones; kinds: valuables
+    pendant; kinds: necklace
+    locket; kinds: necklace
+    pearls, pearl necklace; kinds: necklace
+    bracelet, bangle, wristlet; brands: Pandora
+    anklet, ankle bracelet
+    earrings, ear studs, studs?, hoops?
+    rings
+    wedding ring, wedding band; kinds: rings, valuables
+    engagement ring, diamond ring; kinds: rings, valuables
+    brooch, broach, pin?
+    cufflinks
+    tie clip, tie pin, tie bar
+    tiara, diadem, crown?
+    jewelry box, jewellery box, jewel case?, trinket box, jewel box`,
+  },
+  {
+    kinds: 'bags',
+    entries: `
+    handbag, purse, pocketbook, shoulder bag; brands: Louis Vuitton, Michael Kors, Kate Spade, Longchamp, Radley,
+      Coach?
+    clutch bag, clutch, evening bag; kinds: handbag
+    crossbody bag, sling bag; kinds: handbag
+    backpack, rucksack, knapsack, daypack, haversack; brands: JanSport, Osprey, Herschel, Eastpak, Fjallraven
+    school bag, book bag; kinds: backpack
+    messenger bag, satchel
+    briefcase, attaché case
+    laptop bag, laptop case, laptop sleeve, computer bag
+    tote bag, canvas bag, tote?
+    shopping bags, grocery bags, reusable bags, bags for life
+    plastic bags, carrier bags; kinds: shopping bags
+    paper bags
+    shopping cart, shopping trolley, granny cart
+    fanny pack, bum bag, belt bag, waist bag, hip pack
+    gym bag, sports bag, kit bag
+    drawstring bag, PE bag
+    luggage, baggage; kinds: travel gear
+    suitcase, trolley case, valise, case?; brands: Samsonite, American Tourister, Rimowa, Delsey, Tumi, Trunki;
+      kinds: luggage
+    carry-on, cabin bag, hand luggage, carry-on bag, cabin case; kinds: suitcase
+    duffel bag, duffle bag, holdall, duffel, carryall, weekender, overnight bag, travel bag; kinds: luggage`,
+  },
+  {
+    kinds: 'travel gear',
+    entries: `
+    travel adapter, travel adaptor, travel plug, universal adapter, plug converter, plug adapter?; kinds: adapter;
+      for: abroad, foreign socket
+    travel pillow, neck pillow; for: flight
+    sleep mask, sleeping mask, blindfold, eyeshade, eye mask?; for: flight, block light
+    packing cubes
+    luggage tags, bag tags, luggage labels
+    luggage scale, baggage scale; for: weigh suitcase
+    luggage lock, TSA lock, suitcase lock
+    luggage strap
+    passport holder, travel wallet, passport cover
+    money belt, neck pouch
+    maps, road map, street directory, road atlas; brands: Ordnance Survey; for: directions
+    guidebook, travel guide; brands: Lonely Planet; kinds: books
+    phrasebook; kinds: books`,
+  },
+];

@@ -1,0 +1,120 @@
+import type { Topic } from './topic';
+
+/** What babies and pets need. */
+export const BABY_AND_PETS: Topic = [
+  {
+    kinds: 'baby gear',
+    entries: `
+    diapers, nappies; brands: Pampers, Huggies, Luvs; for: change the baby
+    training pants, pull-ups, nappy pants; kinds: diapers; for: potty training
+    baby wipes; brands: WaterWipes; for: change the baby
+    diaper cream, nappy cream, diaper rash cream, nappy rash cream; brands: Desitin, Bepanthen, Sudocrem;
+      for: diaper rash, nappy rash
+    diaper bag, nappy bag, changing bag; kinds: bags
+    diaper pail, nappy bin; brands: Diaper Genie
+    changing mat, changing pad, change mat
+    changing table, change table; kinds: furniture
+    potty, potty chair, training seat; for: toilet training
+    stroller, pushchair, pram, buggy, baby carriage, baby buggy, perambulator;
+      brands: Bugaboo, UPPAbaby, Maclaren, Silver Cross
+    footmuff, cosytoes
+    car seat, child seat, baby seat, baby capsule; brands: Britax, Maxi-Cosi, Graco; kinds: car supplies
+    booster seat; kinds: car seat
+    baby carrier, baby sling, baby wrap, papoose, sling?; brands: BabyBjörn, Ergobaby
+    crib, cot, baby bed, cot bed; kinds: furniture
+    bassinet, Moses basket, cradle, carrycot; brands: Snoo
+    travel cot, travel crib, pack and play, Pack 'n Play, portacot, portable crib; kinds: crib, travel gear
+    playpen, play yard
+    high chair, feeding chair; brands: Tripp Trapp; kinds: furniture
+    baby bouncer, bouncer, bouncy chair, baby rocker; brands: Jumperoo
+    baby walker, push walker
+    play mat, baby gym, activity mat; for: tummy time
+    baby monitor, baby alarm; brands: Owlet, Nanit; kinds: electronics
+    baby gate, stair gate, safety gate; for: childproofing
+    child locks, cabinet locks, cupboard locks; for: childproofing
+    outlet covers, socket covers; for: childproofing
+    pacifier, dummy, soother, binky, paci
+    teether, teething ring, teething toy; for: teething
+    bottle nipples, teats
+    bottle sterilizer, bottle steriliser, sterilizer, steriliser
+    bottle warmer
+    breast pump; brands: Medela, Elvie, Haakaa; for: breastfeeding, express milk
+    nursing pads, breast pads; for: breastfeeding
+    nursing pillow, feeding pillow; brands: Boppy; for: breastfeeding
+    bibs
+    burp cloths, muslins, muslin squares
+    swaddle, swaddling blanket, receiving blanket
+    baby sleeping bag, sleep sack; brands: Grobag
+    security blanket, lovey, blankie, comfort blanket, comforter?
+    baby bath, baby bathtub
+    baby clothes, babywear, layette; kinds: clothes
+    onesie, babygro, babygrow, sleepsuit, bodysuit; kinds: baby clothes
+    booties, bootees; kinds: baby clothes
+    baby toys; brands: Fisher-Price, VTech; kinds: toys
+    rattle; kinds: baby toys
+    shape sorter; kinds: baby toys
+    stacking cups, stacking rings; kinds: baby toys
+    crib mobile, cot mobile, baby mobile; kinds: baby toys`,
+  },
+  {
+    category: 'kitchenware',
+    kinds: 'baby gear',
+    entries: `
+    baby bottles, feeding bottles; brands: Tommee Tippee, Avent, Dr. Brown's
+    sippy cup, training cup, toddler cup, beaker?`,
+  },
+  {
+    kinds: 'pet supplies',
+    entries: `
+    dog supplies, dog, puppy
+    cat supplies, cat, kitten
+    pet food, kibble; brands: Purina, Royal Canin, Iams, Blue Buffalo
+    dog food, puppy food; brands: Pedigree; kinds: pet food, dog supplies
+    cat food, kitten food; brands: Whiskas, Friskies, Fancy Feast, Sheba, Felix?; kinds: pet food, cat supplies
+    dog treats, dog biscuits, dog chews; brands: Milk-Bone, Dentastix, Schmackos, Bonio; kinds: pet food, dog supplies
+    cat treats; brands: Dreamies; kinds: pet food, cat supplies
+    fish food, fish flakes; kinds: pet food
+    bird seed, bird food, bird feed; kinds: pet food
+    hay, timothy hay; for: rabbit, guinea pig
+    dog leash, dog lead, leash, lead?; brands: Flexi?; kinds: dog supplies; for: walk the dog
+    pet collar, collar, dog collar, cat collar
+    dog harness, harness; kinds: dog supplies; for: walk the dog
+    muzzle; kinds: dog supplies
+    pet tag, dog tag
+    poop bags, poo bags, dog waste bags, doggy bags; kinds: dog supplies; for: walk the dog
+    pooper scooper, poop scoop
+    puppy pads, pee pads, training pads; kinds: dog supplies
+    pet bed
+    dog bed, dog basket; kinds: pet bed, dog supplies
+    cat bed, cat basket; kinds: pet bed, cat supplies
+    dog crate, dog cage; kinds: dog supplies
+    kennel, doghouse; kinds: dog supplies
+    dog coat, dog jacket; kinds: dog supplies
+    dog toys, chew toys, squeaky toys; brands: Kong, Nylabone; kinds: dog supplies
+    ball launcher, ball thrower; brands: Chuckit; kinds: dog toys
+    pet bowl, dog bowl, cat bowl, pet dish, water bowl
+    pet carrier, cat carrier, dog carrier, pet crate; for: vet
+    cat litter, kitty litter, litter; brands: Catsan, Tidy Cats; kinds: cat supplies
+    litter box, litter tray; kinds: cat supplies
+    litter scoop; kinds: cat supplies
+    scratching post, cat scratcher, cat tree, cat tower; kinds: cat supplies
+    cat toys; kinds: cat supplies
+    catnip; kinds: cat supplies
+    cat flap, pet door, cat door, dog door
+    pet brush, dog brush, cat brush, slicker brush; brands: Furminator; for: grooming, shedding
+    pet shampoo, dog shampoo
+    claw clippers, pet nail clippers, dog nail clippers
+    flea treatment, flea and tick treatment, flea drops, flea medicine;
+      brands: Frontline, Bravecto, NexGard, Seresto; for: fleas, ticks
+    dewormer, wormer, worming tablets; brands: Drontal, Heartgard; for: worms
+    recovery cone, Elizabethan collar, cone of shame
+    fish tank, aquarium, fish bowl; brands: Fluval
+    vivarium, reptile tank, terrarium?
+    pet cage, cage
+    birdcage, aviary; kinds: pet cage
+    rabbit hutch, hutch?; kinds: pet cage
+    hamster wheel
+    pet bedding, wood shavings
+    chicken coop, henhouse, chook pen`,
+  },
+];

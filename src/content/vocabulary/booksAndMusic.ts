@@ -1,0 +1,101 @@
+import type { Topic } from './topic';
+
+/** Books, films, recorded music and musical instruments. */
+export const BOOKS_AND_MUSIC: Topic = [
+  {
+    kinds: 'books',
+    entries: `
+    novels, fiction
+    paperbacks, softcovers, softbacks
+    hardbacks, hardcovers
+    cookbooks, recipe books, cookery books; for: recipes
+    children's books, kids' books, picture books, storybooks, board books; for: bedtime story
+    textbooks, schoolbooks, course books; for: study
+    reference books
+    dictionary, lexicon; kinds: reference books; for: spelling
+    thesaurus; kinds: reference books
+    encyclopedia, encyclopaedia; kinds: reference books
+    atlas; kinds: reference books
+    biography, memoir, autobiography
+    Bible, scriptures
+    Quran, Koran
+    prayer book, missal, siddur
+    hymn book, hymnal
+    comics, comic books
+    graphic novels; kinds: comics
+    manga; kinds: comics
+    catalog, catalogue
+    brochure, pamphlet, leaflet, booklet
+    magazines, mags, periodicals
+    newspapers`,
+  },
+  {
+    entries: `
+    entertainment media, home entertainment
+    movies, films; kinds: entertainment media
+    DVDs, digital video discs; kinds: movies
+    Blu-rays, Blu-ray discs; kinds: movies
+    recorded music, music collection, music?; kinds: entertainment media
+    CDs, compact discs, compact disks; kinds: recorded music
+    audiobooks, talking books; kinds: books
+    book light, clip-on reading light; kinds: lighting`,
+  },
+  {
+    kinds: 'musical instruments',
+    entries: `
+    guitar; brands: Fender, Gibson, Stratocaster, Epiphone, Ibanez
+    bass guitar, electric bass, bass?; kinds: guitar
+    ukulele, uke
+    banjo
+    mandolin
+    violin, fiddle
+    viola
+    cello, violoncello
+    double bass, upright bass
+    harp
+    piano, pianoforte; brands: Steinway, Yamaha?
+    digital piano, electric piano, music keyboard, synthesizer, synthesiser, synth, keyboard?;
+      brands: Korg, Roland, Casiotone; kinds: piano
+    accordion, squeezebox, concertina
+    harmonica, mouth organ; brands: Hohner
+    descant recorder, recorder
+    tin whistle, penny whistle
+    flute
+    clarinet
+    oboe
+    saxophone, sax
+    trumpet, cornet
+    bugle
+    tuba
+    bassoon
+    kazoo
+    ocarina
+    didgeridoo
+    trombone
+    French horn
+    bagpipes
+    percussion, percussion instruments
+    drums, drum kit, drum set; kinds: percussion
+    bongos, djembe, hand drum; kinds: drums
+    tambourine; kinds: percussion
+    xylophone, glockenspiel; kinds: percussion
+    maracas; kinds: percussion
+    cymbals; brands: Zildjian; kinds: percussion
+    music accessories, instrument accessories`,
+  },
+  {
+    kinds: 'music accessories',
+    entries: `
+    sheet music, music books, songbook, musical scores
+    music stand
+    metronome
+    guitar tuner, tuner, tuning fork
+    guitar picks, plectrums, picks?
+    guitar strings; brands: D'Addario, Ernie Ball
+    effects pedal, guitar pedal, stompbox
+    capo
+    drumsticks
+    rosin
+    reeds`,
+  },
+];

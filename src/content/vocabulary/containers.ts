@@ -1,0 +1,51 @@
+import type { Topic } from './topic';
+
+/** What things are kept in and on. */
+export const CONTAINERS: Topic = [
+  {
+    category: 'storageBox',
+    entries: `
+    storage box, storage container
+    storage bin, storage tote, storage tub, plastic tote, plastic bin, plastic tub, plastic box;
+      brands: Sterilite, Really Useful Box, Samla; kinds: storage box
+    cardboard boxes, cardboard cartons; kinds: box, packing supplies
+    shoeboxes; kinds: box
+    archive box, banker's box, document box; kinds: box
+    underbed box, underbed storage; kinds: box`,
+  },
+  {
+    kinds: 'storage box',
+    entries: `
+    box
+    tub
+    crate
+    bin
+    tote
+    carton
+    trunk, footlocker?, steamer trunk, chest?
+    chest, coffer, trunk?
+    toy box, toy chest, toy bin`,
+  },
+  {
+    entries: `
+    container, receptacle
+    drawer
+    junk drawer, odds and ends drawer, bits and bobs drawer; kinds: drawer
+    shelf, shelving, ledge
+    windowsill, window ledge, sill
+    cubby, cubbyhole, pigeonhole, compartment
+    storage cube, fabric bin, cube bin
+    basket, hamper?
+    rack
+    rail, rod?
+    locker
+    safe deposit box, safety deposit box
+    organizer, organiser, caddy, tidy?
+    case
+    pouch
+    sack, bag?
+    tin, can?
+    barrel, cask, keg, drum?
+    packet, package, parcel, pack?`,
+  },
+];

@@ -1,0 +1,98 @@
+import type { Topic } from './topic';
+
+/** Papers, proof of identity, money and cards. */
+export const DOCUMENTS: Topic = [
+  {
+    kinds: 'documents',
+    entries: `
+    ID, identification, identity documents, photo ID; for: prove identity
+    passport; kinds: ID, travel documents; for: going abroad
+    driver's license, driving licence, driver's licence, driving license, license?, licence?; kinds: ID
+    ID card, identity card; kinds: ID
+    work badge, ID badge, work pass, security pass, key card, access card, swipe card; kinds: ID
+    Social Security card, National Insurance card, SSN card, SIN card; kinds: ID
+    residence permit, green card, residence card; kinds: ID, travel documents; for: immigration
+    visa, entry permit; kinds: travel documents; for: immigration
+    health insurance card, insurance card, Medicare card, health card, EHIC, GHIC
+    travel documents, travel papers; kinds: travel gear
+    boarding pass, plane tickets, airline tickets, boarding card; kinds: travel documents
+    tickets
+    transit card, travel card, bus pass, railcard, season ticket; brands: Oyster card, MetroCard, Opal card, Myki
+    membership card, loyalty card, rewards card
+    library card`,
+  },
+  {
+    category: 'storageBox',
+    kinds: 'documents',
+    entries: `
+    old documents, archives, old files, old papers
+    old passports, expired passports; kinds: passport
+    certificates, certs
+    birth certificate, birth cert; kinds: certificates, ID
+    marriage certificate, marriage cert, wedding certificate, marriage license, marriage licence; kinds: certificates
+    death certificate, death cert; kinds: certificates
+    citizenship certificate, naturalization certificate, citizenship papers; kinds: certificates, ID
+    diplomas, degree certificate, exam certificates, qualifications, degree?; kinds: certificates
+    legal papers, legal documents
+    last will and testament, last will, will?; kinds: legal papers; for: inheritance, estate
+    power of attorney, POA, LPA; kinds: legal papers
+    divorce papers, divorce decree, decree absolute; kinds: legal papers
+    contracts, agreements; kinds: legal papers
+    house papers, house documents, property documents
+    house deeds, deeds, title deeds, property title; kinds: house papers, legal papers
+    lease, tenancy agreement, rental agreement, lease agreement; kinds: house papers, contracts
+    mortgage papers, mortgage documents, mortgage, home loan papers; kinds: house papers, financial records
+    financial records, financial documents, finances
+    tax records, tax returns, tax files, tax forms, tax papers, tax documents, taxes; kinds: financial records;
+      for: IRS, HMRC, ATO, accountant
+    annual tax statement, W-2, P60, T4, group certificate; kinds: tax records
+    bank statements, statements; kinds: financial records
+    pay stubs, payslips, wage slips, paycheck stubs; kinds: financial records
+    pension papers, retirement papers, superannuation, 401k; kinds: financial records
+    savings bonds, premium bonds; kinds: financial records
+    share certificates, stock certificates; kinds: financial records
+    receipts, proof of purchase, dockets, sales slips; kinds: financial records; for: refund
+    bills, invoices, old bills, utility bills; kinds: financial records
+    insurance papers, insurance policy, insurance documents, insurance; for: claim
+    vehicle title, car title, pink slip, V5C, logbook, vehicle registration, car registration, rego papers;
+      kinds: car papers
+    car papers, car documents, vehicle documents
+    MOT certificate, MOT, roadworthy certificate; kinds: car papers
+    medical records, health records, medical notes
+    vaccination records, immunization records, immunisation records, vaccine card, vaccination card;
+      kinds: medical records
+    manuals, instruction manuals, user guides, instructions, instruction booklet, instruction leaflet, handbook,
+      owner's manual, user manual; for: how to use
+    warranties, warranty cards, guarantee
+    resume, CV, curriculum vitae
+    school reports, report cards, transcripts
+    schoolwork, old schoolwork, school papers, school projects, homework, coursework
+    lecture notes, school notes, college notes, university notes; kinds: schoolwork
+    thesis, dissertation
+    floor plans, blueprints, house plans; kinds: house papers
+    letters, correspondence, mail, post?
+    password list, passwords, recovery codes, backup codes`,
+  },
+  {
+    entries: `
+    valuables`,
+  },
+  {
+    kinds: 'valuables',
+    entries: `
+    money; for: pay
+    cash, banknotes, paper money, notes?, bills?; kinds: money
+    coins, loose change, spare change, small change, change?; kinds: money
+    foreign currency, travel money, foreign money, holiday money, currency; kinds: money, travel gear
+    euros; kinds: foreign currency
+    bank cards, payment cards, cards?; brands: Mastercard, Visa?; kinds: money
+    credit card, charge card; brands: Amex, American Express; kinds: bank cards
+    debit card, ATM card, cash card, EFTPOS card; kinds: bank cards
+    checkbook, chequebook, cheques, checks?; kinds: money
+    gift cards, gift vouchers, gift certificates, vouchers, gift tokens; kinds: money
+    coupons, vouchers?; kinds: money
+    piggy bank, money box, coin bank, coin jar; kinds: money
+    cash box, petty cash tin; kinds: money
+    bullion, gold bars, gold coins`,
+  },
+];

@@ -1,0 +1,188 @@
+import type { Topic } from './topic';
+
+/** Phones, computers, sound and vision, cameras, cables and chargers. */
+export const ELECTRONICS: Topic = [
+  {
+    kinds: 'electronics',
+    entries: `
+    phone, cell phone, mobile phone, smartphone, mobile, cellular phone, telephone, cell?;
+      brands: Samsung Galaxy, Google Pixel, Nokia, Motorola, OnePlus, Android, Samsung?; for: call
+    iPhone; kinds: phone
+    landline, home phone, cordless phone, house phone, telephone?; kinds: phone
+    pager, beeper, bleeper
+    answering machine, answerphone
+    walkie-talkies, two-way radios
+    tablet computer, tablet?; brands: Galaxy Tab, Kindle Fire, Fire tablet, Surface Pro
+    iPad, tablet?; kinds: tablet computer
+    e-reader, ebook reader, Kindle; brands: Kobo, Paperwhite, Nook?; for: reading
+    computer, PC, personal computer; brands: Dell, Lenovo, Asus, Acer, HP?, Mac?, Apple?
+    laptop, notebook computer, laptop computer, notebook?;
+      brands: MacBook, MacBook Air, MacBook Pro, ThinkPad, Chromebook; kinds: computer
+    desktop computer, desktop, desktop PC; brands: iMac, Mac mini; kinds: computer
+    Raspberry Pi; kinds: computer
+    typewriter
+    smartwatch; brands: Apple Watch, Galaxy Watch, Garmin; kinds: watch
+    fitness tracker, activity tracker, step counter, pedometer; brands: Fitbit; kinds: fitness equipment;
+      for: count steps
+    item tracker, key finder, Bluetooth tracker; brands: AirTag, Tile?
+    GPS, sat nav, satellite navigation; brands: TomTom, Navman, Garmin?; kinds: car supplies; for: directions
+    router, Wi-Fi router, broadband hub, modem?; brands: Netgear, TP-Link, Linksys, Eero; for: internet, Wi-Fi
+    modem; for: internet
+    Wi-Fi extender, Wi-Fi booster, range extender, repeater; for: internet
+    network switch, Ethernet switch
+    TV, television, telly, television set, flat screen; brands: Bravia, Hisense, Vizio, TCL, Samsung?, LG?, Sony?
+    remote control, remote, TV remote, clicker, zapper, channel changer, controller?; for: change channel
+    streaming stick, media streamer, TV stick; brands: Roku, Chromecast, Fire Stick, Fire TV, Apple TV
+    set-top box, cable box, digibox, DVR; brands: TiVo, Sky box, Freeview box
+    TV antenna, TV aerial, antenna, aerial, rabbit ears
+    TV mount, TV bracket
+    DVD player
+    Blu-ray player; kinds: DVD player
+    VCR, video recorder, VHS player, video player
+    projector, beamer; for: movie night
+    projector screen
+    game console, console, gaming console; kinds: gaming gear
+    Xbox; kinds: game console
+    PlayStation; brands: PS2, PS3; kinds: game console
+    PS4, PlayStation 4; kinds: PlayStation
+    PS5, PlayStation 5; kinds: PlayStation
+    Nintendo Switch, Switch Lite, Switch OLED, Switch?; brands: Nintendo; kinds: game console
+    Wii; kinds: game console
+    handheld console; brands: Game Boy, Nintendo DS, 3DS, Steam Deck, PSP; kinds: game console
+    gaming gear, gaming
+    game controller, controller, gamepad, joypad, joystick; brands: Joy-Con, DualShock, DualSense; kinds: gaming gear
+    VR headset, virtual reality headset; brands: Oculus, Meta Quest; kinds: gaming gear
+    video games, computer games, console games, game cartridges; kinds: games, gaming gear
+    drone, quadcopter; brands: DJI
+    metal detector
+    audio equipment, audio, sound equipment; brands: Bose, Sony?
+    camera gear, photography equipment, photography
+    computer accessories, peripherals; brands: Logitech, Razer
+    phone accessories
+    data storage, storage media; brands: SanDisk; for: back up files, save files
+    charger, battery charger?; brands: Anker, Belkin; for: charge, dead battery
+    adapter, adaptor, dongle, converter`,
+  },
+  {
+    kinds: 'charger',
+    entries: `
+    phone charger, mobile charger, cell phone charger, iPhone charger; kinds: phone accessories
+    laptop charger, laptop power supply, MacBook charger, computer charger; kinds: computer accessories
+    wall charger, USB charger, USB plug, charging brick, charging block, charger plug
+    wireless charger, charging pad, charging mat; brands: MagSafe
+    charging dock, charging station, charging stand
+    power adapter, power adaptor, AC adapter, mains adapter, power supply, power brick, wall wart; kinds: adapter
+    power bank, portable charger, battery pack, external battery, battery bank; brands: Mophie; for: charge phone
+    charging cable, charging lead, charging cord, charger cable, charger lead, charger cord; kinds: cables`,
+  },
+  {
+    category: 'storageBox',
+    kinds: 'electronics',
+    entries: `
+    cables, cords, wires?, leads?`,
+  },
+  {
+    category: 'storageBox',
+    kinds: 'cables',
+    entries: `
+    spare cables, spare cords, old cords, old wires, spare wires, old cables
+    USB cables, USB leads, USB cords
+    USB-C cable, USB-C lead, USB-C cord, type C cable, USB-C; kinds: USB cables, charging cable
+    micro USB cable, micro USB lead, micro USB; kinds: USB cables, charging cable
+    Lightning cable, Lightning lead, iPhone cable, iPhone lead, iPhone cord; kinds: USB cables, charging cable
+    HDMI cable, HDMI lead, HDMI cord, HDMI; for: connect TV
+    Ethernet cable, network cable, LAN cable, Ethernet lead, Ethernet cord, patch cable, internet cable, Cat5, Cat6
+    power cables, power cords, power leads, mains leads, mains cables, kettle lead
+    audio cables, audio leads; kinds: audio equipment
+    aux cable, aux cord, aux lead, jack lead; kinds: audio cables
+    RCA cable, phono lead, AV cable; kinds: audio cables
+    speaker wire, speaker cable; kinds: audio cables
+    monitor cable, display cable, video cable
+    VGA cable, VGA lead; kinds: monitor cable
+    DisplayPort cable; kinds: monitor cable
+    coaxial cable, coax, aerial lead, antenna cable
+    SCART lead, SCART cable`,
+  },
+  {
+    kinds: 'phone accessories',
+    entries: `
+    phone case, phone cover; brands: OtterBox, Spigen
+    screen protector, screen guard
+    phone stand, phone holder, phone mount, phone cradle
+    phone grip; brands: PopSocket
+    SIM card, SIM
+    SIM ejector, SIM pin, SIM tool
+    selfie stick
+    stylus, stylus pen; brands: Apple Pencil`,
+  },
+  {
+    kinds: 'computer accessories',
+    entries: `
+    keyboard, computer keyboard; brands: Keychron; for: typing
+    computer mouse, mouse
+    trackpad, touchpad
+    monitor, computer screen, computer monitor, screen?, display?
+    webcam, web camera; kinds: camera; for: video call
+    printer, inkjet; brands: Epson, LaserJet, DeskJet, Pixma, HP?, Brother?, Canon?; for: print
+    3D printer; brands: Prusa, Creality
+    printer filament, filament, PLA
+    scanner; for: scan
+    photocopier, copier, copy machine
+    fax machine, fax
+    USB hub, USB splitter
+    docking station, laptop dock, dock?
+    laptop stand, laptop riser
+    card reader
+    graphics tablet, drawing tablet; brands: Wacom
+    graphics card, video card, GPU; brands: GeForce, Radeon
+    security key, hardware key; brands: YubiKey`,
+  },
+  {
+    kinds: 'data storage',
+    entries: `
+    hard drive, hard disk, external drive, HDD, backup drive, disk drive; brands: Seagate, Western Digital, LaCie
+    SSD, solid-state drive; kinds: hard drive
+    USB stick, flash drive, thumb drive, memory stick, pen drive, USB drive, USB key, jump drive, USB?
+    memory card, SD card, microSD card, microSD; kinds: camera gear`,
+  },
+  {
+    kinds: 'audio equipment',
+    entries: `
+    headphones, earphones?; brands: Sennheiser, Skullcandy, Beats?, Bose?; for: listen to music
+    earbuds, earphones, in-ear headphones, buds?; brands: AirPods, EarPods, Galaxy Buds; kinds: headphones
+    headset; brands: Jabra; kinds: headphones; for: calls
+    speaker, loudspeaker; brands: Sonos, JBL, Bose?; for: play music
+    Bluetooth speaker, portable speaker, wireless speaker; brands: UE Boom, SoundLink; kinds: speaker
+    smart speaker, voice assistant; brands: Alexa, Amazon Echo, Echo Dot, Google Home, HomePod; kinds: speaker
+    soundbar; kinds: speaker
+    subwoofer, woofer; kinds: speaker
+    stereo, hi-fi, sound system, stereo system, music centre; for: play music
+    amplifier, amp, AV receiver
+    radio, transistor radio, DAB radio, wireless?
+    boombox, ghetto blaster; kinds: stereo
+    record player, turntable, gramophone, phonograph; brands: Victrola, Crosley; for: play vinyl
+    CD player, Discman
+    cassette player, tape player, tape deck, tape recorder, Walkman
+    MP3 player, music player, iPod
+    voice recorder, dictaphone
+    microphone, mic; brands: Shure; for: recording
+    karaoke machine; kinds: party supplies`,
+  },
+  {
+    kinds: 'camera gear',
+    entries: `
+    camera; brands: Canon, Nikon, Fujifilm, Olympus, Leica, Lumix, Pentax; for: take photos, take pictures
+    digital camera, digicam, point-and-shoot; kinds: camera
+    DSLR, SLR; kinds: camera
+    instant camera, Polaroid camera; brands: Instax, Polaroid?; kinds: camera
+    camcorder, video camera, movie camera; brands: Handycam; kinds: camera
+    action camera, action cam; brands: GoPro, Insta360; kinds: camcorder
+    camera lens, zoom lens, telephoto lens, lens?
+    camera bag, camera case
+    camera flash, flashgun, speedlight
+    camera film, 35mm film, film?; brands: Kodak, Ilford
+    tripod, camera stand; brands: Manfrotto, GorillaPod
+    gimbal, camera stabilizer
+    ring light, selfie light`,
+  },
+];

@@ -1,0 +1,173 @@
+import type { Topic } from './topic';
+
+/** Sport, fitness, cycling, camping and the outdoors. */
+export const SPORTS: Topic = [
+  {
+    kinds: 'sports equipment',
+    entries: `
+    balls
+    football, footy; brands: Sherrin; kinds: balls
+    soccer ball, football?; kinds: balls
+    rugby ball; kinds: balls
+    basketball; brands: Spalding; kinds: balls
+    basketball hoop, basketball net, basketball ring
+    netball; kinds: balls
+    volleyball; kinds: balls
+    baseball; kinds: balls
+    softball; kinds: balls
+    cricket ball; kinds: balls
+    bowling ball; kinds: balls
+    ball pump; for: inflate
+    bats
+    baseball bat, softball bat; brands: Louisville Slugger; kinds: bats
+    baseball glove, baseball mitt, catcher's mitt
+    cricket bat; brands: Kookaburra, Gray-Nicolls; kinds: bats
+    cricket stumps, wickets, stumps
+    batting gloves
+    goalkeeper gloves, goalie gloves
+    racket, racquet; brands: Babolat, Yonex, Wilson?
+    tennis racket, tennis racquet; kinds: racket
+    tennis balls; kinds: balls
+    badminton racket, badminton racquet; kinds: racket
+    squash racket, squash racquet; kinds: racket
+    shuttlecocks, birdies, shuttles; for: badminton
+    table tennis set, table tennis, ping-pong
+    table tennis bat, ping-pong paddle, ping-pong bat, table tennis paddle; kinds: table tennis
+    pickleball paddle
+    hockey stick
+    hockey puck, puck
+    lacrosse stick
+    golf gear, golf, golf equipment; brands: Callaway, TaylorMade, Titleist
+    golf clubs, clubs?; kinds: golf gear
+    putter; kinds: golf clubs
+    golf iron; kinds: golf clubs
+    golf balls; kinds: golf gear, balls
+    golf tees; kinds: golf gear
+    golf glove; kinds: golf gear
+    golf trolley, golf push cart, golf buggy; kinds: golf gear
+    helmet, crash helmet?; for: protect head
+    shin guards, shin pads; for: soccer, football
+    mouthguard, gumshield
+    elbow pads, skate pads
+    whistle
+    stopwatch
+    boxing gloves, sparring gloves
+    cricket pads, batting pads
+    sweatband, wristband
+    punching bag, punch bag, heavy bag
+    martial arts uniform, karate suit, judo suit, gi
+    skateboard, longboard
+    scooter, kick scooter; kinds: outdoor toys
+    electric scooter, e-scooter; brands: Segway; kinds: scooter
+    hoverboard
+    roller skates, roller boots, skates
+    inline skates, rollerblades; kinds: roller skates
+    archery set, bow and arrows
+    horse riding gear, horse tack, saddlery
+    jodhpurs, riding breeches; kinds: horse riding gear
+    water sports gear, water sports
+    surfboard; kinds: water sports, beach gear
+    paddleboard, SUP, stand-up paddleboard; kinds: water sports
+    kayak, canoe?; kinds: water sports
+    canoe; kinds: water sports
+    dinghy, inflatable boat, raft; kinds: water sports
+    oars, paddles; kinds: water sports
+    wetsuit; kinds: water sports; for: surfing, diving
+    life jacket, life vest, buoyancy aid, PFD, life preserver; kinds: water sports, safety equipment
+    scuba gear, diving gear, aqualung; kinds: water sports
+    fishing gear, fishing tackle, fishing, angling, tackle
+    fishing rod, fishing pole; kinds: fishing gear
+    fishing reel; kinds: fishing gear
+    fishing line; kinds: fishing gear
+    fish hooks, fishing hooks; kinds: fishing gear
+    fishing lures, lures, bait; kinds: fishing gear
+    tackle box; kinds: fishing gear
+    waders; kinds: fishing gear
+    fitness equipment, exercise equipment, gym equipment, workout gear, fitness; for: exercise, workout
+    cycling gear, cycling, bike gear, bike accessories
+    hiking gear, hiking, bushwalking, trekking, backpacking`,
+  },
+  {
+    kinds: 'fitness equipment',
+    entries: `
+    yoga mat, exercise mat, gym mat, Pilates mat, fitness mat; brands: Manduka
+    yoga blocks, yoga bricks
+    weights, free weights; for: lifting, strength
+    dumbbells, hand weights; brands: Bowflex; kinds: weights
+    kettlebell; kinds: weights
+    barbell; kinds: weights
+    weight plates; kinds: weights
+    medicine ball, slam ball; kinds: weights
+    weight bench, workout bench
+    resistance bands, exercise bands, stretch bands; brands: TheraBand; for: physio
+    jump rope, skipping rope
+    foam roller, muscle roller; for: sore muscles
+    exercise ball, gym ball, Swiss ball, yoga ball, stability ball
+    pull-up bar, chin-up bar
+    ab roller, ab wheel
+    treadmill, running machine, walking pad; brands: NordicTrack
+    exercise bike, stationary bike, spin bike; brands: Peloton
+    rowing machine, rower; brands: Concept2
+    elliptical, cross trainer, elliptical trainer
+    heart rate monitor, chest strap`,
+  },
+  {
+    kinds: 'cycling gear',
+    entries: `
+    bicycle, bike, pushbike, cycle; brands: Schwinn, Raleigh, Brompton, Cannondale, Trek?
+    mountain bike, MTB; kinds: bicycle
+    BMX; kinds: bicycle
+    electric bike, e-bike; kinds: bicycle
+    balance bike; brands: Strider; kinds: bicycle, outdoor toys
+    bike helmet, cycle helmet, bicycle helmet, cycling helmet; kinds: helmet
+    bike pump, bicycle pump, track pump, pump?; for: flat tire, flat tyre, inflate
+    bike lock, bicycle lock, cycle lock, D-lock, U-lock; brands: Kryptonite
+    bike lights, bicycle lights, cycle lights
+    puncture repair kit, patch kit, puncture kit, tire repair kit; for: flat tire, flat tyre
+    inner tubes, bike tubes; for: puncture
+    tire levers, tyre levers
+    panniers, saddlebags, bike bags
+    bike seat, bike saddle, saddle
+    bike rack, bike carrier, cycle carrier
+    training wheels, stabilisers, stabilizers
+    mudguards, bike fenders
+    chain lube, chain oil
+    cycling gloves, bike gloves`,
+  },
+  {
+    kinds: 'camping gear',
+    entries: `
+    tent; brands: Vango, Coleman?
+    tent pegs, tent stakes, pegs?
+    tent poles
+    guy ropes, guy lines
+    groundsheet, ground cloth, tent footprint
+    sleeping bag, bedroll, swag
+    sleeping pad, sleeping mat, camping mat, roll mat; brands: Therm-a-Rest
+    camp bed, camping cot, camp stretcher, cot?
+    camping chair, camp chair; kinds: chair
+    camping stove, camp stove, portable stove, camping cooker; brands: Jetboil, Trangia, Primus, Campingaz
+    gas canister, camping gas, butane canister, fuel canister
+    mess kit, mess tins, billy can, camping cookware
+    hydration pack, water bladder; brands: CamelBak; kinds: hiking gear
+    water purification tablets, water purifying tablets
+    dry bag, dry sack
+    trekking poles, hiking poles, walking poles; kinds: hiking gear
+    compass; kinds: hiking gear; for: navigate`,
+  },
+  {
+    kinds: 'sports equipment',
+    entries: `
+    climbing gear, rock climbing
+    climbing rope; kinds: climbing gear
+    climbing harness, harness?; kinds: climbing gear
+    carabiner, karabiner; kinds: climbing gear, camping gear`,
+  },
+  {
+    entries: `
+    optical instruments, optics
+    binoculars, field glasses, binos, opera glasses; kinds: optics, hiking gear; for: birdwatching
+    telescope, spyglass, spotting scope; brands: Celestron; kinds: optics; for: stargazing
+    microscope; kinds: optics`,
+  },
+];
