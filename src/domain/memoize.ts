@@ -3,13 +3,16 @@ interface Cache<K, V> {
   set(key: K, value: V): unknown;
 }
 
-function memoizeIn<K, V>(cache: Cache<K, V>, compute: (key: K) => V): (key: K) => V {
-  return (key) => {
-    let value = cache.get(key);
-    if (value === undefined) cache.set(key, (value = compute(key)));
-    return value;
-  };
+export function getOrCreate<K, V>(cache: Cache<K, V>, key: K, create: (key: K) => NoInfer<V>): V {
+  let value = cache.get(key);
+  if (value === undefined) cache.set(key, (value = create(key)));
+  return value;
 }
+
+const memoizeIn =
+  <K, V>(cache: Cache<K, V>, compute: (key: K) => V) =>
+  (key: K): V =>
+    getOrCreate(cache, key, compute);
 
 /** Records and their lists are never changed in place, so what is derived from one holds for as long as it lives. */
 export const memoizeByObject = <K extends object, V>(compute: (key: K) => V) => memoizeIn(new WeakMap<K, V>(), compute);

@@ -30,12 +30,12 @@ export const ACCESSORIES: Topic = [
     headscarf, hijab, head wrap
     bandana, bandanna, kerchief, neckerchief
     shawl, pashmina, stole, wrap?
-    wallet, billfold, purse?; kinds: valuables; for: money
+    wallet, billfold, purse?, notecase, pocketbook?; kinds: valuables; for: money
     coin purse, change purse; kinds: wallet
     card holder, card wallet, money clip; kinds: wallet
-    watch, wristwatch, timepiece; brands: Rolex, Seiko, Timex, Swatch, G-Shock, Casio?, Omega?; kinds: jewelry;
-      for: tell the time
-    watch strap, watch band
+    watch, wristwatch, timepiece; brands: Rolex, Seiko, Timex, Swatch, G-Shock, Casio?, Omega?, Fossil?, Citizen?,
+      Tissot, Tag Heuer; kinds: jewelry; for: tell the time
+    watch strap, watch band, wristband?
     eyewear
     eyeglasses, spectacles, specs, prescription glasses, glasses?; brands: Specsavers, Warby Parker; kinds: eyewear;
       for: eyesight
@@ -65,7 +65,7 @@ export const ACCESSORIES: Topic = [
     engagement ring, diamond ring; kinds: rings, valuables
     brooch, broach, pin?
     cufflinks
-    tie clip, tie pin, tie bar
+    tie clip, tie pin, tie bar, tie tack
     tiara, diadem, crown?
     jewelry box, jewellery box, jewel case?, trinket box, jewel box`,
   },
@@ -73,15 +73,16 @@ export const ACCESSORIES: Topic = [
     kinds: 'bags',
     entries: `
     handbag, purse, pocketbook, shoulder bag; brands: Louis Vuitton, Michael Kors, Kate Spade, Longchamp, Radley,
-      Coach?
+      Coach?, Mulberry?, Gucci?, Prada, Oroton
     clutch bag, clutch, evening bag; kinds: handbag
     crossbody bag, sling bag; kinds: handbag
-    backpack, rucksack, knapsack, daypack, haversack; brands: JanSport, Osprey, Herschel, Eastpak, Fjallraven
+    backpack, rucksack, knapsack, daypack, haversack, packsack, hiking pack, pack?; brands: JanSport, Osprey,
+      Herschel, Eastpak, Fjallraven, Deuter, Macpac?, Berghaus?, Kånken, Gregory?
     school bag, book bag; kinds: backpack
     messenger bag, satchel
     briefcase, attaché case
     laptop bag, laptop case, laptop sleeve, computer bag
-    tote bag, canvas bag, tote?
+    tote bag, canvas bag, tote?, carryall?, shopper
     shopping bags, grocery bags, reusable bags, bags for life
     plastic bags, carrier bags; kinds: shopping bags
     paper bags
@@ -90,16 +91,18 @@ export const ACCESSORIES: Topic = [
     gym bag, sports bag, kit bag
     drawstring bag, PE bag
     luggage, baggage; kinds: travel gear
-    suitcase, trolley case, valise, case?; brands: Samsonite, American Tourister, Rimowa, Delsey, Tumi, Trunki;
-      kinds: luggage
+    suitcase, trolley case, valise, case?, traveling bag, travelling bag, luggage?, wheelie case, roller bag,
+      spinner?; brands: Samsonite, American Tourister, Rimowa, Delsey, Tumi, Trunki, Antler?, Away?, Travelpro,
+      Tripp?, Eminent?; kinds: luggage
     carry-on, cabin bag, hand luggage, carry-on bag, cabin case; kinds: suitcase
-    duffel bag, duffle bag, holdall, duffel, carryall, weekender, overnight bag, travel bag; kinds: luggage`,
+    duffel bag, duffle bag, holdall, duffel, carryall, weekender, overnight bag, travel bag, duffle, kit bag?;
+      kinds: luggage`,
   },
   {
     kinds: 'travel gear',
     entries: `
-    travel adapter, travel adaptor, travel plug, universal adapter, plug converter, plug adapter?; kinds: adapter;
-      for: abroad, foreign socket
+    travel adapter, travel adaptor, travel plug, universal adapter, plug converter, plug adapter?, plug adaptor?;
+      kinds: adapter; for: abroad, foreign socket
     travel pillow, neck pillow; for: flight
     sleep mask, sleeping mask, blindfold, eyeshade, eye mask?; for: flight, block light
     packing cubes

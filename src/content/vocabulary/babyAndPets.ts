@@ -5,7 +5,8 @@ export const BABY_AND_PETS: Topic = [
   {
     kinds: 'baby gear',
     entries: `
-    diapers, nappies; brands: Pampers, Huggies, Luvs; for: change the baby
+    diapers, nappies; brands: Pampers, Huggies, Luvs, Babylove, Rascal and Friends, Kirkland?; for: change the baby
+    swim diapers, swim nappies; brands: Little Swimmers; kinds: diapers, swimming gear
     training pants, pull-ups, nappy pants; kinds: diapers; for: potty training
     baby wipes; brands: WaterWipes; for: change the baby
     diaper cream, nappy cream, diaper rash cream, nappy rash cream; brands: Desitin, Bepanthen, Sudocrem;
@@ -15,30 +16,36 @@ export const BABY_AND_PETS: Topic = [
     changing mat, changing pad, change mat
     changing table, change table; kinds: furniture
     potty, potty chair, training seat; for: toilet training
-    stroller, pushchair, pram, buggy, baby carriage, baby buggy, perambulator;
-      brands: Bugaboo, UPPAbaby, Maclaren, Silver Cross
+    stroller, pushchair, pram, buggy, baby carriage, baby buggy, perambulator, pusher, baby stroller, travel system;
+      brands: Bugaboo, UPPAbaby, Maclaren, Silver Cross, BOB?, Baby Jogger, iCandy, Babyzen, Joolz, Joie?, Chicco?,
+      Nuna?
     footmuff, cosytoes
-    car seat, child seat, baby seat, baby capsule; brands: Britax, Maxi-Cosi, Graco; kinds: car supplies
+    car seat, child seat, baby seat, baby capsule; brands: Britax, Maxi-Cosi, Graco, Cybex, Chicco?, Evenflo, Joie?,
+      Safe-n-Sound, Nuna?; kinds: car supplies
     booster seat; kinds: car seat
-    baby carrier, baby sling, baby wrap, papoose, sling?; brands: BabyBjörn, Ergobaby
-    crib, cot, baby bed, cot bed; kinds: furniture
-    bassinet, Moses basket, cradle, carrycot; brands: Snoo
-    travel cot, travel crib, pack and play, Pack 'n Play, portacot, portable crib; kinds: crib, travel gear
+    baby carrier, baby sling, baby wrap, papoose, sling?; brands: BabyBjörn, Ergobaby, Tula, Moby?, Lillebaby
+    crib, cot, baby bed, cot bed, cradle?; kinds: furniture
+    bassinet, Moses basket, cradle, carrycot, cot?, bedside crib, co-sleeper; brands: Snoo, SnüzPod, Next2Me
+    travel cot, travel crib, pack and play, Pack 'n Play, portacot, portable crib; kinds: crib, travel gear;
+      for: baby sleep
     playpen, play yard
-    high chair, feeding chair; brands: Tripp Trapp; kinds: furniture
-    baby bouncer, bouncer, bouncy chair, baby rocker; brands: Jumperoo
+    high chair, feeding chair; brands: Tripp Trapp, Stokke, Antilop; kinds: furniture
+    baby bouncer, bouncer, bouncy chair, baby rocker, baby swing; brands: Jumperoo, MamaRoo, Bumbo
     baby walker, push walker
     play mat, baby gym, activity mat; for: tummy time
-    baby monitor, baby alarm; brands: Owlet, Nanit; kinds: electronics
+    baby monitor, baby alarm; brands: Owlet, Nanit, Infant Optics, Angelcare, VTech?; kinds: electronics
+    gripe water, colic drops; brands: Infacol, Mylicon; kinds: medicine; for: colic, wind
+    nasal aspirator, snot sucker; brands: NoseFrida
+    white noise machine, sound machine; brands: Hatch?, Yogasleep; kinds: electronics; for: sleep
     baby gate, stair gate, safety gate; for: childproofing
     child locks, cabinet locks, cupboard locks; for: childproofing
     outlet covers, socket covers; for: childproofing
-    pacifier, dummy, soother, binky, paci
-    teether, teething ring, teething toy; for: teething
+    pacifier, dummy, soother, binky, paci, comforter?, dodie; brands: MAM?, NUK
+    teether, teething ring, teething toy; brands: Sophie la Girafe, Sophie the Giraffe; for: teething
     bottle nipples, teats
     bottle sterilizer, bottle steriliser, sterilizer, steriliser
     bottle warmer
-    breast pump; brands: Medela, Elvie, Haakaa; for: breastfeeding, express milk
+    breast pump; brands: Medela, Elvie, Haakaa, Spectra, Medela Swing, Lansinoh?; for: breastfeeding, express milk
     nursing pads, breast pads; for: breastfeeding
     nursing pillow, feeding pillow; brands: Boppy; for: breastfeeding
     bibs
@@ -69,14 +76,15 @@ export const BABY_AND_PETS: Topic = [
     dog supplies, dog, puppy
     cat supplies, cat, kitten
     pet food, kibble; brands: Purina, Royal Canin, Iams, Blue Buffalo
-    dog food, puppy food; brands: Pedigree; kinds: pet food, dog supplies
+    dog food, puppy food; brands: Pedigree, Bakers?, Black Hawk, Kibbles 'n Bits, Eukanuba, Hill's?, Supercoat;
+      kinds: pet food, dog supplies
     cat food, kitten food; brands: Whiskas, Friskies, Fancy Feast, Sheba, Felix?; kinds: pet food, cat supplies
     dog treats, dog biscuits, dog chews; brands: Milk-Bone, Dentastix, Schmackos, Bonio; kinds: pet food, dog supplies
     cat treats; brands: Dreamies; kinds: pet food, cat supplies
     fish food, fish flakes; kinds: pet food
     bird seed, bird food, bird feed; kinds: pet food
     hay, timothy hay; for: rabbit, guinea pig
-    dog leash, dog lead, leash, lead?; brands: Flexi?; kinds: dog supplies; for: walk the dog
+    dog leash, dog lead, leash, lead?, tether; brands: Flexi?; kinds: dog supplies; for: walk the dog, walkies
     pet collar, collar, dog collar, cat collar
     dog harness, harness; kinds: dog supplies; for: walk the dog
     muzzle; kinds: dog supplies
@@ -104,11 +112,11 @@ export const BABY_AND_PETS: Topic = [
     pet brush, dog brush, cat brush, slicker brush; brands: Furminator; for: grooming, shedding
     pet shampoo, dog shampoo
     claw clippers, pet nail clippers, dog nail clippers
-    flea treatment, flea and tick treatment, flea drops, flea medicine;
-      brands: Frontline, Bravecto, NexGard, Seresto; for: fleas, ticks
+    flea treatment, flea and tick treatment, flea drops, flea medicine; brands: Frontline, Bravecto, NexGard, Seresto,
+      Advantage?, Advocate?, Revolution?, Simparica, Advantix; for: fleas, ticks
     dewormer, wormer, worming tablets; brands: Drontal, Heartgard; for: worms
     recovery cone, Elizabethan collar, cone of shame
-    fish tank, aquarium, fish bowl; brands: Fluval
+    fish tank, aquarium, fish bowl, goldfish bowl; brands: Fluval
     vivarium, reptile tank, terrarium?
     pet cage, cage
     birdcage, aviary; kinds: pet cage

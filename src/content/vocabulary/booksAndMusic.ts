@@ -5,11 +5,12 @@ export const BOOKS_AND_MUSIC: Topic = [
   {
     kinds: 'books',
     entries: `
-    novels, fiction
+    novels, fiction; brands: Harry Potter, Lord of the Rings
     paperbacks, softcovers, softbacks
     hardbacks, hardcovers
     cookbooks, recipe books, cookery books; for: recipes
-    children's books, kids' books, picture books, storybooks, board books; for: bedtime story
+    children's books, kids' books, picture books, storybooks, board books; brands: Gruffalo, Dr Seuss, Goodnight Moon,
+      Very Hungry Caterpillar, Roald Dahl, Hairy Maclary; for: bedtime story
     textbooks, schoolbooks, course books; for: study
     reference books
     dictionary, lexicon; kinds: reference books; for: spelling
@@ -27,13 +28,13 @@ export const BOOKS_AND_MUSIC: Topic = [
     catalog, catalogue
     brochure, pamphlet, leaflet, booklet
     magazines, mags, periodicals
-    newspapers`,
+    newspapers, paper?`,
   },
   {
     entries: `
     entertainment media, home entertainment
     movies, films; kinds: entertainment media
-    DVDs, digital video discs; kinds: movies
+    DVDs, digital video discs, DVD box sets, box sets?; kinds: movies
     Blu-rays, Blu-ray discs; kinds: movies
     recorded music, music collection, music?; kinds: entertainment media
     CDs, compact discs, compact disks; kinds: recorded music
@@ -43,7 +44,8 @@ export const BOOKS_AND_MUSIC: Topic = [
   {
     kinds: 'musical instruments',
     entries: `
-    guitar; brands: Fender, Gibson, Stratocaster, Epiphone, Ibanez
+    guitar, acoustic?; brands: Fender, Gibson, Stratocaster, Epiphone, Ibanez, Maton, Telecaster, Les Paul, Squier,
+      Takamine, Martin?, Taylor?
     bass guitar, electric bass, bass?; kinds: guitar
     ukulele, uke
     banjo
@@ -51,7 +53,7 @@ export const BOOKS_AND_MUSIC: Topic = [
     violin, fiddle
     viola
     cello, violoncello
-    double bass, upright bass
+    double bass, upright bass, contrabass
     harp
     piano, pianoforte; brands: Steinway, Yamaha?
     digital piano, electric piano, music keyboard, synthesizer, synthesiser, synth, keyboard?;
@@ -66,7 +68,7 @@ export const BOOKS_AND_MUSIC: Topic = [
     saxophone, sax
     trumpet, cornet
     bugle
-    tuba
+    tuba, sousaphone
     bassoon
     kazoo
     ocarina
@@ -78,7 +80,7 @@ export const BOOKS_AND_MUSIC: Topic = [
     drums, drum kit, drum set; kinds: percussion
     bongos, djembe, hand drum; kinds: drums
     tambourine; kinds: percussion
-    xylophone, glockenspiel; kinds: percussion
+    xylophone, glockenspiel, marimba; kinds: percussion
     maracas; kinds: percussion
     cymbals; brands: Zildjian; kinds: percussion
     music accessories, instrument accessories`,

@@ -14,7 +14,7 @@ export const BROAD_KINDS: Topic = [
     plumbing supplies, plumbing; kinds: DIY
     electrical supplies, electrical, electrics
     batteries; brands: Duracell, Energizer, Eveready, Rayovac, Varta, Eneloop
-    light bulbs, bulbs, light globes, globes?; kinds: lighting; brands: Osram, Sylvania, Philips Hue
+    light bulbs, bulbs, light globes, globes?, LEDs?, lamps?; brands: Osram, Sylvania, Philips Hue; kinds: lighting
     lighting, lights
     first aid supplies, first aid, medical supplies, medical
     medicine, medication, meds, drugs, pharmacy, remedies, pills?, tablets?; kinds: first aid
@@ -36,20 +36,20 @@ export const BROAD_KINDS: Topic = [
   {
     category: 'stationery',
     entries: `
-    stationery, office supplies, stationary?
+    stationery, office supplies, stationary?, office things
     school supplies; kinds: stationery
     art supplies, art materials, art?, painting?
     craft supplies, crafts, crafting, arts and crafts
-    gift wrapping supplies, gift wrapping, present wrapping, wrapping`,
+    gift wrapping supplies, gift wrapping, present wrapping, wrapping, wrapping things`,
   },
   {
     category: 'cosmetics',
     entries: `
     beauty products, beauty, cosmetics
-    makeup; kinds: beauty
-    skincare; kinds: beauty
-    hair care, hair products, hair styling; kinds: beauty
-    nail care, manicure, pedicure; kinds: beauty
+    makeup, makeup things; kinds: beauty
+    skincare, skin products, facial, skin, face; kinds: beauty
+    hair care, hair products, hair styling, hair things, hair; kinds: beauty
+    nail care, manicure, pedicure, nail supplies; kinds: beauty
     fragrance, scent; kinds: beauty
     toiletries, personal care, hygiene products, hygiene`,
   },
@@ -67,9 +67,9 @@ export const BROAD_KINDS: Topic = [
     category: 'seasonal',
     season: 'holidays',
     entries: `
-    Christmas, Xmas, Chrimbo, Chrissy
-    Halloween
-    Easter`,
+    Christmas things, Christmas, Xmas, Chrimbo, Chrissy, Advent, Yule
+    Halloween things, Halloween
+    Easter things, Easter`,
   },
   {
     entries: `
@@ -78,21 +78,23 @@ export const BROAD_KINDS: Topic = [
     clothes, clothing, apparel, garments
     shoes, footwear
     fashion accessories
-    jewelry, jewellery, jewels
+    jewelry, jewellery, jewels, bling; brands: Tiffany, Swarovski
     bags
-    electronics, tech, gadgets, devices, electricals?
-    appliances
+    electronics, tech, gadgets, devices, electricals?, gizmos
+    appliances, gizmos?
     furniture
-    toys
+    toys, playthings
     games
     books, reading
     musical instruments, instruments, music?
-    sports equipment, sports, sporting goods
+    sports equipment, sports, sporting goods, sports gear
     camping gear, camping
     travel gear, travel, traveling, travelling, vacation, holiday?
     baby gear, baby, infant, newborn
     pet supplies, pets
-    car supplies, car, auto, automotive, vehicle
+    car supplies, car, auto, automotive, vehicle, automobile, motorcar, ute; brands: Toyota, Ford, Skoda, Subaru,
+      Mazda, Nissan, Hyundai, Kia, Volkswagen, VW, BMW, Audi, Volvo, Vauxhall, Holden, Chevy, Jeep, Tesla, Peugeot,
+      Renault, Mercedes, Lexus, Corolla, Camry, Hilux, RAV4, Prius, Civic, CR-V, Corsa, Qashqai, Fiesta?, Honda?
     party supplies, party`,
   },
 ];

@@ -5,7 +5,8 @@ export const CAR: Topic = [
   {
     kinds: 'car supplies',
     entries: `
-    jumper cables, jump leads, booster cables, jumper leads; for: dead battery, flat battery, jump start, breakdown
+    jumper cables, jump leads, booster cables, jumper leads, jump cables; for: dead battery, flat battery, jump start,
+      breakdown, car won't start
     jump starter, booster pack, jump pack; brands: NOCO; for: dead battery, flat battery, breakdown
     car battery, accumulator
     trickle charger, car battery charger, battery maintainer; brands: CTEK, Battery Tender
@@ -58,6 +59,7 @@ export const CAR: Topic = [
     steering wheel lock, steering lock; brands: Stoplock, Disklok; kinds: locks
     car shampoo, car wash, car soap; kinds: cleaning supplies
     car wax, car polish; brands: Turtle Wax, Autoglym, Meguiar's, Armor All, T-Cut
-    motorcycle helmet, motorbike helmet, crash helmet`,
+    motorcycle helmet, motorbike helmet, crash helmet
+    motorcycle, motorbike, moped`,
   },
 ];

@@ -6,14 +6,16 @@ export const CELEBRATIONS: Topic = [
     category: 'seasonal',
     season: 'holidays',
     entries: `
-    holiday decorations, seasonal decorations, festive decorations, holiday decor; kinds: decorations`,
+    holiday decorations, seasonal decorations, festive decorations, holiday decor, festive things, festive, holiday?;
+      kinds: decorations`,
   },
   {
     category: 'seasonal',
     season: 'holidays',
     kinds: 'Christmas',
     entries: `
-    Christmas decorations, Xmas decorations, Christmas decor, Christmas decs, Xmas decs; kinds: holiday decorations
+    Christmas decorations, Xmas decorations, Christmas decor, Christmas decs, Xmas decs, Chrissy decorations,
+      Christmas decos, decs; kinds: holiday decorations
     Christmas cards, Xmas cards, holiday cards; kinds: greeting cards
     Christmas crackers, Xmas crackers, bonbons?, crackers?
     Christmas sweater, Christmas jumper, Xmas jumper, ugly sweater; kinds: sweaters
@@ -28,17 +30,17 @@ export const CELEBRATIONS: Topic = [
     season: 'holidays',
     kinds: 'Christmas decorations',
     entries: `
-    Christmas tree, Xmas tree, artificial tree, fake tree
+    Christmas tree, Xmas tree, artificial tree, fake tree; brands: Balsam Hill
     Christmas tree stand, tree stand
     Christmas lights, Xmas lights, tree lights, holiday lights, fairy lights?; kinds: string lights
     icicle lights; kinds: Christmas lights
-    fairy lights, string lights, twinkle lights, festoon lights; kinds: lighting
-    Christmas ornaments, baubles, ornaments, tree decorations, tree ornaments, Christmas balls
+    fairy lights, string lights, twinkle lights, festoon lights, Christmas lights?; kinds: lighting
+    Christmas ornaments, baubles, ornaments, tree decorations, tree ornaments, Christmas balls, ornament balls
     Christmas stockings, Santa sack, stockings?
     Christmas candles, Advent candles; kinds: candles
     tinsel
     garland
-    wreath
+    wreath, garland?
     tree skirt, tree collar
     tree topper, Christmas star, Christmas angel
     nativity set, nativity scene, nativity, creche, manger
@@ -47,6 +49,8 @@ export const CELEBRATIONS: Topic = [
     Elf on the Shelf, Christmas elf
     Santa, Santa Claus, Father Christmas
     snowman
+    ornament hooks, bauble hooks, ornament hangers
+    nutcracker soldier, nutcracker doll, nutcracker figure
     reindeer, Rudolph
     fake snow, artificial snow, snow spray`,
   },
@@ -56,9 +60,10 @@ export const CELEBRATIONS: Topic = [
     kinds: 'Halloween',
     entries: `
     Halloween decorations, Halloween decor; kinds: holiday decorations
-    Halloween costume, Halloween outfit; kinds: costume; for: trick or treat
+    Halloween costume, Halloween outfit, witch costume, vampire costume, skeleton costume, ghost costume;
+      kinds: costume; for: trick or treat
     pumpkin carving kit
-    jack-o'-lantern; kinds: Halloween decorations
+    jack-o'-lantern, foam pumpkins, plastic pumpkins, fake pumpkins, ceramic pumpkins; kinds: Halloween decorations
     fake cobwebs, spider webs; kinds: Halloween decorations
     plastic skeleton, skeleton; kinds: Halloween decorations
     witch hat; kinds: Halloween costume
@@ -79,15 +84,21 @@ export const CELEBRATIONS: Topic = [
     season: 'holidays',
     kinds: 'holiday decorations',
     entries: `
-    Thanksgiving decorations, fall decorations, autumn decorations, fall decor
-    Hanukkah decorations, Hanukkah, Chanukah
+    Thanksgiving decorations, fall decorations, autumn decorations, fall decor, Thanksgiving, Thanksgiving things,
+      autumn
+    Hanukkah decorations, Hanukkah, Chanukah, Hanukkah things
     menorah, hanukkiah; kinds: Hanukkah
     dreidel; kinds: Hanukkah
     Seder plate; for: Passover
     Diwali lamps, diyas
+    St Patrick's Day things, St Patrick's Day
+    Fourth of July things, Fourth of July, 4th of July, July 4th
+    Passover things, Passover
+    Ramadan things, Ramadan, Eid
+    Diwali things, Diwali
     Ramadan lantern, fanous; for: Eid
     Lunar New Year decorations, Chinese New Year decorations
-    Valentine's decorations`,
+    Valentine's decorations, Valentine's, Valentine's Day, Valentine's things`,
   },
   {
     category: 'seasonal',

@@ -7,7 +7,8 @@ export const CLEANING: Topic = [
     kinds: 'cleaning supplies',
     entries: `
     all-purpose cleaner, multi-purpose cleaner, surface cleaner, surface spray, cleaning spray, spray cleaner,
-      kitchen cleaner, kitchen spray; brands: Mr Clean, Mr Muscle, Fabuloso, Formula 409, Spray n Wipe, Flash?, Method?
+      kitchen cleaner, kitchen spray; brands: Mr Clean, Mr Muscle, Fabuloso, Formula 409, Spray n Wipe, Flash?,
+      Method?, Mrs Meyer's, Stardrops, Fantastik, Koh?
     cream cleaner, scouring cream, scouring powder; brands: Cif, Ajax, Bar Keepers Friend, Pink Stuff, Gumption, Jif?
     bleach, chlorine bleach; brands: Clorox, Domestos, White King, Javex; kinds: disinfectant, laundry; for: whiten
     disinfectant, germicide; brands: Lysol, Dettol, Zoflora, Pine O Cleen, Jeyes Fluid; for: germs, disinfect
@@ -31,10 +32,14 @@ export const CLEANING: Topic = [
     floor cleaner; brands: Pine-Sol, Bona
     toilet cleaner, toilet bowl cleaner, loo cleaner; brands: Harpic, Toilet Duck
     bathroom cleaner, bathroom spray, shower cleaner, shower spray; brands: Scrubbing Bubbles, Cillit Bang
-    drain cleaner, drain unblocker, unblocker, drain opener; brands: Drano, Liquid-Plumr; for: blocked sink, clog
-    carpet cleaner, carpet shampoo, upholstery cleaner; brands: Rug Doctor, Bissell, Resolve?; for: stain, spill
-    descaler, limescale remover, descaling solution; brands: Viakal, CLR, Lime-A-Way, Oust, Calgon; for: hard water
-    mold remover, mould remover, mildew remover, mold spray, mould spray; brands: Exit Mould, Tilex
+    drain cleaner, drain unblocker, unblocker, drain opener; brands: Drano, Liquid-Plumr; for: blocked sink, clog,
+      blocked drain, blocked shower, clogged drain, unblock, unclog
+    carpet cleaner, carpet shampoo, upholstery cleaner; brands: Rug Doctor, Bissell, Resolve?, Little Green, Folex;
+      for: stain, spill
+    descaler, limescale remover, descaling solution; brands: Viakal, CLR, Lime-A-Way, Oust, Calgon; for: hard water,
+      limescale, descale kettle
+    mold remover, mould remover, mildew remover, mold spray, mould spray; brands: Exit Mould, Tilex; for: mold, mould,
+      mildew
     degreaser, grease remover; brands: Simple Green, Elbow Grease
     adhesive remover, sticky stuff remover; brands: Goo Gone, Goof Off
     furniture polish, wood polish, furniture wax, beeswax polish, polish?; brands: Mr Sheen, Pledge?
@@ -51,7 +56,8 @@ export const CLEANING: Topic = [
     ammonia
     caustic soda, lye
     sponges, dish sponges, kitchen sponges, washing-up sponges; brands: Scrub Daddy, Spontex; for: wash dishes
-    scouring pads, scourers, scrubbers, scrub pads; brands: Scotch-Brite, Brillo, Brillo pads; for: scrub
+    scouring pads, scourers, scrubbers, scrub pads; brands: Scotch-Brite, Brillo, Brillo pads, S.O.S, Chore Boy;
+      kinds: sponges; for: scrub
     steel wool, wire wool; for: scrub
     magic eraser, melamine sponge; for: scuffs
     scrub brush, scrubbing brush, cleaning brush, brush?
@@ -66,35 +72,37 @@ export const CLEANING: Topic = [
     broom, sweeping brush, besom, yard brush, broomstick; for: sweep
     dustpan, dustpan and brush, brush and pan; for: sweep, crumbs
     carpet sweeper, sweeper; brands: Ewbank
-    mop, floor mop, swab?; brands: Swiffer, Vileda, O-Cedar; for: clean floor, spill
+    mop, floor mop, swab?; brands: Swiffer, Vileda, O-Cedar, Bona?; for: clean floor, spill
     mop heads, mop pads, mop refills
     steam mop; kinds: mop, steam cleaner
     steam cleaner, steamer?
     bucket, pail
     washing-up bowl, dishpan, dish tub, basin?
     squeegee, window wiper; for: clean windows
-    spray bottle, mister, spritzer, squirt bottle, atomizer?
+    spray bottle, mister, spritzer, squirt bottle, atomizer?, sprayer?
     rubber gloves, cleaning gloves, dish gloves, washing-up gloves, dishwashing gloves, marigolds
     disposable gloves, latex gloves, nitrile gloves, vinyl gloves, surgical gloves, medical gloves; kinds: first aid
     vacuum cleaner, vacuum, hoover, vac; brands: Dyson, Vax, Sebo, Numatic, Dirt Devil, Oreck, Gtech, Shark Navigator,
-      Miele?, Shark?, Henry?, Electrolux?; kinds: appliances; for: clean carpet, vacuuming, hoovering
+      Miele?, Shark?, Henry?, Electrolux?, Hetty, Henry Hoover, Kirby?, Bissell?, Eureka?, Shark Rotator;
+      kinds: appliances; for: clean carpet, vacuuming, hoovering
     robot vacuum, robovac, robotic vacuum, robot hoover; brands: Roomba, Roborock, iRobot, Deebot; kinds: vacuum
     handheld vacuum, hand vac, dustbuster, handheld hoover; kinds: vacuum
     shop vac, wet and dry vacuum; kinds: vacuum
     vacuum bags, hoover bags, vacuum cleaner bags
-    pressure washer, power washer, jet washer, jet wash, pressure cleaner, water blaster; brands: Kärcher, Gerni;
-      kinds: power tools; for: clean patio, driveway
+    pressure washer, power washer, jet washer, jet wash, pressure cleaner, water blaster; brands: Kärcher, Gerni,
+      Nilfisk, Sun Joe; kinds: power tools; for: clean patio, driveway
     trash bags, garbage bags, bin bags, bin liners, rubbish bags, refuse sacks, trash can liners, black sacks,
-      dustbin bags, refuse bags; brands: Hefty?, Glad?
-    air freshener, room spray, freshener, deodorizer, deodoriser, odor eliminator, odour eliminator;
-      brands: Febreze, Air Wick, Glade, Ambi Pur, Poo-Pourri; for: smell, odor, odour
+      dustbin bags, refuse bags, kitchen bags, trash liners, bin sacks, garbo bags, black bags, tidy bags;
+      brands: Hefty?, Glad?
+    air freshener, room spray, freshener, deodorizer, deodoriser, odor eliminator, odour eliminator; brands: Febreze,
+      Air Wick, Glade, Ambi Pur, Poo-Pourri; for: smell, odor, odour, stink, bad smell
     moisture absorber, damp trap, desiccant, silica gel; brands: DampRid; for: damp, condensation`,
   },
   {
     category: 'household',
     entries: `
-    trash can, garbage can, rubbish bin, dustbin, trash bin, garbage bin, waste bin, litter bin, ashcan, bin?;
-      brands: Simplehuman, Brabantia; kinds: cleaning supplies
+    trash can, garbage can, rubbish bin, dustbin, trash bin, garbage bin, waste bin, litter bin, ashcan, bin?,
+      trash barrel, ash bin, garbage pail, waste basket?; brands: Simplehuman, Brabantia; kinds: cleaning supplies
     wastebasket, wastepaper basket, wastepaper bin; kinds: trash can
     kitchen bin, pedal bin, step can, swing bin; kinds: trash can
     wheelie bin, trash cart; kinds: trash can
@@ -103,9 +111,10 @@ export const CLEANING: Topic = [
     paper towels, kitchen roll, kitchen paper, kitchen towel roll, kitchen towels?; brands: Brawny, Regina Blitz,
       Bounty?, Plenty?; kinds: paper goods, cleaning supplies; for: spill
     toilet paper, toilet roll, loo roll, toilet tissue, bathroom tissue, bath tissue, bog roll, loo paper,
-      lavatory paper, dunny roll, TP; brands: Andrex, Charmin, Cottonelle, Quilton, Cushelle, Sorbent, Angel Soft;
-      kinds: paper goods, bathroom supplies
-    tissues, facial tissues, kleenex, paper hankies, paper handkerchiefs; kinds: paper goods; for: runny nose, sneeze
+      lavatory paper, dunny roll, TP, dunny paper, bog paper; brands: Andrex, Charmin, Cottonelle, Quilton, Cushelle,
+      Sorbent, Angel Soft, Quilted Northern, Who Gives A Crap, Scott?, Kleenex?; kinds: paper goods, bathroom supplies
+    tissues, facial tissues, kleenex, paper hankies, paper handkerchiefs, hankies?; brands: Puffs?;
+      kinds: paper goods; for: runny nose, sneeze
     wet wipes, wipes, moist towelettes, hand wipes; brands: Wet Ones; kinds: paper goods
     pest control, pests, vermin`,
   },
@@ -113,13 +122,14 @@ export const CLEANING: Topic = [
     category: 'household',
     kinds: 'pest control',
     entries: `
-    insecticide, bug killer, insect killer, pesticide, insect spray, bug spray?; brands: Mortein, Raid?; for: insects
+    insecticide, bug killer, insect killer, pesticide, insect spray, bug spray?; brands: Mortein, Raid?, Baygon;
+      for: insects, cockroaches, roaches, spiders, ants, flies, wasps, kill bugs
     fly spray, fly killer; kinds: insecticide
     wasp spray, wasp killer, hornet spray; kinds: insecticide
     ant traps, ant bait, ant killer, ant powder; brands: Terro, Ant-Rid; kinds: insecticide
     roach traps, cockroach baits, roach motel, cockroach traps; kinds: insecticide
     traps, pest traps, glue traps
-    mousetrap, rat trap, rodent trap; kinds: traps; for: mice, rodents
+    mousetrap, rat trap, rodent trap; brands: Victor?, Tomcat; kinds: traps; for: mice, rodents, catch a mouse
     rat poison, mouse poison, rodenticide, rat bait, mouse bait; brands: Ratsak, d-CON, Rentokil; for: rodents
     fly swatter, fly swat, swatter
     flypaper, fly strips, fly trap

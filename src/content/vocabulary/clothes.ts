@@ -26,16 +26,18 @@ export const CLOTHES: Topic = [
     coat, jacket?; kinds: outerwear
     jacket, coat?; kinds: outerwear
     rainwear, waterproofs, rain gear, wet weather gear, oilskins; for: rain, stay dry
-    raincoat, rain jacket, waterproof jacket, mackintosh, cagoule, slicker, mac?; kinds: coat, jacket, rainwear
-    windbreaker, anorak, windcheater, spray jacket; kinds: jacket, rainwear
+    raincoat, rain jacket, waterproof jacket, mackintosh, cagoule, slicker, mac?, macintosh, kagoul, waterproof?,
+      anorak?, pac-a-mac; brands: Gore-Tex, Driza-Bone, Regatta?; kinds: coat, jacket, rainwear
+    windbreaker, anorak, windcheater, spray jacket, windjammer; kinds: jacket, rainwear
     rain pants, waterproof trousers, overtrousers; kinds: rainwear
+    puddle suit, rain suit, splash suit; kinds: rainwear
     trench coat; kinds: coat
     denim jacket, jean jacket; kinds: jacket
     blazer, sport coat, sports jacket, suit jacket; kinds: jacket
     gilet, sleeveless jacket, vest?; kinds: outerwear
     poncho; kinds: outerwear
     cape, cloak; kinds: outerwear
-    formal wear, evening wear, black tie?
+    formal wear, evening wear, black tie?, evening clothes
     suit, business suit, lounge suit; kinds: formal wear; for: interview, funeral
     tuxedo, tux, dinner jacket, dinner suit; kinds: suit
     waistcoat, suit vest, vest?; kinds: formal wear
@@ -59,7 +61,7 @@ export const CLOTHES: Topic = [
     pencil skirt; kinds: skirts
     kilt
     trousers, pants, slacks, strides, britches
-    jeans, denims, blue jeans; brands: Levi's, Wrangler; kinds: trousers
+    jeans, denims, blue jeans, 501s; brands: Levi's, Wrangler; kinds: trousers
     chinos, khakis; brands: Dockers; kinds: trousers
     corduroys, cords?; kinds: trousers
     cargo pants, cargo trousers, cargos, combats; kinds: trousers
@@ -74,22 +76,23 @@ export const CLOTHES: Topic = [
     uniform
     school uniform, school clothes; kinds: uniform
     maternity clothes, maternity wear, pregnancy clothes
-    sportswear, activewear, gym clothes, workout clothes, gym kit, PE kit, sports kit;
+    sportswear, activewear, gym clothes, workout clothes, gym kit, PE kit, sports kit, athletic wear;
       brands: Lululemon, Gymshark, Under Armour, Nike?, Adidas?
     tracksuit, sweatsuit, jogging suit, shell suit, sweats; kinds: sportswear
     leotard, unitard; kinds: sportswear; for: ballet, gymnastics
-    tutu; for: ballet
+    tutu, ballet skirt; for: ballet
     sleepwear, nightwear, nightclothes
     pajamas, pyjamas, PJs, jammies, jim-jams; kinds: sleepwear
-    nightgown, nightie, nighties, nightdress, nightshirt, negligee; kinds: sleepwear
-    bathrobe, dressing gown, robe, housecoat; kinds: sleepwear
-    underwear, undies, undergarments, underclothes
+    nightgown, nightie, nightdress, nightshirt, negligee; kinds: sleepwear
+    bathrobe, dressing gown, robe, housecoat, gown?; kinds: sleepwear
+    underwear, undies, undergarments, underclothes, underclothing, smalls?; brands: Bonds?, Hanes, Fruit of the Loom,
+      Jockey?, Calvin Klein?
     underpants, briefs, jocks, Y-fronts, pants?; kinds: underwear
     boxers, boxer shorts, boxer briefs; kinds: underpants
-    panties, knickers; kinds: underpants
+    panties, knickers, underpants?, pants?; kinds: underpants
     G-string, thong?; kinds: underpants
     bras, brassiere, bralette; kinds: lingerie
-    lingerie, intimates; kinds: underwear
+    lingerie, intimates, intimate apparel; kinds: underwear
     undershirt, vest, singlet?; kinds: underwear
     camisole, cami, chemise; kinds: underwear
     petticoat, underskirt, slip?; kinds: underwear
@@ -97,20 +100,23 @@ export const CLOTHES: Topic = [
     garter belt, suspender belt, suspenders?; kinds: lingerie
     hosiery
     socks; kinds: hosiery
-    tights, pantyhose, nylons?; kinds: hosiery
-    stockings, hold-ups, nylons?; kinds: hosiery`,
+    tights, pantyhose, nylons?, stockings?; kinds: hosiery
+    stockings, hold-ups, nylons?, tights?; kinds: hosiery`,
   },
   {
     kinds: 'shoes',
     entries: `
-    sneakers, trainers, running shoes, tennis shoes, gym shoes, athletic shoes, sports shoes, runners?;
-      brands: Nike, Adidas, New Balance, Asics, Reebok, Skechers, Hoka, Air Jordans, Puma
+    sneakers, trainers, running shoes, tennis shoes, gym shoes, athletic shoes, sports shoes, runners?, plimsolls?,
+      kicks, joggers?, sandshoes?; brands: Nike, Adidas, New Balance, Asics, Reebok, Skechers, Hoka, Air Jordans,
+      Puma, Brooks?, Saucony, On Cloud, Mizuno, Allbirds
     canvas shoes, plimsolls, sandshoes, daps; brands: Converse, Keds, Vans?; kinds: sneakers
     boots; brands: Dr. Martens, Doc Martens, Timberland, Blundstone
-    rain boots, wellies, wellingtons, wellington boots, gumboots, rubber boots, galoshes, welly boots;
+    rain boots, wellies, wellingtons, wellington boots, gumboots, rubber boots, galoshes, welly boots, overshoes;
       brands: Hunter?; kinds: boots, rainwear; for: mud, puddles
-    hiking boots, walking boots, hiking shoes, walking shoes; brands: Merrell; kinds: boots, hiking gear
-    work boots, steel-toe boots, safety boots, steel caps; kinds: boots, workwear
+    hiking boots, walking boots, hiking shoes, walking shoes; brands: Merrell, Salomon?, Keen?, Scarpa; kinds: boots,
+      hiking gear
+    work boots, steel-toe boots, safety boots, steel caps; brands: Blundstone?, Steel Blue, Redback?, Red Wing;
+      kinds: boots, workwear
     high heels, heels, stilettos, court shoes, pumps?
     ballet flats, flats, ballet pumps, flat shoes
     dress shoes, smart shoes, formal shoes; kinds: formal wear
@@ -118,7 +124,7 @@ export const CLOTHES: Topic = [
     loafers, slip-ons, moccasins
     boat shoes, deck shoes; brands: Sperry
     clogs, mules; brands: Crocs
-    slippers, house shoes
+    slippers, house shoes, baffies
     cleats, football boots, soccer cleats, footy boots, soccer shoes; kinds: sports equipment
     dance shoes, ballet shoes, ballet slippers; for: dancing
     shoelaces, laces, bootlaces, shoestrings

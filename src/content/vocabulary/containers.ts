@@ -30,7 +30,8 @@ export const CONTAINERS: Topic = [
     entries: `
     container, receptacle
     drawer
-    junk drawer, odds and ends drawer, bits and bobs drawer; kinds: drawer
+    junk drawer, odds and ends drawer, bits and bobs drawer, messy drawer, man drawer, everything drawer, bits drawer;
+      kinds: drawer
     shelf, shelving, ledge
     windowsill, window ledge, sill
     cubby, cubbyhole, pigeonhole, compartment
@@ -39,6 +40,8 @@ export const CONTAINERS: Topic = [
     rack
     rail, rod?
     locker
+    car trunk, car boot, trunk?, boot?
+    glove compartment, glovebox
     safe deposit box, safety deposit box
     organizer, organiser, caddy, tidy?
     case

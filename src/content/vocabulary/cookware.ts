@@ -26,12 +26,12 @@ export const COOKWARE: Topic = [
     crepe pan, pancake pan; kinds: frying pan
     omelette pan, omelet pan; kinds: frying pan
     sauté pan; kinds: pans
-    saucepan, stewpan; kinds: pans, pots; for: boil
+    saucepan, stewpan, pot?; kinds: pans, pots; for: boil
     milk pan; kinds: saucepan
     wok, stir-fry pan; kinds: pans; for: stir fry
     stockpot, soup pot, stew pot, pasta pot; kinds: pots
     Dutch oven, cocotte, French oven, cast iron casserole; brands: Staub, Le Creuset?; kinds: pots, casserole dish
-    casserole dish, casserole, casserole pot; brands: Le Creuset?; kinds: ovenware
+    casserole dish, casserole, casserole pot, Dutch oven?; brands: Le Creuset?; kinds: ovenware
     baking dish, oven dish, ovenproof dish, lasagna dish, lasagne dish, gratin dish; brands: Pyrex?; kinds: ovenware,
       bakeware
     roasting pan, roasting tin, roasting tray, roasting dish, roaster; kinds: ovenware, pans; for: roast
@@ -54,9 +54,10 @@ export const COOKWARE: Topic = [
     entries: `
     baking sheet, baking tray, cookie sheet, sheet pan, oven tray, cookie tray
     cake pan, cake tin, cake mold, cake mould, sandwich tin
-    springform pan, springform tin; kinds: cake pan
+    springform pan, springform tin, springform; kinds: cake pan
     Bundt pan, Bundt tin, tube pan, ring tin; kinds: cake pan
-    muffin tin, muffin pan, muffin tray, cupcake tray, cupcake pan, cupcake tin, bun tin
+    muffin tin, muffin pan, muffin tray, cupcake tray, cupcake pan, cupcake tin, bun tin, Yorkshire pudding tin,
+      Yorkshire pud tin, Yorkshire pudding tray, patty tin
     loaf pan, loaf tin, bread pan, bread tin
     pie dish, pie plate, pie tin, pie pan
     tart tin, tart pan, flan tin, flan dish, quiche dish
@@ -92,13 +93,15 @@ export const COOKWARE: Topic = [
     measuring cups; for: measure
     measuring spoons; for: measure
     measuring jug, liquid measuring cup, measuring cup?; brands: Pyrex?; kinds: jug; for: measure
-    kitchen scale, food scale, baking scale, cooking scale, weighing scales?, scales?; brands: Salter?; for: weigh`,
+    kitchen scale, food scale, baking scale, cooking scale, weighing scales?, scales?; brands: Salter?, Escali;
+      for: weigh`,
   },
   {
     category: 'kitchenware',
     kinds: 'kitchen appliances',
     entries: `
-    kettle, tea kettle, electric kettle, electric jug; for: boil water
+    kettle, tea kettle, electric kettle, electric jug, jug?, water boiler; brands: Russell Hobbs?, Fellow Stagg;
+      for: boil water
     tea urn, hot water urn, hot water dispenser, urn?
     toaster; brands: Dualit; for: toast
     toaster oven, mini oven, convection oven, countertop oven
@@ -114,7 +117,7 @@ export const COOKWARE: Topic = [
     stand mixer, Mixmaster; brands: KitchenAid, Kenwood; kinds: mixer
     hand mixer, electric whisk, electric beater; kinds: mixer
     juicer, juice extractor
-    air fryer; brands: Cosori, Actifry, Ninja?
+    air fryer; brands: Cosori, Actifry, Ninja?, Instant Vortex
     deep fryer, deep fat fryer, fryer, chip pan
     slow cooker, Crock-Pot
     multicooker, Instant Pot, cooker?; brands: Ninja Foodi; kinds: pressure cooker
@@ -124,7 +127,8 @@ export const COOKWARE: Topic = [
     sous vide, immersion circulator, sous vide cooker; brands: Anova
     bread maker, bread machine; kinds: baking
     waffle maker, waffle iron
-    sandwich maker, toastie maker, sandwich toaster, toastie machine, jaffle maker, jaffle iron; brands: Breville?
+    sandwich maker, toastie maker, sandwich toaster, toastie machine, jaffle maker, jaffle iron, toastie press,
+      toasted sandwich maker, grilled cheese maker; brands: Breville?
     panini press, sandwich press, panini maker; kinds: sandwich maker
     electric grill, contact grill, health grill; brands: George Foreman
     electric skillet, electric frypan, electric frying pan; kinds: frying pan
@@ -154,10 +158,11 @@ export const COOKWARE: Topic = [
     coffee equipment, coffee gear, barista tools
     coffee maker, coffee machine; brands: Mr Coffee, Moccamaster, De'Longhi; kinds: kitchen appliances,
       coffee equipment; for: make coffee
-    espresso machine, espresso maker; brands: Gaggia; kinds: coffee maker
+    espresso machine, espresso maker; brands: Gaggia, Barista Express, Bambino, De'Longhi?, Breville?, Sage?;
+      kinds: coffee maker
     pod coffee machine, capsule coffee machine, Nespresso machine; brands: Nespresso, Keurig, Tassimo, Dolce Gusto;
       kinds: coffee maker
-    French press, cafetière, coffee press, coffee plunger, plunger?; brands: Bodum; kinds: coffee maker
+    French press, cafetière, coffee press, coffee plunger; brands: Bodum; kinds: coffee maker
     moka pot, stovetop espresso maker; brands: Bialetti; kinds: coffee maker
     percolator, coffee percolator; kinds: coffee maker
     AeroPress; kinds: coffee maker

@@ -52,13 +52,13 @@ export const CRAFTS: Topic = [
     fuse beads, Hama beads, Perler beads; kinds: beads, toys
     loom bands; brands: Rainbow Loom; kinds: toys
     pipe cleaners, chenille stems
-    pom-poms
+    pom-poms, pompons
     googly eyes, wiggle eyes
     felt sheets, felt
     craft foam, foam sheets
     craft sticks, popsicle sticks, lolly sticks, paddle pop sticks
     modeling clay, modelling clay, clay, plasticine; brands: Fimo, Sculpey; for: sculpt
-    fabric, fabric scraps, fat quarters, material?, cloth?; kinds: sewing
+    fabric, fabric scraps, fat quarters, material?, cloth?, textiles; kinds: sewing
     needlework supplies, needlework, needlecraft
     knitting supplies, knitting; kinds: needlework
     yarn, knitting wool, ball of wool, wool?; kinds: knitting; for: crochet
@@ -77,7 +77,7 @@ export const CRAFTS: Topic = [
     category: 'stationery',
     kinds: 'sewing',
     entries: `
-    thread, sewing thread, sewing cotton, cotton reels; brands: Gütermann; for: mend, sew
+    thread, sewing thread, sewing cotton, cotton reels, cotton?; brands: Gütermann; for: mend, sew
     sewing needles, needles?; for: mend, sew
     thimble
     pincushion`,
@@ -86,7 +86,7 @@ export const CRAFTS: Topic = [
     category: 'stationery',
     kinds: 'gift wrapping',
     entries: `
-    wrapping paper, gift wrap, gift paper; for: wrap presents
+    wrapping paper, gift wrap, gift paper; for: wrap presents, wrap a present, wrap a gift
     gift bags, present bags
     gift boxes
     gift tags, gift labels

@@ -3,8 +3,24 @@ import type { Topic } from './topic';
 /** Interchangeable words that describe a thing, or say whose it is. */
 export const DESCRIBING_WORDS: Topic = [
   {
+    role: 'description',
     entries: `
     gray, grey
+    fancy, posh, formal
+    everyday, daily
+    university, uni, college
+    work, office?, business
+    house, home
+    family, household?
+    flexible, bendy
+    digital
+    natural
+    sensitive
+    organic
+    strong, heavy-duty, sturdy
+    soft
+    fresh
+    coarse, rough
     color, colour
     colored, coloured
     multicolored, multicoloured, colorful, colourful, rainbow
@@ -13,6 +29,11 @@ export const DESCRIBING_WORDS: Topic = [
     burgundy, maroon
     turquoise, teal, aqua
     navy, dark blue, navy blue
+    light blue, pale blue, sky blue, baby blue
+    light green, pale green
+    light gray, light grey, pale gray, pale grey
+    light pink, pale pink, baby pink
+    light brown, light beige
     gold, golden
     clear, transparent, see-through
     striped, stripy, stripey
@@ -62,6 +83,10 @@ export const DESCRIBING_WORDS: Topic = [
     water-resistant, waterproof?, rainproof, weatherproof
     non-slip, anti-slip, non-skid
     self-adhesive, sticky?, stick-on
+    clip-on
+    plug-in
+    iron-on
+    built-in, fitted?
     scented, fragranced, perfumed
     unscented, fragrance-free
     round, circular

@@ -5,19 +5,20 @@ export const ELECTRONICS: Topic = [
   {
     kinds: 'electronics',
     entries: `
-    phone, cell phone, mobile phone, smartphone, mobile, cellular phone, telephone, cell?;
-      brands: Samsung Galaxy, Google Pixel, Nokia, Motorola, OnePlus, Android, Samsung?; for: call
+    phone, cell phone, mobile phone, smartphone, mobile, cellular phone, telephone, cell?; brands: Samsung Galaxy,
+      Google Pixel, Nokia, Motorola, OnePlus, Android, Samsung?, Pixel, Galaxy?; for: call
     iPhone; kinds: phone
     landline, home phone, cordless phone, house phone, telephone?; kinds: phone
     pager, beeper, bleeper
     answering machine, answerphone
     walkie-talkies, two-way radios
-    tablet computer, tablet?; brands: Galaxy Tab, Kindle Fire, Fire tablet, Surface Pro
+    tablet computer, tablet?; brands: Galaxy Tab, Kindle Fire, Fire tablet, Surface Pro, Fire HD
     iPad, tablet?; kinds: tablet computer
     e-reader, ebook reader, Kindle; brands: Kobo, Paperwhite, Nook?; for: reading
     computer, PC, personal computer; brands: Dell, Lenovo, Asus, Acer, HP?, Mac?, Apple?
-    laptop, notebook computer, laptop computer, notebook?;
-      brands: MacBook, MacBook Air, MacBook Pro, ThinkPad, Chromebook; kinds: computer
+    laptop, notebook computer, laptop computer, notebook?; brands: MacBook, MacBook Air, MacBook Pro, ThinkPad,
+      Chromebook, Surface?, Dell XPS, Inspiron, IdeaPad, ZenBook, EliteBook, Dell?, Lenovo?, HP?, Asus?, Acer?;
+      kinds: computer
     desktop computer, desktop, desktop PC; brands: iMac, Mac mini; kinds: computer
     Raspberry Pi; kinds: computer
     typewriter
@@ -26,22 +27,25 @@ export const ELECTRONICS: Topic = [
       for: count steps
     item tracker, key finder, Bluetooth tracker; brands: AirTag, Tile?
     GPS, sat nav, satellite navigation; brands: TomTom, Navman, Garmin?; kinds: car supplies; for: directions
-    router, Wi-Fi router, broadband hub, modem?; brands: Netgear, TP-Link, Linksys, Eero; for: internet, Wi-Fi
+    dash cam, dashboard camera, car camera; brands: Nextbase; kinds: camera, car supplies
+    router, Wi-Fi router, broadband hub, modem?; brands: Netgear, TP-Link, Linksys, Eero, Orbi, BT hub, Nighthawk,
+      Telstra modem; for: internet, Wi-Fi
     modem; for: internet
     Wi-Fi extender, Wi-Fi booster, range extender, repeater; for: internet
     network switch, Ethernet switch
     TV, television, telly, television set, flat screen; brands: Bravia, Hisense, Vizio, TCL, Samsung?, LG?, Sony?
-    remote control, remote, TV remote, clicker, zapper, channel changer, controller?; for: change channel
+    remote control, remote, TV remote, clicker, zapper, channel changer, controller?, TV control, doofer, flicker?;
+      for: change channel
     streaming stick, media streamer, TV stick; brands: Roku, Chromecast, Fire Stick, Fire TV, Apple TV
     set-top box, cable box, digibox, DVR; brands: TiVo, Sky box, Freeview box
     TV antenna, TV aerial, antenna, aerial, rabbit ears
     TV mount, TV bracket
     DVD player
     Blu-ray player; kinds: DVD player
-    VCR, video recorder, VHS player, video player
+    VCR, video recorder, VHS player, video player, videocassette recorder
     projector, beamer; for: movie night
     projector screen
-    game console, console, gaming console; kinds: gaming gear
+    game console, console, gaming console, video game console; brands: Sega, SNES, N64, GameCube; kinds: gaming gear
     Xbox; kinds: game console
     PlayStation; brands: PS2, PS3; kinds: game console
     PS4, PlayStation 4; kinds: PlayStation
@@ -66,17 +70,19 @@ export const ELECTRONICS: Topic = [
   {
     kinds: 'charger',
     entries: `
-    phone charger, mobile charger, cell phone charger, iPhone charger; kinds: phone accessories
+    phone charger, mobile charger, cell phone charger, iPhone charger, charging cable?; kinds: phone accessories;
+      for: charge phone
     laptop charger, laptop power supply, MacBook charger, computer charger; kinds: computer accessories
     wall charger, USB charger, USB plug, charging brick, charging block, charger plug
     wireless charger, charging pad, charging mat; brands: MagSafe
     charging dock, charging station, charging stand
     power adapter, power adaptor, AC adapter, mains adapter, power supply, power brick, wall wart; kinds: adapter
-    power bank, portable charger, battery pack, external battery, battery bank; brands: Mophie; for: charge phone
-    charging cable, charging lead, charging cord, charger cable, charger lead, charger cord; kinds: cables`,
+    power bank, portable charger, battery pack, external battery, battery bank; brands: Mophie; for: charge phone,
+      phone is dead, dead phone
+    charging cable, charging lead, charging cord, charger cable, charger lead, charger cord; kinds: cables;
+      for: charge phone`,
   },
   {
-    category: 'storageBox',
     kinds: 'electronics',
     entries: `
     cables, cords, wires?, leads?`,
@@ -85,7 +91,11 @@ export const ELECTRONICS: Topic = [
     category: 'storageBox',
     kinds: 'cables',
     entries: `
-    spare cables, spare cords, old cords, old wires, spare wires, old cables
+    spare cables, spare cords, old cords, old wires, spare wires, old cables`,
+  },
+  {
+    kinds: 'cables',
+    entries: `
     USB cables, USB leads, USB cords
     USB-C cable, USB-C lead, USB-C cord, type C cable, USB-C; kinds: USB cables, charging cable
     micro USB cable, micro USB lead, micro USB; kinds: USB cables, charging cable
@@ -123,7 +133,8 @@ export const ELECTRONICS: Topic = [
     trackpad, touchpad
     monitor, computer screen, computer monitor, screen?, display?
     webcam, web camera; kinds: camera; for: video call
-    printer, inkjet; brands: Epson, LaserJet, DeskJet, Pixma, HP?, Brother?, Canon?; for: print
+    printer, inkjet; brands: Epson, LaserJet, DeskJet, Pixma, HP?, Brother?, Canon?, OfficeJet, EcoTank, Envy?;
+      for: print
     3D printer; brands: Prusa, Creality
     printer filament, filament, PLA
     scanner; for: scan
@@ -132,7 +143,7 @@ export const ELECTRONICS: Topic = [
     USB hub, USB splitter
     docking station, laptop dock, dock?
     laptop stand, laptop riser
-    card reader
+    card reader; brands: PINsentry
     graphics tablet, drawing tablet; brands: Wacom
     graphics card, video card, GPU; brands: GeForce, Radeon
     security key, hardware key; brands: YubiKey`,
@@ -140,7 +151,8 @@ export const ELECTRONICS: Topic = [
   {
     kinds: 'data storage',
     entries: `
-    hard drive, hard disk, external drive, HDD, backup drive, disk drive; brands: Seagate, Western Digital, LaCie
+    hard drive, hard disk, external drive, HDD, backup drive, disk drive, external hard drive, portable drive;
+      brands: Seagate, Western Digital, LaCie, WD My Passport, Toshiba?
     SSD, solid-state drive; kinds: hard drive
     USB stick, flash drive, thumb drive, memory stick, pen drive, USB drive, USB key, jump drive, USB?
     memory card, SD card, microSD card, microSD; kinds: camera gear`,
@@ -148,30 +160,35 @@ export const ELECTRONICS: Topic = [
   {
     kinds: 'audio equipment',
     entries: `
-    headphones, earphones?; brands: Sennheiser, Skullcandy, Beats?, Bose?; for: listen to music
-    earbuds, earphones, in-ear headphones, buds?; brands: AirPods, EarPods, Galaxy Buds; kinds: headphones
+    headphones, earphones?, cans?; brands: Sennheiser, Skullcandy, Beats?, Bose?, QuietComfort, XM4, XM5, QC35, QC45,
+      Sony?; for: listen to music
+    earbuds, earphones, in-ear headphones, buds?, earpieces, headphones?; brands: AirPods, EarPods, Galaxy Buds;
+      kinds: headphones
     headset; brands: Jabra; kinds: headphones; for: calls
     speaker, loudspeaker; brands: Sonos, JBL, Bose?; for: play music
-    Bluetooth speaker, portable speaker, wireless speaker; brands: UE Boom, SoundLink; kinds: speaker
+    Bluetooth speaker, portable speaker, wireless speaker; brands: UE Boom, SoundLink, JBL Flip, JBL Charge,
+      Wonderboom, Megaboom, JBL?; kinds: speaker
     smart speaker, voice assistant; brands: Alexa, Amazon Echo, Echo Dot, Google Home, HomePod; kinds: speaker
     soundbar; kinds: speaker
     subwoofer, woofer; kinds: speaker
     stereo, hi-fi, sound system, stereo system, music centre; for: play music
     amplifier, amp, AV receiver
-    radio, transistor radio, DAB radio, wireless?
+    radio, transistor radio, DAB radio, wireless?, DAB; brands: Roberts?
     boombox, ghetto blaster; kinds: stereo
-    record player, turntable, gramophone, phonograph; brands: Victrola, Crosley; for: play vinyl
+    record player, turntable, gramophone, phonograph, record deck, decks?; brands: Victrola, Crosley, Audio-Technica,
+      Technics, Rega, Pro-Ject?; for: play vinyl
     CD player, Discman
     cassette player, tape player, tape deck, tape recorder, Walkman
     MP3 player, music player, iPod
     voice recorder, dictaphone
-    microphone, mic; brands: Shure; for: recording
+    microphone, mic, mike?; brands: Shure, Rode?, Blue Yeti; for: recording
     karaoke machine; kinds: party supplies`,
   },
   {
     kinds: 'camera gear',
     entries: `
-    camera; brands: Canon, Nikon, Fujifilm, Olympus, Leica, Lumix, Pentax; for: take photos, take pictures
+    camera; brands: Canon, Nikon, Fujifilm, Olympus, Leica, Lumix, Pentax, EOS?, PowerShot, Coolpix, Cybershot,
+      Sony Alpha; for: take photos, take pictures
     digital camera, digicam, point-and-shoot; kinds: camera
     DSLR, SLR; kinds: camera
     instant camera, Polaroid camera; brands: Instax, Polaroid?; kinds: camera

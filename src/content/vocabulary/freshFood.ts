@@ -78,7 +78,7 @@ export const FRESH_FOOD: Topic = [
     ribeye, Scotch fillet; kinds: steak
     brisket; kinds: beef
     ground meat, mince, minced meat
-    ground beef, minced beef, beef mince, hamburger meat, mince?; kinds: beef, ground meat
+    ground beef, minced beef, beef mince, hamburger meat, mince?, hamburger?; kinds: beef, ground meat
     corned beef, salt beef; kinds: beef
     burgers, hamburgers, beefburgers, patties
     meatballs
@@ -92,7 +92,7 @@ export const FRESH_FOOD: Topic = [
     bacon, rashers; kinds: pork
     pancetta, lardons; kinds: bacon
     sausages, bangers, snags, chipolatas
-    hot dogs, frankfurters, wieners; kinds: sausages
+    hot dogs, frankfurters, wieners, franks, weenies; kinds: sausages
     black pudding, blood sausage
     deli meat, cold cuts, lunch meat, luncheon meat, charcuterie
     salami; kinds: deli meat
@@ -121,7 +121,7 @@ export const FRESH_FOOD: Topic = [
     salmon; kinds: fish
     smoked salmon, lox; kinds: salmon
     tuna, tuna fish; brands: John West, StarKist; kinds: fish
-    cod; kinds: fish
+    cod, codfish; kinds: fish
     haddock; kinds: fish
     trout; kinds: fish
     sea bass; kinds: fish
@@ -137,7 +137,7 @@ export const FRESH_FOOD: Topic = [
     shrimp, prawns; kinds: shellfish
     crab, crabmeat; kinds: shellfish
     lobster; kinds: shellfish
-    crayfish, crawfish; kinds: shellfish
+    crayfish, crawfish, crawdads; kinds: shellfish
     mussels; kinds: shellfish
     clams; kinds: shellfish
     oysters; kinds: shellfish
@@ -155,7 +155,7 @@ export const FRESH_FOOD: Topic = [
     brioche; kinds: bread
     focaccia; kinds: bread
     flatbread; kinds: bread
-    chapati, roti; kinds: flatbread
+    chapati, roti, chapatti; kinds: flatbread
     bread rolls, buns, baps, dinner rolls, rolls?; kinds: bread
     bagels; kinds: bread
     pita, pitta, pita bread, pitta bread; kinds: bread
@@ -167,15 +167,15 @@ export const FRESH_FOOD: Topic = [
     muffins
     scones
     donuts, doughnuts; brands: Krispy Kreme
-    pancakes, hotcakes, crepes, pikelets, flapjacks?
+    pancakes, hotcakes, crepes, pikelets, flapjacks?, griddlecakes
     waffles; brands: Eggo
-    cake, gateau; brands: Mr Kipling; kinds: dessert
+    cake, gateau, sponge cake; brands: Mr Kipling; kinds: dessert
     cupcakes, fairy cakes; kinds: cake
     fruitcake; kinds: cake
     cheesecake; kinds: cake
     panettone; kinds: cake
     stollen; kinds: cake
-    brownies, brownie; kinds: cake
+    brownies; kinds: cake
     gingerbread
     pie
     tart, flan`,
@@ -209,8 +209,8 @@ export const FRESH_FOOD: Topic = [
     kinds: 'frozen food',
     entries: `
     ice cream, gelato; brands: Ben & Jerry's, Häagen-Dazs, Breyers, Cornetto, Magnum?; kinds: dessert
-    sorbet, sherbet; kinds: dessert
-    popsicles, ice lollies, ice pops, icy poles, ice blocks?; kinds: dessert
+    sorbet, sherbet, sherbert; kinds: dessert
+    popsicles, ice lollies, ice pops, icy poles, ice blocks?, lollipops?, lollies?; kinds: dessert
     ice cubes, ice?
     French fries, fries, oven chips, frozen chips, chips?; brands: McCain, Ore-Ida
     hash browns

@@ -13,16 +13,16 @@ export const FURNISHINGS: Topic = [
     bolster, body pillow; kinds: pillows
     pillowcases, pillow slips, pillow covers, pillow shams, shams
     pillow protector
-    duvet, comforter, quilt, doona, eiderdown, continental quilt, duvet insert; brands: Silentnight, Slumberdown
+    duvet, comforter, quilt, doona, eiderdown, continental quilt, duvet insert, tog?; brands: Silentnight, Slumberdown
     duvet cover, quilt cover, doona cover, comforter cover, duvet set
-    bedspread, coverlet, counterpane, bedcover
-    blanket; for: keep warm
+    bedspread, coverlet, counterpane, bedcover, bed covering
+    blanket, covers?; brands: Pendleton; for: keep warm
     throw blanket, throw, afghan, lap blanket, knee rug; kinds: blanket
     weighted blanket, gravity blanket; kinds: blanket
     mattress protector, mattress cover, waterproof sheet
     mattress topper, mattress pad, underblanket
-    air mattress, air bed, blow-up bed, inflatable mattress, blow-up mattress, inflatable bed, lilo?; brands: AeroBed;
-      kinds: camping gear; for: guests, sleepover
+    air mattress, air bed, blow-up bed, inflatable mattress, blow-up mattress, inflatable bed, lilo?; brands: AeroBed,
+      Intex?; kinds: camping gear; for: guests, sleepover
     bed skirt, valance, dust ruffle`,
   },
   {
@@ -47,7 +47,7 @@ export const FURNISHINGS: Topic = [
     toilet brush, loo brush, toilet bowl brush, lavatory brush; kinds: cleaning supplies
     toilet seat, loo seat, lavatory seat
     toilet roll holder, toilet paper holder, loo roll holder
-    hand soap, hand wash, liquid soap; brands: Carex, Softsoap; kinds: toiletries
+    hand soap, hand wash, liquid soap; brands: Carex, Softsoap, Dial?, Baylis & Harding; kinds: toiletries
     soap dish, soap holder
     soap dispenser, soap pump
     toothbrush holder, tooth mug
@@ -61,20 +61,20 @@ export const FURNISHINGS: Topic = [
     shower seat, shower chair, shower stool
     hair catcher, drain strainer, drain cover
     grab bar, grab rail
-    bathroom scale, weighing scales?, body scale, weight scale, scales?; for: weigh myself`,
+    bathroom scale, weighing scales?, body scale, weight scale, scales?; brands: Withings, Renpho; for: weigh myself`,
   },
   {
     category: 'household',
     kinds: 'home decor',
     entries: `
     candles, wax candles; for: power cut, power outage, blackout
-    scented candles, jar candles; brands: Yankee Candle, WoodWick, Diptyque; kinds: candles
+    scented candles, jar candles; brands: Yankee Candle, WoodWick, Diptyque, Glasshouse?, Ecoya; kinds: candles
     tea lights, votives, tea light candles, votive candles; kinds: candles
     taper candles, dinner candles, tapers; kinds: candles
     pillar candles, church candles; kinds: candles
     flameless candles, LED candles, battery candles; kinds: candles
     candle holder, candlesticks, tea light holder
-    candelabra; kinds: candle holder
+    candelabra, candelabrum; kinds: candle holder
     candle snuffer, snuffer
     home fragrance, room fragrance; for: smell
     incense, incense sticks, joss sticks; kinds: home fragrance
@@ -96,7 +96,8 @@ export const FURNISHINGS: Topic = [
     barometer, weather station, weatherglass
     mirror, looking glass
     full-length mirror, floor mirror, cheval glass; kinds: mirror
-    figurines, statuettes, knick-knacks, trinkets, tchotchkes, bric-a-brac, ornaments?; brands: Lladró, Hummel
+    figurines, statuettes, knick-knacks, trinkets, tchotchkes, bric-a-brac, ornaments?, nicknacks; brands: Lladró,
+      Hummel
     sculpture, statue
     incense holder, incense burner, censer; kinds: home fragrance
     hourglass, sandglass, sand timer

@@ -12,7 +12,7 @@ export const FURNITURE: Topic = [
     chaise longue, chaise lounge, chaise, daybed; kinds: sofa
     chair, seat, seating
     armchair, easy chair, lounge chair, wing chair, accent chair; brands: Poäng; kinds: chair
-    recliner, reclining chair; brands: La-Z-Boy; kinds: armchair
+    recliner, reclining chair, lounger?; brands: La-Z-Boy; kinds: armchair
     rocking chair, rocker, nursing chair; kinds: chair
     dining chairs, kitchen chairs; kinds: chair
     office chair, desk chair, swivel chair, computer chair, task chair; brands: Herman Miller, Aeron; kinds: chair
@@ -27,7 +27,7 @@ export const FURNITURE: Topic = [
     side table, end table, occasional table, lamp table, accent table; kinds: table
     console table, hall table, entry table; kinds: table
     folding table, trestle table, card table, fold-up table; kinds: table
-    nightstand, bedside table, night table, bedside cabinet; kinds: table
+    nightstand, bedside table, night table, bedside cabinet, bedside drawers, bedside locker, bedside; kinds: table
     dressing table, vanity table, vanity, makeup table; kinds: table
     desk, writing desk, computer desk, writing table, escritoire, workstation, bureau?
     standing desk, sit-stand desk; kinds: desk
@@ -39,22 +39,26 @@ export const FURNITURE: Topic = [
     headboard, bedhead
     mattress; brands: Tempur, Sealy, Serta, Casper?
     box spring, bed base
-    wardrobe, armoire, closet, clothes cupboard; brands: Pax?
+    wardrobe, armoire, closet, clothes cupboard, cupboard?, robe?, built-in wardrobe; brands: Pax?
+    coat closet, coat cupboard, hall closet, hall cupboard; kinds: cabinet
+    broom closet, broom cupboard, utility closet, utility cupboard, cleaning cupboard; kinds: cabinet
+    linen closet, airing cupboard, linen cupboard, linen press, hot press; kinds: cabinet
     chest of drawers, dresser, drawers?, bureau, tallboy, highboy, chiffonier; brands: Malm
     bookcase, bookshelf; brands: Billy?
     shelving unit, shelf unit, racking, shelves?, shelving?; brands: Kallax
-    cabinet, cupboard
+    cabinet, cupboard, closet?, press?
     sideboard, buffet, credenza
-    china cabinet, display cabinet, hutch?, Welsh dresser, curio cabinet, display case; kinds: cabinet
+    china cabinet, display cabinet, hutch?, Welsh dresser, curio cabinet, display case, showcase, vitrine;
+      kinds: cabinet
     filing cabinet, file cabinet; kinds: cabinet
     medicine cabinet, bathroom cabinet, medicine chest, medicine cupboard; kinds: cabinet
     drinks cabinet, liquor cabinet, cocktail cabinet; kinds: cabinet
     TV stand, TV unit, entertainment center, entertainment centre, entertainment unit, media console, TV cabinet
     blanket box, hope chest, blanket chest, storage chest, footlocker, glory box, trunk?, chest?
-    coat rack, coat stand, hat stand, hall tree, hat rack
+    coat rack, coat stand, hat stand, hall tree, hat rack, clothes tree
     umbrella stand
     bar cart, drinks trolley, tea trolley, serving cart, tea cart
-    room divider, folding screen, privacy screen`,
+    room divider, folding screen, privacy screen, partition`,
   },
   {
     entries: `
@@ -71,12 +75,12 @@ export const FURNITURE: Topic = [
     hot tub, jacuzzi, spa?; brands: Lay-Z-Spa; kinds: outdoor living
     countertop, worktop, benchtop, kitchen counter, work surface
     fireplace, hearth
-    mantelpiece, mantel, mantelshelf, chimneypiece
+    mantelpiece, mantel, mantelshelf, chimneypiece, mantle, mantlepiece
     fireguard, fire screen, fireplace screen
     fireplace tools, fire irons, fire poker, companion set, poker?
     wood stove, wood burner, log burner, wood-burning stove
     mailbox, letterbox, postbox
-    banister, bannister, handrail, railing
+    banister, bannister, handrail, railing, balustrade
     gutters, guttering, eavestroughs
     downspout, drainpipe, downpipe
     window screen, fly screen, insect screen
@@ -87,11 +91,13 @@ export const FURNITURE: Topic = [
     entries: `
     refrigerator, fridge, icebox, fridge freezer; brands: Frigidaire, Kelvinator
     mini fridge, bar fridge, beer fridge, drinks fridge; kinds: refrigerator
+    camping fridge, car fridge, portable fridge, camp fridge; brands: Engel, Waeco, Dometic; kinds: refrigerator,
+      camping gear
     freezer, deep freeze, chest freezer, deep freezer
-    stove, cooker?, range?, kitchen range, range cooker, gas cooker, electric cooker, cookstove;
-      brands: Aga, Rangemaster
+    stove, cooker?, range?, kitchen range, range cooker, gas cooker, electric cooker, cookstove, oven?; brands: Aga,
+      Rangemaster
     oven, wall oven
-    cooktop, hob, stovetop
+    cooktop, hob, stovetop, stove?
     range hood, cooker hood, extractor hood, extractor fan, exhaust fan
     dishwasher, dishwashing machine
     garbage disposal, garbage disposal unit, waste disposal unit, garburator; brands: InSinkErator
@@ -104,7 +110,7 @@ export const FURNITURE: Topic = [
     kinds: 'appliances',
     entries: `
     air purifier, air cleaner; brands: Levoit, Blueair, Coway; for: pollen, smoke, dust
-    humidifier, vaporizer, vaporiser; for: dry air
+    humidifier, vaporizer, vaporiser; brands: Vicks?; for: dry air
     dehumidifier; brands: Meaco; for: damp, condensation, mold, mould
     air filter, furnace filter, HVAC filter, AC filter, HEPA filter; brands: Filtrete`,
   },

@@ -17,12 +17,14 @@ export const GARDEN: Topic = [
     post hole digger, earth auger
     weeder, weed puller; for: weeding
     dibber, dibble, bulb planter
-    pruning shears, secateurs, pruners, garden clippers, garden scissors, clippers?; brands: Felco; for: prune, roses
+    pruning shears, secateurs, pruners, garden clippers, garden scissors, clippers?, snips?, hand pruners,
+      garden shears?; brands: Felco; for: prune, roses
     loppers, branch cutters, tree pruner; for: prune
     garden shears, hedge shears, hedge clippers, grass shears, shears?
     pruning saw, bow saw; kinds: saw; for: branches
     hedge trimmer, hedge cutter, hedger; kinds: power tools
-    lawn mower, mower, grass cutter; brands: Flymo, Victa, Toro, Mountfield, Qualcast; for: cut grass, mow
+    lawn mower, mower, grass cutter; brands: Flymo, Victa, Toro, Mountfield, Qualcast, Honda?, Hayter, Masport,
+      John Deere, Cub Cadet, Rotak; for: cut grass, mow
     riding mower, ride-on mower, lawn tractor; kinds: lawn mower
     string trimmer, strimmer, weed trimmer, weed whacker, weed wacker, weed eater, whipper snipper, line trimmer,
       grass trimmer, brush cutter; kinds: power tools
@@ -48,11 +50,12 @@ export const GARDEN: Topic = [
     window box, flower box, planter box; kinds: plant pot
     hanging basket; kinds: plant pot
     seed trays, propagator, seedling trays
-    potting soil, potting mix, potting compost, compost, soil, topsoil
-    fertilizer, fertiliser, plant food, plant feed, lawn feed, manure; brands: Miracle-Gro, Baby Bio, Osmocote, Seasol,
-      Tomorite
+    potting soil, potting mix, potting compost, compost, soil, topsoil, dirt; brands: John Innes, Levington, Westland
+    fertilizer, fertiliser, plant food, plant feed, lawn feed, manure; brands: Miracle-Gro, Baby Bio, Osmocote,
+      Seasol, Tomorite, Scotts?, Growmore, Dynamic Lifter, Thrive?, Charlie Carp
     mulch, bark chips, wood chips
-    weed killer, herbicide, weed spray, glyphosate; brands: Roundup, Weedol; kinds: pest control
+    weed killer, herbicide, weed spray, glyphosate; brands: Roundup, Weedol; kinds: pest control; for: weeds,
+      kill weeds
     garden stakes, plant stakes, bamboo canes, garden canes, plant supports
     plant ties, garden wire
     trellis, lattice
@@ -88,12 +91,14 @@ export const GARDEN: Topic = [
     birdbath; kinds: outdoor living
     garden gnome, gnome, garden ornament, lawn ornament; kinds: outdoor living
     barbecue, BBQ, grill, barbeque, barbie?, gas grill, charcoal grill, barbecue grill, BBQ grill, braai;
-      brands: Weber, Char-Broil, Big Green Egg; kinds: outdoor living; for: cookout, grilling
+      brands: Weber, Char-Broil, Big Green Egg, Blackstone, Char-Griller, BeefEater?, Ziggy?, Weber kettle, Weber Q;
+      kinds: outdoor living; for: cookout, grilling
     smoker, meat smoker, pellet grill; brands: Traeger; kinds: barbecue
     barbecue cover, BBQ cover, grill cover; kinds: outdoor living
     grill brush, barbecue brush, BBQ brush; kinds: outdoor living
     charcoal, briquettes, lumpwood, coal?; brands: Kingsford, Heat Beads; kinds: outdoor living; for: barbecue, BBQ
-    propane tank, gas bottle, gas cylinder, propane, LPG, patio gas; brands: Calor; kinds: outdoor living; for: barbecue
+    propane tank, gas bottle, gas cylinder, propane, LPG, patio gas; brands: Calor, Swap'n'Go, Blue Rhino;
+      kinds: outdoor living; for: barbecue, BBQ gas
     firelighters, fire starters; kinds: outdoor living; for: barbecue, light fire
     lighter fluid, lighter fuel; kinds: outdoor living
     kerosene, paraffin, lamp oil, kero; kinds: outdoor living`,

@@ -6,8 +6,8 @@ export const HAIR_AND_TOILETRIES: Topic = [
     category: 'cosmetics',
     kinds: 'hair care',
     entries: `
-    shampoo; brands: Head & Shoulders, Head and Shoulders, Pantene, Herbal Essences, TRESemmé, Elvive, John Frieda,
-      Redken, Kérastase, OGX; kinds: toiletries; for: wash hair
+    shampoo; brands: Head & Shoulders, Pantene, Herbal Essences, TRESemmé, Elvive, John Frieda, Redken, Kérastase,
+      OGX, Suave, Aussie?, Sunsilk, Alberto Balsam, Fructis, Pureology, Aveda; kinds: toiletries; for: wash hair
     dandruff shampoo, anti-dandruff shampoo; brands: Nizoral, Selsun; kinds: shampoo; for: dandruff, itchy scalp
     purple shampoo, silver shampoo, toning shampoo; kinds: shampoo
     shampoo bar, solid shampoo; kinds: shampoo
@@ -22,7 +22,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     hairspray, hair lacquer; brands: Elnett, Aqua Net; kinds: styling products
     hair gel, styling gel, gel?; kinds: styling products
     hair wax, pomade, hair clay, hair putty, hair paste; brands: Brylcreem, American Crew; kinds: styling products
-    hair mousse, styling mousse, mousse, hair mousses; kinds: styling products
+    hair mousse, styling mousse, mousse; kinds: styling products
     styling cream, curl cream, hair cream; brands: Cantu; kinds: styling products
     sea salt spray, texturizing spray, texturising spray; kinds: styling products
     heat protectant, heat protection spray, heat protector; kinds: styling products
@@ -45,7 +45,8 @@ export const HAIR_AND_TOILETRIES: Topic = [
     category: 'cosmetics',
     kinds: 'hair appliances',
     entries: `
-    hair dryer, blow dryer, hair drier, blow drier, dryer?; brands: Dyson Supersonic, Parlux; for: dry hair
+    hair dryer, blow dryer, hair drier, blow drier, dryer?; brands: Dyson Supersonic, Parlux, Supersonic;
+      for: dry hair
     hair diffuser, diffuser?
     hair straightener, straightener, flat iron, straightening iron, hair iron; brands: GHD, Cloud Nine;
       for: straighten hair
@@ -53,7 +54,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     hot air brush, hot brush, hair styler, blow dry brush, air styler; brands: Dyson Airwrap, Airwrap, Shark FlexStyle
     hair crimper, hair waver, crimpers?
     hot rollers, heated rollers; kinds: hair rollers
-    hair clippers, clippers, hair trimmer; brands: Wahl; for: haircut, cut hair`,
+    hair clippers, clippers, hair trimmer, buzzer?; brands: Wahl, Andis; for: haircut, cut hair`,
   },
   {
     category: 'cosmetics',
@@ -62,7 +63,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     hair accessories
     hair rollers, curlers, Velcro rollers, rollers?; for: curl hair
     hair extensions, clip-in extensions
-    wig, hairpiece, toupee
+    wig, hairpiece, toupee, false hair
     shower cap, bath cap
     hair bonnet, sleep cap, satin bonnet, silk bonnet
     hair towel, hair turban`,
@@ -71,12 +72,13 @@ export const HAIR_AND_TOILETRIES: Topic = [
     category: 'cosmetics',
     kinds: 'hair accessories',
     entries: `
-    hair ties, hair bands, hair elastics, hair bobbles, bobbles, ponytail holders, hair rubber bands; for: ponytail
+    hair ties, hair bands, hair elastics, hair bobbles, bobbles, ponytail holders, hair rubber bands, hair lackies;
+      for: ponytail
     scrunchies, scrunchy; kinds: hair ties
     hair clips
     barrettes, hair slides, hair clasps; kinds: hair clips
     claw clips, hair claws, jaw clips; kinds: hair clips
-    bobby pins, hairpins, hair grips, kirby grips
+    bobby pins, hairpins, hair grips, kirby grips, hair clips?
     headband, Alice band, hair band?
     hair ribbon, hair bow
     hairnet
@@ -88,13 +90,14 @@ export const HAIR_AND_TOILETRIES: Topic = [
     entries: `
     shaving supplies, shaving, shaving kit
     hair removal, depilation
-    beard care, beard kit, beard grooming
-    dental care, oral care, oral hygiene, dental hygiene; brands: Oral-B; for: teeth
+    beard care, beard kit, beard grooming, beard
+    dental care, oral care, oral hygiene, dental hygiene, dental, dental supplies, teeth things; brands: Oral-B;
+      for: teeth
     period products, sanitary products, feminine hygiene products, feminine products, menstrual products; for: period,
       menstruation, time of the month
-    bath products, bath and body; brands: Bath & Body Works, Body Shop, Molton Brown, Lush?
+    bath products, bath and body, body; brands: Bath & Body Works, Body Shop, Molton Brown, Lush?
     deodorant, antiperspirant, deo, roll-on; brands: Rexona, Mitchum, Right Guard, Old Spice, Lynx, Speed Stick,
-      Dove?, Sure?, Degree?, Secret?, Axe?; for: sweat, body odor, body odour
+      Dove?, Sure?, Degree?, Secret?, Axe?, Native?, Sanex?, Nivea?, Dry Idea; for: sweat, body odor, body odour
     talcum powder, talc, body powder, dusting powder
     baby powder; kinds: talcum powder, baby gear
     baby oil; kinds: baby gear
@@ -117,10 +120,11 @@ export const HAIR_AND_TOILETRIES: Topic = [
     category: 'cosmetics',
     kinds: 'shaving',
     entries: `
-    razor; brands: Gillette, Schick, Wilkinson Sword, Venus?, Harry's?, Bic?; kinds: hair removal; for: shave
+    razor, shaver?; brands: Gillette, Schick, Wilkinson Sword, Venus?, Harry's?, Bic?, Mach3, Fusion?;
+      kinds: hair removal; for: shave
     safety razor, double edge razor; kinds: razor
     straight razor, cut-throat razor; kinds: razor
-    electric shaver, shaver, electric razor; brands: Philishave, Norelco, OneBlade, Braun?; kinds: razor
+    electric shaver, shaver, electric razor; brands: Philishave, Norelco, OneBlade, Braun?, Remington?; kinds: razor
     razor blades, razor cartridges, razor heads, shaving blades, blades?
     shaving cream, shaving foam, shaving gel, shave gel, shave cream, shaving soap; brands: Barbasol
     shaving brush
@@ -147,7 +151,8 @@ export const HAIR_AND_TOILETRIES: Topic = [
     toothbrush; for: brush teeth
     electric toothbrush, sonic toothbrush, power toothbrush; brands: Sonicare, Oral-B?; kinds: toothbrush
     toothbrush heads, brush heads
-    toothpaste, dentifrice; brands: Colgate, Sensodyne, Aquafresh, Macleans, Crest?; for: brush teeth
+    toothpaste, dentifrice; brands: Colgate, Sensodyne, Aquafresh, Macleans, Crest?, Arm & Hammer?, Oral-B?;
+      for: brush teeth
     dental floss, floss, dental tape
     floss picks, flossers, dental picks; kinds: dental floss
     water flosser, oral irrigator, Waterpik
@@ -168,7 +173,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     entries: `
     tampons; brands: Tampax, Lil-Lets
     sanitary pads, sanitary towels, sanitary napkins, period pads, maxi pads, menstrual pads, pads?; brands: Kotex,
-      Bodyform, Stayfree, Always?, Libra?
+      Bodyform, Stayfree, Always?, Libra?, Always Ultra, Always Infinity
     panty liners, pantiliners; brands: Carefree?
     menstrual cup, period cup; brands: Mooncup, DivaCup
     period underwear, period pants, period panties; brands: Thinx, Modibodi`,
@@ -177,7 +182,8 @@ export const HAIR_AND_TOILETRIES: Topic = [
     category: 'cosmetics',
     kinds: 'bath products',
     entries: `
-    soap, bar soap, soap bar, toilet soap; brands: Imperial Leather, Irish Spring, Dr Bronner's, Dove?
+    soap, bar soap, soap bar, toilet soap; brands: Imperial Leather, Irish Spring, Dr Bronner's, Dove?, Pears?,
+      Ivory?, Dial?, Palmolive?
     body wash, shower gel, shower cream, bath gel; brands: Radox, Sanex, Original Source, Dove?
     bubble bath, bath foam, bath soak; brands: Matey, Mr Bubble
     bath bombs, bath fizzers; brands: Lush?

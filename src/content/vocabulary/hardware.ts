@@ -22,7 +22,7 @@ export const HARDWARE: Topic = [
     picture hooks, picture hangers, picture hanging kit; kinds: hooks; for: hang picture
     picture wire; for: hang picture
     Command strips, picture hanging strips, adhesive strips, mounting strips; for: hang picture
-    Command hooks, adhesive hooks, sticky hooks; kinds: hooks
+    Command hooks, adhesive hooks, sticky hooks; kinds: hooks; for: hang picture
     hinges
     brackets, shelf brackets, angle brackets, corner braces
     doorknobs, door handles
@@ -53,22 +53,25 @@ export const HARDWARE: Topic = [
     category: 'household',
     kinds: 'DIY',
     entries: `
-    duct tape, gaffer tape, duck tape, gaffa tape, cloth tape; brands: Gorilla tape; for: repair, patch
-    electrical tape, insulation tape, insulating tape, electrician's tape; kinds: electrical supplies
-    masking tape, painter's tape, decorator's tape, blue tape; brands: FrogTape, ScotchBlue; kinds: decorating
-    plumber's tape, Teflon tape, PTFE tape, thread seal tape; kinds: plumbing; for: leak
-    super glue, crazy glue, instant glue, cyanoacrylate; brands: Loctite, Krazy Glue, Gorilla glue; kinds: glue;
-      for: repair, fix, broken
+    duct tape, gaffer tape, duck tape, gaffa tape, cloth tape; brands: Gorilla tape, Gorilla?; kinds: tape;
+      for: repair, patch
+    electrical tape, insulation tape, insulating tape, electrician's tape; kinds: electrical supplies, tape
+    masking tape, painter's tape, decorator's tape, blue tape; brands: FrogTape, ScotchBlue; kinds: decorating, tape
+    plumber's tape, Teflon tape, PTFE tape, thread seal tape; kinds: plumbing, tape; for: leak
+    super glue, crazy glue, instant glue, cyanoacrylate; brands: Loctite, Krazy Glue, Gorilla glue, Tarzan's Grip,
+      Supa Glue; kinds: glue; for: repair, fix, broken
     wood glue, carpenter's glue, wood adhesive; brands: Titebond, Aquadhere; kinds: glue
     epoxy, epoxy glue; brands: Araldite, J-B Weld; kinds: glue
     construction adhesive, grab adhesive; brands: No More Nails, Liquid Nails, Gripfill; kinds: glue
     contact cement, contact adhesive; brands: Evo-Stik; kinds: glue
-    sealant, caulk, silicone sealant, caulking, mastic, sealer?; brands: Sikaflex, Selleys, UniBond; for: gaps, leak
-    spackle, wall filler, Polyfilla, spackling paste, joint compound, filler?; brands: Spakfilla; for: holes, cracks
+    sealant, caulk, silicone sealant, caulking, mastic, sealer?, silicone?; brands: Sikaflex, Selleys, UniBond,
+      No More Gaps, DAP?; for: gaps, leak
+    spackle, wall filler, Polyfilla, spackling paste, joint compound, filler?; brands: Spakfilla; for: holes, cracks,
+      patch hole, hole in the wall, fill cracks
     wood filler, wood putty
     putty, glazing compound
-    lubricant, lubricating oil, penetrating oil, machine oil, oil?; brands: WD-40, 3-in-One oil, RP7;
-      for: squeak, squeaky door, stuck, rust
+    lubricant, lubricating oil, penetrating oil, machine oil, oil?; brands: WD-40, 3-in-One oil, RP7, 3-in-One, GT85,
+      Inox; for: squeak, squeaky door, stuck, rust, squeaky hinge, squeaky, creaky
     grease, lithium grease; kinds: lubricant
     expanding foam, spray foam; brands: Great Stuff; for: gaps
     rust remover, rust converter; brands: Evapo-Rust
@@ -97,16 +100,17 @@ export const HARDWARE: Topic = [
     category: 'household',
     kinds: 'decorating supplies',
     entries: `
-    house paint, paint?, paint can, paint tin, leftover paint, touch-up paint; brands: Dulux, Farrow & Ball,
-      Farrow and Ball, Behr, Sherwin-Williams, Benjamin Moore, Valspar, Taubmans
-    wall paint, emulsion, emulsion paint, latex paint, ceiling paint, interior paint; kinds: house paint
+    house paint, paint?, paint can, paint tin, leftover paint, touch-up paint; brands: Dulux, Farrow & Ball, Behr,
+      Sherwin-Williams, Benjamin Moore, Valspar, Taubmans
+    wall paint, emulsion, emulsion paint, latex paint, ceiling paint, interior paint, matt emulsion;
+      kinds: house paint
     gloss paint, enamel paint, trim paint; brands: Hammerite; kinds: house paint
     spray paint, aerosol paint, rattle can; brands: Rust-Oleum, Krylon
     paint primer, wall primer, undercoat, primer?; brands: Kilz, Zinsser
     varnish, lacquer, polyurethane, shellac?; brands: Ronseal, Varathane
     wood stain, deck stain, fence paint, wood dye; brands: Minwax, Cuprinol
     wood oil, Danish oil, teak oil, linseed oil, decking oil; brands: Osmo
-    paint thinner, white spirit, mineral spirits, turpentine, turps, thinners; for: clean brushes
+    paint thinner, white spirit, mineral spirits, turpentine, turps, thinners, paint solvent; for: clean brushes
     methylated spirits, denatured alcohol, meths, metho
     paint stripper, paint remover; brands: Nitromors, Citristrip
     paint roller, roller sleeves, roller?
@@ -124,9 +128,10 @@ export const HARDWARE: Topic = [
     category: 'household',
     kinds: 'plumbing supplies',
     entries: `
-    plunger, toilet plunger, sink plunger, plumber's helper; for: blocked toilet, blocked sink, clog, unblock, unclog
+    plunger, toilet plunger, sink plunger, plumber's helper; for: blocked toilet, blocked sink, clog, unblock, unclog,
+      clogged toilet, blocked drain
     drain snake, plumber's snake, drain auger, drain rods; for: blocked drain, clog, unblock
-    faucet, tap, spigot, mixer tap; brands: Moen, Grohe; kinds: fixtures
+    faucet, tap, spigot, mixer tap, water faucet; brands: Moen, Grohe; kinds: fixtures
     O-rings, gaskets, tap washers, faucet washers, rubber seals; for: drip, leak
     hose clamps, jubilee clips, hose clips
     pipes, tubing, pipe fittings

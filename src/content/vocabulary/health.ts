@@ -8,7 +8,7 @@ export const HEALTH: Topic = [
     entries: `
     first aid kit, first aid box, medical kit, med kit, first aid bag; kinds: emergency supplies; for: injury, cut, burn
     Band-Aids, plasters, adhesive bandages, sticking plasters, bandages?; brands: Elastoplast, Nexcare, Curad;
-      for: cut, graze, scrape, blister, bleeding
+      for: cut, graze, scrape, blister, bleeding, boo-boo, skinned knee, wound
     blister plasters, blister pads, blister bandages; brands: Compeed; kinds: plasters
     bandages, roller bandages; for: wound, cut, bleeding, injury
     elastic bandage, crepe bandage, compression bandage, Ace bandage; brands: Tubigrip; kinds: bandages; for: sprain
@@ -33,7 +33,8 @@ export const HEALTH: Topic = [
     ice pack, cold pack, cold compress, gel pack; for: swelling, bruise, sprain, bump
     heating pad, heat pack, heat pad, wheat bag, heat wrap; brands: ThermaCare; for: cramps, back pain
     hot water bottle, hottie, hot water bag; for: cramps, keep warm
-    thermometer, digital thermometer, ear thermometer, clinical thermometer; for: fever, temperature
+    thermometer, digital thermometer, ear thermometer, clinical thermometer; brands: ThermoScan; for: fever,
+      temperature
     blood pressure monitor, blood pressure cuff, BP monitor, sphygmomanometer, blood pressure machine; brands: Omron
     pulse oximeter, oximeter, oxygen monitor
     glucose meter, glucometer, blood sugar monitor; brands: Accu-Chek, Dexcom; for: diabetes
@@ -48,7 +49,8 @@ export const HEALTH: Topic = [
     pill cutter, pill splitter
     bedpan
     stethoscope
-    Covid tests, lateral flow tests, rapid antigen tests, RAT tests, LFT, rapid tests; brands: BinaxNOW, Flowflex
+    Covid tests, lateral flow tests, rapid antigen tests, RAT tests, LFT, rapid tests, RATs; brands: BinaxNOW,
+      Flowflex
     pregnancy test; brands: Clearblue, First Response
     disposable face masks, surgical masks, medical masks, Covid masks, face coverings, face masks?, mask?
     hand sanitizer, hand sanitiser, sanitizer, sanitiser, hand gel, alcohol gel; brands: Purell, Germ-X; for: germs
@@ -73,7 +75,8 @@ export const HEALTH: Topic = [
     pills, tablets?, caplets, capsules?
     prescription medicine, prescriptions, prescription drugs, Rx
     painkillers, pain relievers, pain relief, analgesics, pain medicine, pain meds, pain pills, headache tablets,
-      headache pills; brands: Excedrin, Anadin; for: headache, pain, fever, toothache, migraine
+      headache pills; brands: Excedrin, Anadin; for: headache, pain, fever, toothache, migraine, hangover, ache,
+      sore head, backache
     ibuprofen; brands: Advil, Nurofen, Motrin, Brufen, Calprofen; kinds: painkillers; for: anti-inflammatory, cramps
     paracetamol, acetaminophen; brands: Tylenol, Panadol, Calpol, Panamax; kinds: painkillers
     aspirin, acetylsalicylic acid; brands: Disprin, Aspro, Bayer; kinds: painkillers
@@ -82,41 +85,49 @@ export const HEALTH: Topic = [
     muscle rub, pain relief gel, liniment, heat rub, embrocation; brands: Voltaren, Voltarol, Deep Heat, Bengay,
       Icy Hot, Tiger Balm, Biofreeze; for: sore muscles, back pain, ache
     antihistamines, allergy tablets, allergy pills, allergy medicine, hay fever tablets, allergy relief, allergy meds;
-      brands: Benadryl, Piriton, Phenergan; for: allergy, hay fever, pollen, hives, sneezing
+      brands: Benadryl, Piriton, Phenergan, Xyzal, Polaramine; for: allergy, hay fever, pollen, hives, sneezing,
+      itchy eyes
     cetirizine; brands: Zyrtec, Piriteze, Zirtek, Reactine; kinds: antihistamines
     loratadine; brands: Claritin, Clarityn, Claratyne; kinds: antihistamines
     fexofenadine; brands: Allegra, Telfast, Allevia; kinds: antihistamines
     EpiPen, adrenaline pen, epinephrine injector, auto-injector; brands: Jext; for: anaphylaxis, allergic reaction
     inhaler, asthma inhaler, asthma pump, puffer?; brands: Ventolin, salbutamol, albuterol, Symbicort; for: wheezing
-    antacids, indigestion tablets, heartburn tablets; brands: Tums, Rennie, Gaviscon, Rolaids, Mylanta, Quick-Eze,
-      Alka-Seltzer, Pepto-Bismol, Pepcid; for: heartburn, indigestion, reflux, upset stomach, tummy ache
+    antacids, indigestion tablets, heartburn tablets, stomach medicine; brands: Tums, Rennie, Gaviscon, Rolaids,
+      Mylanta, Quick-Eze, Alka-Seltzer, Pepto-Bismol, Pepcid; for: heartburn, indigestion, reflux, upset stomach,
+      tummy ache, stomach ache, acid reflux
     omeprazole; brands: Prilosec, Losec, Nexium; for: heartburn, reflux
     diarrhea medicine, diarrhoea tablets, loperamide; brands: Imodium, Gastro-Stop; for: upset stomach
     laxatives, stool softener, senna; brands: Dulcolax, Senokot, MiraLAX, Movicol, Metamucil, Fybogel; for: constipation
-    rehydration salts, electrolytes, rehydration sachets; brands: Dioralyte, Pedialyte, Hydralyte; for: dehydration
+    rehydration salts, electrolytes, rehydration sachets; brands: Dioralyte, Pedialyte, Hydralyte; for: dehydration,
+      hangover, gastro
     travel sickness tablets, motion sickness pills, seasickness tablets; brands: Dramamine, Kwells, Stugeron, Gravol;
       for: nausea, car sick
-    cold medicine, cold and flu tablets, cold and flu, flu medicine, cold remedy; brands: Lemsip, NyQuil, DayQuil,
-      Beechams, Night Nurse, Codral, Theraflu; for: cold, flu
-    decongestant, pseudoephedrine, sinus tablets; brands: Sudafed; for: blocked nose, stuffy nose, congestion, cold
-    cough syrup, cough medicine, cough mixture, linctus, expectorant; brands: Robitussin, Benylin, Mucinex, Covonia
+    cold medicine, cold and flu tablets, cold and flu, flu medicine, cold remedy, cold and flu remedy, cold tablets;
+      brands: Lemsip, NyQuil, DayQuil, Beechams, Night Nurse, Codral, Theraflu, Demazin, Day Nurse, Lemsip Max;
+      for: cold, flu
+    decongestant, pseudoephedrine, sinus tablets; brands: Sudafed; kinds: cold medicine; for: blocked nose,
+      stuffy nose, congestion, cold
+    cough syrup, cough medicine, cough mixture, linctus, expectorant; brands: Robitussin, Benylin, Mucinex, Covonia;
+      kinds: cold medicine; for: cough
     cough drops, lozenges, throat lozenges, cough sweets, throat sweets, cough lollies, pastilles; brands: Strepsils,
-      Ricola, Fisherman's Friend, Halls?; for: sore throat
-    vapor rub, vapour rub, chest rub; brands: Vicks, Vicks VapoRub, Olbas Oil; for: congestion, cough, cold
+      Ricola, Fisherman's Friend, Halls?, Soothers?, Butter-Menthol, Lockets?, Cepacol; kinds: cold medicine;
+      for: sore throat, cough
+    vapor rub, vapour rub, chest rub; brands: Vicks, Vicks VapoRub, Olbas Oil; kinds: cold medicine; for: congestion,
+      cough, cold
     nasal spray, nose spray, nose drops; brands: Flonase, Otrivin, Afrin, Beconase; for: blocked nose, hay fever
     eye drops, artificial tears; brands: Visine, Optrex, Systane; for: dry eyes, itchy eyes
     ear drops; brands: Otex, Debrox; for: earache, earwax
-    ointment, salve, unguent, medicated cream, cream?
+    ointment, salve, unguent, medicated cream, cream?, balm?
     hydrocortisone, hydrocortisone cream, steroid cream, cortisone cream; kinds: ointment; for: itch, rash, eczema
     bite cream, sting relief, anti-itch cream, antihistamine cream; brands: Anthisan, After Bite, Stingose;
-      kinds: ointment; for: insect bite, mosquito bite, bee sting
+      kinds: ointment; for: insect bite, mosquito bite, bee sting, itchy bites, bug bites, mozzie bites, itch
     calamine lotion, calamine; for: itch, rash, chickenpox, sunburn
     burn gel, burn cream; brands: Burnshield; kinds: ointment; for: scald
     antifungal cream, clotrimazole; brands: Canesten, Lotrimin, Lamisil, Daktarin; for: athlete's foot, thrush
     cold sore cream, acyclovir, aciclovir; brands: Zovirax, Abreva; kinds: ointment
     hemorrhoid cream, haemorrhoid cream, piles cream; brands: Anusol, Preparation H; kinds: ointment
     arnica, arnica cream; kinds: ointment; for: bruise
-    teething gel, mouth ulcer gel, oral gel; brands: Bonjela, Orajel, Anbesol; for: toothache, canker sore
+    teething gel, mouth ulcer gel, oral gel; brands: Bonjela, Orajel, Anbesol; for: toothache, canker sore, teething
     head lice treatment, nit treatment, lice shampoo; brands: Hedrin
     antibiotics; brands: amoxicillin, penicillin, doxycycline; for: infection
     sleeping pills, sleeping tablets, sleep aid; brands: Nytol, Unisom, ZzzQuil, Ambien; for: insomnia
@@ -137,7 +148,8 @@ export const HEALTH: Topic = [
   {
     entries: `
     supplements, dietary supplements, food supplements; brands: Blackmores, Swisse, Nature Made, Solgar; kinds: medicine
-    vitamins, multivitamins, vits; brands: Centrum, Berocca, Vitabiotics; kinds: supplements
+    vitamins, multivitamins, vits; brands: Centrum, Berocca, Vitabiotics, Flintstones, One A Day, Seven Seas,
+      Wellwoman, Wellman; kinds: supplements
     vitamin C, ascorbic acid; brands: Emergen-C; kinds: vitamins
     vitamin D, vitamin D3; kinds: vitamins
     folic acid, folate; kinds: vitamins

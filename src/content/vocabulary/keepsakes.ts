@@ -6,7 +6,7 @@ export const KEEPSAKES: Topic = [
     category: 'storageBox',
     kinds: 'keepsakes',
     entries: `
-    souvenirs, mementoes
+    souvenirs
     memory box, keepsake box
     time capsule
     heirlooms; kinds: valuables
@@ -21,7 +21,7 @@ export const KEEPSAKES: Topic = [
     photo albums, album, photo book, photograph album, picture album; kinds: photos
     photo box; kinds: photos
     photo negatives, negatives; kinds: photos
-    photo slides, transparencies, slides?; kinds: photos
+    photo slides, transparencies, slides?, 35mm slides; kinds: photos
     scrapbook, memory book
     yearbooks
     baby keepsakes, baby mementos

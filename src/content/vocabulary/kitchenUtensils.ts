@@ -10,7 +10,7 @@ export const KITCHEN_UTENSILS: Topic = [
       brands: Joseph Joseph, Good Grips, Zyliss, OXO?
     knives
     kitchen knives, knife set, cooking knives; brands: Wüsthof, Henckels, Zwilling, Sabatier, Cutco, Global?,
-      Victorinox?; kinds: knives, utensils
+      Victorinox?, Shun, Furi, Wiltshire?; kinds: knives, utensils
     food storage
     food wrap, kitchen wrap; kinds: food storage; for: leftovers, cover food
     kitchen linens, kitchen textiles; kinds: linens
@@ -52,7 +52,7 @@ export const KITCHEN_UTENSILS: Topic = [
     rice paddle
     carving fork, meat fork
     peeler, vegetable peeler, potato peeler, parer; for: peel
-    grater, cheese grater, box grater, shredder?; for: grate
+    grater, cheese grater, box grater; for: grate
     zester, Microplane; kinds: grater
     mandoline, vegetable slicer, slicer, mandolin?
     spiralizer, spiraliser
@@ -73,14 +73,15 @@ export const KITCHEN_UTENSILS: Topic = [
     meat tenderizer, meat tenderiser, meat mallet, meat hammer
     baster, turkey baster
     skewers, kebab sticks, kabob sticks
-    barbecue tools, BBQ tools, grill tools, barbecue utensils, BBQ utensils
+    barbecue tools, BBQ tools, grill tools, barbecue utensils, BBQ utensils; kinds: outdoor living; for: barbecue,
+      BBQ, grilling
     ice cream scoop, scoop
     can opener, tin opener; for: open can, open tin
     jar opener, jar gripper; for: open jar, stuck lid
     nutcracker
-    colander, cullender, pasta strainer; kinds: strainer; for: drain pasta
+    colander, cullender, pasta strainer, sieve?, drainer; kinds: strainer; for: drain pasta
     strainer
-    sieve, mesh strainer, sifter?; kinds: strainer, baking tools; for: sift
+    sieve, mesh strainer, sifter?, strainer?, colander?; kinds: strainer, baking tools; for: sift
     funnel
     salad spinner, lettuce spinner
     mortar and pestle, pestle and mortar, pestle, mortar, molcajete; for: grind spices
@@ -121,22 +122,25 @@ export const KITCHEN_UTENSILS: Topic = [
     pot rack, pan rack
     spoon rest
     paper towel holder, kitchen roll holder
-    lazy Susan`,
+    lazy Susan, turntable?`,
   },
   {
     category: 'kitchenware',
     kinds: 'food storage',
     entries: `
     food containers, Tupperware, food storage containers, airtight containers, plastic containers,
-      meal prep containers, food tubs; brands: Sistema, Lock & Lock, Snapware, Rubbermaid?; for: leftovers
+      meal prep containers, food tubs, leftover containers, plastic tubs?, containers?; brands: Sistema, Lock & Lock,
+      Snapware, Rubbermaid?, Décor?, GladWare, Pyrex?; for: leftovers
     glass containers; brands: Glasslock, Pyrex?; kinds: food containers
     takeout containers, takeaway containers, takeaway tubs, deli containers; kinds: food containers
     lunch box, lunch containers, lunch pail, lunch tin, sandwich box; for: packed lunch
     bento box, tiffin; brands: Bentgo, Yumbox; kinds: lunch box
     lunch bag, lunch tote; for: packed lunch
-    water bottle, drink bottle, sports bottle, canteen; brands: Nalgene, Hydro Flask, Owala, Sigg, CamelBak?
+    water bottle, drink bottle, sports bottle, canteen; brands: Nalgene, Hydro Flask, Owala, Sigg, CamelBak?, S'well,
+      Frank Green, Klean Kanteen, Stanley?, Yeti?
     protein shaker, shaker bottle, blender bottle
-    thermos, flask, vacuum flask, thermos flask, thermal flask, thermal bottle, vacuum bottle; for: keep drinks hot
+    thermos, flask, vacuum flask, thermos flask, thermal flask, thermal bottle, vacuum bottle; brands: Stanley?;
+      for: keep drinks hot
     water filter jug, water filter pitcher, filter jug; brands: Brita, ZeroWater
     water filter, Brita filter, water filter cartridges; brands: Maxtra
     jars, glass jars
@@ -165,9 +169,11 @@ export const KITCHEN_UTENSILS: Topic = [
     category: 'kitchenware',
     kinds: 'food wrap',
     entries: `
-    aluminum foil, aluminium foil, tin foil, foil, kitchen foil, silver foil, alfoil; brands: Reynolds Wrap, Bacofoil
+    aluminum foil, aluminium foil, tin foil, foil, kitchen foil, silver foil, alfoil; brands: Reynolds Wrap, Bacofoil,
+      Reynolds?
     plastic wrap, cling film, Saran wrap, cling wrap, Glad wrap
-    parchment paper, baking paper, baking parchment, greaseproof paper, parchment; brands: Glad Bake; kinds: baking
+    parchment paper, baking paper, baking parchment, greaseproof paper, parchment, greaseproof; brands: Glad Bake;
+      kinds: baking
     wax paper, waxed paper, greaseproof paper?
     beeswax wraps, wax wraps
     freezer paper, butcher paper?`,

@@ -7,8 +7,9 @@ export const LAUNDRY_AND_SEWING: Topic = [
     kinds: 'laundry supplies',
     entries: `
     laundry detergent, detergent, washing powder, laundry soap, laundry powder, laundry liquid, washing liquid,
-      soap powder; brands: Persil, Ariel, Omo, Daz, Woolite, Purex, Cold Power, Biozet, Dreft, Tide?, Gain?, Surf?,
-      Bold?; for: wash clothes
+      soap powder, non-bio; brands: Persil, Ariel, Omo, Daz, Woolite, Purex, Cold Power, Biozet, Dreft, Gain?, Surf?,
+      Bold?, Tide, Dynamo?, Arm & Hammer?, Fairy Non Bio, Seventh Generation?, Ecover?, Radiant?; for: wash clothes,
+      laundry
     laundry pods, washing pods, washing capsules, washing tablets, laundry capsules, detergent pods;
       brands: Tide pods; kinds: laundry detergent
     fabric softener, fabric conditioner, softener; brands: Downy, Lenor, Comfort?, Snuggle?, Cuddly?
@@ -16,7 +17,8 @@ export const LAUNDRY_AND_SEWING: Topic = [
     dryer sheets, tumble dryer sheets; brands: Bounce?; for: static
     dryer balls
     color catchers, colour catchers
-    stain remover, stain stick, spot remover, prewash spray; brands: OxiClean, Vanish, Napisan, Sard, Shout?; for: spill
+    stain remover, stain stick, spot remover, prewash spray; brands: OxiClean, Vanish, Napisan, Sard, Shout?, Preen,
+      Spray 'n Wash, Tide pen, Tide to Go; for: spill, stain, wine stain
     spray starch, laundry starch, ironing spray, starch?
     laundry basket, laundry hamper, hamper, washing basket, clothes basket, clothes hamper, linen basket, laundry bin
     laundry bag, delicates bag, mesh wash bag
@@ -24,13 +26,14 @@ export const LAUNDRY_AND_SEWING: Topic = [
     clothesline, washing line; for: dry clothes, hang washing
     rotary airer, rotary clothesline, Hills hoist, whirligig; kinds: clothesline
     drying rack, clothes airer, clothes horse, airer, laundry rack; for: dry clothes
-    iron, steam iron, clothes iron, smoothing iron, flat iron?; brands: Rowenta; kinds: appliances;
+    iron, steam iron, clothes iron, smoothing iron, flat iron?; brands: Rowenta, Sunbeam?, Tefal?; kinds: appliances;
       for: creases, wrinkles, ironing, press clothes
     ironing board, ironing table
     trouser press, pants press; for: creases
     ironing board cover
-    garment steamer, clothes steamer, fabric steamer, steamer?; kinds: appliances; for: creases, wrinkles
-    lint roller, lint remover, lint brush, sticky roller; for: pet hair, fluff
+    garment steamer, clothes steamer, fabric steamer, steamer?; brands: Steamery; kinds: appliances; for: creases,
+      wrinkles
+    lint roller, lint remover, lint brush, sticky roller; for: pet hair, fluff, dog hair, cat hair
     fabric shaver, bobble remover, lint shaver, defuzzer; for: pilling
     clothes brush
     fabric dye, clothes dye; brands: Dylon, Rit
@@ -57,8 +60,9 @@ export const LAUNDRY_AND_SEWING: Topic = [
     category: 'household',
     kinds: 'sewing supplies',
     entries: `
-    sewing kit, sewing box, mending kit, sewing basket, needle and thread, workbasket; for: mend, loose button, rip, hem
-    sewing machine; brands: Janome, Bernina, Pfaff, Singer?
+    sewing kit, sewing box, mending kit, sewing basket, needle and thread, workbasket, workbox; for: mend,
+      loose button, rip, hem
+    sewing machine; brands: Janome, Bernina, Pfaff, Singer?, Brother?, Elna, Husqvarna Viking
     serger, overlocker; kinds: sewing machine
     safety pins, nappy pins, diaper pins
     straight pins, dressmaking pins, sewing pins, pins?
@@ -82,6 +86,6 @@ export const LAUNDRY_AND_SEWING: Topic = [
     hemming tape, hem tape; brands: Wundaweb, Stitch Witchery
     bias binding, bias tape
     batting, wadding, fiberfill, fibrefill
-    dress form, dressmaker's dummy, tailor's dummy, mannequin`,
+    dress form, dressmaker's dummy, tailor's dummy, mannequin, manikin`,
   },
 ];

@@ -10,8 +10,8 @@ export const MAKEUP_AND_SKINCARE: Topic = [
       NYX, NARS, Fenty, Charlotte Tilbury, Urban Decay, Bobbi Brown, Glossier, Too Faced, Rare Beauty, Sephora,
       bareMinerals, MAC?, Benefit?, e.l.f.?
     face makeup, base makeup
-    eye makeup
-    lip makeup, lip products
+    eye makeup, eye, eyebrow, brow
+    lip makeup, lip products, lip
     makeup tools, beauty tools, makeup accessories
     face paint, greasepaint; brands: Snazaroo
     body glitter, face glitter`,
@@ -39,12 +39,12 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     category: 'cosmetics',
     kinds: 'eye makeup',
     entries: `
-    eyeshadow, eyeshadow palette, eye palette, palette?
+    eyeshadow, eyeshadow palette, eye palette, palette?; brands: Naked palette
     eyeliner, liquid liner, eyeliner pen, gel liner
     eye pencil, eyeliner pencil, kohl, kohl pencil, kajal; kinds: eyeliner
     eyebrow pencil, brow pencil, brow pen
     brow gel, eyebrow gel, brow pomade
-    mascara; for: lashes
+    mascara; brands: Great Lash, Lash Sensational; for: lashes
     false eyelashes, false lashes, fake eyelashes, fake lashes, falsies, lashes, eyelashes; brands: Ardell, Eylure
     lash glue, eyelash glue, lash adhesive`,
   },
@@ -52,7 +52,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     category: 'cosmetics',
     kinds: 'lip makeup',
     entries: `
-    lipstick, lippy, lippie, lip color, lip colour, lip crayon
+    lipstick, lippy, lippie, lip color, lip colour, lip crayon; brands: Ruby Woo, Pillow Talk
     lip gloss, lip plumper
     lip liner, lip pencil, lip liner pencil
     lip tint, lip stain
@@ -82,7 +82,8 @@ export const MAKEUP_AND_SKINCARE: Topic = [
       Kiehl's, Elemis, Clarins, Estée Lauder, Lancôme, L'Oréal, Garnier, No7, Dermalogica, Drunk Elephant,
       Paula's Choice, Avène, Sukin, The Ordinary
     moisturizer, moisturiser, moisturizing cream, moisturising cream, skin cream, emollient, cream?; brands: Aveeno,
-      Eucerin, E45, Sorbolene, Diprobase, Nivea?, CeraVe?, Olay?; for: dry skin
+      Eucerin, E45, Sorbolene, Diprobase, Nivea?, CeraVe?, Olay?, QV, Dermaveen, Doublebase, Cetraben, Gold Bond,
+      Curel; for: dry skin
     face cream, facial moisturizer, facial moisturiser; kinds: moisturizer
     day cream; kinds: face cream
     night cream; kinds: face cream
@@ -101,8 +102,8 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     rosehip oil; kinds: face oil
     jojoba oil; kinds: face oil
     balm, salve?
-    lip balm, ChapStick, lip salve; brands: Carmex, Blistex, Burt's Bees, Lypsyl; kinds: balm; for: chapped lips,
-      dry lips
+    lip balm, ChapStick, lip salve; brands: Carmex, Blistex, Burt's Bees, Lypsyl, Labello, EOS?, Nivea?; kinds: balm;
+      for: chapped lips, dry lips
     petroleum jelly, Vaseline, petrolatum; brands: Aquaphor; for: chapped lips, dry skin
     pawpaw ointment, papaw ointment; brands: Lucas Papaw; kinds: balm; for: chapped lips
     cleanser, face wash, facial cleanser, facial wash, cleansing gel, cleansing foam; brands: CeraVe?, Cetaphil?
@@ -138,7 +139,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     gua sha
     derma roller, microneedle roller
     cleansing brush, face brush; brands: Foreo, Clarisonic
-    aloe vera gel, aloe gel, aloe vera; for: sunburn
+    aloe vera gel, aloe gel, aloe vera, aloe; for: sunburn
     self-tanner, fake tan, self-tan, sunless tanner, tanning mousse, spray tan; brands: St Tropez, Bondi Sands
     tanning mitt`,
   },
@@ -147,8 +148,10 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     season: 'summer',
     kinds: 'skincare, summer gear',
     entries: `
-    sunscreen, sun cream, sunblock, suntan lotion, sun lotion, SPF, sun spray; brands: Coppertone, Banana Boat,
-      Ambre Solaire, Soltan, Piz Buin, Hawaiian Tropic, Supergoop; kinds: beach gear; for: sunburn, sun protection, UV
+    sunscreen, sun cream, sunblock, suntan lotion, sun lotion, SPF, sun spray, sun blocker, sun milk, suntan cream;
+      brands: Coppertone, Banana Boat, Ambre Solaire, Soltan, Piz Buin, Hawaiian Tropic, Supergoop, Cancer Council,
+      Sun Bum, Blue Lizard, Nivea Sun, Riemann P20, EltaMD, Anthelios, Invisible Zinc; kinds: beach gear;
+      for: sunburn, sun protection, UV
     after-sun, after-sun lotion; for: sunburn
     tanning oil, suntan oil`,
   },
@@ -162,9 +165,10 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     base coat; kinds: nail polish
     top coat; kinds: nail polish
     nail strengthener, nail hardener
-    nail polish remover, nail varnish remover, polish remover, acetone; brands: Cutex
+    nail polish remover, nail varnish remover, polish remover, acetone; brands: Cutex; for: remove nail polish
     nail file, emery boards, nail filer, file?
-    nail clippers, nail cutter, toenail clippers, fingernail clippers, nail trimmer, clippers?; for: cut nails
+    nail clippers, nail cutter, toenail clippers, fingernail clippers, nail trimmer, clippers?, nail nippers;
+      for: cut nails
     nail scissors, manicure scissors, cuticle scissors; for: cut nails
     nail brush
     nail buffer, buffing block
@@ -186,9 +190,11 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     category: 'cosmetics',
     kinds: 'fragrance',
     entries: `
-    perfume, eau de parfum, eau de toilette, parfum, EDP, EDT, scent?, cologne?; brands: Chanel No 5, Jo Malone,
-      Le Labo, Byredo, Black Opium, Chanel?, Dior?
-    cologne, eau de cologne, aftershave?; brands: Sauvage, Acqua di Gio, Paco Rabanne; kinds: perfume
+    perfume, eau de parfum, eau de toilette, parfum, EDP, EDT, scent?, cologne?, fragrance?; brands: Chanel No 5,
+      Jo Malone, Le Labo, Byredo, Black Opium, Chanel?, Dior?, Marc Jacobs, Coco Mademoiselle, J'adore, Gucci Bloom,
+      Flowerbomb, CK One, Tom Ford
+    cologne, eau de cologne, aftershave?; brands: Sauvage, Acqua di Gio, Paco Rabanne, Hugo Boss, Drakkar, Davidoff;
+      kinds: perfume
     aftershave, aftershave lotion, aftershave balm, cologne?; brands: Brut?, Old Spice?; kinds: shaving
     body spray, body mist; brands: Sol de Janeiro, Impulse?, Lynx?, Axe?
     essential oils, aromatherapy oils; brands: doTERRA

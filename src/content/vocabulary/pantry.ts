@@ -36,7 +36,7 @@ export const PANTRY: Topic = [
     fusilli, rotini; kinds: pasta
     macaroni; kinds: pasta
     rigatoni; kinds: pasta
-    linguine; kinds: pasta
+    linguine, linguini; kinds: pasta
     tagliatelle, fettuccine; kinds: pasta
     farfalle, bow tie pasta; kinds: pasta
     lasagna, lasagne, lasagna sheets, lasagne sheets; kinds: pasta
@@ -98,7 +98,7 @@ export const PANTRY: Topic = [
     sourdough starter
     vanilla extract, vanilla essence, vanilla
     vanilla beans, vanilla pods
-    cocoa, cocoa powder, cacao
+    cocoa, cocoa powder, cacao, hot chocolate?
     chocolate chips, choc chips; kinds: chocolate
     baking chocolate, cooking chocolate; kinds: chocolate
     desiccated coconut, shredded coconut
@@ -106,7 +106,7 @@ export const PANTRY: Topic = [
     pectin
     xanthan gum
     food coloring, food colouring, food dye; kinds: cake decorating
-    sprinkles, hundreds and thousands, nonpareils; kinds: cake decorating
+    sprinkles, hundreds and thousands, nonpareils, jimmies; kinds: cake decorating
     frosting, icing, buttercream; kinds: cake decorating
     fondant, sugar paste; kinds: cake decorating
     marzipan, almond paste
@@ -119,7 +119,7 @@ export const PANTRY: Topic = [
     lard, dripping?
     suet
     molasses, treacle, black treacle; kinds: syrup
-    golden syrup, light treacle; brands: Lyle's; kinds: syrup
+    golden syrup, light treacle, treacle?; brands: Lyle's; kinds: syrup
     corn syrup, glucose syrup; brands: Karo; kinds: syrup`,
   },
   {

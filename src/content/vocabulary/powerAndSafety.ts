@@ -6,11 +6,13 @@ export const POWER_AND_SAFETY: Topic = [
     category: 'household',
     kinds: 'electrical supplies',
     entries: `
-    extension cord, extension lead, extension cable, extension reel, cable reel
-    power strip, power board, power bar, multi-plug, multi-socket, plug board, outlet strip, extension lead?
+    extension cord, extension lead, extension cable, extension reel, cable reel; for: reach socket
+    power strip, power board, power bar, multi-plug, multi-socket, plug board, outlet strip, extension lead?,
+      surge protector?, extension block, four-way
     surge protector, surge suppressor; kinds: power strip
     plug adapter, plug adaptor, double adapter, double adaptor, outlet adapter, adapter?, adaptor?
-    wall socket, power outlet, electrical outlet, power point, plug socket, outlet, socket, wall outlet
+    wall socket, power outlet, electrical outlet, power point, plug socket, outlet, socket, wall outlet,
+      electric outlet
     mains plug, electrical plug, power plug, plug?
     smart plug, smart outlet, wifi plug; brands: Kasa, Tapo
     timer switch, plug timer, outlet timer, light timer
@@ -28,7 +30,7 @@ export const POWER_AND_SAFETY: Topic = [
     power inverter, inverter
     battery tester
     generator, genny, genset; kinds: emergency supplies; for: power cut, power outage, blackout
-    doorbell, door chime, door buzzer
+    doorbell, door chime, door buzzer, buzzer, bell?
     thermostat, heating control; brands: Ecobee, Tado, Nest?, Hive?`,
   },
   {
@@ -43,24 +45,26 @@ export const POWER_AND_SAFETY: Topic = [
       brands: CR2032, CR2025, CR2016, LR44; kinds: batteries
     rechargeable batteries, rechargeables, NiMH batteries; kinds: batteries
     camera batteries; kinds: batteries
-    LED bulbs, LED light bulbs, LED globes, energy-saving bulbs; kinds: light bulbs
+    LED bulbs, LED light bulbs, LED globes, energy-saving bulbs, LEDs?; kinds: light bulbs
     halogen bulbs, halogens; kinds: light bulbs
     spotlight bulbs, GU10, MR16; kinds: light bulbs
     smart bulbs, smart lights; brands: LIFX; kinds: light bulbs
     fluorescent tubes, tube lights, fluorescent lights, fluoro tubes; kinds: light bulbs
-    matches, matchbox, matchsticks, matchbook, safety matches; brands: Swan Vestas, Redheads; kinds: emergency supplies;
-      for: light candles, light fire
+    matches, matchbox, matchsticks, matchbook, safety matches; brands: Swan Vestas, Redheads;
+      kinds: emergency supplies; for: light candles, light fire, light a candle, start a fire
     lighter, cigarette lighter, gas lighter, candle lighter, igniter; brands: Zippo, Bic?; kinds: emergency supplies;
-      for: light candles, light fire
-    umbrella, brolly, gamp, bumbershoot; brands: Fulton, Knirps; kinds: fashion accessories; for: rain, wet weather`,
+      for: light candles, light fire, light a candle, start a fire
+    umbrella, brolly, gamp, bumbershoot; brands: Fulton, Knirps, Totes?, Blunt?; kinds: fashion accessories;
+      for: rain, wet weather, raining, stay dry`,
   },
   {
     category: 'household',
     kinds: 'lighting',
     entries: `
-    flashlight, torch, pocket torch, electric torch, penlight; brands: Maglite, Ledlenser, Olight, Streamlight;
-      kinds: camping gear, emergency supplies; for: power cut, power outage, blackout, dark
-    headlamp, head torch; brands: Petzl; kinds: flashlight
+    flashlight, torch, pocket torch, electric torch, penlight; brands: Maglite, Ledlenser, Olight, Streamlight,
+      Dolphin torch, Fenix; kinds: camping gear, emergency supplies; for: power cut, power outage, blackout, dark,
+      see in the dark, power is out, lights out
+    headlamp, head torch, headlight?; brands: Petzl, Black Diamond; kinds: flashlight
     lantern, hurricane lamp, storm lantern, camping light; kinds: camping gear; for: power cut, power outage, blackout
     oil lamp, kerosene lamp, paraffin lamp; kinds: lamp
     work light, inspection lamp, trouble light, shop light
@@ -69,7 +73,7 @@ export const POWER_AND_SAFETY: Topic = [
     table lamp, bedside lamp, bedside light; kinds: lamp
     floor lamp, standard lamp, standing lamp, uplighter, torchiere; kinds: lamp
     desk lamp, reading lamp, desk light, task lamp, reading light; brands: Anglepoise; kinds: lamp
-    lampshade, light shade, shade?
+    lampshade, light shade, shade?, lamp cover
     ceiling light, light fixture, light fitting, pendant light; kinds: fixtures
     chandelier; kinds: ceiling light
     wall light, sconce, wall lamp; kinds: fixtures
@@ -86,7 +90,7 @@ export const POWER_AND_SAFETY: Topic = [
     category: 'household',
     kinds: 'safety equipment',
     entries: `
-    alarm, detector
+    alarm, detector, sensor
     smoke detector, smoke alarm, fire alarm; brands: Kidde, First Alert, FireAngel; kinds: alarm
     carbon monoxide detector, carbon monoxide alarm, CO detector, CO alarm; kinds: alarm; for: gas leak
     fire extinguisher, extinguisher; kinds: emergency supplies; for: put out fire
@@ -120,13 +124,13 @@ export const POWER_AND_SAFETY: Topic = [
     combination lock, combo lock; kinds: locks
     door lock, deadbolt, deadlock, mortise lock, mortice lock, door bolt; kinds: locks
     door chain, security chain; kinds: locks
-    safe, strongbox, fireproof safe, fireproof box, safe box; brands: SentrySafe; for: valuables
+    safe, strongbox, fireproof safe, fireproof box, safe box; brands: SentrySafe, Sentry?; for: valuables
     key safe, lockbox, key box
     spare keys, extra keys, duplicate keys, backup keys; kinds: keys; for: locked out`,
   },
   {
     entries: `
-    keys; for: unlock
+    keys; for: unlock, get in, locked out
     house keys, door keys, front door key, latchkey; kinds: keys
     car keys, key fob, car fob, ignition key, fob; kinds: keys, car supplies
     key ring, keychain; kinds: keys

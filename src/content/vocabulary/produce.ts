@@ -7,7 +7,7 @@ export const PRODUCE: Topic = [
     entries: `
     fruit
     vegetables, veg, veggies
-    seasoning, herbs and spices; brands: McCormick, Schwartz, MasterFoods, Old Bay
+    seasoning, herbs and spices, flavoring, flavouring; brands: McCormick, Schwartz, MasterFoods, Old Bay
     herbs; kinds: seasoning
     spices; kinds: seasoning
     pulses, legumes
@@ -57,7 +57,7 @@ export const PRODUCE: Topic = [
     figs
     persimmons, Sharon fruit
     guava
-    lychees
+    lychees, litchis
     coconut
     rhubarb
     avocados, avo, avocado pear
@@ -86,7 +86,7 @@ export const PRODUCE: Topic = [
     leeks
     garlic, garlic cloves, garlic bulbs
     tomatoes
-    cucumber
+    cucumber, cukes
     bell peppers, capsicum, sweet peppers, red peppers, green peppers, peppers?
     chili peppers, chilli peppers, chillies, chilli, chili, chiles, hot peppers
     jalapeños; kinds: chili peppers
@@ -110,7 +110,7 @@ export const PRODUCE: Topic = [
     spinach
     kale, cavolo nero
     chard, Swiss chard, silverbeet
-    collard greens, spring greens
+    collard greens, spring greens, collards
     celery
     asparagus
     artichokes
@@ -161,7 +161,7 @@ export const PRODUCE: Topic = [
     curry powder
     garam masala
     cardamom, cardamom pods
-    star anise, aniseed
+    star anise, aniseed, anise
     saffron
     five spice
     sumac

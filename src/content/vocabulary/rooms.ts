@@ -3,6 +3,7 @@ import type { Topic } from './topic';
 /** What the rooms and areas of a home are called. */
 export const ROOMS: Topic = [
   {
+    role: 'room',
     entries: `
     living room, lounge, sitting room, front room, lounge room, family room, parlor, parlour, drawing room, TV room,
       den?
@@ -26,12 +27,14 @@ export const ROOMS: Topic = [
     toilet room, loo, WC, toilet, lavatory, restroom, powder room, half bath, water closet, dunny, lav, privy,
       cloakroom?
     dressing room, walk-in closet, walk-in wardrobe, walk-in robe
-    hall, entrance, entryway, hallway, entry, foyer, entrance hall, lobby, vestibule, front hall
+    hall, entrance, entryway, hallway, entry, foyer, entrance hall, lobby, vestibule, front hall, entranceway,
+      anteroom, porch?
     corridor, passage, passageway, hallway?, hall?
     mudroom, boot room, cloakroom
     landing, upstairs hall
-    stairs, staircase, stairway, stairwell
-    under the stairs, understairs, understairs cupboard, cupboard under the stairs
+    stairs, staircase, stairway, stairwell, steps?
+    under the stairs, understairs, understairs cupboard, cupboard under the stairs, cupboard under stairs
+    under the sink, under sink, sink cupboard, sink cabinet
     upstairs, upper floor, top floor
     downstairs, ground floor, lower floor
     utility room, laundry room, utility, scullery, wash house, laundry?
@@ -59,8 +62,8 @@ export const ROOMS: Topic = [
     conservatory, sunroom, solarium, orangery, garden room, sun porch
     greenhouse, glasshouse, hothouse
     summerhouse, pavilion
-    annex, annexe, granny flat, in-law suite, guest house
-    camper, caravan, RV, motorhome, campervan, travel trailer
-    apartment, flat?, condo`,
+    annex, annexe, granny flat, in-law suite, guest house, extension?
+    camper, caravan, RV, motorhome, campervan, travel trailer, recreational vehicle
+    apartment, flat?, condo, condominium`,
   },
 ];

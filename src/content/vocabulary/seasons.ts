@@ -10,10 +10,10 @@ export const SEASONS: Topic = [
     winter clothes, winter clothing, winter wear, warm clothes, woollies?; kinds: clothes; for: keep warm
     snow gear, snow equipment; for: snow
     ski gear, skiing, ski equipment, skiwear; kinds: snow gear, sports equipment
-    heater, space heater, portable heater, electric heater, room heater, electric fire; brands: Dimplex;
-      kinds: appliances; for: keep warm, heating
+    heater, space heater, portable heater, electric heater, room heater, electric fire, radiator?; brands: Dimplex,
+      Goldair; kinds: appliances; for: keep warm, heating
     fan heater, blow heater; kinds: heater
-    oil-filled radiator, radiator, oil heater, column heater; kinds: heater
+    oil-filled radiator, radiator, oil heater, column heater, oil-filled rad, oil-filled heater, rad; kinds: heater
     patio heater, outdoor heater; kinds: heater
     electric blanket, heated blanket, heated throw; kinds: bedding; for: keep warm
     flannel sheets, flannelette sheets, brushed cotton sheets; kinds: bedding
@@ -30,11 +30,11 @@ export const SEASONS: Topic = [
     entries: `
     winter coat, winter jacket, heavy coat, warm coat; kinds: coat
     puffer jacket, down jacket, puffer, puffer coat, down coat, padded jacket, padded coat, puffa, quilted jacket;
-      brands: Moncler; kinds: winter coat
-    parka, anorak?; brands: Canada Goose; kinds: winter coat
+      brands: Moncler, Kathmandu?, Macpac?, Nuptse; kinds: winter coat
+    parka, anorak?, windbreaker?; brands: Canada Goose; kinds: winter coat
     overcoat, wool coat, greatcoat, topcoat?; kinds: winter coat
     duffle coat, duffel coat; kinds: winter coat
-    peacoat, reefer jacket; kinds: winter coat
+    peacoat, reefer jacket, pea jacket; kinds: winter coat
     fur coat, mink coat; kinds: winter coat
     puffer vest, down vest, body warmer; kinds: gilet
     fleece, fleece jacket, polar fleece; kinds: jacket
@@ -45,12 +45,13 @@ export const SEASONS: Topic = [
     mittens, mitts; kinds: gloves
     winter hat, warm hat; kinds: hat
     beanie, woolly hat, wool hat, bobble hat, knit hat, knitted hat, knit cap, woolen hat, woollen hat, toque, tuque,
-      stocking cap; kinds: winter hat
+      stocking cap, ski hat; kinds: winter hat
     fur hat, trapper hat, ushanka; kinds: winter hat
     earmuffs, ear warmers
     balaclava, ski mask
     leg warmers
-    thermals, thermal underwear, long johns, base layers, long underwear; brands: Heattech; kinds: underwear
+    thermals, thermal underwear, long johns, base layers, long underwear, thermal leggings, thermal top, thermal vest,
+      thermal shirt; brands: Heattech; kinds: underwear
     wool socks, thermal socks, bed socks; kinds: socks
     snow boots, winter boots, moon boots; brands: Sorel; kinds: boots, snow gear
     Ugg boots, Uggs, sheepskin boots; kinds: boots
@@ -61,7 +62,7 @@ export const SEASONS: Topic = [
     season: 'winter',
     kinds: 'ski gear',
     entries: `
-    skis; brands: Rossignol
+    skis; brands: Rossignol, Atomic?, K2, Völkl
     ski boots
     ski poles, ski sticks
     ski goggles, snow goggles, goggles?
@@ -73,18 +74,19 @@ export const SEASONS: Topic = [
     season: 'winter',
     kinds: 'snow gear',
     entries: `
-    snowboard; brands: Burton?; kinds: sports equipment
+    snowboard; brands: Burton?, Lib Tech; kinds: sports equipment
     snowshoes
     ice skates, figure skates, hockey skates, skates?; kinds: sports equipment
     sled, sledge, toboggan, sleigh
     ice grips, crampons, ice cleats; brands: Yaktrax
     snow shovel, snow pusher; kinds: shovel
     snow blower, snow thrower
-    ice melt, rock salt, road salt, grit, de-icing salt; for: icy path
+    ice melt, rock salt, road salt, grit, de-icing salt; for: icy path, icy driveway, icy steps
     snow chains, tire chains, tyre chains; kinds: car supplies
     snow tires, winter tyres, winter tires, snow tyres; kinds: car supplies
-    ice scraper, windshield scraper, windscreen scraper; kinds: car supplies; for: frost
-    de-icer; kinds: car supplies; for: frost`,
+    ice scraper, windshield scraper, windscreen scraper; kinds: car supplies; for: frost, frozen windscreen,
+      icy windshield
+    de-icer, defroster; kinds: car supplies; for: frost`,
   },
   {
     category: 'seasonal',
@@ -100,40 +102,44 @@ export const SEASONS: Topic = [
     entries: `
     summer clothes, summer clothing, summer wear; kinds: clothes
     sundress, summer dress; kinds: dresses, summer clothes
-    sandals; brands: Birkenstocks, Teva; kinds: shoes
-    flip-flops, jandals, pluggers, thongs?; brands: Havaianas; kinds: sandals, beach gear
+    sandals, jellies?; brands: Birkenstocks, Teva; kinds: shoes
+    flip-flops, jandals, pluggers, thongs?, slides?, sliders; brands: Havaianas; kinds: sandals, beach gear
     espadrilles; kinds: shoes
-    sun hat, straw hat, Panama hat, floppy hat; kinds: hat; for: sun protection
+    sun hat, straw hat, Panama hat, floppy hat, boater; kinds: hat; for: sun protection
     sun visor, visor; kinds: hat
-    sunglasses, sunnies, dark glasses, shades?; brands: Ray-Ban, Oakley; kinds: eyewear; for: sun, glare
-    fan, electric fan, cooling fan; brands: Vornado, Lasko; kinds: appliances; for: keep cool, heatwave
+    sunglasses, sunnies, dark glasses, shades?, aviators; brands: Ray-Ban, Oakley, Maui Jim; kinds: eyewear; for: sun,
+      glare
+    fan, electric fan, cooling fan; brands: Vornado, Lasko, Honeywell?, Dyson?, Dreo; kinds: appliances;
+      for: keep cool, heatwave
     desk fan, table fan; kinds: fan
     tower fan; kinds: fan
     hand fan, folding fan, paper fan; for: keep cool
     pedestal fan, standing fan, floor fan; kinds: fan
-    air conditioner, portable air conditioner, AC unit, aircon, air conditioning, AC?; kinds: appliances;
-      for: keep cool, heatwave
+    air conditioner, portable air conditioner, AC unit, aircon, air conditioning, AC?, window unit, window AC;
+      brands: Midea; kinds: appliances; for: keep cool, heatwave
     air cooler, evaporative cooler, swamp cooler; for: keep cool
     summer duvet, summer quilt, summer doona; kinds: duvet
     parasol, sun umbrella, sunshade; for: shade
     patio umbrella, garden umbrella; kinds: parasol
     deck chair, beach chair, lawn chair; kinds: chair, beach gear
     sun lounger, sunbed, sun lounge, banana lounge; kinds: furniture
-    hammock
+    hammock; brands: ENO?
     sprinkler, lawn sprinkler; kinds: gardening; for: water the lawn
-    picnic blanket, picnic rug, picnic mat
-    picnic basket, picnic hamper
-    cooler, cool box, esky, ice chest, chilly bin, cooler box, icebox?; brands: Igloo?, Yeti?; kinds: camping gear;
-      for: picnic, keep drinks cold
+    picnic blanket, picnic rug, picnic mat; for: picnic
+    picnic basket, picnic hamper; for: picnic
+    cooler, cool box, esky, ice chest, chilly bin, cooler box, icebox?; brands: Igloo?, Yeti?, RTIC, Coleman?,
+      Willow?; kinds: camping gear; for: picnic, keep drinks cold
+    freezer blocks, ice bricks, cool packs, ice packs?; kinds: camping gear
     cooler bag, cool bag, insulated bag; kinds: cooler
-    insect repellent, bug spray, mosquito repellent, mosquito spray, bug repellent, mozzie spray, DEET;
-      brands: Aerogard, Jungle Formula, Autan; for: mosquitoes, midges, bites
+    insect repellent, bug spray, mosquito repellent, mosquito spray, bug repellent, mozzie spray, DEET, repellent,
+      midge spray, insect spray?; brands: Aerogard, Jungle Formula, Autan, OFF!?, Deep Woods, Bushman, Rid?, Cutter?,
+      Smidge, Repel?, Thermacell; for: mosquitoes, midges, bites
     mosquito net, mozzie net, bug net
     mosquito coils, mozzie coils
     citronella candles; kinds: candles; for: mosquitoes
     bug zapper, insect zapper; for: mosquitoes, flies
     swimming gear, swimming, swim gear, swimming kit; for: swim
-    paddling pool, kiddie pool, wading pool, inflatable pool, pool
+    paddling pool, kiddie pool, wading pool, inflatable pool, pool; brands: Intex?, Bestway
     pool chemicals, pool chlorine, chlorine
     water guns, water pistol, squirt gun; brands: Super Soaker; kinds: outdoor toys
     water balloons, water bombs; kinds: outdoor toys
@@ -144,9 +150,9 @@ export const SEASONS: Topic = [
     season: 'summer',
     kinds: 'swimming gear, beach gear',
     entries: `
-    swimsuit, swimming costume, bathing suit, swimwear, bathers, togs, swimmers, cossie, cozzie, bathing costume;
-      brands: Speedo
-    bikini, two-piece swimsuit; kinds: swimsuit
+    swimsuit, swimming costume, bathing suit, swimwear, bathers, togs, swimmers, cossie, cozzie, bathing costume,
+      swimmies, one-piece; brands: Speedo, Seafolly
+    bikini, two-piece swimsuit, two-piece; kinds: swimsuit
     tankini; kinds: swimsuit
     swim trunks, swimming trunks, swim shorts, swimming shorts, board shorts, boardies, bathing trunks, trunks?;
       kinds: swimsuit

@@ -8,7 +8,7 @@ export const SNACKS_AND_DRINKS: Topic = [
     snacks, nibbles, munchies, treats
     dessert, pudding, afters
     custard, custard powder; brands: Ambrosia; kinds: dessert
-    Jell-O, jelly, gelatin dessert, jelly crystals; kinds: dessert
+    Jell-O, jelly, gelatin dessert, jelly crystals, gelatin?; kinds: dessert
     rice pudding, creamed rice; kinds: dessert
     meringues; kinds: dessert`,
   },
@@ -79,7 +79,8 @@ export const SNACKS_AND_DRINKS: Topic = [
     chamomile tea, camomile tea, chamomile, camomile; kinds: herbal tea
     peppermint tea, mint tea; kinds: herbal tea
     rooibos, redbush; kinds: herbal tea
-    coffee; brands: Lavazza, Illy, Folgers, Maxwell House, Douwe Egberts, Starbucks?; kinds: hot drinks; for: caffeine
+    coffee, java; brands: Lavazza, Illy, Folgers, Maxwell House, Douwe Egberts, Starbucks?; kinds: hot drinks;
+      for: caffeine
     coffee beans, espresso beans; kinds: coffee
     ground coffee, coffee grounds, filter coffee; kinds: coffee
     instant coffee, coffee granules; brands: Nescafé, Kenco, Moccona; kinds: coffee
@@ -102,8 +103,8 @@ export const SNACKS_AND_DRINKS: Topic = [
     apple juice; kinds: juice
     juice boxes, juice cartons; brands: Capri-Sun, Fruit Shoot; kinds: juice
     cordial, fruit squash, orange squash, squash?; brands: Ribena, Robinsons, Vimto, Cottee's
-    smoothies, smoothie
-    milkshake
+    smoothies
+    milkshake, shake?
     iced tea, ice tea; brands: Snapple
     kombucha
     soda, soft drinks, fizzy drinks, soda pop, carbonated drinks, pop?; brands: Fanta, Dr Pepper, Mountain Dew,
@@ -118,7 +119,7 @@ export const SNACKS_AND_DRINKS: Topic = [
     sports drinks; brands: Gatorade, Powerade, Lucozade
     fruit punch, punch?
     eggnog
-    alcohol, booze, alcoholic drinks, grog, liquor?`,
+    alcohol, booze, alcoholic drinks, grog, liquor?, alcoholic beverages`,
   },
   {
     kinds: 'alcohol',

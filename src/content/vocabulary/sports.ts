@@ -6,7 +6,7 @@ export const SPORTS: Topic = [
     kinds: 'sports equipment',
     entries: `
     balls
-    football, footy; brands: Sherrin; kinds: balls
+    football, footy, footie, Aussie rules ball; brands: Sherrin, Steeden, Mitre?; kinds: balls
     soccer ball, football?; kinds: balls
     rugby ball; kinds: balls
     basketball; brands: Spalding; kinds: balls
@@ -18,15 +18,16 @@ export const SPORTS: Topic = [
     cricket ball; kinds: balls
     bowling ball; kinds: balls
     ball pump; for: inflate
+    air pump, foot pump, hand pump, electric pump, pump?; for: inflate, blow up
     bats
     baseball bat, softball bat; brands: Louisville Slugger; kinds: bats
     baseball glove, baseball mitt, catcher's mitt
-    cricket bat; brands: Kookaburra, Gray-Nicolls; kinds: bats
+    cricket bat; brands: Kookaburra, Gray-Nicolls, Gunn & Moore; kinds: bats
     cricket stumps, wickets, stumps
     batting gloves
     goalkeeper gloves, goalie gloves
     racket, racquet; brands: Babolat, Yonex, Wilson?
-    tennis racket, tennis racquet; kinds: racket
+    tennis racket, tennis racquet; brands: Wilson?, Head?; kinds: racket
     tennis balls; kinds: balls
     badminton racket, badminton racquet; kinds: racket
     squash racket, squash racquet; kinds: racket
@@ -38,7 +39,7 @@ export const SPORTS: Topic = [
     hockey puck, puck
     lacrosse stick
     golf gear, golf, golf equipment; brands: Callaway, TaylorMade, Titleist
-    golf clubs, clubs?; kinds: golf gear
+    golf clubs, clubs?, golf set, golf bag?; brands: Callaway?, TaylorMade?, Ping?; kinds: golf gear
     putter; kinds: golf clubs
     golf iron; kinds: golf clubs
     golf balls; kinds: golf gear, balls
@@ -54,10 +55,10 @@ export const SPORTS: Topic = [
     boxing gloves, sparring gloves
     cricket pads, batting pads
     sweatband, wristband
-    punching bag, punch bag, heavy bag
+    punching bag, punch bag, heavy bag, punchball
     martial arts uniform, karate suit, judo suit, gi
-    skateboard, longboard
-    scooter, kick scooter; kinds: outdoor toys
+    skateboard, longboard; brands: Penny board
+    scooter, kick scooter; brands: Razor?, Micro?; kinds: outdoor toys
     electric scooter, e-scooter; brands: Segway; kinds: scooter
     hoverboard
     roller skates, roller boots, skates
@@ -66,18 +67,19 @@ export const SPORTS: Topic = [
     horse riding gear, horse tack, saddlery
     jodhpurs, riding breeches; kinds: horse riding gear
     water sports gear, water sports
-    surfboard; kinds: water sports, beach gear
+    surfboard, mini mal, longboard?, shortboard, foamie; kinds: water sports, beach gear
     paddleboard, SUP, stand-up paddleboard; kinds: water sports
     kayak, canoe?; kinds: water sports
     canoe; kinds: water sports
-    dinghy, inflatable boat, raft; kinds: water sports
+    dinghy, inflatable boat, raft, rowboat; kinds: water sports
     oars, paddles; kinds: water sports
-    wetsuit; kinds: water sports; for: surfing, diving
-    life jacket, life vest, buoyancy aid, PFD, life preserver; kinds: water sports, safety equipment
+    wetsuit, springsuit, steamer?; brands: Rip Curl, O'Neill; kinds: water sports; for: surfing, diving
+    life jacket, life vest, buoyancy aid, PFD, life preserver, flotation device, lifebelt; kinds: water sports,
+      safety equipment
     scuba gear, diving gear, aqualung; kinds: water sports
-    fishing gear, fishing tackle, fishing, angling, tackle
-    fishing rod, fishing pole; kinds: fishing gear
-    fishing reel; kinds: fishing gear
+    fishing gear, fishing tackle, fishing, angling, tackle; brands: Daiwa, Abu Garcia, Rapala, Shimano?, Penn?
+    fishing rod, fishing pole, rod?, rod and reel, fly rod; brands: Ugly Stik; kinds: fishing gear
+    fishing reel, reel?; kinds: fishing gear
     fishing line; kinds: fishing gear
     fish hooks, fishing hooks; kinds: fishing gear
     fishing lures, lures, bait; kinds: fishing gear
@@ -90,7 +92,7 @@ export const SPORTS: Topic = [
   {
     kinds: 'fitness equipment',
     entries: `
-    yoga mat, exercise mat, gym mat, Pilates mat, fitness mat; brands: Manduka
+    yoga mat, exercise mat, gym mat, Pilates mat, fitness mat; brands: Manduka, Gaiam, Liforme
     yoga blocks, yoga bricks
     weights, free weights; for: lifting, strength
     dumbbells, hand weights; brands: Bowflex; kinds: weights
@@ -114,13 +116,14 @@ export const SPORTS: Topic = [
   {
     kinds: 'cycling gear',
     entries: `
-    bicycle, bike, pushbike, cycle; brands: Schwinn, Raleigh, Brompton, Cannondale, Trek?
+    bicycle, bike, pushbike, cycle, pushie, road bike, two-wheeler; brands: Schwinn, Raleigh, Brompton, Cannondale,
+      Trek?, Specialized?, Giant?, Boardman, Malvern Star
     mountain bike, MTB; kinds: bicycle
     BMX; kinds: bicycle
     electric bike, e-bike; kinds: bicycle
     balance bike; brands: Strider; kinds: bicycle, outdoor toys
     bike helmet, cycle helmet, bicycle helmet, cycling helmet; kinds: helmet
-    bike pump, bicycle pump, track pump, pump?; for: flat tire, flat tyre, inflate
+    bike pump, bicycle pump, track pump, pump?; for: flat tire, flat tyre, inflate, pump up tires, pump up tyres
     bike lock, bicycle lock, cycle lock, D-lock, U-lock; brands: Kryptonite
     bike lights, bicycle lights, cycle lights
     puncture repair kit, patch kit, puncture kit, tire repair kit; for: flat tire, flat tyre
@@ -137,15 +140,15 @@ export const SPORTS: Topic = [
   {
     kinds: 'camping gear',
     entries: `
-    tent; brands: Vango, Coleman?
+    tent; brands: Vango, Coleman?, Outwell, Oztent, Big Agnes, Quechua, Eurohike, MSR?, OZtrail?
     tent pegs, tent stakes, pegs?
     tent poles
     guy ropes, guy lines
     groundsheet, ground cloth, tent footprint
-    sleeping bag, bedroll, swag
+    sleeping bag, bedroll, swag, mummy bag; brands: Snugpak
     sleeping pad, sleeping mat, camping mat, roll mat; brands: Therm-a-Rest
     camp bed, camping cot, camp stretcher, cot?
-    camping chair, camp chair; kinds: chair
+    camping chair, camp chair; brands: Helinox; kinds: chair
     camping stove, camp stove, portable stove, camping cooker; brands: Jetboil, Trangia, Primus, Campingaz
     gas canister, camping gas, butane canister, fuel canister
     mess kit, mess tins, billy can, camping cookware
@@ -166,7 +169,8 @@ export const SPORTS: Topic = [
   {
     entries: `
     optical instruments, optics
-    binoculars, field glasses, binos, opera glasses; kinds: optics, hiking gear; for: birdwatching
+    binoculars, field glasses, binos, opera glasses, binocs; brands: Bushnell, Vortex?; kinds: optics, hiking gear;
+      for: birdwatching
     telescope, spyglass, spotting scope; brands: Celestron; kinds: optics; for: stargazing
     microscope; kinds: optics`,
   },

@@ -19,7 +19,7 @@ export const STATIONERY: Topic = [
     entries: `
     pens, ink pens; brands: Bic, Paper Mate, Pentel, Uni-ball, Pilot?, Parker?
     ballpoint pens, biros, ballpoint, ball pens; kinds: pens
-    gel pens; kinds: pens
+    gel pens; brands: Pilot G2, Gelly Roll, InkJoy, EnerGel, FriXion; kinds: pens
     fountain pen, cartridge pen; brands: Lamy, Montblanc, Waterman; kinds: pens
     rollerball pen, rollerball; kinds: pens
     fineliners, drawing pens; kinds: pens, art supplies
@@ -29,7 +29,7 @@ export const STATIONERY: Topic = [
     ink, bottled ink; brands: Quink
     markers, marker pens, magic markers, marking pens; brands: Posca, Copic; kinds: pens
     felt-tip pens, felt tips, textas, felt pens, coloring pens, colouring pens; kinds: markers, art supplies
-    permanent markers, Sharpies, Sharpie, laundry marker; kinds: markers; for: label
+    permanent markers, Sharpies, laundry marker; kinds: markers; for: label
     whiteboard markers, dry-erase markers, whiteboard pens, dry-wipe pens; brands: Expo?; kinds: markers
     highlighters, highlighter pens, hi-liters; brands: Stabilo; kinds: markers
     pencils, lead pencils, graphite pencils, greyleads; brands: Ticonderoga, Staedtler; kinds: school supplies
@@ -54,7 +54,7 @@ export const STATIONERY: Topic = [
     protractor; kinds: geometry set; for: measure angles
     set square, drafting triangle; kinds: geometry set
     drawing compass, pair of compasses, compass?; kinds: geometry set; for: draw circles
-    calculator, adding machine; brands: Texas Instruments, TI-84, Casio?; for: math, sums, add up
+    calculator, adding machine; brands: Texas Instruments, TI-84, Casio?, TI-83, TI-89, TI-30; for: math, sums, add up
     index cards, flash cards, revision cards, record cards, cue cards; for: study
     exercise book, composition book, workbook, copybook; kinds: notebook`,
   },
@@ -62,8 +62,8 @@ export const STATIONERY: Topic = [
     category: 'stationery',
     kinds: 'paper',
     entries: `
-    notebook, notepad, jotter, writing pad, memo pad, scratch pad; brands: Moleskine, Leuchtturm;
-      for: take notes, write
+    notebook, notepad, jotter, writing pad, memo pad, scratch pad; brands: Moleskine, Leuchtturm, Five Star, Spirax,
+      Rhodia, Field Notes; for: take notes, write
     legal pad, refill pad, steno pad; kinds: notebook
     sticky notes, Post-it notes, Post-its, stickies; for: reminder
     printer paper, copy paper, A4 paper, printing paper, copier paper, computer paper
@@ -119,7 +119,7 @@ export const STATIONERY: Topic = [
     dividers, index tabs, file dividers
     sheet protectors, plastic wallets, punched pockets, plastic sleeves, page protectors, poly pockets
     labels, sticky labels, label sheets; brands: Avery
-    label maker, label printer, labeler, labeller; brands: Dymo, P-touch
+    label maker, label printer, labeler, labeller; brands: Dymo, P-touch, Brother?
     hole punch, hole puncher, paper punch
     laminator, laminating machine
     laminating pouches, laminating sheets
@@ -147,9 +147,10 @@ export const STATIONERY: Topic = [
     category: 'stationery',
     kinds: 'stationery',
     entries: `
-    scissors, shears?; brands: Fiskars?; kinds: craft supplies; for: cut paper, cutting
+    scissors, shears?, snips?; brands: Fiskars?; kinds: craft supplies; for: cut paper, cutting
     tape, adhesive tape; for: stick
-    sticky tape, Scotch tape, Sellotape, clear tape, cellophane tape, cellotape; kinds: tape, gift wrapping
+    sticky tape, Scotch tape, Sellotape, clear tape, cellophane tape, cellotape, Magic tape; brands: Scotch?;
+      kinds: tape, gift wrapping
     double-sided tape; kinds: tape, craft supplies
     tape dispenser
     glue, adhesive, paste?; brands: UHU, Bostik; for: stick
@@ -168,7 +169,8 @@ export const STATIONERY: Topic = [
     whiteboard, dry-erase board, dry-wipe board
     chalkboard, blackboard
     bulletin board, noticeboard, corkboard, pinboard, memo board
-    printer ink, ink cartridges, printer cartridge, inkjet cartridges; kinds: ink
+    printer ink, ink cartridges, printer cartridge, inkjet cartridges, cartridges?; brands: HP?, Epson?, Canon?;
+      kinds: ink
     toner cartridge, printer toner, laser toner, toner?; kinds: printer ink`,
   },
 ];

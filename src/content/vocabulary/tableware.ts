@@ -15,7 +15,8 @@ export const TABLEWARE: Topic = [
     entries: `
     dishes, crockery, dinnerware, dishware; brands: Corelle, Denby, Fiestaware, Portmeirion, Emma Bridgewater,
       Villeroy & Boch
-    cutlery, silverware, flatware, knives and forks, eating utensils, utensils?; brands: Oneida, Viners
+    cutlery, silverware, flatware, knives and forks, eating utensils, utensils?, tableware?, silver?; brands: Oneida,
+      Viners
     drinkware
     serveware, serving ware
     salt and pepper shakers, salt and pepper pots, cruet, cruet set
@@ -73,9 +74,9 @@ export const TABLEWARE: Topic = [
     gravy boat, sauce boat, gravy jug
     butter dish, butter keeper
     sugar bowl, sugar basin, sugar pot
-    pitcher, jug, water jug, ewer
+    pitcher, jug, water jug, ewer, carafe?
     milk jug, cream jug, cream pitcher, creamer?; kinds: jug
-    carafe
+    carafe, decanter?
     drink dispenser, beverage dispenser
     bread basket
     salad servers, salad tongs; kinds: utensils
@@ -111,8 +112,8 @@ export const TABLEWARE: Topic = [
     teacups, cups and saucers; kinds: cups
     coffee cups, mugs?; kinds: cups
     espresso cups, demitasse; kinds: coffee cups
-    travel mug, thermal mug, insulated mug, travel cup, reusable coffee cup, KeepCup; brands: Contigo, Stanley cup,
-      Yeti?; kinds: mugs
+    travel mug, thermal mug, insulated mug, travel cup, reusable coffee cup, KeepCup, tumbler?; brands: Contigo,
+      Stanley cup, Yeti?; kinds: mugs
     drinking glasses, glassware, water glasses, juice glasses, glasses?, crystal?; brands: Duralex, Libbey, Waterford
     tumblers, beakers; brands: Tervis; kinds: drinking glasses, cups
     tankard, stein, beer mug; kinds: barware`,
@@ -136,8 +137,8 @@ export const TABLEWARE: Topic = [
     category: 'kitchenware',
     kinds: 'barware',
     entries: `
-    corkscrew, wine opener, waiter's friend, wine key, bottle opener?; for: open wine
-    bottle opener, beer opener, beverage opener, church key; for: open beer
+    corkscrew, wine opener, waiter's friend, wine key, bottle opener?; for: open wine, open a bottle of wine
+    bottle opener, beer opener, beverage opener, church key; for: open beer, open a bottle
     cocktail shaker, Boston shaker, martini shaker
     jigger, spirit measure, shot measure
     muddler
@@ -149,7 +150,7 @@ export const TABLEWARE: Topic = [
     wine aerator, wine pourer
     corks, wine corks
     wine rack, bottle rack
-    decanter
+    decanter, carafe?
     hip flask, pocket flask
     koozie, stubby holder, can cooler, beer cozy`,
   },

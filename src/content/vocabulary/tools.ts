@@ -7,15 +7,15 @@ export const TOOLS: Topic = [
     kinds: 'tools',
     entries: `
     hand tools; brands: Craftsman, Irwin, Draper, Bahco, Sidchrome, Kobalt, Stanley?
-    power tools; brands: DeWalt, Makita, Ryobi, Milwaukee, Black & Decker, Black and Decker, Festool, Einhell, Ozito,
-      Ridgid, Metabo, Worx, Hilti, Bosch?
+    power tools; brands: DeWalt, Makita, Ryobi, Milwaukee, Black & Decker, Festool, Einhell, Ozito, Ridgid, Metabo,
+      Worx, Hilti, Bosch?
     measuring tools, measuring instruments
-    toolbox, tool kit, tool chest, tool set, tool bag, tool case; for: repair, fix
+    toolbox, tool kit, tool chest, tool set, tool bag, tool case, tool cabinet; for: repair, fix
     tool belt, tool pouch
     workbench, work table; brands: Workmate
     sawhorse, trestle, sawbuck
-    ladder, extension ladder; brands: Werner; for: reach, climb, gutters
-    stepladder, folding ladder, steps?; kinds: ladder
+    ladder, extension ladder; brands: Werner; for: reach, climb, gutters, get on the roof
+    stepladder, folding ladder, steps?; brands: Little Giant, Bailey?; kinds: ladder
     step stool, kick stool, hop-up; for: reach, high shelf
     saw; for: cut wood
     saw blades, jigsaw blades
@@ -37,15 +37,15 @@ export const TOOLS: Topic = [
     claw hammer; kinds: hammer
     sledgehammer, maul, lump hammer, club hammer; kinds: hammer
     mallet, rubber mallet; kinds: hammer
-    screwdriver, screwdriver set; brands: Wera, Wiha; for: loose screw, tighten, unscrew
-    Phillips screwdriver, crosshead screwdriver, Phillips head, Pozidriv; kinds: screwdriver
-    flathead screwdriver, slotted screwdriver, flat blade screwdriver; kinds: screwdriver
+    screwdriver, screwdriver set, driver?; brands: Wera, Wiha; for: loose screw, tighten, unscrew
+    Phillips screwdriver, crosshead screwdriver, Phillips head, Pozidriv, Pozi, Phillips?; kinds: screwdriver
+    flathead screwdriver, slotted screwdriver, flat blade screwdriver, flathead; kinds: screwdriver
     wrench, spanner; for: tighten, loosen bolt
     adjustable wrench, adjustable spanner, crescent wrench, monkey wrench, shifter, shifting spanner; kinds: wrench
     pipe wrench, Stillson; kinds: wrench, plumbing
     torque wrench; kinds: wrench
     socket set, socket wrench, ratchet, socket spanner; kinds: wrench
-    Allen keys, hex keys, Allen wrenches, hex wrenches, Alan keys; for: flat pack, assemble furniture
+    Allen keys, hex keys, Allen wrenches, hex wrenches, Alan keys; for: flat pack, assemble furniture, IKEA furniture
     pliers, plyers, pincers; brands: Knipex, Channellock; for: grip
     needle-nose pliers, long-nose pliers; kinds: pliers
     locking pliers, vise grips, mole grips, vice grips; kinds: pliers
@@ -92,11 +92,11 @@ export const TOOLS: Topic = [
     category: 'household',
     kinds: 'measuring tools',
     entries: `
-    tape measure, measuring tape, tapeline, tape rule; for: measure, length
-    spirit level, bubble level, carpenter's level, level; for: hang straight
+    tape measure, measuring tape, tapeline, tape rule, tape?; brands: FatMax; for: measure, length
+    spirit level, bubble level, carpenter's level, level; for: hang straight, straight shelf
     laser level; kinds: spirit level
     laser measure, distance meter
-    stud finder, stud detector, wall scanner
+    stud finder, stud detector, wall scanner; brands: Zircon
     calipers, callipers, vernier, micrometer
     try square, carpenter's square, combination square, speed square
     plumb bob, plumb line
@@ -110,7 +110,8 @@ export const TOOLS: Topic = [
     category: 'household',
     kinds: 'power tools',
     entries: `
-    drill, power drill, electric drill, cordless drill, drill driver; for: make hole, put up shelf
+    drill, power drill, electric drill, cordless drill, drill driver; brands: DeWalt?, Makita?, Ryobi?, Milwaukee?;
+      for: make hole, put up shelf, drill holes
     hammer drill, combi drill, SDS drill, rotary hammer; kinds: drill
     impact driver, impact wrench, rattle gun
     electric screwdriver, cordless screwdriver, screw gun; kinds: screwdriver

@@ -14,6 +14,7 @@ export type Season = 'winter' | 'summer' | 'holidays';
  * - `brands` are said in place of the thing. A brand belongs to the one entry that it is best known for.
  * - `kinds` are other entries, by any of their names, that this is a sort or a part of. Kinds of kinds follow.
  * - `for` are words for the need that it meets, as someone who has forgotten its name would put it.
+ * - An entry with a name such as "camping gear" or "party supplies" is a theme: a "Camping mug" is of that kind too.
  *
  * A line that ends in a comma or a semicolon goes on in the next.
  */
@@ -21,6 +22,8 @@ export interface EntryGroup {
   /** Left out for things that belong to no built-in category, such as food, clothes and toys. */
   readonly category?: BuiltInKey;
   readonly season?: Season;
+  /** For words that say where a thing is or what it is like, and so never what it is. */
+  readonly role?: 'room' | 'description';
   /** Comma-separated kinds of every entry in the group. */
   readonly kinds?: string;
   readonly entries: string;

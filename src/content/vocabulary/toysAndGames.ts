@@ -11,12 +11,14 @@ export const TOYS_AND_GAMES: Topic = [
     building blocks, toy blocks, wooden blocks, building bricks, blocks?; brands: Mega Bloks; kinds: building toys
     magnetic tiles; brands: Magna-Tiles, Connetix; kinds: building toys
     dolls, dolly?; brands: American Girl, Bratz, Baby Born, Polly Pocket
-    Barbie, Barbie doll, Barbies; kinds: dolls
+    Barbie, Barbie doll; kinds: dolls
     dollhouse, dolly house
-    stuffed animals, soft toys, cuddly toys, plush toys, plushies, stuffed toys, stuffies;
-      brands: Jellycat, Squishmallows, Beanie Babies
+    stuffed animals, soft toys, cuddly toys, plush toys, plushies, stuffed toys, stuffies, teddies?, plush, cuddlies,
+      bunny?, bear?, tiger?, elephant?, unicorn?, monkey?, giraffe?, panda?, lion?; brands: Jellycat, Squishmallows,
+      Beanie Babies
     teddy bear, teddy; brands: Build-A-Bear, Steiff; kinds: stuffed animals
-    action figures, toy figures; brands: Playmobil, Action Man, G.I. Joe, Schleich, Sylvanian Families, Transformers?
+    action figures, toy figures, figures?; brands: Playmobil, Action Man, G.I. Joe, Schleich, Sylvanian Families,
+      Transformers?
     toy soldiers, army men; kinds: action figures
     toy robot
     toy boat
@@ -82,8 +84,8 @@ export const TOYS_AND_GAMES: Topic = [
   {
     kinds: 'games',
     entries: `
-    board games, tabletop games; for: game night
-    card games; for: game night
+    board games, tabletop games, party games?, family games; for: game night
+    card games, party games?; for: game night
     playing cards, deck of cards, pack of cards, card deck, cards?; kinds: card games
     Uno; kinds: card games
     Top Trumps; kinds: card games
@@ -119,7 +121,7 @@ export const TOYS_AND_GAMES: Topic = [
   {
     kinds: 'board games',
     entries: `
-    chess set, chess, chessboard, chessmen
+    chess set, chess, chessboard, chessmen, chess pieces
     checkers, draughts, checkerboard
     backgammon
     Monopoly
@@ -132,6 +134,16 @@ export const TOYS_AND_GAMES: Topic = [
     Pictionary
     Codenames
     Risk
+    Mancala
+    Wingspan
+    Hungry Hippos, Hungry Hungry Hippos
+    Game of Life
+    Scattergories
+    Bananagrams
+    Pandemic
+    Cranium
+    Articulate
+    Candy Land
     Battleship
     Boggle
     Guess Who

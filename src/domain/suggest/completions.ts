@@ -1,35 +1,40 @@
 import { memoizeByObject } from '../memoize';
 import type { Item } from '../records/schemas';
-import { foldedName } from '../search/searchIndex';
-import { fold } from '../text/fold';
-import { EVERYDAY_NAMES } from './everydayWords';
+import { fold, foldedName } from '../text/fold';
+import { lexicon } from '../vocabulary/lexicon';
 
-const MOST = 5;
+const MOST_COMPLETIONS = 5;
 
-type Names = readonly { name: string }[];
+interface Candidate {
+  name: string;
+  folded: string;
+}
 
-const everyday: Names = EVERYDAY_NAMES.map((name) => ({ name }));
+const ownNames = memoizeByObject((items: readonly Item[]) => {
+  const names = new Map(items.map((item) => [foldedName(item), item.name]));
+  return [...names].map(([folded, name]) => ({ name, folded }));
+});
 
-const foldedNames = memoizeByObject((records: Names) => records.map(foldedName));
+/** "iPad" keeps its own capital. */
+const capitalized = (name: string) => name.replace(/^[a-z](?![A-Z])/, (initial) => initial.toUpperCase());
 
-/** The shortest distinct names that start with the text, then those with a later word that does. */
-function completing(records: Names, typed: string) {
+/** The shortest names that start with the text, then those with a later word that does. */
+function namesCompleting(candidates: readonly Candidate[], typed: string): Candidate[] {
+  const shortestWhere = (fits: (folded: string) => boolean) =>
+    candidates.filter(({ folded }) => fits(folded)).sort((a, b) => a.folded.length - b.folded.length);
   const laterWord = ` ${typed}`;
-  const fitting = new Map<string, string>();
-  foldedNames(records).forEach((name, at) => {
-    if (name.startsWith(typed) || name.includes(laterWord)) fitting.set(name, records[at]?.name ?? name);
-  });
-  const rank = (name: string) => name.length + (name.startsWith(typed) ? 0 : 1000);
-  return [...fitting].sort(([a], [b]) => rank(a) - rank(b)).slice(0, MOST + 1);
+  const names = shortestWhere((folded) => folded.startsWith(typed) && folded !== typed);
+  const more = names.length < MOST_COMPLETIONS ? shortestWhere((folded) => folded.includes(laterWord)) : [];
+  return [...names, ...more].slice(0, MOST_COMPLETIONS);
 }
 
 /** Names that complete what was typed: the user's own, then everyday ones. */
 export function completions(items: readonly Item[], text: string): string[] {
   const typed = fold(text);
   if (!typed) return [];
-  const names = new Map<string, string>();
-  for (const [folded, name] of [...completing(items, typed), ...completing(everyday, typed)]) {
-    if (folded !== typed && !names.has(folded)) names.set(folded, name);
+  const names = new Map(namesCompleting(ownNames(items), typed).map(({ folded, name }) => [folded, name]));
+  for (const { folded, name } of namesCompleting(lexicon().everydayNames, typed)) {
+    if (!names.has(folded)) names.set(folded, capitalized(name));
   }
-  return [...names.values()].slice(0, MOST);
+  return [...names.values()].slice(0, MOST_COMPLETIONS);
 }

@@ -1,33 +1,35 @@
-import { memoizeByObject, memoizeByString } from '../memoize';
+import { memoizeByObject } from '../memoize';
+import { groupBy } from '../records/recordLists';
 import type { Item } from '../records/schemas';
-import { foldedName } from '../search/searchIndex';
-import { fold, singular, wordsOf } from '../text/fold';
+import { prepareLexiconStep } from '../vocabulary/lexicon';
+import { type Reading, readingOf, sameThingKey } from '../vocabulary/readName';
+import { guessBuiltIn } from './builtInGuess';
 
-// Taking a name apart is slow, so it is done only for the few items that have the right letters, not for the whole home.
+const NONE: readonly Item[] = [];
 
-/** A word and its plural start with this many letters in common. */
-const STEM = 3;
-const START = '\n';
+/** Shared by "Red pen" and "Blue pen", but not by "Mugs" and "Christmas mugs", nor by two sorts of "case". */
+const sortKeyOf = (reading: Reading) => `${guessBuiltIn(reading)}/${reading.thing?.name ?? reading.head?.key}`;
 
-const lettersOfName = memoizeByObject((item: Item) => START + (wordsOf(foldedName(item)).join('') || foldedName(item)));
+const keysOf = memoizeByObject((item: Item) => ({ thing: sameThingKey(item.name), sort: sortKeyOf(readingOf(item)) }));
 
-const having = memoizeByObject((items: readonly Item[]) => {
-  const names = items.map(lettersOfName);
-  return memoizeByString((letters) => items.filter((_, at) => names[at]?.includes(letters)));
-});
+const groupsOf = memoizeByObject((items: readonly Item[]) => ({
+  byThing: groupBy(items, (item) => keysOf(item).thing),
+  bySort: groupBy(items, (item) => item.categoryId && keysOf(item).sort),
+  byContainer: groupBy(items, ({ containerId }) => containerId),
+}));
 
-/** The items whose names may have this folded noun, singular or plural. None for a noun that is too short to tell. */
-export const itemsMaybeNamed = (items: readonly Item[], noun: string): readonly Item[] =>
-  noun.length < STEM ? [] : having(items)(noun.slice(0, STEM));
+/** The items that the home already has of this thing, under any of its names. */
+export const sameThings = (items: readonly Item[], name: string): readonly Item[] =>
+  (name.trim() && groupsOf(items).byThing.get(sameThingKey(name))) || NONE;
 
-/** Equal for names of the same thing: "Candles", "candle " and "CANDLES", or "Tea lights" and "tealight". */
-const thingOf = (folded: string) => wordsOf(folded).map(singular).join('') || folded;
+export const categorizedItemsOfSort = (items: readonly Item[], reading: Reading): readonly Item[] =>
+  (reading.head && groupsOf(items).bySort.get(sortKeyOf(reading))) ?? NONE;
 
-const thingOfItem = memoizeByObject((item: Item) => thingOf(foldedName(item)));
+export const itemsInContainer = (items: readonly Item[], containerId: string): readonly Item[] =>
+  groupsOf(items).byContainer.get(containerId) ?? NONE;
 
-/** The items that the home already has under this name. */
-export function sameThings(items: readonly Item[], name: string): readonly Item[] {
-  const thing = thingOf(fold(name));
-  // The first letter alone, since a plural may differ from there on: "Men’s ties", "Mice".
-  return having(items)(START + thing.slice(0, 1)).filter((item) => thingOfItem(item) === thing);
+/** Reads the vocabulary and then the home's names, in steps that are short enough for idle moments. */
+export function* prepareNames(items: readonly Item[]): Generator<void> {
+  while (!prepareLexiconStep()) yield;
+  for (const item of items) yield void keysOf(item);
 }

@@ -29,17 +29,83 @@ describe('category suggestions', () => {
     expect(suggested([{ name: 'Eyebrow pencil', category: 'Cosmetics' }], 'Pencil')).toBe('Stationery');
   });
 
-  it('fall back on the category that a container’s items share', () => {
-    const box = (...categories) =>
-      categories.map((category, at) => ({ name: `Thing${at}`, container: 'Box', category }));
-    expect(suggested(box('Seasonal', 'Seasonal'), 'Zorblax', 'Box')).toBe('Seasonal');
-    expect(suggested(box('Seasonal', 'Seasonal'), 'Stapler', 'Box')).toBe('Stationery');
-    expect(suggested(box('Seasonal', 'Household'), 'Zorblax', 'Box')).toBeUndefined();
-    expect(suggested(box('Seasonal'), 'Zorblax', 'Box')).toBeUndefined();
+  it('follow the latest choice for a thing, under any of its names', () => {
+    const torch = (category, updatedAt) => ({ name: 'Torch', category, updatedAt });
+    const own = [
+      torch('Kitchenware', '2026-01-01'),
+      torch('Stationery', '2026-03-01'),
+      torch('Kitchenware', '2026-02-01'),
+    ];
+    expect(suggested(own, 'Flashlight')).toBe('Stationery');
+  });
+
+  it('learn a sort of thing only when three quarters agree', () => {
+    const pens = (...categories) => categories.map((category, at) => ({ name: `Pen ${at}`, category }));
+    expect(suggested(pens('Household', 'Household', 'Household', 'Cosmetics'), 'Blue pen')).toBe('Household');
+    expect(suggested(pens('Household', 'Household', 'Cosmetics'), 'Blue pen')).toBe('Stationery');
   });
 
   it('never name a deleted category', () => {
-    expect(suggestCategory({ items: [], categories: [] }, 'Stapler', null)).toBeNull();
+    expect(suggestCategory({ items: [], categories: [], containers: [] }, 'Stapler', null)).toBeNull();
+  });
+});
+
+describe('a guess from a container', () => {
+  const boxed = (category, ...names) => names.map((name) => ({ name, container: 'Box', category }));
+
+  it('gives an unknown thing the category that three quarters of the others share', () => {
+    const odd = boxed('Stationery', 'Pen');
+    expect(suggested([...boxed('Household', 'Mop', 'Broom', 'Bleach'), ...odd], 'Zorblax', 'Box')).toBe('Household');
+    expect(suggested([...boxed('Household', 'Mop', 'Broom'), ...odd], 'Zorblax', 'Box')).toBeUndefined();
+    expect(suggested(boxed('Household', 'Quux', 'Blorp'), 'Zorblax', 'Box')).toBe('Household');
+    expect(suggested(boxed('Household', 'Mop'), 'Zorblax', 'Box')).toBeUndefined();
+  });
+
+  it('never overrides a known thing', () => {
+    const box = boxed('Household', 'Mop', 'Broom');
+    expect(['Stapler', 'Guitar'].map((name) => suggested(box, name, 'Box'))).toEqual(['Stationery', undefined]);
+  });
+
+  it.each(['Passports', 'Guitar', 'Violin', 'Zorblax', 'Jumper'])('never makes %s Seasonal', (name) => {
+    expect(suggested(boxed('Seasonal', 'Christmas lights', 'Ski gloves'), name, 'Box')).toBeUndefined();
+  });
+
+  it('gains no weight from earlier guesses', () => {
+    const guessed = boxed('Household', 'Quux', 'Blorp', 'Fnord', 'Xyzzy');
+    const chosen = [...boxed('Household', 'Mop', 'Broom'), ...boxed('Stationery', 'Pen')];
+    expect(suggested([...chosen, ...guessed], 'Zorblax', 'Box')).toBeUndefined();
+    expect(suggested([...boxed('Stationery', 'Plugh'), ...guessed], 'Zorblax', 'Box')).toBeUndefined();
+  });
+
+  it.each([
+    ['Winter clothes', 'Jumper', 'Seasonal'],
+    ['Winter clothes', 'Passports', undefined],
+    ['Winter clothes', 'Guitar', undefined],
+    ['Winter clothes', 'Zorblax', undefined],
+    ['Christmas box', 'Candles', 'Seasonal'],
+    ['Make-up bag', 'Zorblax', 'Cosmetics'],
+    ['Make-up bag', 'Brush', 'Cosmetics'],
+    ['Make-up bag', 'Stapler', 'Stationery'],
+  ])('takes the name %s as a hint for %s', (container, name, category) => {
+    expect(suggested([{ name: 'Other', container }], name, container)).toBe(category);
+  });
+});
+
+describe('a renamed built-in', () => {
+  function suggestedAfterRename(newName, held, name) {
+    const home = homeOf(held.map((thing) => ({ name: thing, category: 'Cosmetics' })));
+    const categories = home.categories.map((each) => (each.name === 'Cosmetics' ? { ...each, name: newName } : each));
+    return categories.find(({ id }) => id === suggestCategory({ ...home, categories }, name, null))?.name;
+  }
+
+  it.each([
+    ['Tools', ['Mascara'], 'Lipstick', undefined],
+    ['Tools', [], 'Hammer', 'Tools'],
+    ['Beauty', [], 'Lipstick', 'Beauty'],
+    ['화장품', ['Mascara', 'Shampoo'], 'Lipstick', '화장품'],
+    ['공구', ['Hammer', 'Drill'], 'Lipstick', undefined],
+  ])('called %s and holding %j, for %s', (newName, held, name, category) => {
+    expect(suggestedAfterRename(newName, held, name)).toBe(category);
   });
 });
 
@@ -53,6 +119,7 @@ it.each([
   ['Candles', 'candles '],
   ['Candles', 'Candle'],
   ['Fuses', 'fuse'],
+  ['Torch', 'flashlights'],
   ['Mice', 'mouse'],
   ['Men’s ties', 'mens tie'],
   ['A/C remote', 'AC remote'],

@@ -1,0 +1,33 @@
+import type { BuiltInKey } from '../../content/builtInCategories';
+import { isAmong } from '../vocabulary/lexicon';
+import { isOfKind, type Reading, themesOf } from '../vocabulary/readName';
+
+/** A season makes these seasonal ("Christmas mugs"), but not food, cosmetics or keepsakes ("Christmas cake"). */
+const CATEGORIES_WITH_SEASONS: readonly (BuiltInKey | undefined)[] = ['household', 'kitchenware', 'stationery'];
+const KINDS_SWAPPED_BY_SEASON = ['clothes', 'shoes', 'hats', 'bedding', 'home decor', 'lighting'];
+/** Right before a noun, these take it out of its category: "Dog shampoo", "Toy hammer". */
+const KINDS_WITH_THEIR_OWN = ['dog supplies', 'cat supplies', 'pet supplies', 'toys', 'dolls', 'car supplies'];
+
+export const isSwappedBySeason = (reading: Reading) => KINDS_SWAPPED_BY_SEASON.some((kind) => isOfKind(reading, kind));
+
+/** The built-in category of a name: 'none' for a known thing that belongs to no built-in, null when unsure. */
+export function guessBuiltIn(reading: Reading): BuiltInKey | 'none' | null {
+  const { head, modifiers } = reading;
+  const isHolder = head !== undefined && isAmong('holders', head.key) && reading.thing === head.owner;
+  const thing = isHolder || reading.thing?.role ? undefined : reading.thing;
+
+  const hasSeason = themesOf(reading).some(({ season }) => season);
+  if (hasSeason && (!thing || CATEGORIES_WITH_SEASONS.includes(thing.category) || isSwappedBySeason(reading))) {
+    return 'seasonal';
+  }
+  if (thing) {
+    const isSetApart = KINDS_WITH_THEIR_OWN.includes(modifiers.at(-1)?.owner?.name ?? '');
+    return isSetApart && thing.category !== 'storageBox' ? 'none' : (thing.category ?? 'none');
+  }
+
+  const hint = modifiers.findLast(({ owner, key }) => owner && !owner.role && !isAmong('trailing', key))?.owner;
+  // A noun of several senses takes a hint only towards one of them: a "Beard brush", but no "Paper tiger".
+  const senses = isHolder ? [] : (head?.senses ?? []);
+  const suitsNoun = senses.length === 0 || senses.some(({ category }) => category === hint?.category);
+  return hint && suitsNoun ? (hint.category ?? 'none') : null;
+}

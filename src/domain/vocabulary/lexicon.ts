@@ -1,0 +1,127 @@
+import { TOPICS } from '../../content/vocabulary';
+import { GRAMMAR } from '../../content/vocabulary/grammar';
+import type { EntryGroup } from '../../content/vocabulary/topic';
+import { getOrCreate, memoizeByObject, memoizeByString } from '../memoize';
+import { fold, letterMaskOf, singular, wordsOf } from '../text/fold';
+import { type Entry, isBorrowed, parseEntries } from './entries';
+
+export interface Thing extends Pick<EntryGroup, 'category' | 'season' | 'role'> {
+  name: string;
+  /** Whether whatever is named with it is of its kind: "Camping mug", "Christmas jumper". */
+  isTheme: boolean;
+  /** Its names and brands, the borrowed ones too. */
+  phrases: Phrase[];
+  /** What it is directly a sort of, and what is directly a sort of it. */
+  kinds: Thing[];
+  members: Thing[];
+}
+
+/** A known word or run of words, with all that it can mean. */
+export interface Phrase {
+  key: string;
+  letters: number;
+  /** As the vocabulary writes it. */
+  written: string;
+  /** The thing that it names for certain. */
+  owner: Thing | undefined;
+  isBrand: boolean;
+  /** The owner, and the things that borrow it. */
+  senses: Thing[];
+  /** The things that meet the need that it names. */
+  remedies: Thing[];
+}
+
+/** Words in the singular. Joined, they make a key in which "tooth brushes" meets "toothbrush". */
+export const stemsOf = (folded: string): string[] => wordsOf(folded).map(singular);
+
+const wordSetOf = memoizeByString((list) => new Set(stemsOf(list)));
+
+export const isAmong = (list: keyof typeof GRAMMAR, stem: string): boolean => wordSetOf(GRAMMAR[list]).has(stem);
+
+/** A thing itself, its kinds, and the kinds of those, nearest first. */
+export const allKindsOf = memoizeByObject((thing: Thing): ReadonlySet<Thing> => {
+  const kinds = new Set([thing]);
+  for (const kind of kinds) for (const broader of kind.kinds) kinds.add(broader);
+  return kinds;
+});
+
+const tables = {
+  phrases: new Map<string, Phrase>(),
+  phrasesByInitial: new Map<string, Phrase[]>(),
+  /** The things that have a word among the several of a name or a need: "wine" gives the corkscrew. */
+  thingsByWord: new Map<string, Set<Thing>>(),
+  /** What people may record a thing as. */
+  everydayNames: [] as { name: string; folded: string }[],
+};
+
+function addPhrase(written: string, stems: readonly string[]): Phrase {
+  return getOrCreate(tables.phrases, stems.join(''), (key) => {
+    const letters = letterMaskOf(key);
+    const phrase = { key, letters, written, owner: undefined, isBrand: false, senses: [], remedies: [] };
+    getOrCreate(tables.phrasesByInitial, key.charAt(0), () => []).push(phrase);
+    return phrase;
+  });
+}
+
+function addWording(thing: Thing, use: 'names' | 'brands' | 'needs', marked: string): void {
+  const written = isBorrowed(marked) ? marked.slice(0, -1) : marked;
+  const folded = fold(written);
+  const stems = stemsOf(folded);
+  const phrase = addPhrase(written, stems);
+  if (use !== 'brands' && stems.length > 1) {
+    for (const stem of stems) getOrCreate(tables.thingsByWord, stem, () => new Set()).add(thing);
+  }
+  if (use === 'needs') return void phrase.remedies.push(thing);
+
+  phrase.senses.push(thing);
+  thing.phrases.push(phrase);
+  if (!phrase.owner) phrase.isBrand = use === 'brands';
+  if (isBorrowed(marked)) return;
+  Object.assign(phrase, { owner: thing, written });
+  if (use === 'brands' || thing.role) return;
+  tables.everydayNames.push({ name: written, folded });
+  thing.isTheme ||= isAmong('collective', stems.at(-1) ?? '');
+}
+
+function addThing(entry: Entry, { category, season, role }: EntryGroup): Thing {
+  const [name = ''] = entry.names;
+  const thing = { name, category, season, role, isTheme: false, phrases: [], kinds: [], members: [] };
+  for (const use of ['names', 'brands', 'needs'] as const) {
+    for (const wording of entry[use]) addWording(thing, use, wording);
+  }
+  return thing;
+}
+
+const keyOfName = memoizeByString((name) => stemsOf(fold(name)).join(''));
+
+function* fillTables(): Generator<void> {
+  const kindNames = new Map<Thing, string[]>();
+  for (const group of TOPICS.flat()) {
+    for (const entry of parseEntries(group)) {
+      kindNames.set(addThing(entry, group), entry.kinds);
+      yield;
+    }
+  }
+  for (const [thing, names] of kindNames) {
+    thing.kinds = names.flatMap((name) => tables.phrases.get(keyOfName(name))?.owner ?? []);
+    for (const kind of thing.kinds) kind.members.push(thing);
+    yield;
+  }
+}
+
+const filling = fillTables();
+let isFilled = false;
+
+/** Reads a little more of the vocabulary, and says whether that was the last of it. */
+export const prepareLexiconStep = (): boolean => (isFilled ||= filling.next().done === true);
+
+/** The vocabulary's tables. Whatever idle moments have not prepared is finished now. */
+export function lexicon(): Readonly<typeof tables> {
+  while (!prepareLexiconStep());
+  return tables;
+}
+
+export const isKnownWord = (stem: string): boolean => lexicon().phrases.has(stem) || lexicon().thingsByWord.has(stem);
+
+/** The vocabulary's thing of exactly this name. */
+export const thingCalled = (name: string): Thing | undefined => lexicon().phrases.get(keyOfName(name))?.owner;
