@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
+  /** Follows the label, and stays in view when the label has to be cut. */
+  suffix?: string;
   count?: number;
   icon?: IconName;
   iconColor?: string;
@@ -19,12 +21,13 @@ interface Props {
   onRemove?(): void;
 }
 
-export function Chip({ label, count, icon, iconColor, selected, onPress, onRemove }: Props) {
+export function Chip({ label, suffix, count, icon, iconColor, selected, onPress, onRemove }: Props) {
+  const name = suffix ? `${label} · ${suffix}` : label;
   return (
     <View style={styles.chip}>
       <View style={[styles.pill, selected && styles.selected]} />
       <Touchable
-        aria-label={count === undefined ? label : `${label}, ${count}`}
+        aria-label={count === undefined ? name : `${name}, ${count}`}
         selected={selected}
         onPress={onPress}
         style={[styles.content, onRemove && styles.beforeRemove]}
@@ -33,6 +36,11 @@ export function Chip({ label, count, icon, iconColor, selected, onPress, onRemov
         <Text variant="label" numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {suffix && (
+          <Text variant="label" numberOfLines={1} style={styles.suffix}>
+            {`· ${suffix}`}
+          </Text>
+        )}
         {count !== undefined && (
           <Text variant="detail" tone={selected ? 'text' : 'secondary'}>
             {formatNumber(count)}
@@ -40,7 +48,7 @@ export function Chip({ label, count, icon, iconColor, selected, onPress, onRemov
         )}
       </Touchable>
       {onRemove && (
-        <IconButton label={`Remove ${label}`} icon="close" size={16} color={colors.text} onPress={onRemove} />
+        <IconButton label={`Remove ${name}`} icon="close" size={16} color={colors.text} onPress={onRemove} />
       )}
     </View>
   );
@@ -87,6 +95,7 @@ const styles = StyleSheet.create({
   },
   beforeRemove: { paddingRight: 0 },
   label: { flexShrink: 1 },
+  suffix: { flexShrink: 0, maxWidth: 130 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: spacing.sm },
   inset: { paddingHorizontal: spacing.page },

@@ -1,101 +1,119 @@
-import pluralize from 'pluralize';
-
 import type { Item } from '../records/schemas';
-import { singular, wordsOf } from '../text/fold';
-import { FIT, fitsOf, raiseScores } from './matches';
+import { lexicon } from '../vocabulary/lexicon';
+import { onlyDescribes } from '../vocabulary/readName';
+import { correctionsOf } from './corrections';
+import type { QueryFits } from './matches';
+import { mentionsOf } from './meanings';
+import { matchByAssociation, matchPhrase, type OnMatch } from './otherWords';
+import type { Query, Span, Word } from './query';
+import { FIT } from './ranking';
 import type { SearchIndex } from './searchIndex';
-import { respellings, SLIP } from './spelling';
+import { labelsSpelling } from './typedMatches';
+import { fitInField } from './wordFits';
 
-/** Scores start here and lose their costs, so that 0 can mean "no match". */
-const PERFECT = 255;
-const COST = { plural: 2, regrouped: 3, partOfWord: 2, elsewhere: SLIP - 1 };
-const MOST_WORDS = 8;
-const FILLERS = new Set('a an the my our some where is are in on of for with and'.split(' '));
+/** How much a word of the query tells about what is wanted. English puts the thing itself last. */
+const WEIGHT = { noun: 1.3, modifier: 1, description: 0.4 };
+/** What a word is worth by how it fits. A correction's cost comes off this. */
+const WORTH = { thing: 100, word: 90, related: 75, partOfWord: 60, besideName: 55, byOtherName: -4 };
+/** A close match has at least this share of the best one's score. */
+const SHARE_OF_BEST = 0.7;
+const SHORTEST_TELLING_WORD = 2;
 
-interface CloseMatches {
-  items: Item[];
-  /** The words that were matched in place of the typed ones. */
-  words: string[];
+/** One word's best fit at one position. */
+interface Evidence {
+  worth: number;
+  reason: string | undefined;
 }
 
-function scoresOf(index: SearchIndex, typed: string, matched: Set<string>): Uint8Array {
-  const scores = new Uint8Array(index.items.length);
-  for (const form of new Set([typed, singular(typed), pluralize.plural(typed)])) {
-    const base = PERFECT - (form === typed ? 0 : COST.plural);
-    const fits = fitsOf(index, form);
-    for (let at = 0; at < fits.length; at++) {
-      const fit = fits[at];
-      // A short stem turns up inside all sorts of words, so it has to be a word of its own.
-      if (!fit || (form !== typed && form.length < 4 && fit !== FIT.wholeWord)) continue;
-      const cost = fit === FIT.elsewhere ? COST.elsewhere : (FIT.wholeWord - fit) * COST.partOfWord;
-      scores[at] = Math.max(scores[at] ?? 0, base - cost);
-    }
-    matched.add(form);
-  }
-  for (const [word, cost] of respellings(index, typed)) {
-    matched.add(word);
-    for (const term of index.words.get(word) ?? []) {
-      raiseScores(scores, term.inName, PERFECT - cost);
-      for (const positions of term.elsewhere) raiseScores(scores, positions, PERFECT - cost - COST.elsewhere);
-    }
-  }
-  return scores;
+function worthOf(fit: number): number {
+  if (fit >= FIT.sortOfThing) return WORTH.thing;
+  if (fit >= FIT.likelyThing || fit === FIT.mentionedThing) return WORTH.word;
+  if (fit >= FIT.halfTypedThing) return WORTH.partOfWord;
+  if (fit === FIT.besideName) return WORTH.besideName;
+  return fit === FIT.related ? WORTH.related : 0;
 }
 
-/** "icecubetrays" as the known words "ice", "cube", "trays". */
-function splitUp(index: SearchIndex, text: string, cutsLeft = 3): string[] | undefined {
-  for (let cut = text.length - 2; cut > 0 && cutsLeft > 0; cut--) {
-    const [head, tail] = [text.slice(0, cut), text.slice(cut)];
-    if (!index.words.has(head)) continue;
-    const rest = index.words.has(tail) || index.words.has(singular(tail)) ? [tail] : splitUp(index, tail, cutsLeft - 1);
-    if (rest) return [head, ...rest];
-  }
-  return undefined;
+function weightOf({ key, isModifier }: Word): number {
+  const owner = lexicon().phrases.get(key)?.owner;
+  if (key.length < SHORTEST_TELLING_WORD || onlyDescribes({ key, owner })) return WEIGHT.description;
+  return isModifier ? WEIGHT.modifier : WEIGHT.noun;
 }
 
-/** The typed words, and the same with run-together words split, without fillers, and with each pair joined. */
-function readingsOf(index: SearchIndex, words: readonly string[]): (readonly string[])[] {
-  const split = words.flatMap((word) => (index.words.has(word) ? word : (splitUp(index, word) ?? word)));
-  const paired = words.slice(1).map((word, at) => [...words.slice(0, at), words[at] + word, ...words.slice(at + 2)]);
-  const telling = words.filter((word) => !FILLERS.has(word));
-  return [words, ...[split, telling].filter(({ length }) => length !== words.length), ...paired];
-}
-
-/** The positions of items whose whole name is among the typed words: "Remote" for "tv remote". */
-function namedWithin(index: SearchIndex, typed: readonly string[]): number[] {
-  const said = new Set(typed.map(singular));
-  const terms = typed.flatMap((word) =>
-    [word, singular(word), pluralize.plural(word)].flatMap((form) => index.words.get(form) ?? []),
-  );
-  const candidates = new Set([...new Set(terms)].flatMap(({ inName }) => inName));
-  return [...candidates].filter((at) => wordsOf(index.names[at] ?? '').every((word) => said.has(singular(word))));
-}
-
-/** Items that the query would find but for typos, plurals, punctuation, extra words, or words split or joined. Closest first. */
-export function findCloseMatches(index: SearchIndex, queryWords: readonly string[]): CloseMatches {
-  const typed = queryWords.flatMap(wordsOf);
-  // One letter among symbols is close to everything, and so to nothing.
-  if (typed.every((word) => word.length < 2) || typed.length > MOST_WORDS) return { items: [], words: [] };
-  const matched = new Set<string>();
-  const known = new Map<string, Uint8Array>();
-  const costs = new Map<number, number>();
-
-  for (const reading of readingsOf(index, typed)) {
-    const scores = reading.map((word) => {
-      const wordScores = known.get(word) ?? scoresOf(index, word, matched);
-      known.set(word, wordScores);
-      return wordScores;
-    });
-    const [first] = scores;
-    for (let at = 0; first && at < first.length; at++) {
-      if (!first[at]) continue;
-      let cost = reading === typed ? 0 : COST.regrouped;
-      for (const wordScores of scores) cost += PERFECT - (wordScores[at] || -Infinity);
-      if (cost < (costs.get(at) ?? Infinity)) costs.set(at, cost);
+/** Matches what is only near to a span: the broader kind of thing ("Boots" for "hiking boots"), and what goes with it. */
+function matchRelated(index: SearchIndex, { key, phrase }: Span, query: Query, onMatch: OnMatch): void {
+  for (const kind of phrase?.owner?.kinds ?? []) {
+    for (const { label, fit, brandKey } of mentionsOf(index, kind)) {
+      if (fit === FIT.sameThing && label.field === 'name' && !brandKey)
+        onMatch(label, FIT.related, `Related to ${phrase?.written}`);
     }
   }
-  if (costs.size === 0) for (const at of namedWithin(index, typed)) costs.set(at, 0);
-  const nameLength = (at: number) => index.names[at]?.length ?? 0;
-  const ranked = [...costs].sort(([a, costA], [b, costB]) => costA - costB || nameLength(a) - nameLength(b) || a - b);
-  return { items: ranked.flatMap(([at]) => index.items[at] ?? []), words: [...matched] };
+  // Whoever asks for a rolling pin by name is not after all that goes with pins.
+  const namesOneThing = query.spans.some((span) => span.phrase?.owner && span.words.length >= query.words.length);
+  if (!namesOneThing) matchByAssociation(index, key, FIT.related, onMatch);
+}
+
+function gatherEvidence(index: SearchIndex, query: Query, queryFits: QueryFits) {
+  const evidence = new Map(query.words.map((word) => [word, new Map<number, Evidence>()]));
+  const corrected: string[] = [];
+  const note = (word: Word, position: number, worth: number, reason: string | undefined) => {
+    const ofWord = evidence.get(word);
+    if (worth > (ofWord?.get(position)?.worth ?? 0)) ofWord?.set(position, { worth, reason });
+  };
+  const notingFor =
+    (span: Span, cost: number): OnMatch =>
+    (label, fit, reason) => {
+      const worth = worthOf(fitInField(label, fit)) - cost;
+      for (const word of span.words) for (const position of label.positions) note(word, position, worth, reason);
+    };
+
+  for (const [word, { fits, reasons }] of queryFits) {
+    for (let at = 0; at < fits.length; at++)
+      if (fits[at]) note(word, at, worthOf(fits[at] ?? FIT.none), reasons.get(at));
+  }
+  for (const span of query.spans) {
+    matchRelated(index, span, query, notingFor(span, 0));
+    for (const { key, cost } of correctionsOf(index, span)) {
+      const asWritten = new Set(labelsSpelling(index, key));
+      const phrase = lexicon().phrases.get(key);
+      const [onWritten, onOtherName] = [notingFor(span, cost), notingFor(span, cost - WORTH.byOtherName)];
+      for (const label of asWritten) onWritten(label, FIT.wholeWord);
+      if (phrase)
+        matchPhrase(
+          index,
+          phrase,
+          FIT.likelyThing,
+          (label, fit, reason) => fit >= FIT.likelyThing && onOtherName(label, fit, reason),
+        );
+      corrected.push(key);
+    }
+  }
+  return { evidence, corrected };
+}
+
+/** The items with the most telling words of a query that none has all of, typos forgiven. Closest first. */
+export function findCloseMatches(index: SearchIndex, query: Query, queryFits: QueryFits) {
+  const { evidence, corrected } = gatherEvidence(index, query, queryFits);
+  const scores = new Map<number, number>();
+  const reasons = new Map<Item, string>();
+  // Descriptions go last, and only add to a score: "green trampoline" is not close to all that is green.
+  for (const [word, ofWord] of [...evidence].sort(([a], [b]) => weightOf(b) - weightOf(a))) {
+    const weight = weightOf(word);
+    for (const [position, { worth, reason }] of ofWord) {
+      const item = index.items[position];
+      if (!item || (weight === WEIGHT.description && !scores.has(position))) continue;
+      scores.set(position, (scores.get(position) ?? 0) + weight * worth);
+      if (reason && !reasons.has(item)) reasons.set(item, reason);
+    }
+  }
+
+  const scored = [...scores].map(([position, score]) => ({
+    position,
+    score,
+    length: index.names[position]?.length ?? 0,
+  }));
+  const best = scored.reduce((highest, { score }) => Math.max(highest, score), 0);
+  const closest = scored
+    .filter(({ score }) => score >= best * SHARE_OF_BEST)
+    .sort((a, b) => b.score - a.score || a.length - b.length || a.position - b.position);
+  return { items: closest.flatMap(({ position }) => index.items[position] ?? []), reasons, corrected };
 }

@@ -47,6 +47,12 @@ describe('results', () => {
     ['(50%', ['Paint (50% left)']],
     ['brush', ['Toothbrush']],
     ['tooth brush', ['Toothbrush']],
+    ['scarves', ['Scarf, wool, green']],
+    ['wintercoat', ['Winter coat']],
+    ['green, scarf', ['Scarf, wool, green']],
+    ['where is my scarf', ['Scarf, wool, green']],
+    ['tv remotes', ['Remote']],
+    ['livingroom', ['Remote']],
     ['coat - winter', ['Winter coat']],
     ['-', ['Dad’s T-shirt']],
   ])('%s', (query, results) => expect(ask(HOME, query).results).toEqual(results));
@@ -67,6 +73,10 @@ describe('results', () => {
     ['닭갈비', '달'],
     ['パン', 'ﾊﾟﾝ'],
     ['パン'.normalize('NFD'), 'パ'],
+    ['ハサミ', 'はさみ'],
+    ['かばん', 'カバン'],
+    ['מַפְתֵּחַ', 'מפתח'],
+    ['مِفْتَاح', 'مفتاح'],
     ['T shirt', 't-shirt'],
     ['Tshirt', 'T‑shirt'],
     ['T-shirt', 't shirt'],
@@ -86,7 +96,7 @@ describe('results', () => {
   ])('does not find %s by %s', (name, query) => expect(ask(homeOf([name]), query).results).toEqual([]));
 
   it('ranks by where the words are, and then by name', () => {
-    const order = ['Pen', 'Pen refills', 'Pencil 3', 'pencil 12', 'Red pen', 'Blue pencil', 'Sharpener', 'Agenda'];
+    const order = ['Pen', 'Red pen', 'Pen refills', 'Pencil 3', 'pencil 12', 'Red pen pot', 'Blue pencil', 'Sharpener', 'Agenda'];
     const things = [...order].reverse().map((name) => ({ name, memo: name === 'Agenda' ? 'with a pen' : '' }));
     expect(ask(homeOf(things), 'pen').results).toEqual(order);
   });
@@ -101,25 +111,26 @@ describe('close matches', () => {
     ['scisors', 'Scissors'],
     ['sissors', 'Scissors'],
     ['wniter coat', 'Winter coat'],
-    ['batteries', 'AA battery'],
-    ['scarves', 'Scarf, wool, green'],
-    ['wintercoat', 'Winter coat'],
     ['tooth brsh', 'Toothbrush'],
     ['toothbur', 'Toothbrush'],
-    ['green, scarf', 'Scarf, wool, green'],
-    ['where is my scarf', 'Scarf, wool, green'],
-    ['tv remotes', 'Remote'],
     ['mgu', 'Green mug'],
-    ['livingroom', 'Remote'],
     ['wardorbe', 'Scarf, wool, green'],
     ['фанарик', 'Фонарик'],
     ['손톱깍이', '손톱깎이'],
   ])('%s', (query, first) => expect(ask(HOME, query).close[0]).toBe(first));
 
+  it.each([
+    ['two slips in a long word', 'zprblaxin', 'Zorblaxen'],
+    ['a third slip that keeps the sound', 'fonnolux', 'Phonolux'],
+    ['a slip in words that were run together', 'purplefoldr', 'Purple folder'],
+    ['a slip in a joined name', 'hairdyrer', 'Hair dryer'],
+    ['a slip in another name of two words', 'toilet papre', 'Loo roll'],
+  ])('forgives %s', (_, query, name) => expect(ask(homeOf([name, 'Other']), query).close).toEqual([name]));
+
   it('splits words that were run together', () => {
     const home = homeOf(['Ice tray', 'Ice cube tray', 'Tray']);
-    expect(ask(home, 'icetray').close).toEqual(['Ice tray', 'Ice cube tray']);
-    expect(ask(home, 'icecubetrays').close).toEqual(['Ice cube tray']);
+    expect(ask(home, 'icetray').results).toEqual(['Ice tray', 'Ice cube tray']);
+    expect(ask(home, 'icecubetrays').results).toEqual(['Ice cube tray', 'Ice tray']);
   });
 
   it.each(['.*', '<b>', 'trampoline', 'xqzv', 'asdfgh', 'green trampoline', '', 'z'.repeat(5000)])(

@@ -1,19 +1,43 @@
 import type { Item } from '../records/schemas';
 import { findCloseMatches } from './closeMatches';
-import { findMatches, queryWords } from './matches';
-import type { SearchIndex } from './searchIndex';
+import { matchWords } from './matches';
+import { readQuery } from './query';
+import { rankResults } from './results';
+import type { FoundPlace, SearchIndex } from './searchIndex';
 
 export interface Answer {
-  /** True when nothing matched as typed and `items` are the close matches. */
+  /** True when nothing has all the words, and `items` are the close matches. */
   close: boolean;
   /** What was found in the whole home, best first. */
   items: readonly Item[];
+  places: readonly FoundPlace[];
   /** The folded words to emphasize. */
   words: readonly string[];
+  /** A few words on why an item was found, if not by the words typed. */
+  reasonFor(item: Item): string | undefined;
 }
 
-export function search(index: SearchIndex, query: string): Answer {
-  const words = queryWords(query);
-  const items = findMatches(index, words);
-  return items.length > 0 ? { close: false, items, words } : { close: true, ...findCloseMatches(index, words) };
+export function search(index: SearchIndex, text: string): Answer {
+  const query = readQuery(text);
+  const queryFits = matchWords(index, query);
+  const { items, places } = rankResults(index, query, queryFits);
+  const words = query.words.flatMap((word) => [word.text, word.key]);
+
+  if (items.length > 0 || places.length > 0) {
+    const reasonFor = (item: Item) => {
+      const position = index.items.indexOf(item);
+      return [...queryFits.values()].flatMap(({ reasons }) => reasons.get(position) ?? []).at(-1);
+    };
+    return { close: false, items, places, words, reasonFor };
+  }
+  const closest = findCloseMatches(index, query, queryFits);
+  const reasonFor = (item: Item) => closest.reasons.get(item);
+  return { close: true, items: closest.items, places, words: [...words, ...closest.corrected], reasonFor };
+}
+
+/** The part of an answer that passes the space filter. */
+export function narrowToSpace(answer: Answer, spaceId: string | null): Answer {
+  if (spaceId === null) return answer;
+  const isInSpace = (found: Item | FoundPlace) => found.spaceId === spaceId;
+  return { ...answer, items: answer.items.filter(isInSpace), places: answer.places.filter(isInSpace) };
 }

@@ -1,50 +1,59 @@
-import { memoizeByObject } from '../memoize';
+import { getOrCreate, memoizeByObject } from '../memoize';
 import type { Item } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import { findBuiltIn } from '../rules/categories';
-import { fold, withoutJoiners, wordsOf } from '../text/fold';
+import type { Place } from '../rules/items';
+import { fold, foldedName, letterMaskOf, singular, withoutJoiners, wordsOf } from '../text/fold';
 import { byName } from '../text/plainText';
 
 export type Searchable = Pick<Snapshot, 'items' | 'spaces' | 'containers' | 'categories'>;
 
-/** One distinct run of text between spaces, and the positions in `items` of the items that carry it. */
+/** A container, or with no `containerId` a space. */
+export type FoundPlace = Place & { id: string; name: string };
+
+/** Something written, and the positions of the items and places that it is written of. */
+export interface Label {
+  field: 'name' | 'memo' | 'place' | 'category';
+  record: { name: string };
+  folded: string;
+  positions: readonly number[];
+}
+
+/** One distinct run of text between spaces. */
 export interface Term {
   text: string;
   /** The text without hyphens and apostrophes. */
   bare: string;
   words: readonly string[];
   letters: number;
-  inName: number[];
-  /** The items with it in their memo, then those of each space, container and category that is named with it. */
-  elsewhere: [number[], ...number[][]];
+  labels: Label[];
+}
+
+/** One distinct word, in the singular and without the punctuation around it. */
+export interface Stem {
+  key: string;
+  letters: number;
+  labels: readonly Label[];
 }
 
 export interface SearchIndex {
   home: Searchable;
   /** Sorted by name, so that reading positions in order breaks ties by name. */
   items: readonly Item[];
-  /** Each item's folded name. */
+  /** Their positions follow those of the items. */
+  places: readonly FoundPlace[];
+  /** The folded name at each position. */
   names: readonly string[];
   terms: readonly Term[];
-  /** Every word, without the punctuation around it. */
-  words: ReadonlyMap<string, Term[]>;
-}
-
-export const foldedName = memoizeByObject((record: { name: string }) => fold(record.name));
-export const foldedMemo = memoizeByObject((item: Item) => fold(item.memo));
-
-/** A 32-bit sketch of which letters a text has, to rule most terms out without comparing strings. */
-export function letterMaskOf(text: string): number {
-  let letters = 0;
-  for (let at = 0; at < text.length; at++) letters |= 1 << text.charCodeAt(at);
-  return letters;
+  stems: ReadonlyMap<string, Stem>;
 }
 
 /** Comparing names is a call into the platform on phones, so an edit only finds the place of what changed. */
 function sortedLike(sorted: readonly Item[], items: readonly Item[]): Item[] {
+  if (sorted.length === 0) return [...items].sort(byName);
   const added = new Set(items);
   const result = sorted.filter((item) => added.delete(item));
-  if (added.size > result.length / 8) return [...items].sort(byName);
+  if (added.size > result.length / 8) return sortedLike([], items);
   for (const item of added) {
     let [low, high] = [0, result.length];
     while (low < high) {
@@ -57,61 +66,75 @@ function sortedLike(sorted: readonly Item[], items: readonly Item[]): Item[] {
   return result;
 }
 
-function obtain<V>(map: Map<string, V>, key: string, create: (key: string) => V): V {
-  let value = map.get(key);
-  if (value === undefined) map.set(key, (value = create(key)));
-  return value;
-}
+const memoOf = memoizeByObject((item: Item) => ({ name: fold(item.memo) }));
+const newList = (): number[] => [];
 
-const newList = <T>(): T[] => [];
-const PLAIN_WORD = /^[a-z\d]+$/;
-
-function newTerm(text: string): Term {
-  const plain = PLAIN_WORD.test(text);
-  const [bare, words] = plain ? [text, [text]] : [withoutJoiners(text), wordsOf(text)];
-  return { text, bare, words, letters: letterMaskOf(text), inName: [], elsewhere: [[]] };
-}
-
-/** Builds the index. Texts are folded once per record, and `previous` lends its order. */
-export function buildIndex(home: Searchable, previous?: SearchIndex): SearchIndex {
-  const items = sortedLike(previous?.items ?? [], home.items);
-  const names = items.map(foldedName);
-  const terms = new Map<string, Term>();
-  const termFor = (text: string) => obtain(terms, text, newTerm);
-  const [inSpace, inContainer, inCategory] = [0, 1, 2].map(() => new Map<string, number[]>()) as [
-    Members,
-    Members,
-    Members,
-  ];
+function collectLabels(home: Searchable, items: readonly Item[], places: readonly FoundPlace[]): Label[] {
+  const labels: Label[] = [];
+  const add = (field: Label['field'], record: Label['record'], positions: number[] = []) =>
+    labels.push({ field, record, folded: field === 'memo' ? record.name : foldedName(record), positions });
+  const inSpace = new Map<string, number[]>();
+  const inContainer = new Map<string | null, number[]>();
+  const inCategory = new Map<string | null, number[]>();
   const flagged: number[] = [];
 
   items.forEach((item, position) => {
-    for (const text of foldedName(item).split(' ')) termFor(text).inName.push(position);
-    if (item.memo) for (const text of foldedMemo(item).split(' ')) termFor(text).elsewhere[0].push(position);
-    obtain(inSpace, item.spaceId, newList).push(position);
-    if (item.containerId) obtain(inContainer, item.containerId, newList).push(position);
-    if (item.categoryId) obtain(inCategory, item.categoryId, newList).push(position);
+    add('name', item, [position]);
+    if (item.memo) add('memo', memoOf(item), [position]);
+    getOrCreate(inSpace, item.spaceId, newList).push(position);
+    getOrCreate(inContainer, item.containerId, newList).push(position);
+    getOrCreate(inCategory, item.categoryId, newList).push(position);
     if (item.seasonal) flagged.push(position);
   });
+  places.forEach((place, at) => {
+    add('name', place, [items.length + at]);
+    if (place.containerId) getOrCreate(inSpace, place.spaceId, newList).push(items.length + at);
+  });
+  for (const space of home.spaces) add('place', space, inSpace.get(space.id));
+  for (const container of home.containers) add('place', container, inContainer.get(container.id));
+  for (const category of home.categories) add('category', category, inCategory.get(category.id));
 
-  const label = (folded: string, positions: number[] | undefined) => {
-    if (positions?.length) for (const text of folded.split(' ')) termFor(text).elsewhere.push(positions);
-  };
-  for (const space of home.spaces) label(foldedName(space), inSpace.get(space.id));
-  for (const container of home.containers) label(foldedName(container), inContainer.get(container.id));
-  for (const category of home.categories) label(foldedName(category), inCategory.get(category.id));
   const seasonal = findBuiltIn(home.categories, 'seasonal');
-  label(seasonal ? `seasonal ${foldedName(seasonal)}` : 'seasonal', flagged);
-
-  const words = new Map<string, Term[]>();
-  for (const term of terms.values()) {
-    for (const word of term.words) obtain(words, word, newList).push(term);
-    if (term.words.length > 1) obtain(words, term.words.join(''), newList).push(term);
-  }
-  return { home, items, names, terms: [...terms.values()], words };
+  if (seasonal) add('category', seasonal, flagged);
+  add('category', { name: 'seasonal' }, flagged);
+  return labels;
 }
 
-type Members = Map<string, number[]>;
+const PLAIN_WORD = /^[a-z\d]+$/;
+
+function newTerm(text: string): Term {
+  const isPlain = PLAIN_WORD.test(text);
+  const bare = isPlain ? text : withoutJoiners(text);
+  return { text, bare, words: isPlain ? [text] : wordsOf(text), letters: letterMaskOf(text), labels: [] };
+}
+
+function stemsOfTerms(terms: readonly Term[]): Map<string, Stem> {
+  const stems = new Map<string, Stem>();
+  for (const { words, labels } of terms) {
+    for (const word of words.length > 1 ? [...words, words.join('')] : words) {
+      const key = singular(word);
+      stems.set(key, { key, letters: letterMaskOf(key), labels: stems.get(key)?.labels.concat(labels) ?? labels });
+    }
+  }
+  return stems;
+}
+
+/** Builds the index, without the vocabulary. Texts are folded once per record, and `previous` lends its order. */
+export function buildIndex(home: Searchable, previous?: SearchIndex): SearchIndex {
+  const items = sortedLike(previous?.items ?? [], home.items);
+  const places = [
+    ...home.spaces.map(({ id, name }) => ({ id, name, spaceId: id, containerId: null })),
+    ...home.containers.map((container) => ({ ...container, containerId: container.id })),
+  ];
+  const names: string[] = [];
+  const termsByText = new Map<string, Term>();
+  for (const label of collectLabels(home, items, places)) {
+    if (label.field === 'name') names.push(label.folded);
+    for (const text of label.folded.split(' ')) getOrCreate(termsByText, text, newTerm).labels.push(label);
+  }
+  const terms = [...termsByText.values()];
+  return { home, items, places, names, terms, stems: stemsOfTerms(terms) };
+}
 
 let latest: SearchIndex | undefined;
 

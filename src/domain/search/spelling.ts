@@ -1,16 +1,28 @@
 import distance from 'damerau-levenshtein';
 
-import { memoizeByObject } from '../memoize';
-import { letterMaskOf, type SearchIndex } from './searchIndex';
+import { memoizeByString } from '../memoize';
+import { letterMaskOf } from '../text/fold';
+
+const SHORTEST = { toRespell: 3, toSoundOut: 5, forTwoSlips: 6 };
+
+/** Slips that keep the sound or the letters cost less, and a wrong first letter more. */
+export const COST = { slip: 10, soundsAlike: -3, sameLetters: -3, otherInitial: 4, halfTyped: 20 };
+
+export interface Spelling {
+  key: string;
+  letters: number;
+}
 
 /** A word as it sounds, roughly: its first letter and its consonants, without doubles. */
-const outline = (word: string) =>
+const soundOf = memoizeByString((word) =>
   word
+    .replace(/^[kw](?=[nr])|(?<=[iu])gh|(?<=w)h|t(?=ch)/g, '')
     .replace(/ph/g, 'f')
     .replace(/c(?=[eiy])|z/g, 's')
     .replace(/ck|[cq]/g, 'k')
     .replace(/(?!^)[aeiouy]/g, '')
-    .replace(/(.)\1+/g, '$1');
+    .replace(/(.)\1+/g, '$1'),
+);
 
 function countBits(bits: number): number {
   let count = 0;
@@ -18,39 +30,53 @@ function countBits(bits: number): number {
   return count;
 }
 
-const vocabularyOf = memoizeByObject((index: SearchIndex) =>
-  [...index.words.keys()].map((word) => ({ word, letters: letterMaskOf(word) })),
-);
-
-/** The cost of one slip. Slips that keep the sound or the letters cost less, and a wrong first letter more. */
-export const SLIP = 10;
-
-function costOf(typed: string, word: string, slips: number, sameLetters: boolean): number | undefined {
-  if (Math.abs(word.length - typed.length) <= slips + 1) {
-    const { steps } = distance(typed, word);
-    if (steps <= slips + 1) {
-      const soundsAlike = outline(typed) === outline(word);
-      const sameStart = typed[0] === word[0];
-      const likely = sameStart || soundsAlike || sameLetters;
-      const allowed = slips + (soundsAlike && typed.length > 4 ? 1 : 0) - (!likely && typed.length !== 5 ? 1 : 0);
-      if (steps <= allowed) return steps * SLIP - (soundsAlike ? 3 : 0) - (sameLetters ? 3 : 0) + (sameStart ? 0 : 4);
-    }
-  }
-  const halfTyped = typed.length > 4 && word.length > typed.length && typed[0] === word[0];
-  return halfTyped && distance(typed, word.slice(0, typed.length)).steps === 1 ? 2 * SLIP : undefined;
+/** The library fills a whole table, so it is only given the stretch in which the words differ. */
+function countSlips(a: string, b: string): number {
+  let [start, fromEnd] = [0, 0];
+  const shorter = Math.min(a.length, b.length);
+  while (start < shorter && a[start] === b[start]) start++;
+  while (start + fromEnd < shorter && a[a.length - 1 - fromEnd] === b[b.length - 1 - fromEnd]) fromEnd++;
+  return distance(a.slice(start, a.length - fromEnd), b.slice(start, b.length - fromEnd)).steps;
 }
 
-/** The words of the index that `typed` may be a misspelling of, each with its cost. */
-export function respellings(index: SearchIndex, typed: string): [word: string, cost: number][] {
-  if (typed.length < 3 || /\d/.test(typed)) return [];
-  const slips = typed.length < 6 ? 1 : 2;
-  const typedLetters = letterMaskOf(typed);
-  const found: [string, number][] = [];
-  for (const { word, letters } of vocabularyOf(index)) {
-    if (word.length < Math.max(3, typed.length - slips - 1) || countBits(typedLetters & ~letters) > 2) continue;
-    if (word[0] !== typed[0] && countBits(typedLetters ^ letters) > 2 * slips) continue;
-    const cost = word === typed ? undefined : costOf(typed, word, slips, letters === typedLetters);
-    if (cost !== undefined) found.push([word, cost]);
+const slipsAllowedIn = (typed: string) => (typed.length < SHORTEST.forTwoSlips ? 1 : 2);
+
+function costAsWholeWord(typed: Spelling, word: Spelling): number | undefined {
+  const usual = slipsAllowedIn(typed.key);
+  if (Math.abs(word.key.length - typed.key.length) > usual + 1) return undefined;
+  if (countBits(word.letters & ~typed.letters) > 2) return undefined;
+  const slips = countSlips(typed.key, word.key);
+  if (slips > usual + 1) return undefined;
+
+  const soundsAlike = soundOf(typed.key) === soundOf(word.key);
+  const hasSameLetters = typed.letters === word.letters;
+  const hasSameInitial = typed.key[0] === word.key[0];
+  const isLongEnough = typed.key.length >= SHORTEST.toSoundOut;
+  const isLikely = hasSameInitial || soundsAlike || hasSameLetters;
+  const allowed = isLikely ? usual + Number(soundsAlike && isLongEnough) : Number(isLongEnough);
+  if (slips > allowed) return undefined;
+  const relief = (soundsAlike ? COST.soundsAlike : 0) + (hasSameLetters ? COST.sameLetters : 0);
+  return slips * COST.slip + relief + (hasSameInitial ? 0 : COST.otherInitial);
+}
+
+function costAsStartOfWord(typed: string, word: string): number | undefined {
+  if (typed.length < SHORTEST.toSoundOut || word.length <= typed.length || typed[0] !== word[0]) return undefined;
+  const start = word.slice(0, typed.length);
+  const mayBeOneSlip = countBits(letterMaskOf(typed) ^ letterMaskOf(start)) <= 2;
+  return mayBeOneSlip && countSlips(typed, start) === 1 ? COST.halfTyped : undefined;
+}
+
+/** The candidates that `key` may be a misspelling of, each with its cost. */
+export function respell(key: string, candidates: Iterable<Spelling>): { key: string; cost: number }[] {
+  if (key.length < SHORTEST.toRespell) return [];
+  const typed = { key, letters: letterMaskOf(key) };
+  const found = [];
+  for (const word of candidates) {
+    const lacking = countBits(typed.letters & ~word.letters);
+    if (lacking > 2 || word.key.length < SHORTEST.toRespell || word.key === key) continue;
+    if (word.key[0] !== key[0] && countBits(typed.letters ^ word.letters) > 3) continue;
+    const cost = costAsWholeWord(typed, word) ?? (lacking > 1 ? undefined : costAsStartOfWord(key, word.key));
+    if (cost !== undefined) found.push({ key: word.key, cost });
   }
   return found;
 }

@@ -2,16 +2,20 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
+import { placeRowId } from '../../components/items/ItemListScreen';
 import { ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { List, type ListHandle } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import type { Place } from '../../domain/rules/items';
 import { findQuickSearch } from '../../domain/rules/quickSearches';
 import type { RouteProps, TabRoutes } from '../../navigation/routes';
-import { addQuickSearch } from '../../store/actions/quickSearches';
+import { addQuickSearch, removeQuickSearch } from '../../store/actions/quickSearches';
 import { useHome } from '../../store/home';
+import { spotlight } from '../../store/spotlight';
 import { shapes } from '../../theme/shapes';
+import { PlaceResults } from './components/PlaceResults';
 import { ResultRow } from './components/ResultRow';
 import { ResultsHeader } from './components/ResultsHeader';
 import { SearchBox } from './components/SearchBox';
@@ -36,6 +40,10 @@ export function SearchScreen({ navigation }: RouteProps<'Start'>) {
   useEffect(() => list.current?.scrollToRow(0), [query, spaceId]);
 
   const openItem = useCallback((itemId: string) => navigation.navigate('ItemForm', { itemId }), [navigation]);
+  function openPlace(place: Place) {
+    navigation.navigate('Space', { spaceId: place.spaceId });
+    if (place.containerId) spotlight([placeRowId(place.spaceId, place.containerId)]);
+  }
   const quickChips = <QuickSearchChips activeId={saved?.id} onRun={run} />;
 
   return (
@@ -50,23 +58,31 @@ export function SearchScreen({ navigation }: RouteProps<'Start'>) {
             starred={saved !== undefined}
             onType={type}
             onSubmit={() => run(terms)}
-            onStar={() => addQuickSearch(terms)}
+            onStar={() => (saved ? removeQuickSearch(saved) : addQuickSearch(terms))}
           />
           {answer && searches.length > 0 && <ChipRow inset>{quickChips}</ChipRow>}
-          {answer && <SpaceChips found={answer.items} spaceId={spaceId} onChoose={chooseSpace} />}
+          {answer && <SpaceChips query={query} found={answer.items} spaceId={spaceId} onChoose={chooseSpace} />}
         </>
       }
     >
-      {answer ? (
+      {answer && shown ? (
         <List
           ref={list}
-          rows={shown}
+          rows={shown.items}
           rowHeight={92}
           header={
-            <ResultsHeader query={query} answer={answer} shown={shown.length} onClearFilter={() => chooseSpace(null)} />
+            <ResultsHeader query={query} answer={answer} shown={shown} onClearFilter={() => chooseSpace(null)}>
+              <PlaceResults key={query} places={shown.places} onOpen={openPlace} />
+            </ResultsHeader>
           }
           renderRow={(item) => (
-            <ResultRow item={item} emphasis={answer.words.join(' ')} close={answer.close} onOpen={openItem} />
+            <ResultRow
+              item={item}
+              emphasis={answer.words.join(' ')}
+              reason={answer.reasonFor(item)}
+              close={answer.close}
+              onOpen={openItem}
+            />
           )}
         />
       ) : (

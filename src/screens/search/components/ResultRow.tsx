@@ -30,11 +30,13 @@ interface Props {
   item: Item;
   /** The words to emphasize, joined by spaces so that the row only redraws when they change. */
   emphasis: string;
+  /** Why it was found, when that was by another word. */
+  reason: string | undefined;
   close: boolean;
   onOpen(itemId: string): void;
 }
 
-export const ResultRow = memo(function ResultRow({ item, emphasis, close, onOpen }: Props) {
+export const ResultRow = memo(function ResultRow({ item, emphasis, reason, close, onOpen }: Props) {
   const place = useHome((home) => placeName(home, item));
   const icon = useHome((home) => byId(home.spaces).get(item.spaceId)?.icon);
   const category = useHome((home) => byId(home.categories).get(item.categoryId ?? ''));
@@ -57,6 +59,11 @@ export const ResultRow = memo(function ResultRow({ item, emphasis, close, onOpen
           </Text>
         )}
         {category && <Text variant="detail">{spans(emphasize(category.name, words))}</Text>}
+        {reason && (
+          <Text testID="match-reason" variant="detail">
+            {reason}
+          </Text>
+        )}
       </View>
       <ItemBadges item={item} />
     </Touchable>

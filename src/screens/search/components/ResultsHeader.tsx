@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/kit/Button';
@@ -7,33 +8,48 @@ import type { Answer } from '../../../domain/search/search';
 import { counted } from '../../../domain/text/plainText';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/metrics';
+import { shapes } from '../../../theme/shapes';
 
 interface Props {
   query: string;
   answer: Answer;
-  /** How many of the answer's items pass the space filter. */
-  shown: number;
+  /** The part of the answer that passes the space filter. */
+  shown: Answer;
+  /** The places that were found. */
+  children: ReactNode;
   onClearFilter(): void;
 }
 
-export function ResultsHeader({ query, answer, shown, onClearFilter }: Props) {
-  const found = !answer.close && shown > 0;
-  const summary = found ? counted(shown, 'result') : `Nothing found for '${query}'`;
-  const hidden = shown === 0 ? answer.items.length : 0;
+const sizeOf = ({ items, places }: Answer) => items.length + places.length;
+
+const tallyOf = ({ items, places }: Answer) =>
+  [items.length > 0 && counted(items.length, 'result'), places.length > 0 && counted(places.length, 'place')]
+    .filter(Boolean)
+    .join(' and ');
+
+export function ResultsHeader({ query, answer, shown, children, onClearFilter }: Props) {
+  const found = !answer.close && sizeOf(shown) > 0;
+  const summary = found ? tallyOf(shown) : `Nothing found for '${query}'`;
+  const hidden = sizeOf(answer) - sizeOf(shown);
   useAnnouncement(summary);
   return (
-    <View aria-live="polite" style={styles.header}>
-      <Text variant={found ? 'label' : 'row'} tone={found ? 'secondary' : 'text'} numberOfLines={4}>
-        {summary}
-      </Text>
-      {hidden > 0 && (
-        <>
-          <Text tone="secondary">{`The space filter hides ${counted(hidden, answer.close ? 'close match' : 'match')} in other spaces.`}</Text>
-          <Button kind="plain" label="Clear filter" onPress={onClearFilter} />
-        </>
-      )}
-      {answer.close && shown > 0 && <SectionTitle>Close matches</SectionTitle>}
-      {answer.items.length === 0 && <Text tone="secondary">Try fewer words, or the name of a space or container.</Text>}
+    <View style={styles.header}>
+      <View aria-live="polite">
+        <Text variant={found ? 'label' : 'row'} tone={found ? 'secondary' : 'text'} numberOfLines={4}>
+          {summary}
+        </Text>
+        {hidden > 0 && (
+          <View style={shapes.row}>
+            <Text variant="detail" style={shapes.fill}>
+              {`The space filter hides ${counted(hidden, answer.close ? 'close match' : 'match')} in other spaces.`}
+            </Text>
+            <Button kind="link" label="Clear filter" onPress={onClearFilter} />
+          </View>
+        )}
+      </View>
+      {children}
+      {answer.close && shown.items.length > 0 && <SectionTitle>Close matches</SectionTitle>}
+      {sizeOf(answer) === 0 && <Text tone="secondary">Try fewer words, or the name of a space or container.</Text>}
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function SearchBox({ ref, text, starred, onType, onSubmit, onStar }: Prop
         <IconButton label="Clear" icon="close" size={20} color={colors.secondary} onPress={() => onType('')} />
       )}
       <IconButton
-        label="Save quick search"
+        label={starred ? 'Remove quick search' : 'Save quick search'}
         icon={starred ? 'star' : 'star-outline'}
         disabled={!text.trim()}
         onPress={onStar}

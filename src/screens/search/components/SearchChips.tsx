@@ -22,7 +22,8 @@ export function QuickSearchChips({
     .map((search) => (
       <Chip
         key={search.id}
-        label={[search.query, findById(spaces, search.spaceId)?.name].filter(Boolean).join(' · ')}
+        label={search.query}
+        suffix={findById(spaces, search.spaceId)?.name}
         icon="star"
         iconColor={colors.accentText}
         selected={search.id === activeId}
@@ -33,19 +34,21 @@ export function QuickSearchChips({
 }
 
 interface Props {
+  query: string;
   /** What was found in the whole home. */
   found: readonly Item[];
   spaceId: string | null;
   onChoose(spaceId: string | null): void;
 }
 
-/** The spaces with results come first. */
-export function SpaceChips({ found, spaceId, onChoose }: Props) {
+/** The spaces that have results. The chosen one comes first, and the row starts afresh so that it is in view. */
+export function SpaceChips({ query, found, spaceId, onChoose }: Props) {
   const spaces = useHome((home) => spacesInOrder(home.spaces))
     .map(({ id, name }) => ({ id, name, count: itemsBySpace(found).get(id)?.length ?? 0 }))
-    .sort((a, b) => Number(a.count === 0 && a.id !== spaceId) - Number(b.count === 0 && b.id !== spaceId));
+    .filter(({ id, count }) => count > 0 || id === spaceId)
+    .sort((a, b) => Number(b.id === spaceId) - Number(a.id === spaceId));
   return (
-    <ChipRow inset>
+    <ChipRow key={`${spaceId}/${query}`} inset>
       <Chip label="All spaces" count={found.length} selected={spaceId === null} onPress={() => onChoose(null)} />
       {spaces.map(({ id, name, count }) => (
         <Chip

@@ -1,15 +1,16 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { linkIfExists } from '../../../domain/records/recordLists';
-import { itemsBySpace } from '../../../domain/rules/placeGroups';
 import type { SearchTerms } from '../../../domain/rules/quickSearches';
-import { search } from '../../../domain/search/search';
+import { narrowToSpace, search } from '../../../domain/search/search';
 import { currentSearchIndex } from '../../../domain/search/searchIndex';
+import { useVocabulary } from '../../../hooks/useVocabulary';
 import { useHome } from '../../../store/home';
 
 const PAUSE_MS = 200;
 
 export function useSearch() {
+  useVocabulary();
   const home = useHome((snapshot) => snapshot);
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
@@ -31,10 +32,7 @@ export function useSearch() {
   }, [text, home]);
 
   const answer = useMemo(() => (query ? search(currentSearchIndex(home), query) : undefined), [home, query]);
-  const shown = useMemo(() => {
-    const all = answer?.items ?? [];
-    return spaceId ? (itemsBySpace(all).get(spaceId) ?? []) : all;
-  }, [answer, spaceId]);
+  const shown = useMemo(() => answer && narrowToSpace(answer, spaceId), [answer, spaceId]);
 
   return {
     text,

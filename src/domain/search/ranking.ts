@@ -1,0 +1,43 @@
+/**
+ * The ranking, best first. Each word of a query fits an item in one of these ways, and the item ranks by its weakest
+ * word, unless the query as a whole earns it more. Equals are in name order.
+ */
+export const FIT = {
+  /** Whole query: the name as typed. */
+  wholeName: 16,
+  /** Whole query: the name of the item's container or space. "box 1" for what is in Box 1. */
+  inNamedPlace: 15,
+  /** "pen" for Red pen. */
+  thingAsTyped: 14,
+  /** "flashlight" for Torch, "vacuum" for Dyson V8. */
+  sameThing: 13,
+  /** "tools" for Hammer. */
+  sortOfThing: 12,
+  /** Whole query: "pen" for Pen refills or Pencil. */
+  startOfName: 11,
+  /** "battery" or "batteries" for Spare battery charger. */
+  wholeWord: 10,
+  /** "vest" for Tank top, "headache" for Aspirin. */
+  likelyThing: 9,
+  /** "pen" for Blue pencil. */
+  startOfWord: 8,
+  /** "flashl" for Torch. */
+  halfTypedThing: 7,
+  /** "sofa" for Couch cushions. */
+  mentionedThing: 6,
+  /** "torch" for Blowtorch. */
+  insideWord: 5,
+  /** A word of the memo, place or category, or another name for one. */
+  besideName: 4,
+  /** The start of such a word. */
+  startBesideName: 3,
+  /** "pens" for a memo with "opens", or "box 1" for Box 12. */
+  fragment: 2,
+  /** Only ever a close match: a rival brand, or the broader kind of thing. */
+  related: 1,
+  none: 0,
+} as const;
+
+export type Fit = (typeof FIT)[keyof typeof FIT];
+
+export const WEAKEST_RESULT = FIT.fragment;

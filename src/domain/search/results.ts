@@ -1,0 +1,73 @@
+import type { Item } from '../records/schemas';
+import { withoutJoiners } from '../text/fold';
+import { byName } from '../text/plainText';
+import { hasDigit } from '../vocabulary/parts';
+import type { QueryFits } from './matches';
+import type { Query } from './query';
+import { FIT, WEAKEST_RESULT } from './ranking';
+import type { SearchIndex } from './searchIndex';
+
+const GAPS = [' ', '-', "'"].map((gap) => gap.charCodeAt(0));
+
+/** Whether a name is the text or starts with it, spaces, hyphens and apostrophes aside. */
+function fitFromStart(name: string, compact: string): number {
+  let matched = 0;
+  for (let at = 0; at < name.length; at++) {
+    const code = name.charCodeAt(at);
+    if (code === compact.charCodeAt(matched)) matched++;
+    else if (!GAPS.includes(code)) return matched === compact.length && matched > 0 ? FIT.startOfName : FIT.none;
+  }
+  return matched === compact.length ? FIT.wholeName : FIT.none;
+}
+
+/** The fit of the whole query at every position. */
+function fitsOfQuery(index: SearchIndex, query: Query, queryFits: QueryFits): Uint8Array {
+  const [first, ...others] = [...queryFits.values()].map(({ fits }) => fits);
+  const overall = first?.slice() ?? new Uint8Array();
+  const asked = withoutJoiners(query.words.map(({ text }) => text).join(''));
+  for (let at = 0; at < overall.length; at++) {
+    let fit = overall[at] ?? FIT.none;
+    if (fit === FIT.none) continue;
+    for (const fits of others) fit = Math.min(fit, fits[at] ?? FIT.none);
+    if (fit >= FIT.insideWord) {
+      const name = index.names[at] ?? '';
+      fit = Math.max(fit, fitFromStart(name, query.compact), asked === query.compact ? fit : fitFromStart(name, asked));
+    }
+    overall[at] = fit;
+  }
+  return overall;
+}
+
+/** The places that have all the words, with one at least in their own name: "loft box" gives boxes, "loft" does not. */
+function rankPlaces(index: SearchIndex, queryFits: QueryFits, overall: Uint8Array) {
+  const everyFit = [...queryFits.values()].map(({ fits }) => fits);
+  const found = index.places.flatMap((place, at) => {
+    const position = index.items.length + at;
+    const fit = overall[position] ?? FIT.none;
+    const isFound = fit >= WEAKEST_RESULT && everyFit.some((fits) => (fits[position] ?? FIT.none) >= FIT.insideWord);
+    return isFound ? { place, fit } : [];
+  });
+  return found.sort((a, b) => b.fit - a.fit || byName(a.place, b.place));
+}
+
+/** Every place and item that has all the words, best first. */
+export function rankResults(index: SearchIndex, query: Query, queryFits: QueryFits) {
+  const overall = fitsOfQuery(index, query, queryFits);
+  const places = rankPlaces(index, queryFits, overall);
+  // A number picks out one place, even if its name has more words: "bin 3" for Blue bin 3.
+  const namingFit = query.words.length > 1 && hasDigit(query.compact) ? FIT.besideName : FIT.wholeName;
+  const namedPlaces = new Set<string | null>(places.filter(({ fit }) => fit >= namingFit).map(({ place }) => place.id));
+
+  const itemsByFit: Item[][] = [];
+  for (let at = 0; at < index.items.length; at++) {
+    const ownFit = overall[at] ?? FIT.none;
+    const item = ownFit >= WEAKEST_RESULT && index.items[at];
+    if (!item) continue;
+    const isInNamedPlace = namedPlaces.size > 0 && (namedPlaces.has(item.containerId) || namedPlaces.has(item.spaceId));
+    (itemsByFit[isInNamedPlace ? Math.max(ownFit, FIT.inNamedPlace) : ownFit] ??= []).push(item);
+  }
+  return {
+    places: places.map(({ place }) => place),
+    items: itemsByFit.reduceRight((better, worse) => better.concat(worse), []),
+  };
+}

@@ -1,0 +1,37 @@
+import { FIT, type Fit } from './ranking';
+import type { Label, SearchIndex } from './searchIndex';
+
+/** How one word of a query fits at every position of the index. */
+export interface WordFits {
+  fits: Uint8Array;
+  /** Why, at the positions that do not have the word itself. */
+  reasons: Map<number, string>;
+}
+
+export const noFitsYet = (index: SearchIndex): WordFits => ({
+  fits: new Uint8Array(index.names.length),
+  reasons: new Map(),
+});
+
+/** However well a word fits a memo, place or category, it counts for less than in a name. */
+export function fitInField({ field }: Label, fit: Fit): Fit {
+  if (field === 'name') return fit;
+  // Or "tent" would find all of the Storage-box contents.
+  if (fit === FIT.insideWord) return field === 'category' ? FIT.none : FIT.fragment;
+  if (fit === FIT.startOfWord || fit === FIT.halfTypedThing) return FIT.startBesideName;
+  return weakerOf(fit, FIT.besideName);
+}
+
+export const weakerOf = (a: Fit, b: Fit): Fit => (a < b ? a : b);
+
+/** Notes that a word fits a label. `reason` is given when it does so by meaning, which must come after as typed. */
+export function noteFit({ fits, reasons }: WordFits, label: Label, fitOfText: Fit, reason?: string): void {
+  const fit = fitInField(label, fitOfText);
+  for (const position of label.positions) {
+    const before = fits[position] ?? FIT.none;
+    if (before >= fit) continue;
+    const isInNameAsTyped = reason !== undefined && before >= FIT.startOfWord && !reasons.has(position);
+    fits[position] = isInNameAsTyped && fit >= FIT.sortOfThing ? FIT.thingAsTyped : fit;
+    if (reason && !isInNameAsTyped) reasons.set(position, reason);
+  }
+}
