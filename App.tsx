@@ -3,9 +3,9 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { GestureRoot } from './src/components/drag/GestureRoot';
 import { ICON_FONT } from './src/components/kit/Icon';
 import { TapShield } from './src/components/kit/TapShield';
 import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
@@ -38,7 +38,7 @@ export function App() {
   }, [ready]);
 
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <GestureRoot style={styles.window}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
         <View style={styles.column}>
@@ -51,7 +51,7 @@ export function App() {
         </View>
         <TapShield />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

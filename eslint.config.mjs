@@ -53,6 +53,10 @@ export default tseslint.config(
       ],
     },
   },
+  {
+    files: ['metro.config.js'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['^expo/metro-config$'] }] },
+  },
   { files: ['tests/phone/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['App.tsx', 'src/**/*.{ts,tsx}'],

@@ -5,9 +5,12 @@ import sirv from 'sirv';
 
 import { launchOptions } from './chromium';
 
-/** Serves `dist/` on this machine and opens a browser for as long as `use` runs. */
-export async function withBuild(use: (browser: Browser, baseURL: string) => Promise<void>): Promise<void> {
-  const server = createServer(sirv('dist'));
+/** Serves a web build on this machine and opens a browser for as long as `use` runs. */
+export async function withBuild(
+  use: (browser: Browser, baseURL: string) => Promise<void>,
+  folder = 'dist',
+): Promise<void> {
+  const server = createServer(sirv(folder));
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   const browser = await chromium.launch(launchOptions());
   try {

@@ -31,14 +31,14 @@ export function RootStack() {
         {readable ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="SpaceForm" component={SpaceFormScreen} />
-            <Stack.Screen name="ItemForm" component={ItemFormScreen} />
-            <Stack.Screen name="AddSeveral" component={AddSeveralScreen} />
-            <Stack.Screen name="PlanForm" component={PlanFormScreen} />
-            <Stack.Screen name="PostEditor" component={PostEditorScreen} />
+            <Stack.Screen name="SpaceForm" getComponent={() => SpaceFormScreen} />
+            <Stack.Screen name="ItemForm" getComponent={() => ItemFormScreen} />
+            <Stack.Screen name="AddSeveral" getComponent={() => AddSeveralScreen} />
+            <Stack.Screen name="PlanForm" getComponent={() => PlanFormScreen} />
+            <Stack.Screen name="PostEditor" getComponent={() => PostEditorScreen} />
           </>
         ) : (
-          <Stack.Screen name="Recovery" component={RecoveryScreen} />
+          <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -16,20 +16,21 @@ import { STACK_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-export function TabStack({ start }: { start: ComponentType<RouteProps<'Start'>> }) {
+/** A screen is named inside a function, so that its code runs only when it is first opened (see metro.config.js). */
+export function TabStack({ getStart }: { getStart(): ComponentType<RouteProps<'Start'>> }) {
   return (
     <Stack.Navigator {...STACK_OPTIONS}>
-      <Stack.Screen name="Start" component={start} />
-      <Stack.Screen name="Space" component={SpaceScreen} />
-      <Stack.Screen name="Categories" component={CategoriesScreen} />
-      <Stack.Screen name="Category" component={CategoryScreen} />
-      <Stack.Screen name="Plan" component={PlanScreen} />
-      <Stack.Screen name="Checklists" component={ChecklistsScreen} />
-      <Stack.Screen name="Checklist" component={ChecklistScreen} />
-      <Stack.Screen name="Tips" component={TipsScreen} />
-      <Stack.Screen name="Tip" component={TipScreen} />
-      <Stack.Screen name="Board" component={BoardScreen} />
-      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Start" getComponent={getStart} />
+      <Stack.Screen name="Space" getComponent={() => SpaceScreen} />
+      <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
+      <Stack.Screen name="Category" getComponent={() => CategoryScreen} />
+      <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+      <Stack.Screen name="Checklists" getComponent={() => ChecklistsScreen} />
+      <Stack.Screen name="Checklist" getComponent={() => ChecklistScreen} />
+      <Stack.Screen name="Tips" getComponent={() => TipsScreen} />
+      <Stack.Screen name="Tip" getComponent={() => TipScreen} />
+      <Stack.Screen name="Board" getComponent={() => BoardScreen} />
+      <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
     </Stack.Navigator>
   );
 }

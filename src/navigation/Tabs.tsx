@@ -18,11 +18,11 @@ import { TabStack } from './TabStack';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TABS = [
-  { name: 'Home', icon: 'floor-plan', start: HomeScreen },
-  { name: 'Search', icon: 'magnify', start: SearchScreen },
-  { name: 'Planner', icon: 'clipboard-check-outline', start: PlannerScreen },
-  { name: 'Calendar', icon: 'calendar-month-outline', start: CalendarScreen },
-  { name: 'More', icon: 'dots-horizontal', start: MoreScreen },
+  { name: 'Home', icon: 'floor-plan', getStart: () => HomeScreen },
+  { name: 'Search', icon: 'magnify', getStart: () => SearchScreen },
+  { name: 'Planner', icon: 'clipboard-check-outline', getStart: () => PlannerScreen },
+  { name: 'Calendar', icon: 'calendar-month-outline', getStart: () => CalendarScreen },
+  { name: 'More', icon: 'dots-horizontal', getStart: () => MoreScreen },
 ] as const;
 
 export function Tabs() {
@@ -31,8 +31,6 @@ export function Tabs() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        // A tab always opens on its first screen: Home on the floor plan, Search on the search box.
-        popToTopOnBlur: true,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
@@ -45,7 +43,7 @@ export function Tabs() {
         tabBarStyle: { height: 60 + bottom },
       }}
     >
-      {TABS.map(({ name, icon, start }) => (
+      {TABS.map(({ name, icon, getStart }) => (
         <Tab.Screen
           key={name}
           name={name}
@@ -59,7 +57,7 @@ export function Tabs() {
             ),
           }}
         >
-          {() => <TabStack start={start} />}
+          {() => <TabStack getStart={getStart} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { NewItemStart } from '../domain/forms/itemForm';
 import type { Place } from '../domain/rules/items';
 
 /** Screens inside every tab, above its tab bar. `Start` is the tab's own first screen. */
@@ -26,10 +27,10 @@ export type TabRoutes = Record<TabName, NavigatorScreenParams<DetailRoutes>>;
 type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Recovery: undefined;
-  SpaceForm: { spaceId?: string };
-  ItemForm: { itemId: string } | Place;
+  SpaceForm: { spaceId?: string; beforeSpaceId?: string };
+  ItemForm: { itemId: string } | NewItemStart;
   AddSeveral: Place;
-  PlanForm: { planId?: string; date?: string };
+  PlanForm: { planId?: string; date?: string; clearOutOf?: string };
   PostEditor: { postId?: string };
 };
 

@@ -13,8 +13,19 @@ export const colors = {
   danger: '#C03434',
   dangerSoft: '#FDF0EE',
   success: '#26794F',
-  wall: '#C9AE7C',
+  wall: '#8C6A3F',
+  window: '#D6ECF8',
   scrim: 'rgba(61, 32, 0, 0.32)',
+} as const;
+
+/** The rooms of the floor plan. Secondary text keeps a contrast above 5:1 on each. */
+export const floors = {
+  stone: '#F6F0E4',
+  wood: '#FFF0D2',
+  carpet: '#F6EDF6',
+  terracotta: '#FFEBDF',
+  tiles: '#E8F3F8',
+  grass: '#EBF4E2',
 } as const;
 
 /** A pale wash of a 3- or 6-digit hex colour. */

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
@@ -29,6 +30,15 @@ export function Button({ label, kind = 'main', icon, style, ...rest }: ButtonPro
   );
 }
 
+/** Buttons side by side that share the width. With large text they wrap. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.share}>{child}</View>)}
+    </View>
+  );
+}
+
 interface IconButtonProps extends TouchableProps {
   label: string;
   icon: IconName;
@@ -50,14 +60,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  main: { minHeight: 50, backgroundColor: colors.accent },
-  danger: { minHeight: 50, backgroundColor: colors.danger },
-  plain: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
-  link: { paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  share: { flexGrow: 1, maxWidth: '100%' },
+  main: { minHeight: 48, backgroundColor: colors.accent },
+  danger: { minHeight: 48, backgroundColor: colors.danger },
+  plain: { minHeight: 48, backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  link: { borderRadius: radii.pill },
   label: { flexShrink: 1, textAlign: 'center' },
   icon: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
 });

@@ -10,8 +10,9 @@ export type IconName = keyof typeof Glyphs.glyphMap;
 
 export const ICON_FONT = Glyphs.font;
 
-export const spaceIcon = (key: string | undefined): IconName =>
-  (SPACE_ICONS.find((icon) => icon.key === key) ?? SPACE_ICONS[0]).glyph;
+export const spaceLook = (key: string | undefined) => SPACE_ICONS.find((icon) => icon.key === key) ?? SPACE_ICONS[0];
+
+export const spaceIcon = (key: string | undefined): IconName => spaceLook(key).glyph;
 
 const CATEGORY_ICONS = new Map<string, IconName>([
   [BUILT_IN.household.id, 'broom'],

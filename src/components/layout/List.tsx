@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
+import { spacing, TOAST_ROOM } from '../../theme/metrics';
 import { rowKey } from './rowKey';
 import { createRowMetrics } from './rowMetrics';
 
@@ -19,12 +19,25 @@ interface Props<T> {
   /** The usual height of a row with its gap. Rows may be any height. */
   rowHeight: number;
   renderRow(row: T): ReactNode;
+  /** For rows that draw their own gaps. */
+  gapless?: boolean;
+  /** Whether a row stays at the top until the next such row comes. */
+  sticks?(row: T): boolean;
   header?: ReactNode;
   empty?: ReactElement;
 }
 
 /** A virtualized list that can jump to any row, however far down and however its rows wrap. */
-export function List<T extends { id: string }>({ ref, rows, rowHeight, renderRow, header, empty }: Props<T>) {
+export function List<T extends { id: string }>({
+  ref,
+  rows,
+  rowHeight,
+  renderRow,
+  gapless,
+  sticks,
+  header,
+  empty,
+}: Props<T>) {
   const list = useRef<FlatList<T>>(null);
   const [metrics] = useState(() => createRowMetrics(rowHeight));
   const keys = useMemo(() => [HEADER, ...rows.map(({ id }) => id)], [rows]);
@@ -36,7 +49,7 @@ export function List<T extends { id: string }>({ ref, rows, rowHeight, renderRow
     },
   }));
 
-  const measuring = (key: string, style: object, children: ReactNode) => (
+  const measuring = (key: string, style: object | false, children: ReactNode) => (
     <View style={style} onLayout={({ nativeEvent }) => metrics.measured(key, nativeEvent.layout.height)}>
       {children}
     </View>
@@ -48,9 +61,10 @@ export function List<T extends { id: string }>({ ref, rows, rowHeight, renderRow
       data={rows}
       tabIndex={0}
       keyExtractor={({ id }) => rowKey(id)}
-      renderItem={({ item }) => measuring(item.id, styles.row, renderRow(item))}
+      renderItem={({ item }) => measuring(item.id, !gapless && styles.row, renderRow(item))}
       getItemLayout={(_, index) => metrics.layoutOf(keys, index)}
-      ListHeaderComponent={measuring(HEADER, styles.header, header)}
+      ListHeaderComponent={measuring(HEADER, !gapless && styles.header, header)}
+      stickyHeaderIndices={sticks && rows.flatMap((row, index) => (sticks(row) ? index + 1 : []))}
       ListEmptyComponent={empty}
       initialNumToRender={12}
       maxToRenderPerBatch={12}
@@ -64,8 +78,7 @@ export function List<T extends { id: string }>({ ref, rows, rowHeight, renderRow
 }
 
 const styles = StyleSheet.create({
-  // The foot has room for a toast.
-  content: { paddingHorizontal: spacing.page, paddingBottom: 72 },
+  content: { paddingHorizontal: spacing.page, paddingBottom: TOAST_ROOM },
   header: { paddingTop: spacing.md },
   row: { paddingBottom: spacing.sm },
 });

@@ -1,11 +1,11 @@
-import { createContext, type ReactNode, useContext, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
+import { createContext, type ReactNode, type RefObject, useContext, useMemo, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
+import { spacing, TOAST_ROOM } from '../../theme/metrics';
+import { SheetContext } from '../sheets/sheetStack';
 
 interface Scroller {
-  scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollView: RefObject<ScrollView | null>;
   /** Keeps a field in view as the keyboard opens and the page grows. Null lets go. */
   follow(field: View | null): void;
 }
@@ -17,12 +17,15 @@ export const useScroller = () => useContext(ScrollerContext);
 interface Props {
   /** For a page with a web view, where a tap that the page seems not to handle must not close the keyboard. */
   keepsKeyboard?: boolean;
+  /** Called as the page is scrolled to within two screens of its end. */
+  onNearEnd?(): void;
   children: ReactNode;
 }
 
 /** A padded page that scrolls. */
-export function ScrollBody({ keepsKeyboard, children }: Props) {
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+export function ScrollBody({ keepsKeyboard, onNearEnd, children }: Props) {
+  const scrollView = useRef<ScrollView>(null);
+  const inSheet = useContext(SheetContext) !== null;
   const content = useRef<View>(null);
   const view = useRef({ offset: 0, height: 0, field: null as View | null });
 
@@ -31,34 +34,40 @@ export function ScrollBody({ keepsKeyboard, children }: Props) {
       if (!content.current) return;
       view.current.field?.measureLayout(content.current, (_x, top, _width, height) => {
         const y = Math.min(top, top + height + spacing.page - view.current.height);
-        if (y > view.current.offset) scrollRef.current?.scrollTo({ y });
+        if (y > view.current.offset) scrollView.current?.scrollTo({ y });
       });
     }
     function follow(field: View | null) {
       view.current.field = field;
       reveal();
     }
-    return { scrollRef, follow, reveal };
-  }, [scrollRef]);
+    return { scrollView, follow, reveal };
+  }, []);
 
   return (
-    <Animated.ScrollView
-      ref={scrollRef}
+    <ScrollView
+      ref={scrollView}
       tabIndex={0}
       keyboardShouldPersistTaps={keepsKeyboard ? 'always' : 'handled'}
       scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) => void (view.current.offset = nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
+        view.current.offset = contentOffset.y;
+        if (contentOffset.y + 3 * view.current.height > contentSize.height) onNearEnd?.();
+      }}
       onContentSizeChange={scroller.reveal}
       onLayout={({ nativeEvent }) => {
         view.current.height = nativeEvent.layout.height;
         scroller.reveal();
       }}
     >
-      <View ref={content} collapsable={false} style={styles.content}>
+      <View ref={content} collapsable={false} style={[styles.content, !inSheet && styles.aboveToast]}>
         <ScrollerContext value={scroller}>{children}</ScrollerContext>
       </View>
-    </Animated.ScrollView>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.page, gap: spacing.md } });
+const styles = StyleSheet.create({
+  content: { padding: spacing.page, gap: spacing.md },
+  aboveToast: { paddingBottom: TOAST_ROOM },
+});

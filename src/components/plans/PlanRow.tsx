@@ -12,13 +12,12 @@ import { Row } from '../kit/Row';
 import { Text } from '../kit/Text';
 
 /** When and where a plan happens, whether it is overdue or done, and how far along it is. */
-export function PlanSummary({ plan, today }: { plan: Plan; today: string }) {
-  const space = useHome((home) => findById(home.spaces, plan.spaceId));
+export function PlanSummary({ plan, today, spaceName }: { plan: Plan; today: string; spaceName?: string }) {
   const progress = useHome(useShallow((home) => progressOf(tasksOfPlan(home, plan.id))));
   const overdue = isOverdue(plan, today);
   const done = plan.status === 'done';
   const when = [overdue && 'Overdue', done && 'Done', plan.date === today ? 'Today' : shortDay(plan.date), plan.time];
-  const where = [space?.name, plan.repeat !== 'none' && `Repeats ${plan.repeat}`].filter(Boolean).join(' · ');
+  const where = [spaceName, plan.repeat !== 'none' && `Repeats ${plan.repeat}`].filter(Boolean).join(' · ');
   return (
     <>
       <Text variant="label" tone={overdue ? 'danger' : done ? 'success' : 'accentText'}>
@@ -39,9 +38,10 @@ interface Props {
 export const PLAN_ROW_HEIGHT = 108;
 
 export const PlanRow = memo(function PlanRow({ plan, today, onOpen }: Props) {
+  const spaceName = useHome((home) => findById(home.spaces, plan.spaceId)?.name);
   return (
     <Row testID="plan-row" title={plan.title} opensScreen onPress={() => onOpen(plan.id)}>
-      <PlanSummary plan={plan} today={today} />
+      <PlanSummary plan={plan} today={today} spaceName={spaceName} />
     </Row>
   );
 });

@@ -1,24 +1,30 @@
+import { memo, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
+import { useShallow } from 'zustand/react/shallow';
 
 import { LIMITS } from '../../domain/records/limits';
 import { idsWithOneShifted } from '../../domain/records/ordering';
+import { byId } from '../../domain/records/recordLists';
 import type { Task } from '../../domain/records/schemas';
-import { useForm } from '../../hooks/useForm';
+import { tasksOf } from '../../domain/rules/checklists';
 import { deleteTask, renameTask, reorderTasks, tickTask } from '../../store/actions/checklists';
-import type { Outcome } from '../../store/home';
+import { currentHome, useHome } from '../../store/home';
 import { spacing, TOUCH } from '../../theme/metrics';
 import { shapes } from '../../theme/shapes';
-import { TextField } from '../fields/TextField';
+import { Draggable, DragHandle } from '../drag/Draggable';
 import { IconButton } from '../kit/Button';
 import { Checkbox } from '../kit/Checkbox';
 import { Icon } from '../kit/Icon';
-import { rowKey } from '../layout/rowKey';
-import { useScroller } from '../layout/ScrollBody';
+import { ScrollBody, useScroller } from '../layout/ScrollBody';
 import { showMenu, stepEntries } from '../sheets/dialogs';
 import { promptText } from '../sheets/promptText';
 
-function showTaskMenu(task: Task, tasks: readonly Task[]) {
+/** A list that can be dragged cannot be virtualized, so it grows as it is scrolled. */
+const ROWS_AT_A_TIME = 30;
+const ROWS_SETTLE_MS = 150;
+
+function showTaskMenu(task: Task) {
+  const tasks = tasksOf(currentHome().checklistItems, task.checklistId);
   const rename = () =>
     promptText({
       title: 'Rename task',
@@ -34,69 +40,62 @@ function showTaskMenu(task: Task, tasks: readonly Task[]) {
   ]);
 }
 
-function NewTask({ ownerId, onAdd }: Omit<Props, 'tasks'>) {
-  const { values, errors, change, submitAndRestart } = useForm({ text: '' }, { draftName: `task/${ownerId}` });
-  const add = () => submitAndRestart(({ to }) => onAdd(to.text), 'text');
+/** Each row follows its own task, so that a tick redraws no other. */
+const TaskRow = memo(function TaskRow({ id }: { id: string }) {
+  const task = useHome((home) => byId(home.checklistItems).get(id));
+  if (!task) return null;
   return (
-    <TextField
-      label="New task"
-      limit={LIMITS.task}
-      value={values.text}
-      error={errors.text}
-      onChangeText={(text) => change({ text })}
-      onSubmitEditing={add}
-      after={<IconButton label="Add task" icon="plus" onPress={add} />}
-    />
-  );
-}
-
-interface Props {
-  /** The id of the plan or checklist. */
-  ownerId: string;
-  tasks: readonly Task[];
-  onAdd(text: string): Promise<Outcome>;
-}
-
-/** The checklist of both Plan detail and Checklist detail: tick, add, drag, rename and delete. */
-export function TaskList({ tasks, ...newTask }: Props) {
-  const renderTask = ({ item: task }: { item: Task }) => (
     <View testID="task-row" style={[shapes.card, shapes.holder, styles.task]}>
       <Checkbox
         label={task.text}
         checked={task.done}
         crossOut
-        onChange={(done) => tickTask(task.id, done)}
+        onChange={(done) => tickTask(id, done)}
         style={shapes.fill}
       />
-      <IconButton label={`Options for ${task.text}`} icon="dots-horizontal" onPress={() => showTaskMenu(task, tasks)} />
-      <Sortable.Handle>
+      <IconButton label={`Options for ${task.text}`} icon="dots-horizontal" onPress={() => showTaskMenu(task)} />
+      <DragHandle>
         <View testID="task-handle" style={styles.handle}>
           <Icon name="drag-vertical" />
         </View>
-      </Sortable.Handle>
+      </DragHandle>
     </View>
   );
+});
+
+const renderTask = (id: string) => <TaskRow id={id} />;
+
+/** Scrolls to a task that has just been added. */
+function FollowNewTask({ lastId, count }: { lastId: string | undefined; count: number }) {
+  const scroller = useScroller();
+  const before = useRef({ lastId, count });
+  useEffect(() => {
+    const wasAdded = count > before.current.count && lastId !== before.current.lastId;
+    before.current = { lastId, count };
+    const timer = wasAdded ? setTimeout(() => scroller?.scrollView.current?.scrollToEnd(), ROWS_SETTLE_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [lastId, count, scroller]);
+  return null;
+}
+
+interface Props {
+  checklistId: string | undefined;
+  header: ReactNode;
+}
+
+/** The page of both Plan detail and Checklist detail: tick, drag, rename and delete tasks. */
+export function TaskList({ checklistId, header }: Props) {
+  const ids = useHome(useShallow((home) => tasksOf(home.checklistItems, checklistId).map(({ id }) => id)));
+  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  const drawn = useMemo(() => ids.slice(0, limit), [ids, limit]);
+  const reorder = useCallback((moved: string[]) => reorderTasks([...moved, ...ids.slice(moved.length)]), [ids]);
 
   return (
-    <>
-      <Sortable.Grid
-        columns={1}
-        customHandle
-        data={[...tasks]}
-        keyExtractor={({ id }) => rowKey(id)}
-        renderItem={renderTask}
-        rowGap={spacing.sm}
-        dragActivationDelay={0}
-        activeItemScale={1.02}
-        enableActiveItemSnap={false}
-        overDrag="vertical"
-        itemEntering={null}
-        itemExiting={null}
-        scrollableRef={useScroller()?.scrollRef}
-        onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && reorderTasks(data.map(({ id }) => id))}
-      />
-      <NewTask {...newTask} />
-    </>
+    <ScrollBody onNearEnd={() => limit < ids.length && setLimit(limit + ROWS_AT_A_TIME)}>
+      {header}
+      <Draggable ids={drawn} renderRecord={renderTask} onReorder={reorder} />
+      <FollowNewTask lastId={ids.at(-1)} count={ids.length} />
+    </ScrollBody>
   );
 }
 

@@ -10,7 +10,10 @@ export type ItemFormValues = Omit<ItemFields, 'categoryId' | 'quantity'> & {
   quantity: string;
 };
 
-export const blankFormValues = (start: Place): ItemFormValues => ({
+/** What a new item's form opens with. */
+export type NewItemStart = Place & Partial<Pick<Item, 'categoryId' | 'seasonal'>>;
+
+export const blankFormValues = (start: NewItemStart): ItemFormValues => ({
   name: '',
   quantity: '1',
   memo: '',

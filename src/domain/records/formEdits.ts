@@ -22,3 +22,10 @@ export function applyEdit<C extends Collection, T extends Partial<Records[C]>>(
   const kept = Object.entries(stored ?? {}).filter(([field]) => isLeftAlone(field));
   return { stored, fields: { ...to, ...Object.fromEntries(kept) } };
 }
+
+/** An edit of a form's own values, as an edit of the fields that they stand for. */
+export const mapEdit = <T, Fields>(edit: Edit<T>, fieldsOf: (values: T) => Fields): Edit<Fields> => ({
+  ...edit,
+  from: fieldsOf(edit.from),
+  to: fieldsOf(edit.to),
+});

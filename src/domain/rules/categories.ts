@@ -28,7 +28,7 @@ export function inCategory(categories: readonly Category[], id: string): (item: 
   return (item) => item.categoryId === id || (withFlag && item.seasonal);
 }
 
-interface CategoryCount {
+export interface CategoryCount {
   category: Category;
   count: number;
 }

@@ -4,6 +4,7 @@ import { byId, hasChangedFields, updateRecords } from '../records/recordLists';
 import type { Category, Item } from '../records/schemas';
 import type { Change, Snapshot } from '../records/snapshot';
 import { isSeasonal } from './categories';
+import { spacesInOrder } from './placeGroups';
 
 export type Place = Pick<Item, 'spaceId' | 'containerId'>;
 export type ItemFields = Place & Pick<Item, 'name' | 'categoryId' | 'quantity' | 'memo' | 'seasonal'>;
@@ -14,6 +15,12 @@ const isSamePlace = (a: Place, b: Place): boolean => a.spaceId === b.spaceId && 
 export function placeName(home: Pick<Snapshot, 'spaces' | 'containers'>, { spaceId, containerId }: Place): string {
   const names = [byId(home.spaces).get(spaceId)?.name, byId(home.containers).get(containerId ?? '')?.name];
   return names.filter(Boolean).join(' › ');
+}
+
+/** Where the newest item is, or else the first space. */
+export function placeLastUsed({ items, spaces }: Snapshot): Place {
+  const { spaceId = spacesInOrder(spaces)[0]?.id ?? '', containerId = null } = items.at(-1) ?? {};
+  return { spaceId, containerId };
 }
 
 /** A typed quantity, in any width of digit. Anything else gives NaN, which the schema refuses. */

@@ -17,8 +17,10 @@ const listsByPlan = memoizeByObject(
   (lists: readonly Checklist[]) => new Map(lists.map((list) => [list.planId, list.id])),
 );
 
+export const checklistIdOfPlan = (home: Snapshot, planId: string) => listsByPlan(home.checklists).get(planId);
+
 export const tasksOfPlan = (home: Snapshot, planId: string) =>
-  tasksOf(home.checklistItems, listsByPlan(home.checklists).get(planId));
+  tasksOf(home.checklistItems, checklistIdOfPlan(home, planId));
 
 export const isOverdue = (plan: Plan, today: string): boolean => plan.status === 'planned' && plan.date < today;
 
@@ -47,7 +49,7 @@ export const addPlanTasks =
   (planId: string, texts: readonly string[]): Change =>
   (home, context) => {
     const { title, categoryId } = requireRecord(home, 'plans', planId);
-    const storedId = listsByPlan(home.checklists).get(planId);
+    const storedId = checklistIdOfPlan(home, planId);
     if (!storedId && texts.length === 0) return home;
     const id = storedId ?? context.newId();
     const list = { id, name: cutTo(title, LIMITS.checklistName), categoryId, planId };
@@ -64,11 +66,18 @@ export const savePlan =
     return addPlanTasks(id, missing)(putRecord(home, 'plans', plan), context);
   };
 
+/** When a plan repeats next, if it does and the year still has four digits. */
+export function nextDateOf({ date, repeat }: Plan): string | undefined {
+  const next = repeat === 'none' ? undefined : nextDay(date, repeat);
+  return next?.length === 'YYYY-MM-DD'.length ? next : undefined;
+}
+
 /** Adds the plan that follows a repeating one, with its tasks unticked, unless an earlier Mark done has made it. */
 const addNextPlan =
-  (plan: Plan, date: string): Change =>
+  (plan: Plan): Change =>
   (home, { newId }) => {
-    if (date.length > plan.date.length) {
+    const date = nextDateOf(plan);
+    if (!date) {
       throw new Refusal('This plan can’t repeat past the year 9999. Set Repeat to None to finish it.');
     }
     // Its id follows from this plan's, so it is known again however it has been edited.
@@ -109,5 +118,10 @@ export const markPlanDone =
     const plan = requireRecord(home, 'plans', id);
     if (plan.status === 'done') return home;
     const done = putRecord(home, 'plans', { ...plan, status: 'done', completedAt: context.now });
-    return plan.repeat === 'none' ? done : addNextPlan(plan, nextDay(plan.date, plan.repeat))(done, context);
+    return plan.repeat === 'none' ? done : addNextPlan(plan)(done, context);
   };
+
+export const reopenPlan =
+  (id: string): Change =>
+  (home) =>
+    putRecord(home, 'plans', { ...requireRecord(home, 'plans', id), status: 'planned', completedAt: null });

@@ -8,15 +8,26 @@ import type { Space } from '../records/schemas';
 import { type Change, requireRecord } from '../records/snapshot';
 import { putUnique, twinOf } from '../records/uniqueNames';
 import { moveItems } from './items';
+import { spacesInOrder } from './placeGroups';
 import { withoutTwinSearches } from './quickSearches';
 
 export type SpaceFields = Pick<Space, 'name' | 'icon' | 'width'>;
 
+/** A new space goes last, or before `beforeId`. */
 export const saveSpace =
-  (id: string, edit: Edit<SpaceFields>): Change =>
-  (home, { now }) => {
+  (id: string, edit: Edit<SpaceFields>, beforeId?: string): Change =>
+  (home, context) => {
     const { stored, fields } = applyEdit(home, 'spaces', id, edit);
-    return putUnique(home, 'spaces', { id, order: nextOrder(home.spaces), createdAt: now, ...stored, ...fields });
+    const saved = putUnique(home, 'spaces', {
+      id,
+      order: nextOrder(home.spaces),
+      createdAt: context.now,
+      ...stored,
+      ...fields,
+    });
+    if (!beforeId) return saved;
+    const ids = spacesInOrder(home.spaces).flatMap((space) => (space.id === beforeId ? [id, beforeId] : space.id));
+    return reorderSpaces(ids)(saved, context);
   };
 
 export const addStarterSpaces: Change = (start, { now, newId }) =>

@@ -16,13 +16,15 @@ const INVISIBLE = /(?![\t-\r])[\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/gu;
 export const nameKey = (name: string): string =>
   name.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize('NFC').toLowerCase();
 
-const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'accent' });
+// Both take several milliseconds to build, so neither is built at start-up.
+let collator: Intl.Collator | undefined;
+let numbers: Intl.NumberFormat | undefined;
 
-export const byName = (a: { name: string }, b: { name: string }): number => collator.compare(a.name, b.name);
+export const byName = (a: { name: string }, b: { name: string }): number =>
+  (collator ??= new Intl.Collator(undefined, { numeric: true, sensitivity: 'accent' })).compare(a.name, b.name);
 
-const numbers = new Intl.NumberFormat('en-US');
-
-export const formatNumber = (value: number): string => (value < 1000 ? String(value) : numbers.format(value));
+export const formatNumber = (value: number): string =>
+  value < 1000 ? String(value) : (numbers ??= new Intl.NumberFormat('en-US')).format(value);
 
 /** "1 item", "1,200 items". */
 export const counted = (count: number, noun: string): string => `${formatNumber(count)} ${pluralize(noun, count)}`;

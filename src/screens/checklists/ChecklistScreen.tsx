@@ -1,8 +1,8 @@
 import { Button, IconButton } from '../../components/kit/Button';
 import { ProgressBar } from '../../components/kit/ProgressBar';
 import { GoneScreen, Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TaskList } from '../../components/plans/TaskList';
+import { useNewTask } from '../../components/plans/useNewTask';
 import { confirm, showMenu } from '../../components/sheets/dialogs';
 import { findById } from '../../domain/records/recordLists';
 import { progressOf, tasksOf } from '../../domain/rules/checklists';
@@ -17,6 +17,7 @@ export function ChecklistScreen({ navigation, route }: RouteProps<'Checklist'>) 
   const list = useHome((home) => findById(home.checklists, checklistId));
   const category = useHome((home) => findById(home.categories, list?.categoryId));
   const tasks = useHome((home) => tasksOf(home.checklistItems, checklistId));
+  const newTask = useNewTask(checklistId, (text) => addTask(checklistId, text));
   if (!list) return <GoneScreen noun="checklist" />;
 
   const progress = progressOf(tasks);
@@ -36,18 +37,18 @@ export function ChecklistScreen({ navigation, route }: RouteProps<'Checklist'>) 
       subtitle={category?.name}
       actions={<IconButton label="Checklist options" icon="dots-horizontal" onPress={openMenu} />}
       footer={
-        <Button
-          kind="plain"
-          label="Reset all"
-          disabled={progress.done === 0}
-          onPress={() => resetChecklist(checklistId)}
-        />
+        <>
+          {newTask.field}
+          <Button
+            kind="plain"
+            label="Reset all"
+            disabled={progress.done === 0}
+            onPress={() => resetChecklist(checklistId)}
+          />
+        </>
       }
     >
-      <ScrollBody>
-        <ProgressBar {...progress} />
-        <TaskList ownerId={checklistId} tasks={tasks} onAdd={(text) => addTask(checklistId, text)} />
-      </ScrollBody>
+      <TaskList checklistId={checklistId} header={<ProgressBar {...progress} />} />
     </Screen>
   );
 }

@@ -1,12 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useCallback, useEffect, useState } from 'react';
 
 import { ImportButton } from '../../components/backup/ImportButton';
 import { CategorizePrompt } from '../../components/items/CategorizePrompt';
-import { CategoryChip } from '../../components/items/CategoryChip';
 import { useCategoryFilter } from '../../components/items/useCategoryFilter';
-import { Button, IconButton } from '../../components/kit/Button';
+import { Button, ButtonRow, IconButton } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { categoryIcon } from '../../components/kit/Icon';
 import { Row } from '../../components/kit/Row';
@@ -14,14 +12,15 @@ import { Text } from '../../components/kit/Text';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import type { Space } from '../../domain/records/schemas';
+import { placeLastUsed } from '../../domain/rules/items';
 import { spacesInOrder } from '../../domain/rules/placeGroups';
 import { counted } from '../../domain/text/plainText';
 import { useBackButton } from '../../hooks/useBackButton';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps, TabRoutes } from '../../navigation/routes';
 import { addStarterSpaces } from '../../store/actions/spaces';
-import { useHome } from '../../store/home';
-import { shapes } from '../../theme/shapes';
+import { currentHome, useHome } from '../../store/home';
 import { BackupReminder } from './components/BackupReminder';
+import { CategoryChips } from './components/CategoryChips';
 import { FloorPlan } from './components/FloorPlan';
 import { showSpaceMenu } from './components/spaceMenu';
 
@@ -35,7 +34,11 @@ export function HomeScreen({ navigation }: RouteProps<'Start'>) {
   const startEditing = useCallback(() => setEditMode(true), []);
   const stopEditing = useCallback(() => setEditMode(false), []);
   useBackButton(editing, stopEditing);
-  useFocusEffect(stopEditing);
+  // A form that covers the tabs, as for a rename, leaves edit mode on. A tap on the tab ends it.
+  useEffect(
+    () => navigation.getParent<BottomTabNavigationProp<TabRoutes>>().addListener('tabPress', stopEditing),
+    [navigation, stopEditing],
+  );
 
   const openTile = useCallback(
     (space: Space) =>
@@ -45,6 +48,8 @@ export function HomeScreen({ navigation }: RouteProps<'Start'>) {
     [editing, navigation, chosen],
   );
   const addSpace = <IconButton label="Add space" icon="plus" onPress={() => navigation.navigate('SpaceForm', {})} />;
+
+  const addSeveral = () => navigation.navigate('AddSeveral', placeLastUsed(currentHome()));
 
   if (spaces.length === 0) {
     const create = () => addStarterSpaces().then(stopEditing);
@@ -59,8 +64,9 @@ export function HomeScreen({ navigation }: RouteProps<'Start'>) {
           <EmptyState
             icon="floor-plan"
             title="Where did I put it?"
-            hint="Lay out your home, note what is in each space, and find anything in seconds. Start with eight common spaces, or add your own with +."
+            hint="Lay out your home, note what is in each space, and find anything in seconds. Start with eight common spaces, add your own with +, or paste a list that you already have."
           />
+          <Button kind="plain" label="Add several" icon="playlist-plus" onPress={addSeveral} />
           <ImportButton label="Restore a backup" />
         </ScrollBody>
       </Screen>
@@ -82,6 +88,12 @@ export function HomeScreen({ navigation }: RouteProps<'Start'>) {
           {addSpace}
         </>
       }
+      footer={
+        <ButtonRow>
+          <Button kind="plain" label="Add several" icon="playlist-plus" onPress={addSeveral} />
+          <Button label="+ Item" onPress={() => navigation.navigate('ItemForm', placeLastUsed(currentHome()))} />
+        </ButtonRow>
+      }
     >
       <ScrollBody>
         <FloorPlan
@@ -91,18 +103,13 @@ export function HomeScreen({ navigation }: RouteProps<'Start'>) {
           editing={editing}
           onPress={openTile}
           onHold={startEditing}
+          onAddSpace={(beforeSpaceId) => navigation.navigate('SpaceForm', { beforeSpaceId })}
         />
         {editing && (
           <Text tone="secondary">Hold a tile and drag to move it. Tap one to rename, resize or delete it.</Text>
         )}
         {!editing && items.length === 0 && <Text tone="secondary">Tap a space and add what you keep there.</Text>}
-        {!editing && inUse.length > 0 && (
-          <View style={shapes.wrap}>
-            {inUse.map((entry) => (
-              <CategoryChip key={entry.category.id} {...entry} chosenId={chosen?.id} onChoose={choose} />
-            ))}
-          </View>
-        )}
+        {!editing && inUse.length > 0 && <CategoryChips inUse={inUse} chosenId={chosen?.id} onChoose={choose} />}
         {!editing && chosen && (
           <Row
             title={`See all in ${chosen.name}`}

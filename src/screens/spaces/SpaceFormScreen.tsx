@@ -6,21 +6,30 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { SPACE_ICONS } from '../../content/spaceIcons';
+import { guessSpaceIcon } from '../../domain/floorPlan/iconGuess';
+import { mapEdit } from '../../domain/records/formEdits';
 import { LIMITS } from '../../domain/records/limits';
 import type { SpaceFields } from '../../domain/rules/spaces';
 import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useForm } from '../../hooks/useForm';
+import { useVocabulary } from '../../hooks/useVocabulary';
 import type { RouteProps } from '../../navigation/routes';
 import { saveSpace } from '../../store/actions/spaces';
 
 const ICONS = SPACE_ICONS.map(({ key, label, glyph }) => ({ value: key, label, picture: <IconDisc name={glyph} /> }));
 
+/** An undefined icon has not been picked, and follows the name. */
+type Values = Omit<SpaceFields, 'icon'> & { icon?: string };
+
+const fieldsOf = (values: Values): SpaceFields => ({ ...values, icon: values.icon ?? guessSpaceIcon(values.name) });
+
 export function SpaceFormScreen({ route: { params } }: RouteProps<'SpaceForm'>) {
-  const { name = '', icon = 'home', width = 1 } = useEditedRecord('spaces', params.spaceId) ?? {};
-  const form = useForm<SpaceFields>({ name, icon, width }, { recordId: params.spaceId, draftName: 'space' });
+  const { name = '', icon, width = 1 } = useEditedRecord('spaces', params.spaceId) ?? {};
+  const form = useForm<Values>({ name, icon, width }, { recordId: params.spaceId, draftName: 'space' });
   const { id, values, errors, change, submit } = form;
   const leave = useLeaveGuard(form);
-  const save = () => submit((edit) => saveSpace(id, edit), leave);
+  const save = () => submit((edit) => saveSpace(id, mapEdit(edit, fieldsOf), params.beforeSpaceId), leave);
+  useVocabulary();
 
   return (
     <Screen title={params.spaceId ? 'Edit space' : 'New space'} footer={<Button label="Save" onPress={save} />}>
@@ -35,7 +44,12 @@ export function SpaceFormScreen({ route: { params } }: RouteProps<'SpaceForm'>) 
           onChangeText={(text) => change({ name: text })}
           onSubmitEditing={save}
         />
-        <Swatches label="Icon" options={ICONS} value={values.icon} onChange={(key) => change({ icon: key })} />
+        <Swatches
+          label="Icon"
+          options={ICONS}
+          value={fieldsOf(values).icon}
+          onChange={(key) => change({ icon: key })}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -8,8 +8,8 @@ import { commit } from '../home';
 
 export const addStarterSpaces = () => commit(spaces.addStarterSpaces);
 
-export const saveSpace = (id: string, edit: Edit<spaces.SpaceFields>) =>
-  commit(spaces.saveSpace(id, edit), { done: `Saved ${quoted(edit.to.name.trim())}`, form: true });
+export const saveSpace = (id: string, edit: Edit<spaces.SpaceFields>, beforeId?: string) =>
+  commit(spaces.saveSpace(id, edit, beforeId), { done: `Saved ${quoted(edit.to.name.trim())}`, form: true });
 
 export const resizeSpace = (id: string, width: Space['width']) => commit(spaces.resizeSpace(id, width));
 

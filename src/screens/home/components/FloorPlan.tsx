@@ -1,21 +1,22 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
-import { rowKey } from '../../../components/layout/rowKey';
-import { useScroller } from '../../../components/layout/ScrollBody';
+import { Draggable } from '../../../components/drag/Draggable';
+import { Icon } from '../../../components/kit/Icon';
+import { Text } from '../../../components/kit/Text';
+import { Touchable } from '../../../components/kit/Touchable';
+import { COLUMNS, layOutPlan, type Plot } from '../../../domain/floorPlan/layout';
+import { byId } from '../../../domain/records/recordLists';
 import type { Item, Space } from '../../../domain/records/schemas';
 import { itemsBySpace } from '../../../domain/rules/placeGroups';
 import { reorderSpaces } from '../../../store/actions/spaces';
 import { colors } from '../../../theme/colors';
 import { COLUMN, radii, spacing } from '../../../theme/metrics';
 import { HOLD_MS, SpaceTile } from './SpaceTile';
+import { Walls } from './Walls';
 
-const COLUMNS = 4;
 /** Room for three lines of a name. */
-const TILE_HEIGHT = 122;
-const WALL = 3;
-const OUTER_WALL = 5;
+const TILE_HEIGHT = 116;
 
 interface Props {
   spaces: Space[];
@@ -25,59 +26,92 @@ interface Props {
   editing: boolean;
   onPress(space: Space): void;
   onHold(): void;
+  onAddSpace(beforeSpaceId: string | undefined): void;
 }
 
-export function FloorPlan({ spaces, items, onPress, ...tile }: Props) {
+export function FloorPlan({ spaces, items, onPress, onAddSpace, ...tile }: Props) {
   // A mouse reports a click when it lets go of a dragged tile.
   const dragging = useRef(false);
   const press = useCallback((space: Space) => !dragging.current && onPress(space), [onPress]);
 
-  const window = useWindowDimensions();
-  const inside = Math.min(window.width, COLUMN) - 2 * (spacing.page + OUTER_WALL);
-  const cell = Math.floor((inside - (COLUMNS - 1) * WALL) / COLUMNS);
+  const { width, fontScale } = useWindowDimensions();
+  const cell = useMemo(
+    () => ({
+      width: Math.floor((Math.min(width, COLUMN) - 2 * spacing.md) / COLUMNS),
+      height: Math.round(TILE_HEIGHT * Math.min(Math.max(1, fontScale), 1.15)),
+    }),
+    [width, fontScale],
+  );
+  const plots = useMemo(() => layOutPlan(spaces), [spaces]);
+
+  function renderTile(id: string) {
+    const space = byId(spaces).get(id);
+    const count = itemsBySpace(items).get(id)?.length ?? 0;
+    return (
+      space && (
+        <SpaceTile
+          {...tile}
+          onPress={press}
+          space={space}
+          count={count}
+          width={space.width * cell.width}
+          height={cell.height}
+        />
+      )
+    );
+  }
+
+  const renderEmptyPlot = ({ row, column, width: cells, space }: Plot, index: number) =>
+    !space && (
+      <View
+        key={index}
+        style={[
+          styles.plot,
+          { top: row * cell.height, left: column * cell.width, width: cells * cell.width, height: cell.height },
+        ]}
+      >
+        <Touchable
+          aria-label="Add space here"
+          onPress={() => onAddSpace(plots[index + 1]?.space?.id)}
+          style={styles.add}
+        >
+          <Icon name="plus" size={20} />
+          <Text variant="detail" maxFontSizeMultiplier={1.15} style={styles.addLabel}>
+            Add space
+          </Text>
+        </Touchable>
+      </View>
+    );
 
   return (
-    <View style={[styles.walls, { width: COLUMNS * cell + (COLUMNS - 1) * WALL + 2 * OUTER_WALL + 0.5 }]}>
-      <Sortable.Flex
-        gap={WALL}
-        dragActivationDelay={HOLD_MS}
-        // While editing, a finger that is already on its way still picks the tile up.
-        dragActivationFailOffset={tile.editing ? window.height : 8}
-        enableActiveItemSnap={false}
-        activeItemScale={1.05}
-        itemEntering={null}
-        itemExiting={null}
-        scrollableRef={useScroller()?.scrollRef}
-        onDragStart={() => {
-          dragging.current = true;
-          tile.onHold();
-        }}
-        onActiveItemDropped={() => (dragging.current = false)}
-        onDragEnd={({ order, fromIndex, toIndex }) =>
-          fromIndex !== toIndex && reorderSpaces(order(spaces).map(({ id }) => id))
-        }
-      >
-        {spaces.map((space) => (
-          <SpaceTile
-            {...tile}
-            key={rowKey(space.id)}
-            onPress={press}
-            space={space}
-            count={itemsBySpace(items).get(space.id)?.length ?? 0}
-            width={space.width * (cell + WALL) - WALL}
-            height={Math.round(TILE_HEIGHT * Math.min(Math.max(1, window.fontScale), 1.15))}
-          />
-        ))}
-      </Sortable.Flex>
+    // Half a point to spare, so that rounding never wraps a full row.
+    <View style={[styles.plan, { width: COLUMNS * cell.width + 0.5 }]}>
+      <Draggable
+        ids={spaces.map(({ id }) => id)}
+        renderRecord={renderTile}
+        holdMs={HOLD_MS}
+        picksUpInMotion={tile.editing}
+        onDragging={(on) => (dragging.current = on) && tile.onHold()}
+        onReorder={reorderSpaces}
+      />
+      {!tile.editing && plots.map(renderEmptyPlot)}
+      {!tile.editing && <Walls plots={plots} cell={cell} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  walls: {
-    alignSelf: 'center',
-    padding: OUTER_WALL,
-    borderRadius: radii.tile + OUTER_WALL,
-    backgroundColor: colors.wall,
+  plan: { alignSelf: 'center' },
+  plot: { position: 'absolute', padding: spacing.sm + 1 },
+  add: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: radii.tile,
+    borderColor: colors.border,
   },
+  addLabel: { textAlign: 'center' },
 });

@@ -1,16 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
-import { Icon, IconDisc, spaceIcon } from '../../../components/kit/Icon';
+import { Icon, spaceLook } from '../../../components/kit/Icon';
 import { Text } from '../../../components/kit/Text';
 import { Touchable } from '../../../components/kit/Touchable';
+import { NAME_LINES, nameSizeFor } from '../../../domain/floorPlan/nameSize';
 import type { Space } from '../../../domain/records/schemas';
 import { counted } from '../../../domain/text/plainText';
-import { colors } from '../../../theme/colors';
-import { radii, spacing } from '../../../theme/metrics';
+import { colors, floors, tint } from '../../../theme/colors';
+import { radii } from '../../../theme/metrics';
 
 export const HOLD_MS = 300;
+const CLEAR_OF_WALLS = 6;
 
 interface Props {
   space: Space;
@@ -35,8 +36,9 @@ export const SpaceTile = memo(function SpaceTile({
   onHold,
 }: Props) {
   const faded = mapColor !== undefined && count === 0;
-  // Sized so that "Refrigerator" fits a narrow tile on one line.
-  const fontSize = Math.min(space.name.length > 20 ? 13 : 15, Math.floor((width - 4) / 2.95) / 2);
+  const { glyph, floor } = spaceLook(space.icon);
+  const backgroundColor = faded ? colors.page : mapColor ? tint(mapColor) : floors[floor];
+  const fontSize = nameSizeFor(space.name, width - 2 * CLEAR_OF_WALLS);
   return (
     <Touchable
       testID="space-tile"
@@ -44,24 +46,18 @@ export const SpaceTile = memo(function SpaceTile({
       onPress={() => onPress(space)}
       onLongPress={onHold}
       delayLongPress={HOLD_MS}
-      style={[styles.tile, { width, height }, faded && styles.faded, editing && styles.editing]}
+      style={[styles.tile, { width, height }]}
     >
-      <View style={styles.corner}>
-        {editing ? (
-          <Icon name="pencil-outline" size={16} color={colors.accentText} />
-        ) : (
-          <Svg width={16} height={16}>
-            <Path d="M15.5 0V15.5A15.5 15.5 0 0 1 0 0" fill="none" stroke={colors.border} />
-          </Svg>
-        )}
+      <View style={[StyleSheet.absoluteFill, { backgroundColor }, editing && styles.loose]}>
+        {editing && <Icon name="pencil-outline" size={14} color={colors.accentText} />}
       </View>
       <View style={faded && styles.fadedIcon}>
-        <IconDisc name={spaceIcon(space.icon)} size={38} color={faded ? undefined : mapColor} />
+        <Icon name={glyph} size={28} color={faded ? undefined : (mapColor ?? colors.accentText)} />
       </View>
       <Text
         variant="label"
         tone={faded ? 'secondary' : 'text'}
-        numberOfLines={3}
+        numberOfLines={NAME_LINES}
         maxFontSizeMultiplier={space.width === 1 ? 1 : 1.3}
         style={[styles.name, { fontSize, lineHeight: fontSize + 3 }]}
       >
@@ -70,8 +66,8 @@ export const SpaceTile = memo(function SpaceTile({
       <Text
         variant="detail"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-        style={{ fontSize: Math.min(13, fontSize) }}
+        maxFontSizeMultiplier={space.width === 1 ? 1 : 1.3}
+        style={{ fontSize: count < 1000 || space.width > 1 ? 12 : 10 }}
       >
         {counted(count, 'item')}
       </Text>
@@ -80,10 +76,15 @@ export const SpaceTile = memo(function SpaceTile({
 });
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile, backgroundColor: colors.card },
-  faded: { backgroundColor: colors.separator },
+  tile: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: CLEAR_OF_WALLS - 1 },
+  loose: {
+    alignItems: 'flex-end',
+    margin: 2,
+    padding: 3,
+    borderWidth: 1,
+    borderRadius: radii.tile,
+    borderColor: colors.wall,
+  },
   fadedIcon: { opacity: 0.4 },
-  editing: { backgroundColor: colors.page },
-  corner: { position: 'absolute', top: 0, right: spacing.xs + 2 },
-  name: { marginTop: spacing.xs, maxWidth: '100%', paddingHorizontal: 1, textAlign: 'center' },
+  name: { marginTop: 2, maxWidth: '100%', textAlign: 'center' },
 });

@@ -1,0 +1,55 @@
+import { useLayoutEffect } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { spacing } from '../../theme/metrics';
+import { rowKey } from '../layout/rowKey';
+import { useScroller } from '../layout/ScrollBody';
+import type { DraggableProps } from './Draggable';
+
+export const Handle = Sortable.Handle;
+
+export function SortableRecords({ ids, renderRecord, holdMs, picksUpInMotion, onDragging, onReorder }: DraggableProps) {
+  const scrollView = useScroller()?.scrollView;
+  const scrollableRef = useAnimatedRef<ScrollView>();
+  useLayoutEffect(() => void scrollableRef(scrollView?.current), [scrollableRef, scrollView]);
+  const window = useWindowDimensions();
+
+  const shared = {
+    scrollableRef,
+    enableActiveItemSnap: false,
+    itemEntering: null,
+    itemExiting: null,
+    onDragStart: () => onDragging?.(true),
+    onActiveItemDropped: () => onDragging?.(false),
+  };
+
+  return holdMs ? (
+    <Sortable.Flex
+      {...shared}
+      dragActivationDelay={holdMs}
+      dragActivationFailOffset={picksUpInMotion ? window.height : 8}
+      activeItemScale={1.05}
+      onDragEnd={({ order, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(order(ids))}
+    >
+      {ids.map((id) => (
+        <View key={rowKey(id)}>{renderRecord(id)}</View>
+      ))}
+    </Sortable.Flex>
+  ) : (
+    <Sortable.Grid
+      {...shared}
+      columns={1}
+      customHandle
+      data={ids}
+      keyExtractor={rowKey}
+      renderItem={({ item }) => renderRecord(item)}
+      rowGap={spacing.sm}
+      dragActivationDelay={0}
+      activeItemScale={1.02}
+      overDrag="vertical"
+      onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(data)}
+    />
+  );
+}
