@@ -1,4 +1,4 @@
-/** The ids are fixed, so a renamed built-in keeps its icon and its suggestions. */
+/** The ids are fixed, so a built-in is known under another name too. */
 export const BUILT_IN_CATEGORIES = {
   household: { id: 'c0000000-0000-4000-8000-000000000001', name: 'Household', color: '#3F8F5F' },
   seasonal: { id: 'c0000000-0000-4000-8000-000000000002', name: 'Seasonal', color: '#2F7FC1' },

@@ -86,4 +86,51 @@ export const CHECKLIST_TEMPLATES: readonly { name: string; category: BuiltInKey 
       'Write the opening date on new products',
     ],
   },
+  {
+    name: 'Kitchen cupboards clear-out',
+    category: 'kitchenware',
+    tasks: [
+      'Empty one cupboard or drawer at a time',
+      'Put duplicates side by side and keep the best',
+      'Match every lid to its pan or tub',
+      'Retire what is chipped, cracked or scratched',
+      'Give away gadgets that went unused for a year',
+      'Put daily things back within easy reach',
+      'Record what moved or went',
+    ],
+  },
+  {
+    name: 'Storage boxes clear-out',
+    category: 'storageBox',
+    tasks: [
+      'Open each box and check it against its list',
+      'Look for damp, mold and pests',
+      'Let go of what nobody has missed',
+      'Combine half-empty boxes',
+      'Number each box on two sides',
+      'Record what is in each box now',
+    ],
+  },
+  {
+    name: 'General clear-out',
+    category: null,
+    tasks: [
+      'Bring everything of this kind to one place',
+      'Throw out what is broken or used up',
+      'Keep the best of any duplicates',
+      'Bag what can be given away or sold',
+      'Give what stays one place',
+      'Record what moved or went',
+    ],
+  },
 ];
+
+/** The template that a clear-out of each category starts with. The household's own categories take Household's. */
+export const CLEAR_OUT_TEMPLATES: Record<BuiltInKey, string> = {
+  household: 'General clear-out',
+  seasonal: 'Seasonal clothes swap',
+  stationery: 'Desk reset',
+  cosmetics: 'Makeup and toiletries clear-out',
+  kitchenware: 'Kitchen cupboards clear-out',
+  storageBox: 'Storage boxes clear-out',
+};

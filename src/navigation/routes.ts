@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { NewItemStart } from '../domain/forms/itemForm';
+import type { PlanStart } from '../domain/forms/planForm';
 import type { Place } from '../domain/rules/items';
 
 /** Screens inside every tab, above its tab bar. `Start` is the tab's own first screen. */
@@ -30,7 +31,7 @@ type RootRoutes = {
   SpaceForm: { spaceId?: string; beforeSpaceId?: string };
   ItemForm: { itemId: string } | NewItemStart;
   AddSeveral: Place;
-  PlanForm: { planId?: string; date?: string; clearOutOf?: string };
+  PlanForm: { planId?: string; start?: PlanStart };
   PostEditor: { postId?: string };
 };
 

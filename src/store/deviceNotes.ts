@@ -9,6 +9,10 @@ interface DeviceNotes {
   /** In milliseconds. */
   lastExportTime?: number;
   unexportedWork?: UnexportedWork;
+  /** The headings in spaces that the user has folded or unfolded, by the id of their row. */
+  folded?: Readonly<Record<string, boolean>>;
+  /** The items that the user wants without a category. */
+  leftUncategorized?: readonly string[];
   /** The fields that were changed in a form and not yet saved. */
   [draft: `draft-${string}`]: object | undefined;
 }
@@ -39,6 +43,11 @@ export function setDeviceNote<Key extends keyof DeviceNotes>(key: Key, value: De
 export async function eraseDeviceNotes(): Promise<void> {
   useDeviceNotes.setState({}, true);
   await store.multiRemove(await store.getAllKeys());
+}
+
+export function leaveUncategorized(ids: readonly string[]): void {
+  if (ids.length > 0)
+    setDeviceNote('leftUncategorized', [...new Set([...(useDeviceNotes.getState().leftUncategorized ?? []), ...ids])]);
 }
 
 /** A form's name may hold any id, and on a phone the key is a file name. */

@@ -7,6 +7,3 @@ export const TOUCH = 44;
 
 /** In a wide window the app is a centred column this wide. */
 export const COLUMN = 480;
-
-/** The foot of whatever scrolls, so that its last control can be scrolled clear of a toast of three lines. */
-export const TOAST_ROOM = 96;

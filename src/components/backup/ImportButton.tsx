@@ -2,7 +2,7 @@ import pluralize from 'pluralize';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLLECTIONS, NOUNS, type Snapshot } from '../../domain/records/snapshot';
+import { COLLECTIONS, NOUNS, recordsOnShow, type Snapshot } from '../../domain/records/snapshot';
 import { formatNumber } from '../../domain/text/plainText';
 import { useForm } from '../../hooks/useForm';
 import { chooseBackup, replaceHome } from '../../store/actions/wholeHome';
@@ -45,8 +45,8 @@ function ReplaceSheet({ backup, onReplaced }: { backup: Snapshot; onReplaced(): 
           {COLLECTIONS.map((name) =>
             line(
               pluralize(NOUNS[name]).replace(/^./, (first) => first.toUpperCase()),
-              status === 'ready' ? formatNumber(home[name].length) : '?',
-              formatNumber(backup[name].length),
+              status === 'ready' ? formatNumber(recordsOnShow(home, name).length) : '?',
+              formatNumber(recordsOnShow(backup, name).length),
             ),
           )}
         </View>

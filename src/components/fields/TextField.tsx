@@ -30,7 +30,11 @@ export function TextField({ ref, label, error, note, before, after, limit, autoF
   }, [error]);
 
   return (
-    <Field ref={frame} {...{ label, error, note, before, after, limit, focused }} length={lengthOf(input.value.trim())}>
+    <Field
+      ref={frame}
+      {...{ label, error, note, before, after, limit, focused }}
+      length={lengthOf(input.multiline ? input.value : input.value.trim())}
+    >
       <TextInput
         ref={native}
         aria-label={label}

@@ -1,9 +1,11 @@
+import { useRef } from 'react';
+
 import type { Place } from '../../domain/rules/items';
 import { containersIn, spacesInOrder } from '../../domain/rules/placeGroups';
 import { useHome } from '../../store/home';
-import { createCategory } from '../items/categoryForm';
-import { createContainer } from '../items/createContainer';
+import { createCategory } from '../categories/categoryForm';
 import { IconButton } from '../kit/Button';
+import { createContainer } from '../moving/createContainer';
 import { PickerField } from './PickerField';
 
 interface PlaceProps {
@@ -12,10 +14,16 @@ interface PlaceProps {
   onChange(place: Place): void;
 }
 
-/** The Space and Container pickers. Another space clears the container. */
+/** The Space and Container pickers. Another space clears the container, and going back to the space brings it back. */
 export function PlacePickers({ place: { spaceId, containerId }, error, onChange }: PlaceProps) {
   const spaces = useHome((home) => spacesInOrder(home.spaces));
   const containers = useHome((home) => home.containers);
+  const containerBySpace = useRef(new Map<string, string | null>());
+
+  function chooseSpace(id: string) {
+    containerBySpace.current.set(spaceId, containerId);
+    onChange({ spaceId: id, containerId: containerBySpace.current.get(id) ?? null });
+  }
 
   async function addContainer() {
     const id = await createContainer(spaceId);
@@ -31,7 +39,7 @@ export function PlacePickers({ place: { spaceId, containerId }, error, onChange 
         options={spaces}
         value={spaceId}
         error={error}
-        onChange={(id) => id !== spaceId && onChange({ spaceId: id ?? '', containerId: null })}
+        onChange={(id) => chooseSpace(id ?? '')}
       />
       <PickerField
         label="Container"

@@ -1,99 +1,136 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import type { Section } from '../../domain/listings/sections';
 import { byId } from '../../domain/records/recordLists';
 import type { Item } from '../../domain/records/schemas';
-import type { PlaceGroup } from '../../domain/rules/placeGroups';
 import { formatNumber } from '../../domain/text/plainText';
 import { useHome } from '../../store/home';
 import { useSpotlight } from '../../store/spotlight';
 import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
 import { Button, IconButton } from '../kit/Button';
 import { Tick } from '../kit/Checkbox';
 import { Touchable } from '../kit/Touchable';
 import { List, type ListHandle } from '../layout/List';
 import { Screen, type ScreenProps } from '../layout/Screen';
-import { GroupHeader } from './GroupHeader';
+import { useScrollToRow } from '../layout/useScrollToRow';
 import { ItemRow } from './ItemRow';
+import { SectionHeader } from './SectionHeader';
 import { SelectionBar } from './SelectionBar';
+import { useFolding } from './useFolding';
 import { useSelection } from './useSelection';
 
-type ListRow = Item | { id: string; group: PlaceGroup; title: string };
-
 interface Props extends Omit<ScreenProps, 'children'> {
-  groups: readonly PlaceGroup[];
-  /** A group's heading, or null for none. Must keep its identity between renders. */
-  titleOf(group: PlaceGroup): string | null;
-  groupActions?(group: PlaceGroup): ReactNode;
-  header?: ReactNode;
+  sections: readonly Section[];
+  /** Another key starts the list afresh, at its top. */
+  listKey?: string;
+  remembersFolds?: boolean;
+  /** The category whose page this is. */
+  categoryId?: string;
+  detailOf?(item: Item): string | undefined;
+  sectionActions?(section: Section, state: { folded: boolean; select(): void }): ReactNode;
   empty: ReactElement;
   /** Must keep its identity between renders, or every row redraws. */
   onOpenItem(id: string): void;
 }
 
-export const placeRowId = (spaceId: string, containerId = '') => `group/${spaceId}/${containerId}`;
+interface ListRow {
+  id: string;
+  section: Section;
+  /** Left out in the section's heading. */
+  item?: Item;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function rowsOf(sections: readonly Section[], isFolded: (section: Section) => boolean): ListRow[] {
+  const rows = sections.flatMap((section): Pick<ListRow, 'id' | 'section' | 'item'>[] => [
+    ...(section.title === undefined ? [] : [{ id: section.id, section }]),
+    ...(isFolded(section) ? [] : section.items.map((item) => ({ id: item.id, section, item }))),
+  ]);
+  const shareACard = (a?: (typeof rows)[number], b?: (typeof rows)[number]) =>
+    a?.item && b?.item && a.section.title === b.section.title;
+  return rows.map((row, at) => ({
+    ...row,
+    isFirst: !shareACard(rows[at - 1], row),
+    isLast: !shareACard(row, rows[at + 1]),
+  }));
+}
 
 const idsOf = (items: readonly Item[]) => items.map(({ id }) => id);
+const isHeading = ({ item }: ListRow) => !item;
 
-/** Items under their groups' headings, with selection and the highlight after a save. */
-export function ItemListScreen({ groups, titleOf, groupActions, header, empty, onOpenItem, ...screen }: Props) {
+/** Items under headings that fold and stick, with selection and the highlight after a save. */
+export function ItemListScreen({
+  sections,
+  listKey,
+  remembersFolds = false,
+  categoryId,
+  detailOf,
+  sectionActions,
+  empty,
+  onOpenItem,
+  ...screen
+}: Props) {
   const categories = useHome((home) => byId(home.categories));
-  const items = useMemo(() => groups.flatMap((group) => group.items), [groups]);
-  const rows = useMemo(
-    () =>
-      groups.flatMap((group): readonly ListRow[] => {
-        const title = titleOf(group);
-        const id = placeRowId(group.space.id, group.container?.id);
-        return title === null ? group.items : [{ id, group, title }, ...group.items];
-      }),
-    [groups, titleOf],
-  );
+  const lit = useSpotlight(({ ids }) => ids);
+  const { isFolded, fold } = useFolding(sections, lit, remembersFolds);
+  const items = useMemo(() => sections.flatMap((section) => section.items), [sections]);
+  const rows = useMemo(() => rowsOf(sections, isFolded), [sections, isFolded]);
+  const [countingId, setCountingId] = useState<string>();
 
   const { marked, selected, toggle, end } = useSelection();
   const toggleOne = useCallback((id: string) => toggle([id]), [toggle]);
+  const areSelected = (some: readonly Item[]) => some.every(({ id }) => marked?.has(id));
 
   const list = useRef<ListHandle>(null);
-  const lit = useSpotlight(({ ids }) => ids);
-  const litIndex = useIsFocused() && lit.size > 0 ? rows.findIndex(({ id }) => lit.has(id)) : -1;
-  useEffect(() => {
-    if (litIndex < 0) return;
-    const scroll = () => list.current?.scrollToRow(litIndex);
-    scroll();
-    // Once more, when the rows around it have been drawn and measured.
-    const timer = setTimeout(scroll, 250);
-    return () => clearTimeout(timer);
-  }, [litIndex, lit]);
+  useScrollToRow(list, lit.size > 0 ? rows.findIndex(({ id }) => lit.has(id)) : -1);
 
-  function groupTick({ items: inside }: PlaceGroup, title: string) {
-    const checked = inside.every(({ id }) => marked?.has(id));
-    return inside.length === 0 ? null : (
-      <Touchable
-        role="checkbox"
-        aria-label={`Select all in ${title}`}
-        aria-checked={checked}
-        onPress={() => toggle(idsOf(inside))}
-        style={styles.tick}
+  function renderHeading(section: Section) {
+    const [folded, checked] = [isFolded(section), areSelected(section.items)];
+    const select = () => toggle(idsOf(section.items));
+    return (
+      <SectionHeader
+        section={section}
+        folded={folded}
+        highlighted={lit.has(section.id)}
+        onFold={(next) => fold(section, next)}
       >
-        <Tick checked={checked} />
-      </Touchable>
+        {!marked && sectionActions?.(section, { folded, select })}
+        {marked && section.items.length > 0 && (
+          <Touchable
+            role="checkbox"
+            aria-label={`Select all in ${section.title}`}
+            aria-checked={checked}
+            onPress={select}
+            style={styles.tick}
+          >
+            <Tick checked={checked} />
+          </Touchable>
+        )}
+      </SectionHeader>
     );
   }
 
-  const renderRow = (row: ListRow) =>
-    'group' in row ? (
-      <GroupHeader group={row.group} title={row.title}>
-        {marked ? groupTick(row.group, row.title) : groupActions?.(row.group)}
-      </GroupHeader>
+  const renderRow = ({ id, section, item, isFirst, isLast }: ListRow) =>
+    item ? (
+      <View style={isFirst && section.title === undefined && styles.unheaded}>
+        <ItemRow
+          {...{ item, isFirst, isLast }}
+          category={categories.get(item.categoryId ?? '')}
+          categoryIsKnown={item.categoryId === categoryId}
+          detail={detailOf?.(item)}
+          checked={marked?.has(id)}
+          highlighted={lit.has(id)}
+          counting={id === countingId}
+          onPress={marked ? toggleOne : onOpenItem}
+          onLongPress={toggleOne}
+          onCount={setCountingId}
+        />
+      </View>
     ) : (
-      <ItemRow
-        item={row}
-        category={categories.get(row.categoryId ?? '')}
-        checked={marked?.has(row.id)}
-        highlighted={lit.has(row.id)}
-        onPress={marked ? toggleOne : onOpenItem}
-        onLongPress={toggleOne}
-      />
+      renderHeading(section)
     );
 
   const mode: Partial<ScreenProps> = marked
@@ -103,7 +140,7 @@ export function ItemListScreen({ groups, titleOf, groupActions, header, empty, o
         actions: (
           <Button
             kind="link"
-            label={items.every(({ id }) => marked.has(id)) ? 'Select none' : 'Select all'}
+            label={areSelected(items) ? 'Select none' : 'Select all'}
             onPress={() => toggle(idsOf(items))}
           />
         ),
@@ -118,11 +155,25 @@ export function ItemListScreen({ groups, titleOf, groupActions, header, empty, o
         ),
       };
 
+  // A heading that stuck above rows of no heading would seem to be theirs.
+  const sticks = sections.every(({ title }) => title !== undefined) && !rows.every(isHeading) ? isHeading : undefined;
   return (
     <Screen {...screen} {...mode}>
-      <List ref={list} rows={rows} rowHeight={66} renderRow={renderRow} header={items.length > 0 ? header : empty} />
+      <List
+        key={listKey}
+        ref={list}
+        rows={rows}
+        rowHeight={46}
+        gapless
+        sticks={sticks}
+        renderRow={renderRow}
+        header={items.length === 0 && empty}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ tick: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  tick: { alignItems: 'center', justifyContent: 'center' },
+  unheaded: { paddingTop: spacing.xs },
+});

@@ -2,45 +2,34 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '../../domain/records/schemas';
 import { counted } from '../../domain/text/plainText';
-import { categorizeItems, deleteItems, flagItems, moveItems } from '../../store/actions/items';
-import { currentHome, type Outcome } from '../../store/home';
+import { useVocabulary } from '../../hooks/useVocabulary';
+import { categorizeItems, deleteItems, flagItems } from '../../store/actions/items';
+import type { Outcome } from '../../store/home';
 import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
 import { shapes } from '../../theme/shapes';
-import { categoryIcon, Icon, type IconName } from '../kit/Icon';
+import { askCategory } from '../categories/askCategory';
+import { Icon, type IconName } from '../kit/Icon';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
+import { askToMove } from '../moving/moveSheet';
+import { askToPutBack } from '../moving/putBackSheet';
 import { confirm, showMenu } from '../sheets/dialogs';
-import { askPlace } from './askPlace';
-import { createCategory } from './categoryForm';
 
 /** What can be done with the selected items. The selection stays if the change fails. */
 export function SelectionBar({ items, onDone }: { items: readonly Item[]; onDone(): void }) {
   const ids = items.map(({ id }) => id);
   const these = counted(ids.length, 'item');
   const finish = async (outcome: Promise<Outcome>) => (await outcome).ok && onDone();
-  const setCategory = (categoryId: string | null) =>
-    finish(categorizeItems(new Map(ids.map((id) => [id, categoryId]))));
+  useVocabulary();
 
-  async function move() {
-    const place = await askPlace(`Move ${these} to`, items[0]?.spaceId);
-    if (place) await finish(moveItems(ids, place));
+  const move = async () => (await askToMove(items)) && onDone();
+  const putBack = async () => (await askToPutBack(items)) && onDone();
+
+  async function categorize() {
+    const choice = await askCategory(`Category for ${these}`);
+    if (choice) await finish(categorizeItems(new Map(ids.map((id) => [id, choice.categoryId]))));
   }
-
-  const categorize = () =>
-    showMenu(`Category for ${these}`, [
-      ...currentHome().categories.map(({ id, name, color }) => ({
-        title: name,
-        icon: categoryIcon(id),
-        color,
-        run: () => setCategory(id),
-      })),
-      { title: 'No category', icon: 'tag-off-outline', run: () => setCategory(null) },
-      {
-        title: 'New category',
-        icon: 'plus',
-        run: () => createCategory().then(async (id) => id && (await setCategory(id))),
-      },
-    ]);
 
   const flag = () =>
     showMenu(`Seasonal flag for ${these}`, [
@@ -59,7 +48,7 @@ export function SelectionBar({ items, onDone }: { items: readonly Item[]; onDone
   const action = (label: string, icon: IconName, onPress: () => void, tone: 'text' | 'danger' = 'text') => (
     <Touchable aria-label={label} disabled={ids.length === 0} onPress={onPress} style={[shapes.fill, styles.action]}>
       <Icon name={icon} size={24} color={colors[tone]} />
-      <Text variant="label" tone={tone} maxFontSizeMultiplier={1.2}>
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={1.1} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -68,6 +57,7 @@ export function SelectionBar({ items, onDone }: { items: readonly Item[]; onDone
   return (
     <View style={styles.bar}>
       {action('Move', 'arrow-right-top', move)}
+      {action('Put back', 'arrow-u-left-top', putBack)}
       {action('Category', 'tag-outline', categorize)}
       {action('Seasonal', 'snowflake', flag)}
       {action('Delete', 'trash-can-outline', remove, 'danger')}
@@ -76,6 +66,7 @@ export function SelectionBar({ items, onDone }: { items: readonly Item[]; onDone
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
+  bar: { flexDirection: 'row', minHeight: 48, marginHorizontal: -spacing.sm },
+  label: { fontSize: 12 },
   action: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
-import { spacing, TOAST_ROOM } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { rowKey } from './rowKey';
 import { createRowMetrics } from './rowMetrics';
+import { useToastRoom } from './useToastRoom';
 
 const HEADER = 'header';
 /** Rows before the one scrolled to that stay in view. */
@@ -63,7 +64,7 @@ export function List<T extends { id: string }>({
       keyExtractor={({ id }) => rowKey(id)}
       renderItem={({ item }) => measuring(item.id, !gapless && styles.row, renderRow(item))}
       getItemLayout={(_, index) => metrics.layoutOf(keys, index)}
-      ListHeaderComponent={measuring(HEADER, !gapless && styles.header, header)}
+      ListHeaderComponent={measuring(HEADER, gapless ? styles.slimHeader : styles.header, header)}
       stickyHeaderIndices={sticks && rows.flatMap((row, index) => (sticks(row) ? index + 1 : []))}
       ListEmptyComponent={empty}
       initialNumToRender={12}
@@ -72,13 +73,14 @@ export function List<T extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       // In a browser this would also take the focus from a field whenever the list is scrolled by code.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, useToastRoom()]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.page, paddingBottom: TOAST_ROOM },
+  content: { paddingHorizontal: spacing.page },
   header: { paddingTop: spacing.md },
+  slimHeader: { paddingTop: spacing.xs },
   row: { paddingBottom: spacing.sm },
 });

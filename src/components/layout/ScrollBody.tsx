@@ -1,8 +1,8 @@
 import { createContext, type ReactNode, type RefObject, useContext, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing, TOAST_ROOM } from '../../theme/metrics';
-import { SheetContext } from '../sheets/sheetStack';
+import { spacing } from '../../theme/metrics';
+import { useToastRoom } from './useToastRoom';
 
 interface Scroller {
   scrollView: RefObject<ScrollView | null>;
@@ -25,7 +25,6 @@ interface Props {
 /** A padded page that scrolls. */
 export function ScrollBody({ keepsKeyboard, onNearEnd, children }: Props) {
   const scrollView = useRef<ScrollView>(null);
-  const inSheet = useContext(SheetContext) !== null;
   const content = useRef<View>(null);
   const view = useRef({ offset: 0, height: 0, field: null as View | null });
 
@@ -60,7 +59,7 @@ export function ScrollBody({ keepsKeyboard, onNearEnd, children }: Props) {
         scroller.reveal();
       }}
     >
-      <View ref={content} collapsable={false} style={[styles.content, !inSheet && styles.aboveToast]}>
+      <View ref={content} collapsable={false} style={[styles.content, useToastRoom()]}>
         <ScrollerContext value={scroller}>{children}</ScrollerContext>
       </View>
     </ScrollView>
@@ -69,5 +68,4 @@ export function ScrollBody({ keepsKeyboard, onNearEnd, children }: Props) {
 
 const styles = StyleSheet.create({
   content: { padding: spacing.page, gap: spacing.md },
-  aboveToast: { paddingBottom: TOAST_ROOM },
 });

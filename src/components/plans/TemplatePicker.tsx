@@ -1,18 +1,15 @@
-import { useState } from 'react';
-
-import { type Template, templatesOf } from '../../domain/rules/templates';
+import type { Template } from '../../domain/rules/templates';
 import { counted } from '../../domain/text/plainText';
-import { currentHome } from '../../store/home';
 import { PickerField } from '../fields/PickerField';
 import { Text } from '../kit/Text';
 
 interface Props {
+  templates: readonly Template[];
   value: Template | undefined;
-  onChange(template: Template | undefined): void;
+  onChange(id: string | null): void;
 }
 
-export function TemplatePicker({ value, onChange }: Props) {
-  const [templates] = useState(() => templatesOf(currentHome()));
+export function TemplatePicker({ templates, value, onChange }: Props) {
   return (
     <>
       <PickerField
@@ -20,7 +17,7 @@ export function TemplatePicker({ value, onChange }: Props) {
         note={value && counted(value.tasks.length, 'task')}
         options={templates.map(({ id, name, own }) => ({ id, name: own ? `${name} (yours)` : name }))}
         value={value?.id ?? null}
-        onChange={(chosen) => onChange(templates.find(({ id }) => id === chosen))}
+        onChange={onChange}
       />
       {value && <Text variant="detail">{value.tasks.map((task) => `•  ${task}`).join('\n')}</Text>}
     </>

@@ -1,6 +1,7 @@
 import { useForm } from '../../hooks/useForm';
 import type { Outcome } from '../../store/home';
 import { TextField } from '../fields/TextField';
+import { Text } from '../kit/Text';
 import { FormSheet } from './FormSheet';
 import { openSheet } from './sheetStack';
 
@@ -10,23 +11,40 @@ interface Prompt {
   initial?: string;
   placeholder?: string;
   limit: number;
+  /** Something worth knowing about the text so far, which does not keep it from being saved. */
+  remarkOn?(text: string): string | undefined;
   save(text: string): Promise<Outcome>;
 }
 
-function PromptSheet({ title, label = 'Name', initial = '', save, onSaved, ...field }: Prompt & { onSaved(): void }) {
+function PromptSheet({
+  title,
+  label = 'Name',
+  initial = '',
+  save,
+  remarkOn,
+  onSaved,
+  ...field
+}: Prompt & { onSaved(): void }) {
   const { values, errors, dirty, change, submit } = useForm({ text: initial });
   const onSave = () => submit(({ to }) => save(to.text), onSaved);
+  const remark = remarkOn?.(values.text);
   return (
     <FormSheet title={title} dirty={dirty} onSave={onSave}>
       <TextField
         {...field}
         label={label}
         autoFocus
+        selectTextOnFocus
         value={values.text}
         error={errors.name ?? errors.text}
         onChangeText={(text) => change({ text })}
         onSubmitEditing={onSave}
       />
+      {remark ? (
+        <Text variant="label" tone="accentText" aria-live="polite">
+          {remark}
+        </Text>
+      ) : null}
     </FormSheet>
   );
 }

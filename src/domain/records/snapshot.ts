@@ -1,4 +1,5 @@
 import { BUILT_IN_CATEGORIES } from '../../content/builtInCategories';
+import type { AnyRecord } from './links';
 import { findById } from './recordLists';
 import { Refusal } from './refusal';
 import { type Collection, type Records, SCHEMAS } from './schemas';
@@ -13,6 +14,11 @@ export interface Context {
 }
 
 export type Change = (home: Snapshot, context: Context) => Snapshot;
+
+export const inTurn =
+  (changes: readonly Change[]): Change =>
+  (home, context) =>
+    changes.reduce((current, change) => change(current, context), home);
 
 export const COLLECTIONS = Object.keys(SCHEMAS) as Collection[];
 
@@ -50,3 +56,7 @@ export function requireRecord<C extends Collection>(home: Snapshot, collection: 
   if (!record) throw goneRefusal(collection);
   return record;
 }
+
+/** A list as the user sees it: the checklist that holds a plan's tasks is not one of their checklists. */
+export const recordsOnShow = (home: Snapshot, collection: Collection): readonly AnyRecord[] =>
+  home[collection].filter((record: AnyRecord) => !record.planId);

@@ -9,7 +9,7 @@ import { spacesInOrder } from './placeGroups';
 export type Place = Pick<Item, 'spaceId' | 'containerId'>;
 export type ItemFields = Place & Pick<Item, 'name' | 'categoryId' | 'quantity' | 'memo' | 'seasonal'>;
 
-const isSamePlace = (a: Place, b: Place): boolean => a.spaceId === b.spaceId && a.containerId === b.containerId;
+export const isSamePlace = (a: Place, b: Place): boolean => a.spaceId === b.spaceId && a.containerId === b.containerId;
 
 /** "Storage › Camping tub". */
 export function placeName(home: Pick<Snapshot, 'spaces' | 'containers'>, { spaceId, containerId }: Place): string {
@@ -44,7 +44,7 @@ function stampFor(stored: Item, changed: Place, now: string): Partial<Item> {
 }
 
 /** The one way that stored items change. An item that ends up as it was is left untouched. */
-const updateItems =
+export const updateItems =
   (ids: readonly string[], fieldsFor: (item: Item, home: Snapshot) => Partial<ItemFields>): Change =>
   (home, { now }) => {
     const chosen = new Set(ids);
@@ -78,6 +78,9 @@ export const addItems =
 
 export const moveItems = (ids: readonly string[], { spaceId, containerId }: Place): Change =>
   updateItems(ids, () => ({ spaceId, containerId }));
+
+export const stepQuantity = (id: string, step: 1 | -1): Change =>
+  updateItems([id], ({ quantity }) => ({ quantity: quantity + step }));
 
 export const flagItems = (ids: readonly string[], seasonal: boolean): Change =>
   updateItems(ids, ({ categoryId }, { categories }) => flagChoice(categories, categoryId, seasonal));

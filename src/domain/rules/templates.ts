@@ -1,7 +1,9 @@
 import { CHECKLIST_TEMPLATES } from '../../content/checklistTemplates';
 import type { Snapshot } from '../records/snapshot';
+import { nameKey } from '../text/plainText';
 import { findBuiltIn } from './categories';
 import { ownChecklists, tasksOf } from './checklists';
+import { tasksOfPlan } from './plans';
 
 export interface Template {
   id: string;
@@ -29,3 +31,19 @@ export function templatesOf(home: Snapshot): Template[] {
   }));
   return [...own, ...bundled];
 }
+
+/** The template whose tasks a plan has all of. */
+export function templateOfPlan(home: Snapshot, planId: string): Template | undefined {
+  const present = new Set(tasksOfPlan(home, planId).map(({ text }) => nameKey(text)));
+  return templatesOf(home).find(({ tasks }) => tasks.length > 0 && tasks.every((text) => present.has(nameKey(text))));
+}
+
+/** A template fills in only what the user has not chosen, which a form leaves undefined. */
+export const fillFromTemplate = (
+  template: Template | undefined,
+  name: string | undefined,
+  categoryId: string | null | undefined,
+) => ({
+  name: name ?? template?.name ?? '',
+  categoryId: categoryId === undefined ? (template?.categoryId ?? null) : categoryId,
+});

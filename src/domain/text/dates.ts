@@ -1,10 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -59,4 +61,12 @@ export function weeksOf(month: string): (string | null)[][] {
   return Array.from({ length: Math.ceil(cells.length / 7) }, (_, week) =>
     Array.from({ length: 7 }, (__, weekday) => cells[week * 7 + weekday] ?? null),
   );
+}
+
+/** "today", "3 days ago", "2 years ago". */
+export function howLongAgo(time: number, today: string): string {
+  const days = differenceInCalendarDays(momentOf(today), time);
+  return days > 0
+    ? formatDistanceStrict(addDays(momentOf(today), -days), momentOf(today), { addSuffix: true })
+    : 'today';
 }

@@ -16,17 +16,22 @@ const INVISIBLE = /(?![\t-\r])[\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/gu;
 export const nameKey = (name: string): string =>
   name.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize('NFC').toLowerCase();
 
-// Both take several milliseconds to build, so neither is built at start-up.
+// It takes several milliseconds to build, so it is not built at start-up.
 let collator: Intl.Collator | undefined;
-let numbers: Intl.NumberFormat | undefined;
 
 export const byName = (a: { name: string }, b: { name: string }): number =>
   (collator ??= new Intl.Collator(undefined, { numeric: true, sensitivity: 'accent' })).compare(a.name, b.name);
 
-export const formatNumber = (value: number): string =>
-  value < 1000 ? String(value) : (numbers ??= new Intl.NumberFormat('en-US')).format(value);
+export const formatNumber = (count: number): string => String(count).replace(/\B(?=(?:\d{3})+$)/g, ',');
 
 /** "1 item", "1,200 items". */
 export const counted = (count: number, noun: string): string => `${formatNumber(count)} ${pluralize(noun, count)}`;
 
 export const quoted = (text: string): string => `“${text}”`;
+
+/** "Kitchen, Bureau and Desk", or past `most` of them, "Kitchen, Bureau and 5 more". */
+export function inProse(names: readonly string[], most = 3): string {
+  const shown =
+    names.length > most + 1 ? [...names.slice(0, most), `${formatNumber(names.length - most)} more`] : names;
+  return [shown.slice(0, -1).join(', '), shown.at(-1)].filter(Boolean).join(' and ');
+}

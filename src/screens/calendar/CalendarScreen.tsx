@@ -38,7 +38,11 @@ export function CalendarScreen({ navigation }: RouteProps<'Start'>) {
       actions={
         <>
           {day !== today && <Button kind="link" label="Today" onPress={() => pick(null)} />}
-          <IconButton label="Add plan" icon="plus" onPress={() => navigation.navigate('PlanForm', { date: day })} />
+          <IconButton
+            label="Add plan"
+            icon="plus"
+            onPress={() => navigation.navigate('PlanForm', { start: { date: day } })}
+          />
         </>
       }
     >

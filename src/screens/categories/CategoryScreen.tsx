@@ -1,48 +1,85 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { ItemListScreen } from '../../components/items/ItemListScreen';
+import { Button, ButtonRow } from '../../components/kit/Button';
+import { Chip, ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { categoryIcon } from '../../components/kit/Icon';
 import { GoneScreen } from '../../components/layout/Screen';
+import { ContainerMenuButton } from '../../components/moving/ContainerMenuButton';
+import { builtInKeyOf, clearOutPlanFor, viewsOf } from '../../domain/listings/categoryViews';
 import { findById } from '../../domain/records/recordLists';
-import { inCategory } from '../../domain/rules/categories';
-import { placeName } from '../../domain/rules/items';
-import { groupByPlace, type PlaceGroup, spacesInOrder } from '../../domain/rules/placeGroups';
+import { inCategory, listedCategories } from '../../domain/rules/categories';
+import { placeLastUsed } from '../../domain/rules/items';
 import { counted } from '../../domain/text/plainText';
+import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
 import { useHome } from '../../store/home';
+import { askToGather } from './askToGather';
 
 export function CategoryScreen({ navigation, route }: RouteProps<'Category'>) {
   const { categoryId } = route.params;
   const home = useHome((snapshot) => snapshot);
-  const { spaces, containers, categories, items: all } = home;
-  const items = useMemo(() => all.filter(inCategory(categories, categoryId)), [all, categories, categoryId]);
-  const groups = useMemo(
-    () => groupByPlace(spacesInOrder(spaces), containers, items).filter((group) => group.items.length > 0),
-    [spaces, containers, items],
-  );
-  const titleOf = useCallback(
-    ({ space, container }: PlaceGroup) =>
-      placeName({ spaces, containers }, { spaceId: space.id, containerId: container?.id ?? null }),
-    [spaces, containers],
-  );
+  const today = useToday();
+  const items = useMemo(() => home.items.filter(inCategory(home.categories, categoryId)), [home, categoryId]);
+
+  const views = viewsOf(builtInKeyOf(home, categoryId));
+  const [viewName, setViewName] = useState<string>();
+  const view = views.find(({ name }) => name === viewName) ?? views[0];
+  const sections = useMemo(() => view.sectionsOf(items, home), [view, items, home]);
   const openItem = useCallback((itemId: string) => navigation.navigate('ItemForm', { itemId }), [navigation]);
 
-  const category = findById(categories, categoryId);
+  const category = findById(listedCategories(home.categories), categoryId);
   if (!category) return <GoneScreen noun="category" />;
+
+  // The page of flagged items outlives the Seasonal category.
+  const preset = home.categories.includes(category) ? { categoryId } : { seasonal: true };
   return (
     <ItemListScreen
       title={category.name}
-      subtitle={counted(items.length, 'item')}
-      groups={groups}
-      titleOf={titleOf}
+      subtitle={view.summaryOf?.(sections) ?? counted(items.length, 'item')}
+      sections={sections}
+      listKey={view.name}
+      categoryId={categoryId}
+      detailOf={(item) => view.detailOf?.(item, home, today)}
       onOpenItem={openItem}
+      toolbar={
+        <ChipRow inset>
+          {views.map(({ name }) => (
+            <Chip key={name} label={name} selected={name === view.name} onPress={() => setViewName(name)} />
+          ))}
+        </ChipRow>
+      }
+      sectionActions={({ title, container, items: inside }, { select }) => (
+        <>
+          {view.action === 'select' && (
+            <Button kind="link" label="Select" aria-label={`Select all in ${title}`} onPress={select} />
+          )}
+          {view.action === 'gather' && (
+            <Button kind="link" label="Gather" aria-label={`Gather ${title}`} onPress={() => askToGather(inside)} />
+          )}
+          {container && <ContainerMenuButton container={container} />}
+        </>
+      )}
       empty={
         <EmptyState
           icon={categoryIcon(categoryId)}
           title="Nothing in this category yet"
           hint="Choose it when you add or edit an item."
         />
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            kind="plain"
+            label="Plan a clear-out"
+            onPress={() => navigation.navigate('PlanForm', { start: clearOutPlanFor(home, category) })}
+          />
+          <Button
+            label="+ Item"
+            onPress={() => navigation.navigate('ItemForm', { ...placeLastUsed(home), ...preset })}
+          />
+        </ButtonRow>
       }
     />
   );

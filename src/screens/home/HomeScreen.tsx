@@ -2,8 +2,8 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect, useState } from 'react';
 
 import { ImportButton } from '../../components/backup/ImportButton';
-import { CategorizePrompt } from '../../components/items/CategorizePrompt';
-import { useCategoryFilter } from '../../components/items/useCategoryFilter';
+import { CategorizePrompt } from '../../components/categories/CategorizePrompt';
+import { useCategoryFilter } from '../../components/categories/useCategoryFilter';
 import { Button, ButtonRow, IconButton } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { categoryIcon } from '../../components/kit/Icon';

@@ -2,6 +2,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { QuantityField } from '../../components/fields/QuantityField';
 import { CategoryPicker, PlacePickers } from '../../components/fields/recordPickers';
 import { TextField } from '../../components/fields/TextField';
 import { Button, IconButton } from '../../components/kit/Button';
@@ -10,19 +11,21 @@ import { Row } from '../../components/kit/Row';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
+import { askToPutBack } from '../../components/moving/putBackSheet';
 import { confirm } from '../../components/sheets/dialogs';
 import { LIMITS } from '../../domain/records/limits';
 import type { Item } from '../../domain/records/schemas';
-import { placeName } from '../../domain/rules/items';
+import { isSamePlace, placeName } from '../../domain/rules/items';
+import { waysBack } from '../../domain/rules/putBack';
 import { quoted } from '../../domain/text/plainText';
 import type { RouteProps, TabName } from '../../navigation/routes';
 import { deleteItems } from '../../store/actions/items';
 import { currentHome } from '../../store/home';
 import { spotlight } from '../../store/spotlight';
 import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
 import { shapes } from '../../theme/shapes';
 import { NameHints } from './components/NameHints';
-import { QuantityField } from './components/QuantityField';
 import { useItemForm } from './hooks/useItemForm';
 
 export function ItemFormScreen({ navigation, route }: RouteProps<'ItemForm'>) {
@@ -44,6 +47,9 @@ export function ItemFormScreen({ navigation, route }: RouteProps<'ItemForm'>) {
     };
     if ((await confirm(question)) && (await deleteItems([id])).ok) leave();
   }
+
+  const [wayBack] = item?.movedAt && isSamePlace(item, values) ? waysBack(currentHome(), [item]) : [];
+  const putBack = async (moved: Item) => (await askToPutBack([moved])) && !form.dirty && leave();
 
   function showInSpace({ id, spaceId }: Item) {
     const [tabs] = navigation.getState().routes;
@@ -75,6 +81,16 @@ export function ItemFormScreen({ navigation, route }: RouteProps<'ItemForm'>) {
             icon="map-marker-outline"
             opensScreen
             onPress={() => showInSpace(item)}
+          />
+        )}
+        {item && wayBack && (
+          <Button
+            kind="link"
+            label={wayBack.to ? `Put back in ${placeName(currentHome(), wayBack.to)}` : 'Put back'}
+            aria-label="Put back"
+            icon="arrow-u-left-top"
+            style={styles.putBack}
+            onPress={() => putBack(item)}
           />
         )}
         <TextField
@@ -130,6 +146,7 @@ export function ItemFormScreen({ navigation, route }: RouteProps<'ItemForm'>) {
 }
 
 const styles = StyleSheet.create({
+  putBack: { justifyContent: 'flex-start', marginVertical: -spacing.sm },
   another: { flex: 1.5, alignSelf: 'stretch' },
   pair: { flexDirection: 'row', alignItems: 'flex-start', gap: 20 },
   flag: { flex: 0.9, marginTop: 26 },

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { DateInput } from '../../components/fields/DateInput';
 import { Field } from '../../components/fields/Field';
 import { PickerField } from '../../components/fields/PickerField';
@@ -8,18 +10,19 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { TemplatePicker } from '../../components/plans/TemplatePicker';
+import { blankPlanValues, fieldsOfPlanForm, type PlanFormValues } from '../../domain/forms/planForm';
+import { mapEdit } from '../../domain/records/formEdits';
 import { LIMITS } from '../../domain/records/limits';
+import { findById } from '../../domain/records/recordLists';
 import { spacesInOrder } from '../../domain/rules/placeGroups';
-import type { PlanFields } from '../../domain/rules/plans';
-import type { Template } from '../../domain/rules/templates';
+import { templateOfPlan, templatesOf } from '../../domain/rules/templates';
 import { useEditedRecord } from '../../hooks/useEditedRecord';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
 import { savePlan } from '../../store/actions/plans';
-import { useHome } from '../../store/home';
-
-const BLANK = { title: '', spaceId: null, categoryId: null, time: null, repeat: 'none', note: '' } as const;
+import { currentHome, useHome } from '../../store/home';
+import { spotlight } from '../../store/spotlight';
 
 const REPEATS = [
   { id: 'weekly', name: 'Weekly' },
@@ -30,14 +33,30 @@ const REPEATS = [
 export function PlanFormScreen({ route: { params } }: RouteProps<'PlanForm'>) {
   const spaces = useHome((home) => spacesInOrder(home.spaces));
   const today = useToday();
-  const plan = useEditedRecord('plans', params.planId) ?? { ...BLANK, date: params.date ?? today };
-  const form = useForm<PlanFields & { template?: Template }>(plan, { recordId: params.planId, draftName: 'plan' });
-  const { id, values, errors, change, submit } = form;
+  const plan = useEditedRecord('plans', params.planId);
+  const [templates] = useState(() => templatesOf(currentHome()));
+  const [templateId] = useState(() => plan && templateOfPlan(currentHome(), plan.id)?.id);
+  const form = useForm<PlanFormValues>(plan ? { ...plan, templateId } : blankPlanValues(today, params.start), {
+    recordId: params.planId,
+    draftName: 'plan',
+  });
+  const { id, errors, change, submit } = form;
   const leave = useLeaveGuard(form);
-  const save = () => submit((edit) => savePlan(id, edit, values.template?.tasks ?? []), leave);
 
-  const chooseTemplate = (template: Template | undefined) =>
-    change({ template, ...(['', values.template?.name].includes(values.title) && { title: template?.name ?? '' }) });
+  const fieldsOf = (each: PlanFormValues) => fieldsOfPlanForm(each, templates);
+  const values = fieldsOf(form.values);
+  const template = findById(templates, form.values.templateId);
+  const chooseTemplate = (chosen: string | null) =>
+    change({ templateId: chosen, title: form.values.title?.trim() || undefined });
+
+  const save = () =>
+    submit(
+      (edit) => savePlan(id, mapEdit(edit, fieldsOf), template?.tasks ?? []),
+      () => {
+        spotlight([id]);
+        leave();
+      },
+    );
 
   return (
     <Screen title={params.planId ? 'Edit plan' : 'New plan'} footer={<Button label="Save" onPress={save} />}>
@@ -71,7 +90,7 @@ export function PlanFormScreen({ route: { params } }: RouteProps<'PlanForm'>) {
           value={values.repeat}
           onChange={(repeat) => change({ repeat: repeat ?? 'none' })}
         />
-        <TemplatePicker value={values.template} onChange={chooseTemplate} />
+        <TemplatePicker templates={templates} value={template} onChange={chooseTemplate} />
         <PickerField
           label="Space"
           options={spaces}

@@ -1,15 +1,17 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { Button, IconButton } from '../../components/kit/Button';
 import { Chip, ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
-import { List } from '../../components/layout/List';
+import { List, type ListHandle } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
+import { useScrollToRow } from '../../components/layout/useScrollToRow';
 import { PLAN_ROW_HEIGHT, PlanRow } from '../../components/plans/PlanRow';
 import { donePlans, upcomingPlans } from '../../domain/rules/plans';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
-import { useHome } from '../../store/home';
+import { currentHome, useHome } from '../../store/home';
+import { useSpotlight } from '../../store/spotlight';
 
 const VIEWS = {
   Upcoming: { select: upcomingPlans, title: 'Nothing planned', hint: 'Tap + to plan what to tidy, and when.' },
@@ -22,6 +24,19 @@ export function PlannerScreen({ navigation }: RouteProps<'Start'>) {
   const [view, setView] = useState<keyof typeof VIEWS>('Upcoming');
   const { select, ...empty } = VIEWS[view];
   const rows = useMemo(() => select(plans), [select, plans]);
+  // A plan that was just saved must be seen, whichever of the two lists it is in.
+  const list = useRef<ListHandle>(null);
+  const lit = useSpotlight(({ ids }) => plans.find(({ id }) => ids.has(id)));
+  useEffect(
+    () =>
+      useSpotlight.subscribe(({ ids }) => {
+        const saved = currentHome().plans.find(({ id }) => ids.has(id));
+        if (saved) setView(saved.status === 'done' ? 'Done' : 'Upcoming');
+      }),
+    [],
+  );
+  const litIndex = lit ? rows.indexOf(lit) : -1;
+  useScrollToRow(list, litIndex);
   const openPlan = useCallback((planId: string) => navigation.navigate('Plan', { planId }), [navigation]);
 
   return (
@@ -44,6 +59,7 @@ export function PlannerScreen({ navigation }: RouteProps<'Start'>) {
     >
       <List
         key={view}
+        ref={list}
         rows={rows}
         rowHeight={PLAN_ROW_HEIGHT}
         renderRow={(plan) => <PlanRow plan={plan} today={today} onOpen={openPlan} />}

@@ -2,12 +2,12 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
-import { placeRowId } from '../../components/items/ItemListScreen';
 import { ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { List, type ListHandle } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { placeRowId } from '../../domain/listings/sections';
 import type { Place } from '../../domain/rules/items';
 import { findQuickSearch } from '../../domain/rules/quickSearches';
 import type { RouteProps, TabRoutes } from '../../navigation/routes';

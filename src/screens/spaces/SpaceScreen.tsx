@@ -1,25 +1,25 @@
 import { useCallback, useEffect, useMemo } from 'react';
-import { View } from 'react-native';
 
-import { CategorizePrompt } from '../../components/items/CategorizePrompt';
-import { CategoryChip } from '../../components/items/CategoryChip';
-import { createContainer } from '../../components/items/createContainer';
-import { ItemListScreen, placeRowId } from '../../components/items/ItemListScreen';
-import { useCategoryFilter } from '../../components/items/useCategoryFilter';
-import { Button, IconButton } from '../../components/kit/Button';
+import { CategorizePrompt } from '../../components/categories/CategorizePrompt';
+import { CategoryChip } from '../../components/categories/CategoryChip';
+import { useCategoryFilter } from '../../components/categories/useCategoryFilter';
+import { ItemListScreen } from '../../components/items/ItemListScreen';
+import { Button, ButtonRow, IconButton } from '../../components/kit/Button';
 import { Chip, ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { spaceIcon } from '../../components/kit/Icon';
 import { GoneScreen } from '../../components/layout/Screen';
+import { ContainerMenuButton } from '../../components/moving/ContainerMenuButton';
+import { createContainer } from '../../components/moving/createContainer';
+import { MANY_CONTAINERS, placeRowId, sectionsOfSpace } from '../../domain/listings/sections';
 import { findById } from '../../domain/records/recordLists';
 import type { Item } from '../../domain/records/schemas';
-import { groupByPlace, itemsBySpace, type PlaceGroup } from '../../domain/rules/placeGroups';
+import { containersIn, itemsBySpace } from '../../domain/rules/placeGroups';
 import { counted, formatNumber } from '../../domain/text/plainText';
 import type { RouteProps } from '../../navigation/routes';
 import { useHome } from '../../store/home';
 import { spotlight, useSpotlight } from '../../store/spotlight';
-import { shapes } from '../../theme/shapes';
-import { showContainerMenu } from './components/containerMenu';
+import { askContainer } from './components/askContainer';
 
 const NO_ITEMS: readonly Item[] = [];
 
@@ -40,17 +40,9 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
     [items, shown, choose],
   );
 
-  const groups = useMemo(
-    () =>
-      groupByPlace(space ? [space] : [], containers, shown).filter(
-        (group) => group.items.length > 0 || (group.container && !chosen),
-      ),
+  const sections = useMemo(
+    () => (space ? sectionsOfSpace(space, containers, shown, chosen !== undefined) : []),
     [space, containers, shown, chosen],
-  );
-  const hasContainers = groups.some(({ container }) => container);
-  const titleOf = useCallback(
-    ({ container }: PlaceGroup) => container?.name ?? (hasContainers ? 'Loose items' : null),
-    [hasContainers],
   );
   const openItem = useCallback((itemId: string) => navigation.navigate('ItemForm', { itemId }), [navigation]);
 
@@ -59,8 +51,7 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
   const add = (route: 'ItemForm' | 'AddSeveral', containerId: string | null) =>
     navigation.navigate(route, { spaceId, containerId });
 
-  async function addContainer() {
-    const id = await createContainer(spaceId);
+  function showContainer(id: string | undefined) {
     if (!id) return;
     choose(null);
     spotlight([placeRowId(spaceId, id)]);
@@ -70,20 +61,26 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
     <ItemListScreen
       title={space.name}
       subtitle={(chosen ? `${formatNumber(shown.length)} of ` : '') + counted(items.length, 'item')}
-      groups={groups}
-      titleOf={titleOf}
+      sections={sections}
+      listKey={chosen?.id}
+      remembersFolds={!chosen}
       onOpenItem={openItem}
       toolbar={
-        inUse.length > 0 && (
-          <ChipRow inset>
-            <Chip label="All" selected={!chosen} onPress={() => choose(null)} />
-            {inUse.map((entry) => (
-              <CategoryChip key={entry.category.id} {...entry} chosenId={chosen?.id} onChoose={choose} />
-            ))}
-          </ChipRow>
-        )
+        <ChipRow inset>
+          {containersIn(containers, spaceId).length >= MANY_CONTAINERS && (
+            <Chip
+              label="Go to"
+              icon="archive-search-outline"
+              onPress={async () => showContainer(await askContainer(spaceId))}
+            />
+          )}
+          {inUse.length > 0 && <Chip label="All" selected={!chosen} onPress={() => choose(null)} />}
+          {inUse.map((entry) => (
+            <CategoryChip key={entry.category.id} {...entry} chosenId={chosen?.id} onChoose={choose} />
+          ))}
+          <CategorizePrompt asChip items={items} />
+        </ChipRow>
       }
-      header={<CategorizePrompt items={shown} />}
       empty={
         <EmptyState
           icon={spaceIcon(space.icon)}
@@ -91,37 +88,31 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
           hint="Add one item, or type a whole list with Add several."
         />
       }
-      groupActions={({ container }) =>
+      sectionActions={({ container }, { folded }) =>
         container && (
           <>
             <IconButton label={`Add to ${container.name}`} icon="plus" onPress={() => add('ItemForm', container.id)} />
-            <IconButton
-              label={`Add a list to ${container.name}`}
-              icon="playlist-plus"
-              onPress={() => add('AddSeveral', container.id)}
-            />
-            <IconButton
-              label={`Options for ${container.name}`}
-              icon="dots-horizontal"
-              onPress={() => showContainerMenu(container)}
-            />
+            {!folded && (
+              <IconButton
+                label={`Add a list to ${container.name}`}
+                icon="playlist-plus"
+                onPress={() => add('AddSeveral', container.id)}
+              />
+            )}
+            <ContainerMenuButton container={container} />
           </>
         )
       }
       footer={
-        <>
-          <View style={shapes.row}>
-            <Button kind="plain" label="+ Container" style={shapes.fill} onPress={addContainer} />
-            <Button
-              kind="plain"
-              label="Add several"
-              icon="playlist-plus"
-              style={shapes.fill}
-              onPress={() => add('AddSeveral', null)}
-            />
-          </View>
+        <ButtonRow>
+          <Button
+            kind="plain"
+            label="+ Container"
+            onPress={async () => showContainer(await createContainer(spaceId))}
+          />
+          <Button kind="plain" label="Add several" onPress={() => add('AddSeveral', null)} />
           <Button label="+ Item" onPress={() => add('ItemForm', null)} />
-        </>
+        </ButtonRow>
       }
     />
   );

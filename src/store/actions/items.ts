@@ -1,18 +1,21 @@
 import type { Edit } from '../../domain/records/formEdits';
 import { deleteRecords } from '../../domain/records/links';
 import { findById } from '../../domain/records/recordLists';
+import { inTurn } from '../../domain/records/snapshot';
 import * as items from '../../domain/rules/items';
+import * as moves from '../../domain/rules/moves';
+import * as returns from '../../domain/rules/putBack';
 import { counted, quoted } from '../../domain/text/plainText';
 import { commit, currentHome } from '../home';
 
 /** One item by its name, several by their number. */
-function named(ids: readonly string[]): string {
+function nameOrCountOf(ids: readonly string[]): string {
   const only = ids.length === 1 && findById(currentHome().items, ids[0]);
   return only ? quoted(only.name) : counted(ids.length, 'item');
 }
 
-export const saveItem = (id: string, edit: Edit<items.ItemFields>) =>
-  commit(items.saveItem(id, edit), {
+export const saveItem = (id: string, edit: Edit<items.ItemFields>, addToId?: string) =>
+  commit(inTurn([items.saveItem(id, edit), ...(addToId ? [moves.mergeItems([addToId, id])] : [])]), {
     done: `Saved ${quoted(edit.to.name.trim())}`,
     undoable: findById(currentHome().items, id) !== undefined,
     form: true,
@@ -21,20 +24,43 @@ export const saveItem = (id: string, edit: Edit<items.ItemFields>) =>
 export const addItems = (list: readonly items.ListedItem[], place: items.Place) =>
   commit(items.addItems(list, place), { done: `Added ${counted(list.length, 'item')}`, undoable: true });
 
-export const moveItems = (ids: readonly string[], place: items.Place) =>
-  commit(items.moveItems(ids, place), {
-    done: `Moved ${named(ids)} to ${items.placeName(currentHome(), place)}`,
+export function moveItems(move: moves.Move) {
+  const { ids, to, quantity, newContainerName } = move;
+  const isPart = quantity !== undefined && quantity < (findById(currentHome().items, ids[0])?.quantity ?? 0);
+  const place = [items.placeName(currentHome(), to), newContainerName?.trim()].filter(Boolean).join(' › ');
+  return commit(moves.makeMove(move), {
+    done: `Moved ${isPart ? `${quantity} of ` : ''}${nameOrCountOf(ids)} to ${place}`,
+    undoable: true,
+    form: newContainerName !== undefined,
+  });
+}
+
+export const mergeItems = (ids: readonly string[]) =>
+  commit(moves.mergeItems(ids), { done: `Added ${nameOrCountOf(ids.slice(0, 1))} together`, undoable: true });
+
+export function putBack(ways: readonly returns.WayBack[]) {
+  const going = ways.flatMap(({ record, to }) => (to ? { name: quoted(record.name), to } : []));
+  const [only, ...others] = going;
+  const done =
+    only && others.length === 0
+      ? `Put ${only.name} back in ${items.placeName(currentHome(), only.to)}`
+      : `Put ${counted(going.length, 'thing')} back`;
+  return commit(returns.putBack(ways), { done, undoable: true });
+}
+
+export const stepQuantity = (id: string, step: 1 | -1) => commit(items.stepQuantity(id, step));
+
+export const categorizeItems = (choices: ReadonlyMap<string, string | null>) =>
+  commit(items.categorizeItems(choices), {
+    done: `Set the category of ${nameOrCountOf([...choices.keys()])}`,
     undoable: true,
   });
 
-export const categorizeItems = (choices: ReadonlyMap<string, string | null>) =>
-  commit(items.categorizeItems(choices), { done: `Set the category of ${named([...choices.keys()])}`, undoable: true });
-
 export const flagItems = (ids: readonly string[], seasonal: boolean) =>
   commit(items.flagItems(ids, seasonal), {
-    done: `Marked ${named(ids)} as ${seasonal ? 'seasonal' : 'not seasonal'}`,
+    done: `Marked ${nameOrCountOf(ids)} as ${seasonal ? 'seasonal' : 'not seasonal'}`,
     undoable: true,
   });
 
 export const deleteItems = (ids: readonly string[]) =>
-  commit(deleteRecords('items', ids), { done: `Deleted ${named(ids)}`, undoable: true });
+  commit(deleteRecords('items', ids), { done: `Deleted ${nameOrCountOf(ids)}`, undoable: true });

@@ -23,7 +23,7 @@ export function BackupReminder({ onOpen }: { onOpen(): void }) {
       <Touchable onPress={onOpen} style={[shapes.row, shapes.fill]}>
         <Icon name="content-save-outline" size={18} />
         <Text variant="detail" style={shapes.fill}>
-          Your latest changes aren’t in a backup yet.
+          Recent work has no backup.
         </Text>
         <Text variant="label" tone="accentText">
           Back up

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryChip } from '../../../components/items/CategoryChip';
+import { CategoryChip } from '../../../components/categories/CategoryChip';
 import { ChipRow } from '../../../components/kit/Chip';
 import type { CategoryCount } from '../../../domain/rules/categories';
 import { spacing } from '../../../theme/metrics';

@@ -11,7 +11,7 @@ import { colors, floors, tint } from '../../../theme/colors';
 import { radii } from '../../../theme/metrics';
 
 export const HOLD_MS = 300;
-const CLEAR_OF_WALLS = 6;
+const CLEAR_OF_WALLS = 7;
 
 interface Props {
   space: Space;
@@ -76,7 +76,7 @@ export const SpaceTile = memo(function SpaceTile({
 });
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: CLEAR_OF_WALLS - 1 },
+  tile: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: CLEAR_OF_WALLS },
   loose: {
     alignItems: 'flex-end',
     margin: 2,

@@ -12,9 +12,12 @@ async function askToDelete(space: Space) {
   const title = `Delete ${quoted(space.name)}?`;
   const items = itemsBySpace(home.items).get(space.id)?.length ?? 0;
   const containers = containersIn(home.containers, space.id).length;
-  const withContainers = containers > 0 ? ` Its ${counted(containers, 'container')} will be deleted.` : '';
+  const plans = home.plans.filter(({ spaceId }) => spaceId === space.id).length;
+  const effects =
+    (containers > 0 ? ` Its ${counted(containers, 'container')} will be deleted.` : '') +
+    (plans > 0 ? ` ${counted(plans, 'plan')} will lose this space.` : '');
   if (items === 0) {
-    if (await confirm({ title, message: `It holds no items.${withContainers}` })) await deleteSpace(space, 'delete');
+    if (await confirm({ title, message: `It holds no items.${effects}` })) await deleteSpace(space, 'delete');
     return;
   }
   const others = spacesInOrder(home.spaces).filter(({ id }) => id !== space.id);
@@ -33,7 +36,7 @@ async function askToDelete(space: Space) {
       others.length > 0 && { title: 'Move items to another space', icon: 'arrow-right-top', run: chooseSpace },
       { title: 'Delete items too', icon: 'trash-can-outline', danger: true, run: () => deleteSpace(space, 'delete') },
     ],
-    `It holds ${counted(items, 'item')}.${withContainers}`,
+    `It holds ${counted(items, 'item')}.${effects}`,
   );
 }
 

@@ -1,42 +1,51 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { blankFormValues, fieldsOfForm, formValuesOf, type ItemFormValues } from '../../../domain/forms/itemForm';
-import type { Edit } from '../../../domain/records/formEdits';
-import { flagChoice, type Place } from '../../../domain/rules/items';
-import { suggestCategory } from '../../../domain/suggest/category';
+import { askToAddTogether } from '../../../components/moving/askToAddTogether';
+import {
+  blankFormValues,
+  fieldsOfForm,
+  formValuesOf,
+  type ItemFormValues,
+  type NewItemStart,
+} from '../../../domain/forms/itemForm';
+import { type Edit, mapEdit } from '../../../domain/records/formEdits';
+import { flagChoice, isSamePlace } from '../../../domain/rules/items';
 import { useEditedRecord } from '../../../hooks/useEditedRecord';
 import { useForm } from '../../../hooks/useForm';
+import { useVocabulary } from '../../../hooks/useVocabulary';
 import { newId } from '../../../services/ids';
 import { saveItem } from '../../../store/actions/items';
-import { currentHome, useHome } from '../../../store/home';
+import { leaveUncategorized } from '../../../store/deviceNotes';
+import { useHome } from '../../../store/home';
 import { spotlight } from '../../../store/spotlight';
 
-export function useItemForm(params: { itemId: string } | Place) {
+export function useItemForm(params: { itemId: string } | NewItemStart) {
   const home = useHome((snapshot) => snapshot);
   const recordId = 'itemId' in params ? params.itemId : undefined;
   const item = useEditedRecord('items', recordId);
-  const [place, setPlace] = useState('itemId' in params ? { spaceId: '', containerId: null } : params);
-  const form = useForm(item ? formValuesOf(item) : blankFormValues(place), { recordId, draftName: 'item' });
+  const [start, setStart] = useState<NewItemStart>('itemId' in params ? { spaceId: '', containerId: null } : params);
+  const form = useForm(item ? formValuesOf(item) : blankFormValues(start), { recordId, draftName: 'item' });
   const fieldsOf = (values: ItemFormValues) => fieldsOfForm(home, values, item);
   const fields = fieldsOf(form.values);
 
-  // The first suggestion reads every name in the home. That is done while the keyboard rises, not on the first key.
-  useEffect(() => {
-    const timer = recordId ? undefined : setTimeout(() => suggestCategory(currentHome(), 'warm up', null), 100);
-    return () => clearTimeout(timer);
-  }, [recordId]);
+  useVocabulary();
 
   const lastSaved = useRef<string | null>(null);
   useEffect(() => () => void (lastSaved.current && spotlight([lastSaved.current])), []);
 
   async function store(id: string, edit: Edit<ItemFormValues>) {
-    const outcome = await saveItem(id, { ...edit, from: fieldsOf(edit.from), to: fieldsOf(edit.to) });
-    if (outcome.ok) lastSaved.current = id;
+    const fieldsEdit = mapEdit(edit, fieldsOf);
+    const { to } = fieldsEdit;
+    const addTo = item && !isSamePlace(item, to) ? await askToAddTogether([{ ...item, name: to.name }], to) : undefined;
+    const outcome = await saveItem(id, fieldsEdit, addTo?.get(id));
+    if (!outcome.ok) return outcome;
+    lastSaved.current = addTo?.get(id) ?? id;
+    if (edit.to.categoryId === null && edit.from.categoryId !== null) leaveUncategorized([id]);
     return outcome;
   }
 
   function saveAndAddAnother() {
-    setPlace({ ...place, spaceId: fields.spaceId, containerId: fields.containerId });
+    setStart({ ...start, spaceId: fields.spaceId, containerId: fields.containerId });
     return form.submitAndRestart((edit) => store(newId(), edit), 'name');
   }
 
@@ -46,7 +55,9 @@ export function useItemForm(params: { itemId: string } | Place) {
     fields,
     suggested: form.values.categoryId === undefined && fields.categoryId !== null,
     setSeasonal: (seasonal: boolean) => form.change(flagChoice(home.categories, fields.categoryId, seasonal)),
-    save: (onSaved: () => void) => form.submit((edit) => store(form.id, edit), onSaved),
+    // The empty form that follows "Save and add another" has nothing left to save.
+    save: (onSaved: () => void) =>
+      lastSaved.current && !form.dirty ? onSaved() : form.submit((edit) => store(form.id, edit), onSaved),
     saveAndAddAnother,
   };
 }

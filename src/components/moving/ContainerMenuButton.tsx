@@ -1,13 +1,15 @@
-import { spaceIcon } from '../../../components/kit/Icon';
-import { confirm, showMenu } from '../../../components/sheets/dialogs';
-import { promptText } from '../../../components/sheets/promptText';
-import { LIMITS } from '../../../domain/records/limits';
-import type { Container, Space } from '../../../domain/records/schemas';
-import { contentsOf, namesakeIn } from '../../../domain/rules/containers';
-import { spacesInOrder } from '../../../domain/rules/placeGroups';
-import { counted, quoted } from '../../../domain/text/plainText';
-import { deleteContainer, moveContainer, renameContainer } from '../../../store/actions/spaces';
-import { currentHome } from '../../../store/home';
+import { LIMITS } from '../../domain/records/limits';
+import type { Container, Space } from '../../domain/records/schemas';
+import { contentsOf, namesakeIn } from '../../domain/rules/containers';
+import { spacesInOrder } from '../../domain/rules/placeGroups';
+import { counted, quoted } from '../../domain/text/plainText';
+import { deleteContainer, moveContainer, renameContainer } from '../../store/actions/spaces';
+import { currentHome } from '../../store/home';
+import { IconButton } from '../kit/Button';
+import { spaceIcon } from '../kit/Icon';
+import { confirm, showMenu } from '../sheets/dialogs';
+import { promptText } from '../sheets/promptText';
+import { askToPutBack } from './putBackSheet';
 
 async function moveTo(container: Container, space: Space) {
   const namesake = namesakeIn(currentHome(), container, space.id);
@@ -26,7 +28,7 @@ async function askToDelete(container: Container) {
   if (await confirm({ title: `Delete ${quoted(container.name)}?`, message })) await deleteContainer(container);
 }
 
-export function showContainerMenu(container: Container) {
+function showContainerMenu(container: Container) {
   const { id, name, spaceId } = container;
   const others = spacesInOrder(currentHome().spaces).filter((space) => space.id !== spaceId);
   const chooseSpace = () =>
@@ -44,7 +46,18 @@ export function showContainerMenu(container: Container) {
 
   showMenu(name, [
     others.length > 0 && { title: 'Move to another space', icon: 'arrow-right-top', run: chooseSpace },
+    !!container.movedAt && { title: 'Put back', icon: 'arrow-u-left-top', run: () => askToPutBack([container]) },
     { title: 'Rename', icon: 'pencil-outline', run: rename },
     { title: 'Delete', icon: 'trash-can-outline', danger: true, run: () => askToDelete(container) },
   ]);
+}
+
+export function ContainerMenuButton({ container }: { container: Container }) {
+  return (
+    <IconButton
+      label={`Options for ${container.name}`}
+      icon="dots-horizontal"
+      onPress={() => showContainerMenu(container)}
+    />
+  );
 }

@@ -10,6 +10,8 @@ export function useCategoryFilter(items: readonly Item[], initialId?: string) {
   const [chosenId, choose] = useState(initialId ?? null);
   const inUse = useMemo(() => countByCategory(categories, items).filter(({ count }) => count > 0), [categories, items]);
   const chosen = inUse.find(({ category }) => category.id === chosenId)?.category;
+  // A choice that shows nothing is dropped, or it would come on by itself with the first item of its category.
+  if (chosenId && !chosen) choose(null);
   const shown = useMemo(
     () => (chosen ? items.filter(inCategory(categories, chosen.id)) : items),
     [categories, chosen, items],
