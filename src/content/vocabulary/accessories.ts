@@ -6,7 +6,7 @@ export const ACCESSORIES: Topic = [
     kinds: 'fashion accessories',
     entries: `
     hat, headwear, headgear
-    baseball cap, cap, ball cap, snapback, trucker hat, baseball hat; kinds: hat
+    baseball cap, cap, ball cap, snapback, trucker hat, baseball hat; brands: New Era; kinds: hat
     flat cap, newsboy cap; kinds: hat
     fedora, trilby; kinds: hat
     bowler hat, derby hat; kinds: hat
@@ -28,17 +28,18 @@ export const ACCESSORIES: Topic = [
     handkerchief, hanky, hankie, pocket square
     silk scarf, neck scarf
     headscarf, hijab, head wrap
-    bandana, bandanna, kerchief, neckerchief
+    bandana, bandanna, kerchief, neckerchief, scarf?
     shawl, pashmina, stole, wrap?
-    wallet, billfold, purse?, notecase, pocketbook?; kinds: valuables; for: money
+    prayer shawl, tallit, tallis
+    wallet, billfold, purse?, notecase, pocketbook?; brands: Bellroy; kinds: valuables; for: money
     coin purse, change purse; kinds: wallet
     card holder, card wallet, money clip; kinds: wallet
     watch, wristwatch, timepiece; brands: Rolex, Seiko, Timex, Swatch, G-Shock, Casio?, Omega?, Fossil?, Citizen?,
       Tissot, Tag Heuer; kinds: jewelry; for: tell the time
     watch strap, watch band, wristband?
     eyewear
-    eyeglasses, spectacles, specs, prescription glasses, glasses?; brands: Specsavers, Warby Parker; kinds: eyewear;
-      for: eyesight
+    eyeglasses, spectacles, specs, prescription glasses, glasses?; brands: Specsavers, Warby Parker, OPSM;
+      kinds: eyewear; for: eyesight
     reading glasses, readers?, cheaters; kinds: eyeglasses; for: small print
     bifocals, varifocals, multifocals; kinds: eyeglasses
     glasses case, spectacle case, eyeglass case; kinds: eyewear`,
@@ -73,12 +74,12 @@ export const ACCESSORIES: Topic = [
     kinds: 'bags',
     entries: `
     handbag, purse, pocketbook, shoulder bag; brands: Louis Vuitton, Michael Kors, Kate Spade, Longchamp, Radley,
-      Coach?, Mulberry?, Gucci?, Prada, Oroton
+      Coach?, Mulberry?, Gucci?, Prada, Oroton, Dooney & Bourke, Tory Burch
     clutch bag, clutch, evening bag; kinds: handbag
     crossbody bag, sling bag; kinds: handbag
     backpack, rucksack, knapsack, daypack, haversack, packsack, hiking pack, pack?; brands: JanSport, Osprey,
       Herschel, Eastpak, Fjallraven, Deuter, Macpac?, Berghaus?, Kånken, Gregory?
-    school bag, book bag; kinds: backpack
+    school bag, book bag, satchel?; kinds: backpack
     messenger bag, satchel
     briefcase, attaché case
     laptop bag, laptop case, laptop sleeve, computer bag
@@ -86,14 +87,14 @@ export const ACCESSORIES: Topic = [
     shopping bags, grocery bags, reusable bags, bags for life
     plastic bags, carrier bags; kinds: shopping bags
     paper bags
-    shopping cart, shopping trolley, granny cart
+    shopping cart, shopping trolley, granny cart, trolley?, cart?
     fanny pack, bum bag, belt bag, waist bag, hip pack
-    gym bag, sports bag, kit bag
+    gym bag, sports bag, kit bag, duffel bag?
     drawstring bag, PE bag
     luggage, baggage; kinds: travel gear
     suitcase, trolley case, valise, case?, traveling bag, travelling bag, luggage?, wheelie case, roller bag,
-      spinner?; brands: Samsonite, American Tourister, Rimowa, Delsey, Tumi, Trunki, Antler?, Away?, Travelpro,
-      Tripp?, Eminent?; kinds: luggage
+      spinner?, portmanteau; brands: Samsonite, American Tourister, Rimowa, Delsey, Tumi, Trunki, Antler?, Away?,
+      Travelpro, Tripp?, Eminent?; kinds: luggage
     carry-on, cabin bag, hand luggage, carry-on bag, cabin case; kinds: suitcase
     duffel bag, duffle bag, holdall, duffel, carryall, weekender, overnight bag, travel bag, duffle, kit bag?;
       kinds: luggage`,
@@ -108,7 +109,7 @@ export const ACCESSORIES: Topic = [
     packing cubes
     luggage tags, bag tags, luggage labels
     luggage scale, baggage scale; for: weigh suitcase
-    luggage lock, TSA lock, suitcase lock
+    luggage lock, TSA lock, suitcase lock; kinds: padlock
     luggage strap
     passport holder, travel wallet, passport cover
     money belt, neck pouch

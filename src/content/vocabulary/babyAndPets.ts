@@ -8,9 +8,9 @@ export const BABY_AND_PETS: Topic = [
     diapers, nappies; brands: Pampers, Huggies, Luvs, Babylove, Rascal and Friends, Kirkland?; for: change the baby
     swim diapers, swim nappies; brands: Little Swimmers; kinds: diapers, swimming gear
     training pants, pull-ups, nappy pants; kinds: diapers; for: potty training
-    baby wipes; brands: WaterWipes; for: change the baby
-    diaper cream, nappy cream, diaper rash cream, nappy rash cream; brands: Desitin, Bepanthen, Sudocrem;
-      for: diaper rash, nappy rash
+    baby wipes; brands: WaterWipes, Curash; for: change the baby
+    diaper cream, nappy cream, diaper rash cream, nappy rash cream; brands: Desitin, Bepanthen, Sudocrem, Butt Paste,
+      A&D, Metanium; for: diaper rash, nappy rash
     diaper bag, nappy bag, changing bag; kinds: bags
     diaper pail, nappy bin; brands: Diaper Genie
     changing mat, changing pad, change mat
@@ -24,7 +24,7 @@ export const BABY_AND_PETS: Topic = [
       Safe-n-Sound, Nuna?; kinds: car supplies
     booster seat; kinds: car seat
     baby carrier, baby sling, baby wrap, papoose, sling?; brands: BabyBjörn, Ergobaby, Tula, Moby?, Lillebaby
-    crib, cot, baby bed, cot bed, cradle?; kinds: furniture
+    crib, cot, baby bed, cot bed, cradle?; brands: Boori; kinds: furniture
     bassinet, Moses basket, cradle, carrycot, cot?, bedside crib, co-sleeper; brands: Snoo, SnüzPod, Next2Me
     travel cot, travel crib, pack and play, Pack 'n Play, portacot, portable crib; kinds: crib, travel gear;
       for: baby sleep
@@ -51,11 +51,11 @@ export const BABY_AND_PETS: Topic = [
     bibs
     burp cloths, muslins, muslin squares
     swaddle, swaddling blanket, receiving blanket
-    baby sleeping bag, sleep sack; brands: Grobag
+    baby sleeping bag, sleep sack; brands: Grobag, Love to Dream, Ergopouch, Halo?
     security blanket, lovey, blankie, comfort blanket, comforter?
     baby bath, baby bathtub
     baby clothes, babywear, layette; kinds: clothes
-    onesie, babygro, babygrow, sleepsuit, bodysuit; kinds: baby clothes
+    onesie, babygro, babygrow, sleepsuit, bodysuit; brands: Wondersuit; kinds: baby clothes
     booties, bootees; kinds: baby clothes
     baby toys; brands: Fisher-Price, VTech; kinds: toys
     rattle; kinds: baby toys
@@ -78,8 +78,10 @@ export const BABY_AND_PETS: Topic = [
     pet food, kibble; brands: Purina, Royal Canin, Iams, Blue Buffalo
     dog food, puppy food; brands: Pedigree, Bakers?, Black Hawk, Kibbles 'n Bits, Eukanuba, Hill's?, Supercoat;
       kinds: pet food, dog supplies
-    cat food, kitten food; brands: Whiskas, Friskies, Fancy Feast, Sheba, Felix?; kinds: pet food, cat supplies
-    dog treats, dog biscuits, dog chews; brands: Milk-Bone, Dentastix, Schmackos, Bonio; kinds: pet food, dog supplies
+    cat food, kitten food; brands: Whiskas, Friskies, Fancy Feast, Sheba, Felix?, Meow Mix, Dine?, Go-Cat;
+      kinds: pet food, cat supplies
+    dog treats, dog biscuits, dog chews; brands: Milk-Bone, Dentastix, Schmackos, Bonio, Greenies, Beggin' Strips;
+      kinds: pet food, dog supplies
     cat treats; brands: Dreamies; kinds: pet food, cat supplies
     fish food, fish flakes; kinds: pet food
     bird seed, bird food, bird feed; kinds: pet food
@@ -102,14 +104,14 @@ export const BABY_AND_PETS: Topic = [
     ball launcher, ball thrower; brands: Chuckit; kinds: dog toys
     pet bowl, dog bowl, cat bowl, pet dish, water bowl
     pet carrier, cat carrier, dog carrier, pet crate; for: vet
-    cat litter, kitty litter, litter; brands: Catsan, Tidy Cats; kinds: cat supplies
+    cat litter, kitty litter, litter; brands: Catsan, Tidy Cats, Fresh Step, Breeders Choice; kinds: cat supplies
     litter box, litter tray; kinds: cat supplies
     litter scoop; kinds: cat supplies
     scratching post, cat scratcher, cat tree, cat tower; kinds: cat supplies
     cat toys; kinds: cat supplies
     catnip; kinds: cat supplies
     cat flap, pet door, cat door, dog door
-    pet brush, dog brush, cat brush, slicker brush; brands: Furminator; for: grooming, shedding
+    pet brush, dog brush, cat brush, slicker brush; brands: Furminator; kinds: pet supplies; for: grooming, shedding
     pet shampoo, dog shampoo
     claw clippers, pet nail clippers, dog nail clippers
     flea treatment, flea and tick treatment, flea drops, flea medicine; brands: Frontline, Bravecto, NexGard, Seresto,

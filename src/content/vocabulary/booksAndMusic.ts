@@ -47,7 +47,7 @@ export const BOOKS_AND_MUSIC: Topic = [
     guitar, acoustic?; brands: Fender, Gibson, Stratocaster, Epiphone, Ibanez, Maton, Telecaster, Les Paul, Squier,
       Takamine, Martin?, Taylor?
     bass guitar, electric bass, bass?; kinds: guitar
-    ukulele, uke
+    ukulele, uke; brands: Kala, Mahalo
     banjo
     mandolin
     violin, fiddle
@@ -56,8 +56,8 @@ export const BOOKS_AND_MUSIC: Topic = [
     double bass, upright bass, contrabass
     harp
     piano, pianoforte; brands: Steinway, Yamaha?
-    digital piano, electric piano, music keyboard, synthesizer, synthesiser, synth, keyboard?;
-      brands: Korg, Roland, Casiotone; kinds: piano
+    digital piano, electric piano, music keyboard, synthesizer, synthesiser, synth, keyboard?; brands: Korg, Roland,
+      Casiotone, Clavinova, Casio?, Yamaha?, Nord?; kinds: piano
     accordion, squeezebox, concertina
     harmonica, mouth organ; brands: Hohner
     descant recorder, recorder
@@ -77,7 +77,7 @@ export const BOOKS_AND_MUSIC: Topic = [
     French horn
     bagpipes
     percussion, percussion instruments
-    drums, drum kit, drum set; kinds: percussion
+    drums, drum kit, drum set; brands: Pearl?, Ludwig; kinds: percussion
     bongos, djembe, hand drum; kinds: drums
     tambourine; kinds: percussion
     xylophone, glockenspiel, marimba; kinds: percussion

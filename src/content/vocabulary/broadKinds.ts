@@ -5,7 +5,7 @@ export const BROAD_KINDS: Topic = [
   {
     category: 'household',
     entries: `
-    cleaning supplies, cleaning, cleaning products, cleaning materials, cleaners
+    cleaning supplies, cleaning, cleaning products, cleaning materials, cleaners?
     laundry supplies, laundry, washing?
     DIY supplies, DIY, home improvement, home repair
     tools; kinds: DIY
@@ -83,7 +83,8 @@ export const BROAD_KINDS: Topic = [
     electronics, tech, gadgets, devices, electricals?, gizmos
     appliances, gizmos?
     furniture
-    toys, playthings
+    toys, playthings; brands: Paw Patrol, Peppa Pig, Bluey, Melissa & Doug, Mr Potato Head, My Little Pony,
+      Tamagotchi, Furby
     games
     books, reading
     musical instruments, instruments, music?

@@ -6,7 +6,7 @@ export const CAR: Topic = [
     kinds: 'car supplies',
     entries: `
     jumper cables, jump leads, booster cables, jumper leads, jump cables; for: dead battery, flat battery, jump start,
-      breakdown, car won't start
+      breakdown, car won't start, dead car
     jump starter, booster pack, jump pack; brands: NOCO; for: dead battery, flat battery, breakdown
     car battery, accumulator
     trickle charger, car battery charger, battery maintainer; brands: CTEK, Battery Tender
@@ -17,16 +17,18 @@ export const CAR: Topic = [
     lug wrench, wheel brace, tire iron, tyre iron, wheel wrench; for: flat tire, flat tyre, change wheel
     lug nuts, wheel nuts
     locking wheel nut key, wheel lock key
-    tire inflator, tyre inflator, tire pump, tyre pump; for: flat tire, flat tyre
+    tire inflator, tyre inflator, tire pump, tyre pump; brands: ARB?; for: flat tire, flat tyre
     tire pressure gauge, tyre pressure gauge, tire gauge, tyre gauge
     hubcaps, wheel trims, wheel covers
-    motor oil, engine oil, car oil, oil?; brands: Castrol, Mobil 1, Valvoline, Pennzoil, Penrite
+    motor oil, engine oil, car oil, oil?, 5W-30, 10W-40, 0W-20, 5W-40, 10W-30; brands: Castrol, Mobil 1, Valvoline,
+      Pennzoil, Penrite
     oil filter
     coolant, radiator fluid, antifreeze?; brands: Prestone
     brake fluid
     transmission fluid, gearbox oil, gear oil
     windshield washer fluid, screenwash, washer fluid, wiper fluid, windscreen wash; brands: Rain-X
     wiper blades, windshield wipers, windscreen wipers, wipers
+    windshield, windscreen
     gas can, jerry can, petrol can, fuel can, gasoline can
     gasoline, petrol, gas?, fuel?, unleaded
     spark plugs, sparking plugs
@@ -36,6 +38,7 @@ export const CAR: Topic = [
     warning triangle, hazard triangle, emergency triangle; kinds: emergency supplies; for: breakdown
     road flares, flares?; kinds: emergency supplies; for: breakdown
     tow rope, tow strap, towline, snatch strap; for: breakdown
+    recovery tracks, recovery boards; brands: Maxtrax
     trailer hitch, tow bar, tow hitch, tow ball
     roof rack, roof bars, crossbars; brands: Thule, Yakima, Rhino-Rack
     roof box, cargo box, rooftop carrier, roof pod

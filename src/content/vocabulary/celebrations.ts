@@ -30,12 +30,13 @@ export const CELEBRATIONS: Topic = [
     season: 'holidays',
     kinds: 'Christmas decorations',
     entries: `
-    Christmas tree, Xmas tree, artificial tree, fake tree; brands: Balsam Hill
+    Christmas tree, Xmas tree, artificial tree, fake tree, pre-lit tree, tree?; brands: Balsam Hill
     Christmas tree stand, tree stand
-    Christmas lights, Xmas lights, tree lights, holiday lights, fairy lights?; kinds: string lights
+    Christmas lights, Xmas lights, tree lights, holiday lights, fairy lights?; brands: Twinkly; kinds: string lights
     icicle lights; kinds: Christmas lights
     fairy lights, string lights, twinkle lights, festoon lights, Christmas lights?; kinds: lighting
-    Christmas ornaments, baubles, ornaments, tree decorations, tree ornaments, Christmas balls, ornament balls
+    Christmas ornaments, baubles, ornaments, tree decorations, tree ornaments, Christmas balls, ornament balls;
+      brands: Hallmark?
     Christmas stockings, Santa sack, stockings?
     Christmas candles, Advent candles; kinds: candles
     tinsel

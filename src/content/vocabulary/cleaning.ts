@@ -9,9 +9,11 @@ export const CLEANING: Topic = [
     all-purpose cleaner, multi-purpose cleaner, surface cleaner, surface spray, cleaning spray, spray cleaner,
       kitchen cleaner, kitchen spray; brands: Mr Clean, Mr Muscle, Fabuloso, Formula 409, Spray n Wipe, Flash?,
       Method?, Mrs Meyer's, Stardrops, Fantastik, Koh?
+    cleaner, cleaning solution, cleaning fluid
     cream cleaner, scouring cream, scouring powder; brands: Cif, Ajax, Bar Keepers Friend, Pink Stuff, Gumption, Jif?
     bleach, chlorine bleach; brands: Clorox, Domestos, White King, Javex; kinds: disinfectant, laundry; for: whiten
-    disinfectant, germicide; brands: Lysol, Dettol, Zoflora, Pine O Cleen, Jeyes Fluid; for: germs, disinfect
+    disinfectant, germicide; brands: Lysol, Dettol, Zoflora, Pine O Cleen, Jeyes Fluid, Milton?, Canesten rinse;
+      for: germs, disinfect
     disinfectant spray, antibacterial spray, antibac spray; brands: Glen 20; kinds: disinfectant
     disinfectant wipes, antibacterial wipes, disinfecting wipes, cleaning wipes, surface wipes, antibac wipes;
       brands: Clorox wipes, Lysol wipes, Dettol wipes; kinds: disinfectant, wipes
@@ -30,10 +32,10 @@ export const CLEANING: Topic = [
     compost bags, caddy liners, food waste bags; kinds: trash bags
     oven cleaner; brands: Easy-Off, Oven Pride
     floor cleaner; brands: Pine-Sol, Bona
-    toilet cleaner, toilet bowl cleaner, loo cleaner; brands: Harpic, Toilet Duck
+    toilet cleaner, toilet bowl cleaner, loo cleaner; brands: Harpic, Toilet Duck, Duck?
     bathroom cleaner, bathroom spray, shower cleaner, shower spray; brands: Scrubbing Bubbles, Cillit Bang
-    drain cleaner, drain unblocker, unblocker, drain opener; brands: Drano, Liquid-Plumr; for: blocked sink, clog,
-      blocked drain, blocked shower, clogged drain, unblock, unclog
+    drain cleaner, drain unblocker, unblocker, drain opener, clog remover; brands: Drano, Liquid-Plumr;
+      for: blocked sink, clog, blocked drain, blocked shower, clogged drain, unblock, unclog
     carpet cleaner, carpet shampoo, upholstery cleaner; brands: Rug Doctor, Bissell, Resolve?, Little Green, Folex;
       for: stain, spill
     descaler, limescale remover, descaling solution; brands: Viakal, CLR, Lime-A-Way, Oust, Calgon; for: hard water,
@@ -42,11 +44,12 @@ export const CLEANING: Topic = [
       mildew
     degreaser, grease remover; brands: Simple Green, Elbow Grease
     adhesive remover, sticky stuff remover; brands: Goo Gone, Goof Off
-    furniture polish, wood polish, furniture wax, beeswax polish, polish?; brands: Mr Sheen, Pledge?
+    furniture polish, wood polish, furniture wax, beeswax polish, polish?, wood cleaner, dusting spray;
+      brands: Mr Sheen, Pledge?, Old English, Murphy's Oil Soap
     metal polish, silver polish, brass polish, polish?; brands: Brasso, Silvo; for: tarnish
     floor polish, floor wax
     dish soap, washing-up liquid, dishwashing liquid, dish detergent, dish liquid, dishwashing soap;
-      brands: Fairy Liquid, Morning Fresh, Fairy?, Dawn?, Palmolive?; for: wash dishes, washing up
+      brands: Fairy Liquid, Morning Fresh, Fairy?, Dawn?, Palmolive?, Ecover?; for: wash dishes, washing up
     dishwasher tablets, dishwasher pods, dishwasher detergent, dishwasher tabs, dishwashing tablets, dishwasher powder;
       brands: Finish Quantum, Finish tablets, Finish?, Cascade?; for: wash dishes
     dishwasher salt
@@ -62,18 +65,18 @@ export const CLEANING: Topic = [
     magic eraser, melamine sponge; for: scuffs
     scrub brush, scrubbing brush, cleaning brush, brush?
     dish brush, washing-up brush, dish wand; brands: Dishmatic
-    cleaning cloths, rags, cleaning rags, cloths?; brands: J-cloth, Chux; for: wipe, spill
+    cleaning cloths, rags, cleaning rags, cloths?; brands: J-cloth, Chux, Norwex, Enjo; for: wipe, spill
     microfiber cloths, microfibre cloths; brands: E-cloth; kinds: cleaning cloths
     dishcloths, dishrags; kinds: cleaning cloths
     floor cloth; kinds: cleaning cloths
     chamois, shammy, chamois leather; kinds: cleaning cloths, car supplies
-    duster, dust cloth, dust rag; for: dusting
+    duster, dust cloth, dust rag, rag?; for: dusting
     feather duster, cobweb brush; kinds: duster
     broom, sweeping brush, besom, yard brush, broomstick; for: sweep
     dustpan, dustpan and brush, brush and pan; for: sweep, crumbs
     carpet sweeper, sweeper; brands: Ewbank
     mop, floor mop, swab?; brands: Swiffer, Vileda, O-Cedar, Bona?; for: clean floor, spill
-    mop heads, mop pads, mop refills
+    mop heads, mop pads, mop refills, mopping cloths, mopping pads, sweeping cloths, floor wipes
     steam mop; kinds: mop, steam cleaner
     steam cleaner, steamer?
     bucket, pail
@@ -92,10 +95,11 @@ export const CLEANING: Topic = [
     pressure washer, power washer, jet washer, jet wash, pressure cleaner, water blaster; brands: Kärcher, Gerni,
       Nilfisk, Sun Joe; kinds: power tools; for: clean patio, driveway
     trash bags, garbage bags, bin bags, bin liners, rubbish bags, refuse sacks, trash can liners, black sacks,
-      dustbin bags, refuse bags, kitchen bags, trash liners, bin sacks, garbo bags, black bags, tidy bags;
-      brands: Hefty?, Glad?
-    air freshener, room spray, freshener, deodorizer, deodoriser, odor eliminator, odour eliminator; brands: Febreze,
-      Air Wick, Glade, Ambi Pur, Poo-Pourri; for: smell, odor, odour, stink, bad smell
+      dustbin bags, refuse bags, kitchen bags, trash liners, bin sacks, garbo bags, black bags, tidy bags,
+      kitchen drawstring bags, drawstring trash bags, lawn and leaf bags, can liners; brands: Hefty?, Glad?, ForceFlex
+    air freshener, room spray, freshener, deodorizer, deodoriser, odor eliminator, odour eliminator, fabric refresher,
+      fabric freshener, scented oil, air spray, air effects, carpet freshener; brands: Febreze, Air Wick, Glade,
+      Ambi Pur, Poo-Pourri; for: smell, odor, odour, stink, bad smell
     moisture absorber, damp trap, desiccant, silica gel; brands: DampRid; for: damp, condensation`,
   },
   {
@@ -103,13 +107,14 @@ export const CLEANING: Topic = [
     entries: `
     trash can, garbage can, rubbish bin, dustbin, trash bin, garbage bin, waste bin, litter bin, ashcan, bin?,
       trash barrel, ash bin, garbage pail, waste basket?; brands: Simplehuman, Brabantia; kinds: cleaning supplies
+    dumpster, skip
     wastebasket, wastepaper basket, wastepaper bin; kinds: trash can
     kitchen bin, pedal bin, step can, swing bin; kinds: trash can
     wheelie bin, trash cart; kinds: trash can
     recycling bin, recycle bin, recycling box; kinds: trash can
     paper goods, paper products
     paper towels, kitchen roll, kitchen paper, kitchen towel roll, kitchen towels?; brands: Brawny, Regina Blitz,
-      Bounty?, Plenty?; kinds: paper goods, cleaning supplies; for: spill
+      Bounty?, Plenty?, Viva?, Handee; kinds: paper goods, cleaning supplies; for: spill
     toilet paper, toilet roll, loo roll, toilet tissue, bathroom tissue, bath tissue, bog roll, loo paper,
       lavatory paper, dunny roll, TP, dunny paper, bog paper; brands: Andrex, Charmin, Cottonelle, Quilton, Cushelle,
       Sorbent, Angel Soft, Quilted Northern, Who Gives A Crap, Scott?, Kleenex?; kinds: paper goods, bathroom supplies
@@ -122,11 +127,12 @@ export const CLEANING: Topic = [
     category: 'household',
     kinds: 'pest control',
     entries: `
-    insecticide, bug killer, insect killer, pesticide, insect spray, bug spray?; brands: Mortein, Raid?, Baygon;
-      for: insects, cockroaches, roaches, spiders, ants, flies, wasps, kill bugs
-    fly spray, fly killer; kinds: insecticide
-    wasp spray, wasp killer, hornet spray; kinds: insecticide
-    ant traps, ant bait, ant killer, ant powder; brands: Terro, Ant-Rid; kinds: insecticide
+    insecticide, bug killer, insect killer, pesticide, insect spray, bug spray?, roach killer, cockroach killer,
+      spider killer; brands: Mortein, Raid?, Baygon, Ortho, Nippon?; for: insects, cockroaches, roaches, spiders,
+      ants, flies, wasps, kill bugs
+    fly spray, fly killer; kinds: insecticide; for: flies
+    wasp spray, wasp killer, hornet spray; kinds: insecticide; for: wasps
+    ant traps, ant bait, ant killer, ant powder; brands: Terro, Ant-Rid; kinds: insecticide; for: ants
     roach traps, cockroach baits, roach motel, cockroach traps; kinds: insecticide
     traps, pest traps, glue traps
     mousetrap, rat trap, rodent trap; brands: Victor?, Tomcat; kinds: traps; for: mice, rodents, catch a mouse
@@ -135,6 +141,6 @@ export const CLEANING: Topic = [
     flypaper, fly strips, fly trap
     mothballs, moth repellent, camphor balls, moth traps; for: moths
     cedar blocks, cedar balls; for: moths
-    slug pellets, snail bait, slug bait, snail pellets; kinds: gardening`,
+    slug pellets, snail bait, slug bait, snail pellets; kinds: gardening; for: slugs, snails`,
   },
 ];

@@ -22,7 +22,8 @@ export const CLOTHES: Topic = [
     sweatshirts, crewneck; kinds: tops
     hoodie, hoody, hooded sweatshirt, hooded top; brands: Oodie; kinds: sweatshirts
     jersey, football shirt, team shirt, guernsey; kinds: sportswear
-    outerwear; brands: North Face, Patagonia, Berghaus, Barbour, Columbia?
+    outerwear; brands: North Face, Patagonia, Berghaus, Barbour, Columbia?, Arc'teryx, Helly Hansen, Rab, Superdry,
+      Marmot
     coat, jacket?; kinds: outerwear
     jacket, coat?; kinds: outerwear
     rainwear, waterproofs, rain gear, wet weather gear, oilskins; for: rain, stay dry
@@ -41,7 +42,7 @@ export const CLOTHES: Topic = [
     suit, business suit, lounge suit; kinds: formal wear; for: interview, funeral
     tuxedo, tux, dinner jacket, dinner suit; kinds: suit
     waistcoat, suit vest, vest?; kinds: formal wear
-    dresses, frocks
+    dresses, frocks, gown?
     gown, evening dress, ball gown, evening gown, prom dress; kinds: dresses, formal wear
     pinafore, pinafore dress, jumper dress; kinds: dresses
     kaftan, caftan, muumuu; kinds: dresses
@@ -68,7 +69,7 @@ export const CLOTHES: Topic = [
     capris, cropped trousers, pedal pushers; kinds: trousers
     sweatpants, joggers, tracksuit bottoms, jogging bottoms, track pants, trackies, trackie daks;
       kinds: trousers, sportswear
-    leggings, yoga pants, jeggings, tights?; kinds: trousers
+    leggings, yoga pants, jeggings, tights?; brands: Lululemon?, Sweaty Betty, Lorna Jane; kinds: trousers
     shorts, bermudas
     overalls, dungarees, bib overalls
     jumpsuit, playsuit, romper, catsuit
@@ -108,23 +109,26 @@ export const CLOTHES: Topic = [
     entries: `
     sneakers, trainers, running shoes, tennis shoes, gym shoes, athletic shoes, sports shoes, runners?, plimsolls?,
       kicks, joggers?, sandshoes?; brands: Nike, Adidas, New Balance, Asics, Reebok, Skechers, Hoka, Air Jordans,
-      Puma, Brooks?, Saucony, On Cloud, Mizuno, Allbirds
-    canvas shoes, plimsolls, sandshoes, daps; brands: Converse, Keds, Vans?; kinds: sneakers
-    boots; brands: Dr. Martens, Doc Martens, Timberland, Blundstone
+      Puma, Brooks?, Saucony, On Cloud, Mizuno, Allbirds, Air Max, Air Force 1, Yeezy, Sambas, Stan Smith, Ultraboost,
+      Veja, Dunlop Volley
+    canvas shoes, plimsolls, sandshoes, daps; brands: Converse, Keds, Vans?, Chucks, Chuck Taylor, Superga;
+      kinds: sneakers
+    boots; brands: Dr. Martens, Doc Martens, Timberland, Blundstone, Docs?, DMs, Timbs, Blunnies, R.M. Williams,
+      Bean Boots
     rain boots, wellies, wellingtons, wellington boots, gumboots, rubber boots, galoshes, welly boots, overshoes;
-      brands: Hunter?; kinds: boots, rainwear; for: mud, puddles
+      brands: Hunter?, Bogs, Muck Boots, Le Chameau; kinds: boots, rainwear; for: mud, puddles
     hiking boots, walking boots, hiking shoes, walking shoes; brands: Merrell, Salomon?, Keen?, Scarpa; kinds: boots,
       hiking gear
     work boots, steel-toe boots, safety boots, steel caps; brands: Blundstone?, Steel Blue, Redback?, Red Wing;
       kinds: boots, workwear
     high heels, heels, stilettos, court shoes, pumps?
     ballet flats, flats, ballet pumps, flat shoes
-    dress shoes, smart shoes, formal shoes; kinds: formal wear
+    dress shoes, smart shoes, formal shoes; brands: Clarks?; kinds: formal wear
     brogues, oxfords, wingtips; kinds: dress shoes
     loafers, slip-ons, moccasins
     boat shoes, deck shoes; brands: Sperry
     clogs, mules; brands: Crocs
-    slippers, house shoes, baffies
+    slippers, house shoes, baffies; brands: Mahabis, Uggs?
     cleats, football boots, soccer cleats, footy boots, soccer shoes; kinds: sports equipment
     dance shoes, ballet shoes, ballet slippers; for: dancing
     shoelaces, laces, bootlaces, shoestrings

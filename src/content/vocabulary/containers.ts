@@ -21,7 +21,7 @@ export const CONTAINERS: Topic = [
     crate
     bin
     tote
-    carton
+    carton, box?
     trunk, footlocker?, steamer trunk, chest?
     chest, coffer, trunk?
     toy box, toy chest, toy bin`,
@@ -29,6 +29,10 @@ export const CONTAINERS: Topic = [
   {
     entries: `
     container, receptacle
+    vial, phial, ampoule
+    aerosol, aerosol can, spray can
+    lids, covers?, tops?
+    trash, rubbish, garbage, refuse, waste, junk?
     drawer
     junk drawer, odds and ends drawer, bits and bobs drawer, messy drawer, man drawer, everything drawer, bits drawer;
       kinds: drawer
@@ -46,7 +50,7 @@ export const CONTAINERS: Topic = [
     organizer, organiser, caddy, tidy?
     case
     pouch
-    sack, bag?
+    sack, bag?, gunny sack, burlap bag, hessian sack
     tin, can?
     barrel, cask, keg, drum?
     packet, package, parcel, pack?`,

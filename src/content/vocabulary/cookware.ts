@@ -21,19 +21,19 @@ export const COOKWARE: Topic = [
     entries: `
     pans
     pots, cooking pots
-    frying pan, skillet, frypan; kinds: pans; for: fry
-    cast iron skillet, cast iron pan; brands: Lodge?; kinds: frying pan
+    frying pan, skillet, frypan; brands: Tefal?, T-fal?, Always Pan; kinds: pans; for: fry
+    cast iron skillet, cast iron pan, cast iron; brands: Lodge?; kinds: frying pan
     crepe pan, pancake pan; kinds: frying pan
     omelette pan, omelet pan; kinds: frying pan
     sauté pan; kinds: pans
     saucepan, stewpan, pot?; kinds: pans, pots; for: boil
     milk pan; kinds: saucepan
     wok, stir-fry pan; kinds: pans; for: stir fry
-    stockpot, soup pot, stew pot, pasta pot; kinds: pots
+    stockpot, soup pot, stew pot, pasta pot, cauldron; kinds: pots
     Dutch oven, cocotte, French oven, cast iron casserole; brands: Staub, Le Creuset?; kinds: pots, casserole dish
     casserole dish, casserole, casserole pot, Dutch oven?; brands: Le Creuset?; kinds: ovenware
-    baking dish, oven dish, ovenproof dish, lasagna dish, lasagne dish, gratin dish; brands: Pyrex?; kinds: ovenware,
-      bakeware
+    baking dish, oven dish, ovenproof dish, lasagna dish, lasagne dish, gratin dish, 9x13; brands: Pyrex?;
+      kinds: ovenware, bakeware
     roasting pan, roasting tin, roasting tray, roasting dish, roaster; kinds: ovenware, pans; for: roast
     grill pan, griddle pan, griddle; kinds: pans
     paella pan; kinds: pans
@@ -66,7 +66,7 @@ export const COOKWARE: Topic = [
     pizza tray, pizza pan
     ramekins, soufflé dishes, custard cups
     pudding basin, pudding bowl
-    silicone molds, silicone moulds
+    silicone molds, silicone moulds, molds?, moulds?
     jelly mould, Jell-O mold, jelly mold
     cooling rack, wire rack, cake rack
     baking mat, pastry mat; brands: Silpat`,
@@ -93,25 +93,25 @@ export const COOKWARE: Topic = [
     measuring cups; for: measure
     measuring spoons; for: measure
     measuring jug, liquid measuring cup, measuring cup?; brands: Pyrex?; kinds: jug; for: measure
-    kitchen scale, food scale, baking scale, cooking scale, weighing scales?, scales?; brands: Salter?, Escali;
-      for: weigh`,
+    kitchen scale, food scale, baking scale, cooking scale, weighing scales?, scales?, balance?; brands: Salter?,
+      Escali; for: weigh`,
   },
   {
     category: 'kitchenware',
     kinds: 'kitchen appliances',
     entries: `
-    kettle, tea kettle, electric kettle, electric jug, jug?, water boiler; brands: Russell Hobbs?, Fellow Stagg;
-      for: boil water
+    kettle, tea kettle, electric kettle, electric jug, jug?, water boiler; brands: Russell Hobbs?, Fellow Stagg,
+      Breville?; for: boil water
     tea urn, hot water urn, hot water dispenser, urn?
     toaster; brands: Dualit; for: toast
     toaster oven, mini oven, convection oven, countertop oven
     halogen oven
     pizza oven; brands: Ooni, Gozney
     microwave, microwave oven; for: reheat, defrost
-    blender, liquidizer, liquidiser, smoothie maker; brands: NutriBullet, Vitamix, Blendtec, Magic Bullet, Ninja?;
-      for: smoothie, puree
+    blender, liquidizer, liquidiser, smoothie maker; brands: NutriBullet, Vitamix, Blendtec, Magic Bullet, Ninja?,
+      Oster?, Osterizer; for: smoothie, puree
     hand blender, immersion blender, stick blender, stick mixer; brands: Bamix; kinds: blender
-    food processor; brands: Magimix, Thermomix, Cuisinart?
+    food processor; brands: Magimix, Thermomix, Cuisinart?, Thermie
     food chopper, chopper, mini chopper, vegetable chopper
     mixer, food mixer, electric mixer, cake mixer; kinds: baking
     stand mixer, Mixmaster; brands: KitchenAid, Kenwood; kinds: mixer
@@ -120,7 +120,7 @@ export const COOKWARE: Topic = [
     air fryer; brands: Cosori, Actifry, Ninja?, Instant Vortex
     deep fryer, deep fat fryer, fryer, chip pan
     slow cooker, Crock-Pot
-    multicooker, Instant Pot, cooker?; brands: Ninja Foodi; kinds: pressure cooker
+    multicooker, Instant Pot, cooker?; brands: Ninja Foodi, Instapot; kinds: pressure cooker
     rice cooker, rice steamer, rice maker; brands: Zojirushi
     food steamer, vegetable steamer, steamer?
     egg cooker, egg boiler
@@ -156,7 +156,7 @@ export const COOKWARE: Topic = [
     kinds: 'kitchenware',
     entries: `
     coffee equipment, coffee gear, barista tools
-    coffee maker, coffee machine; brands: Mr Coffee, Moccamaster, De'Longhi; kinds: kitchen appliances,
+    coffee maker, coffee machine, coffee pot?; brands: Mr Coffee, Moccamaster, De'Longhi; kinds: kitchen appliances,
       coffee equipment; for: make coffee
     espresso machine, espresso maker; brands: Gaggia, Barista Express, Bambino, De'Longhi?, Breville?, Sage?;
       kinds: coffee maker

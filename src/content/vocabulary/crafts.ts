@@ -10,7 +10,7 @@ export const CRAFTS: Topic = [
     drawing paper, cartridge paper, art paper; kinds: paper; for: draw
     tracing paper, vellum; kinds: paper
     coloring book, colouring book
-    crayons, wax crayons; brands: Crayola; for: draw, coloring, colouring
+    crayons, wax crayons; brands: Crayola; for: draw, coloring, colouring, drawing
     pastels, oil pastels, chalk pastels
     charcoal pencils, drawing charcoal, charcoal sticks
     paint set, art paints, paint box, craft paint, paints?; brands: Winsor & Newton, Daler-Rowney
@@ -61,7 +61,7 @@ export const CRAFTS: Topic = [
     fabric, fabric scraps, fat quarters, material?, cloth?, textiles; kinds: sewing
     needlework supplies, needlework, needlecraft
     knitting supplies, knitting; kinds: needlework
-    yarn, knitting wool, ball of wool, wool?; kinds: knitting; for: crochet
+    yarn, knitting wool, ball of wool, wool?; brands: Red Heart, Lion Brand, Stylecraft; kinds: knitting; for: crochet
     knitting needles, needles?; kinds: knitting
     crochet hooks, crochet needles; kinds: needlework
     embroidery thread, embroidery floss; brands: DMC; kinds: needlework, sewing

@@ -6,7 +6,7 @@ export const DOCUMENTS: Topic = [
     kinds: 'documents',
     entries: `
     ID, identification, identity documents, photo ID; for: prove identity
-    passport; kinds: ID, travel documents; for: going abroad
+    passport; kinds: ID, travel documents; for: going abroad, travel abroad
     driver's license, driving licence, driver's licence, driving license, license?, licence?, DL; kinds: ID
     ID card, identity card; kinds: ID
     work badge, ID badge, work pass, security pass, key card, access card, swipe card; kinds: ID
@@ -14,11 +14,12 @@ export const DOCUMENTS: Topic = [
       NI number, tax file number, TFN; kinds: ID
     residence permit, green card, residence card; kinds: ID, travel documents; for: immigration
     visa, entry permit; kinds: travel documents; for: immigration
-    health insurance card, insurance card, Medicare card, health card, EHIC, GHIC
+    health insurance card, insurance card, Medicare card, health card, EHIC, GHIC, private health card
     travel documents, travel papers; kinds: travel gear
     boarding pass, plane tickets, airline tickets, boarding card; kinds: travel documents
     tickets
-    transit card, travel card, bus pass, railcard, season ticket; brands: Oyster card, MetroCard, Opal card, Myki
+    transit card, travel card, bus pass, railcard, season ticket; brands: Oyster card, MetroCard, Opal card, Myki,
+      Go card, Clipper card
     membership card, loyalty card, rewards card
     library card`,
   },
@@ -63,7 +64,7 @@ export const DOCUMENTS: Topic = [
     home insurance, house insurance, contents insurance, homeowners insurance, renters insurance, buildings insurance,
       home policy, contents policy, homeowners policy; kinds: insurance papers, house papers
     vehicle title, car title, pink slip, V5C, logbook, vehicle registration, car registration, rego papers, rego, V5,
-      registration, title?; kinds: car papers
+      registration, title?, car log book; kinds: car papers
     car papers, car documents, vehicle documents
     service history, service book, service records; kinds: car papers
     MOT certificate, MOT, roadworthy certificate; kinds: car papers
@@ -91,7 +92,7 @@ export const DOCUMENTS: Topic = [
     kinds: 'valuables',
     entries: `
     money; for: pay
-    cash, banknotes, paper money, notes?, bills?, emergency cash, dollars; kinds: money
+    cash, banknotes, paper money, notes?, bills?, emergency cash, dollars, money?; kinds: money
     coins, loose change, spare change, small change, change?; kinds: money
     foreign currency, travel money, foreign money, holiday money, currency, forex; kinds: money, travel gear
     euros, pesos?, yen?, baht?, rupiah?; kinds: foreign currency
@@ -99,7 +100,7 @@ export const DOCUMENTS: Topic = [
     credit card, charge card; brands: Amex, American Express; kinds: bank cards
     debit card, ATM card, cash card, EFTPOS card; kinds: bank cards
     checkbook, chequebook, cheques, checks?; kinds: money
-    gift cards, gift vouchers, gift certificates, vouchers, gift tokens; kinds: money
+    gift cards, gift vouchers, gift certificates, vouchers, gift tokens, gift certs; kinds: money
     coupons, vouchers?; kinds: money
     piggy bank, money box, coin bank, coin jar; kinds: money
     cash box, petty cash tin, money box?; kinds: money

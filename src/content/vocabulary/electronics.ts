@@ -11,10 +11,10 @@ export const ELECTRONICS: Topic = [
     landline, home phone, cordless phone, house phone, telephone?; kinds: phone
     pager, beeper, bleeper
     answering machine, answerphone
-    walkie-talkies, two-way radios
+    walkie-talkies, two-way radios, UHF radio, CB radio; brands: Uniden
     tablet computer, tablet?; brands: Galaxy Tab, Kindle Fire, Fire tablet, Surface Pro, Fire HD
     iPad, tablet?; kinds: tablet computer
-    e-reader, ebook reader, Kindle; brands: Kobo, Paperwhite, Nook?; for: reading
+    e-reader, ebook reader, Kindle; brands: Kobo, Paperwhite, Nook?, Boox; for: reading
     computer, PC, personal computer; brands: Dell, Lenovo, Asus, Acer, HP?, Mac?, Apple?
     laptop, notebook computer, laptop computer, notebook?; brands: MacBook, MacBook Air, MacBook Pro, ThinkPad,
       Chromebook, Surface?, Dell XPS, Inspiron, IdeaPad, ZenBook, EliteBook, Dell?, Lenovo?, HP?, Asus?, Acer?;
@@ -22,22 +22,22 @@ export const ELECTRONICS: Topic = [
     desktop computer, desktop, desktop PC; brands: iMac, Mac mini; kinds: computer
     Raspberry Pi; kinds: computer
     typewriter
-    smartwatch; brands: Apple Watch, Galaxy Watch, Garmin; kinds: watch
-    fitness tracker, activity tracker, step counter, pedometer; brands: Fitbit; kinds: fitness equipment;
-      for: count steps
+    smartwatch; brands: Apple Watch, Galaxy Watch, Garmin, Amazfit; kinds: watch
+    fitness tracker, activity tracker, step counter, pedometer; brands: Fitbit, Whoop, Oura, Garmin?;
+      kinds: fitness equipment; for: count steps
     item tracker, key finder, Bluetooth tracker; brands: AirTag, Tile?
     GPS, sat nav, satellite navigation; brands: TomTom, Navman, Garmin?; kinds: car supplies; for: directions
     dash cam, dashboard camera, car camera; brands: Nextbase; kinds: camera, car supplies
     router, Wi-Fi router, broadband hub, modem?; brands: Netgear, TP-Link, Linksys, Eero, Orbi, BT hub, Nighthawk,
-      Telstra modem; for: internet, Wi-Fi
+      Telstra modem, Google Wifi; for: internet, Wi-Fi
     modem; for: internet
     Wi-Fi extender, Wi-Fi booster, range extender, repeater; for: internet
     network switch, Ethernet switch
     TV, television, telly, television set, flat screen; brands: Bravia, Hisense, Vizio, TCL, Samsung?, LG?, Sony?
     remote control, remote, TV remote, clicker, zapper, channel changer, controller?, TV control, doofer, flicker?;
       for: change channel
-    streaming stick, media streamer, TV stick; brands: Roku, Chromecast, Fire Stick, Fire TV, Apple TV
-    set-top box, cable box, digibox, DVR; brands: TiVo, Sky box, Freeview box
+    streaming stick, media streamer, TV stick; brands: Roku, Chromecast, Fire Stick, Fire TV, Apple TV, Now TV
+    set-top box, cable box, digibox, DVR; brands: TiVo, Sky box, Freeview box, Foxtel, Sky Q, Fetch?, Virgin box
     TV antenna, TV aerial, antenna, aerial, rabbit ears
     TV mount, TV bracket
     DVD player
@@ -54,10 +54,12 @@ export const ELECTRONICS: Topic = [
     Wii; kinds: game console
     handheld console; brands: Game Boy, Nintendo DS, 3DS, Steam Deck, PSP; kinds: game console
     gaming gear, gaming
-    game controller, controller, gamepad, joypad, joystick; brands: Joy-Con, DualShock, DualSense; kinds: gaming gear
+    game controller, controller, gamepad, joypad, joystick, Xbox pad; brands: Joy-Con, DualShock, DualSense;
+      kinds: gaming gear
     VR headset, virtual reality headset; brands: Oculus, Meta Quest; kinds: gaming gear
-    video games, computer games, console games, game cartridges; kinds: games, gaming gear
-    drone, quadcopter; brands: DJI
+    video games, computer games, console games, game cartridges; brands: Mario Kart, Minecraft, Zelda, FIFA,
+      Call of Duty, Animal Crossing; kinds: games, gaming gear
+    drone, quadcopter; brands: DJI, Mavic
     metal detector
     audio equipment, audio, sound equipment; brands: Bose, Sony?
     camera gear, photography equipment, photography
@@ -72,13 +74,14 @@ export const ELECTRONICS: Topic = [
     entries: `
     phone charger, mobile charger, cell phone charger, iPhone charger, charging cable?; kinds: phone accessories;
       for: charge phone
-    laptop charger, laptop power supply, MacBook charger, computer charger; kinds: computer accessories
+    laptop charger, laptop power supply, MacBook charger, computer charger, laptop cable, laptop lead, laptop cord;
+      kinds: computer accessories
     wall charger, USB charger, USB plug, charging brick, charging block, charger plug
     wireless charger, charging pad, charging mat; brands: MagSafe
     charging dock, charging station, charging stand
     power adapter, power adaptor, AC adapter, mains adapter, power supply, power brick, wall wart; kinds: adapter
-    power bank, portable charger, battery pack, external battery, battery bank; brands: Mophie; for: charge phone,
-      phone is dead, dead phone
+    power bank, portable charger, battery pack, external battery, battery bank; brands: Mophie, Anker?, Cygnett;
+      for: charge phone, phone is dead, dead phone
     charging cable, charging lead, charging cord, charger cable, charger lead, charger cord; kinds: cables;
       for: charge phone`,
   },
@@ -102,7 +105,7 @@ export const ELECTRONICS: Topic = [
     Lightning cable, Lightning lead, iPhone cable, iPhone lead, iPhone cord; kinds: USB cables, charging cable
     HDMI cable, HDMI lead, HDMI cord, HDMI; for: connect TV
     Ethernet cable, network cable, LAN cable, Ethernet lead, Ethernet cord, patch cable, internet cable, Cat5, Cat6
-    power cables, power cords, power leads, mains leads, mains cables, kettle lead
+    power cables, power cords, power leads, mains leads, mains cables, kettle lead, flex?
     audio cables, audio leads; kinds: audio equipment
     aux cable, aux cord, aux lead, jack lead; kinds: audio cables
     RCA cable, phono lead, AV cable; kinds: audio cables
@@ -128,8 +131,8 @@ export const ELECTRONICS: Topic = [
   {
     kinds: 'computer accessories',
     entries: `
-    keyboard, computer keyboard; brands: Keychron; for: typing
-    computer mouse, mouse
+    keyboard, computer keyboard; brands: Keychron, Logitech?; for: typing
+    computer mouse, mouse; brands: MX Master, Logitech?
     trackpad, touchpad
     monitor, computer screen, computer monitor, screen?, display?
     webcam, web camera; kinds: camera; for: video call
@@ -152,27 +155,29 @@ export const ELECTRONICS: Topic = [
     kinds: 'data storage',
     entries: `
     hard drive, hard disk, external drive, HDD, backup drive, disk drive, external hard drive, portable drive;
-      brands: Seagate, Western Digital, LaCie, WD My Passport, Toshiba?
+      brands: Seagate, Western Digital, LaCie, WD My Passport, Toshiba?, WD?
     SSD, solid-state drive; kinds: hard drive
-    USB stick, flash drive, thumb drive, memory stick, pen drive, USB drive, USB key, jump drive, USB?
-    memory card, SD card, microSD card, microSD; kinds: camera gear`,
+    USB stick, flash drive, thumb drive, memory stick, pen drive, USB drive, USB key, jump drive, USB?;
+      brands: Cruzer, SanDisk?, Kingston?
+    memory card, SD card, microSD card, microSD; brands: SanDisk?; kinds: camera gear`,
   },
   {
     kinds: 'audio equipment',
     entries: `
     headphones, earphones?, cans?; brands: Sennheiser, Skullcandy, Beats?, Bose?, QuietComfort, XM4, XM5, QC35, QC45,
-      Sony?; for: listen to music
-    earbuds, earphones, in-ear headphones, buds?, earpieces, headphones?; brands: AirPods, EarPods, Galaxy Buds;
-      kinds: headphones
+      Sony?, Shokz, JBL?, Marshall?; for: listen to music
+    earbuds, earphones, in-ear headphones, buds?, earpieces, headphones?; brands: AirPods, EarPods, Galaxy Buds,
+      Pixel Buds, Jaybird; kinds: headphones
     headset; brands: Jabra; kinds: headphones; for: calls
     speaker, loudspeaker; brands: Sonos, JBL, Bose?; for: play music
     Bluetooth speaker, portable speaker, wireless speaker; brands: UE Boom, SoundLink, JBL Flip, JBL Charge,
       Wonderboom, Megaboom, JBL?; kinds: speaker
-    smart speaker, voice assistant; brands: Alexa, Amazon Echo, Echo Dot, Google Home, HomePod; kinds: speaker
-    soundbar; kinds: speaker
+    smart speaker, voice assistant; brands: Alexa, Amazon Echo, Echo Dot, Google Home, HomePod, Echo?, Nest Mini,
+      Nest Hub, Echo Show; kinds: speaker
+    soundbar; brands: Sonos Beam, Sonos Arc; kinds: speaker
     subwoofer, woofer; kinds: speaker
     stereo, hi-fi, sound system, stereo system, music centre; for: play music
-    amplifier, amp, AV receiver
+    amplifier, amp, AV receiver; brands: Marshall?, Vox?, Denon, Marantz, Onkyo
     radio, transistor radio, DAB radio, wireless?, DAB; brands: Roberts?
     boombox, ghetto blaster; kinds: stereo
     record player, turntable, gramophone, phonograph, record deck, decks?; brands: Victrola, Crosley, Audio-Technica,
@@ -188,10 +193,10 @@ export const ELECTRONICS: Topic = [
     kinds: 'camera gear',
     entries: `
     camera; brands: Canon, Nikon, Fujifilm, Olympus, Leica, Lumix, Pentax, EOS?, PowerShot, Coolpix, Cybershot,
-      Sony Alpha; for: take photos, take pictures
+      Sony Alpha, Minolta, Fuji?; for: take photos, take pictures
     digital camera, digicam, point-and-shoot; kinds: camera
     DSLR, SLR; kinds: camera
-    instant camera, Polaroid camera; brands: Instax, Polaroid?; kinds: camera
+    instant camera, Polaroid camera; brands: Instax, Polaroid?, Fujifilm Instax; kinds: camera
     camcorder, video camera, movie camera; brands: Handycam; kinds: camera
     action camera, action cam; brands: GoPro, Insta360; kinds: camcorder
     camera lens, zoom lens, telephoto lens, lens?

@@ -10,7 +10,7 @@ export const FRESH_FOOD: Topic = [
     seafood
     baked goods, bakery
     frozen food, freezer food; brands: Birds Eye
-    meals, dinner
+    meals, dinner, supper
     eggs
     tofu, bean curd
     meat substitute, plant-based meat; brands: Quorn, Beyond Meat`,
@@ -43,6 +43,7 @@ export const FRESH_FOOD: Topic = [
     kinds: 'cheese',
     entries: `
     cheddar, tasty cheese; brands: Cathedral City, Tillamook
+    string cheese, cheese sticks
     mozzarella, bocconcini
     parmesan, Parmigiano Reggiano, parmigiano
     pecorino
@@ -77,6 +78,7 @@ export const FRESH_FOOD: Topic = [
     sirloin; kinds: steak
     ribeye, Scotch fillet; kinds: steak
     brisket; kinds: beef
+    roast beef, pot roast, beef joint; kinds: beef
     ground meat, mince, minced meat
     ground beef, minced beef, beef mince, hamburger meat, mince?, hamburger?; kinds: beef, ground meat
     corned beef, salt beef; kinds: beef

@@ -13,7 +13,8 @@ export const FURNISHINGS: Topic = [
     bolster, body pillow; kinds: pillows
     pillowcases, pillow slips, pillow covers, pillow shams, shams
     pillow protector
-    duvet, comforter, quilt, doona, eiderdown, continental quilt, duvet insert, tog?; brands: Silentnight, Slumberdown
+    duvet, comforter, quilt, doona, eiderdown, continental quilt, duvet insert, tog?, blanket?; brands: Silentnight,
+      Slumberdown
     duvet cover, quilt cover, doona cover, comforter cover, duvet set
     bedspread, coverlet, counterpane, bedcover, bed covering
     blanket, covers?; brands: Pendleton; for: keep warm
@@ -22,7 +23,7 @@ export const FURNISHINGS: Topic = [
     mattress protector, mattress cover, waterproof sheet
     mattress topper, mattress pad, underblanket
     air mattress, air bed, blow-up bed, inflatable mattress, blow-up mattress, inflatable bed, lilo?; brands: AeroBed,
-      Intex?; kinds: camping gear; for: guests, sleepover
+      Intex?; kinds: camping gear, mattress; for: guests, sleepover
     bed skirt, valance, dust ruffle`,
   },
   {
@@ -44,7 +45,7 @@ export const FURNISHINGS: Topic = [
     kinds: 'bathroom supplies',
     entries: `
     bath mat, shower mat, bath rug, bathroom rug, bathroom mat
-    toilet brush, loo brush, toilet bowl brush, lavatory brush; kinds: cleaning supplies
+    toilet brush, loo brush, toilet bowl brush, lavatory brush, toilet wand; kinds: cleaning supplies
     toilet seat, loo seat, lavatory seat
     toilet roll holder, toilet paper holder, loo roll holder
     hand soap, hand wash, liquid soap; brands: Carex, Softsoap, Dial?, Baylis & Harding; kinds: toiletries
@@ -55,7 +56,7 @@ export const FURNISHINGS: Topic = [
     shower caddy, shower organizer, shower organiser, bath caddy, bath rack
     shower head, shower rose, shower nozzle
     shower hose
-    bath plug, sink plug, drain stopper, tub stopper, plug?
+    bath plug, sink plug, drain stopper, tub stopper, plug?, stopper?
     towel rail, towel rack, towel bar, towel holder
     shower curtain rod, shower rod, shower rail
     shower seat, shower chair, shower stool
@@ -82,7 +83,7 @@ export const FURNISHINGS: Topic = [
     wax melts, wax tarts; brands: Scentsy; kinds: home fragrance
     oil burner, wax warmer, wax burner; kinds: home fragrance
     potpourri; kinds: home fragrance
-    vase, flower vase, bud vase; for: flowers, bouquet
+    vase, flower vase, bud vase, urn?; for: flowers, bouquet
     picture frame, photo frame, frames
     wall art, wall decor, wall decorations, art prints, framed prints, pictures?, paintings?, artwork?, prints?
     posters; kinds: wall art
@@ -96,15 +97,15 @@ export const FURNISHINGS: Topic = [
     barometer, weather station, weatherglass
     mirror, looking glass
     full-length mirror, floor mirror, cheval glass; kinds: mirror
-    figurines, statuettes, knick-knacks, trinkets, tchotchkes, bric-a-brac, ornaments?, nicknacks; brands: Lladró,
-      Hummel
+    figurines, statuettes, knick-knacks, trinkets, tchotchkes, bric-a-brac, ornaments?, nicknacks, statues?;
+      brands: Lladró, Hummel
     sculpture, statue
     incense holder, incense burner, censer; kinds: home fragrance
     hourglass, sandglass, sand timer
     terrarium
     centerpiece, centrepiece
     plant stand
-    flag
+    flag, banner?, pennant
     bookends
     ashtray
     fridge magnets, refrigerator magnets

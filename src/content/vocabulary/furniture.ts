@@ -17,7 +17,7 @@ export const FURNITURE: Topic = [
     dining chairs, kitchen chairs; kinds: chair
     office chair, desk chair, swivel chair, computer chair, task chair; brands: Herman Miller, Aeron; kinds: chair
     folding chairs, fold-up chairs, foldable chairs, collapsible chairs; kinds: chair; for: guests
-    stool, bar stool, counter stool
+    stool, bar stool, counter stool, footstool?
     footstool, ottoman, pouf, pouffe, hassock, footrest, tuffet
     bean bag, bean bag chair
     bench, pew
@@ -97,7 +97,8 @@ export const FURNITURE: Topic = [
     stove, cooker?, range?, kitchen range, range cooker, gas cooker, electric cooker, cookstove, oven?; brands: Aga,
       Rangemaster
     oven, wall oven
-    cooktop, hob, stovetop, stove?
+    broiler, grill?
+    cooktop, hob, stovetop, stove?, burner?
     range hood, cooker hood, extractor hood, extractor fan, exhaust fan
     dishwasher, dishwashing machine
     garbage disposal, garbage disposal unit, waste disposal unit, garburator; brands: InSinkErator

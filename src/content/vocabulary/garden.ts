@@ -6,7 +6,7 @@ export const GARDEN: Topic = [
     category: 'household',
     kinds: 'garden tools',
     entries: `
-    shovel, spade; for: dig
+    shovel, spade; brands: Spear & Jackson, Cyclone?; for: dig
     trowel, hand trowel, hand shovel, hand spade; for: dig, planting
     rake, leaf rake, lawn rake; for: leaves
     hoe, Dutch hoe; for: weeds, weeding
@@ -18,7 +18,7 @@ export const GARDEN: Topic = [
     weeder, weed puller; for: weeding
     dibber, dibble, bulb planter
     pruning shears, secateurs, pruners, garden clippers, garden scissors, clippers?, snips?, hand pruners,
-      garden shears?; brands: Felco; for: prune, roses
+      garden shears?; brands: Felco, Fiskars?; for: prune, roses
     loppers, branch cutters, tree pruner; for: prune
     garden shears, hedge shears, hedge clippers, grass shears, shears?
     pruning saw, bow saw; kinds: saw; for: branches
@@ -27,13 +27,14 @@ export const GARDEN: Topic = [
       John Deere, Cub Cadet, Rotak; for: cut grass, mow
     riding mower, ride-on mower, lawn tractor; kinds: lawn mower
     string trimmer, strimmer, weed trimmer, weed whacker, weed wacker, weed eater, whipper snipper, line trimmer,
-      grass trimmer, brush cutter; kinds: power tools
+      grass trimmer, brush cutter; brands: Stihl?; kinds: power tools
     lawn edger, edger, edging iron
-    leaf blower, blower, garden vac; kinds: power tools; for: leaves
+    leaf blower, blower, garden vac; brands: Ego?; kinds: power tools; for: leaves
     tiller, rotavator, rototiller, cultivator
     scarifier, dethatcher, lawn aerator
     wheelbarrow, barrow, garden cart
-    garden hose, hose, hosepipe, water hose; brands: Hozelock, Gardena; for: water plants, watering
+    garden hose, hose, hosepipe, water hose; brands: Hozelock, Gardena, Flexzilla, Hoselink, Pope?, Nylex;
+      for: water plants, watering
     hose reel
     hose nozzle, hose gun, hose sprayer, spray nozzle
     watering can, watering pot; for: water plants
@@ -50,10 +51,12 @@ export const GARDEN: Topic = [
     window box, flower box, planter box; kinds: plant pot
     hanging basket; kinds: plant pot
     seed trays, propagator, seedling trays
-    potting soil, potting mix, potting compost, compost, soil, topsoil, dirt; brands: John Innes, Levington, Westland
+    potting soil, potting mix, potting compost, compost, soil, topsoil, dirt, earth; brands: John Innes, Levington,
+      Westland
     fertilizer, fertiliser, plant food, plant feed, lawn feed, manure; brands: Miracle-Gro, Baby Bio, Osmocote,
-      Seasol, Tomorite, Scotts?, Growmore, Dynamic Lifter, Thrive?, Charlie Carp
+      Seasol, Tomorite, Scotts?, Growmore, Dynamic Lifter, Thrive?, Charlie Carp, Yates?
     mulch, bark chips, wood chips
+    gravel, pebbles, shingle
     weed killer, herbicide, weed spray, glyphosate; brands: Roundup, Weedol; kinds: pest control; for: weeds,
       kill weeds
     garden stakes, plant stakes, bamboo canes, garden canes, plant supports
@@ -71,7 +74,7 @@ export const GARDEN: Topic = [
     plants, houseplants, potted plants, pot plants, indoor plants
     succulents, cactus; kinds: plants
     seed packets, garden seeds, flower seeds, vegetable seeds, seeds?
-    grass seed, lawn seed
+    grass seed, lawn seed; kinds: gardening
     flower bulbs, spring bulbs, plant bulbs, bulbs?
     tulip bulbs; kinds: flower bulbs
     daffodil bulbs; kinds: flower bulbs`,

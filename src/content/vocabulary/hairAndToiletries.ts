@@ -19,15 +19,16 @@ export const HAIR_AND_TOILETRIES: Topic = [
     hair oil, hair serum; brands: Moroccanoil; for: frizz
     argan oil; kinds: hair oil
     styling products, hair styling products; brands: Got2b, Tigi, Schwarzkopf
-    hairspray, hair lacquer; brands: Elnett, Aqua Net; kinds: styling products
+    hairspray, hair lacquer; brands: Elnett, Aqua Net, Taft, Silvikrin; kinds: styling products
     hair gel, styling gel, gel?; kinds: styling products
     hair wax, pomade, hair clay, hair putty, hair paste; brands: Brylcreem, American Crew; kinds: styling products
     hair mousse, styling mousse, mousse; kinds: styling products
-    styling cream, curl cream, hair cream; brands: Cantu; kinds: styling products
+    styling cream, curl cream, hair cream, frizz cream, defining cream, smoothing cream; brands: Cantu;
+      kinds: styling products
     sea salt spray, texturizing spray, texturising spray; kinds: styling products
     heat protectant, heat protection spray, heat protector; kinds: styling products
     hair dye, hair color, hair colour, hair colourant, box dye, hair tint; brands: Clairol, Nice'n Easy, Just For Men,
-      Manic Panic; for: gray hair, grey hair, roots
+      Manic Panic, Nutrisse; for: gray hair, grey hair, roots
     hair bleach, hair lightener; kinds: hair dye
     henna; kinds: hair dye
     hair chalk
@@ -148,16 +149,16 @@ export const HAIR_AND_TOILETRIES: Topic = [
     category: 'cosmetics',
     kinds: 'dental care',
     entries: `
-    toothbrush; for: brush teeth
+    toothbrush; brands: Quip?; for: brush teeth
     electric toothbrush, sonic toothbrush, power toothbrush; brands: Sonicare, Oral-B?; kinds: toothbrush
     toothbrush heads, brush heads
     toothpaste, dentifrice; brands: Colgate, Sensodyne, Aquafresh, Macleans, Crest?, Arm & Hammer?, Oral-B?;
       for: brush teeth
-    dental floss, floss, dental tape
+    dental floss, floss, dental tape; brands: Glide?
     floss picks, flossers, dental picks; kinds: dental floss
     water flosser, oral irrigator, Waterpik
     interdental brushes; brands: TePe, Piksters
-    mouthwash, mouth rinse, oral rinse, gargle; brands: Listerine, Corsodyl; for: bad breath
+    mouthwash, mouth rinse, oral rinse, gargle; brands: Listerine, Corsodyl, Scope?, Plax; for: bad breath
     tongue scraper, tongue cleaner; for: bad breath
     whitening strips, teeth whitening kit, Whitestrips
     dentures, false teeth
@@ -171,10 +172,11 @@ export const HAIR_AND_TOILETRIES: Topic = [
     category: 'cosmetics',
     kinds: 'period products',
     entries: `
-    tampons; brands: Tampax, Lil-Lets
-    sanitary pads, sanitary towels, sanitary napkins, period pads, maxi pads, menstrual pads, pads?; brands: Kotex,
-      Bodyform, Stayfree, Always?, Libra?, Always Ultra, Always Infinity
-    panty liners, pantiliners; brands: Carefree?
+    tampons; brands: Tampax, Lil-Lets, Playtex, o.b.?, Tom Organic
+    sanitary pads, sanitary towels, sanitary napkins, period pads, maxi pads, menstrual pads, pads?, ultra thin pads,
+      overnight pads, night pads; brands: Kotex, Bodyform, Stayfree, Always?, Libra?, Always Ultra, Always Infinity,
+      U by Kotex
+    panty liners, pantiliners, daily liners; brands: Carefree?
     menstrual cup, period cup; brands: Mooncup, DivaCup
     period underwear, period pants, period panties; brands: Thinx, Modibodi`,
   },
@@ -182,9 +184,9 @@ export const HAIR_AND_TOILETRIES: Topic = [
     category: 'cosmetics',
     kinds: 'bath products',
     entries: `
-    soap, bar soap, soap bar, toilet soap; brands: Imperial Leather, Irish Spring, Dr Bronner's, Dove?, Pears?,
-      Ivory?, Dial?, Palmolive?
-    body wash, shower gel, shower cream, bath gel; brands: Radox, Sanex, Original Source, Dove?
+    soap, bar soap, soap bar, toilet soap, beauty bar, castile soap; brands: Imperial Leather, Irish Spring,
+      Dr Bronner's, Dove?, Pears?, Ivory?, Dial?, Palmolive?
+    body wash, shower gel, shower cream, bath gel; brands: Radox, Sanex, Original Source, Dove?, Palmolive?, Olay?
     bubble bath, bath foam, bath soak; brands: Matey, Mr Bubble
     bath bombs, bath fizzers; brands: Lush?
     bath salts, bath crystals

@@ -15,7 +15,8 @@ export const HARDWARE: Topic = [
     washers
     rivets, pop rivets
     dowels, dowel pins, dowelling
-    wall plugs, wall anchors, Rawlplugs, drywall anchors, screw anchors, plasterboard fixings
+    wall plugs, wall anchors, Rawlplugs, drywall anchors, screw anchors, plasterboard fixings, anchors?;
+      brands: Ramset, Fischer?
     hooks, wall hooks
     coat hooks, coat pegs; kinds: hooks
     cup hooks, screw hooks, screw eyes; kinds: hooks
@@ -59,7 +60,7 @@ export const HARDWARE: Topic = [
     masking tape, painter's tape, decorator's tape, blue tape; brands: FrogTape, ScotchBlue; kinds: decorating, tape
     plumber's tape, Teflon tape, PTFE tape, thread seal tape; kinds: plumbing, tape; for: leak
     super glue, crazy glue, instant glue, cyanoacrylate; brands: Loctite, Krazy Glue, Gorilla glue, Tarzan's Grip,
-      Supa Glue; kinds: glue; for: repair, fix, broken
+      Supa Glue; kinds: glue; for: repair, fix, broken, fix a mug, mend
     wood glue, carpenter's glue, wood adhesive; brands: Titebond, Aquadhere; kinds: glue
     epoxy, epoxy glue; brands: Araldite, J-B Weld; kinds: glue
     construction adhesive, grab adhesive; brands: No More Nails, Liquid Nails, Gripfill; kinds: glue
@@ -101,14 +102,14 @@ export const HARDWARE: Topic = [
     kinds: 'decorating supplies',
     entries: `
     house paint, paint?, paint can, paint tin, leftover paint, touch-up paint; brands: Dulux, Farrow & Ball, Behr,
-      Sherwin-Williams, Benjamin Moore, Valspar, Taubmans
+      Sherwin-Williams, Benjamin Moore, Valspar, Taubmans, Crown?, Wattyl, Little Greene, Glidden
     wall paint, emulsion, emulsion paint, latex paint, ceiling paint, interior paint, matt emulsion;
       kinds: house paint
     gloss paint, enamel paint, trim paint; brands: Hammerite; kinds: house paint
     spray paint, aerosol paint, rattle can; brands: Rust-Oleum, Krylon
     paint primer, wall primer, undercoat, primer?; brands: Kilz, Zinsser
     varnish, lacquer, polyurethane, shellac?; brands: Ronseal, Varathane
-    wood stain, deck stain, fence paint, wood dye; brands: Minwax, Cuprinol
+    wood stain, deck stain, fence paint, wood dye; brands: Minwax, Cuprinol, Cabot's, Thompson's WaterSeal, Sadolin
     wood oil, Danish oil, teak oil, linseed oil, decking oil; brands: Osmo
     paint thinner, white spirit, mineral spirits, turpentine, turps, thinners, paint solvent; for: clean brushes
     methylated spirits, denatured alcohol, meths, metho
@@ -116,13 +117,14 @@ export const HARDWARE: Topic = [
     paint roller, roller sleeves, roller?
     decorating brushes, paintbrushes?, cutting-in brush; brands: Purdy, Wooster
     paint tray, roller tray, paint kettle
+    paint stirrers, stir sticks
     putty knife, filling knife, paint scraper, spackle knife, scraper?; kinds: hand tools
     drop cloth, dust sheets, drop sheets
     sugar soap
     wallpaper, wall covering, lining paper
     wallpaper paste, wallpaper adhesive
     contact paper, sticky-back plastic, shelf liner, drawer liner; brands: Fablon
-    tarp, tarpaulin; kinds: camping gear; for: waterproof cover`,
+    tarp, tarpaulin, groundsheet?; kinds: camping gear; for: waterproof cover`,
   },
   {
     category: 'household',

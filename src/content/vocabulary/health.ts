@@ -7,9 +7,9 @@ export const HEALTH: Topic = [
     kinds: 'first aid supplies',
     entries: `
     first aid kit, first aid box, medical kit, med kit, first aid bag; kinds: emergency supplies; for: injury, cut, burn
-    Band-Aids, plasters, adhesive bandages, sticking plasters, bandages?; brands: Elastoplast, Nexcare, Curad;
-      for: cut, graze, scrape, blister, bleeding, boo-boo, skinned knee, wound
-    blister plasters, blister pads, blister bandages; brands: Compeed; kinds: plasters
+    Band-Aids, plasters, adhesive bandages, sticking plasters, bandages?; brands: Elastoplast, Nexcare, Curad,
+      Leukoplast; for: cut, graze, scrape, blister, bleeding, boo-boo, skinned knee, wound
+    blister plasters, blister pads, blister bandages; brands: Compeed; kinds: plasters; for: blister
     bandages, roller bandages; for: wound, cut, bleeding, injury
     elastic bandage, crepe bandage, compression bandage, Ace bandage; brands: Tubigrip; kinds: bandages; for: sprain
     gauze, gauze pads, gauze swabs; kinds: wound dressing
@@ -23,8 +23,8 @@ export const HEALTH: Topic = [
     wrist brace, wrist support, wrist splint; for: sprain
     ankle brace, ankle support; for: sprain
     antiseptic, disinfectant?; brands: TCP, Bactine; for: cut, graze, wound, infection
-    antiseptic cream, antibiotic ointment, antibiotic cream, antiseptic ointment; brands: Neosporin, Savlon, Germolene,
-      Polysporin, Bacitracin; kinds: antiseptic, ointment
+    antiseptic cream, antibiotic ointment, antibiotic cream, antiseptic ointment; brands: Neosporin, Savlon,
+      Germolene, Polysporin, Bacitracin, Dettol cream, Medi-Creme; kinds: antiseptic, ointment
     antiseptic wipes, alcohol wipes, alcohol swabs, prep pads; kinds: antiseptic
     rubbing alcohol, surgical spirit, isopropyl alcohol, isopropanol; brands: Isocol; kinds: antiseptic
     hydrogen peroxide, peroxide; kinds: antiseptic
@@ -32,9 +32,9 @@ export const HEALTH: Topic = [
     saline, saline solution, eyewash, wound wash
     ice pack, cold pack, cold compress, gel pack; for: swelling, bruise, sprain, bump
     heating pad, heat pack, heat pad, wheat bag, heat wrap; brands: ThermaCare; for: cramps, back pain
-    hot water bottle, hottie, hot water bag; for: cramps, keep warm
+    hot water bottle, hottie, hot water bag; for: cramps, keep warm, period pain
     thermometer, digital thermometer, ear thermometer, clinical thermometer; brands: ThermoScan; for: fever,
-      temperature
+      temperature, take temperature
     blood pressure monitor, blood pressure cuff, BP monitor, sphygmomanometer, blood pressure machine; brands: Omron
     pulse oximeter, oximeter, oxygen monitor
     glucose meter, glucometer, blood sugar monitor; brands: Accu-Chek, Dexcom; for: diabetes
@@ -64,7 +64,7 @@ export const HEALTH: Topic = [
     hearing aids, deaf aids; brands: Phonak, Oticon
     mobility aids, walking aids
     crutches; kinds: mobility aids; for: broken leg
-    walking stick, cane, walking cane; kinds: mobility aids
+    walking stick, cane, walking cane, stick?; kinds: mobility aids
     walking frame, Zimmer frame, walker?, rollator, Zimmer; kinds: mobility aids
     wheelchair; kinds: mobility aids`,
   },
@@ -75,33 +75,37 @@ export const HEALTH: Topic = [
     pills, tablets?, caplets, capsules?
     prescription medicine, prescriptions, prescription drugs, Rx
     painkillers, pain relievers, pain relief, analgesics, pain medicine, pain meds, pain pills, headache tablets,
-      headache pills; brands: Excedrin, Anadin; for: headache, pain, fever, toothache, migraine, hangover, ache,
-      sore head, backache
+      headache pills; brands: Excedrin, Anadin, Mersyndol, Midol, Maxigesic; for: headache, pain, fever, toothache,
+      migraine, hangover, ache, sore head, backache
     ibuprofen; brands: Advil, Nurofen, Motrin, Brufen, Calprofen; kinds: painkillers; for: anti-inflammatory, cramps
-    paracetamol, acetaminophen; brands: Tylenol, Panadol, Calpol, Panamax; kinds: painkillers
+    paracetamol, acetaminophen; brands: Tylenol, Panadol, Calpol, Panamax, Dymadon, Herron; kinds: painkillers
     aspirin, acetylsalicylic acid; brands: Disprin, Aspro, Bayer; kinds: painkillers
     naproxen; brands: Aleve, Naprogesic, Feminax; kinds: painkillers; for: anti-inflammatory, period pain
     codeine, co-codamol; brands: Solpadeine, Panadeine; kinds: painkillers
     muscle rub, pain relief gel, liniment, heat rub, embrocation; brands: Voltaren, Voltarol, Deep Heat, Bengay,
-      Icy Hot, Tiger Balm, Biofreeze; for: sore muscles, back pain, ache
-    antihistamines, allergy tablets, allergy pills, allergy medicine, hay fever tablets, allergy relief, allergy meds;
-      brands: Benadryl, Piriton, Phenergan, Xyzal, Polaramine; for: allergy, hay fever, pollen, hives, sneezing,
-      itchy eyes
+      Icy Hot, Tiger Balm, Biofreeze, Dencorub, Salonpas, Aspercreme; for: sore muscles, back pain, ache
+    antihistamines, allergy tablets, allergy pills, allergy medicine, hay fever tablets, allergy relief, allergy meds,
+      allergy liquid, allergy syrup; brands: Benadryl, Piriton, Phenergan, Xyzal, Polaramine, Aerius, Zyrtec-D;
+      for: allergy, hay fever, pollen, hives, sneezing, itchy eyes
     cetirizine; brands: Zyrtec, Piriteze, Zirtek, Reactine; kinds: antihistamines
     loratadine; brands: Claritin, Clarityn, Claratyne; kinds: antihistamines
     fexofenadine; brands: Allegra, Telfast, Allevia; kinds: antihistamines
     EpiPen, adrenaline pen, epinephrine injector, auto-injector; brands: Jext; for: anaphylaxis, allergic reaction
-    inhaler, asthma inhaler, asthma pump, puffer?; brands: Ventolin, salbutamol, albuterol, Symbicort; for: wheezing
+    inhaler, asthma inhaler, asthma pump, puffer?; brands: Ventolin, salbutamol, albuterol, Symbicort, Asmol,
+      Seretide, ProAir; for: wheezing
+    inhaler spacer, spacer?; for: asthma
     antacids, indigestion tablets, heartburn tablets, stomach medicine; brands: Tums, Rennie, Gaviscon, Rolaids,
-      Mylanta, Quick-Eze, Alka-Seltzer, Pepto-Bismol, Pepcid; for: heartburn, indigestion, reflux, upset stomach,
-      tummy ache, stomach ache, acid reflux
+      Mylanta, Quick-Eze, Alka-Seltzer, Pepto-Bismol, Pepcid, Zantac, De-Gas?; for: heartburn, indigestion, reflux,
+      upset stomach, tummy ache, stomach ache, acid reflux
     omeprazole; brands: Prilosec, Losec, Nexium; for: heartburn, reflux
-    diarrhea medicine, diarrhoea tablets, loperamide; brands: Imodium, Gastro-Stop; for: upset stomach
-    laxatives, stool softener, senna; brands: Dulcolax, Senokot, MiraLAX, Movicol, Metamucil, Fybogel; for: constipation
+    diarrhea medicine, diarrhoea tablets, loperamide; brands: Imodium, Gastro-Stop; for: upset stomach, diarrhea,
+      diarrhoea
+    laxatives, stool softener, senna; brands: Dulcolax, Senokot, MiraLAX, Movicol, Metamucil, Fybogel, Coloxyl,
+      Colace, Ex-Lax; for: constipation
     rehydration salts, electrolytes, rehydration sachets; brands: Dioralyte, Pedialyte, Hydralyte; for: dehydration,
       hangover, gastro
     travel sickness tablets, motion sickness pills, seasickness tablets; brands: Dramamine, Kwells, Stugeron, Gravol;
-      for: nausea, car sick
+      for: nausea, car sick, sickness, seasick
     cold medicine, cold and flu tablets, cold and flu, flu medicine, cold remedy, cold and flu remedy, cold tablets;
       brands: Lemsip, NyQuil, DayQuil, Beechams, Night Nurse, Codral, Theraflu, Demazin, Day Nurse, Lemsip Max;
       for: cold, flu
@@ -114,15 +118,17 @@ export const HEALTH: Topic = [
       for: sore throat, cough
     vapor rub, vapour rub, chest rub; brands: Vicks, Vicks VapoRub, Olbas Oil; kinds: cold medicine; for: congestion,
       cough, cold
-    nasal spray, nose spray, nose drops; brands: Flonase, Otrivin, Afrin, Beconase; for: blocked nose, hay fever
-    eye drops, artificial tears; brands: Visine, Optrex, Systane; for: dry eyes, itchy eyes
+    nasal spray, nose spray, nose drops; brands: Flonase, Otrivin, Afrin, Beconase, Fess, Nasonex, Sinex, Nasacort;
+      for: blocked nose, hay fever
+    eye drops, artificial tears; brands: Visine, Optrex, Systane, Murine, Refresh?; for: dry eyes, itchy eyes,
+      sore eyes
     ear drops; brands: Otex, Debrox; for: earache, earwax
     ointment, salve, unguent, medicated cream, cream?, balm?
     hydrocortisone, hydrocortisone cream, steroid cream, cortisone cream; kinds: ointment; for: itch, rash, eczema
     bite cream, sting relief, anti-itch cream, antihistamine cream; brands: Anthisan, After Bite, Stingose;
       kinds: ointment; for: insect bite, mosquito bite, bee sting, itchy bites, bug bites, mozzie bites, itch
     calamine lotion, calamine; for: itch, rash, chickenpox, sunburn
-    burn gel, burn cream; brands: Burnshield; kinds: ointment; for: scald
+    burn gel, burn cream; brands: Burnshield; kinds: ointment; for: scald, burn
     antifungal cream, clotrimazole; brands: Canesten, Lotrimin, Lamisil, Daktarin; for: athlete's foot, thrush
     cold sore cream, acyclovir, aciclovir; brands: Zovirax, Abreva; kinds: ointment
     hemorrhoid cream, haemorrhoid cream, piles cream; brands: Anusol, Preparation H; kinds: ointment
@@ -130,7 +136,7 @@ export const HEALTH: Topic = [
     teething gel, mouth ulcer gel, oral gel; brands: Bonjela, Orajel, Anbesol; for: toothache, canker sore, teething
     head lice treatment, nit treatment, lice shampoo; brands: Hedrin
     antibiotics; brands: amoxicillin, penicillin, doxycycline; for: infection
-    sleeping pills, sleeping tablets, sleep aid; brands: Nytol, Unisom, ZzzQuil, Ambien; for: insomnia
+    sleeping pills, sleeping tablets, sleep aid; brands: Nytol, Unisom, ZzzQuil, Ambien; for: insomnia, can't sleep
     melatonin; kinds: sleeping pills; for: jet lag
     insulin, insulin pen; for: diabetes
     metformin; for: diabetes

@@ -33,8 +33,8 @@ import { SPORTS } from './sports';
 import { STATIONERY } from './stationery';
 import { TABLEWARE } from './tableware';
 import { TOOLS } from './tools';
-import { TOYS_AND_GAMES } from './toysAndGames';
 import type { Topic } from './topic';
+import { TOYS_AND_GAMES } from './toysAndGames';
 
 export const TOPICS: readonly Topic[] = [
   ACCESSORIES,

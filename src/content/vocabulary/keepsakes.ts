@@ -42,7 +42,7 @@ export const KEEPSAKES: Topic = [
     graduation gown, cap and gown, academic gown
     awards, prizes
     trophies; kinds: awards
-    medals; kinds: awards
+    medals, medallions; kinds: awards
     plaques; kinds: awards
     rosettes, prize ribbons; kinds: awards
     old letters, love letters; kinds: letters

@@ -39,9 +39,9 @@ export const KITCHEN_UTENSILS: Topic = [
     knife sharpener; for: blunt knife, sharpen
     honing steel, sharpening steel, honing rod; kinds: knife sharpener
     whetstone, sharpening stone; kinds: knife sharpener
-    kitchen scissors, kitchen shears, poultry shears; kinds: scissors
+    kitchen scissors, kitchen shears, poultry shears, herb scissors; kinds: scissors
     cutting board, chopping board, chopping block, butcher block, carving board, breadboard
-    spatula, fish slice, turner, egg flip, flipper?
+    spatula, fish slice, turner, egg flip, flipper?, burger flipper
     rubber spatula, silicone spatula, bowl scraper; kinds: spatula, baking tools
     wooden spoons, mixing spoons, cooking spoons; for: stir
     slotted spoon, draining spoon, skimmer
@@ -52,7 +52,7 @@ export const KITCHEN_UTENSILS: Topic = [
     rice paddle
     carving fork, meat fork
     peeler, vegetable peeler, potato peeler, parer; for: peel
-    grater, cheese grater, box grater; for: grate
+    grater, cheese grater, box grater, food shredder; brands: Microplane?; for: grate
     zester, Microplane; kinds: grater
     mandoline, vegetable slicer, slicer, mandolin?
     spiralizer, spiraliser
@@ -133,18 +133,19 @@ export const KITCHEN_UTENSILS: Topic = [
       Snapware, Rubbermaid?, Décor?, GladWare, Pyrex?; for: leftovers
     glass containers; brands: Glasslock, Pyrex?; kinds: food containers
     takeout containers, takeaway containers, takeaway tubs, deli containers; kinds: food containers
-    lunch box, lunch containers, lunch pail, lunch tin, sandwich box; for: packed lunch
+    lunch box, lunch containers, lunch pail, lunch tin, sandwich box; brands: Sistema?; for: packed lunch
     bento box, tiffin; brands: Bentgo, Yumbox; kinds: lunch box
     lunch bag, lunch tote; for: packed lunch
-    water bottle, drink bottle, sports bottle, canteen; brands: Nalgene, Hydro Flask, Owala, Sigg, CamelBak?, S'well,
-      Frank Green, Klean Kanteen, Stanley?, Yeti?
+    water bottle, drink bottle, sports bottle, canteen, flask?; brands: Nalgene, Hydro Flask, Owala, Sigg, CamelBak?,
+      S'well, Frank Green, Klean Kanteen, Stanley?, Yeti?
     protein shaker, shaker bottle, blender bottle
     thermos, flask, vacuum flask, thermos flask, thermal flask, thermal bottle, vacuum bottle; brands: Stanley?;
       for: keep drinks hot
     water filter jug, water filter pitcher, filter jug; brands: Brita, ZeroWater
     water filter, Brita filter, water filter cartridges; brands: Maxtra
     jars, glass jars
-    mason jars, canning jars, preserving jars, jam jars, Kilner jars; brands: Kilner, Weck; kinds: jars
+    mason jars, canning jars, preserving jars, jam jars, Kilner jars; brands: Kilner, Weck, Ball jars, Fowlers;
+      kinds: jars
     spice jars, spice bottles; kinds: jars
     jar lids, canning lids
     cookie jar, biscuit tin, biscuit barrel, cookie tin, biscuit jar
@@ -156,7 +157,7 @@ export const KITCHEN_UTENSILS: Topic = [
     oil dispenser, oil bottle, oil pourer
     ice cube tray, ice tray, ice molds, ice moulds
     popsicle molds, ice lolly moulds, ice pop molds, icy pole moulds
-    food bags, food storage bags
+    food bags, food storage bags, gallon bags, quart bags, slider bags, storage bags?; brands: Ziploc?
     freezer bags; kinds: food bags
     sandwich bags, snack bags, baggies; kinds: food bags
     Ziploc bags, zip-lock bags, resealable bags, snap lock bags, zipper bags; brands: Ziploc, Ziplock, Stasher;
@@ -171,7 +172,7 @@ export const KITCHEN_UTENSILS: Topic = [
     entries: `
     aluminum foil, aluminium foil, tin foil, foil, kitchen foil, silver foil, alfoil; brands: Reynolds Wrap, Bacofoil,
       Reynolds?
-    plastic wrap, cling film, Saran wrap, cling wrap, Glad wrap
+    plastic wrap, cling film, Saran wrap, cling wrap, Glad wrap; brands: Press'n Seal
     parchment paper, baking paper, baking parchment, greaseproof paper, parchment, greaseproof; brands: Glad Bake;
       kinds: baking
     wax paper, waxed paper, greaseproof paper?

@@ -11,14 +11,14 @@ export const LAUNDRY_AND_SEWING: Topic = [
       Bold?, Tide, Dynamo?, Arm & Hammer?, Fairy Non Bio, Seventh Generation?, Ecover?, Radiant?; for: wash clothes,
       laundry
     laundry pods, washing pods, washing capsules, washing tablets, laundry capsules, detergent pods;
-      brands: Tide pods; kinds: laundry detergent
+      brands: Tide pods, Ariel pods; kinds: laundry detergent
     fabric softener, fabric conditioner, softener; brands: Downy, Lenor, Comfort?, Snuggle?, Cuddly?
-    scent boosters, scent beads; brands: Unstopables
+    scent boosters, scent beads, scent booster beads, fragrance booster; brands: Unstopables
     dryer sheets, tumble dryer sheets; brands: Bounce?; for: static
     dryer balls
     color catchers, colour catchers
-    stain remover, stain stick, spot remover, prewash spray; brands: OxiClean, Vanish, Napisan, Sard, Shout?, Preen,
-      Spray 'n Wash, Tide pen, Tide to Go; for: spill, stain, wine stain
+    stain remover, stain stick, spot remover, prewash spray, laundry booster; brands: OxiClean, Vanish, Napisan, Sard,
+      Shout?, Preen, Spray 'n Wash, Tide pen, Tide to Go, Dr Beckmann; for: spill, stain, wine stain
     spray starch, laundry starch, ironing spray, starch?
     laundry basket, laundry hamper, hamper, washing basket, clothes basket, clothes hamper, linen basket, laundry bin
     laundry bag, delicates bag, mesh wash bag
@@ -61,7 +61,7 @@ export const LAUNDRY_AND_SEWING: Topic = [
     kinds: 'sewing supplies',
     entries: `
     sewing kit, sewing box, mending kit, sewing basket, needle and thread, workbasket, workbox; for: mend,
-      loose button, rip, hem
+      loose button, rip, hem, sew a button, fix clothes
     sewing machine; brands: Janome, Bernina, Pfaff, Singer?, Brother?, Elna, Husqvarna Viking
     serger, overlocker; kinds: sewing machine
     safety pins, nappy pins, diaper pins

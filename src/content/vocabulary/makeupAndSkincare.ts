@@ -83,7 +83,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
       Paula's Choice, Avène, Sukin, The Ordinary
     moisturizer, moisturiser, moisturizing cream, moisturising cream, skin cream, emollient, cream?; brands: Aveeno,
       Eucerin, E45, Sorbolene, Diprobase, Nivea?, CeraVe?, Olay?, QV, Dermaveen, Doublebase, Cetraben, Gold Bond,
-      Curel; for: dry skin
+      Curel, Vanicream, Ego QV, Simple?; for: dry skin
     face cream, facial moisturizer, facial moisturiser; kinds: moisturizer
     day cream; kinds: face cream
     night cream; kinds: face cream
@@ -106,7 +106,8 @@ export const MAKEUP_AND_SKINCARE: Topic = [
       for: chapped lips, dry lips
     petroleum jelly, Vaseline, petrolatum; brands: Aquaphor; for: chapped lips, dry skin
     pawpaw ointment, papaw ointment; brands: Lucas Papaw; kinds: balm; for: chapped lips
-    cleanser, face wash, facial cleanser, facial wash, cleansing gel, cleansing foam; brands: CeraVe?, Cetaphil?
+    cleanser, face wash, facial cleanser, facial wash, cleansing gel, cleansing foam, acne wash; brands: CeraVe?,
+      Cetaphil?
     cleansing oil, oil cleanser; kinds: cleanser
     cleansing balm; kinds: cleanser
     cleansing milk, cleansing lotion; kinds: cleanser
@@ -140,7 +141,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     derma roller, microneedle roller
     cleansing brush, face brush; brands: Foreo, Clarisonic
     aloe vera gel, aloe gel, aloe vera, aloe; for: sunburn
-    self-tanner, fake tan, self-tan, sunless tanner, tanning mousse, spray tan; brands: St Tropez, Bondi Sands
+    self-tanner, fake tan, self-tan, sunless tanner, tanning mousse, spray tan; brands: St Tropez, Bondi Sands, Le Tan
     tanning mitt`,
   },
   {
@@ -151,7 +152,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     sunscreen, sun cream, sunblock, suntan lotion, sun lotion, SPF, sun spray, sun blocker, sun milk, suntan cream;
       brands: Coppertone, Banana Boat, Ambre Solaire, Soltan, Piz Buin, Hawaiian Tropic, Supergoop, Cancer Council,
       Sun Bum, Blue Lizard, Nivea Sun, Riemann P20, EltaMD, Anthelios, Invisible Zinc; kinds: beach gear;
-      for: sunburn, sun protection, UV
+      for: sunburn, sun protection, UV, sun
     after-sun, after-sun lotion; for: sunburn
     tanning oil, suntan oil`,
   },

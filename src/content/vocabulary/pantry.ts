@@ -13,8 +13,8 @@ export const PANTRY: Topic = [
     spreads
     cooking oil, oil?
     baby food; brands: Ella's Kitchen, Gerber?; kinds: baby gear
-    baby formula, infant formula, formula milk, baby milk, formula; brands: Aptamil, Similac, Enfamil, Kendamil;
-      kinds: baby food
+    baby formula, infant formula, formula milk, baby milk, formula; brands: Aptamil, Similac, Enfamil, Kendamil, SMA,
+      Cow & Gate, Karicare, S-26; kinds: baby food
     protein powder, whey protein, whey, protein shake; brands: Myprotein, Huel`,
   },
   {
@@ -51,7 +51,7 @@ export const PANTRY: Topic = [
     rice paper
     seaweed, nori
     cereal, breakfast cereal; brands: Kellogg's, Cheerios, Weetabix, Weet-Bix, Rice Krispies, Special K, Shreddies,
-      Coco Pops, Froot Loops; for: breakfast
+      Coco Pops, Froot Loops, Frosties, Crunchy Nut, Raisin Bran, Sultana Bran; for: breakfast
     cornflakes; kinds: cereal
     granola; kinds: cereal
     muesli; brands: Alpen; kinds: cereal
@@ -70,7 +70,7 @@ export const PANTRY: Topic = [
     tomato paste, tomato purée, tomato concentrate
     passata, strained tomatoes, tomato sauce?
     canned tuna, tinned tuna; kinds: tuna
-    canned fruit, tinned fruit, fruit cocktail; kinds: fruit
+    canned fruit, tinned fruit, fruit cocktail, fruit cups; kinds: fruit
     canned soup, tinned soup; kinds: soup
     coconut milk, coconut cream`,
   },

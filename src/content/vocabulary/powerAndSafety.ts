@@ -40,7 +40,7 @@ export const POWER_AND_SAFETY: Topic = [
     AAA batteries, triple A batteries, AAA, LR03; kinds: batteries
     C batteries, C cells; kinds: batteries
     D batteries, D cells; kinds: batteries
-    9V batteries, 9 volt batteries, nine volt batteries, PP3; kinds: batteries
+    9V batteries, 9 volt batteries, nine volt batteries, PP3, 9V, 9 volt; kinds: batteries
     coin cell batteries, button cells, coin cells, button batteries, coin batteries, watch batteries;
       brands: CR2032, CR2025, CR2016, LR44; kinds: batteries
     rechargeable batteries, rechargeables, NiMH batteries; kinds: batteries
@@ -53,7 +53,7 @@ export const POWER_AND_SAFETY: Topic = [
     matches, matchbox, matchsticks, matchbook, safety matches; brands: Swan Vestas, Redheads;
       kinds: emergency supplies; for: light candles, light fire, light a candle, start a fire
     lighter, cigarette lighter, gas lighter, candle lighter, igniter; brands: Zippo, Bic?; kinds: emergency supplies;
-      for: light candles, light fire, light a candle, start a fire
+      for: light candles, light fire, light a candle, start a fire, light the stove
     umbrella, brolly, gamp, bumbershoot; brands: Fulton, Knirps, Totes?, Blunt?; kinds: fashion accessories;
       for: rain, wet weather, raining, stay dry`,
   },
@@ -65,7 +65,8 @@ export const POWER_AND_SAFETY: Topic = [
       Dolphin torch, Fenix; kinds: camping gear, emergency supplies; for: power cut, power outage, blackout, dark,
       see in the dark, power is out, lights out
     headlamp, head torch, headlight?; brands: Petzl, Black Diamond; kinds: flashlight
-    lantern, hurricane lamp, storm lantern, camping light; kinds: camping gear; for: power cut, power outage, blackout
+    lantern, hurricane lamp, storm lantern, camping light, lamp?; kinds: camping gear; for: power cut, power outage,
+      blackout
     oil lamp, kerosene lamp, paraffin lamp; kinds: lamp
     work light, inspection lamp, trouble light, shop light
     night light, night lamp
@@ -98,8 +99,8 @@ export const POWER_AND_SAFETY: Topic = [
     emergency blanket, space blanket, foil blanket, survival blanket; kinds: emergency supplies, first aid
     go bag, bug-out bag, grab bag, survival kit, earthquake kit; kinds: emergency supplies; for: evacuation
     safety glasses, safety goggles, eye protection, protective goggles, safety specs, goggles?
-    work gloves, safety gloves, rigger gloves, protective gloves; brands: Mechanix
-    dust masks, respirator, N95 masks, N95, KN95, FFP2, P2 masks, mask?; for: fumes, smoke
+    work gloves, safety gloves, rigger gloves, protective gloves, gardening gloves?; brands: Mechanix
+    dust masks, respirator, N95 masks, N95, KN95, FFP2, P2 masks, mask?, face masks?; for: fumes, smoke
     ear defenders, hearing protection, ear protectors, ear protection, earmuffs?; brands: Peltor; for: noise
     face shield, face visor
     welding helmet, welding mask
@@ -119,6 +120,7 @@ export const POWER_AND_SAFETY: Topic = [
     entries: `
     burglar alarm, security alarm, house alarm, intruder alarm, security system; brands: SimpliSafe, ADT; kinds: alarm
     video doorbell, doorbell camera; brands: Ring doorbell; kinds: doorbell
+    security camera, CCTV, surveillance camera; brands: Arlo, Blink?, Wyze, Eufy; kinds: camera
     locks; brands: Yale, Schlage, Kwikset, Chubb
     padlock; brands: Master Lock, Abus; kinds: locks
     combination lock, combo lock; kinds: locks
@@ -131,6 +133,9 @@ export const POWER_AND_SAFETY: Topic = [
   {
     entries: `
     keys; for: unlock, get in, locked out
+    vape, e-cigarette, e-cig; brands: Juul
+    cigarettes, cigs, ciggies, smokes?; brands: Marlboro
+    earplugs, ear stoppers; brands: Loop?, Mack's; for: snoring, noise
     house keys, door keys, front door key, latchkey; kinds: keys
     car keys, key fob, car fob, ignition key, fob; kinds: keys, car supplies
     key ring, keychain; kinds: keys

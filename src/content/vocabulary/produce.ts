@@ -90,7 +90,7 @@ export const PRODUCE: Topic = [
     bell peppers, capsicum, sweet peppers, red peppers, green peppers, peppers?
     chili peppers, chilli peppers, chillies, chilli, chili, chiles, hot peppers
     jalapeños; kinds: chili peppers
-    zucchini, courgettes
+    zucchini, courgettes, marrow
     eggplant, aubergine, brinjal
     squash
     butternut squash, butternut pumpkin, butternut; kinds: squash

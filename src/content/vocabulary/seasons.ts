@@ -11,7 +11,7 @@ export const SEASONS: Topic = [
     snow gear, snow equipment; for: snow
     ski gear, skiing, ski equipment, skiwear; kinds: snow gear, sports equipment
     heater, space heater, portable heater, electric heater, room heater, electric fire, radiator?; brands: Dimplex,
-      Goldair; kinds: appliances; for: keep warm, heating
+      Goldair; kinds: appliances; for: keep warm, heating, cold room
     fan heater, blow heater; kinds: heater
     oil-filled radiator, radiator, oil heater, column heater, oil-filled rad, oil-filled heater, rad; kinds: heater
     patio heater, outdoor heater; kinds: heater
@@ -37,7 +37,7 @@ export const SEASONS: Topic = [
     peacoat, reefer jacket, pea jacket; kinds: winter coat
     fur coat, mink coat; kinds: winter coat
     puffer vest, down vest, body warmer; kinds: gilet
-    fleece, fleece jacket, polar fleece; kinds: jacket
+    fleece, fleece jacket, polar fleece; brands: Patagonia?; kinds: jacket
     wool sweater, wool jumper, woolly jumper; kinds: sweaters
     scarf, wool scarf, muffler, winter scarf; kinds: fashion accessories
     neck warmer, snood, neck gaiter, gaiter, cowl; kinds: scarf
@@ -63,6 +63,7 @@ export const SEASONS: Topic = [
     kinds: 'ski gear',
     entries: `
     skis; brands: Rossignol, Atomic?, K2, Völkl
+    ski wax
     ski boots
     ski poles, ski sticks
     ski goggles, snow goggles, goggles?
@@ -102,15 +103,15 @@ export const SEASONS: Topic = [
     entries: `
     summer clothes, summer clothing, summer wear; kinds: clothes
     sundress, summer dress; kinds: dresses, summer clothes
-    sandals, jellies?; brands: Birkenstocks, Teva; kinds: shoes
+    sandals, jellies?; brands: Birkenstocks, Teva, Birks, Chacos; kinds: shoes
     flip-flops, jandals, pluggers, thongs?, slides?, sliders; brands: Havaianas; kinds: sandals, beach gear
     espadrilles; kinds: shoes
     sun hat, straw hat, Panama hat, floppy hat, boater; kinds: hat; for: sun protection
     sun visor, visor; kinds: hat
-    sunglasses, sunnies, dark glasses, shades?, aviators; brands: Ray-Ban, Oakley, Maui Jim; kinds: eyewear; for: sun,
-      glare
+    sunglasses, sunnies, dark glasses, shades?, aviators; brands: Ray-Ban, Oakley, Maui Jim, Wayfarers, Persol;
+      kinds: eyewear; for: sun, glare
     fan, electric fan, cooling fan; brands: Vornado, Lasko, Honeywell?, Dyson?, Dreo; kinds: appliances;
-      for: keep cool, heatwave
+      for: keep cool, heatwave, cool down, hot night
     desk fan, table fan; kinds: fan
     tower fan; kinds: fan
     hand fan, folding fan, paper fan; for: keep cool
@@ -119,7 +120,7 @@ export const SEASONS: Topic = [
       brands: Midea; kinds: appliances; for: keep cool, heatwave
     air cooler, evaporative cooler, swamp cooler; for: keep cool
     summer duvet, summer quilt, summer doona; kinds: duvet
-    parasol, sun umbrella, sunshade; for: shade
+    parasol, sun umbrella, sunshade, umbrella?; for: shade
     patio umbrella, garden umbrella; kinds: parasol
     deck chair, beach chair, lawn chair; kinds: chair, beach gear
     sun lounger, sunbed, sun lounge, banana lounge; kinds: furniture
@@ -133,7 +134,7 @@ export const SEASONS: Topic = [
     cooler bag, cool bag, insulated bag; kinds: cooler
     insect repellent, bug spray, mosquito repellent, mosquito spray, bug repellent, mozzie spray, DEET, repellent,
       midge spray, insect spray?; brands: Aerogard, Jungle Formula, Autan, OFF!?, Deep Woods, Bushman, Rid?, Cutter?,
-      Smidge, Repel?, Thermacell; for: mosquitoes, midges, bites
+      Smidge, Repel?, Thermacell; for: mosquitoes, midges, bites, mozzies, bugs
     mosquito net, mozzie net, bug net
     mosquito coils, mozzie coils
     citronella candles; kinds: candles; for: mosquitoes
@@ -154,8 +155,8 @@ export const SEASONS: Topic = [
       swimmies, one-piece; brands: Speedo, Seafolly
     bikini, two-piece swimsuit, two-piece; kinds: swimsuit
     tankini; kinds: swimsuit
-    swim trunks, swimming trunks, swim shorts, swimming shorts, board shorts, boardies, bathing trunks, trunks?;
-      kinds: swimsuit
+    swim trunks, swimming trunks, swim shorts, swimming shorts, board shorts, boardies, bathing trunks, trunks?,
+      budgie smugglers; brands: Billabong, Quiksilver; kinds: swimsuit
     rash guard, rash vest, rashie, swim shirt; kinds: swimsuit
     swimming goggles, swim goggles, goggles?; brands: Zoggs
     swim cap, swimming cap, swimming hat, bathing cap
@@ -186,6 +187,6 @@ export const SEASONS: Topic = [
     beach toys, sand toys; kinds: outdoor toys
     beach ball; kinds: beach toys
     bucket and spade, pail and shovel; kinds: beach toys; for: sandcastle
-    bodyboard, boogie board`,
+    bodyboard, boogie board; brands: Morey`,
   },
 ];

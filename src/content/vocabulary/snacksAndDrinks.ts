@@ -15,13 +15,15 @@ export const SNACKS_AND_DRINKS: Topic = [
   {
     kinds: 'snacks',
     entries: `
-    potato chips, crisps, chips, potato crisps; brands: Pringles, Lay's, Ruffles, Kettle Chips, Tyrrells, Walkers?
+    potato chips, crisps, chips, potato crisps; brands: Pringles, Lay's, Ruffles, Kettle Chips, Tyrrells, Walkers?,
+      Smith's, Red Rock Deli
     tortilla chips, corn chips, nachos; brands: Doritos, Tostitos; kinds: crisps
     cheese puffs; brands: Cheetos, Wotsits, Twisties; kinds: crisps
     popcorn, popping corn
     pretzels
     pork rinds, pork scratchings
-    crackers, saltines, water biscuits, cream crackers; brands: Ritz, Triscuit, Cheez-It, Jatz
+    crackers, saltines, water biscuits, cream crackers; brands: Ritz, Triscuit, Cheez-It, Jatz, Goldfish?,
+      Wheat Thins, Jacob's?, Sao, Vita-Weat
     crispbread; brands: Ryvita; kinds: crackers
     oatcakes; kinds: crackers
     rice cakes
@@ -48,6 +50,8 @@ export const SNACKS_AND_DRINKS: Topic = [
     chocolate bars, candy bars; brands: KitKat, Snickers, Twix, Mars bar, Dairy Milk, Toblerone; kinds: chocolate
     dark chocolate, plain chocolate, bittersweet chocolate; kinds: chocolate
     chocolate coins; kinds: chocolate
+    peanut butter cups; kinds: chocolate
+    chocolate buttons; kinds: chocolate
     gummies, gummy bears, jelly sweets; brands: Haribo, Jelly Babies, Wine Gums
     jelly beans; brands: Jelly Belly
     lollipops, suckers?, lollies?; brands: Chupa Chups
@@ -68,7 +72,8 @@ export const SNACKS_AND_DRINKS: Topic = [
     kinds: 'drinks',
     entries: `
     hot drinks
-    tea, tea bags; brands: Twinings, PG Tips, Tetley, Lipton, Typhoo, Dilmah; kinds: hot drinks; for: cuppa
+    tea, tea bags; brands: Twinings, PG Tips, Tetley, Lipton, Typhoo, Dilmah, Yorkshire Tea, Bushells, Bigelow, T2;
+      kinds: hot drinks; for: cuppa
     loose leaf tea, tea leaves, loose tea; kinds: tea
     black tea, English breakfast, builder's tea; kinds: tea
     Earl Grey; kinds: black tea

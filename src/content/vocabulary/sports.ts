@@ -8,10 +8,10 @@ export const SPORTS: Topic = [
     balls
     football, footy, footie, Aussie rules ball; brands: Sherrin, Steeden, Mitre?; kinds: balls
     soccer ball, football?; kinds: balls
-    rugby ball; kinds: balls
+    rugby ball; brands: Gilbert?; kinds: balls
     basketball; brands: Spalding; kinds: balls
     basketball hoop, basketball net, basketball ring
-    netball; kinds: balls
+    netball; brands: Gilbert?; kinds: balls
     volleyball; kinds: balls
     baseball; kinds: balls
     softball; kinds: balls
@@ -20,14 +20,14 @@ export const SPORTS: Topic = [
     ball pump; for: inflate
     air pump, foot pump, hand pump, electric pump, pump?; for: inflate, blow up
     bats
-    baseball bat, softball bat; brands: Louisville Slugger; kinds: bats
-    baseball glove, baseball mitt, catcher's mitt
+    baseball bat, softball bat; brands: Louisville Slugger, Easton; kinds: bats
+    baseball glove, baseball mitt, catcher's mitt; brands: Rawlings
     cricket bat; brands: Kookaburra, Gray-Nicolls, Gunn & Moore; kinds: bats
     cricket stumps, wickets, stumps
     batting gloves
     goalkeeper gloves, goalie gloves
     racket, racquet; brands: Babolat, Yonex, Wilson?
-    tennis racket, tennis racquet; brands: Wilson?, Head?; kinds: racket
+    tennis racket, tennis racquet; brands: Wilson?, Head?; kinds: racket; for: tennis
     tennis balls; kinds: balls
     badminton racket, badminton racquet; kinds: racket
     squash racket, squash racquet; kinds: racket
@@ -42,7 +42,7 @@ export const SPORTS: Topic = [
     golf clubs, clubs?, golf set, golf bag?; brands: Callaway?, TaylorMade?, Ping?; kinds: golf gear
     putter; kinds: golf clubs
     golf iron; kinds: golf clubs
-    golf balls; kinds: golf gear, balls
+    golf balls; brands: Pro V1; kinds: golf gear, balls
     golf tees; kinds: golf gear
     golf glove; kinds: golf gear
     golf trolley, golf push cart, golf buggy; kinds: golf gear
@@ -64,12 +64,16 @@ export const SPORTS: Topic = [
     roller skates, roller boots, skates
     inline skates, rollerblades; kinds: roller skates
     archery set, bow and arrows
+    shotgun; kinds: firearm
+    rifle; kinds: firearm
+    pistol, handgun, revolver; kinds: firearm
+    gun, firearm
     horse riding gear, horse tack, saddlery
     jodhpurs, riding breeches; kinds: horse riding gear
     water sports gear, water sports
     surfboard, mini mal, longboard?, shortboard, foamie; kinds: water sports, beach gear
     paddleboard, SUP, stand-up paddleboard; kinds: water sports
-    kayak, canoe?; kinds: water sports
+    kayak, canoe?; brands: Hobie; kinds: water sports
     canoe; kinds: water sports
     dinghy, inflatable boat, raft, rowboat; kinds: water sports
     oars, paddles; kinds: water sports
@@ -101,14 +105,15 @@ export const SPORTS: Topic = [
     weight plates; kinds: weights
     medicine ball, slam ball; kinds: weights
     weight bench, workout bench
-    resistance bands, exercise bands, stretch bands; brands: TheraBand; for: physio
+    resistance bands, exercise bands, stretch bands; brands: TheraBand, TRX; for: physio
     jump rope, skipping rope
     foam roller, muscle roller; for: sore muscles
+    massage gun, massager; brands: Theragun; for: sore muscles
     exercise ball, gym ball, Swiss ball, yoga ball, stability ball
     pull-up bar, chin-up bar
     ab roller, ab wheel
     treadmill, running machine, walking pad; brands: NordicTrack
-    exercise bike, stationary bike, spin bike; brands: Peloton
+    exercise bike, stationary bike, spin bike; brands: Peloton, Schwinn?, Wattbike
     rowing machine, rower; brands: Concept2
     elliptical, cross trainer, elliptical trainer
     heart rate monitor, chest strap`,
@@ -124,14 +129,14 @@ export const SPORTS: Topic = [
     balance bike; brands: Strider; kinds: bicycle, outdoor toys
     bike helmet, cycle helmet, bicycle helmet, cycling helmet; kinds: helmet
     bike pump, bicycle pump, track pump, pump?; for: flat tire, flat tyre, inflate, pump up tires, pump up tyres
-    bike lock, bicycle lock, cycle lock, D-lock, U-lock; brands: Kryptonite
+    bike lock, bicycle lock, cycle lock, D-lock, U-lock; brands: Kryptonite; kinds: locks
     bike lights, bicycle lights, cycle lights
     puncture repair kit, patch kit, puncture kit, tire repair kit; for: flat tire, flat tyre
     inner tubes, bike tubes; for: puncture
     tire levers, tyre levers
     panniers, saddlebags, bike bags
     bike seat, bike saddle, saddle
-    bike rack, bike carrier, cycle carrier
+    bike rack, bike carrier, cycle carrier; brands: Thule?
     training wheels, stabilisers, stabilizers
     mudguards, bike fenders
     chain lube, chain oil
@@ -146,14 +151,15 @@ export const SPORTS: Topic = [
     guy ropes, guy lines
     groundsheet, ground cloth, tent footprint
     sleeping bag, bedroll, swag, mummy bag; brands: Snugpak
-    sleeping pad, sleeping mat, camping mat, roll mat; brands: Therm-a-Rest
+    sleeping pad, sleeping mat, camping mat, roll mat; brands: Therm-a-Rest, Exped, Sea to Summit?
     camp bed, camping cot, camp stretcher, cot?
     camping chair, camp chair; brands: Helinox; kinds: chair
-    camping stove, camp stove, portable stove, camping cooker; brands: Jetboil, Trangia, Primus, Campingaz
+    camping stove, camp stove, portable stove, camping cooker; brands: Jetboil, Trangia, Primus, Campingaz, Coleman?,
+      Gasmate, PocketRocket
     gas canister, camping gas, butane canister, fuel canister
     mess kit, mess tins, billy can, camping cookware
     hydration pack, water bladder; brands: CamelBak; kinds: hiking gear
-    water purification tablets, water purifying tablets
+    water purification tablets, water purifying tablets; brands: Aquatabs
     dry bag, dry sack
     trekking poles, hiking poles, walking poles; kinds: hiking gear
     compass; kinds: hiking gear; for: navigate`,

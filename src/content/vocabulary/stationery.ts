@@ -31,7 +31,7 @@ export const STATIONERY: Topic = [
     felt-tip pens, felt tips, textas, felt pens, coloring pens, colouring pens; kinds: markers, art supplies
     permanent markers, Sharpies, laundry marker; kinds: markers; for: label
     whiteboard markers, dry-erase markers, whiteboard pens, dry-wipe pens; brands: Expo?; kinds: markers
-    highlighters, highlighter pens, hi-liters; brands: Stabilo; kinds: markers
+    highlighters, highlighter pens, hi-liters; brands: Stabilo, Stabilo Boss; kinds: markers
     pencils, lead pencils, graphite pencils, greyleads; brands: Ticonderoga, Staedtler; kinds: school supplies
     mechanical pencil, propelling pencil, clutch pencil; kinds: pencils
     pencil leads, lead refills
@@ -98,7 +98,7 @@ export const STATIONERY: Topic = [
     entries: `
     stapler; brands: Swingline, Rapesco
     staples
-    paper clips
+    paper clips; brands: Gem clips
     binder clips, bulldog clips, foldback clips
     push pins, thumbtacks, drawing pins, tacks, map pins, pins?; for: pin up
     split pins, brass fasteners, brads?
@@ -118,12 +118,12 @@ export const STATIONERY: Topic = [
     magazine file, magazine holder
     dividers, index tabs, file dividers
     sheet protectors, plastic wallets, punched pockets, plastic sleeves, page protectors, poly pockets
-    labels, sticky labels, label sheets; brands: Avery
+    labels, sticky labels, label sheets, tags?, stickers?; brands: Avery
     label maker, label printer, labeler, labeller; brands: Dymo, P-touch, Brother?
     hole punch, hole puncher, paper punch
     laminator, laminating machine
     laminating pouches, laminating sheets
-    paper shredder, shredder; brands: Fellowes; for: destroy documents`,
+    paper shredder, shredder; brands: Fellowes; for: destroy documents, shred`,
   },
   {
     category: 'stationery',
@@ -153,20 +153,23 @@ export const STATIONERY: Topic = [
       kinds: tape, gift wrapping
     double-sided tape; kinds: tape, craft supplies
     tape dispenser
-    glue, adhesive, paste?; brands: UHU, Bostik; for: stick
-    glue stick, Pritt stick; brands: Pritt; kinds: glue, school supplies
+    glue, adhesive, paste?; brands: UHU, Bostik; for: stick, gluing
+    glue stick, Pritt stick; brands: Pritt, UHU stick; kinds: glue, school supplies
     Blu Tack, blue tack, sticky tack, poster putty, mounting putty; for: hang posters
+    mounting squares, sticky pads, sticky fixers
     diary, journal; kinds: notebook
-    planner, agenda, datebook, appointment book, personal organizer, personal organiser, Filofax, diary?
+    planner, agenda, datebook, appointment book, personal organizer, personal organiser, Filofax, diary?;
+      brands: Erin Condren
     calendar, wall planner
+    timetable, schedule
     address book, phone book
     stickers, sticker sheets, decals; kinds: craft supplies
-    page flags, sticky tabs, page markers
+    page flags, sticky tabs, page markers, sticky flags
     bookmarks
     business cards, calling cards
     name tags, name badges
     lanyard, badge holder
-    whiteboard, dry-erase board, dry-wipe board
+    whiteboard, dry-erase board, dry-wipe board; brands: Quartet
     chalkboard, blackboard
     bulletin board, noticeboard, corkboard, pinboard, memo board
     printer ink, ink cartridges, printer cartridge, inkjet cartridges, cartridges?; brands: HP?, Epson?, Canon?;

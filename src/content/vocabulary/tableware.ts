@@ -14,12 +14,12 @@ export const TABLEWARE: Topic = [
     kinds: 'tableware',
     entries: `
     dishes, crockery, dinnerware, dishware; brands: Corelle, Denby, Fiestaware, Portmeirion, Emma Bridgewater,
-      Villeroy & Boch
+      Villeroy & Boch, Maxwell & Williams, Pfaltzgraff
     cutlery, silverware, flatware, knives and forks, eating utensils, utensils?, tableware?, silver?; brands: Oneida,
       Viners
     drinkware
     serveware, serving ware
-    salt and pepper shakers, salt and pepper pots, cruet, cruet set
+    salt and pepper shakers, salt and pepper pots, cruet, cruet set, condiment set
     salt shaker, salt cellar, salt pot, salt pig
     pepper shaker, pepper pot
     pepper mill, pepper grinder
@@ -32,7 +32,7 @@ export const TABLEWARE: Topic = [
     toast rack
     straws, drinking straws
     toothpicks, cocktail sticks, cocktail picks
-    paper plates, disposable plates; kinds: plates, party supplies
+    paper plates, disposable plates; brands: Dixie, Chinet; kinds: plates, party supplies
     paper cups, disposable cups, Solo cups; kinds: cups, party supplies
     tea infuser, tea strainer, tea ball`,
   },
@@ -66,7 +66,7 @@ export const TABLEWARE: Topic = [
     salad bowl; kinds: bowls
     fruit bowl, fruit basket; kinds: bowls
     punch bowl; kinds: bowls
-    platter, serving platter, serving plate
+    platter, serving platter, serving plate, serving dish?
     serving tray, tea tray, drinks tray, salver, tray?
     cheese board, charcuterie board, serving board, grazing board
     cake stand, cake plate, cake dome
@@ -122,7 +122,7 @@ export const TABLEWARE: Topic = [
     category: 'kitchenware',
     kinds: 'drinking glasses, barware',
     entries: `
-    wine glasses, stemware, goblets; brands: Riedel
+    wine glasses, stemware, goblets, chalice; brands: Riedel
     champagne flutes, champagne glasses, prosecco glasses, flutes?
     beer glasses, pint glasses, pilsner glasses
     shot glasses
@@ -148,7 +148,7 @@ export const TABLEWARE: Topic = [
     wine cooler, wine chiller
     wine stopper, bottle stopper, wine saver; brands: Vacu Vin
     wine aerator, wine pourer
-    corks, wine corks
+    corks, wine corks, stoppers?
     wine rack, bottle rack
     decanter, carafe?
     hip flask, pocket flask

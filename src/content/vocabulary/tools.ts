@@ -44,7 +44,7 @@ export const TOOLS: Topic = [
     adjustable wrench, adjustable spanner, crescent wrench, monkey wrench, shifter, shifting spanner; kinds: wrench
     pipe wrench, Stillson; kinds: wrench, plumbing
     torque wrench; kinds: wrench
-    socket set, socket wrench, ratchet, socket spanner; kinds: wrench
+    socket set, socket wrench, ratchet, socket spanner, sockets?; brands: Kincrome, Snap-on, Halfords?; kinds: wrench
     Allen keys, hex keys, Allen wrenches, hex wrenches, Alan keys; for: flat pack, assemble furniture, IKEA furniture
     pliers, plyers, pincers; brands: Knipex, Channellock; for: grip
     needle-nose pliers, long-nose pliers; kinds: pliers
@@ -64,9 +64,9 @@ export const TOOLS: Topic = [
     clamps, C-clamps, G-clamps, bar clamps
     vise, vice, bench vise, bench vice
     utility knife, Stanley knife, box cutter, carpet knife, retractable knife, box knife; for: open boxes
-    pocket knife, penknife, Swiss army knife, jackknife, folding knife, clasp knife; brands: Opinel, Victorinox?;
-      kinds: camping gear
-    multi-tool; brands: Leatherman; kinds: camping gear
+    pocket knife, penknife, Swiss army knife, jackknife, folding knife, clasp knife; brands: Opinel, Victorinox?,
+      Buck?, Spyderco, Benchmade; kinds: camping gear
+    multi-tool; brands: Leatherman, Gerber?, SOG; kinds: camping gear
     staple gun, tacker; for: upholstery
     rivet gun, riveter
     caulking gun, caulk gun, sealant gun, mastic gun, silicone gun
@@ -92,7 +92,7 @@ export const TOOLS: Topic = [
     category: 'household',
     kinds: 'measuring tools',
     entries: `
-    tape measure, measuring tape, tapeline, tape rule, tape?; brands: FatMax; for: measure, length
+    tape measure, measuring tape, tapeline, tape rule, tape?; brands: FatMax; for: measure, length, measuring
     spirit level, bubble level, carpenter's level, level; for: hang straight, straight shelf
     laser level; kinds: spirit level
     laser measure, distance meter
@@ -110,8 +110,8 @@ export const TOOLS: Topic = [
     category: 'household',
     kinds: 'power tools',
     entries: `
-    drill, power drill, electric drill, cordless drill, drill driver; brands: DeWalt?, Makita?, Ryobi?, Milwaukee?;
-      for: make hole, put up shelf, drill holes
+    drill, power drill, electric drill, cordless drill, drill driver; brands: DeWalt?, Makita?, Ryobi?, Milwaukee?,
+      Bosch?, Black & Decker?, Ozito?; for: make hole, put up shelf, drill holes
     hammer drill, combi drill, SDS drill, rotary hammer; kinds: drill
     impact driver, impact wrench, rattle gun
     electric screwdriver, cordless screwdriver, screw gun; kinds: screwdriver

@@ -10,7 +10,7 @@ export type Season = 'winter' | 'summer' | 'holidays';
  * - Names come first, and all mean that same thing. One name covers its singular and plural, and its open, hyphenated
  *   and closed spellings. They are offered as completions, so write each as people would record it.
  * - A name belongs to one entry. Another entry may borrow it with a question mark, for "sometimes means this":
- *   `tablet?` among the names of pills. A borrowed name helps a search, but suggests no category and no duplicate.
+ *   `tablet?` among the names of pills. A borrowed name helps a search, but alone never says what an item is.
  * - `brands` are said in place of the thing. A brand belongs to the one entry that it is best known for.
  * - `kinds` are other entries, by any of their names, that this is a sort or a part of. Kinds of kinds follow.
  * - `for` are words for the need that it meets, as someone who has forgotten its name would put it.

@@ -8,9 +8,11 @@ export const TOYS_AND_GAMES: Topic = [
     building toys, construction toys; brands: Meccano, K'Nex
     Lego, Lego bricks; kinds: building blocks
     Duplo; kinds: Lego
-    building blocks, toy blocks, wooden blocks, building bricks, blocks?; brands: Mega Bloks; kinds: building toys
+    building blocks, toy blocks, wooden blocks, building bricks, blocks?; brands: Mega Bloks, Lincoln Logs,
+      Stickle Bricks; kinds: building toys
     magnetic tiles; brands: Magna-Tiles, Connetix; kinds: building toys
-    dolls, dolly?; brands: American Girl, Bratz, Baby Born, Polly Pocket
+    dolls, dolly?; brands: American Girl, Bratz, Baby Born, Polly Pocket, Cabbage Patch, LOL Surprise, Baby Annabell,
+      Our Generation
     Barbie, Barbie doll; kinds: dolls
     dollhouse, dolly house
     stuffed animals, soft toys, cuddly toys, plush toys, plushies, stuffed toys, stuffies, teddies?, plush, cuddlies,
@@ -23,7 +25,7 @@ export const TOYS_AND_GAMES: Topic = [
     toy robot
     toy boat
     toy plane, toy airplane, toy aeroplane
-    toy truck, toy lorry; kinds: toy cars
+    toy truck, toy lorry, truck?, lorry?; kinds: toy cars
     toy dinosaurs, dinosaurs
     toy sword, lightsaber
     doll stroller, doll pram, doll carriage
@@ -32,7 +34,7 @@ export const TOYS_AND_GAMES: Topic = [
     toy cars, model cars, diecast cars, toy vehicles; brands: Hot Wheels, Matchbox cars, Tonka
     remote control car, RC car, radio-controlled car; kinds: toy cars
     slot cars; brands: Scalextric; kinds: toy cars
-    train set, toy train, model railway, model railroad; brands: Brio, Hornby
+    train set, toy train, model railway, model railroad; brands: Brio, Hornby, Thomas the Tank Engine, Lionel?
     model kit, scale model, model airplane, model aeroplane; brands: Airfix, Revell, Tamiya
     Play-Doh, play dough
     slime, Silly Putty
@@ -55,7 +57,7 @@ export const TOYS_AND_GAMES: Topic = [
     rubber duck, rubber ducky; kinds: bath toys
     science kit, chemistry set
     magic set, magic tricks
-    drawing toy; brands: Etch A Sketch, Magna Doodle, Spirograph
+    drawing toy; brands: Etch A Sketch, Magna Doodle, Spirograph, Aquadoodle, Lite-Brite
     story player; brands: Toniebox, Tonies, Yoto
     abacus, counting frame
     music box, musical box
@@ -66,7 +68,7 @@ export const TOYS_AND_GAMES: Topic = [
     kinds: 'outdoor toys',
     entries: `
     kite
-    frisbee, flying disc
+    frisbee, flying disc; brands: Aerobie
     hula hoop
     bubbles, bubble mixture, bubble solution, bubble wand
     trampoline
@@ -78,6 +80,7 @@ export const TOYS_AND_GAMES: Topic = [
     bounce house, bouncy castle, jumping castle
     pogo stick
     boomerang
+    slingshot, catapult
     tricycle, trike
     ride-on toy; brands: Cozy Coupe, Little Tikes`,
   },
@@ -85,7 +88,7 @@ export const TOYS_AND_GAMES: Topic = [
     kinds: 'games',
     entries: `
     board games, tabletop games, party games?, family games; for: game night
-    card games, party games?; for: game night
+    card games, party games?; brands: Skip-Bo, Phase 10, Go Fish; for: game night
     playing cards, deck of cards, pack of cards, card deck, cards?; kinds: card games
     Uno; kinds: card games
     Top Trumps; kinds: card games
@@ -111,7 +114,7 @@ export const TOYS_AND_GAMES: Topic = [
     dartboard
     pool cue, snooker cue, billiard cue, pool stick
     foosball, table football, table soccer
-    lawn games, garden games, yard games
+    lawn games, garden games, yard games; brands: Spikeball, Kubb, Finska, Swingball, Mölkky
     croquet set, croquet; kinds: lawn games
     bocce, boules, petanque; kinds: lawn games
     cornhole, bean bag toss; kinds: lawn games
@@ -134,6 +137,12 @@ export const TOYS_AND_GAMES: Topic = [
     Pictionary
     Codenames
     Risk
+    Othello, Reversi
+    Taboo
+    Azul
+    Blokus
+    Operation
+    Sequence
     Mancala
     Wingspan
     Hungry Hippos, Hungry Hungry Hippos

@@ -32,7 +32,7 @@ function splitIntoParts(stems: readonly string[]): Part[] {
 }
 
 /** A name, sorted by what its parts do. "Box of pens for school, red" has "pen", then "school", then "red". */
-export interface Clauses {
+interface Clauses {
   /** Says what the thing is. */
   subject: Part[];
   /** Says what sort it is or what it is for. */

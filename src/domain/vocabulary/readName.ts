@@ -58,10 +58,12 @@ function findHead(subject: readonly Part[]): Part | undefined {
 
 /** A modifier may name the thing more exactly than the noun does: "Cheddar cheese", "Nurofen tablets". */
 function findThing(head: Part, modifiers: readonly Part[]): Thing | undefined {
-  const exact = modifiers
-    .flatMap(({ owner, senses, isBrand }) => (isBrand ? senses : (owner ?? [])))
-    .find((thing) => !thing.isTheme && head.senses.some((sense) => isSortOf(thing, sense)));
-  return exact ?? thingNamedBy(head);
+  const isMoreExact = (thing: Thing) => !thing.isTheme && head.senses.some((sense) => isSortOf(thing, sense));
+  for (const { owner, senses, isBrand } of modifiers) {
+    const exact = senses.find((thing) => (isBrand || thing === owner) && isMoreExact(thing));
+    if (exact) return exact;
+  }
+  return thingNamedBy(head);
 }
 
 export function readName(name: string): Reading {
@@ -76,17 +78,21 @@ export function readName(name: string): Reading {
 
 export const readingOf = memoizeByObject((record: { name: string }) => readName(record.name));
 
+const isThemeWord = ({ owner, isBrand }: Part) => owner?.isTheme === true && !isBrand;
+
 /** The themes that a name is marked with: camping, for "Camping mug". */
 export const themesOf = ({ modifiers }: Reading): Thing[] =>
-  modifiers.flatMap(({ owner, isBrand }) => (owner?.isTheme && !isBrand ? owner : []));
+  modifiers.filter(isThemeWord).flatMap(({ owner }) => owner ?? []);
 
 /** Everything that the named thing counts as, nearest first. */
 export const kindsOf = (reading: Reading): Thing[] =>
   [reading.thing ?? [], themesOf(reading)].flat().flatMap((thing) => [...allKindsOf(thing)]);
 
+export const countsAs = ({ thing, modifiers }: Reading, kind: Thing | undefined): boolean =>
+  isSortOf(thing, kind) || modifiers.some((part) => isThemeWord(part) && isSortOf(part.owner, kind));
+
 /** `kind` is any name from the vocabulary: "food", "tools", "storage box". */
-export const isOfKind = (reading: Reading, kind: string): boolean =>
-  kindsOf(reading).some((each) => each === thingCalled(kind));
+export const isOfKind = (reading: Reading, kind: string): boolean => countsAs(reading, thingCalled(kind));
 
 /** Equal for "Torch" and "Flashlights", or "Red scarf" and "Scarf, red". Colours, sizes and brands keep things apart. */
 export function sameThingKey(name: string): string {
