@@ -10,29 +10,34 @@ const SHORTEST_HALF_TYPED = 4;
 
 export type OnMatch = (label: Label, fit: Fit, reason?: string) => void;
 
-function explain({ label, fit, brandKey }: Mention, name: string): string {
+function explain({ label, hasBrand }: Mention, fit: Fit, name: string): string {
   if (label.field === 'memo') return `The memo has another word for ${name}`;
   if (label.field !== 'name') return `${label.record.name} is also called ${name}`;
-  if (fit === FIT.sameThing || fit === FIT.likelyThing) return brandKey ? `A brand of ${name}` : `Also called ${name}`;
-  return fit === FIT.sortOfThing ? `Counts as ${name}` : `Related to ${name}`;
+  if (fit === FIT.sameThing || fit === FIT.likelyThing) return hasBrand ? `A brand of ${name}` : `Also called ${name}`;
+  return fit >= FIT.sortOfLikelyThing ? `Counts as ${name}` : `Related to ${name}`;
 }
 
 /** Matches a thing and its sorts, but not what merely mentions them. */
-export function matchThing(index: SearchIndex, thing: Thing, fit: Fit, reason: string, onMatch: OnMatch): void {
+function matchThing(index: SearchIndex, thing: Thing, fit: Fit, reason: string, onMatch: OnMatch): void {
   for (const mention of mentionsOf(index, thing)) {
     if (mention.fit >= FIT.likelyThing && mention.label.field === 'name') onMatch(mention.label, fit, reason);
   }
 }
 
+/** A mention of a thing counts for less when the phrase may not mean that thing, or means one make of it. */
+function fitThroughPhrase(phrase: Phrase, thing: Thing, { fit, hasBrand }: Mention): Fit {
+  // A home with Nikes has no Adidas.
+  if (phrase.isBrand && (hasBrand || fit !== FIT.sameThing)) return weakerOf(fit, FIT.related);
+  if (thing === phrase.owner) return fit;
+  return weakerOf(fit, fit === FIT.sortOfThing ? FIT.sortOfLikelyThing : FIT.likelyThing);
+}
+
 /** Matches all that a phrase can mean, and what meets the need that it names. */
 export function matchPhrase(index: SearchIndex, phrase: Phrase, bestFit: Fit, onMatch: OnMatch): void {
   for (const thing of phrase.senses) {
-    const ceiling = thing === phrase.owner ? bestFit : weakerOf(bestFit, FIT.likelyThing);
     for (const mention of mentionsOf(index, thing)) {
-      // A brand stands for its thing, but not for a rival: a home with Nikes has no Adidas.
-      const isOtherMake = phrase.isBrand && (mention.brandKey !== undefined || mention.fit !== FIT.sameThing);
-      const fit = weakerOf(mention.fit, isOtherMake ? FIT.related : ceiling);
-      onMatch(mention.label, fit, explain(mention, phrase.isBrand && isOtherMake ? thing.name : phrase.written));
+      const fit = fitThroughPhrase(phrase, thing, mention);
+      onMatch(mention.label, weakerOf(fit, bestFit), explain(mention, fit, phrase.written));
     }
   }
   const remedyFit = weakerOf(bestFit, FIT.likelyThing);
@@ -40,12 +45,12 @@ export function matchPhrase(index: SearchIndex, phrase: Phrase, bestFit: Fit, on
 }
 
 /** Matches the names that start with the key: "flashl" for Torch. */
-export function matchHalfTyped(index: SearchIndex, key: string, bestFit: Fit, onMatch: OnMatch): void {
+export function matchHalfTyped(index: SearchIndex, key: string, onMatch: OnMatch): void {
   if (key.length < SHORTEST_HALF_TYPED) return;
   const letters = letterMaskOf(key);
   for (const phrase of lexicon().phrasesByInitial.get(key.charAt(0)) ?? []) {
-    if ((phrase.letters & letters) === letters && phrase.key.startsWith(key))
-      matchPhrase(index, phrase, bestFit, onMatch);
+    const isStarted = (phrase.letters & letters) === letters && phrase.key.startsWith(key);
+    if (isStarted) matchPhrase(index, phrase, FIT.halfTypedThing, onMatch);
   }
 }
 
@@ -53,4 +58,14 @@ export function matchHalfTyped(index: SearchIndex, key: string, bestFit: Fit, on
 export function matchByAssociation(index: SearchIndex, key: string, fit: Fit, onMatch: OnMatch): void {
   for (const thing of lexicon().thingsByWord.get(key) ?? [])
     matchThing(index, thing, fit, `Related to ${key}`, onMatch);
+}
+
+/** Matches what was recorded only by its kind: Boots, for "hiking boots". */
+export function matchBroaderKinds(index: SearchIndex, phrase: Phrase, onMatch: OnMatch): void {
+  for (const kind of phrase.owner?.kinds ?? []) {
+    for (const { label, fit, hasBrand } of mentionsOf(index, kind)) {
+      const isKindItself = fit === FIT.sameThing && label.field === 'name' && !hasBrand;
+      if (isKindItself) onMatch(label, FIT.related, `Related to ${phrase.written}`);
+    }
+  }
 }

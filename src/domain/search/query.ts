@@ -23,6 +23,7 @@ export interface Span {
   words: readonly Word[];
   key: string;
   phrase: Phrase | undefined;
+  isAtEnd: boolean;
 }
 
 export interface Query {
@@ -49,7 +50,8 @@ function spansOf(words: readonly Word[]): Span[] {
     let key = '';
     for (let end = start; end < Math.min(words.length, start + MOST_WORDS_IN_PHRASE) && words[end]?.key; end++) {
       key += words[end]?.key;
-      spans.push({ words: words.slice(start, end + 1), key, phrase: lexicon().phrases.get(key) });
+      const isAtEnd = end === words.length - 1;
+      spans.push({ words: words.slice(start, end + 1), key, phrase: lexicon().phrases.get(key), isAtEnd });
     }
   }
   return spans;

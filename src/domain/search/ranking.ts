@@ -4,21 +4,23 @@
  */
 export const FIT = {
   /** Whole query: the name as typed. */
-  wholeName: 16,
+  wholeName: 17,
   /** Whole query: the name of the item's container or space. "box 1" for what is in Box 1. */
-  inNamedPlace: 15,
+  inNamedPlace: 16,
   /** "pen" for Red pen. */
-  thingAsTyped: 14,
+  thingAsTyped: 15,
   /** "flashlight" for Torch, "vacuum" for Dyson V8. */
-  sameThing: 13,
+  sameThing: 14,
   /** "tools" for Hammer. */
-  sortOfThing: 12,
+  sortOfThing: 13,
   /** Whole query: "pen" for Pen refills or Pencil. */
-  startOfName: 11,
+  startOfName: 12,
   /** "battery" or "batteries" for Spare battery charger. */
-  wholeWord: 10,
+  wholeWord: 11,
   /** "vest" for Tank top, "headache" for Aspirin. */
-  likelyThing: 9,
+  likelyThing: 10,
+  /** "tablets" for Nurofen, after any iPad. */
+  sortOfLikelyThing: 9,
   /** "pen" for Blue pencil. */
   startOfWord: 8,
   /** "flashl" for Torch. */

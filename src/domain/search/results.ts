@@ -5,7 +5,7 @@ import { hasDigit } from '../vocabulary/parts';
 import type { QueryFits } from './matches';
 import type { Query } from './query';
 import { FIT, WEAKEST_RESULT } from './ranking';
-import type { SearchIndex } from './searchIndex';
+import type { FoundPlace, SearchIndex } from './searchIndex';
 
 const GAPS = [' ', '-', "'"].map((gap) => gap.charCodeAt(0));
 
@@ -22,12 +22,12 @@ function fitFromStart(name: string, compact: string): number {
 
 /** The fit of the whole query at every position. */
 function fitsOfQuery(index: SearchIndex, query: Query, queryFits: QueryFits): Uint8Array {
-  const [first, ...others] = [...queryFits.values()].map(({ fits }) => fits);
+  const [first, ...others] = queryFits.map(({ fits }) => fits);
   const overall = first?.slice() ?? new Uint8Array();
   const asked = withoutJoiners(query.words.map(({ text }) => text).join(''));
   for (let at = 0; at < overall.length; at++) {
-    let fit = overall[at] ?? FIT.none;
-    if (fit === FIT.none) continue;
+    let fit = overall[at];
+    if (!fit) continue;
     for (const fits of others) fit = Math.min(fit, fits[at] ?? FIT.none);
     if (fit >= FIT.insideWord) {
       const name = index.names[at] ?? '';
@@ -40,12 +40,12 @@ function fitsOfQuery(index: SearchIndex, query: Query, queryFits: QueryFits): Ui
 
 /** The places that have all the words, with one at least in their own name: "loft box" gives boxes, "loft" does not. */
 function rankPlaces(index: SearchIndex, queryFits: QueryFits, overall: Uint8Array) {
-  const everyFit = [...queryFits.values()].map(({ fits }) => fits);
-  const found = index.places.flatMap((place, at) => {
+  const found: { place: FoundPlace; fit: number }[] = [];
+  index.places.forEach((place, at) => {
     const position = index.items.length + at;
-    const fit = overall[position] ?? FIT.none;
-    const isFound = fit >= WEAKEST_RESULT && everyFit.some((fits) => (fits[position] ?? FIT.none) >= FIT.insideWord);
-    return isFound ? { place, fit } : [];
+    const fit = overall[position];
+    if (!fit || fit < WEAKEST_RESULT) return;
+    if (queryFits.some(({ fits }) => (fits[position] ?? FIT.none) >= FIT.insideWord)) found.push({ place, fit });
   });
   return found.sort((a, b) => b.fit - a.fit || byName(a.place, b.place));
 }
@@ -60,8 +60,8 @@ export function rankResults(index: SearchIndex, query: Query, queryFits: QueryFi
 
   const itemsByFit: Item[][] = [];
   for (let at = 0; at < index.items.length; at++) {
-    const ownFit = overall[at] ?? FIT.none;
-    const item = ownFit >= WEAKEST_RESULT && index.items[at];
+    const ownFit = overall[at];
+    const item = ownFit && ownFit >= WEAKEST_RESULT && index.items[at];
     if (!item) continue;
     const isInNamedPlace = namedPlaces.size > 0 && (namedPlaces.has(item.containerId) || namedPlaces.has(item.spaceId));
     (itemsByFit[isInNamedPlace ? Math.max(ownFit, FIT.inNamedPlace) : ownFit] ??= []).push(item);

@@ -96,7 +96,17 @@ describe('results', () => {
   ])('does not find %s by %s', (name, query) => expect(ask(homeOf([name]), query).results).toEqual([]));
 
   it('ranks by where the words are, and then by name', () => {
-    const order = ['Pen', 'Red pen', 'Pen refills', 'Pencil 3', 'pencil 12', 'Red pen pot', 'Blue pencil', 'Sharpener', 'Agenda'];
+    const order = [
+      'Pen',
+      'Red pen',
+      'Pen refills',
+      'Pencil 3',
+      'pencil 12',
+      'Red pen pot',
+      'Blue pencil',
+      'Sharpener',
+      'Agenda',
+    ];
     const things = [...order].reverse().map((name) => ({ name, memo: name === 'Agenda' ? 'with a pen' : '' }));
     expect(ask(homeOf(things), 'pen').results).toEqual(order);
   });

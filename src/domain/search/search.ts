@@ -22,16 +22,13 @@ export function search(index: SearchIndex, text: string): Answer {
   const queryFits = matchWords(index, query);
   const { items, places } = rankResults(index, query, queryFits);
   const words = query.words.flatMap((word) => [word.text, word.key]);
+  const reasonFor = (item: Item) => {
+    const position = index.items.indexOf(item);
+    return queryFits.findLast(({ reasons }) => reasons.has(position))?.reasons.get(position);
+  };
+  if (items.length > 0 || places.length > 0) return { close: false, items, places, words, reasonFor };
 
-  if (items.length > 0 || places.length > 0) {
-    const reasonFor = (item: Item) => {
-      const position = index.items.indexOf(item);
-      return [...queryFits.values()].flatMap(({ reasons }) => reasons.get(position) ?? []).at(-1);
-    };
-    return { close: false, items, places, words, reasonFor };
-  }
   const closest = findCloseMatches(index, query, queryFits);
-  const reasonFor = (item: Item) => closest.reasons.get(item);
   return { close: true, items: closest.items, places, words: [...words, ...closest.corrected], reasonFor };
 }
 

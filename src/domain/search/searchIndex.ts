@@ -29,13 +29,6 @@ export interface Term {
   labels: Label[];
 }
 
-/** One distinct word, in the singular and without the punctuation around it. */
-export interface Stem {
-  key: string;
-  letters: number;
-  labels: readonly Label[];
-}
-
 export interface SearchIndex {
   home: Searchable;
   /** Sorted by name, so that reading positions in order breaks ties by name. */
@@ -45,7 +38,8 @@ export interface SearchIndex {
   /** The folded name at each position. */
   names: readonly string[];
   terms: readonly Term[];
-  stems: ReadonlyMap<string, Stem>;
+  /** By each word, in the singular and without the punctuation around it. */
+  labelsByStem: ReadonlyMap<string, readonly Label[]>;
 }
 
 /** Comparing names is a call into the platform on phones, so an edit only finds the place of what changed. */
@@ -108,15 +102,14 @@ function newTerm(text: string): Term {
   return { text, bare, words: isPlain ? [text] : wordsOf(text), letters: letterMaskOf(text), labels: [] };
 }
 
-function stemsOfTerms(terms: readonly Term[]): Map<string, Stem> {
-  const stems = new Map<string, Stem>();
+function groupLabelsByStem(terms: readonly Term[]): Map<string, Label[]> {
+  const labelsByStem = new Map<string, Label[]>();
   for (const { words, labels } of terms) {
-    for (const word of words.length > 1 ? [...words, words.join('')] : words) {
-      const key = singular(word);
-      stems.set(key, { key, letters: letterMaskOf(key), labels: stems.get(key)?.labels.concat(labels) ?? labels });
+    for (const stem of (words.length > 1 ? [...words, words.join('')] : words).map(singular)) {
+      labelsByStem.set(stem, labelsByStem.get(stem)?.concat(labels) ?? labels);
     }
   }
-  return stems;
+  return labelsByStem;
 }
 
 /** Builds the index, without the vocabulary. Texts are folded once per record, and `previous` lends its order. */
@@ -133,7 +126,7 @@ export function buildIndex(home: Searchable, previous?: SearchIndex): SearchInde
     for (const text of label.folded.split(' ')) getOrCreate(termsByText, text, newTerm).labels.push(label);
   }
   const terms = [...termsByText.values()];
-  return { home, items, places, names, terms, stems: stemsOfTerms(terms) };
+  return { home, items, places, names, terms, labelsByStem: groupLabelsByStem(terms) };
 }
 
 let latest: SearchIndex | undefined;

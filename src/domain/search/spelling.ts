@@ -1,19 +1,21 @@
-import distance from 'damerau-levenshtein';
-
 import { memoizeByString } from '../memoize';
-import { letterMaskOf } from '../text/fold';
 
 const SHORTEST = { toRespell: 3, toSoundOut: 5, forTwoSlips: 6 };
 
 /** Slips that keep the sound or the letters cost less, and a wrong first letter more. */
-export const COST = { slip: 10, soundsAlike: -3, sameLetters: -3, otherInitial: 4, halfTyped: 20 };
+const COST = { slip: 10, soundsAlike: -3, sameLetters: -3, otherInitial: 4, halfTyped: 20 };
 
 export interface Spelling {
   key: string;
   letters: number;
 }
 
-/** A word as it sounds, roughly: its first letter and its consonants, without doubles. */
+export interface Correction {
+  key: string;
+  cost: number;
+}
+
+/** A word as it sounds, roughly: its first letter and its consonants, without silent ones and doubles. */
 const soundOf = memoizeByString((word) =>
   word
     .replace(/^[kw](?=[nr])|(?<=[iu])gh|(?<=w)h|t(?=ch)/g, '')
@@ -24,59 +26,68 @@ const soundOf = memoizeByString((word) =>
     .replace(/(.)\1+/g, '$1'),
 );
 
-function countBits(bits: number): number {
-  let count = 0;
-  for (let rest = bits; rest !== 0; rest &= rest - 1) count++;
-  return count;
+function hasAtMostBits(bits: number, most: number): boolean {
+  let rest = bits;
+  for (let cleared = 0; cleared < most; cleared++) rest &= rest - 1;
+  return rest === 0;
 }
 
-/** The library fills a whole table, so it is only given the stretch in which the words differ. */
-function countSlips(a: string, b: string): number {
-  let [start, fromEnd] = [0, 0];
-  const shorter = Math.min(a.length, b.length);
-  while (start < shorter && a[start] === b[start]) start++;
-  while (start + fromEnd < shorter && a[a.length - 1 - fromEnd] === b[b.length - 1 - fromEnd]) fromEnd++;
-  return distance(a.slice(start, a.length - fromEnd), b.slice(start, b.length - fromEnd)).steps;
+/**
+ * How many letters were changed, dropped, added or swapped, or Infinity if more than `most`. Edit-distance libraries
+ * fill a table for every pair of words, where this gives up on most pairs within a few letters.
+ */
+function countSlips(a: string, b: string, most: number, inA = 0, inB = 0): number {
+  for (; inA < a.length && a[inA] === b[inB]; inA++) inB++;
+  if (inA >= a.length && inB >= b.length) return 0;
+  if (most === 0 || Math.abs(a.length - inA - (b.length - inB)) > most) return Infinity;
+  const isSwap = a[inA] === b[inB + 1] && a[inA + 1] === b[inB];
+  const ifSwapped = isSwap ? countSlips(a, b, most - 1, inA + 2, inB + 2) : Infinity;
+  const ifChanged = countSlips(a, b, most - 1, inA + 1, inB + 1);
+  const ifAdded = countSlips(a, b, most - 1, inA + 1, inB);
+  const ifDropped = countSlips(a, b, most - 1, inA, inB + 1);
+  return 1 + Math.min(ifSwapped, ifChanged, ifAdded, ifDropped);
 }
 
-const slipsAllowedIn = (typed: string) => (typed.length < SHORTEST.forTwoSlips ? 1 : 2);
-
-function costAsWholeWord(typed: Spelling, word: Spelling): number | undefined {
-  const usual = slipsAllowedIn(typed.key);
-  if (Math.abs(word.key.length - typed.key.length) > usual + 1) return undefined;
-  if (countBits(word.letters & ~typed.letters) > 2) return undefined;
-  const slips = countSlips(typed.key, word.key);
-  if (slips > usual + 1) return undefined;
+function costAsWholeWord(typed: Spelling, word: Spelling, mostSlips: number): number | undefined {
+  const slips = countSlips(typed.key, word.key, mostSlips);
+  if (slips === 0 || slips > mostSlips) return undefined;
+  if (Math.min(typed.key.length, word.key.length) < SHORTEST.toRespell) return undefined;
 
   const soundsAlike = soundOf(typed.key) === soundOf(word.key);
   const hasSameLetters = typed.letters === word.letters;
   const hasSameInitial = typed.key[0] === word.key[0];
   const isLongEnough = typed.key.length >= SHORTEST.toSoundOut;
+  const usual = typed.key.length < SHORTEST.forTwoSlips ? 1 : 2;
   const isLikely = hasSameInitial || soundsAlike || hasSameLetters;
-  const allowed = isLikely ? usual + Number(soundsAlike && isLongEnough) : Number(isLongEnough);
-  if (slips > allowed) return undefined;
+  if (slips > (isLikely ? usual + Number(soundsAlike && isLongEnough) : Number(isLongEnough))) return undefined;
   const relief = (soundsAlike ? COST.soundsAlike : 0) + (hasSameLetters ? COST.sameLetters : 0);
   return slips * COST.slip + relief + (hasSameInitial ? 0 : COST.otherInitial);
 }
 
 function costAsStartOfWord(typed: string, word: string): number | undefined {
   if (typed.length < SHORTEST.toSoundOut || word.length <= typed.length || typed[0] !== word[0]) return undefined;
-  const start = word.slice(0, typed.length);
-  const mayBeOneSlip = countBits(letterMaskOf(typed) ^ letterMaskOf(start)) <= 2;
-  return mayBeOneSlip && countSlips(typed, start) === 1 ? COST.halfTyped : undefined;
+  return countSlips(typed, word.slice(0, typed.length), 1) === 1 ? COST.halfTyped : undefined;
 }
 
-/** The candidates that `key` may be a misspelling of, each with its cost. */
-export function respell(key: string, candidates: Iterable<Spelling>): { key: string; cost: number }[] {
-  if (key.length < SHORTEST.toRespell) return [];
-  const typed = { key, letters: letterMaskOf(key) };
-  const found = [];
+/** The candidates that are one slip away, which most typos are and which is quick to tell. */
+export function respellClosely(typed: Spelling, candidates: readonly Spelling[]): Correction[] {
+  const found: Correction[] = [];
   for (const word of candidates) {
-    const lacking = countBits(typed.letters & ~word.letters);
-    if (lacking > 2 || word.key.length < SHORTEST.toRespell || word.key === key) continue;
-    if (word.key[0] !== key[0] && countBits(typed.letters ^ word.letters) > 3) continue;
-    const cost = costAsWholeWord(typed, word) ?? (lacking > 1 ? undefined : costAsStartOfWord(key, word.key));
-    if (cost !== undefined) found.push({ key: word.key, cost });
+    const cost = hasAtMostBits(typed.letters ^ word.letters, 2) && costAsWholeWord(typed, word, 1);
+    if (cost) found.push({ key: word.key, cost });
+  }
+  return found;
+}
+
+/** The candidates that are two slips away, or three that keep the sound, or that were half typed with one. */
+export function respellLoosely(typed: Spelling, candidates: readonly Spelling[]): Correction[] {
+  const found: Correction[] = [];
+  if (typed.key.length < SHORTEST.toSoundOut) return found;
+  for (const word of candidates) {
+    if (!hasAtMostBits(typed.letters & ~word.letters, 2)) continue;
+    const asWholeWord = hasAtMostBits(word.letters & ~typed.letters, 2) && costAsWholeWord(typed, word, 3);
+    const cost = asWholeWord || costAsStartOfWord(typed.key, word.key);
+    if (cost) found.push({ key: word.key, cost });
   }
   return found;
 }

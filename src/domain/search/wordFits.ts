@@ -1,17 +1,14 @@
+import type { Word } from './query';
 import { FIT, type Fit } from './ranking';
-import type { Label, SearchIndex } from './searchIndex';
+import type { Label } from './searchIndex';
 
 /** How one word of a query fits at every position of the index. */
 export interface WordFits {
+  word: Word;
   fits: Uint8Array;
   /** Why, at the positions that do not have the word itself. */
   reasons: Map<number, string>;
 }
-
-export const noFitsYet = (index: SearchIndex): WordFits => ({
-  fits: new Uint8Array(index.names.length),
-  reasons: new Map(),
-});
 
 /** However well a word fits a memo, place or category, it counts for less than in a name. */
 export function fitInField({ field }: Label, fit: Fit): Fit {
