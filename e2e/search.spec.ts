@@ -40,6 +40,37 @@ test('a typo finds nothing, but offers close matches; nonsense does not', async 
   await expect(app.text('Close matches')).toHaveCount(0);
 });
 
+test('a question in other words gives results, each with its reason', async ({ app }) => {
+  await openSearch(app);
+  await app.search('where did we put the torch?');
+  await expect(app.byId('search-result').first().getByText('Flashlight', { exact: true })).toBeVisible();
+  await expect(app.byId('match-reason').first()).toHaveText('Also called torch');
+  await expect(app.text(/Nothing found/)).toHaveCount(0);
+});
+
+test('a few places lead the results, and open at their container', async ({ app, page }) => {
+  const boxed = Array.from({ length: 40 }, (_, n) => ({ name: `Bolt ${n + 100}`, container: `Box ${n + 1}` }));
+  await openSearch(app, homeOf(boxed));
+  await app.search('box');
+  await expect(app.byId('place-result')).toHaveCount(3);
+  await app.tap('More places');
+  await expect(app.byId('place-result')).toHaveCount(23);
+  await app.search('box 38');
+  await expect(app.byId('place-result')).toHaveText([/Box 38In Room · 1 item/]);
+  await app.byId('place-result').tap();
+  await expect(page.getByRole('heading', { name: /Box 38/ })).toBeInViewport();
+});
+
+test('the chosen space stays in view, and spaces without matches stay out of the row', async ({ app }) => {
+  const bolts = Array.from({ length: 12 }, (_, n) => ({ name: 'Bolt', space: `Shed ${n + 1}` }));
+  await openSearch(app, homeOf([...bolts, { name: 'Mug', space: 'Kitchen' }]));
+  await app.search('bolt');
+  await app.tap('Shed 12, 1');
+  await expect(app.button('Shed 12, 1')).toBeInViewport({ ratio: 1 });
+  await expect(app.button(/^Kitchen/)).toHaveCount(0);
+  await expect(app.text('The space filter hides 11 matches in other spaces.')).toBeVisible();
+});
+
 test('space chips count and narrow, and say when they hide the matches', async ({ app }) => {
   await openSearch(app);
   await app.search('batter');
@@ -54,7 +85,7 @@ test('space chips count and narrow, and say when they hide the matches', async (
 test('quick searches keep their filter, never repeat, can be removed, and stop at ten', async ({ app, page }) => {
   await openSearch(app);
   await app.search('batter');
-  await app.tap('Entrance, 1', 'Save quick search', 'Save quick search', 'Clear');
+  await app.tap('Entrance, 1', 'Save quick search', 'Remove quick search', 'Save quick search', 'Clear');
   await expect(app.byId('search-result')).toHaveCount(0);
   await expect(app.button('batter · Entrance')).toHaveCount(1);
   await app.tap('batter · Entrance');
