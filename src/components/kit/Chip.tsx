@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../domain/text/plainText';
@@ -24,7 +24,7 @@ interface Props {
 export function Chip({ label, suffix, count, icon, iconColor, selected, onPress, onRemove }: Props) {
   const name = suffix ? `${label} · ${suffix}` : label;
   return (
-    <View style={styles.chip}>
+    <View style={[styles.chip, suffix !== undefined && styles.withSuffix]}>
       <View style={[styles.pill, selected && styles.selected]} />
       <Touchable
         aria-label={count === undefined ? name : `${name}, ${count}`}
@@ -55,9 +55,10 @@ export function Chip({ label, suffix, count, icon, iconColor, selected, onPress,
 }
 
 /** One line of chips that scrolls sideways. `inset` keeps them in line with the page when the row runs edge to edge. */
-export function ChipRow({ children, inset }: { children: ReactNode; inset?: boolean }) {
+export function ChipRow({ ref, children, inset }: { ref?: Ref<ScrollView>; children: ReactNode; inset?: boolean }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       // A mouse cannot swipe, so a browser keeps its scroll bar.
       showsHorizontalScrollIndicator={Platform.OS === 'web'}
@@ -72,6 +73,8 @@ export function ChipRow({ children, inset }: { children: ReactNode; inset?: bool
 
 const styles = StyleSheet.create({
   chip: { flexDirection: 'row', minHeight: TOUCH, maxWidth: 260 },
+  // The whole width of the page on the narrowest phone.
+  withSuffix: { maxWidth: 288 },
   pill: {
     position: 'absolute',
     top: 5,

@@ -2,18 +2,19 @@
 export const GRAMMAR = {
   /** May follow the main noun without being it: "Lipstick red", "Knife set". So may numbers and describing words. */
   trailing: `
-    red orange yellow green blue pink brown black white silver nude dark matte medium long short thick thin size xs s m
-    l xl xxl single double queen king twin travel unopened mixed other etc cotton silk leather plastic steel led x
+    red orange yellow green blue pink brown black white silver nude dark matte medium long short thick thin size xs s
+    m l xl xxl single double queen king twin travel unopened mixed other etc cotton silk leather plastic steel led x
     piece ml oz g kg lb mm cm inch ft gallon litre liter quart qt ct count pk w v set kit pack multipack pair bundle
-    refill sample electric rechargeable waterproof lined plain good best nice original classic ultra pro max plus tip and`,
+    refill sample electric rechargeable waterproof lined plain good best nice original classic ultra pro max plus tip
+    and`,
 
   /** Gather things of a theme: "camping stuff". */
   collective: 'stuff thing item gear supply equipment product accessory essential',
 
   /** Nouns that, after a thing, give only its packaging, shade or material: "Shampoo bottle", "Towels charcoal". */
   varieties: `
-    bottle tube sachet packet roll reel stick bar spray powder liquid gel pod capsule tab scent fragrance charcoal pastel
-    rose sage mint cream pearl glitter fabric linen canvas fleece felt glass china chisel`,
+    bottle tube sachet packet roll reel stick bar spray powder liquid gel pod capsule tab scent fragrance charcoal
+    pastel rose sage mint cream pearl glitter fabric linen canvas fleece felt glass china chisel`,
 
   /** Take the category of what they hold or fit, without being it: "Pen tray", "Blender attachments". */
   holders: `
@@ -33,16 +34,16 @@ export const GRAMMAR = {
 
   /** Open a question or link its words. As a query's last word, each is meant: "the will", "box a". */
   fillers: `
-    where wheres what whats which who how can cant cannot could would will do does did didnt dont is are was were be been
-    am have has had havent got get i im ive we weve you he she they my our your his her their me a an the that
-    those this these there some any all many much of for to in on at with from and or find locate look looking
-    search show tell need want lost put keep leave store hide see seen know remember moved took still ever earth heck
-    hell just help use rid something anything someone anyone somebody anybody inside under near hey ok whered whos theres more
-    out happened own buy bought borrow should must enough other another if so no`,
+    where wheres what whats which who how can cant cannot could would will do does did didnt dont is are was were be
+    been am have has had havent got get i im ive we weve you he she they my our your his her their me a an the that
+    those this these there some any all many much of for to in on at with from and or find locate look looking search
+    show tell need want lost put keep leave store hide see seen know remember moved took still ever earth heck hell
+    just help use rid something anything someone anyone somebody anybody inside under near hey ok whered whos theres
+    more out happened own buy bought borrow should must enough other another if so no`,
 
   /** Say nothing anywhere in a question, the end included: "where has the drill gone". */
   closingFillers: `
-    please pls thanks again now anywhere somewhere around gone go went kept stored hidden hiding live left keep put away last
-    is are be at to it them one where with in on for thingy thingamajig whatsit stash stashed packed located today
-    yet already lying about got has have did do we i`,
+    please pls thanks again now anywhere somewhere around gone go went kept stored hidden hiding live left keep put
+    away last is are be at to it them one where with in on for thingy thingamajig whatsit stash stashed packed located
+    today yet already lying about got has have did do we i`,
 } as const;

@@ -20,7 +20,7 @@ const stemHashesOf = memoizeByObject((index: SearchIndex) => {
   return isUsed;
 });
 
-/** Every label whose words in a row spell the key, and some whose words do not. Those with it as one word come first. */
+/** Every label whose words in a row spell the key, and some others. Those with it as one word come first. */
 export function labelsMaybeSpelling(index: SearchIndex, key: string, cutsLeft = MOST_CUTS): readonly Label[] {
   const isStemHash = stemHashesOf(index);
   let labels = index.labelsByStem.get(key) ?? NONE;

@@ -86,7 +86,7 @@ describe('places', () => {
 
   it.each([
     ['storage', ['Storage'], ['Albums', 'Skis', 'Storage bags']],
-    ['box 1', ['Blue box 1', 'Blue box 12'], ['Skis', 'Albums', 'Box cutter 18mm']],
+    ['box 1', ['Blue box 1'], ['Skis', 'Albums', 'Box cutter 18mm']],
   ])('%s leads with the place and what is in it', (query, places, items) => {
     const answer = answerIn(things, query);
     expect([namesOf(answer.places), namesOf(answer.items)]).toEqual([places, items]);

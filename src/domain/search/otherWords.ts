@@ -11,7 +11,7 @@ const SHORTEST_HALF_TYPED = 4;
 export type OnMatch = (label: Label, fit: Fit, reason?: string) => void;
 
 function explain({ label, hasBrand }: Mention, fit: Fit, name: string): string {
-  if (label.field === 'memo') return `The memo has another word for ${name}`;
+  if (label.field === 'memo') return `Memo: another word for ${name}`;
   if (label.field !== 'name') return `${label.record.name} is also called ${name}`;
   if (fit === FIT.sameThing || fit === FIT.likelyThing) return hasBrand ? `A brand of ${name}` : `Also called ${name}`;
   return fit >= FIT.sortOfLikelyThing ? `Counts as ${name}` : `Related to ${name}`;

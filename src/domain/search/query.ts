@@ -63,9 +63,9 @@ function withoutFillers(words: readonly Word[], spans: readonly Span[]): Word[] 
   // No list has every verb, but in a question an unknown word before "the" is one: "where did we shove the tent".
   const isVerb = ({ key }: Word, at: number) =>
     isAmong('fillers', words[0]?.key ?? '') && isAmong('determiners', words[at + 1]?.key ?? '') && !isKnownWord(key);
-  const said = words.filter(
-    (word, at) => inLongerName.includes(word) || !(isAmong('closingFillers', word.key) || isVerb(word, at)),
-  );
+  // A first word closes nothing: "left glove".
+  const isAside = (word: Word, at: number) => (at > 0 && isAmong('closingFillers', word.key)) || isVerb(word, at);
+  const said = words.filter((word, at) => inLongerName.includes(word) || !isAside(word, at));
   return said.filter((word) => inLongerName.includes(word) || word === said.at(-1) || !isAmong('fillers', word.key));
 }
 

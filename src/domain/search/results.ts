@@ -47,7 +47,9 @@ function rankPlaces(index: SearchIndex, queryFits: QueryFits, overall: Uint8Arra
     if (!fit || fit < WEAKEST_RESULT) return;
     if (queryFits.some(({ fits }) => (fits[position] ?? FIT.none) >= FIT.insideWord)) found.push({ place, fit });
   });
-  return found.sort((a, b) => b.fit - a.fit || byName(a.place, b.place));
+  // With a Box 1 to open, Box 12 would only push its contents down.
+  const clear = found.filter(({ fit }) => fit > FIT.fragment);
+  return (clear.length > 0 ? clear : found).sort((a, b) => b.fit - a.fit || byName(a.place, b.place));
 }
 
 /** Every place and item that has all the words, best first. */

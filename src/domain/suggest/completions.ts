@@ -1,30 +1,25 @@
 import { memoizeByObject } from '../memoize';
 import type { Item } from '../records/schemas';
 import { fold, foldedName } from '../text/fold';
-import { lexicon } from '../vocabulary/lexicon';
+import { lexicon, type OfferedName } from '../vocabulary/lexicon';
 
 const MOST_COMPLETIONS = 5;
 
-interface Candidate {
-  name: string;
-  folded: string;
-}
-
 const ownNames = memoizeByObject((items: readonly Item[]) => {
   const names = new Map(items.map((item) => [foldedName(item), item.name]));
-  return [...names].map(([folded, name]) => ({ name, folded }));
+  return [...names].map(([folded, name]) => ({ name, folded, obscurity: folded.length }));
 });
 
 /** "iPad" keeps its own capital. */
 const capitalized = (name: string) => name.replace(/^[a-z](?![A-Z])/, (initial) => initial.toUpperCase());
 
-/** The shortest names that start with the text, then those with a later word that does. */
-function namesCompleting(candidates: readonly Candidate[], typed: string): Candidate[] {
-  const shortestWhere = (fits: (folded: string) => boolean) =>
-    candidates.filter(({ folded }) => fits(folded)).sort((a, b) => a.folded.length - b.folded.length);
+/** The likeliest names that start with the text, then those with a later word that does. */
+function namesCompleting(candidates: readonly OfferedName[], typed: string): OfferedName[] {
+  const likeliestWhere = (fits: (folded: string) => boolean) =>
+    candidates.filter(({ folded }) => fits(folded)).sort((a, b) => a.obscurity - b.obscurity);
   const laterWord = ` ${typed}`;
-  const names = shortestWhere((folded) => folded.startsWith(typed) && folded !== typed);
-  const more = names.length < MOST_COMPLETIONS ? shortestWhere((folded) => folded.includes(laterWord)) : [];
+  const names = likeliestWhere((folded) => folded.startsWith(typed) && folded !== typed);
+  const more = names.length < MOST_COMPLETIONS ? likeliestWhere((folded) => folded.includes(laterWord)) : [];
   return [...names, ...more].slice(0, MOST_COMPLETIONS);
 }
 

@@ -115,6 +115,12 @@ it('completes with the user’s own names first, each once', () => {
   expect(new Set(names.map((name) => name.toLowerCase())).size).toBe(5);
 });
 
+it('completes with common things before short and rare ones', () => {
+  expect(completions([], 'to')).toContain('Toothpaste');
+  expect(completions([], 'to')).not.toContain('Togs');
+  expect(completions([], 'ipa')).toContain('iPad');
+});
+
 it.each([
   ['Candles', 'candles '],
   ['Candles', 'Candle'],

@@ -31,6 +31,17 @@ export interface Phrase {
   remedies: Thing[];
 }
 
+/** What people may record a thing as. */
+export interface OfferedName {
+  name: string;
+  folded: string;
+  /** The lowest is offered first. */
+  obscurity: number;
+}
+
+/** A thing with many names and brands is a common one, and its later names are the rarer. */
+const OBSCURITY = { perLetter: 1, perEarlierName: 3, perWording: -1, mostWordings: 10 };
+
 /** Words in the singular. Joined, they make a key in which "tooth brushes" meets "toothbrush". */
 export const stemsOf = (folded: string): string[] => wordsOf(folded).map(singular);
 
@@ -50,8 +61,7 @@ const tables = {
   phrasesByInitial: new Map<string, Phrase[]>(),
   /** The things that have a word among the several of a name or a need: "wine" gives the corkscrew. */
   thingsByWord: new Map<string, Set<Thing>>(),
-  /** What people may record a thing as. */
-  everydayNames: [] as { name: string; folded: string }[],
+  everydayNames: [] as OfferedName[],
 };
 
 function addPhrase(written: string, stems: readonly string[]): Phrase {
@@ -65,8 +75,7 @@ function addPhrase(written: string, stems: readonly string[]): Phrase {
 
 function addWording(thing: Thing, use: 'names' | 'brands' | 'needs', marked: string): void {
   const written = isBorrowed(marked) ? marked.slice(0, -1) : marked;
-  const folded = fold(written);
-  const stems = stemsOf(folded);
+  const stems = stemsOf(fold(written));
   const phrase = addPhrase(written, stems);
   if (use !== 'brands' && stems.length > 1) {
     for (const stem of stems) getOrCreate(tables.thingsByWord, stem, () => new Set()).add(thing);
@@ -78,9 +87,15 @@ function addWording(thing: Thing, use: 'names' | 'brands' | 'needs', marked: str
   if (!phrase.owner) phrase.isBrand = use === 'brands';
   if (isBorrowed(marked)) return;
   Object.assign(phrase, { owner: thing, written });
-  if (use === 'brands' || thing.role) return;
-  tables.everydayNames.push({ name: written, folded });
-  thing.isTheme ||= isAmong('collective', stems.at(-1) ?? '');
+  thing.isTheme ||= use === 'names' && isAmong('collective', stems.at(-1) ?? '');
+}
+
+function addEverydayNames({ names, brands }: Entry): void {
+  const ofThing = OBSCURITY.perWording * Math.min(names.length + brands.length, OBSCURITY.mostWordings);
+  names.forEach((name, at) => {
+    const obscurity = ofThing + OBSCURITY.perEarlierName * at + OBSCURITY.perLetter * name.length;
+    if (!isBorrowed(name)) tables.everydayNames.push({ name, folded: fold(name), obscurity });
+  });
 }
 
 function addThing(entry: Entry, { category, season, role }: EntryGroup): Thing {
@@ -89,6 +104,7 @@ function addThing(entry: Entry, { category, season, role }: EntryGroup): Thing {
   for (const use of ['names', 'brands', 'needs'] as const) {
     for (const wording of entry[use]) addWording(thing, use, wording);
   }
+  if (!role && !thing.isTheme) addEverydayNames(entry);
   return thing;
 }
 

@@ -32,7 +32,7 @@ const isSeason = ({ owner }: Part) => owner?.isTheme === true && owner.season !=
 const thingNamedBy = ({ owner, isBrand, senses }: Part) =>
   owner ?? (isBrand && senses.length === 1 ? senses[0] : undefined);
 
-/** Whether a noun only says how the product before it comes: "Shampoo bottle", "Dish soap lime", "Muffin pan 12 cup". */
+/** Whether a noun only says how a product comes: "Shampoo bottle", "Dish soap lime", "Muffin pan 12 cup". */
 function isVarietyOf(product: Part, noun: Part, subject: readonly Part[]): boolean {
   const thing = thingNamedBy(product);
   if (!thing || thing.isTheme) return false;
@@ -94,7 +94,7 @@ export const countsAs = ({ thing, modifiers }: Reading, kind: Thing | undefined)
 /** `kind` is any name from the vocabulary: "food", "tools", "storage box". */
 export const isOfKind = (reading: Reading, kind: string): boolean => countsAs(reading, thingCalled(kind));
 
-/** Equal for "Torch" and "Flashlights", or "Red scarf" and "Scarf, red". Colours, sizes and brands keep things apart. */
+/** Equal for "Torch" and "Flashlights", or "Red scarf" and "Scarf, red". Colours, sizes and brands differ. */
 export function sameThingKey(name: string): string {
   const { parts, thing } = readName(name);
   const isNamedOutright = parts.some(({ owner }) => owner === thing);

@@ -1,3 +1,6 @@
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
 import { Chip, ChipRow } from '../../../components/kit/Chip';
 import { byOrder } from '../../../domain/records/ordering';
 import { findById } from '../../../domain/records/recordLists';
@@ -41,14 +44,16 @@ interface Props {
   onChoose(spaceId: string | null): void;
 }
 
-/** The spaces that have results. The chosen one comes first, and the row starts afresh so that it is in view. */
+/** The spaces that have results. The chosen one comes first, and the row goes back to its start to show it. */
 export function SpaceChips({ query, found, spaceId, onChoose }: Props) {
+  const row = useRef<ScrollView>(null);
+  useEffect(() => row.current?.scrollTo({ x: 0, animated: false }), [query, spaceId]);
   const spaces = useHome((home) => spacesInOrder(home.spaces))
     .map(({ id, name }) => ({ id, name, count: itemsBySpace(found).get(id)?.length ?? 0 }))
     .filter(({ id, count }) => count > 0 || id === spaceId)
     .sort((a, b) => Number(b.id === spaceId) - Number(a.id === spaceId));
   return (
-    <ChipRow key={`${spaceId}/${query}`} inset>
+    <ChipRow ref={row} inset>
       <Chip label="All spaces" count={found.length} selected={spaceId === null} onPress={() => onChoose(null)} />
       {spaces.map(({ id, name, count }) => (
         <Chip
