@@ -40,7 +40,7 @@ export const ACCESSORIES: Topic = [
     eyewear
     eyeglasses, spectacles, specs, prescription glasses, glasses?; brands: Specsavers, Warby Parker, OPSM;
       kinds: eyewear; for: eyesight
-    reading glasses, readers?, cheaters; kinds: eyeglasses; for: small print
+    reading glasses, readers?, cheaters, reading specs; kinds: eyeglasses; for: small print
     bifocals, varifocals, multifocals; kinds: eyeglasses
     glasses case, spectacle case, eyeglass case; kinds: eyewear`,
   },
@@ -94,7 +94,7 @@ export const ACCESSORIES: Topic = [
     luggage, baggage; kinds: travel gear
     suitcase, trolley case, valise, case?, traveling bag, travelling bag, luggage?, wheelie case, roller bag,
       spinner?, portmanteau; brands: Samsonite, American Tourister, Rimowa, Delsey, Tumi, Trunki, Antler?, Away?,
-      Travelpro, Tripp?, Eminent?; kinds: luggage
+      Travelpro, Tripp?, Eminent?; kinds: luggage; for: packing, trip
     carry-on, cabin bag, hand luggage, carry-on bag, cabin case; kinds: suitcase
     duffel bag, duffle bag, holdall, duffel, carryall, weekender, overnight bag, travel bag, duffle, kit bag?;
       kinds: luggage`,
@@ -103,17 +103,18 @@ export const ACCESSORIES: Topic = [
     kinds: 'travel gear',
     entries: `
     travel adapter, travel adaptor, travel plug, universal adapter, plug converter, plug adapter?, plug adaptor?;
-      kinds: adapter; for: abroad, foreign socket
+      kinds: adapter; for: abroad, foreign socket, overseas, Europe
     travel pillow, neck pillow; for: flight
-    sleep mask, sleeping mask, blindfold, eyeshade, eye mask?; for: flight, block light
+    sleep mask, sleeping mask, blindfold, eyeshade, eye mask?; for: flight, block light, sleep
     packing cubes
     luggage tags, bag tags, luggage labels
-    luggage scale, baggage scale; for: weigh suitcase
+    luggage scale, baggage scale; for: weigh suitcase, weigh luggage
     luggage lock, TSA lock, suitcase lock; kinds: padlock
     luggage strap
     passport holder, travel wallet, passport cover
     money belt, neck pouch
-    maps, road map, street directory, road atlas; brands: Ordnance Survey; for: directions
+    maps, road map, street directory, road atlas; brands: Ordnance Survey, Rand McNally, Melway, A-Z, OS map, UBD;
+      for: directions
     guidebook, travel guide; brands: Lonely Planet; kinds: books
     phrasebook; kinds: books`,
   },

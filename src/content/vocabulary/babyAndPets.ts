@@ -33,14 +33,15 @@ export const BABY_AND_PETS: Topic = [
     baby bouncer, bouncer, bouncy chair, baby rocker, baby swing; brands: Jumperoo, MamaRoo, Bumbo
     baby walker, push walker
     play mat, baby gym, activity mat; for: tummy time
-    baby monitor, baby alarm; brands: Owlet, Nanit, Infant Optics, Angelcare, VTech?; kinds: electronics
+    baby monitor, baby alarm; brands: Owlet, Nanit, Infant Optics, Angelcare, VTech?; kinds: electronics;
+      for: hear the baby
     gripe water, colic drops; brands: Infacol, Mylicon; kinds: medicine; for: colic, wind
     nasal aspirator, snot sucker; brands: NoseFrida
     white noise machine, sound machine; brands: Hatch?, Yogasleep; kinds: electronics; for: sleep
     baby gate, stair gate, safety gate; for: childproofing
     child locks, cabinet locks, cupboard locks; for: childproofing
     outlet covers, socket covers; for: childproofing
-    pacifier, dummy, soother, binky, paci, comforter?, dodie; brands: MAM?, NUK
+    pacifier, dummy, soother, binky, paci, comforter?, dodie; brands: MAM?, NUK; for: soothe the baby
     teether, teething ring, teething toy; brands: Sophie la Girafe, Sophie the Giraffe; for: teething
     bottle nipples, teats
     bottle sterilizer, bottle steriliser, sterilizer, steriliser
@@ -83,12 +84,13 @@ export const BABY_AND_PETS: Topic = [
     dog treats, dog biscuits, dog chews; brands: Milk-Bone, Dentastix, Schmackos, Bonio, Greenies, Beggin' Strips;
       kinds: pet food, dog supplies
     cat treats; brands: Dreamies; kinds: pet food, cat supplies
-    fish food, fish flakes; kinds: pet food
+    fish food, fish flakes; brands: Tetra, TetraMin; kinds: pet food
     bird seed, bird food, bird feed; kinds: pet food
     hay, timothy hay; for: rabbit, guinea pig
-    dog leash, dog lead, leash, lead?, tether; brands: Flexi?; kinds: dog supplies; for: walk the dog, walkies
+    dog leash, dog lead, leash, lead?, tether; brands: Flexi?; kinds: dog supplies; for: walk the dog, walkies,
+      dog walk
     pet collar, collar, dog collar, cat collar
-    dog harness, harness; kinds: dog supplies; for: walk the dog
+    dog harness, harness; brands: Julius-K9, Ruffwear, Halti; kinds: dog supplies; for: walk the dog
     muzzle; kinds: dog supplies
     pet tag, dog tag
     poop bags, poo bags, dog waste bags, doggy bags; kinds: dog supplies; for: walk the dog
@@ -104,7 +106,8 @@ export const BABY_AND_PETS: Topic = [
     ball launcher, ball thrower; brands: Chuckit; kinds: dog toys
     pet bowl, dog bowl, cat bowl, pet dish, water bowl
     pet carrier, cat carrier, dog carrier, pet crate; for: vet
-    cat litter, kitty litter, litter; brands: Catsan, Tidy Cats, Fresh Step, Breeders Choice; kinds: cat supplies
+    cat litter, kitty litter, litter; brands: Catsan, Tidy Cats, Fresh Step, Breeders Choice, World's Best;
+      kinds: cat supplies
     litter box, litter tray; kinds: cat supplies
     litter scoop; kinds: cat supplies
     scratching post, cat scratcher, cat tree, cat tower; kinds: cat supplies
@@ -115,7 +118,7 @@ export const BABY_AND_PETS: Topic = [
     pet shampoo, dog shampoo
     claw clippers, pet nail clippers, dog nail clippers
     flea treatment, flea and tick treatment, flea drops, flea medicine; brands: Frontline, Bravecto, NexGard, Seresto,
-      Advantage?, Advocate?, Revolution?, Simparica, Advantix; for: fleas, ticks
+      Advantage?, Advocate?, Revolution?, Simparica, Advantix; for: fleas, ticks, itchy dog
     dewormer, wormer, worming tablets; brands: Drontal, Heartgard; for: worms
     recovery cone, Elizabethan collar, cone of shame
     fish tank, aquarium, fish bowl, goldfish bowl; brands: Fluval

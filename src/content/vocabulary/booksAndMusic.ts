@@ -8,17 +8,18 @@ export const BOOKS_AND_MUSIC: Topic = [
     novels, fiction; brands: Harry Potter, Lord of the Rings
     paperbacks, softcovers, softbacks
     hardbacks, hardcovers
-    cookbooks, recipe books, cookery books; for: recipes
+    cookbooks, recipe books, cookery books; brands: Ottolenghi, Jamie Oliver, Nigella, Delia, Joy of Cooking,
+      Mary Berry; for: recipes
     children's books, kids' books, picture books, storybooks, board books; brands: Gruffalo, Dr Seuss, Goodnight Moon,
       Very Hungry Caterpillar, Roald Dahl, Hairy Maclary; for: bedtime story
     textbooks, schoolbooks, course books; for: study
     reference books
-    dictionary, lexicon; kinds: reference books; for: spelling
+    dictionary, lexicon; brands: Merriam-Webster, Webster's, OED; kinds: reference books; for: spelling
     thesaurus; kinds: reference books
-    encyclopedia, encyclopaedia; kinds: reference books
+    encyclopedia, encyclopaedia; brands: Britannica; kinds: reference books
     atlas; kinds: reference books
     biography, memoir, autobiography
-    Bible, scriptures
+    Bible, scriptures; brands: King James, KJV, NIV
     Quran, Koran
     prayer book, missal, siddur
     hymn book, hymnal
@@ -27,12 +28,12 @@ export const BOOKS_AND_MUSIC: Topic = [
     manga; kinds: comics
     catalog, catalogue
     brochure, pamphlet, leaflet, booklet
-    magazines, mags, periodicals
+    magazines, mags, periodicals; brands: National Geographic, Nat Geo, Reader's Digest, Vogue
     newspapers, paper?`,
   },
   {
     entries: `
-    entertainment media, home entertainment
+    entertainment media, home entertainment, media, entertainment?
     movies, films; kinds: entertainment media
     DVDs, digital video discs, DVD box sets, box sets?; kinds: movies
     Blu-rays, Blu-ray discs; kinds: movies
@@ -57,7 +58,7 @@ export const BOOKS_AND_MUSIC: Topic = [
     harp
     piano, pianoforte; brands: Steinway, Yamaha?
     digital piano, electric piano, music keyboard, synthesizer, synthesiser, synth, keyboard?; brands: Korg, Roland,
-      Casiotone, Clavinova, Casio?, Yamaha?, Nord?; kinds: piano
+      Casiotone, Clavinova, Casio?, Yamaha?, Nord?, Akai; kinds: piano
     accordion, squeezebox, concertina
     harmonica, mouth organ; brands: Hohner
     descant recorder, recorder
@@ -91,10 +92,10 @@ export const BOOKS_AND_MUSIC: Topic = [
     sheet music, music books, songbook, musical scores
     music stand
     metronome
-    guitar tuner, tuner, tuning fork
-    guitar picks, plectrums, picks?
+    guitar tuner, tuner, tuning fork; brands: Snark
+    guitar picks, plectrums, picks?; brands: Dunlop?
     guitar strings; brands: D'Addario, Ernie Ball
-    effects pedal, guitar pedal, stompbox
+    effects pedal, guitar pedal, stompbox; brands: Boss?
     capo
     drumsticks
     rosin

@@ -127,7 +127,7 @@ export const CELEBRATIONS: Topic = [
     party blowers, noisemakers, party horns
     glow sticks, light sticks
     party favors, party favours, party bags, goody bags, goodie bags, loot bags, lolly bags
-    birthday candles, cake candles
+    birthday candles, cake candles; for: birthday cake
     cake topper
     piñata
     costume, fancy dress, dress-up clothes, dressing-up clothes, dress-ups, cosplay

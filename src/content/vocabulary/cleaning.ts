@@ -11,13 +11,14 @@ export const CLEANING: Topic = [
       Method?, Mrs Meyer's, Stardrops, Fantastik, Koh?
     cleaner, cleaning solution, cleaning fluid
     cream cleaner, scouring cream, scouring powder; brands: Cif, Ajax, Bar Keepers Friend, Pink Stuff, Gumption, Jif?
-    bleach, chlorine bleach; brands: Clorox, Domestos, White King, Javex; kinds: disinfectant, laundry; for: whiten
+    bleach, chlorine bleach; brands: Clorox, Domestos, White King, Javex; kinds: disinfectant, laundry; for: whiten,
+      mold, mould
     disinfectant, germicide; brands: Lysol, Dettol, Zoflora, Pine O Cleen, Jeyes Fluid, Milton?, Canesten rinse;
       for: germs, disinfect
     disinfectant spray, antibacterial spray, antibac spray; brands: Glen 20; kinds: disinfectant
     disinfectant wipes, antibacterial wipes, disinfecting wipes, cleaning wipes, surface wipes, antibac wipes;
       brands: Clorox wipes, Lysol wipes, Dettol wipes; kinds: disinfectant, wipes
-    glass cleaner, window cleaner, window spray; brands: Windex, Windolene; for: clean windows, clean mirrors
+    glass cleaner, window cleaner, window spray; brands: Windex, Windolene; for: clean windows, clean mirrors, streaks
     cooktop cleaner, hob cleaner, stove cleaner; brands: Hob Brite, Cerama Bryte
     stainless steel cleaner; brands: Weiman
     leather cleaner, leather conditioner, saddle soap
@@ -30,7 +31,7 @@ export const CLEANING: Topic = [
     whisk broom, hand brush, hand broom; kinds: broom
     stick vacuum, cordless vacuum, stick vac, cordless hoover; brands: Tineco; kinds: vacuum
     compost bags, caddy liners, food waste bags; kinds: trash bags
-    oven cleaner; brands: Easy-Off, Oven Pride
+    oven cleaner; brands: Easy-Off, Oven Pride; for: clean the oven
     floor cleaner; brands: Pine-Sol, Bona
     toilet cleaner, toilet bowl cleaner, loo cleaner; brands: Harpic, Toilet Duck, Duck?
     bathroom cleaner, bathroom spray, shower cleaner, shower spray; brands: Scrubbing Bubbles, Cillit Bang
@@ -49,7 +50,8 @@ export const CLEANING: Topic = [
     metal polish, silver polish, brass polish, polish?; brands: Brasso, Silvo; for: tarnish
     floor polish, floor wax
     dish soap, washing-up liquid, dishwashing liquid, dish detergent, dish liquid, dishwashing soap;
-      brands: Fairy Liquid, Morning Fresh, Fairy?, Dawn?, Palmolive?, Ecover?; for: wash dishes, washing up
+      brands: Fairy Liquid, Morning Fresh, Fairy?, Dawn?, Palmolive?, Ecover?; for: wash dishes, washing up,
+      dirty dishes
     dishwasher tablets, dishwasher pods, dishwasher detergent, dishwasher tabs, dishwashing tablets, dishwasher powder;
       brands: Finish Quantum, Finish tablets, Finish?, Cascade?; for: wash dishes
     dishwasher salt
@@ -67,7 +69,7 @@ export const CLEANING: Topic = [
     dish brush, washing-up brush, dish wand; brands: Dishmatic
     cleaning cloths, rags, cleaning rags, cloths?; brands: J-cloth, Chux, Norwex, Enjo; for: wipe, spill
     microfiber cloths, microfibre cloths; brands: E-cloth; kinds: cleaning cloths
-    dishcloths, dishrags; kinds: cleaning cloths
+    dishcloths, dishrags, tea towels?; kinds: cleaning cloths
     floor cloth; kinds: cleaning cloths
     chamois, shammy, chamois leather; kinds: cleaning cloths, car supplies
     duster, dust cloth, dust rag, rag?; for: dusting
@@ -75,19 +77,20 @@ export const CLEANING: Topic = [
     broom, sweeping brush, besom, yard brush, broomstick; for: sweep
     dustpan, dustpan and brush, brush and pan; for: sweep, crumbs
     carpet sweeper, sweeper; brands: Ewbank
-    mop, floor mop, swab?; brands: Swiffer, Vileda, O-Cedar, Bona?; for: clean floor, spill
+    mop, floor mop, swab?; brands: Swiffer, Vileda, O-Cedar, Bona?; for: clean floor, spill, wash the floor
     mop heads, mop pads, mop refills, mopping cloths, mopping pads, sweeping cloths, floor wipes
-    steam mop; kinds: mop, steam cleaner
+    steam mop; brands: Shark?; kinds: mop, steam cleaner
     steam cleaner, steamer?
     bucket, pail
     washing-up bowl, dishpan, dish tub, basin?
     squeegee, window wiper; for: clean windows
     spray bottle, mister, spritzer, squirt bottle, atomizer?, sprayer?
-    rubber gloves, cleaning gloves, dish gloves, washing-up gloves, dishwashing gloves, marigolds
-    disposable gloves, latex gloves, nitrile gloves, vinyl gloves, surgical gloves, medical gloves; kinds: first aid
-    vacuum cleaner, vacuum, hoover, vac; brands: Dyson, Vax, Sebo, Numatic, Dirt Devil, Oreck, Gtech, Shark Navigator,
-      Miele?, Shark?, Henry?, Electrolux?, Hetty, Henry Hoover, Kirby?, Bissell?, Eureka?, Shark Rotator;
-      kinds: appliances; for: clean carpet, vacuuming, hoovering
+    rubber gloves, cleaning gloves, dish gloves, washing-up gloves, dishwashing gloves, marigolds, gloves?
+    disposable gloves, latex gloves, nitrile gloves, vinyl gloves, surgical gloves, medical gloves, gloves?;
+      kinds: first aid
+    vacuum cleaner, vacuum, hoover, vac, sweeper?, lux; brands: Dyson, Vax, Sebo, Numatic, Dirt Devil, Oreck, Gtech,
+      Shark Navigator, Miele?, Shark?, Henry?, Electrolux?, Hetty, Henry Hoover, Kirby?, Bissell?, Eureka?,
+      Shark Rotator; kinds: appliances; for: clean carpet, vacuuming, hoovering, hoover up, clean the floor, crumbs
     robot vacuum, robovac, robotic vacuum, robot hoover; brands: Roomba, Roborock, iRobot, Deebot; kinds: vacuum
     handheld vacuum, hand vac, dustbuster, handheld hoover; kinds: vacuum
     shop vac, wet and dry vacuum; kinds: vacuum
@@ -106,11 +109,12 @@ export const CLEANING: Topic = [
     category: 'household',
     entries: `
     trash can, garbage can, rubbish bin, dustbin, trash bin, garbage bin, waste bin, litter bin, ashcan, bin?,
-      trash barrel, ash bin, garbage pail, waste basket?; brands: Simplehuman, Brabantia; kinds: cleaning supplies
+      trash barrel, ash bin, garbage pail, waste basket?, trash?, rubbish?; brands: Simplehuman, Brabantia;
+      kinds: cleaning supplies
     dumpster, skip
     wastebasket, wastepaper basket, wastepaper bin; kinds: trash can
     kitchen bin, pedal bin, step can, swing bin; kinds: trash can
-    wheelie bin, trash cart; kinds: trash can
+    wheelie bin, trash cart, wheely bin; kinds: trash can
     recycling bin, recycle bin, recycling box; kinds: trash can
     paper goods, paper products
     paper towels, kitchen roll, kitchen paper, kitchen towel roll, kitchen towels?; brands: Brawny, Regina Blitz,
@@ -119,9 +123,9 @@ export const CLEANING: Topic = [
       lavatory paper, dunny roll, TP, dunny paper, bog paper; brands: Andrex, Charmin, Cottonelle, Quilton, Cushelle,
       Sorbent, Angel Soft, Quilted Northern, Who Gives A Crap, Scott?, Kleenex?; kinds: paper goods, bathroom supplies
     tissues, facial tissues, kleenex, paper hankies, paper handkerchiefs, hankies?; brands: Puffs?;
-      kinds: paper goods; for: runny nose, sneeze
+      kinds: paper goods; for: runny nose, sneeze, blow nose
     wet wipes, wipes, moist towelettes, hand wipes; brands: Wet Ones; kinds: paper goods
-    pest control, pests, vermin`,
+    pest control, pests, vermin, bug stuff, insect control`,
   },
   {
     category: 'household',
@@ -139,7 +143,7 @@ export const CLEANING: Topic = [
     rat poison, mouse poison, rodenticide, rat bait, mouse bait; brands: Ratsak, d-CON, Rentokil; for: rodents
     fly swatter, fly swat, swatter
     flypaper, fly strips, fly trap
-    mothballs, moth repellent, camphor balls, moth traps; for: moths
+    mothballs, moth repellent, camphor balls, moth traps; for: moths, moth holes
     cedar blocks, cedar balls; for: moths
     slug pellets, snail bait, slug bait, snail pellets; kinds: gardening; for: slugs, snails`,
   },

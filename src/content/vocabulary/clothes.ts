@@ -17,18 +17,18 @@ export const CLOTHES: Topic = [
     tube top, boob tube; kinds: tops
     tunic, smock; kinds: tops
     sweaters, jumpers, pullover, knitwear, jersey?; kinds: tops
-    cardigans, cardi; kinds: sweaters
+    cardigans, cardi, cardy; kinds: sweaters
     turtleneck, polo neck, roll neck, skivvy; kinds: sweaters
     sweatshirts, crewneck; kinds: tops
-    hoodie, hoody, hooded sweatshirt, hooded top; brands: Oodie; kinds: sweatshirts
+    hoodie, hoody, hooded sweatshirt, hooded top, bunny hug; brands: Oodie; kinds: sweatshirts
     jersey, football shirt, team shirt, guernsey; kinds: sportswear
-    outerwear; brands: North Face, Patagonia, Berghaus, Barbour, Columbia?, Arc'teryx, Helly Hansen, Rab, Superdry,
-      Marmot
+    outerwear, coats and jackets; brands: North Face, Patagonia, Berghaus, Barbour, Columbia?, Arc'teryx,
+      Helly Hansen, Rab, Superdry, Marmot
     coat, jacket?; kinds: outerwear
     jacket, coat?; kinds: outerwear
     rainwear, waterproofs, rain gear, wet weather gear, oilskins; for: rain, stay dry
     raincoat, rain jacket, waterproof jacket, mackintosh, cagoule, slicker, mac?, macintosh, kagoul, waterproof?,
-      anorak?, pac-a-mac; brands: Gore-Tex, Driza-Bone, Regatta?; kinds: coat, jacket, rainwear
+      anorak?, pac-a-mac; brands: Gore-Tex, Driza-Bone, Regatta?; kinds: coat, jacket, rainwear; for: wet
     windbreaker, anorak, windcheater, spray jacket, windjammer; kinds: jacket, rainwear
     rain pants, waterproof trousers, overtrousers; kinds: rainwear
     puddle suit, rain suit, splash suit; kinds: rainwear
@@ -67,8 +67,8 @@ export const CLOTHES: Topic = [
     corduroys, cords?; kinds: trousers
     cargo pants, cargo trousers, cargos, combats; kinds: trousers
     capris, cropped trousers, pedal pushers; kinds: trousers
-    sweatpants, joggers, tracksuit bottoms, jogging bottoms, track pants, trackies, trackie daks;
-      kinds: trousers, sportswear
+    sweatpants, joggers, tracksuit bottoms, jogging bottoms, track pants, trackies, trackie daks, sweats?,
+      trackie bottoms; kinds: trousers, sportswear
     leggings, yoga pants, jeggings, tights?; brands: Lululemon?, Sweaty Betty, Lorna Jane; kinds: trousers
     shorts, bermudas
     overalls, dungarees, bib overalls
@@ -77,13 +77,13 @@ export const CLOTHES: Topic = [
     uniform
     school uniform, school clothes; kinds: uniform
     maternity clothes, maternity wear, pregnancy clothes
-    sportswear, activewear, gym clothes, workout clothes, gym kit, PE kit, sports kit, athletic wear;
-      brands: Lululemon, Gymshark, Under Armour, Nike?, Adidas?
+    sportswear, activewear, gym clothes, workout clothes, gym kit, PE kit, sports kit, athletic wear, running gear,
+      running kit, running clothes; brands: Lululemon, Gymshark, Under Armour, Nike?, Adidas?
     tracksuit, sweatsuit, jogging suit, shell suit, sweats; kinds: sportswear
     leotard, unitard; kinds: sportswear; for: ballet, gymnastics
     tutu, ballet skirt; for: ballet
     sleepwear, nightwear, nightclothes
-    pajamas, pyjamas, PJs, jammies, jim-jams; kinds: sleepwear
+    pajamas, pyjamas, PJs, jammies, jim-jams, jarmies, jamas; kinds: sleepwear
     nightgown, nightie, nightdress, nightshirt, negligee; kinds: sleepwear
     bathrobe, dressing gown, robe, housecoat, gown?; kinds: sleepwear
     underwear, undies, undergarments, underclothes, underclothing, smalls?; brands: Bonds?, Hanes, Fruit of the Loom,
@@ -115,8 +115,8 @@ export const CLOTHES: Topic = [
       kinds: sneakers
     boots; brands: Dr. Martens, Doc Martens, Timberland, Blundstone, Docs?, DMs, Timbs, Blunnies, R.M. Williams,
       Bean Boots
-    rain boots, wellies, wellingtons, wellington boots, gumboots, rubber boots, galoshes, welly boots, overshoes;
-      brands: Hunter?, Bogs, Muck Boots, Le Chameau; kinds: boots, rainwear; for: mud, puddles
+    rain boots, wellies, wellingtons, wellington boots, gumboots, rubber boots, galoshes, welly boots, overshoes,
+      gummies?; brands: Hunter?, Bogs, Muck Boots, Le Chameau; kinds: boots, rainwear; for: mud, puddles
     hiking boots, walking boots, hiking shoes, walking shoes; brands: Merrell, Salomon?, Keen?, Scarpa; kinds: boots,
       hiking gear
     work boots, steel-toe boots, safety boots, steel caps; brands: Blundstone?, Steel Blue, Redback?, Red Wing;

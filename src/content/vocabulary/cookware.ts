@@ -6,14 +6,14 @@ export const COOKWARE: Topic = [
     category: 'kitchenware',
     kinds: 'kitchenware',
     entries: `
-    cookware, pots and pans, pan set; brands: Le Creuset, Tefal, T-fal, All-Clad, Calphalon, Circulon, Scanpan,
-      GreenPan, HexClad, Farberware, ProCook, Anolon
+    cookware, pots and pans, pan set, cooking things; brands: Le Creuset, Tefal, T-fal, All-Clad, Calphalon, Circulon,
+      Scanpan, GreenPan, HexClad, Farberware, ProCook, Anolon
     bakeware, baking tins, baking pans; brands: Nordic Ware; kinds: baking
     ovenware, oven-to-table ware; brands: Pyrex, CorningWare, Emile Henry; kinds: cookware
     baking tools, baking equipment, baking utensils; kinds: baking
     cake decorating supplies, cake decorating; brands: Wilton; kinds: baking
-    kitchen appliances, small appliances; brands: Breville, Cuisinart, Russell Hobbs, Morphy Richards, Hamilton Beach,
-      Smeg, Ninja?, Sunbeam?, Sage?; kinds: appliances`,
+    kitchen appliances, small appliances, kitchen gadgets?, kitchen machines; brands: Breville, Cuisinart,
+      Russell Hobbs, Morphy Richards, Hamilton Beach, Smeg, Ninja?, Sunbeam?, Sage?; kinds: appliances`,
   },
   {
     category: 'kitchenware',
@@ -28,19 +28,19 @@ export const COOKWARE: Topic = [
     sauté pan; kinds: pans
     saucepan, stewpan, pot?; kinds: pans, pots; for: boil
     milk pan; kinds: saucepan
-    wok, stir-fry pan; kinds: pans; for: stir fry
+    wok, stir-fry pan, kadai, karahi; kinds: pans; for: stir fry
     stockpot, soup pot, stew pot, pasta pot, cauldron; kinds: pots
     Dutch oven, cocotte, French oven, cast iron casserole; brands: Staub, Le Creuset?; kinds: pots, casserole dish
     casserole dish, casserole, casserole pot, Dutch oven?; brands: Le Creuset?; kinds: ovenware
     baking dish, oven dish, ovenproof dish, lasagna dish, lasagne dish, gratin dish, 9x13; brands: Pyrex?;
       kinds: ovenware, bakeware
     roasting pan, roasting tin, roasting tray, roasting dish, roaster; kinds: ovenware, pans; for: roast
-    grill pan, griddle pan, griddle; kinds: pans
+    grill pan, griddle pan, griddle, tawa; kinds: pans
     paella pan; kinds: pans
     preserving pan, jam pan, maslin pan; kinds: pans
     double boiler, bain-marie
     steamer basket, bamboo steamer, steamer insert, steamer?
-    pressure cooker
+    pressure cooker; brands: Prestige?, Hawkins, Presto?
     tagine, tajine
     egg poacher, poacher
     pot lids, pan lids, saucepan lids, lids?
@@ -94,43 +94,43 @@ export const COOKWARE: Topic = [
     measuring spoons; for: measure
     measuring jug, liquid measuring cup, measuring cup?; brands: Pyrex?; kinds: jug; for: measure
     kitchen scale, food scale, baking scale, cooking scale, weighing scales?, scales?, balance?; brands: Salter?,
-      Escali; for: weigh`,
+      Escali; for: weigh, weigh flour`,
   },
   {
     category: 'kitchenware',
     kinds: 'kitchen appliances',
     entries: `
     kettle, tea kettle, electric kettle, electric jug, jug?, water boiler; brands: Russell Hobbs?, Fellow Stagg,
-      Breville?; for: boil water
+      Breville?; for: boil water, make tea, hot water
     tea urn, hot water urn, hot water dispenser, urn?
     toaster; brands: Dualit; for: toast
     toaster oven, mini oven, convection oven, countertop oven
     halogen oven
     pizza oven; brands: Ooni, Gozney
     microwave, microwave oven; for: reheat, defrost
-    blender, liquidizer, liquidiser, smoothie maker; brands: NutriBullet, Vitamix, Blendtec, Magic Bullet, Ninja?,
-      Oster?, Osterizer; for: smoothie, puree
-    hand blender, immersion blender, stick blender, stick mixer; brands: Bamix; kinds: blender
+    blender, liquidizer, liquidiser, smoothie maker, mixie, mixer grinder; brands: NutriBullet, Vitamix, Blendtec,
+      Magic Bullet, Ninja?, Oster?, Osterizer, Preethi; for: smoothie, puree
+    hand blender, immersion blender, stick blender, stick mixer; brands: Bamix, Braun?; kinds: blender
     food processor; brands: Magimix, Thermomix, Cuisinart?, Thermie
-    food chopper, chopper, mini chopper, vegetable chopper
+    food chopper, chopper, mini chopper, vegetable chopper; brands: Slap Chop
     mixer, food mixer, electric mixer, cake mixer; kinds: baking
     stand mixer, Mixmaster; brands: KitchenAid, Kenwood; kinds: mixer
     hand mixer, electric whisk, electric beater; kinds: mixer
-    juicer, juice extractor
+    juicer, juice extractor; brands: Hurom
     air fryer; brands: Cosori, Actifry, Ninja?, Instant Vortex
     deep fryer, deep fat fryer, fryer, chip pan
     slow cooker, Crock-Pot
     multicooker, Instant Pot, cooker?; brands: Ninja Foodi, Instapot; kinds: pressure cooker
-    rice cooker, rice steamer, rice maker; brands: Zojirushi
+    rice cooker, rice steamer, rice maker; brands: Zojirushi, Cuckoo?, Tiger?
     food steamer, vegetable steamer, steamer?
     egg cooker, egg boiler
     sous vide, immersion circulator, sous vide cooker; brands: Anova
-    bread maker, bread machine; kinds: baking
+    bread maker, bread machine; brands: Panasonic?; kinds: baking
     waffle maker, waffle iron
     sandwich maker, toastie maker, sandwich toaster, toastie machine, jaffle maker, jaffle iron, toastie press,
-      toasted sandwich maker, grilled cheese maker; brands: Breville?
+      toasted sandwich maker, grilled cheese maker, toastie iron; brands: Breville?
     panini press, sandwich press, panini maker; kinds: sandwich maker
-    electric grill, contact grill, health grill; brands: George Foreman
+    electric grill, contact grill, health grill; brands: George Foreman, Griddler
     electric skillet, electric frypan, electric frying pan; kinds: frying pan
     raclette, raclette grill
     rotisserie
@@ -138,7 +138,7 @@ export const COOKWARE: Topic = [
     pie maker
     ice cream maker, ice cream machine; brands: Ninja Creami
     ice maker, ice machine
-    pasta machine, pasta maker, pasta roller
+    pasta machine, pasta maker, pasta roller; brands: Marcato, Imperia
     popcorn maker, popcorn machine, popcorn popper
     yogurt maker, yoghurt maker
     soup maker
@@ -149,7 +149,7 @@ export const COOKWARE: Topic = [
     hot plate, portable hob, portable cooktop, electric burner
     food warmer, warming tray, chafing dish
     vacuum sealer; brands: FoodSaver; kinds: food storage
-    soda maker, SodaStream, sparkling water maker, soda siphon`,
+    soda maker, SodaStream, sparkling water maker, soda siphon; brands: Aarke`,
   },
   {
     category: 'kitchenware',
@@ -162,14 +162,14 @@ export const COOKWARE: Topic = [
       kinds: coffee maker
     pod coffee machine, capsule coffee machine, Nespresso machine; brands: Nespresso, Keurig, Tassimo, Dolce Gusto;
       kinds: coffee maker
-    French press, cafetière, coffee press, coffee plunger; brands: Bodum; kinds: coffee maker
+    French press, cafetière, coffee press, coffee plunger; brands: Bodum; kinds: coffee maker; for: make coffee
     moka pot, stovetop espresso maker; brands: Bialetti; kinds: coffee maker
     percolator, coffee percolator; kinds: coffee maker
     AeroPress; kinds: coffee maker
     coffee dripper, pour-over; brands: Chemex, Hario, V60; kinds: coffee maker
-    coffee grinder, coffee mill, burr grinder, grinder?; kinds: coffee equipment
+    coffee grinder, coffee mill, burr grinder, grinder?; brands: Baratza; kinds: coffee equipment
     coffee filters, filter papers; brands: Melitta; kinds: coffee equipment
     coffee tamper, tamper; kinds: coffee equipment
-    milk frother, frother, milk foamer; brands: Aeroccino; kinds: coffee equipment`,
+    milk frother, frother, milk foamer; brands: Aeroccino, Aerolatte; kinds: coffee equipment`,
   },
 ];

@@ -62,7 +62,7 @@ export const CRAFTS: Topic = [
     needlework supplies, needlework, needlecraft
     knitting supplies, knitting; kinds: needlework
     yarn, knitting wool, ball of wool, wool?; brands: Red Heart, Lion Brand, Stylecraft; kinds: knitting; for: crochet
-    knitting needles, needles?; kinds: knitting
+    knitting needles, needles?; brands: KnitPro, Addi; kinds: knitting
     crochet hooks, crochet needles; kinds: needlework
     embroidery thread, embroidery floss; brands: DMC; kinds: needlework, sewing
     embroidery hoop, embroidery frame; kinds: needlework
@@ -86,7 +86,7 @@ export const CRAFTS: Topic = [
     category: 'stationery',
     kinds: 'gift wrapping',
     entries: `
-    wrapping paper, gift wrap, gift paper; for: wrap presents, wrap a present, wrap a gift
+    wrapping paper, gift wrap, gift paper; for: wrap presents, wrap a present, wrap a gift, present, gift
     gift bags, present bags
     gift boxes
     gift tags, gift labels

@@ -17,13 +17,13 @@ export const FURNISHINGS: Topic = [
       Slumberdown
     duvet cover, quilt cover, doona cover, comforter cover, duvet set
     bedspread, coverlet, counterpane, bedcover, bed covering
-    blanket, covers?; brands: Pendleton; for: keep warm
+    blanket, covers?; brands: Pendleton; for: keep warm, cold, chilly
     throw blanket, throw, afghan, lap blanket, knee rug; kinds: blanket
     weighted blanket, gravity blanket; kinds: blanket
     mattress protector, mattress cover, waterproof sheet
     mattress topper, mattress pad, underblanket
     air mattress, air bed, blow-up bed, inflatable mattress, blow-up mattress, inflatable bed, lilo?; brands: AeroBed,
-      Intex?; kinds: camping gear, mattress; for: guests, sleepover
+      Intex?; kinds: camping gear, mattress; for: guests, sleepover, spare bed, guest bed
     bed skirt, valance, dust ruffle`,
   },
   {
@@ -62,13 +62,14 @@ export const FURNISHINGS: Topic = [
     shower seat, shower chair, shower stool
     hair catcher, drain strainer, drain cover
     grab bar, grab rail
-    bathroom scale, weighing scales?, body scale, weight scale, scales?; brands: Withings, Renpho; for: weigh myself`,
+    bathroom scale, weighing scales?, body scale, weight scale, scales?; brands: Withings, Renpho; for: weigh myself,
+      weight, weigh`,
   },
   {
     category: 'household',
     kinds: 'home decor',
     entries: `
-    candles, wax candles; for: power cut, power outage, blackout
+    candles, wax candles; for: power cut, power outage, blackout, power failure, no power
     scented candles, jar candles; brands: Yankee Candle, WoodWick, Diptyque, Glasshouse?, Ecoya; kinds: candles
     tea lights, votives, tea light candles, votive candles; kinds: candles
     taper candles, dinner candles, tapers; kinds: candles
@@ -98,7 +99,7 @@ export const FURNISHINGS: Topic = [
     mirror, looking glass
     full-length mirror, floor mirror, cheval glass; kinds: mirror
     figurines, statuettes, knick-knacks, trinkets, tchotchkes, bric-a-brac, ornaments?, nicknacks, statues?;
-      brands: Lladró, Hummel
+      brands: Lladró, Hummel, Royal Doulton?, Willow Tree, Precious Moments
     sculpture, statue
     incense holder, incense burner, censer; kinds: home fragrance
     hourglass, sandglass, sand timer

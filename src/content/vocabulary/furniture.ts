@@ -112,7 +112,7 @@ export const FURNITURE: Topic = [
     entries: `
     air purifier, air cleaner; brands: Levoit, Blueair, Coway; for: pollen, smoke, dust
     humidifier, vaporizer, vaporiser; brands: Vicks?; for: dry air
-    dehumidifier; brands: Meaco; for: damp, condensation, mold, mould
+    dehumidifier; brands: Meaco, Ebac; for: damp, condensation, mold, mould, humid, musty
     air filter, furnace filter, HVAC filter, AC filter, HEPA filter; brands: Filtrete`,
   },
 ];

@@ -8,7 +8,7 @@ export const GARDEN: Topic = [
     entries: `
     shovel, spade; brands: Spear & Jackson, Cyclone?; for: dig
     trowel, hand trowel, hand shovel, hand spade; for: dig, planting
-    rake, leaf rake, lawn rake; for: leaves
+    rake, leaf rake, lawn rake; for: leaves, rake leaves
     hoe, Dutch hoe; for: weeds, weeding
     garden fork, pitchfork, digging fork, hand fork, hayfork; for: dig
     pickaxe, pickax, mattock, pick?; for: dig
@@ -22,7 +22,7 @@ export const GARDEN: Topic = [
     loppers, branch cutters, tree pruner; for: prune
     garden shears, hedge shears, hedge clippers, grass shears, shears?
     pruning saw, bow saw; kinds: saw; for: branches
-    hedge trimmer, hedge cutter, hedger; kinds: power tools
+    hedge trimmer, hedge cutter, hedger; kinds: power tools; for: trim hedge, cut hedge
     lawn mower, mower, grass cutter; brands: Flymo, Victa, Toro, Mountfield, Qualcast, Honda?, Hayter, Masport,
       John Deere, Cub Cadet, Rotak; for: cut grass, mow
     riding mower, ride-on mower, lawn tractor; kinds: lawn mower
@@ -37,7 +37,7 @@ export const GARDEN: Topic = [
       for: water plants, watering
     hose reel
     hose nozzle, hose gun, hose sprayer, spray nozzle
-    watering can, watering pot; for: water plants
+    watering can, watering pot; for: water plants, watering
     garden sprayer, pump sprayer, weed sprayer`,
   },
   {
@@ -54,7 +54,8 @@ export const GARDEN: Topic = [
     potting soil, potting mix, potting compost, compost, soil, topsoil, dirt, earth; brands: John Innes, Levington,
       Westland
     fertilizer, fertiliser, plant food, plant feed, lawn feed, manure; brands: Miracle-Gro, Baby Bio, Osmocote,
-      Seasol, Tomorite, Scotts?, Growmore, Dynamic Lifter, Thrive?, Charlie Carp, Yates?
+      Seasol, Tomorite, Scotts?, Growmore, Dynamic Lifter, Thrive?, Charlie Carp, Yates?; for: feed plants,
+      feed the lawn
     mulch, bark chips, wood chips
     gravel, pebbles, shingle
     weed killer, herbicide, weed spray, glyphosate; brands: Roundup, Weedol; kinds: pest control; for: weeds,
@@ -86,7 +87,8 @@ export const GARDEN: Topic = [
       kinds: outdoor living, furniture
     picnic table, picnic bench; kinds: patio furniture, table
     porch swing, swing seat, garden swing; kinds: patio furniture
-    gazebo, pop-up canopy, marquee, party tent, canopy; kinds: outdoor living; for: shade
+    gazebo, pop-up canopy, marquee, party tent, canopy, pop-up tent?; brands: E-Z Up, CoolCabana;
+      kinds: outdoor living; for: shade
     awning, shade sail, shade cloth; kinds: outdoor living
     fire pit, brazier, chiminea, fire bowl; brands: Solo Stove; kinds: outdoor living
     bird feeder, bird table; kinds: outdoor living

@@ -21,14 +21,15 @@ export const HAIR_AND_TOILETRIES: Topic = [
     styling products, hair styling products; brands: Got2b, Tigi, Schwarzkopf
     hairspray, hair lacquer; brands: Elnett, Aqua Net, Taft, Silvikrin; kinds: styling products
     hair gel, styling gel, gel?; kinds: styling products
-    hair wax, pomade, hair clay, hair putty, hair paste; brands: Brylcreem, American Crew; kinds: styling products
+    hair wax, pomade, hair clay, hair putty, hair paste; brands: Brylcreem, American Crew, VO5;
+      kinds: styling products
     hair mousse, styling mousse, mousse; kinds: styling products
     styling cream, curl cream, hair cream, frizz cream, defining cream, smoothing cream; brands: Cantu;
       kinds: styling products
     sea salt spray, texturizing spray, texturising spray; kinds: styling products
     heat protectant, heat protection spray, heat protector; kinds: styling products
     hair dye, hair color, hair colour, hair colourant, box dye, hair tint; brands: Clairol, Nice'n Easy, Just For Men,
-      Manic Panic, Nutrisse; for: gray hair, grey hair, roots
+      Manic Panic, Nutrisse, Garnier?; for: gray hair, grey hair, roots
     hair bleach, hair lightener; kinds: hair dye
     henna; kinds: hair dye
     hair chalk
@@ -39,7 +40,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     comb, hair comb
     nit comb, lice comb; kinds: comb; for: head lice, nits
     afro comb, hair pick, afro pick; kinds: comb
-    hair scissors, hairdressing scissors, barber scissors, thinning shears; for: haircut
+    hair scissors, hairdressing scissors, barber scissors, thinning shears; kinds: scissors; for: haircut
     hair appliances, hair tools, hair styling tools, hot tools; brands: BaByliss, Conair, Remington`,
   },
   {
@@ -49,13 +50,13 @@ export const HAIR_AND_TOILETRIES: Topic = [
     hair dryer, blow dryer, hair drier, blow drier, dryer?; brands: Dyson Supersonic, Parlux, Supersonic;
       for: dry hair
     hair diffuser, diffuser?
-    hair straightener, straightener, flat iron, straightening iron, hair iron; brands: GHD, Cloud Nine;
-      for: straighten hair
+    hair straightener, straightener, flat iron, straightening iron, hair iron, straightening tongs; brands: GHD,
+      Cloud Nine; for: straighten hair
     curling iron, curling tongs, curling wand, hair curler, hair tongs, tongs?; for: curl hair
     hot air brush, hot brush, hair styler, blow dry brush, air styler; brands: Dyson Airwrap, Airwrap, Shark FlexStyle
     hair crimper, hair waver, crimpers?
     hot rollers, heated rollers; kinds: hair rollers
-    hair clippers, clippers, hair trimmer, buzzer?; brands: Wahl, Andis; for: haircut, cut hair`,
+    hair clippers, clippers, hair trimmer, buzzer?; brands: Wahl, Andis; for: haircut, cut hair, shave head, buzz cut`,
   },
   {
     category: 'cosmetics',
@@ -74,7 +75,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     kinds: 'hair accessories',
     entries: `
     hair ties, hair bands, hair elastics, hair bobbles, bobbles, ponytail holders, hair rubber bands, hair lackies;
-      for: ponytail
+      for: ponytail, tie hair back
     scrunchies, scrunchy; kinds: hair ties
     hair clips
     barrettes, hair slides, hair clasps; kinds: hair clips
@@ -89,7 +90,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     category: 'cosmetics',
     kinds: 'toiletries',
     entries: `
-    shaving supplies, shaving, shaving kit
+    shaving supplies, shaving, shaving kit, grooming?
     hair removal, depilation
     beard care, beard kit, beard grooming, beard
     dental care, oral care, oral hygiene, dental hygiene, dental, dental supplies, teeth things; brands: Oral-B;
@@ -98,7 +99,8 @@ export const HAIR_AND_TOILETRIES: Topic = [
       menstruation, time of the month
     bath products, bath and body, body; brands: Bath & Body Works, Body Shop, Molton Brown, Lush?
     deodorant, antiperspirant, deo, roll-on; brands: Rexona, Mitchum, Right Guard, Old Spice, Lynx, Speed Stick,
-      Dove?, Sure?, Degree?, Secret?, Axe?, Native?, Sanex?, Nivea?, Dry Idea; for: sweat, body odor, body odour
+      Dove?, Sure?, Degree?, Secret?, Axe?, Native?, Sanex?, Nivea?, Dry Idea; for: sweat, body odor, body odour,
+      smelly
     talcum powder, talc, body powder, dusting powder
     baby powder; kinds: talcum powder, baby gear
     baby oil; kinds: baby gear
@@ -114,7 +116,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     condoms, prophylactics, rubbers?; brands: Durex, Trojan, Skyn; for: contraception, birth control
     personal lubricant, lube?; brands: K-Y Jelly, Astroglide
     intimate wash, feminine wash; brands: Femfresh, Vagisil
-    incontinence pads, bladder pads; brands: Tena, Poise?, Depend?
+    incontinence pads, bladder pads, adult diapers; brands: Tena, Poise?, Depend?
     foot powder, foot spray; for: smelly feet`,
   },
   {
@@ -122,7 +124,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     kinds: 'shaving',
     entries: `
     razor, shaver?; brands: Gillette, Schick, Wilkinson Sword, Venus?, Harry's?, Bic?, Mach3, Fusion?;
-      kinds: hair removal; for: shave
+      kinds: hair removal; for: shave, shaving
     safety razor, double edge razor; kinds: razor
     straight razor, cut-throat razor; kinds: razor
     electric shaver, shaver, electric razor; brands: Philishave, Norelco, OneBlade, Braun?, Remington?; kinds: razor
@@ -161,8 +163,8 @@ export const HAIR_AND_TOILETRIES: Topic = [
     mouthwash, mouth rinse, oral rinse, gargle; brands: Listerine, Corsodyl, Scope?, Plax; for: bad breath
     tongue scraper, tongue cleaner; for: bad breath
     whitening strips, teeth whitening kit, Whitestrips
-    dentures, false teeth
-    denture adhesive, denture glue; brands: Fixodent, Poligrip
+    dentures, false teeth, teeth?, falsies?
+    denture adhesive, denture glue; brands: Fixodent, Poligrip, Polident?
     denture cleaner, denture tablets; brands: Steradent, Polident, Efferdent
     retainer, dental retainer
     aligners, clear braces; brands: Invisalign

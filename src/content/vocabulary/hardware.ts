@@ -15,14 +15,16 @@ export const HARDWARE: Topic = [
     washers
     rivets, pop rivets
     dowels, dowel pins, dowelling
-    wall plugs, wall anchors, Rawlplugs, drywall anchors, screw anchors, plasterboard fixings, anchors?;
+    wall plugs, wall anchors, Rawlplugs, drywall anchors, screw anchors, plasterboard fixings, anchors?, plugs?;
       brands: Ramset, Fischer?
     hooks, wall hooks
     coat hooks, coat pegs; kinds: hooks
     cup hooks, screw hooks, screw eyes; kinds: hooks
-    picture hooks, picture hangers, picture hanging kit; kinds: hooks; for: hang picture
+    picture hooks, picture hangers, picture hanging kit; kinds: hooks; for: hang picture, put up a picture,
+      hang a frame, hang a mirror
     picture wire; for: hang picture
-    Command strips, picture hanging strips, adhesive strips, mounting strips; for: hang picture
+    Command strips, picture hanging strips, adhesive strips, mounting strips; for: hang picture, put up a picture,
+      hang a frame, no nails
     Command hooks, adhesive hooks, sticky hooks; kinds: hooks; for: hang picture
     hinges
     brackets, shelf brackets, angle brackets, corner braces
@@ -42,9 +44,9 @@ export const HARDWARE: Topic = [
     over-door hooks, door hooks; kinds: hooks
     pegboard
     grommets, eyelets
-    cable ties, zip ties, tie wraps
+    cable ties, zip ties, tie wraps, zap straps
     bungee cords, bungees, occy straps, octopus straps, shock cords
-    ratchet straps, tie-downs, tie-down straps, cargo straps
+    ratchet straps, tie-downs, tie-down straps, cargo straps, straps?
     rope, paracord, cord?; for: tie
     string, twine, cord?; for: tie
     steel chain, chain?
@@ -55,13 +57,13 @@ export const HARDWARE: Topic = [
     kinds: 'DIY',
     entries: `
     duct tape, gaffer tape, duck tape, gaffa tape, cloth tape; brands: Gorilla tape, Gorilla?; kinds: tape;
-      for: repair, patch
+      for: repair, patch, fix, tape up
     electrical tape, insulation tape, insulating tape, electrician's tape; kinds: electrical supplies, tape
     masking tape, painter's tape, decorator's tape, blue tape; brands: FrogTape, ScotchBlue; kinds: decorating, tape
     plumber's tape, Teflon tape, PTFE tape, thread seal tape; kinds: plumbing, tape; for: leak
     super glue, crazy glue, instant glue, cyanoacrylate; brands: Loctite, Krazy Glue, Gorilla glue, Tarzan's Grip,
       Supa Glue; kinds: glue; for: repair, fix, broken, fix a mug, mend
-    wood glue, carpenter's glue, wood adhesive; brands: Titebond, Aquadhere; kinds: glue
+    wood glue, carpenter's glue, wood adhesive; brands: Titebond, Aquadhere; kinds: glue; for: wobbly chair
     epoxy, epoxy glue; brands: Araldite, J-B Weld; kinds: glue
     construction adhesive, grab adhesive; brands: No More Nails, Liquid Nails, Gripfill; kinds: glue
     contact cement, contact adhesive; brands: Evo-Stik; kinds: glue
@@ -72,7 +74,7 @@ export const HARDWARE: Topic = [
     wood filler, wood putty
     putty, glazing compound
     lubricant, lubricating oil, penetrating oil, machine oil, oil?; brands: WD-40, 3-in-One oil, RP7, 3-in-One, GT85,
-      Inox; for: squeak, squeaky door, stuck, rust, squeaky hinge, squeaky, creaky
+      Inox; for: squeak, squeaky door, stuck, rust, squeaky hinge, squeaky, creaky, rusty, stiff lock, stuck bolt
     grease, lithium grease; kinds: lubricant
     expanding foam, spray foam; brands: Great Stuff; for: gaps
     rust remover, rust converter; brands: Evapo-Rust
@@ -114,7 +116,7 @@ export const HARDWARE: Topic = [
     paint thinner, white spirit, mineral spirits, turpentine, turps, thinners, paint solvent; for: clean brushes
     methylated spirits, denatured alcohol, meths, metho
     paint stripper, paint remover; brands: Nitromors, Citristrip
-    paint roller, roller sleeves, roller?
+    paint roller, roller sleeves, roller?; for: paint a wall
     decorating brushes, paintbrushes?, cutting-in brush; brands: Purdy, Wooster
     paint tray, roller tray, paint kettle
     paint stirrers, stir sticks
@@ -131,8 +133,9 @@ export const HARDWARE: Topic = [
     kinds: 'plumbing supplies',
     entries: `
     plunger, toilet plunger, sink plunger, plumber's helper; for: blocked toilet, blocked sink, clog, unblock, unclog,
-      clogged toilet, blocked drain
-    drain snake, plumber's snake, drain auger, drain rods; for: blocked drain, clog, unblock
+      clogged toilet, blocked drain, blocked loo
+    drain snake, plumber's snake, drain auger, drain rods; for: blocked drain, clog, unblock, clogged drain,
+      hair in drain
     faucet, tap, spigot, mixer tap, water faucet; brands: Moen, Grohe; kinds: fixtures
     O-rings, gaskets, tap washers, faucet washers, rubber seals; for: drip, leak
     hose clamps, jubilee clips, hose clips

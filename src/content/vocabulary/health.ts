@@ -11,7 +11,8 @@ export const HEALTH: Topic = [
       Leukoplast; for: cut, graze, scrape, blister, bleeding, boo-boo, skinned knee, wound
     blister plasters, blister pads, blister bandages; brands: Compeed; kinds: plasters; for: blister
     bandages, roller bandages; for: wound, cut, bleeding, injury
-    elastic bandage, crepe bandage, compression bandage, Ace bandage; brands: Tubigrip; kinds: bandages; for: sprain
+    elastic bandage, crepe bandage, compression bandage, Ace bandage; brands: Tubigrip; kinds: bandages; for: sprain,
+      sprained ankle, twisted ankle
     gauze, gauze pads, gauze swabs; kinds: wound dressing
     wound dressing, sterile dressing, dressing?; brands: Melolin, Tegaderm, Mepore; for: cut, bleeding
     butterfly stitches, Steri-Strips, wound closure strips; for: cut
@@ -24,20 +25,25 @@ export const HEALTH: Topic = [
     ankle brace, ankle support; for: sprain
     antiseptic, disinfectant?; brands: TCP, Bactine; for: cut, graze, wound, infection
     antiseptic cream, antibiotic ointment, antibiotic cream, antiseptic ointment; brands: Neosporin, Savlon,
-      Germolene, Polysporin, Bacitracin, Dettol cream, Medi-Creme; kinds: antiseptic, ointment
+      Germolene, Polysporin, Bacitracin, Dettol cream, Medi-Creme; kinds: antiseptic, ointment; for: cut, graze,
+      scratch
     antiseptic wipes, alcohol wipes, alcohol swabs, prep pads; kinds: antiseptic
     rubbing alcohol, surgical spirit, isopropyl alcohol, isopropanol; brands: Isocol; kinds: antiseptic
     hydrogen peroxide, peroxide; kinds: antiseptic
     iodine; brands: Betadine; kinds: antiseptic
     saline, saline solution, eyewash, wound wash
-    ice pack, cold pack, cold compress, gel pack; for: swelling, bruise, sprain, bump
-    heating pad, heat pack, heat pad, wheat bag, heat wrap; brands: ThermaCare; for: cramps, back pain
+    ice pack, cold pack, cold compress, gel pack; for: swelling, bruise, sprain, bump, swollen, sprained ankle,
+      black eye
+    heating pad, heat pack, heat pad, wheat bag, heat wrap, heat bag; brands: ThermaCare; for: cramps, back pain,
+      sore back, stiff neck
     hot water bottle, hottie, hot water bag; for: cramps, keep warm, period pain
     thermometer, digital thermometer, ear thermometer, clinical thermometer; brands: ThermoScan; for: fever,
       temperature, take temperature
-    blood pressure monitor, blood pressure cuff, BP monitor, sphygmomanometer, blood pressure machine; brands: Omron
+    blood pressure monitor, blood pressure cuff, BP monitor, sphygmomanometer, blood pressure machine, BP machine,
+      BP cuff; brands: Omron; for: blood pressure
     pulse oximeter, oximeter, oxygen monitor
-    glucose meter, glucometer, blood sugar monitor; brands: Accu-Chek, Dexcom; for: diabetes
+    glucose meter, glucometer, blood sugar monitor; brands: Accu-Chek, Dexcom, FreeStyle Libre, OneTouch;
+      for: diabetes, blood sugar
     tourniquet; for: bleeding
     neck brace, cervical collar
     back brace, back support, lumbar support; for: back pain
@@ -54,18 +60,19 @@ export const HEALTH: Topic = [
     pregnancy test; brands: Clearblue, First Response
     disposable face masks, surgical masks, medical masks, Covid masks, face coverings, face masks?, mask?
     hand sanitizer, hand sanitiser, sanitizer, sanitiser, hand gel, alcohol gel; brands: Purell, Germ-X; for: germs
-    pill organizer, pill organiser, pill box, dosette box, pill case, Webster pack
+    pill organizer, pill organiser, pill box, dosette box, pill case, Webster pack, dosette, pill dispenser,
+      pill sorter
     syringes, hypodermic needles, needles?
     medicine dropper, eyedropper, pipette, dropper
     tick remover, tick tweezers
     nebulizer, nebuliser; for: asthma
     CPAP machine, CPAP; brands: ResMed; for: sleep apnea, sleep apnoea, snoring
     TENS machine, TENS unit; for: back pain
-    hearing aids, deaf aids; brands: Phonak, Oticon
-    mobility aids, walking aids
+    hearing aids, deaf aids; brands: Phonak, Oticon; for: hear
+    mobility aids, walking aids, disability aids
     crutches; kinds: mobility aids; for: broken leg
-    walking stick, cane, walking cane, stick?; kinds: mobility aids
-    walking frame, Zimmer frame, walker?, rollator, Zimmer; kinds: mobility aids
+    walking stick, cane, walking cane, stick?; brands: HurryCane; kinds: mobility aids
+    walking frame, Zimmer frame, walker?, rollator, Zimmer, wheelie walker; kinds: mobility aids
     wheelchair; kinds: mobility aids`,
   },
   {
@@ -73,20 +80,21 @@ export const HEALTH: Topic = [
     kinds: 'medicine',
     entries: `
     pills, tablets?, caplets, capsules?
-    prescription medicine, prescriptions, prescription drugs, Rx
+    prescription medicine, prescriptions, prescription drugs, Rx, scripts
     painkillers, pain relievers, pain relief, analgesics, pain medicine, pain meds, pain pills, headache tablets,
-      headache pills; brands: Excedrin, Anadin, Mersyndol, Midol, Maxigesic; for: headache, pain, fever, toothache,
-      migraine, hangover, ache, sore head, backache
+      headache pills, pain tablets, headache medicine, fever reducer; brands: Excedrin, Anadin, Mersyndol, Midol,
+      Maxigesic; for: headache, pain, fever, toothache, migraine, hangover, ache, sore head, backache
     ibuprofen; brands: Advil, Nurofen, Motrin, Brufen, Calprofen; kinds: painkillers; for: anti-inflammatory, cramps
     paracetamol, acetaminophen; brands: Tylenol, Panadol, Calpol, Panamax, Dymadon, Herron; kinds: painkillers
     aspirin, acetylsalicylic acid; brands: Disprin, Aspro, Bayer; kinds: painkillers
     naproxen; brands: Aleve, Naprogesic, Feminax; kinds: painkillers; for: anti-inflammatory, period pain
     codeine, co-codamol; brands: Solpadeine, Panadeine; kinds: painkillers
     muscle rub, pain relief gel, liniment, heat rub, embrocation; brands: Voltaren, Voltarol, Deep Heat, Bengay,
-      Icy Hot, Tiger Balm, Biofreeze, Dencorub, Salonpas, Aspercreme; for: sore muscles, back pain, ache
+      Icy Hot, Tiger Balm, Biofreeze, Dencorub, Salonpas, Aspercreme; for: sore muscles, back pain, ache, sore back,
+      bad back, arthritis, stiff neck, aching joints
     antihistamines, allergy tablets, allergy pills, allergy medicine, hay fever tablets, allergy relief, allergy meds,
       allergy liquid, allergy syrup; brands: Benadryl, Piriton, Phenergan, Xyzal, Polaramine, Aerius, Zyrtec-D;
-      for: allergy, hay fever, pollen, hives, sneezing, itchy eyes
+      for: allergy, hay fever, pollen, hives, sneezing, itchy eyes, rash, allergic
     cetirizine; brands: Zyrtec, Piriteze, Zirtek, Reactine; kinds: antihistamines
     loratadine; brands: Claritin, Clarityn, Claratyne; kinds: antihistamines
     fexofenadine; brands: Allegra, Telfast, Allevia; kinds: antihistamines
@@ -96,26 +104,26 @@ export const HEALTH: Topic = [
     inhaler spacer, spacer?; for: asthma
     antacids, indigestion tablets, heartburn tablets, stomach medicine; brands: Tums, Rennie, Gaviscon, Rolaids,
       Mylanta, Quick-Eze, Alka-Seltzer, Pepto-Bismol, Pepcid, Zantac, De-Gas?; for: heartburn, indigestion, reflux,
-      upset stomach, tummy ache, stomach ache, acid reflux
+      upset stomach, tummy ache, stomach ache, acid reflux, acid
     omeprazole; brands: Prilosec, Losec, Nexium; for: heartburn, reflux
     diarrhea medicine, diarrhoea tablets, loperamide; brands: Imodium, Gastro-Stop; for: upset stomach, diarrhea,
       diarrhoea
     laxatives, stool softener, senna; brands: Dulcolax, Senokot, MiraLAX, Movicol, Metamucil, Fybogel, Coloxyl,
-      Colace, Ex-Lax; for: constipation
+      Colace, Ex-Lax; for: constipation, constipated
     rehydration salts, electrolytes, rehydration sachets; brands: Dioralyte, Pedialyte, Hydralyte; for: dehydration,
       hangover, gastro
     travel sickness tablets, motion sickness pills, seasickness tablets; brands: Dramamine, Kwells, Stugeron, Gravol;
       for: nausea, car sick, sickness, seasick
-    cold medicine, cold and flu tablets, cold and flu, flu medicine, cold remedy, cold and flu remedy, cold tablets;
-      brands: Lemsip, NyQuil, DayQuil, Beechams, Night Nurse, Codral, Theraflu, Demazin, Day Nurse, Lemsip Max;
-      for: cold, flu
+    cold medicine, cold and flu tablets, cold and flu, flu medicine, cold remedy, cold and flu remedy, cold tablets,
+      cold and flu medicine, cold meds; brands: Lemsip, NyQuil, DayQuil, Beechams, Night Nurse, Codral, Theraflu,
+      Demazin, Day Nurse, Lemsip Max; for: cold, flu
     decongestant, pseudoephedrine, sinus tablets; brands: Sudafed; kinds: cold medicine; for: blocked nose,
-      stuffy nose, congestion, cold
+      stuffy nose, congestion, cold, bunged up, sinus
     cough syrup, cough medicine, cough mixture, linctus, expectorant; brands: Robitussin, Benylin, Mucinex, Covonia;
       kinds: cold medicine; for: cough
-    cough drops, lozenges, throat lozenges, cough sweets, throat sweets, cough lollies, pastilles; brands: Strepsils,
-      Ricola, Fisherman's Friend, Halls?, Soothers?, Butter-Menthol, Lockets?, Cepacol; kinds: cold medicine;
-      for: sore throat, cough
+    cough drops, lozenges, throat lozenges, cough sweets, throat sweets, cough lollies, pastilles, throat pastilles,
+      throaties; brands: Strepsils, Ricola, Fisherman's Friend, Halls?, Soothers?, Butter-Menthol, Lockets?, Cepacol;
+      kinds: cold medicine; for: sore throat, cough
     vapor rub, vapour rub, chest rub; brands: Vicks, Vicks VapoRub, Olbas Oil; kinds: cold medicine; for: congestion,
       cough, cold
     nasal spray, nose spray, nose drops; brands: Flonase, Otrivin, Afrin, Beconase, Fess, Nasonex, Sinex, Nasacort;
@@ -153,7 +161,8 @@ export const HEALTH: Topic = [
   },
   {
     entries: `
-    supplements, dietary supplements, food supplements; brands: Blackmores, Swisse, Nature Made, Solgar; kinds: medicine
+    supplements, dietary supplements, food supplements, vitamins and minerals; brands: Blackmores, Swisse,
+      Nature Made, Solgar; kinds: medicine
     vitamins, multivitamins, vits; brands: Centrum, Berocca, Vitabiotics, Flintstones, One A Day, Seven Seas,
       Wellwoman, Wellman; kinds: supplements
     vitamin C, ascorbic acid; brands: Emergen-C; kinds: vitamins

@@ -125,7 +125,8 @@ export const KEEPSAKES: Topic = [
     packing paper, brown paper, kraft paper, butcher's paper?, newsprint
     packing peanuts, loose fill
     packing foam, styrofoam, polystyrene
-    packing tape, parcel tape, packaging tape, shipping tape, brown tape; kinds: tape; for: seal boxes, parcel
+    packing tape, parcel tape, packaging tape, shipping tape, brown tape; kinds: tape; for: seal boxes, parcel,
+      post a parcel, send a package
     tape gun
     stretch wrap, shrink wrap, pallet wrap
     moving boxes, packing boxes, shipping boxes, removal boxes, empty boxes; kinds: cardboard boxes; for: moving house

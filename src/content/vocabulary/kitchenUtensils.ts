@@ -11,7 +11,7 @@ export const KITCHEN_UTENSILS: Topic = [
     knives
     kitchen knives, knife set, cooking knives; brands: Wüsthof, Henckels, Zwilling, Sabatier, Cutco, Global?,
       Victorinox?, Shun, Furi, Wiltshire?; kinds: knives, utensils
-    food storage
+    food storage, food containers?
     food wrap, kitchen wrap; kinds: food storage; for: leftovers, cover food
     kitchen linens, kitchen textiles; kinds: linens
     kitchen organizers, kitchen organisers`,
@@ -46,15 +46,15 @@ export const KITCHEN_UTENSILS: Topic = [
     wooden spoons, mixing spoons, cooking spoons; for: stir
     slotted spoon, draining spoon, skimmer
     ladle, soup ladle, dipper
-    whisk, balloon whisk, egg beater, beater; kinds: baking tools
+    whisk, balloon whisk, egg beater, beater; kinds: baking tools; for: whip cream, beat eggs
     tongs, kitchen tongs, serving tongs
     pasta server, spaghetti spoon
     rice paddle
     carving fork, meat fork
-    peeler, vegetable peeler, potato peeler, parer; for: peel
-    grater, cheese grater, box grater, food shredder; brands: Microplane?; for: grate
+    peeler, vegetable peeler, potato peeler, parer; for: peel, peel potatoes
+    grater, cheese grater, box grater, food shredder; brands: Microplane?; for: grate, grate cheese
     zester, Microplane; kinds: grater
-    mandoline, vegetable slicer, slicer, mandolin?
+    mandoline, vegetable slicer, slicer, mandolin?; brands: Benriner
     spiralizer, spiraliser
     potato masher, masher; for: mash
     potato ricer, ricer; for: mash
@@ -73,13 +73,13 @@ export const KITCHEN_UTENSILS: Topic = [
     meat tenderizer, meat tenderiser, meat mallet, meat hammer
     baster, turkey baster
     skewers, kebab sticks, kabob sticks
-    barbecue tools, BBQ tools, grill tools, barbecue utensils, BBQ utensils; kinds: outdoor living; for: barbecue,
-      BBQ, grilling
+    barbecue tools, BBQ tools, grill tools, barbecue utensils, BBQ utensils, BBQ gear, barbecue gear, grilling gear;
+      kinds: outdoor living; for: barbecue, BBQ, grilling
     ice cream scoop, scoop
-    can opener, tin opener; for: open can, open tin
+    can opener, tin opener; for: open can, open tin, open a can
     jar opener, jar gripper; for: open jar, stuck lid
     nutcracker
-    colander, cullender, pasta strainer, sieve?, drainer; kinds: strainer; for: drain pasta
+    colander, cullender, pasta strainer, sieve?, drainer; kinds: strainer; for: drain pasta, drain, strain
     strainer
     sieve, mesh strainer, sifter?, strainer?, colander?; kinds: strainer, baking tools; for: sift
     funnel
@@ -91,9 +91,9 @@ export const KITCHEN_UTENSILS: Topic = [
     sushi mat
     cheesecloth, butter muslin, muslin?
     kitchen twine, butcher's twine, cooking string
-    kitchen timer, egg timer, cooking timer, timer?
+    kitchen timer, egg timer, cooking timer, timer?; for: time
     food thermometer, cooking thermometer, kitchen thermometer, thermometer?; brands: Thermapen
-    meat thermometer, meat probe; brands: Meater; kinds: food thermometer
+    meat thermometer, meat probe; brands: Meater; kinds: food thermometer; for: cooked through
     candy thermometer, sugar thermometer, jam thermometer; kinds: food thermometer
     oven thermometer
     bottle brush`,
@@ -105,7 +105,7 @@ export const KITCHEN_UTENSILS: Topic = [
     oven mitts, oven gloves, oven mittens; for: hot dishes
     pot holders, hot pads, oven cloth, oven mitts?; for: hot dishes
     apron, pinny, pinafore?
-    tea towels, dish towels, kitchen towels, drying-up cloths, tea cloths; for: dry dishes
+    tea towels, dish towels, kitchen towels, drying-up cloths, tea cloths, dish cloths?; for: dry dishes
     tea cosy, tea cozy
     drying mat, draining mat, dish mat`,
   },
@@ -133,17 +133,18 @@ export const KITCHEN_UTENSILS: Topic = [
       Snapware, Rubbermaid?, Décor?, GladWare, Pyrex?; for: leftovers
     glass containers; brands: Glasslock, Pyrex?; kinds: food containers
     takeout containers, takeaway containers, takeaway tubs, deli containers; kinds: food containers
-    lunch box, lunch containers, lunch pail, lunch tin, sandwich box; brands: Sistema?; for: packed lunch
+    lunch box, lunch containers, lunch pail, lunch tin, sandwich box; brands: Sistema?; for: packed lunch,
+      school lunch
     bento box, tiffin; brands: Bentgo, Yumbox; kinds: lunch box
     lunch bag, lunch tote; for: packed lunch
     water bottle, drink bottle, sports bottle, canteen, flask?; brands: Nalgene, Hydro Flask, Owala, Sigg, CamelBak?,
       S'well, Frank Green, Klean Kanteen, Stanley?, Yeti?
     protein shaker, shaker bottle, blender bottle
     thermos, flask, vacuum flask, thermos flask, thermal flask, thermal bottle, vacuum bottle; brands: Stanley?;
-      for: keep drinks hot
+      for: keep drinks hot, hot drink, keep coffee hot, keep soup warm
     water filter jug, water filter pitcher, filter jug; brands: Brita, ZeroWater
     water filter, Brita filter, water filter cartridges; brands: Maxtra
-    jars, glass jars
+    jars, glass jars; brands: Le Parfait
     mason jars, canning jars, preserving jars, jam jars, Kilner jars; brands: Kilner, Weck, Ball jars, Fowlers;
       kinds: jars
     spice jars, spice bottles; kinds: jars
@@ -171,8 +172,9 @@ export const KITCHEN_UTENSILS: Topic = [
     kinds: 'food wrap',
     entries: `
     aluminum foil, aluminium foil, tin foil, foil, kitchen foil, silver foil, alfoil; brands: Reynolds Wrap, Bacofoil,
-      Reynolds?
-    plastic wrap, cling film, Saran wrap, cling wrap, Glad wrap; brands: Press'n Seal
+      Reynolds?; for: wrap food
+    plastic wrap, cling film, Saran wrap, cling wrap, Glad wrap, food film, cling; brands: Press'n Seal;
+      for: wrap food
     parchment paper, baking paper, baking parchment, greaseproof paper, parchment, greaseproof; brands: Glad Bake;
       kinds: baking
     wax paper, waxed paper, greaseproof paper?

@@ -18,22 +18,24 @@ export const LAUNDRY_AND_SEWING: Topic = [
     dryer balls
     color catchers, colour catchers
     stain remover, stain stick, spot remover, prewash spray, laundry booster; brands: OxiClean, Vanish, Napisan, Sard,
-      Shout?, Preen, Spray 'n Wash, Tide pen, Tide to Go, Dr Beckmann; for: spill, stain, wine stain
+      Shout?, Preen, Spray 'n Wash, Tide pen, Tide to Go, Dr Beckmann; for: spill, stain, wine stain, get a stain out,
+      grease stain
     spray starch, laundry starch, ironing spray, starch?
     laundry basket, laundry hamper, hamper, washing basket, clothes basket, clothes hamper, linen basket, laundry bin
     laundry bag, delicates bag, mesh wash bag
     clothespins, clothes pegs, pegs, washing pegs, laundry pegs; for: hang washing
     clothesline, washing line; for: dry clothes, hang washing
     rotary airer, rotary clothesline, Hills hoist, whirligig; kinds: clothesline
-    drying rack, clothes airer, clothes horse, airer, laundry rack; for: dry clothes
+    drying rack, clothes airer, clothes horse, airer, laundry rack; for: dry clothes, wet clothes, dry washing,
+      dry laundry
     iron, steam iron, clothes iron, smoothing iron, flat iron?; brands: Rowenta, Sunbeam?, Tefal?; kinds: appliances;
-      for: creases, wrinkles, ironing, press clothes
+      for: creases, wrinkles, ironing, press clothes, wrinkled shirt, creased
     ironing board, ironing table
     trouser press, pants press; for: creases
     ironing board cover
     garment steamer, clothes steamer, fabric steamer, steamer?; brands: Steamery; kinds: appliances; for: creases,
       wrinkles
-    lint roller, lint remover, lint brush, sticky roller; for: pet hair, fluff, dog hair, cat hair
+    lint roller, lint remover, lint brush, sticky roller; for: pet hair, fluff, dog hair, cat hair, fur, lint
     fabric shaver, bobble remover, lint shaver, defuzzer; for: pilling
     clothes brush
     fabric dye, clothes dye; brands: Dylon, Rit
@@ -79,7 +81,7 @@ export const LAUNDRY_AND_SEWING: Topic = [
     embroidery machine; kinds: sewing machine
     bobbins, spools
     seam ripper, unpicker, stitch ripper, quick unpick
-    fabric scissors, dressmaking scissors, sewing scissors, dressmaking shears, pinking shears
+    fabric scissors, dressmaking scissors, sewing scissors, dressmaking shears, pinking shears; kinds: scissors
     tailor's chalk, dressmaker's chalk
     sewing patterns, dress patterns
     iron-on patches, mending patches, patches?

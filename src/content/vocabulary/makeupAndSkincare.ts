@@ -20,7 +20,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     category: 'cosmetics',
     kinds: 'face makeup',
     entries: `
-    foundation, liquid foundation; brands: Double Wear
+    foundation, liquid foundation; brands: Double Wear, Fit Me, True Match
     concealer, cover stick, color corrector, colour corrector; brands: Touche Éclat; for: dark circles, blemish
     face primer, makeup primer, primer
     tinted moisturizer, tinted moisturiser, skin tint
@@ -83,14 +83,15 @@ export const MAKEUP_AND_SKINCARE: Topic = [
       Paula's Choice, Avène, Sukin, The Ordinary
     moisturizer, moisturiser, moisturizing cream, moisturising cream, skin cream, emollient, cream?; brands: Aveeno,
       Eucerin, E45, Sorbolene, Diprobase, Nivea?, CeraVe?, Olay?, QV, Dermaveen, Doublebase, Cetraben, Gold Bond,
-      Curel, Vanicream, Ego QV, Simple?; for: dry skin
+      Curel, Vanicream, Ego QV, Simple?; for: dry skin, eczema
     face cream, facial moisturizer, facial moisturiser; kinds: moisturizer
     day cream; kinds: face cream
     night cream; kinds: face cream
     anti-aging cream, anti-ageing cream, wrinkle cream; kinds: face cream; for: wrinkles
     cold cream; brands: Pond's?; kinds: face cream
     eye cream, eye gel; for: dark circles, puffy eyes
-    hand cream, hand lotion; brands: O'Keeffe's, L'Occitane; kinds: moisturizer; for: dry hands
+    hand cream, hand lotion; brands: O'Keeffe's, L'Occitane, Norwegian Formula, Aesop?; kinds: moisturizer;
+      for: dry hands
     foot cream, heel balm; kinds: moisturizer; for: cracked heels
     body lotion, lotion, body cream, body milk; brands: Jergens, Lubriderm; kinds: moisturizer
     body butter; kinds: moisturizer
@@ -107,11 +108,11 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     petroleum jelly, Vaseline, petrolatum; brands: Aquaphor; for: chapped lips, dry skin
     pawpaw ointment, papaw ointment; brands: Lucas Papaw; kinds: balm; for: chapped lips
     cleanser, face wash, facial cleanser, facial wash, cleansing gel, cleansing foam, acne wash; brands: CeraVe?,
-      Cetaphil?
+      Cetaphil?, Simple?
     cleansing oil, oil cleanser; kinds: cleanser
     cleansing balm; kinds: cleanser
     cleansing milk, cleansing lotion; kinds: cleanser
-    makeup remover; for: remove makeup
+    makeup remover; for: remove makeup, take off makeup
     micellar water, cleansing water; brands: Bioderma; kinds: cleanser, makeup remover
     face wipes, makeup wipes, facial wipes, cleansing wipes, makeup remover wipes; kinds: makeup remover
     toner, facial toner, skin tonic, astringent
@@ -149,10 +150,10 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     season: 'summer',
     kinds: 'skincare, summer gear',
     entries: `
-    sunscreen, sun cream, sunblock, suntan lotion, sun lotion, SPF, sun spray, sun blocker, sun milk, suntan cream;
-      brands: Coppertone, Banana Boat, Ambre Solaire, Soltan, Piz Buin, Hawaiian Tropic, Supergoop, Cancer Council,
-      Sun Bum, Blue Lizard, Nivea Sun, Riemann P20, EltaMD, Anthelios, Invisible Zinc; kinds: beach gear;
-      for: sunburn, sun protection, UV, sun
+    sunscreen, sun cream, sunblock, suntan lotion, sun lotion, SPF, sun spray, sun blocker, sun milk, suntan cream,
+      zinc?, factor 50, factor 30; brands: Coppertone, Banana Boat, Ambre Solaire, Soltan, Piz Buin, Hawaiian Tropic,
+      Supergoop, Cancer Council, Sun Bum, Blue Lizard, Nivea Sun, Riemann P20, EltaMD, Anthelios, Invisible Zinc,
+      SPF30, SPF50; kinds: beach gear; for: sunburn, sun protection, UV, sun
     after-sun, after-sun lotion; for: sunburn
     tanning oil, suntan oil`,
   },
@@ -161,7 +162,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     kinds: 'nail care',
     entries: `
     nail polish, nail varnish, nail lacquer, nail enamel, nail color, nail colour, polish?; brands: OPI, Essie,
-      Sally Hansen, Barry M; kinds: makeup
+      Sally Hansen, Barry M, Orly; kinds: makeup
     gel polish, gel nails; brands: Gelish, Shellac?; kinds: nail polish
     base coat; kinds: nail polish
     top coat; kinds: nail polish
@@ -169,8 +170,8 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     nail polish remover, nail varnish remover, polish remover, acetone; brands: Cutex; for: remove nail polish
     nail file, emery boards, nail filer, file?
     nail clippers, nail cutter, toenail clippers, fingernail clippers, nail trimmer, clippers?, nail nippers;
-      for: cut nails
-    nail scissors, manicure scissors, cuticle scissors; for: cut nails
+      for: cut nails, trim nails, toenails
+    nail scissors, manicure scissors, cuticle scissors; kinds: scissors; for: cut nails
     nail brush
     nail buffer, buffing block
     nail glue

@@ -7,7 +7,7 @@ export const PANTRY: Topic = [
     entries: `
     dry goods, pantry staples, store cupboard staples
     canned food, tinned food, canned goods, tinned goods, tins?, cans?
-    baking ingredients; brands: Dr Oetker; kinds: baking
+    baking ingredients, baking stuff?; brands: Dr Oetker; kinds: baking
     condiments; brands: Heinz
     sauce; kinds: condiments
     spreads

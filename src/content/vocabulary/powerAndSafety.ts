@@ -18,7 +18,7 @@ export const POWER_AND_SAFETY: Topic = [
     timer switch, plug timer, outlet timer, light timer
     light switch, wall switch, switch?
     dimmer, dimmer switch; kinds: light switch
-    fuses, fuse wire
+    fuses, fuse wire; for: blown fuse
     fuse box, breaker box, consumer unit, breaker panel, switchboard
     circuit breaker, RCD, GFCI, safety switch, trip switch
     electrical wire, wiring, flex?, wire?; brands: Romex
@@ -52,8 +52,8 @@ export const POWER_AND_SAFETY: Topic = [
     fluorescent tubes, tube lights, fluorescent lights, fluoro tubes; kinds: light bulbs
     matches, matchbox, matchsticks, matchbook, safety matches; brands: Swan Vestas, Redheads;
       kinds: emergency supplies; for: light candles, light fire, light a candle, start a fire
-    lighter, cigarette lighter, gas lighter, candle lighter, igniter; brands: Zippo, Bic?; kinds: emergency supplies;
-      for: light candles, light fire, light a candle, start a fire, light the stove
+    lighter, cigarette lighter, gas lighter, candle lighter, igniter; brands: Zippo, Bic?, Clipper?;
+      kinds: emergency supplies; for: light candles, light fire, light a candle, start a fire, light the stove
     umbrella, brolly, gamp, bumbershoot; brands: Fulton, Knirps, Totes?, Blunt?; kinds: fashion accessories;
       for: rain, wet weather, raining, stay dry`,
   },
@@ -63,10 +63,10 @@ export const POWER_AND_SAFETY: Topic = [
     entries: `
     flashlight, torch, pocket torch, electric torch, penlight; brands: Maglite, Ledlenser, Olight, Streamlight,
       Dolphin torch, Fenix; kinds: camping gear, emergency supplies; for: power cut, power outage, blackout, dark,
-      see in the dark, power is out, lights out
+      see in the dark, power is out, lights out, power failure, no power
     headlamp, head torch, headlight?; brands: Petzl, Black Diamond; kinds: flashlight
-    lantern, hurricane lamp, storm lantern, camping light, lamp?; kinds: camping gear; for: power cut, power outage,
-      blackout
+    lantern, hurricane lamp, storm lantern, camping light, lamp?, camp light, camping lantern; brands: Tilley lamp;
+      kinds: camping gear; for: power cut, power outage, blackout
     oil lamp, kerosene lamp, paraffin lamp; kinds: lamp
     work light, inspection lamp, trouble light, shop light
     night light, night lamp
@@ -92,9 +92,9 @@ export const POWER_AND_SAFETY: Topic = [
     kinds: 'safety equipment',
     entries: `
     alarm, detector, sensor
-    smoke detector, smoke alarm, fire alarm; brands: Kidde, First Alert, FireAngel; kinds: alarm
+    smoke detector, smoke alarm, fire alarm; brands: Kidde, First Alert, FireAngel; kinds: alarm; for: fire
     carbon monoxide detector, carbon monoxide alarm, CO detector, CO alarm; kinds: alarm; for: gas leak
-    fire extinguisher, extinguisher; kinds: emergency supplies; for: put out fire
+    fire extinguisher, extinguisher; kinds: emergency supplies; for: put out fire, fire
     fire blanket; kinds: emergency supplies; for: put out fire
     emergency blanket, space blanket, foil blanket, survival blanket; kinds: emergency supplies, first aid
     go bag, bug-out bag, grab bag, survival kit, earthquake kit; kinds: emergency supplies; for: evacuation
@@ -128,14 +128,14 @@ export const POWER_AND_SAFETY: Topic = [
     door chain, security chain; kinds: locks
     safe, strongbox, fireproof safe, fireproof box, safe box; brands: SentrySafe, Sentry?; for: valuables
     key safe, lockbox, key box
-    spare keys, extra keys, duplicate keys, backup keys; kinds: keys; for: locked out`,
+    spare keys, extra keys, duplicate keys, backup keys; kinds: keys; for: locked out, lost keys`,
   },
   {
     entries: `
     keys; for: unlock, get in, locked out
     vape, e-cigarette, e-cig; brands: Juul
     cigarettes, cigs, ciggies, smokes?; brands: Marlboro
-    earplugs, ear stoppers; brands: Loop?, Mack's; for: snoring, noise
+    earplugs, ear stoppers; brands: Loop?, Mack's; for: snoring, noise, loud, sleep
     house keys, door keys, front door key, latchkey; kinds: keys
     car keys, key fob, car fob, ignition key, fob; kinds: keys, car supplies
     key ring, keychain; kinds: keys

@@ -7,15 +7,16 @@ export const SEASONS: Topic = [
     season: 'winter',
     kinds: 'winter gear',
     entries: `
-    winter clothes, winter clothing, winter wear, warm clothes, woollies?; kinds: clothes; for: keep warm
+    winter clothes, winter clothing, winter wear, warm clothes, woollies?, winter accessories, winter woollies,
+      cold weather clothes; kinds: clothes; for: keep warm
     snow gear, snow equipment; for: snow
     ski gear, skiing, ski equipment, skiwear; kinds: snow gear, sports equipment
     heater, space heater, portable heater, electric heater, room heater, electric fire, radiator?; brands: Dimplex,
-      Goldair; kinds: appliances; for: keep warm, heating, cold room
+      Goldair, De'Longhi?; kinds: appliances; for: keep warm, heating, cold room
     fan heater, blow heater; kinds: heater
     oil-filled radiator, radiator, oil heater, column heater, oil-filled rad, oil-filled heater, rad; kinds: heater
     patio heater, outdoor heater; kinds: heater
-    electric blanket, heated blanket, heated throw; kinds: bedding; for: keep warm
+    electric blanket, heated blanket, heated throw; brands: Dreamland, Sunbeam?; kinds: bedding; for: keep warm
     flannel sheets, flannelette sheets, brushed cotton sheets; kinds: bedding
     winter duvet, winter comforter, winter doona, winter quilt; kinds: duvet
     draft stopper, draught excluder, door snake, draft excluder, draught stopper
@@ -41,7 +42,7 @@ export const SEASONS: Topic = [
     wool sweater, wool jumper, woolly jumper; kinds: sweaters
     scarf, wool scarf, muffler, winter scarf; kinds: fashion accessories
     neck warmer, snood, neck gaiter, gaiter, cowl; kinds: scarf
-    gloves, winter gloves; for: cold hands
+    gloves, winter gloves; for: cold hands, keep hands warm
     mittens, mitts; kinds: gloves
     winter hat, warm hat; kinds: hat
     beanie, woolly hat, wool hat, bobble hat, knit hat, knitted hat, knit cap, woolen hat, woollen hat, toque, tuque,
@@ -51,8 +52,8 @@ export const SEASONS: Topic = [
     balaclava, ski mask
     leg warmers
     thermals, thermal underwear, long johns, base layers, long underwear, thermal leggings, thermal top, thermal vest,
-      thermal shirt; brands: Heattech; kinds: underwear
-    wool socks, thermal socks, bed socks; kinds: socks
+      thermal shirt; brands: Heattech, Icebreaker, Smartwool?; kinds: underwear
+    wool socks, thermal socks, bed socks; brands: Darn Tough, Smartwool; kinds: socks
     snow boots, winter boots, moon boots; brands: Sorel; kinds: boots, snow gear
     Ugg boots, Uggs, sheepskin boots; kinds: boots
     snowsuit, ski suit; kinds: snow gear`,
@@ -66,7 +67,7 @@ export const SEASONS: Topic = [
     ski wax
     ski boots
     ski poles, ski sticks
-    ski goggles, snow goggles, goggles?
+    ski goggles, snow goggles, goggles?; brands: Oakley?
     ski jacket, snow jacket; kinds: winter coat
     ski pants, snow pants, salopettes, ski trousers; kinds: winter clothes`,
   },
@@ -76,11 +77,11 @@ export const SEASONS: Topic = [
     kinds: 'snow gear',
     entries: `
     snowboard; brands: Burton?, Lib Tech; kinds: sports equipment
-    snowshoes
-    ice skates, figure skates, hockey skates, skates?; kinds: sports equipment
+    snowshoes; brands: Tubbs
+    ice skates, figure skates, hockey skates, skates?; brands: Bauer, CCM; kinds: sports equipment
     sled, sledge, toboggan, sleigh
     ice grips, crampons, ice cleats; brands: Yaktrax
-    snow shovel, snow pusher; kinds: shovel
+    snow shovel, snow pusher; kinds: shovel; for: clear snow, driveway
     snow blower, snow thrower
     ice melt, rock salt, road salt, grit, de-icing salt; for: icy path, icy driveway, icy steps
     snow chains, tire chains, tyre chains; kinds: car supplies
@@ -109,7 +110,7 @@ export const SEASONS: Topic = [
     sun hat, straw hat, Panama hat, floppy hat, boater; kinds: hat; for: sun protection
     sun visor, visor; kinds: hat
     sunglasses, sunnies, dark glasses, shades?, aviators; brands: Ray-Ban, Oakley, Maui Jim, Wayfarers, Persol;
-      kinds: eyewear; for: sun, glare
+      kinds: eyewear; for: sun, glare, bright
     fan, electric fan, cooling fan; brands: Vornado, Lasko, Honeywell?, Dyson?, Dreo; kinds: appliances;
       for: keep cool, heatwave, cool down, hot night
     desk fan, table fan; kinds: fan
@@ -129,17 +130,17 @@ export const SEASONS: Topic = [
     picnic blanket, picnic rug, picnic mat; for: picnic
     picnic basket, picnic hamper; for: picnic
     cooler, cool box, esky, ice chest, chilly bin, cooler box, icebox?; brands: Igloo?, Yeti?, RTIC, Coleman?,
-      Willow?; kinds: camping gear; for: picnic, keep drinks cold
+      Willow?; kinds: camping gear; for: picnic, keep drinks cold, keep food cold
     freezer blocks, ice bricks, cool packs, ice packs?; kinds: camping gear
     cooler bag, cool bag, insulated bag; kinds: cooler
     insect repellent, bug spray, mosquito repellent, mosquito spray, bug repellent, mozzie spray, DEET, repellent,
-      midge spray, insect spray?; brands: Aerogard, Jungle Formula, Autan, OFF!?, Deep Woods, Bushman, Rid?, Cutter?,
-      Smidge, Repel?, Thermacell; for: mosquitoes, midges, bites, mozzies, bugs
+      midge spray, insect spray?, bug dope; brands: Aerogard, Jungle Formula, Autan, OFF!?, Deep Woods, Bushman, Rid?,
+      Cutter?, Smidge, Repel?, Thermacell; for: mosquitoes, midges, bites, mozzies, bugs
     mosquito net, mozzie net, bug net
     mosquito coils, mozzie coils
     citronella candles; kinds: candles; for: mosquitoes
     bug zapper, insect zapper; for: mosquitoes, flies
-    swimming gear, swimming, swim gear, swimming kit; for: swim
+    swimming gear, swimming, swim gear, swimming kit, pool gear; for: swim
     paddling pool, kiddie pool, wading pool, inflatable pool, pool; brands: Intex?, Bestway
     pool chemicals, pool chlorine, chlorine
     water guns, water pistol, squirt gun; brands: Super Soaker; kinds: outdoor toys
@@ -152,7 +153,7 @@ export const SEASONS: Topic = [
     kinds: 'swimming gear, beach gear',
     entries: `
     swimsuit, swimming costume, bathing suit, swimwear, bathers, togs, swimmers, cossie, cozzie, bathing costume,
-      swimmies, one-piece; brands: Speedo, Seafolly
+      swimmies, one-piece, swim costume, bathing togs; brands: Speedo, Seafolly
     bikini, two-piece swimsuit, two-piece; kinds: swimsuit
     tankini; kinds: swimsuit
     swim trunks, swimming trunks, swim shorts, swimming shorts, board shorts, boardies, bathing trunks, trunks?,
@@ -182,7 +183,7 @@ export const SEASONS: Topic = [
     sarong, pareo; kinds: beachwear
     beach umbrella; kinds: parasol
     beach bag; kinds: bags
-    beach tent, sun shelter, cabana; for: shade
+    beach tent, sun shelter, cabana; brands: CoolCabana?; for: shade
     windbreak
     beach toys, sand toys; kinds: outdoor toys
     beach ball; kinds: beach toys

@@ -40,7 +40,7 @@ export const SNACKS_AND_DRINKS: Topic = [
     shortbread; kinds: cookies
     ladyfingers, sponge fingers, savoiardi; kinds: cookies
     wafers; kinds: cookies
-    candy, sweets, lollies, confectionery, sweeties; brands: Skittles, Starburst`,
+    candy, sweets, lollies, confectionery, sweeties, treats?; brands: Skittles, Starburst`,
   },
   {
     kinds: 'candy',
@@ -71,7 +71,7 @@ export const SNACKS_AND_DRINKS: Topic = [
   {
     kinds: 'drinks',
     entries: `
-    hot drinks
+    hot drinks, brew?, cuppa?
     tea, tea bags; brands: Twinings, PG Tips, Tetley, Lipton, Typhoo, Dilmah, Yorkshire Tea, Bushells, Bigelow, T2;
       kinds: hot drinks; for: cuppa
     loose leaf tea, tea leaves, loose tea; kinds: tea
@@ -124,7 +124,7 @@ export const SNACKS_AND_DRINKS: Topic = [
     sports drinks; brands: Gatorade, Powerade, Lucozade
     fruit punch, punch?
     eggnog
-    alcohol, booze, alcoholic drinks, grog, liquor?, alcoholic beverages`,
+    alcohol, booze, alcoholic drinks, grog, liquor?, alcoholic beverages, adult drinks`,
   },
   {
     kinds: 'alcohol',

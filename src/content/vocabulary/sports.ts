@@ -22,20 +22,20 @@ export const SPORTS: Topic = [
     bats
     baseball bat, softball bat; brands: Louisville Slugger, Easton; kinds: bats
     baseball glove, baseball mitt, catcher's mitt; brands: Rawlings
-    cricket bat; brands: Kookaburra, Gray-Nicolls, Gunn & Moore; kinds: bats
+    cricket bat; brands: Kookaburra, Gray-Nicolls, Gunn & Moore; kinds: bats; for: cricket
     cricket stumps, wickets, stumps
     batting gloves
     goalkeeper gloves, goalie gloves
     racket, racquet; brands: Babolat, Yonex, Wilson?
     tennis racket, tennis racquet; brands: Wilson?, Head?; kinds: racket; for: tennis
     tennis balls; kinds: balls
-    badminton racket, badminton racquet; kinds: racket
+    badminton racket, badminton racquet; kinds: racket; for: badminton
     squash racket, squash racquet; kinds: racket
     shuttlecocks, birdies, shuttles; for: badminton
     table tennis set, table tennis, ping-pong
     table tennis bat, ping-pong paddle, ping-pong bat, table tennis paddle; kinds: table tennis
-    pickleball paddle
-    hockey stick
+    pickleball paddle; brands: Selkirk
+    hockey stick; brands: Sher-Wood
     hockey puck, puck
     lacrosse stick
     golf gear, golf, golf equipment; brands: Callaway, TaylorMade, Titleist
@@ -89,9 +89,10 @@ export const SPORTS: Topic = [
     fishing lures, lures, bait; kinds: fishing gear
     tackle box; kinds: fishing gear
     waders; kinds: fishing gear
-    fitness equipment, exercise equipment, gym equipment, workout gear, fitness; for: exercise, workout
+    fitness equipment, exercise equipment, gym equipment, workout gear, fitness, home gym equipment, weights?;
+      for: exercise, workout
     cycling gear, cycling, bike gear, bike accessories
-    hiking gear, hiking, bushwalking, trekking, backpacking`,
+    hiking gear, hiking, bushwalking, trekking, backpacking, outdoor gear?, outdoors?, walking gear, tramping`,
   },
   {
     kinds: 'fitness equipment',
@@ -99,7 +100,7 @@ export const SPORTS: Topic = [
     yoga mat, exercise mat, gym mat, Pilates mat, fitness mat; brands: Manduka, Gaiam, Liforme
     yoga blocks, yoga bricks
     weights, free weights; for: lifting, strength
-    dumbbells, hand weights; brands: Bowflex; kinds: weights
+    dumbbells, hand weights, weights?; brands: Bowflex; kinds: weights
     kettlebell; kinds: weights
     barbell; kinds: weights
     weight plates; kinds: weights
@@ -114,7 +115,7 @@ export const SPORTS: Topic = [
     ab roller, ab wheel
     treadmill, running machine, walking pad; brands: NordicTrack
     exercise bike, stationary bike, spin bike; brands: Peloton, Schwinn?, Wattbike
-    rowing machine, rower; brands: Concept2
+    rowing machine, rower, erg, ergometer; brands: Concept2
     elliptical, cross trainer, elliptical trainer
     heart rate monitor, chest strap`,
   },
@@ -129,9 +130,9 @@ export const SPORTS: Topic = [
     balance bike; brands: Strider; kinds: bicycle, outdoor toys
     bike helmet, cycle helmet, bicycle helmet, cycling helmet; kinds: helmet
     bike pump, bicycle pump, track pump, pump?; for: flat tire, flat tyre, inflate, pump up tires, pump up tyres
-    bike lock, bicycle lock, cycle lock, D-lock, U-lock; brands: Kryptonite; kinds: locks
+    bike lock, bicycle lock, cycle lock, D-lock, U-lock; brands: Kryptonite; kinds: locks; for: lock up bike
     bike lights, bicycle lights, cycle lights
-    puncture repair kit, patch kit, puncture kit, tire repair kit; for: flat tire, flat tyre
+    puncture repair kit, patch kit, puncture kit, tire repair kit; for: flat tire, flat tyre, puncture
     inner tubes, bike tubes; for: puncture
     tire levers, tyre levers
     panniers, saddlebags, bike bags
@@ -145,14 +146,16 @@ export const SPORTS: Topic = [
   {
     kinds: 'camping gear',
     entries: `
-    tent; brands: Vango, Coleman?, Outwell, Oztent, Big Agnes, Quechua, Eurohike, MSR?, OZtrail?
+    tent; brands: Vango, Coleman?, Outwell, Oztent, Big Agnes, Quechua, Eurohike, MSR?, OZtrail?, Kathmandu?,
+      Hubba Hubba
     tent pegs, tent stakes, pegs?
     tent poles
     guy ropes, guy lines
     groundsheet, ground cloth, tent footprint
     sleeping bag, bedroll, swag, mummy bag; brands: Snugpak
-    sleeping pad, sleeping mat, camping mat, roll mat; brands: Therm-a-Rest, Exped, Sea to Summit?
-    camp bed, camping cot, camp stretcher, cot?
+    sleeping pad, sleeping mat, camping mat, roll mat, camp mat, self-inflating mat, air mat; brands: Therm-a-Rest,
+      Exped, Sea to Summit?
+    camp bed, camping cot, camp stretcher, cot?, stretcher
     camping chair, camp chair; brands: Helinox; kinds: chair
     camping stove, camp stove, portable stove, camping cooker; brands: Jetboil, Trangia, Primus, Campingaz, Coleman?,
       Gasmate, PocketRocket
@@ -161,13 +164,14 @@ export const SPORTS: Topic = [
     hydration pack, water bladder; brands: CamelBak; kinds: hiking gear
     water purification tablets, water purifying tablets; brands: Aquatabs
     dry bag, dry sack
-    trekking poles, hiking poles, walking poles; kinds: hiking gear
-    compass; kinds: hiking gear; for: navigate`,
+    trekking poles, hiking poles, walking poles; brands: Leki; kinds: hiking gear
+    compass; brands: Silva, Suunto; kinds: hiking gear; for: navigate`,
   },
   {
     kinds: 'sports equipment',
     entries: `
-    climbing gear, rock climbing
+    climbing gear, rock climbing; brands: La Sportiva
+    climbing shoes, rock shoes; kinds: climbing gear, shoes
     climbing rope; kinds: climbing gear
     climbing harness, harness?; kinds: climbing gear
     carabiner, karabiner; kinds: climbing gear, camping gear`,
@@ -175,8 +179,8 @@ export const SPORTS: Topic = [
   {
     entries: `
     optical instruments, optics
-    binoculars, field glasses, binos, opera glasses, binocs; brands: Bushnell, Vortex?; kinds: optics, hiking gear;
-      for: birdwatching
+    binoculars, field glasses, binos, opera glasses, binocs; brands: Bushnell, Vortex?, 8x42, 10x42, 10x50, 7x50;
+      kinds: optics, hiking gear; for: birdwatching
     telescope, spyglass, spotting scope; brands: Celestron; kinds: optics; for: stargazing
     microscope; kinds: optics`,
   },

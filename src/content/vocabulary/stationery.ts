@@ -20,7 +20,7 @@ export const STATIONERY: Topic = [
     pens, ink pens; brands: Bic, Paper Mate, Pentel, Uni-ball, Pilot?, Parker?
     ballpoint pens, biros, ballpoint, ball pens; kinds: pens
     gel pens; brands: Pilot G2, Gelly Roll, InkJoy, EnerGel, FriXion; kinds: pens
-    fountain pen, cartridge pen; brands: Lamy, Montblanc, Waterman; kinds: pens
+    fountain pen, cartridge pen; brands: Lamy, Montblanc, Waterman, Parker?, Pelikan, Sheaffer; kinds: pens
     rollerball pen, rollerball; kinds: pens
     fineliners, drawing pens; kinds: pens, art supplies
     calligraphy pen, dip pen, quill; kinds: pens, art supplies
@@ -29,16 +29,16 @@ export const STATIONERY: Topic = [
     ink, bottled ink; brands: Quink
     markers, marker pens, magic markers, marking pens; brands: Posca, Copic; kinds: pens
     felt-tip pens, felt tips, textas, felt pens, coloring pens, colouring pens; kinds: markers, art supplies
-    permanent markers, Sharpies, laundry marker; kinds: markers; for: label
+    permanent markers, Sharpies, laundry marker, vivid?, Nikko pen; kinds: markers; for: label
     whiteboard markers, dry-erase markers, whiteboard pens, dry-wipe pens; brands: Expo?; kinds: markers
     highlighters, highlighter pens, hi-liters; brands: Stabilo, Stabilo Boss; kinds: markers
     pencils, lead pencils, graphite pencils, greyleads; brands: Ticonderoga, Staedtler; kinds: school supplies
     mechanical pencil, propelling pencil, clutch pencil; kinds: pencils
     pencil leads, lead refills
-    colored pencils, coloured pencils, colouring pencils, coloring pencils, pencil crayons;
+    colored pencils, coloured pencils, colouring pencils, coloring pencils, pencil crayons, colouring crayons;
       brands: Prismacolor, Faber-Castell, Derwent; kinds: pencils, art supplies
     chalk, sidewalk chalk, pavement chalk; kinds: art supplies
-    correction fluid, Wite-Out, Tipp-Ex, whiteout, liquid paper; for: fix mistakes
+    correction fluid, Wite-Out, Tipp-Ex, whiteout, liquid paper, Twink; for: fix mistakes
     correction tape, whiteout tape, Tipp-Ex?; for: fix mistakes`,
   },
   {
@@ -80,10 +80,11 @@ export const STATIONERY: Topic = [
     kinds: 'mailing supplies',
     entries: `
     envelopes
-    padded envelopes, jiffy bags, bubble mailers, mailers, mailing bags; kinds: envelopes, packing supplies
-    stamps, postage stamps, postage
+    padded envelopes, jiffy bags, bubble mailers, mailers, mailing bags; kinds: envelopes, packing supplies;
+      for: post a parcel, send a package
+    stamps, postage stamps, postage; for: mail a letter
     address labels, mailing labels, shipping labels; kinds: labels
-    postal scale, letter scale
+    postal scale, letter scale; for: weigh parcel
     letter opener, paper knife
     sealing wax, wax seal
     greeting cards, cards?; brands: Hallmark
@@ -96,14 +97,14 @@ export const STATIONERY: Topic = [
     category: 'stationery',
     kinds: 'paper fasteners',
     entries: `
-    stapler; brands: Swingline, Rapesco
+    stapler; brands: Swingline, Rapesco; for: attach papers
     staples
     paper clips; brands: Gem clips
     binder clips, bulldog clips, foldback clips
     push pins, thumbtacks, drawing pins, tacks, map pins, pins?; for: pin up
     split pins, brass fasteners, brads?
     treasury tags
-    rubber bands, elastic bands, lacky bands, elastics?`,
+    rubber bands, elastic bands, lacky bands, elastics?, laggy bands, gum bands`,
   },
   {
     category: 'stationery',
@@ -139,7 +140,7 @@ export const STATIONERY: Topic = [
     clipboard
     rubber stamp, date stamp, stamper
     ink pad, stamp pad
-    magnifying glass, magnifier, loupe, hand lens; for: small print
+    magnifying glass, magnifier, loupe, hand lens; for: small print, read small print
     paper cutter, guillotine, paper trimmer
     laser pointer, presentation clicker`,
   },
@@ -149,7 +150,7 @@ export const STATIONERY: Topic = [
     entries: `
     scissors, shears?, snips?; brands: Fiskars?; kinds: craft supplies; for: cut paper, cutting
     tape, adhesive tape; for: stick
-    sticky tape, Scotch tape, Sellotape, clear tape, cellophane tape, cellotape, Magic tape; brands: Scotch?;
+    sticky tape, Scotch tape, Sellotape, clear tape, cellophane tape, cellotape, Magic tape, tape?; brands: Scotch?;
       kinds: tape, gift wrapping
     double-sided tape; kinds: tape, craft supplies
     tape dispenser

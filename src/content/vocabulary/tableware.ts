@@ -13,11 +13,11 @@ export const TABLEWARE: Topic = [
     category: 'kitchenware',
     kinds: 'tableware',
     entries: `
-    dishes, crockery, dinnerware, dishware; brands: Corelle, Denby, Fiestaware, Portmeirion, Emma Bridgewater,
-      Villeroy & Boch, Maxwell & Williams, Pfaltzgraff
+    dishes, crockery, dinnerware, dishware, plates and bowls; brands: Corelle, Denby, Fiestaware, Portmeirion,
+      Emma Bridgewater, Villeroy & Boch, Maxwell & Williams, Pfaltzgraff
     cutlery, silverware, flatware, knives and forks, eating utensils, utensils?, tableware?, silver?; brands: Oneida,
       Viners
-    drinkware
+    drinkware, glasses and mugs
     serveware, serving ware
     salt and pepper shakers, salt and pepper pots, cruet, cruet set, condiment set
     salt shaker, salt cellar, salt pot, salt pig
@@ -42,7 +42,7 @@ export const TABLEWARE: Topic = [
     entries: `
     dinner set, dinner service, dinnerware set
     china, fine china, bone china, chinaware, porcelain?; brands: Wedgwood, Royal Doulton, Royal Albert, Spode,
-      Noritake, Lenox
+      Noritake, Lenox, Limoges, Royal Worcester, Minton
     plates
     dinner plates; kinds: plates
     side plates, salad plates, dessert plates, tea plates, bread plates; kinds: plates
@@ -55,7 +55,7 @@ export const TABLEWARE: Topic = [
     saucers
     egg cups
     tea set, tea service
-    teapot
+    teapot; brands: Brown Betty
     coffee pot`,
   },
   {
@@ -114,7 +114,8 @@ export const TABLEWARE: Topic = [
     espresso cups, demitasse; kinds: coffee cups
     travel mug, thermal mug, insulated mug, travel cup, reusable coffee cup, KeepCup, tumbler?; brands: Contigo,
       Stanley cup, Yeti?; kinds: mugs
-    drinking glasses, glassware, water glasses, juice glasses, glasses?, crystal?; brands: Duralex, Libbey, Waterford
+    drinking glasses, glassware, water glasses, juice glasses, glasses?, crystal?; brands: Duralex, Libbey, Waterford,
+      Waterford crystal
     tumblers, beakers; brands: Tervis; kinds: drinking glasses, cups
     tankard, stein, beer mug; kinds: barware`,
   },
@@ -122,7 +123,7 @@ export const TABLEWARE: Topic = [
     category: 'kitchenware',
     kinds: 'drinking glasses, barware',
     entries: `
-    wine glasses, stemware, goblets, chalice; brands: Riedel
+    wine glasses, stemware, goblets, chalice; brands: Riedel, Dartington
     champagne flutes, champagne glasses, prosecco glasses, flutes?
     beer glasses, pint glasses, pilsner glasses
     shot glasses

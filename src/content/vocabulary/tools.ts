@@ -15,7 +15,8 @@ export const TOOLS: Topic = [
     workbench, work table; brands: Workmate
     sawhorse, trestle, sawbuck
     ladder, extension ladder; brands: Werner; for: reach, climb, gutters, get on the roof
-    stepladder, folding ladder, steps?; brands: Little Giant, Bailey?; kinds: ladder
+    stepladder, folding ladder, steps?; brands: Little Giant, Bailey?; kinds: ladder; for: high shelf,
+      change a light bulb
     step stool, kick stool, hop-up; for: reach, high shelf
     saw; for: cut wood
     saw blades, jigsaw blades
@@ -23,7 +24,8 @@ export const TOOLS: Topic = [
     hole saw, hole cutter; kinds: drill bits
     winch, hoist, block and tackle
     screwdriver bits, driver bits
-    sandpaper, glasspaper, emery paper, abrasive paper, sanding sheets, emery cloth; for: sanding, smooth wood
+    sandpaper, glasspaper, emery paper, abrasive paper, sanding sheets, emery cloth; for: sanding, smooth wood,
+      sand down
     sanding block, sanding sponge
     blowtorch, blowlamp, propane torch, gas torch
     hand truck, sack truck, sack barrow, hand trolley, dolly?, trolley?; for: move furniture
@@ -37,15 +39,17 @@ export const TOOLS: Topic = [
     claw hammer; kinds: hammer
     sledgehammer, maul, lump hammer, club hammer; kinds: hammer
     mallet, rubber mallet; kinds: hammer
-    screwdriver, screwdriver set, driver?; brands: Wera, Wiha; for: loose screw, tighten, unscrew
+    screwdriver, screwdriver set, driver?; brands: Wera, Wiha; for: loose screw, tighten, unscrew, screws, assemble
     Phillips screwdriver, crosshead screwdriver, Phillips head, Pozidriv, Pozi, Phillips?; kinds: screwdriver
     flathead screwdriver, slotted screwdriver, flat blade screwdriver, flathead; kinds: screwdriver
-    wrench, spanner; for: tighten, loosen bolt
+    wrench, spanner, spanner set; for: tighten, loosen bolt
     adjustable wrench, adjustable spanner, crescent wrench, monkey wrench, shifter, shifting spanner; kinds: wrench
     pipe wrench, Stillson; kinds: wrench, plumbing
     torque wrench; kinds: wrench
-    socket set, socket wrench, ratchet, socket spanner, sockets?; brands: Kincrome, Snap-on, Halfords?; kinds: wrench
-    Allen keys, hex keys, Allen wrenches, hex wrenches, Alan keys; for: flat pack, assemble furniture, IKEA furniture
+    socket set, socket wrench, ratchet, socket spanner, sockets?, ratchet set; brands: Kincrome, Snap-on, Halfords?;
+      kinds: wrench
+    Allen keys, hex keys, Allen wrenches, hex wrenches, Alan keys, Allen wrench set; for: flat pack,
+      assemble furniture, IKEA furniture
     pliers, plyers, pincers; brands: Knipex, Channellock; for: grip
     needle-nose pliers, long-nose pliers; kinds: pliers
     locking pliers, vise grips, mole grips, vice grips; kinds: pliers
@@ -63,9 +67,10 @@ export const TOOLS: Topic = [
     crowbar, pry bar, wrecking bar, jemmy, prise bar, pinch bar
     clamps, C-clamps, G-clamps, bar clamps
     vise, vice, bench vise, bench vice
-    utility knife, Stanley knife, box cutter, carpet knife, retractable knife, box knife; for: open boxes
+    utility knife, Stanley knife, box cutter, carpet knife, retractable knife, box knife; kinds: knives;
+      for: open boxes
     pocket knife, penknife, Swiss army knife, jackknife, folding knife, clasp knife; brands: Opinel, Victorinox?,
-      Buck?, Spyderco, Benchmade; kinds: camping gear
+      Buck?, Spyderco, Benchmade; kinds: camping gear, knives
     multi-tool; brands: Leatherman, Gerber?, SOG; kinds: camping gear
     staple gun, tacker; for: upholstery
     rivet gun, riveter
@@ -93,10 +98,10 @@ export const TOOLS: Topic = [
     kinds: 'measuring tools',
     entries: `
     tape measure, measuring tape, tapeline, tape rule, tape?; brands: FatMax; for: measure, length, measuring
-    spirit level, bubble level, carpenter's level, level; for: hang straight, straight shelf
+    spirit level, bubble level, carpenter's level, level; brands: Stabila; for: hang straight, straight shelf
     laser level; kinds: spirit level
     laser measure, distance meter
-    stud finder, stud detector, wall scanner; brands: Zircon
+    stud finder, stud detector, wall scanner; brands: Zircon; for: find studs
     calipers, callipers, vernier, micrometer
     try square, carpenter's square, combination square, speed square
     plumb bob, plumb line
@@ -115,12 +120,12 @@ export const TOOLS: Topic = [
     hammer drill, combi drill, SDS drill, rotary hammer; kinds: drill
     impact driver, impact wrench, rattle gun
     electric screwdriver, cordless screwdriver, screw gun; kinds: screwdriver
-    circular saw, buzz saw, skill saw, Skilsaw; kinds: saw
+    circular saw, buzz saw, skill saw, Skilsaw; brands: Skil; kinds: saw
     power jigsaw, jigsaw?, cordless jigsaw, electric jigsaw, saber saw, sabre saw; kinds: saw
     miter saw, mitre saw, chop saw, drop saw; kinds: saw
     reciprocating saw, Sawzall; kinds: saw
     table saw, bench saw; kinds: saw
-    chainsaw; brands: Stihl, Husqvarna; kinds: saw, garden tools
+    chainsaw; brands: Stihl, Husqvarna, McCulloch; kinds: saw, garden tools
     sander, orbital sander, belt sander, palm sander; for: sanding
     angle grinder, disc grinder, grinder?
     rotary tool, Dremel

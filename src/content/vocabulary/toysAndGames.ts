@@ -34,8 +34,9 @@ export const TOYS_AND_GAMES: Topic = [
     toy cars, model cars, diecast cars, toy vehicles; brands: Hot Wheels, Matchbox cars, Tonka
     remote control car, RC car, radio-controlled car; kinds: toy cars
     slot cars; brands: Scalextric; kinds: toy cars
-    train set, toy train, model railway, model railroad; brands: Brio, Hornby, Thomas the Tank Engine, Lionel?
-    model kit, scale model, model airplane, model aeroplane; brands: Airfix, Revell, Tamiya
+    train set, toy train, model railway, model railroad; brands: Brio, Hornby, Thomas the Tank Engine, Lionel?,
+      Bachmann
+    model kit, scale model, model airplane, model aeroplane; brands: Airfix, Revell, Tamiya, Gundam
     Play-Doh, play dough
     slime, Silly Putty
     kinetic sand, play sand
@@ -87,7 +88,7 @@ export const TOYS_AND_GAMES: Topic = [
   {
     kinds: 'games',
     entries: `
-    board games, tabletop games, party games?, family games; for: game night
+    board games, tabletop games, party games?, family games, games night; for: game night
     card games, party games?; brands: Skip-Bo, Phase 10, Go Fish; for: game night
     playing cards, deck of cards, pack of cards, card deck, cards?; kinds: card games
     Uno; kinds: card games
@@ -107,7 +108,7 @@ export const TOYS_AND_GAMES: Topic = [
     Yahtzee
     bingo
     puzzles, brain teasers
-    jigsaw puzzle, jigsaw?; brands: Ravensburger; kinds: puzzles, toys
+    jigsaw puzzle, jigsaw?; brands: Ravensburger, Wasgij, Gibsons?; kinds: puzzles, toys
     Rubik's cube, puzzle cube, speed cube; kinds: puzzles
     puzzle book, crosswords, sudoku, word search; kinds: puzzles, books
     darts
@@ -115,6 +116,7 @@ export const TOYS_AND_GAMES: Topic = [
     pool cue, snooker cue, billiard cue, pool stick
     foosball, table football, table soccer
     lawn games, garden games, yard games; brands: Spikeball, Kubb, Finska, Swingball, Mölkky
+    lawn bowls, bowls?; brands: Henselite; kinds: lawn games
     croquet set, croquet; kinds: lawn games
     bocce, boules, petanque; kinds: lawn games
     cornhole, bean bag toss; kinds: lawn games

@@ -1,7 +1,7 @@
 import type { Item } from '../records/schemas';
 import { isKnownWord, lexicon } from '../vocabulary/lexicon';
 import { onlyDescribes } from '../vocabulary/readName';
-import { correctionsOf } from './corrections';
+import { abbreviationsOf, correctionsOf } from './corrections';
 import { labelsSpelling } from './labelsByWord';
 import type { QueryFits } from './matches';
 import { matchBroaderKinds, matchByAssociation, matchPhrase, type OnMatch } from './otherWords';
@@ -37,11 +37,10 @@ function weightOf({ key, isModifier }: Word): number {
 
 /** The same table as the fits, holding what each is worth. */
 function toWorths(queryFits: QueryFits): QueryFits {
-  return queryFits.map(({ word, fits, reasons }) => {
-    const worths = new Uint8Array(fits.length);
+  return queryFits.map((wordFits) => {
+    const { word, fits, fitsAnywhere } = wordFits;
     const mayBeHalfTyped = !isKnownWord(word.key);
-    for (let at = 0; at < fits.length; at++) if (fits[at]) worths[at] = worthOf(fits[at] ?? 0, mayBeHalfTyped);
-    return { word, fits: worths, reasons };
+    return { ...wordFits, fits: fitsAnywhere ? fits.map((fit) => fit && worthOf(fit, mayBeHalfTyped)) : fits.slice() };
   });
 }
 
@@ -70,7 +69,7 @@ function creditNearMisses(index: SearchIndex, query: Query, worths: QueryFits): 
     if (span.phrase) matchBroaderKinds(index, span.phrase, credit);
     if (!namesOneThing) matchByAssociation(index, span.key, FIT.related, credit);
 
-    for (const { key, cost } of correctionsOf(index, span)) {
+    for (const { key, cost } of [...correctionsOf(index, span), ...abbreviationsOf(index, span)]) {
       const creditAsWritten = raisingWorths(worths, span, cost);
       const labels = labelsSpelling(index, key);
       for (const label of labels) creditAsWritten(label, FIT.wholeWord);

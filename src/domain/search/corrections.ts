@@ -4,7 +4,7 @@ import { isKnownWord, lexicon, stemsOf } from '../vocabulary/lexicon';
 import { hasDigit } from '../vocabulary/parts';
 import type { Span, Word } from './query';
 import type { SearchIndex } from './searchIndex';
-import { type Correction, respellClosely, respellLoosely, type Spelling } from './spelling';
+import { type Correction, COST, respellClosely, respellLoosely, type Spelling } from './spelling';
 
 const MOST_WORDS_TO_RESPELL = 3;
 const SHORTEST_HALF = 3;
@@ -28,6 +28,17 @@ function joinedWordsLike(index: SearchIndex, key: string): Spelling[] {
     }
   }
   return [...joined].map(spellingOf);
+}
+
+/** The home's words that may be this one cut short: "dehumid" for "dehumidifier". */
+export function abbreviationsOf(index: SearchIndex, { words, key }: Span): Correction[] {
+  const found: Correction[] = [];
+  for (let length = SHORTEST_HALF; length < key.length - 1 && words.length === 1; length++) {
+    const start = key.slice(0, length);
+    if (index.labelsByStem.has(start) && !isKnownWord(start) && isKnownWord(key))
+      found.push({ key: start, cost: COST.halfTyped });
+  }
+  return found;
 }
 
 /** What a typo may have meant, among the home's words and the vocabulary's. It looks further only while it has to. */

@@ -20,7 +20,7 @@ function fitOfThing(label: Label, thing: Thing): Fit {
   const isSort = (sense: Thing) => isName && allKindsOf(sense).has(thing);
   if (reading.thing === thing) return FIT.sameThing;
   if (isName && countsAs(reading, thing)) return FIT.sortOfThing;
-  if (head?.senses.includes(thing) || (!reading.thing && head?.senses.some(isSort))) {
+  if (head?.senses.includes(thing) || ((!reading.thing || head?.isBrand) && head?.senses.some(isSort))) {
     // "Nurofen tablets" has settled which tablets it means.
     return reading.thing && reading.thing !== head.owner ? FIT.related : FIT.likelyThing;
   }

@@ -39,6 +39,7 @@ describe('other words', () => {
     ['vacuum', ['Dyson V8'], ['Dyson hair dryer']],
     ['drinks', ['Merlot'], ['Coffee table', 'Wine glasses']],
     ['shoes', ['Wellies', 'Shoe polish'], ['Socks']],
+    ['tools', ['Hammer + nails'], ['Nails']],
     ['sofa', ['Couch cushions'], ['Armchair']],
     ['grey jumper', ['Gray sweater'], ['Blue sweater']],
     ['laptop stickers', ['MacBook stickers'], ['Stickers']],
@@ -68,6 +69,15 @@ describe('other words', () => {
   ])('says why %s finds %j', (query, thing, reason) => {
     const { items, reasonFor } = answerIn([thing], query);
     expect(items.map(reasonFor)).toEqual([reason]);
+  });
+
+  it.each([
+    ['sweeping', 'Dustpan'],
+    ['sharpen pencils', 'Sharpener'],
+    ['dehumidifier', 'Dehumid'],
+  ])('offers what is close to %s', (query, name) => {
+    const { close, items } = answerIn([name, 'Other'], query);
+    expect([close, namesOf(items)]).toEqual([true, [name]]);
   });
 
   it('offers the items with the most telling words when none has them all', () => {

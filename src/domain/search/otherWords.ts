@@ -54,10 +54,19 @@ export function matchHalfTyped(index: SearchIndex, key: string, onMatch: OnMatch
   }
 }
 
-/** Matches the things that have the word in one of their longer names or needs: "hair" for GHDs. */
+/** A word and the others of its root, real or not: "hanging" gives "hang" and "hanger". */
+function formsOf(key: string): Set<string> {
+  const root = key.replace(/(?<=...)(?:ing|ed|e)$/, '');
+  const plainVerbs = key.length - root.length > 1 ? [root, `${root}e`, root.replace(/(.)\1$/, '$1')] : [];
+  return new Set([key, ...plainVerbs, `${root}er`, `${root}ed`, `${root}ing`]);
+}
+
+/** Matches the things that have the word in one of their names or needs: "hair" for GHDs. */
 export function matchByAssociation(index: SearchIndex, key: string, fit: Fit, onMatch: OnMatch): void {
-  for (const thing of lexicon().thingsByWord.get(key) ?? [])
-    matchThing(index, thing, fit, `Related to ${key}`, onMatch);
+  for (const form of formsOf(key)) {
+    const things = lexicon().thingsByWord.get(form) ?? [];
+    for (const thing of things) matchThing(index, thing, fit, `Related to ${key}`, onMatch);
+  }
 }
 
 /** Matches what was recorded only by its kind: Boots, for "hiking boots". */

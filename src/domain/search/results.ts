@@ -54,6 +54,7 @@ function rankPlaces(index: SearchIndex, queryFits: QueryFits, overall: Uint8Arra
 
 /** Every place and item that has all the words, best first. */
 export function rankResults(index: SearchIndex, query: Query, queryFits: QueryFits) {
+  if (!queryFits.every(({ fitsAnywhere }) => fitsAnywhere)) return { places: [], items: [] };
   const overall = fitsOfQuery(index, query, queryFits);
   const places = rankPlaces(index, queryFits, overall);
   // A number picks out one place, even if its name has more words: "bin 3" for Blue bin 3.

@@ -3,7 +3,7 @@ import { memoizeByString } from '../memoize';
 const SHORTEST = { toRespell: 3, toSoundOut: 5, forTwoSlips: 6 };
 
 /** Slips that keep the sound or the letters cost less, and a wrong first letter more. */
-const COST = { slip: 10, soundsAlike: -3, sameLetters: -3, otherInitial: 4, halfTyped: 20 };
+export const COST = { slip: 10, soundsAlike: -3, sameLetters: -3, otherInitial: 4, halfTyped: 20 };
 
 export interface Spelling {
   key: string;

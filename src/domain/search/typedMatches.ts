@@ -15,7 +15,7 @@ function fitInTerm({ bare, words }: Term, typed: string): Fit {
 /** Where a word is, as typed. A number that follows a word is meant whole, so its other fits are weak. */
 export function matchAsTyped(index: SearchIndex, word: Word, followsWord: boolean): WordFits {
   const { text, key } = word;
-  const found: WordFits = { word, fits: new Uint8Array(index.names.length), reasons: new Map() };
+  const found: WordFits = { word, fits: new Uint8Array(index.names.length), fitsAnywhere: false, reasons: new Map() };
   const bare = withoutJoiners(text);
   const letters = letterMaskOf(bare);
   const isMeantWhole = followsWord && isNumber(bare);

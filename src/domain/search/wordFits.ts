@@ -6,6 +6,8 @@ import type { Label } from './searchIndex';
 export interface WordFits {
   word: Word;
   fits: Uint8Array;
+  /** False for most typos, which spares reading the fits. */
+  fitsAnywhere: boolean;
   /** Why, at the positions that do not have the word itself. */
   reasons: Map<number, string>;
 }
@@ -22,7 +24,9 @@ export function fitInField({ field }: Label, fit: Fit): Fit {
 export const weakerOf = (a: Fit, b: Fit): Fit => (a < b ? a : b);
 
 /** Notes that a word fits a label. `reason` is given when it does so by meaning, which must come after as typed. */
-export function noteFit({ fits, reasons }: WordFits, label: Label, fitOfText: Fit, reason?: string): void {
+export function noteFit(wordFits: WordFits, label: Label, fitOfText: Fit, reason?: string): void {
+  const { fits, reasons } = wordFits;
+  wordFits.fitsAnywhere = true;
   const fit = fitInField(label, fitOfText);
   for (const position of label.positions) {
     const before = fits[position] ?? FIT.none;

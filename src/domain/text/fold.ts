@@ -49,11 +49,11 @@ export const foldedName = memoizeByObject((record: { name: string }) => fold(rec
 /** Folded text without hyphens and apostrophes: "dad's t-shirt" gives "dads tshirt". */
 export const withoutJoiners = (folded: string): string => folded.replace(/['-]/g, '');
 
-/** The runs of letters and digits in folded text, with "and" for a lone "&". */
+/** The runs of letters and digits in folded text, with "and" for a lone "&" or "+". */
 export const wordsOf = (folded: string): string[] =>
   folded
     .replace(/'/g, '')
-    .replace(/(?<!\S)&(?!\S)/g, 'and')
+    .replace(/(?<!\S)[&+](?!\S)/g, 'and')
     .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
 /** A 32-bit sketch of which letters a text has, to rule most texts out without comparing strings. */

@@ -59,7 +59,7 @@ export const allKindsOf = memoizeByObject((thing: Thing): ReadonlySet<Thing> => 
 const tables = {
   phrases: new Map<string, Phrase>(),
   phrasesByInitial: new Map<string, Phrase[]>(),
-  /** The things that have a word among the several of a name or a need: "wine" gives the corkscrew. */
+  /** The things that have a word in a name or a need: "wine" gives the corkscrew. */
   thingsByWord: new Map<string, Set<Thing>>(),
   everydayNames: [] as OfferedName[],
 };
@@ -77,7 +77,7 @@ function addWording(thing: Thing, use: 'names' | 'brands' | 'needs', marked: str
   const written = isBorrowed(marked) ? marked.slice(0, -1) : marked;
   const stems = stemsOf(fold(written));
   const phrase = addPhrase(written, stems);
-  if (use !== 'brands' && stems.length > 1) {
+  if (use !== 'brands') {
     for (const stem of stems) getOrCreate(tables.thingsByWord, stem, () => new Set()).add(thing);
   }
   if (use === 'needs') return void phrase.remedies.push(thing);

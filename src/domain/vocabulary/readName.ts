@@ -84,12 +84,14 @@ const isThemeWord = ({ owner, isBrand }: Part) => owner?.isTheme === true && !is
 export const themesOf = ({ modifiers }: Reading): Thing[] =>
   modifiers.filter(isThemeWord).flatMap(({ owner }) => owner ?? []);
 
-/** Everything that the named thing counts as, nearest first. */
+/** The kinds of the named thing and of its themes, nearest first. */
 export const kindsOf = (reading: Reading): Thing[] =>
   [reading.thing ?? [], themesOf(reading)].flat().flatMap((thing) => [...allKindsOf(thing)]);
 
+/** By its thing, by a theme, or by another thing that it lists: "Hammer and nails" counts as tools. */
 export const countsAs = ({ thing, modifiers }: Reading, kind: Thing | undefined): boolean =>
-  isSortOf(thing, kind) || modifiers.some((part) => isThemeWord(part) && isSortOf(part.owner, kind));
+  isSortOf(thing, kind) ||
+  modifiers.some((part, at) => (isThemeWord(part) || modifiers[at + 1]?.key === 'and') && isSortOf(part.owner, kind));
 
 /** `kind` is any name from the vocabulary: "food", "tools", "storage box". */
 export const isOfKind = (reading: Reading, kind: string): boolean => countsAs(reading, thingCalled(kind));
