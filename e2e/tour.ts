@@ -38,8 +38,8 @@ export async function tourFullHome(app, home, look) {
   await see('category-form', 'New category');
   await see('discard-dialog', 'Close', 'Back');
   await tap('Discard', 'Add several');
-  await app.field('Items').fill(`Tent pegs x12\nPencil case\n${'Much too long '.repeat(5)}\nBeach towel`);
-  await see('add-several', 'Save');
+  await app.field('Items').fill('Packing list\n\nTent pegs x12\nGlue x0\nGARAGE\nBox 3: mugs, kettle');
+  await look('add-several');
   await tap('Back', 'Discard');
   await byId('item-row').first().tap();
   await look('item-form');

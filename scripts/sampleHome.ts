@@ -2,17 +2,14 @@ import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'node:crypto';
 
 import { CHECKLIST_TEMPLATES } from '../src/content/checklistTemplates';
-import { readList } from '../src/domain/lists/itemList';
-import { updateRecords } from '../src/domain/records/recordLists';
+import { BLANK_LIST_FORM, listToSave, previewList } from '../src/domain/lists/preview';
 import { type Change, NEW_HOME, type Snapshot } from '../src/domain/records/snapshot';
 import { saveChecklist, updateTask } from '../src/domain/rules/checklists';
-import { addContainer } from '../src/domain/rules/containers';
-import { addItems } from '../src/domain/rules/items';
+import { addList } from '../src/domain/rules/lists';
 import { type PlanFields, savePlan } from '../src/domain/rules/plans';
 import { savePost } from '../src/domain/rules/posts';
 import { addQuickSearch } from '../src/domain/rules/quickSearches';
 import { addStarterSpaces } from '../src/domain/rules/spaces';
-import { suggestCategory } from '../src/domain/suggest/category';
 import { dayOf } from '../src/domain/text/dates';
 
 const THINGS = {
@@ -48,18 +45,12 @@ export function sampleHome(): Snapshot {
 
   apply(addStarterSpaces);
   for (const [place, things] of Object.entries(THINGS)) {
-    const [space, container] = place.split('/');
-    const [spaceId, containerId] = [spaceNamed(space), container ? randomUUID() : null];
-    if (container && containerId) apply(addContainer({ id: containerId, spaceId, name: container }));
-    const list = readList(things.replaceAll(';', '\n')).map(({ name, quantity }) => ({
-      id: randomUUID(),
-      name,
-      quantity,
-      categoryId: suggestCategory(home, name, null),
-    }));
-    apply(addItems(list, { spaceId, containerId }));
+    const list = listToSave(
+      previewList(home, { ...BLANK_LIST_FORM, text: `${place}:\n${things.replaceAll('; ', '\n')}` }),
+    );
+    const items = list.items.map((item) => ({ ...item, memo: MEMOS.get(item.name) ?? '' }));
+    apply(addList({ ...list, items }));
   }
-  home = { ...home, items: updateRecords(home.items, ({ name }) => ({ memo: MEMOS.get(name) ?? '' })) };
 
   const plans: [string, number, PlanFields['repeat']][] = [
     ['Refrigerator', -1, 'monthly'],

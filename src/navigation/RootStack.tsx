@@ -2,8 +2,8 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { PostEditorScreen } from '../screens/board/PostEditorScreen';
-import { AddSeveralScreen } from '../screens/items/AddSeveralScreen';
 import { ItemFormScreen } from '../screens/items/ItemFormScreen';
+import { AddSeveralScreen } from '../screens/lists/AddSeveralScreen';
 import { RecoveryScreen } from '../screens/more/RecoveryScreen';
 import { PlanFormScreen } from '../screens/planner/PlanFormScreen';
 import { SpaceFormScreen } from '../screens/spaces/SpaceFormScreen';

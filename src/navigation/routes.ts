@@ -30,7 +30,7 @@ type RootRoutes = {
   Recovery: undefined;
   SpaceForm: { spaceId?: string; beforeSpaceId?: string };
   ItemForm: { itemId: string } | NewItemStart;
-  AddSeveral: Place;
+  AddSeveral: Place | undefined;
   PlanForm: { planId?: string; start?: PlanStart };
   PostEditor: { postId?: string };
 };

@@ -3,6 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { fileTypeOf } from './fileTypes';
+
 const EXPORTS = 'exports';
 /** Where the document picker puts its copy of a file. */
 const PICKED = 'DocumentPicker';
@@ -17,14 +19,14 @@ export async function offerFile(name: string, text: string): Promise<void> {
   const file = new File(Paths.cache, EXPORTS, name);
   file.create({ intermediates: true, overwrite: true });
   await file.write(text);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json', dialogTitle: name });
+  await shareAsync(file.uri, { ...fileTypeOf(name), dialogTitle: name });
 }
 
-/** Writes a JSON file into a folder that the user picks. False if they cancel. */
+/** Writes a file into a folder that the user picks. False if they cancel. */
 export async function saveToFolder(name: string, text: string): Promise<boolean> {
   try {
     const folder = await Directory.pickDirectoryAsync();
-    await folder.createFile(name, 'application/json').write(text);
+    await folder.createFile(name, fileTypeOf(name).mimeType).write(text);
     return true;
   } catch (error) {
     if (/cancel/i.test(String(error))) return false;

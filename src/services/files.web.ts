@@ -1,8 +1,10 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
+import { fileTypeOf } from './fileTypes';
+
 export async function offerFile(name: string, text: string): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  link.href = URL.createObjectURL(new Blob([text], { type: fileTypeOf(name).mimeType }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);

@@ -15,10 +15,13 @@ export const LIMITS = {
   postTitle: 80,
   postTag: 30,
   postBody: 10_000,
-  listLines: 1000,
+  listLines: 5000,
 } as const;
 
 export const MEGABYTE = 1_000_000;
+
+/** A pasted or chosen list, in bytes of UTF-8. */
+export const LIST_BYTES = 2 * MEGABYTE;
 
 /** All of a home's data, in bytes of UTF-8. */
 export const CAPACITY = 16 * MEGABYTE;

@@ -4,7 +4,7 @@ import { apply, filled, homeOf, item, NOW, placesOf } from '../../../tests/suppo
 import { BUILT_IN_CATEGORIES } from '../../content/builtInCategories';
 import { deleteRecords } from '../records/links';
 import { countByCategory } from './categories';
-import { addItems, categorizeItems, flagItems, moveItems, readQuantity, saveItem } from './items';
+import { categorizeItems, flagItems, moveItems, readQuantity, saveItem } from './items';
 import { groupByPlace } from './placeGroups';
 
 const { seasonal, kitchenware } = BUILT_IN_CATEGORIES;
@@ -64,17 +64,6 @@ describe('saving an item', () => {
     const moved = apply(HOME, moveItems([pan.id], { spaceId: 'Storage', containerId: null }));
     const [saved] = apply(moved, saveItem(pan.id, { from: pan, to: { ...pan, memo: 'heavy' } })).items;
     expect(saved).toMatchObject({ spaceId: 'Storage', memo: 'heavy' });
-  });
-});
-
-it('adds a list all or nothing', () => {
-  const list = ['Fan', ''].map((name) => ({ id: `id${name}`, name, quantity: 1, categoryId: seasonal.id }));
-  const place = { spaceId: 'Kitchen', containerId: 'Drawer' };
-  expect(() => apply(HOME, addItems(list, place))).toThrow('Name is required');
-  expect(apply(HOME, addItems(list.slice(0, 1), place)).items[2]).toMatchObject({
-    ...place,
-    name: 'Fan',
-    seasonal: true,
   });
 });
 

@@ -64,18 +64,6 @@ export const saveItem =
     return putRecord(home, 'items', { ...fields, id, updatedAt: context.now });
   };
 
-export type ListedItem = Pick<Item, 'id' | 'name' | 'quantity' | 'categoryId'>;
-
-export const addItems =
-  (list: readonly ListedItem[], { spaceId, containerId }: Place): Change =>
-  (home, { now }) => {
-    const shared = { spaceId, containerId, memo: '', seasonal: false, updatedAt: now };
-    const added = list.map((entry) =>
-      prepareRecord(home, 'items', { ...shared, ...entry, ...categoryChoice(home.categories, entry.categoryId) }),
-    );
-    return { ...home, items: [...home.items, ...added] };
-  };
-
 export const moveItems = (ids: readonly string[], { spaceId, containerId }: Place): Change =>
   updateItems(ids, () => ({ spaceId, containerId }));
 

@@ -3,7 +3,8 @@ import { expect, it } from 'vitest';
 import { apply, filled, homeOf, item, placesOf, planFields } from '../../../tests/support/homes';
 import { deleteRecords } from '../records/links';
 import { addContainer, moveContainer } from './containers';
-import { addItems, flagItems, moveItems, saveItem } from './items';
+import { flagItems, moveItems, saveItem } from './items';
+import { addList } from './lists';
 import { addPlanTasks, markPlanDone, savePlan, tasksOfPlan } from './plans';
 import { deleteSpace, saveSpace } from './spaces';
 import { revert } from './undo';
@@ -42,8 +43,8 @@ it('lets a later move of the same item stand', () => {
 });
 
 it('takes back an added list and nothing else', () => {
-  const list = [{ id: 'a', name: 'a', quantity: 1, categoryId: null }];
-  const home = undone(addItems(list, to('Veranda')), saveItem('x', filled(item('x', 'Veranda'))));
+  const list = { spaces: [], containers: [], categories: [], items: [item('a', 'Veranda')] };
+  const home = undone(addList(list), saveItem('x', filled(item('x', 'Veranda'))));
   expect(home.items.map(({ name }) => name)).toEqual(['Pegs', 'Hose', 'Keys', 'x']);
 });
 

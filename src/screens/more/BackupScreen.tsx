@@ -7,6 +7,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { CAPACITY, MEGABYTE } from '../../domain/records/limits';
 import { shortDate } from '../../domain/text/dates';
+import { exportSpreadsheet } from '../../store/actions/listFiles';
+import { shareWholeHome } from '../../store/actions/lists';
 import { exportBackup, saveBackupToFolder } from '../../store/actions/wholeHome';
 import { useDeviceNotes } from '../../store/deviceNotes';
 import { shapes } from '../../theme/shapes';
@@ -32,6 +34,12 @@ export function BackupScreen() {
           <Text variant="heading">Restore a copy</Text>
           <Text tone="secondary">You will see what the file holds before it replaces anything.</Text>
           <ImportButton />
+        </View>
+        <View style={[shapes.card, shapes.stack]}>
+          <Text variant="heading">Hand out a list</Text>
+          <Text tone="secondary">Every item and its place, for a partner, a mover or an insurer.</Text>
+          <Button kind="plain" label="Export spreadsheet" icon="table-arrow-right" onPress={exportSpreadsheet} />
+          <Button kind="plain" label="Share list" icon="share-variant-outline" onPress={shareWholeHome} />
         </View>
         <Text variant="detail">{`The app holds up to ${CAPACITY / MEGABYTE} MB of data.`}</Text>
       </ScrollBody>

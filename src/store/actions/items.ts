@@ -21,9 +21,6 @@ export const saveItem = (id: string, edit: Edit<items.ItemFields>, addToId?: str
     form: true,
   });
 
-export const addItems = (list: readonly items.ListedItem[], place: items.Place) =>
-  commit(items.addItems(list, place), { done: `Added ${counted(list.length, 'item')}`, undoable: true });
-
 export function moveItems(move: moves.Move) {
   const { ids, to, quantity, newContainerName } = move;
   const isPart = quantity !== undefined && quantity < (findById(currentHome().items, ids[0])?.quantity ?? 0);

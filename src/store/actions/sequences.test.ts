@@ -12,6 +12,7 @@ import { useNotices } from '../notices';
 import * as categories from './categories';
 import * as checklists from './checklists';
 import * as items from './items';
+import { addList } from './lists';
 import * as plans from './plans';
 import * as posts from './posts';
 import * as quickSearches from './quickSearches';
@@ -20,6 +21,7 @@ import { eraseHome, replaceHome } from './wholeHome';
 
 vi.mock('../../services/files', () => ({ removeExports() {}, removePickedCopies() {} }));
 vi.mock('../../services/pickedFile', () => ({}));
+vi.mock('../../services/sharedText', () => ({}));
 
 const START = homeOf([
   { name: 'Pegs', space: 'Storage', container: 'Tub', category: 'Household' },
@@ -35,6 +37,7 @@ const ACTIONS = {
   ...posts,
   ...quickSearches,
   ...spaces,
+  addList,
   eraseHome,
   replaceHome,
 };
@@ -52,7 +55,17 @@ const argumentsFor = ({ any, id, idOrNew, ids, text, flag, place }) => ({
   reorderTasks: () => [ids('checklistItems')],
   deleteTask: () => [any('checklistItems')],
   saveItem: () => [idOrNew('items'), filled(item(text, '', { ...place(), categoryId: id('categories'), memo: text }))],
-  addItems: () => [[{ id: newId(), name: text, quantity: 2, categoryId: id('categories') }], place()],
+  addList: () => [
+    {
+      spaces: [{ id: 'space', name: text, icon: 'home' }],
+      containers: [{ id: 'box', spaceId: flag ? 'space' : id('spaces'), name: text }],
+      categories: [{ id: 'category', name: text, color: '#123456' }],
+      items: [
+        item(text, '', { ...place(), categoryId: id('categories') }),
+        item(text, 'space', { containerId: 'box', categoryId: 'category' }),
+      ],
+    },
+  ],
   moveItems: () => [ids('items'), place()],
   categorizeItems: () => [new Map([[id('items'), id('categories')]])],
   flagItems: () => [ids('items'), flag],

@@ -1,4 +1,5 @@
 import { fromFile, toJson } from '../../domain/document/format';
+import { CAPACITY } from '../../domain/records/limits';
 import { Refusal } from '../../domain/records/refusal';
 import { NEW_HOME, type Snapshot } from '../../domain/records/snapshot';
 import { NO_UNEXPORTED_WORK } from '../../domain/rules/unexportedWork';
@@ -10,12 +11,21 @@ import { setDeviceNote } from '../deviceNotes';
 import { commit, currentHome, eraseNotesAndCopies } from '../home';
 import { notify } from '../notices';
 
+/** Room for a full home written out with wide indentation. */
+const LARGEST_BACKUP = 2 * CAPACITY;
+
 type Destination = (name: string, text: string) => Promise<unknown>;
 
+const EXTENSIONS = { backup: 'json', damaged: 'json', items: 'csv' };
+
 /** Says whether the file went out, as far as the app can tell. */
-async function exportText(kind: string, text: string, send: Destination = offerFile): Promise<boolean> {
+export async function exportText(
+  kind: keyof typeof EXTENSIONS,
+  text: string,
+  send: Destination = offerFile,
+): Promise<boolean> {
   try {
-    return (await send(`home-organizer-${kind}-${dayOf(new Date())}.json`, text)) !== false;
+    return (await send(`home-organizer-${kind}-${dayOf(new Date())}.${EXTENSIONS[kind]}`, text)) !== false;
   } catch {
     notify('failure', 'Couldn’t export: the file could not be written or shared.');
     return false;
@@ -42,13 +52,16 @@ export function restartBackupReminder(): void {
 
 export const exportRawText = (raw: string) => exportText('damaged', raw);
 
+export const problemWithFile = (error: unknown) =>
+  error instanceof Refusal ? error.message : 'The file could not be read.';
+
 /** Picks a backup and checks all of it. Changes nothing. */
 export async function chooseBackup(): Promise<{ home?: Snapshot; problem?: string }> {
   try {
-    const bytes = await pickFile();
-    return bytes ? { home: fromFile(bytes) } : {};
+    const file = await pickFile('backup', LARGEST_BACKUP);
+    return file ? { home: fromFile(file.bytes) } : {};
   } catch (error) {
-    return { problem: error instanceof Refusal ? error.message : 'The file could not be read.' };
+    return { problem: problemWithFile(error) };
   }
 }
 

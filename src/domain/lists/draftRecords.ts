@@ -1,0 +1,102 @@
+import { ROOM_ICONS } from '../../content/roomIcons';
+import { getOrCreate } from '../memoize';
+import { LIMITS } from '../records/limits';
+import { byId } from '../records/recordLists';
+import { type Category, type Container, SCHEMAS } from '../records/schemas';
+import type { Snapshot } from '../records/snapshot';
+import { uniqueKey } from '../records/uniqueNames';
+import { freshColor } from '../rules/categories';
+import type { Place } from '../rules/items';
+import type { ListedSpace } from '../rules/lists';
+import { lengthOf, nameKey } from '../text/plainText';
+import { splitOverflow } from './itemFields';
+import type { NamedPlace } from './placeEntries';
+import { roomOf, spaceCalled, spaceMeantBy } from './placeNames';
+import { isInCapitals, readOpening } from './wording';
+
+/** Where the items go that the list gives no place. With no such space in the home, it is the one called `spaceName`. */
+export type DefaultPlace = Place & { spaceName: string };
+
+export const problemWithSpaceName = (name: string): string | undefined =>
+  SCHEMAS.spaces.shape.name.safeParse(nameKey(name) && name).error?.issues[0]?.message;
+
+export interface FoundPlace {
+  space: ListedSpace;
+  container: Container | undefined;
+  /** The place as the list wrote it, if that was too long to be its name. */
+  fullName?: string;
+}
+
+/** Capitals mark a heading and are no part of its name. Short words may be initials: "WC", "DIY BOX". */
+function withoutShouting(name: string): string {
+  if (!isInCapitals(name) || name.length > LIMITS.itemName) return name;
+  const initials = readOpening(name).parts.flatMap(({ written }) => written.match(/\p{Lu}{2,}/gu) ?? []);
+  const lowered = name.replace(/[\p{L}\d'’]{2,}/gu, (word) =>
+    initials.includes(word) || /\d|\p{Ll}/u.test(word) ? word : word.toLowerCase(),
+  );
+  const calm = name.charAt(0) + lowered.slice(1);
+  return nameKey(calm) === nameKey(name) ? calm : name;
+}
+
+/** The app has no containers inside containers, so they share a name, from as far out as fits. */
+function containerNameOf(names: readonly string[]): string {
+  let joined = splitOverflow(names.at(-1) ?? '', LIMITS.containerName)[0];
+  for (const outer of names.slice(0, -1).reverse()) {
+    if (lengthOf(`${outer} › ${joined}`) > LIMITS.containerName) break;
+    joined = `${outer} › ${joined}`;
+  }
+  return joined;
+}
+
+/** Finds the home's places and categories by the names in a list, and drafts those that it lacks. */
+export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedSpaceNames: ReadonlySet<string>) {
+  const drafts = { spaces: [] as ListedSpace[], containers: [] as Container[], categories: [] as Category[] };
+  const spaces = new Map<string, ListedSpace>();
+  const containers = new Map(home.containers.map((container) => [uniqueKey(container), container]));
+  const categories = new Map(home.categories.map((category) => [nameKey(category.name), category]));
+  // A list with both "Living room" and "Family room" means two rooms.
+  const takenSpaces = new Set([...listedSpaceNames].map((name) => spaceCalled(home.spaces, name)));
+
+  const drafted = <T>(list: T[], record: T): T => (list.push(record), record);
+
+  const findSpace = (name: string, isExact = false) =>
+    getOrCreate(spaces, nameKey(name), (key) => {
+      const meant = isExact ? undefined : spaceMeantBy(home.spaces, name);
+      const existing = spaceCalled(home.spaces, name) ?? (takenSpaces.has(meant) ? undefined : meant);
+      takenSpaces.add(existing);
+      const icon = ROOM_ICONS.get((roomOf(name) ?? readOpening(name).thing)?.name) ?? 'home';
+      return existing ?? drafted(drafts.spaces, { id: `space/${key}`, name, icon });
+    });
+
+  function findContainer(spaceId: string, name: string): Container {
+    const container = { id: `container/${drafts.containers.length}`, spaceId, name };
+    return getOrCreate(containers, uniqueKey(container), () => drafted(drafts.containers, container));
+  }
+
+  function findPlace(named: NamedPlace): FoundPlace {
+    const tidy = (name: string) => (named.isExact ? name : withoutShouting(name));
+    const [spaceName, spaceOverflow] = splitOverflow(tidy(named.space ?? ''), LIMITS.spaceName);
+    const containerNames = named.containers.map(tidy);
+    const containerName = containerNameOf(containerNames);
+    const isShortened = spaceOverflow !== '' || containerName !== containerNames.join(' › ');
+    const fullName = isShortened ? [named.space ?? [], named.containers].flat().join(' › ') : undefined;
+    const hasSpace = nameKey(spaceName) !== '';
+    const space = hasSpace
+      ? findSpace(spaceName, named.isExact)
+      : (byId(home.spaces).get(defaultPlace.spaceId) ?? findSpace(defaultPlace.spaceName, true));
+    if (nameKey(containerName)) return { space, container: findContainer(space.id, containerName), fullName };
+    return { space, container: byId(home.containers).get((!hasSpace && defaultPlace.containerId) || ''), fullName };
+  }
+
+  /** Only the app's own spreadsheet makes categories: in other sheets that column may have one for every row. */
+  function findCategory(name: string, mayDraft = false): Category | undefined {
+    const key = nameKey(name);
+    if (!mayDraft || !key || lengthOf(name) > LIMITS.categoryName) return categories.get(key);
+    return getOrCreate(categories, key, () => {
+      const color = freshColor([...home.categories, ...drafts.categories.slice(0, 10)]);
+      return drafted(drafts.categories, { id: `category/${key}`, name, color });
+    });
+  }
+
+  return { drafts, findPlace, findCategory };
+}

@@ -1,0 +1,46 @@
+export type Role = 'item' | 'container' | 'space' | 'leftOut';
+
+/** How much a line stands out. Markdown's headings take 1 to 6, and a lower rank holds the higher ones. */
+export const RANKS = { prominent: 7, plain: 8, bulleted: 9 } as const;
+
+/** Names from the outside in. With `either`, the first is a space unless a heading has given one already. */
+export interface PlacePath {
+  names: readonly string[];
+  startsWith: 'space' | 'container' | 'either';
+}
+
+/** What a table's row says about its item in cells of their own. */
+export interface StatedFields {
+  quantity?: string;
+  category?: string;
+  memo?: string;
+  seasonal?: boolean;
+}
+
+/** One line of a note or row of a table, with the reader's guess at what it is. */
+export interface Entry extends StatedFields {
+  /** Counted from 1, blank lines included, as the user sees them. */
+  line: number;
+  text: string;
+  role: Role;
+  indent: number;
+  rank: number;
+  place?: PlacePath;
+  /** A heading that ends where the indentation beneath it does. */
+  holdsOnlyIndented?: boolean;
+  /** A heading such as "Tips", whose lines are no belongings. */
+  opensAside?: boolean;
+  /** Written by this app, so nothing about it is guessed. */
+  isExact?: boolean;
+  warning?: string;
+}
+
+export const plainEntry = (line: number, text: string, role: Role): Entry => ({
+  line,
+  text,
+  role,
+  indent: 0,
+  rank: RANKS.plain,
+});
+
+export const isHeading = ({ role }: Pick<Entry, 'role'>): boolean => role === 'space' || role === 'container';

@@ -1,0 +1,65 @@
+import { LIMITS } from '../records/limits';
+import type { ItemFields } from '../rules/items';
+import { cutTo, lengthOf, nameKey, quoted } from '../text/plainText';
+import type { Entry } from './entry';
+import { readCount, splitQuantity } from './quantities';
+
+const REMARK = / [([]| (?:[-–—]|--) |[:;] |(?<=\p{L}{4})\. /u;
+const DASH = / (?:[-–—]|--) /;
+
+/** A text as what stands before a mark and what follows it, without brackets that hold all of the latter. */
+function splitAt(text: string, mark: RegExp): [string, string] {
+  const found = mark.exec(text);
+  if (!found || !nameKey(text.slice(0, found.index))) return [text, ''];
+  const rest = text.slice(found.index).replace(/^[-–—:;,. ]+/, '');
+  return [text.slice(0, found.index), rest.replace(/^\(([^()]*)\)$/, '$1')];
+}
+
+export const splitRemark = (text: string) => splitAt(text, REMARK);
+
+/** A name within the limit, and the rest: cut at a remark, or else at a comma, or else after the last whole word. */
+export function splitOverflow(text: string, limit: number): [string, string] {
+  if (lengthOf(text) <= limit) return [text, ''];
+  const atMark = [splitRemark(text), splitAt(text, /, /)].find(([name]) => lengthOf(name) <= limit);
+  if (atMark) return atMark;
+  const most = cutTo(text.slice(0, 2 * limit), limit);
+  const lastGap = text.lastIndexOf(' ', most.length);
+  const end = lastGap > limit / 2 ? lastGap : most.length;
+  return [text.slice(0, end).trim(), text.slice(end).trim()];
+}
+
+/** A quantity may also stand before a remark: "Batteries x4 (for the clock)". */
+function splitLine(text: string): { name: string; count?: string; remark?: string } {
+  const whole = splitQuantity(text);
+  if (whole) return whole;
+  for (const [lead, remark] of [splitAt(text, DASH), splitRemark(text)]) {
+    const counted = remark && splitQuantity(lead);
+    if (counted) return { ...counted, remark };
+  }
+  return { name: text };
+}
+
+type ReadFields = Pick<ItemFields, 'name' | 'quantity' | 'memo'> & Pick<Entry, 'warning'>;
+
+/** An entry as an item within the limits. What does not fit joins the `details` in the memo, or is warned of. */
+export function readItemFields(entry: Entry, details: string): ReadFields {
+  const line = entry.quantity === undefined ? splitLine(entry.text) : { name: entry.text, count: entry.quantity };
+  const [name, overflow] = splitOverflow(line.name, LIMITS.itemName);
+  const count = line.count || '1';
+  const { quantity, hasUnit } = readCount(count);
+  const canHoldQuantity = quantity >= 1 && quantity <= LIMITS.quantity;
+  const memo = [overflow, line.remark, (hasUnit || !canHoldQuantity) && `Quantity: ${count}`, details, entry.memo]
+    .filter(Boolean)
+    .join('\n');
+  const isMemoCut = lengthOf(memo) > LIMITS.memo;
+  const warnings = [
+    !canHoldQuantity && `The quantity ${quoted(cutTo(count, 20))} is kept in the memo.`,
+    isMemoCut && `The memo is cut at ${LIMITS.memo} characters.`,
+  ];
+  return {
+    name,
+    quantity: canHoldQuantity ? quantity : 1,
+    memo: isMemoCut ? cutTo(memo, LIMITS.memo) : memo,
+    warning: warnings.filter(Boolean).join(' ') || undefined,
+  };
+}

@@ -1,0 +1,133 @@
+import { expect, it } from 'vitest';
+
+import CASES from '../../../tests/fixtures/lists.json';
+import { homeAfter, itemsOf, previewOf, savedAs } from '../../../tests/support/lists';
+import { problemOf } from './preview';
+
+const read = (text) => itemsOf(homeAfter(text)).map(({ name, quantity }) => [name, quantity]);
+
+it.each(CASES.lines)('reads the sample $line', ({ line, name, quantity }) =>
+  expect(read(line)).toEqual([[name, quantity]]),
+);
+
+it('reads the samples alike in one list', () => {
+  const lines = CASES.lines.filter(({ line }) => !line.startsWith('\t'));
+  expect(read(lines.map(({ line }) => line).join('\n'))).toEqual(lines.map(({ name, quantity }) => [name, quantity]));
+});
+
+it.each([
+  ['Batteries x4', 'Batteries', 4],
+  ['Batteries ×4', 'Batteries', 4],
+  ['Batteries×4', 'Batteries', 4],
+  ['Batteries x 4', 'Batteries', 4],
+  ['Batteries X4', 'Batteries', 4],
+  ['Batteries\t4', 'Batteries', 4],
+  ['Batteries \t ４\t', 'Batteries', 4],
+  ['Photo frame 5x7 x2', 'Photo frame 5x7', 2],
+  ['3 x 9V batteries', '9V batteries', 3],
+  ['4x 18650 cells', '18650 cells', 4],
+  ['x3 towels', 'towels', 3],
+  ['6 pcs fuses', 'fuses', 6],
+  ['Fuses 6 pcs', 'Fuses', 6],
+  ['Fuses, 6', 'Fuses', 6],
+  ['Fuses (qty: 6)', 'Fuses', 6],
+  ['1 laundry bag', 'laundry bag', 1],
+  ['4 AA batteries', 'AA batteries', 4],
+  ['4 pairs of socks', 'pairs of socks', 4],
+  ['HDMI cable 2m x2', 'HDMI cable 2m', 2],
+  ['Bulbs 60W x 4', 'Bulbs 60W', 4],
+  ['Duracell x12', 'Duracell', 12],
+  ['Boxes: 6', 'Boxes', 6],
+  ['건전지 x100', '건전지', 100],
+  ['- [Tape](https://example.com/tape)', 'Tape', 1],
+  ['- _Tape_', 'Tape', 1],
+  ['- Tape', 'Tape', 1],
+  ['•\tTape', 'Tape', 1],
+  ['* Tape x2', 'Tape', 2],
+  ['- [x] Tape', 'Tape', 1],
+  ['12. Tape', 'Tape', 1],
+  ['3) Tape', 'Tape', 1],
+  ['1.Tape', 'Tape', 1],
+  ['\ufeff\u00a0Tape', 'Tape', 1],
+])('reads %j', (line, name, quantity) => expect(read(line)).toEqual([[name, quantity]]));
+
+it.each([
+  'Scarf, wool, green',
+  '2x4 lumber',
+  'Photo frame 5x7',
+  'Photo frame 5 x 7',
+  'Photo frame 5×7',
+  '3.5 mm cable',
+  'Box 4',
+  'Laptop X1',
+  '-20 sleeping bag',
+  'Asus X550',
+  'Fujifilm X100',
+  "Tarp 8' x 10",
+  '2 x 4 lumber',
+  '5 x 7 photo frames',
+  '3 ring binders',
+  '9 volt batteries',
+  '6 drawer dresser',
+  '1000 piece puzzles',
+  'Jigsaw puzzle 500 pcs',
+  '2019 tax returns',
+  'Baby clothes 3 - 6',
+  'Boots, size: 9',
+  'Colgate Total',
+  'C. S. Lewis box set',
+  'my_old_drive',
+  'Salt, pepper, oil',
+  'Scarf: wool, green',
+  'Bag: blue',
+  'Kitchen',
+  'TOOLS',
+  '#10 envelopes',
+  '=1+1',
+  '손톱깎이',
+])('keeps %j whole', (line) => expect(read(line)).toEqual([[line, 1]]));
+
+it('drops blank lines and bare bullets, with any line ending', () => {
+  expect(read('A\r\n\r\n  \n-\n---\nB\rC\n').map(([name]) => name)).toEqual(['A', 'B', 'C']);
+});
+
+it.each([
+  ['Glue x0', 'Glue {Quantity: 0}'],
+  ['Nails x1,500', 'Nails {Quantity: 1,500}'],
+  ['Flour\t2.5', 'Flour {Quantity: 2.5}'],
+])('keeps the quantity of %j in the memo, and says so', (line, saved) => {
+  expect(savedAs(line)).toEqual([`Storage: ${saved}`]);
+  expect(previewOf(line).placements[0].item.warning).toMatch(/is kept in the memo/);
+});
+
+it.each([
+  ['Socks (5 pairs)', 'Socks ×5 {Quantity: 5 pairs}'],
+  ['Batteries x4 (for the clock)', 'Batteries ×4 {for the clock}'],
+  [
+    'Drill - the cordless one that we borrowed from next door and never gave back.',
+    'Drill {the cordless one that we borrowed from next door and never gave back.}',
+  ],
+  [
+    'Blue blanket that we got from Grandma when she moved to the coast last year',
+    'Blue blanket that we got from Grandma when she moved to the {coast last year}',
+  ],
+])('moves the rest of %j to the memo', (line, saved) => expect(savedAs(line)).toEqual([`Storage: ${saved}`]));
+
+it('says when even the memo cannot hold a line', () => {
+  const [{ item }] = previewOf('🧦n'.repeat(400)).placements;
+  expect([[...item.fields.name].length, [...item.fields.memo].length]).toEqual([60, 500]);
+  expect(item.warning).toBe('The memo is cut at 500 characters.');
+});
+
+const TOO_MANY_LINES = 'A list can be at most 5,000 lines. Add it in parts.';
+
+it.each([
+  [' \n', 'Type at least one item'],
+  ['https://example.com', 'Every line is left out. Tap one to make it an item.'],
+  ['A\n'.repeat(5000), undefined],
+  ['A\n'.repeat(5001), TOO_MANY_LINES],
+  [`Name,Qty\n${'A,1\n'.repeat(5000)}`, undefined],
+  [`Name,Qty\n${'A,1\n'.repeat(5001)}`, TOO_MANY_LINES],
+  [`Box 1: ${'mug, '.repeat(5001)}`, TOO_MANY_LINES],
+  ['가'.repeat(700_000), 'A list can be at most 2 MB. Add it in parts.'],
+])('names the problem %#', (text, problem) => expect(problemOf(previewOf(text))).toBe(problem));

@@ -1,0 +1,77 @@
+import { expect, it } from 'vitest';
+
+import CASES from '../../../../tests/fixtures/lists.json';
+import { homeAfter, itemsOf, previewOf, savedAs } from '../../../../tests/support/lists';
+
+it.each(CASES.lists)('reads the sample of $kind', ({ text, items, leftOut = [] }) => {
+  const expected = items.map(({ memoHas = '', ...item }) => ({ ...item, memo: expect.stringContaining(memoHas) }));
+  expect(itemsOf(homeAfter(text))).toMatchObject(expected);
+  expect(previewOf(text).leftOut.map((entry) => entry.text)).toEqual(expect.arrayContaining(leftOut));
+});
+
+it.each([
+  [
+    'bare rooms',
+    'Kitchen\nPan\ngarage\nDrill\nTom’s room\nLego',
+    ['Kitchen: Pan', 'garage: Drill', 'Tom’s room: Lego'],
+  ],
+  ['other names of spaces', 'Lounge:\nRug\nFridge:\nMilk', ['Living room: Rug', 'Refrigerator: Milk']],
+  ['two rooms of one sort', 'Family room:\nRug\nLiving room:\nVase', ['Family room: Rug', 'Living room: Vase']],
+  [
+    'things that could be places',
+    'Sofa\nFridge\nWardrobe\nDesk',
+    ['Storage: Sofa', 'Storage: Fridge', 'Storage: Wardrobe', 'Storage: Desk'],
+  ],
+  ['boxes with nothing between', 'Box 1\nBox 2\nBox 3', ['Storage: Box 1', 'Storage: Box 2', 'Storage: Box 3']],
+  ['bare boxes', 'Box 1\nPlates\nBox 2\nAtlas', ['Storage/Box 1: Plates', 'Storage/Box 2: Atlas']],
+  [
+    'boxes on one line each',
+    'Box 1 - plates, mugs\nBox 2 - atlas',
+    ['Storage/Box 1: plates', 'Storage/Box 1: mugs', 'Storage/Box 2: atlas'],
+  ],
+  ['a box with a label', 'Box 3: Books\n- Atlas', ['Storage/Box 3: Books: Atlas']],
+  ['paragraphs', 'Top drawer\nPens\n\nBlue bin\nHats', ['Storage/Top drawer: Pens', 'Storage/Blue bin: Hats']],
+  ['a list all in capitals', 'GARAGE\nDRILL\nHAMMER', ['Garage: DRILL', 'Garage: HAMMER']],
+  [
+    'capitals over and in a list',
+    'TOOLS\nSaw\nHDMI CABLE\nTorch',
+    ['Storage/Tools: Saw', 'Storage/Tools: HDMI CABLE', 'Storage/Tools: Torch'],
+  ],
+  ['bold and underlined headings', 'Attic\n=====\n**Decorations**\nTinsel', ['Attic/Decorations: Tinsel']],
+  [
+    'nested bullets',
+    '- Garage\n  - Shelf\n    - Bin 2\n      - Hinges\n    - Oil\n  - Bike\n- Torch',
+    ['Garage/Shelf › Bin 2: Hinges', 'Garage/Shelf: Oil', 'Garage: Bike', 'Storage: Torch'],
+  ],
+  ['tabs as indentation', 'Garage\n\tShelf\n\t\tOil\n\tBike', ['Garage/Shelf: Oil', 'Garage: Bike']],
+  ['a path in a heading', 'Garage > Shelf:\nOil\nBin 2:\nHinges', ['Garage/Shelf: Oil', 'Garage/Bin 2: Hinges']],
+  ['a part of a room', 'KITCHEN\nUnder the sink:\n- Bleach', ['Kitchen/Under the sink: Bleach']],
+  [
+    'a wider heading after a room',
+    '# House\n## Attic\n- Fan\n# Camping\n- Tent',
+    ['Attic: Fan', 'Storage/Camping: Tent'],
+  ],
+  ['a title that names a room', '# Kitchen inventory\n- Pan', ['Kitchen: Pan']],
+  ['a title over items', 'Packing list\n\nTent\nTorch', ['Storage: Tent', 'Storage: Torch']],
+  ['a first item that is a list', 'Shopping list pad\nTorch', ['Storage: Shopping list pad', 'Storage: Torch']],
+  ['an item before the first heading', 'Torch\n\nKitchen:\nPan', ['Storage: Torch', 'Kitchen: Pan']],
+  ['a title over boxes', 'MOVING BOXES\nBox 1:\n- Atlas', ['Storage/Box 1: Atlas']],
+  [
+    'a topic with its things',
+    'Toiletries: soap, 2 x razors\nTorch',
+    ['Storage/Toiletries: soap', 'Storage/Toiletries: razors ×2', 'Storage: Torch'],
+  ],
+  ['numbers that count the lines', '(1) Tape\n(2) Pens\n(3) Mugs', ['Storage: Tape', 'Storage: Pens', 'Storage: Mugs']],
+  [
+    'tips, links, dates and HTML',
+    'Last updated: 2026-08-16\n[Back](index.md)\n<br>\n<!--\nold\n-->\n## Bag\n- Comb\n## Tips\n- Pack light',
+    ['Storage/Bag: Comb'],
+  ],
+])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it('keeps a place that is too long for a name in the memo', () => {
+  const heading = 'The big blue box with the broken lid (from the old flat)';
+  expect(savedAs(`${heading}:\nHat`)).toEqual([
+    `Storage/The big blue box with the broken lid: Hat {Place: ${heading}}`,
+  ]);
+});

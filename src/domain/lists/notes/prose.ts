@@ -1,0 +1,58 @@
+import { isAmong } from '../../vocabulary/lexicon';
+import type { Part } from '../../vocabulary/parts';
+import { RANKS } from '../entry';
+import { splitRemark } from '../itemFields';
+import { holdsForMost, isThing, readOpening, subjectOf, wordsIn } from '../wording';
+import type { NoteLine } from './markup';
+
+const FEWEST_WORDS_IN_SENTENCE = 4;
+const MOST_WORDS_IN_NAME = 7;
+const SENTENCE_END = /(?:(?<!\betc)[.!?。])["”)]?$/;
+const ABOUT_THE_LIST =
+  /^(?:(?:last )?(?:updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|nb|ps|tip|date|source|author|total[\w ]{0,10}): |see |\([^()]{15,}\)$)/i;
+const JOINING_WORDS = ['a', 'an', 'and', 'or', 'other'];
+
+/** "we", "is", "where": the words that sentences have and names lack. */
+const isSentenceWord = ({ key, owner }: Part) =>
+  isAmong('fillers', key) &&
+  !owner &&
+  !JOINING_WORDS.includes(key) &&
+  !isAmong('prepositions', key) &&
+  !isAmong('determiners', key);
+
+/** "Blue blanket that we got from Grandma" is about a thing, however it goes on. */
+function opensWithThing(text: string): boolean {
+  const opening = subjectOf(text).slice(0, 4);
+  const first = opening.find((part) => isThing(part) || isSentenceWord(part));
+  return first !== undefined && !isSentenceWord(first);
+}
+
+/** Weighs the signs of a sentence. `doubt` is what the line's surroundings add to them or take away. */
+function readsAsSentence({ text, endsInColon }: NoteLine, doubt: number): boolean {
+  if (text.split(' ', FEWEST_WORDS_IN_SENTENCE).length < FEWEST_WORDS_IN_SENTENCE) return false;
+  const [lead] = splitRemark(text);
+  const { parts } = readOpening(lead);
+  const isEnded = SENTENCE_END.test(text);
+  const sentenceWords = Math.min(2, parts.filter(isSentenceWord).length);
+  const signs = [
+    isEnded || (endsInColon && sentenceWords > 0),
+    isEnded && !parts.some(isThing),
+    wordsIn(lead).length > MOST_WORDS_IN_NAME,
+  ];
+  return sentenceWords + signs.filter(Boolean).length + doubt - (opensWithThing(lead) ? 2 : 0) >= 2;
+}
+
+/** The lines that talk about the list instead of being part of it. */
+export function findProse(lines: readonly NoteLine[]): Set<NoteLine> {
+  const unheaded = lines.filter(({ rank, isMarkup }) => rank >= RANKS.plain && !isMarkup);
+  const areItemsBulleted = holdsForMost(unheaded, ({ rank }) => rank === RANKS.bulleted);
+  const prose = new Set<NoteLine>();
+  unheaded.forEach((line, at) => {
+    const previous = line.opensParagraph ? undefined : unheaded[at - 1];
+    const followsProse = previous !== undefined && previous.line === line.line - 1 && prose.has(previous);
+    const standsApart = line.rank === RANKS.plain && (followsProse || areItemsBulleted) && !line.endsInColon;
+    const isListed = line.rank === RANKS.bulleted || !line.opensParagraph || lines.length === 1;
+    if (ABOUT_THE_LIST.test(line.text) || readsAsSentence(line, standsApart ? 1 : -Number(isListed))) prose.add(line);
+  });
+  return prose;
+}

@@ -1,0 +1,26 @@
+import { type Entry, isHeading, RANKS } from '../entry';
+import { namesContainer } from '../placeNames';
+import { isPlural, mentionsThing, wordsIn } from '../wording';
+
+const NAMES_A_LIST =
+  /\b(?:inventory|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
+
+function isTitle(first: Entry, rest: readonly Entry[]): boolean {
+  const [next] = rest;
+  if (!next || first.role === 'space' || first.place || first.rank === RANKS.bulleted) return false;
+  if (NAMES_A_LIST.test(first.text)) return true;
+  // "Moving boxes" is about containers, where "Hall cupboard" is one.
+  const isAboutContainers = namesContainer(first.text);
+  if (isAboutContainers && !wordsIn(first.text).some(isPlural)) return false;
+  if (first.role === 'item') return isHeading(next) && (isAboutContainers || !mentionsThing(first.text));
+  const headings = rest.filter(isHeading);
+  const hasPeer = headings.some(({ rank, indent }) => rank <= first.rank && indent <= first.indent);
+  return !hasPeer && (isHeading(next) || (first.rank === 1 && headings.length > 0));
+}
+
+/** Leaves out the first line if it names the whole list and not a place in it. */
+export function withTitleLeftOut(entries: readonly Entry[]): readonly Entry[] {
+  const [first, ...rest] = entries.filter(({ role }) => role !== 'leftOut');
+  if (!first || !isTitle(first, rest)) return entries;
+  return entries.map((entry) => (entry === first ? { ...entry, role: 'leftOut' } : entry));
+}

@@ -1,0 +1,91 @@
+import { memoizeByObject } from '../memoize';
+import type { Space } from '../records/schemas';
+import { nameKey } from '../text/plainText';
+import { allKindsOf, isAmong, type Thing } from '../vocabulary/lexicon';
+import { hasDigit, type Part } from '../vocabulary/parts';
+import { sameThingKey } from '../vocabulary/readName';
+import { isInCapitals, isThing, readOpening, subjectOf, wordsIn } from './wording';
+
+const MOST_WORDS_IN_ROOM = 5;
+const FEWEST_MEMBERS_OF_A_KIND = 8;
+const HOLDING_KINDS = ['storage box', 'bags', 'furniture', 'drawer', 'shelf', 'cubby', 'locker', 'under the sink'];
+const PATH_SEPARATOR = / \/ | ?(?:[›»→\\]|-?>) ?/;
+const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
+const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|items|stuff|things)$/gi;
+const ITEM_COUNT = / \(\d+(?: items?)?\)$/i;
+
+/** "Bedroom 2" is a bedroom, and "Box B" a box. */
+const nounOf = (name: string) => subjectOf(name).findLast(({ key }) => key.length > 1 && !hasDigit(key));
+
+const holdsThings = ({ key, owner }: Part) =>
+  isAmong('holders', key) || (!!owner && [...allKindsOf(owner)].some(({ name }) => HOLDING_KINDS.includes(name)));
+
+export function namesContainer(name: string): boolean {
+  const noun = nounOf(name);
+  return noun !== undefined && holdsThings(noun);
+}
+
+export const namesNumberedContainer = (name: string): boolean =>
+  /^[\p{L} ]{2,30} #?(?:[A-Z]?\d{1,3}|[A-Z])(?:$| [-–—(])/u.test(name) && namesContainer(name);
+
+/** The vocabulary's room for a name. A word of several senses ("Laundry") is one only when it stands alone. */
+export function roomOf(name: string): Thing | undefined {
+  const noun = nounOf(name);
+  const senses = wordsIn(name).length === 1 ? noun?.senses : [noun?.owner];
+  return senses?.find((thing) => thing?.role === 'room');
+}
+
+const spacesByName = memoizeByObject(
+  (spaces: readonly Space[]) => new Map(spaces.map((space) => [nameKey(space.name), space])),
+);
+
+const spacesByMeaning = memoizeByObject(
+  (spaces: readonly Space[]) => new Map(spaces.map((space) => [sameThingKey(space.name), space])),
+);
+
+export const spaceCalled = (spaces: readonly Space[], name: string) => spacesByName(spaces).get(nameKey(name));
+
+/** The space that this is another name for: Living room, for "Lounge". */
+export const spaceMeantBy = (spaces: readonly Space[], name: string) => spacesByMeaning(spaces).get(sameThingKey(name));
+
+export function namesSpace(spaces: readonly Space[], name: string): boolean {
+  if (spaceCalled(spaces, name)) return true;
+  const words = wordsIn(name);
+  if (words.length > MOST_WORDS_IN_ROOM) return false;
+  if (spaceMeantBy(spaces, words.join(' '))) return true;
+  return (nounOf(name)?.key === 'room' || roomOf(name) !== undefined) && !namesContainer(name);
+}
+
+/** Unlike "Fridge" and "Toilet", which may be things in a list. */
+export const namesNothingButSpace = (spaces: readonly Space[], name: string): boolean =>
+  !readOpening(name).parts.some(isThing) && namesSpace(spaces, name);
+
+/** "TOOLS" and "GRANDPA" are over a list, where "USB" and "HDMI CABLE" are in one. */
+export function isTopicInCapitals(name: string): boolean {
+  if (!isInCapitals(name)) return false;
+  const { thing, head } = readOpening(name);
+  if (!thing) return /^\D*\p{L}{5}\D*$/u.test(name.slice(0, 100));
+  return namesContainer(name) || !!thing.role || (!head?.isBrand && thing.members.length >= FEWEST_MEMBERS_OF_A_KIND);
+}
+
+/** A bare slash, dash or comma makes a path only after a space: "Garage/Shelf", but not "Hats/gloves". */
+export function splitPath(spaces: readonly Space[], text: string): string[] {
+  const splitAt = (separator: RegExp) => text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
+  if (spaceCalled(spaces, text)) return [text];
+  if (PATH_SEPARATOR.test(text) || !LOOSE_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
+  const names = splitAt(LOOSE_SEPARATOR);
+  return namesSpace(spaces, names[0] ?? '') ? names : [text];
+}
+
+/** The space that a heading names, then any containers: "Kitchen inventory", "Garage / Shelf". Empty if none. */
+export function spacePathOf(spaces: readonly Space[], heading: string): string[] {
+  if (spaceCalled(spaces, heading)) return [heading];
+  const [first = '', ...containers] = splitPath(spaces, heading.replace(ITEM_COUNT, ''));
+  const space = [first.replace(AROUND_A_PLACE, ''), first].find(
+    (name) => nameKey(name) !== 'room' && namesSpace(spaces, name),
+  );
+  return space ? [space, ...containers] : [];
+}
+
+export const roleOfHeading = (spaces: readonly Space[], heading: string) =>
+  spacePathOf(spaces, heading).length > 0 ? 'space' : 'container';

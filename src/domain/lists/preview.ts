@@ -1,0 +1,137 @@
+import { getOrCreate, memoizeByObject } from '../memoize';
+import { groupBy } from '../records/recordLists';
+import { Refusal } from '../records/refusal';
+import type { Item } from '../records/schemas';
+import type { Snapshot } from '../records/snapshot';
+import { isSeasonal } from '../rules/categories';
+import type { ItemFields } from '../rules/items';
+import type { NewList } from '../rules/lists';
+import { suggestCategory } from '../suggest/category';
+import { nameKey } from '../text/plainText';
+import { createDrafts, type DefaultPlace, type FoundPlace } from './draftRecords';
+import { isHeading, type Role } from './entry';
+import { readItemFields } from './itemFields';
+import { type KeyedEntry, type PlacedEntry, placeEntries } from './placeEntries';
+import { readEntries } from './readEntries';
+import type { Column } from './tables/columns';
+import type { Meaning } from './tables/labels';
+
+/** What Add several holds: the text, and the user's corrections by the key of a line or a column. */
+export interface ListForm extends DefaultPlace {
+  text: string;
+  roles: Partial<Record<string, Role>>;
+  categoryIds: Partial<Record<string, string | null>>;
+  addedAgain: Partial<Record<string, boolean>>;
+  meanings: Partial<Record<string, Meaning>>;
+}
+
+export const BLANK_LIST_FORM: ListForm = {
+  text: '',
+  spaceId: '',
+  containerId: null,
+  spaceName: 'Storage',
+  roles: {},
+  categoryIds: {},
+  addedAgain: {},
+  meanings: {},
+};
+
+/** An undefined category follows the suggestion, and an undefined flag follows the category. */
+type Undecided = 'categoryId' | 'seasonal';
+
+export interface PreviewItem {
+  entry: KeyedEntry;
+  fields: Omit<ItemFields, Undecided> & Partial<Pick<ItemFields, Undecided>>;
+  warning: string | undefined;
+  isAlreadyThere: boolean;
+  willBeAdded: boolean;
+}
+
+/** An item in its place, or a heading of the user's own choosing, whose place is made even if it stays empty. */
+export type Placement = PlacedEntry & FoundPlace & { item?: PreviewItem };
+
+export interface Preview {
+  placements: readonly Placement[];
+  leftOut: readonly KeyedEntry[];
+  columns: readonly Column[];
+  /** The places and categories that saving would make. */
+  drafts: Omit<NewList, 'items'>;
+  /** The home with the drafted containers and categories, which suggestions take their hints from. */
+  draftHome: Snapshot;
+  /** Why the text could not be read. */
+  refusal?: string;
+}
+
+const sameItemKey = ({ spaceId, containerId, name }: PreviewItem['fields']) =>
+  `${spaceId}/${containerId}/${nameKey(name)}`;
+
+const storedByKey = memoizeByObject((items: readonly Item[]) => groupBy(items, sameItemKey));
+
+function buildPreview(home: Snapshot, form: ListForm): Preview {
+  const { entries, columns } = readEntries(form.text, { spaces: home.spaces, meanings: form.meanings });
+  const placed = placeEntries(home.spaces, entries, form.roles);
+  const spaceNames = new Set(placed.flatMap(({ place }) => place.space ?? []));
+  const { drafts, findPlace, findCategory } = createDrafts(home, form, spaceNames);
+  const findPlaceOnce = memoizeByObject(findPlace);
+  // Each stored item answers for one line, so that a list with two "Scissors" adds the second.
+  const unmatched = new Map<string, Item[]>();
+
+  function readItem(entry: KeyedEntry, { space, container, fullName }: FoundPlace): PreviewItem | undefined {
+    const category = findCategory(entry.category ?? '', entry.isExact);
+    const details = [entry.category && !category && `Category: ${entry.category}`, fullName && `Place: ${fullName}`];
+    const { warning, ...read } = readItemFields(entry, details.filter(Boolean).join('\n'));
+    if (!nameKey(read.name)) return undefined;
+    const isStatedAsNone = entry.isExact && entry.category === '';
+    const { [entry.key]: categoryId = isStatedAsNone ? null : category?.id } = form.categoryIds;
+    const { seasonal } = entry;
+    const fields = { ...read, spaceId: space.id, containerId: container?.id ?? null, categoryId, seasonal };
+    const twins = getOrCreate(unmatched, sameItemKey(fields), (key) => [...(storedByKey(home.items).get(key) ?? [])]);
+    const isAlreadyThere = twins.pop() !== undefined;
+    return { entry, fields, warning, isAlreadyThere, willBeAdded: !isAlreadyThere || !!form.addedAgain[entry.key] };
+  }
+
+  const placements = placed.flatMap(({ entry, place }): Placement | [] => {
+    if (isHeading(entry) && form.roles[entry.key]) return { entry, place, ...findPlaceOnce(place) };
+    const item = entry.role === 'item' && readItem(entry, findPlaceOnce(place));
+    return item ? { entry, place, ...findPlaceOnce(place), item } : [];
+  });
+  const used = new Set(
+    placements.flatMap(({ entry, place }) => [entry, place.spaceHeading, ...place.containerHeadings]),
+  );
+  const leftOut = placed.flatMap(({ entry }) => (used.has(entry) ? [] : entry));
+  const draftHome = {
+    ...home,
+    containers: [...home.containers, ...drafts.containers],
+    categories: [...home.categories, ...drafts.categories],
+  };
+  return { placements, leftOut, columns, drafts, draftHome };
+}
+
+/** What saving the form would do. */
+export function previewList(home: Snapshot, form: ListForm): Preview {
+  try {
+    return buildPreview(home, form);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { ...buildPreview(home, BLANK_LIST_FORM), refusal: error.message };
+  }
+}
+
+/** Suggesting is the slowest step, so it is left until a row is shown or saved. */
+export function decideFields(draftHome: Snapshot, { fields }: PreviewItem): ItemFields {
+  const { categoryId = suggestCategory(draftHome, fields.name, fields.containerId) } = fields;
+  const isInSeasonal = isSeasonal(draftHome.categories, categoryId);
+  const isOverruled = isInSeasonal && fields.seasonal === false && fields.categoryId === undefined;
+  return { ...fields, categoryId: isOverruled ? null : categoryId, seasonal: fields.seasonal ?? isInSeasonal };
+}
+
+export const listToSave = ({ drafts, draftHome, placements }: Preview): NewList => ({
+  ...drafts,
+  items: placements.flatMap(({ item }) => (item?.willBeAdded ? decideFields(draftHome, item) : [])),
+});
+
+/** Why a list cannot be saved, if it cannot. */
+export function problemOf({ refusal, placements, leftOut }: Preview): string | undefined {
+  if (refusal || placements.length > 0) return refusal;
+  return leftOut.length > 0 ? 'Every line is left out. Tap one to make it an item.' : 'Type at least one item';
+}

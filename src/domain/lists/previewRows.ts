@@ -1,0 +1,78 @@
+import { groupBy } from '../records/recordLists';
+import { counted } from '../text/plainText';
+import type { KeyedEntry } from './placeEntries';
+import type { Placement, Preview, PreviewItem } from './preview';
+
+export interface PlaceRow {
+  kind: 'space' | 'container';
+  name: string;
+  icon?: string;
+  isNew: boolean;
+  itemCount: number;
+  /** The lines that named it. */
+  headings: readonly KeyedEntry[];
+}
+
+type RowContent =
+  PlaceRow | { kind: 'item'; item: PreviewItem } | { kind: 'leftOutTitle' } | { kind: 'leftOut'; entry: KeyedEntry };
+
+export type PreviewRow = RowContent & { id: string };
+
+const distinct = <T>(list: readonly T[]) => [...new Set(list)];
+
+const itemRowsOf = (placements: readonly Placement[]) =>
+  placements.flatMap(({ item }): PreviewRow | [] => (item ? { kind: 'item', id: item.entry.key, item } : []));
+
+/** Each space with its loose items and then its containers, in the order of the list, and last what is left out. */
+export function rowsOf({ placements, leftOut, drafts }: Preview): PreviewRow[] {
+  const newPlaces = new Set<object>([...drafts.spaces, ...drafts.containers]);
+
+  function placeRow(kind: PlaceRow['kind'], record: { id: string; name: string }, inside: readonly Placement[]) {
+    const headings = inside.flatMap(
+      ({ place }) => (kind === 'space' ? place.spaceHeading : place.containerHeadings) ?? [],
+    );
+    const itemCount = inside.filter(({ item }) => item).length;
+    return {
+      ...record,
+      id: `${kind}:${record.id}`,
+      kind,
+      isNew: newPlaces.has(record),
+      itemCount,
+      headings: distinct(headings),
+    };
+  }
+
+  const placed = [...groupBy(placements, ({ space }) => space)].flatMap(([space, inSpace]) => {
+    const byContainer = groupBy(inSpace, ({ container }) => container);
+    return [
+      placeRow('space', space, inSpace),
+      ...itemRowsOf(byContainer.get(undefined) ?? []),
+      ...[...byContainer].flatMap(([container, inside]) =>
+        container ? [placeRow('container', container, inside), ...itemRowsOf(inside)] : [],
+      ),
+    ];
+  });
+  if (leftOut.length === 0) return placed;
+  return [
+    ...placed,
+    { kind: 'leftOutTitle', id: 'leftOutTitle' },
+    ...leftOut.map((entry): PreviewRow => ({ kind: 'leftOut', id: entry.key, entry })),
+  ];
+}
+
+/** The rows that may want a second look, so that none has to be hunted for in a long list. */
+export const rowsByConcern = (rows: readonly PreviewRow[]) => ({
+  toCheck: rows.filter((row) => (row.kind === 'item' ? row.item.warning : row.kind === 'leftOut' && row.entry.warning)),
+  leftOut: rows.filter(({ kind }) => kind === 'leftOut'),
+  alreadyThere: rows.filter((row) => row.kind === 'item' && row.item.isAlreadyThere),
+});
+
+/** "12 items · 3 spaces · 2 containers". */
+export function summaryOf({ placements }: Preview): string {
+  const containers = distinct(placements.flatMap(({ container }) => container ?? []));
+  return [
+    counted(placements.filter(({ item }) => item?.willBeAdded).length, 'item'),
+    counted(distinct(placements.map(({ space }) => space)).length, 'space'),
+    counted(containers.length, 'container'),
+  ].join(' · ');
+}

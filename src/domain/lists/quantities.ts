@@ -1,0 +1,101 @@
+import { singular } from '../text/fold';
+import { isAmong } from '../vocabulary/lexicon';
+import { isNumber } from '../vocabulary/parts';
+import { isOfKind } from '../vocabulary/readName';
+import { isPlural, isThing, mentionsThing, readOpening, subjectOf, wordsIn } from './wording';
+
+/** A name, and its quantity as written: "6", "2 pairs". */
+interface CountedName {
+  name: string;
+  count: string;
+}
+
+const NUMBER = String.raw`[\d０-９]{1,9}(?:[.,]\d{1,3})?`;
+/** With nothing to say that it is a count, a longer number is a year or a model. */
+const SMALL_NUMBER = String.raw`(?:0|[1-9]\d{0,2})`;
+const PIECES = String.raw`(?:pcs?|pieces|units?|ea|each|items?)\.?`;
+const LENGTHS = String.raw`['"’”′″]|mm|cm|m|in|inch(?:es)?|ft|foot|feet|yards?|met(?:er|re)s?`;
+
+/** After a number, these make it a size: "12 inch ruler", "4 man tent". */
+const MEASURE = new RegExp(
+  String.raw`^(?:${LENGTHS}|[mk]?g|[mc]?l|[kmgt]b|k|v|w|mah|oz|fl|lbs?|qt|gal|tsp|tbsp|wks?|x|to|or|and|by|of|dozen|` +
+    String.raw`(?:gram|kilo|pound|ounce|lit(?:er|re)|gallon|quart|pint|volt|watt|amp|hour|day|week|month|year)s?|` +
+    String.raw`man|person|seater|season|speed|way|gang|port|pin|ply|tier|ring|hole|slice|piece|pack|cup|gauge)(?![\p{L}])`,
+  'iu',
+);
+const ENDS_IN_SIZE = new RegExp(String.raw`(?:(?:^|[ (x×])[\d.,/]{1,9} ?(?:${LENGTHS})?|\bsize)$`, 'i');
+
+const isAmount = (word = '') => isAmong('amounts', singular(word.toLowerCase()));
+
+const followsNoSize = ({ name }: CountedName) => !ENDS_IN_SIZE.test(name);
+
+/** "ThinkPad x220" and "Laptop X1", unlike "Screws x200" and "Tape X2". */
+function isModelNumber({ name, count }: CountedName, sign: 'x' | 'X'): boolean {
+  const isLarge = Number(count) >= 100;
+  if ((sign === 'x' && !isLarge) || !/[a-z]$/i.test(name)) return false;
+  const reading = readOpening(name);
+  if (isPlural(wordsIn(name).at(-1)) && !subjectOf(name).at(-1)?.isBrand) return false;
+  if (!reading.thing || reading.parts.some(({ isBrand }) => isBrand)) return true;
+  return isOfKind(reading, 'electronics') && (isLarge || count === '1');
+}
+
+/** "12 eggs" and "2 cans of soup", unlike "7 Wonders" and "6 drawer dresser". */
+function countsWhatFollows({ name, count }: CountedName): boolean {
+  const isPartOfName = !isNumber(subjectOf(`${count} ${name}`)[0]?.key ?? '');
+  if (isPartOfName || MEASURE.test(name)) return false;
+  const words = wordsIn(name.split(/[,:(]| (?:[-–—]|for|with) /)[0] ?? '');
+  if (count === '1' || isAmount(words[0])) return true;
+  if (words.some(isPlural)) return mentionsThing(name) || /^\p{Ll}/u.test(name);
+  const [only, ...others] = subjectOf(name);
+  return only !== undefined && others.length === 0 && isThing(only);
+}
+
+function isCountOrAmount(counted: CountedName): boolean {
+  const [, unit] = counted.count.split(' ');
+  return unit ? isAmount(unit) && !/^(?:pack|piece|sheet)$/i.test(unit) : true;
+}
+
+const leading = (pattern: string) => new RegExp(`^${pattern}(?<name>\\S.*)$`, 'iu');
+const trailing = (pattern: string, flags = 'iu') => new RegExp(`^(?<name>.*?\\S)${pattern}$`, flags);
+const BREAK = '(?: [-–—=]|[:,])';
+
+/** The first pattern that fits, and whose test holds, gives the quantity. */
+const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
+  [leading(`(?<count>${NUMBER})[x×] (?!\\d{1,2} )`)],
+  [leading(`(?<count>${NUMBER})(?: x | ?× ?)(?![\\d.,/]+ ?(?:${LENGTHS}|x\\d*)?(?: |$))`)],
+  [leading(`[x×](?<count>\\d{1,2}) `), countsWhatFollows],
+  [leading(`[([][x×]?(?<count>${SMALL_NUMBER})[x×]?[)\\]] ?`)],
+  [leading(`(?<count>${NUMBER}) ?pcs\\.? (?:of )?`)],
+  [trailing(`${BREAK}? \\(?(?:qty|quantity)[.:]? ?(?<count>${NUMBER})\\)?`)],
+  [trailing(`${BREAK}? \\(?(?<count>${NUMBER}) ?${PIECES}\\)?`), ({ name }) => !isOfKind(readOpening(name), 'puzzles')],
+  [trailing(` ?[([][x×] ?(?<count>${NUMBER})[)\\]]`)],
+  [trailing(`${BREAK}? \\(?(?<count>${NUMBER}) ?[x×]\\)?`, 'u')],
+  [trailing(` ?[([](?<count>${SMALL_NUMBER}(?: \\p{L}+)?)[)\\]]`), isCountOrAmount],
+  [trailing(`${BREAK}? ×(?<count>${NUMBER})`)],
+  [trailing(`${BREAK}? [xｘ](?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'x')],
+  [trailing(`${BREAK}? X(?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'X')],
+  [trailing(`${BREAK}?(?: [x*] | ?× ?)(?<count>${NUMBER})`), followsNoSize],
+  [
+    trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}(?: \\p{L}+)?)`),
+    (counted) => followsNoSize(counted) && isCountOrAmount(counted),
+  ],
+  [leading(`(?<count>${SMALL_NUMBER}) (?=\\p{L})`), countsWhatFollows],
+];
+
+/** Takes a leading or trailing quantity off a line. Sizes, model names and whatever is unsure give nothing. */
+export function splitQuantity(text: string): CountedName | undefined {
+  if (!/[\d０-９]/.test(text)) return undefined;
+  for (const [pattern, holds] of FORMS) {
+    const { name, count } = pattern.exec(text)?.groups ?? {};
+    if (name && count && /\p{L}/u.test(name) && (holds?.({ name, count }) ?? true)) return { name, count };
+  }
+  return undefined;
+}
+
+const WRITTEN_COUNT = new RegExp(`^[x×]? ?(\\d+)(?:[.,]00?)? ?(?:[x×]|${PIECES}|(\\p{L}+))?$`, 'iu');
+
+/** The number in "6", "x6", "6.0", "6 pcs" or "6 boxes", and NaN for anything else, such as "2.5" or "500 g". */
+export function readCount(written: string): { quantity: number; hasUnit: boolean } {
+  const [, digits, unit] = WRITTEN_COUNT.exec(written.normalize('NFKC')) ?? [];
+  return { quantity: !unit || isAmount(unit) ? Number(digits) : NaN, hasUnit: unit !== undefined };
+}

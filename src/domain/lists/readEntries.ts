@@ -1,0 +1,66 @@
+import { nameKey } from '../text/plainText';
+import { plainEntry } from './entry';
+import { refuseTooManyBytes, refuseTooManyLines } from './listSize';
+import { readNote } from './notes/readNote';
+import { withTitleLeftOut } from './notes/title';
+import { findOutlineTitle, readOutlineLine } from './sharing/outline';
+import type { TableContext } from './tables/columns';
+import { findDelimiter, findMarkdownTables, parseSheet } from './tables/findTables';
+import { joinRead, type ReadEntries, readTable } from './tables/readTable';
+
+const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
+
+export const linesOf = (text: string): string[] => text.split(LINE_BREAK);
+
+export const withLineReplaced = (text: string, line: number, replacement: string): string =>
+  linesOf(text)
+    .map((raw, at) => (at + 1 === line ? replacement : raw))
+    .join('\n');
+
+function readNoteWithTables(lines: readonly string[], context: TableContext): ReadEntries {
+  refuseTooManyLines(lines.filter((line) => line.trim()).length);
+  const tables = findMarkdownTables(lines);
+  const noteBefore = (nth: number) => {
+    const start = tables[nth - 1]?.end ?? 0;
+    const raws = lines.slice(start, tables[nth]?.start);
+    return { entries: readNote(context.spaces, raws, start + 1, nth < tables.length), columns: [] };
+  };
+  const { entries, columns } = joinRead([
+    ...tables.flatMap(({ rows, hasHeader }, nth) => [noteBefore(nth), readTable(rows, context, hasHeader)]),
+    noteBefore(tables.length),
+  ]);
+  return { entries: withTitleLeftOut(entries), columns };
+}
+
+function readOutline(lines: readonly string[], titleAt: number, { spaces }: TableContext): ReadEntries {
+  // Its headings and title are not counted, so that as many items can come back as any other list brings.
+  refuseTooManyLines(lines.filter((line, at) => line.trim() && (lines[at - 1] || !line.endsWith(':'))).length - 1);
+  const entries = lines.flatMap((raw, at) => {
+    if (!raw.trim()) return [];
+    if (at === titleAt) return plainEntry(at + 1, raw.trim(), 'leftOut');
+    return (at > titleAt && readOutlineLine(raw, at + 1)) || readNote(spaces, [raw], at + 1);
+  });
+  return { entries, columns: [] };
+}
+
+function readByKind(text: string, context: TableContext): ReadEntries {
+  const lines = linesOf(text);
+  const titleAt = findOutlineTitle(lines);
+  const delimiter = titleAt === 0 ? undefined : findDelimiter(context.spaces, lines);
+  if (!delimiter) return titleAt < 0 ? readNoteWithTables(lines, context) : readOutline(lines, titleAt, context);
+  const rows = parseSheet(text.replace(/\r\n?/g, '\n'), delimiter);
+  refuseTooManyLines(rows.length - 1);
+  return readTable(rows, context);
+}
+
+/** Reads a note, a sheet or a shared outline, or refuses one that is too long. */
+export function readEntries(text: string, context: TableContext): ReadEntries {
+  refuseTooManyBytes(text);
+  const { entries, columns } = readByKind(text.replace(/^\ufeff/, ''), context);
+  // One line may hold many items.
+  refuseTooManyLines(entries.filter(({ role }) => role === 'item').length);
+  return {
+    entries: entries.filter((entry) => nameKey(entry.text)),
+    columns: [...new Map(columns.map((column) => [column.key, column])).values()],
+  };
+}

@@ -1,0 +1,102 @@
+import { LIMITS } from '../../records/limits';
+import type { Space } from '../../records/schemas';
+import { nameKey } from '../../text/plainText';
+import { namesContainer, namesNumberedContainer, namesSpace, spacePathOf } from '../placeNames';
+import { readCount } from '../quantities';
+import { holdsForMost, mentionsThing } from '../wording';
+import {
+  type Cells,
+  countUsualLabels,
+  isNumeric,
+  labelOf,
+  type Meaning,
+  MOST_COLUMNS,
+  namesItems,
+  OPENING_ROWS,
+  usualMeaningOf,
+} from './labels';
+
+export interface Column {
+  /** Shared by the columns of this label in all of a note's tables. */
+  key: string;
+  label: string;
+  meaning: Meaning;
+}
+
+export interface TableContext {
+  spaces: readonly Space[];
+  /** What the user has said that columns mean, by key. */
+  meanings: Partial<Record<string, Meaning>>;
+}
+
+/** The filled cells of each column, from the first rows. */
+export function sampleColumns(rows: readonly Cells[], fewest = 0): string[][] {
+  const sample = rows.slice(0, OPENING_ROWS);
+  const length = Math.min(MOST_COLUMNS, Math.max(fewest, ...sample.map((cells) => cells.length)));
+  return Array.from({ length }, (_, at) => sample.flatMap((cells) => cells[at]?.trim() || []));
+}
+
+export function meaningOfValues(
+  spaces: readonly Space[],
+  samples: readonly Cells[],
+  column: number,
+): Meaning | undefined {
+  const values = samples[column] ?? [];
+  const numbersTheRows = column === 0 && values.length > 2 && values.every((value, at) => Number(value) === at + 1);
+  if (numbersTheRows) return 'detail';
+  const isCount = (value: string) =>
+    readCount(value).quantity <= LIMITS.quantity || (samples.length === 2 && isNumeric(value));
+  if (holdsForMost(values, isCount)) return 'quantity';
+  if (holdsForMost(values, (value) => spacePathOf(spaces, value).length > 0)) return 'place';
+  return holdsForMost(values, namesContainer) ? 'container' : undefined;
+}
+
+/** Without a label to say so, the names are in the description, or in the free column with the most known things. */
+function findNameColumn(labels: Cells, meanings: readonly (Meaning | undefined)[], samples: readonly Cells[]): number {
+  const description = labels.findIndex((label) => /desc/i.test(label));
+  if (description >= 0) return description;
+  const scores = samples.map((values, at) => {
+    if (!holdsForMost(values, (value) => /\p{L}/u.test(value))) return -2;
+    return meanings[at] ? -1 : Number(holdsForMost(values, mentionsThing));
+  });
+  return scores.indexOf(Math.max(...scores));
+}
+
+/** A sheet with a column for each room or box, and its things beneath. */
+export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
+  const labels = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
+  const isPlace = (label: string) => namesSpace(spaces, label) && !mentionsThing(label);
+  return labels.length > 1 && (labels.every(namesNumberedContainer) || holdsForMost(labels, isPlace));
+}
+
+const HELD_ONCE: readonly (Meaning | undefined)[] = ['name', 'space', 'quantity', 'category', 'seasonal'];
+
+/** What each column means: as the user said, or else by its label, or by its values in a table with no header. */
+export function readColumns(header: Cells | undefined, rows: readonly Cells[], context: TableContext): Column[] {
+  const samples = sampleColumns(rows, header?.length);
+  const labels = samples.map((_, at) => labelOf(header?.[at] ?? ''));
+  const hasUsualLabels = countUsualLabels(header ?? []) > 0;
+  const meanings = samples
+    .map(
+      (_, at) =>
+        usualMeaningOf(labels[at] ?? '') ?? (hasUsualLabels ? undefined : meaningOfValues(context.spaces, samples, at)),
+    )
+    // "Item #" numbers the rows, and an "Amount" of $40 is a price.
+    .map((meaning, at) => (namesItems(meaning) && holdsForMost(samples[at] ?? [], isNumeric) ? undefined : meaning))
+    .map((meaning, at) => (meaning === 'quantity' && /[$€£]/.test(samples[at]?.[0] ?? '') ? undefined : meaning))
+    .map((meaning, at, all) => (HELD_ONCE.includes(meaning) && all.indexOf(meaning) < at ? undefined : meaning))
+    .map((meaning, _, all) => (meaning === 'contents' && all.includes('name') ? undefined : meaning));
+  if (!meanings.some(namesItems)) meanings[findNameColumn(labels, meanings, samples)] = 'name';
+
+  const columns = labels.map((written, at) => {
+    const label = written || `Column ${at + 1}`;
+    const key = `${labels.slice(0, at).filter((other) => other === label).length}/${nameKey(label)}`;
+    return { key, label, meaning: meanings[at] ?? (written ? 'detail' : 'memo') };
+  });
+  // Giving a column a meaning that only one can have takes it from the column that had it.
+  const taken = columns.map(({ key }) => context.meanings[key]).filter((meaning) => HELD_ONCE.includes(meaning));
+  return columns.map((column) => ({
+    ...column,
+    meaning: context.meanings[column.key] ?? (taken.includes(column.meaning) ? 'detail' : column.meaning),
+  }));
+}

@@ -1,0 +1,96 @@
+import Papa from 'papaparse';
+
+import type { Space } from '../../records/schemas';
+import { isBulleted, withoutMarkup } from '../notes/markup';
+import { isOwnHeader } from '../sharing/spreadsheet';
+import { holdsForMost } from '../wording';
+import { isRowOfPlaces, meaningOfValues, sampleColumns } from './columns';
+import { type Cells, countUsualLabels, findUsualHeader, OPENING_ROWS } from './labels';
+
+export interface TableRow {
+  line: number;
+  cells: Cells;
+}
+
+const DELIMITERS = ['\t', ',', ';'];
+const MARKDOWN_RULE = /^(?=.*\|)(?=.*-)[\s|:+-]+$/;
+
+const isFilled = (cells: Cells) => cells.some((cell) => cell.trim());
+
+function cellsOfLine(line: string, delimiter: string): string[] {
+  if (!line.includes('"')) return line.split(delimiter);
+  const { data, errors } = Papa.parse<string[]>(line, { delimiter });
+  return (errors.length === 0 && data[0]) || line.split(delimiter);
+}
+
+/** The filled rows of a sheet. A stray quotation mark would swallow the rows after it, so then each line is one row. */
+export function parseSheet(text: string, delimiter: string): TableRow[] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const rows = errors.length === 0 ? data : text.split('\n').map((line) => cellsOfLine(line, delimiter));
+  let nextLine = 1;
+  return rows.flatMap((cells) => {
+    const line = nextLine;
+    nextLine += cells.join('').split('\n').length;
+    return isFilled(cells) ? { line, cells } : [];
+  });
+}
+
+/** "Scarf, wool, green" is one name, so commas make a table with no header only where the lines are clearly rows. */
+function looksLikeRows(spaces: readonly Space[], lines: readonly string[], delimiter: string): boolean {
+  if (delimiter === '\t') return holdsForMost(lines, (line) => !isBulleted(line) && /\S *\t/.test(line.trimEnd()));
+  if (lines.some((line) => isBulleted(line) || /^#|^[^,;]*:(?: |$)/.test(line))) return false;
+  const rows = lines.map((line) => cellsOfLine(line, delimiter));
+  const width = rows.at(-1)?.length ?? 0;
+  const fullRows = rows.filter(({ length }) => length === width);
+  if (width < 2 || fullRows.length < Math.max(2, rows.length - 1)) return false;
+  const isTyped = holdsForMost(lines, (line) => line.includes(`${delimiter} `));
+  return !isTyped || sampleColumns(fullRows).some((_, at, samples) => at > 0 && meaningOfValues(spaces, samples, at));
+}
+
+/** What parts the cells, if the text is a sheet and not a note. */
+export function findDelimiter(spaces: readonly Space[], lines: readonly string[]): string | undefined {
+  const opening = lines.filter((line) => /[^\s,;]/.test(line)).slice(0, OPENING_ROWS);
+  if (isOwnHeader(opening[0]?.split(',') ?? [])) return ',';
+  if (opening.some((line) => MARKDOWN_RULE.test(line))) return undefined;
+  const scores = DELIMITERS.map((delimiter) => {
+    const rows = opening.map((line) => cellsOfLine(line, delimiter));
+    const at = findUsualHeader(rows);
+    const labels = countUsualLabels(rows[at] ?? []);
+    if (labels === 0) return Number(isRowOfPlaces(spaces, rows[0] ?? []) && rows[1]?.length === rows[0]?.length);
+    // One usual label may be chance: "Notes, chemistry".
+    return labels > 1 ? labels : Number(holdsForMost(rows.slice(at + 1), ({ length }) => length === rows[at]?.length));
+  });
+  const best = Math.max(...scores);
+  return DELIMITERS.find((delimiter, at) => (best ? scores[at] === best : looksLikeRows(spaces, opening, delimiter)));
+}
+
+const cellsOfMarkdownRow = (line: string) =>
+  line
+    .trim()
+    .replace(/^\||\|$/g, '')
+    .split(/(?<!\\)\|/)
+    .map(withoutMarkup);
+
+interface MarkdownTable {
+  /** The indexes of its first line and of the one after its last. */
+  start: number;
+  end: number;
+  hasHeader: boolean;
+  rows: TableRow[];
+}
+
+export function findMarkdownTables(lines: readonly string[]): MarkdownTable[] {
+  const tables: MarkdownTable[] = [];
+  lines.forEach((line, at) => {
+    if (!line.includes('|')) return;
+    const hasHeader = MARKDOWN_RULE.test(lines[at + 1] ?? '');
+    const startsTable =
+      tables.at(-1)?.end !== at && (hasHeader || line.trim().startsWith('|') || countUsualLabels(line.split('|')) > 1);
+    if (startsTable) tables.push({ start: at, end: at, hasHeader, rows: [] });
+    const table = tables.at(-1);
+    if (table?.end !== at) return;
+    table.end++;
+    if (!MARKDOWN_RULE.test(line)) table.rows.push({ line: at + 1, cells: cellsOfMarkdownRow(line) });
+  });
+  return tables;
+}

@@ -1,0 +1,79 @@
+import { wordsIn } from '../wording';
+
+/** A `place` is a space or a container, cell by cell. A `detail` goes to the memo under its column's label. */
+export type Meaning =
+  | 'name'
+  | 'contents'
+  | 'space'
+  | 'container'
+  | 'place'
+  | 'quantity'
+  | 'category'
+  | 'seasonal'
+  | 'memo'
+  | 'detail'
+  | 'leftOut';
+
+export type Cells = readonly string[];
+
+/** Cells past this many go to the memo. */
+export const MOST_COLUMNS = 80;
+/** What a table is like is judged by this many rows at its top. */
+export const OPENING_ROWS = 30;
+
+const THING = '(?:item|thing|object|product|article|asset|ingredient)';
+const USUAL_LABELS = Object.entries({
+  name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|title|what(?: is it)?`,
+  contents: `(?:box )?contents?|${THING}s|whats inside`,
+  space: '(?:room|space|area|zone)(?: name| area| location)?|(?:location|destination|which) room|destination',
+  container:
+    '(?:container|box|bin|tote|carton|shelf|drawer|cabinet|bag)(?: name| no| number| id| label| box| bin| shelf| drawer| container)?|' +
+    'sub ?(?:location|folder)(?: level ?\\d)?|spot|position',
+  place:
+    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|where(?: \\w+){0,3}|storage|(?:stored|kept)(?: in| at)?',
+  quantity:
+    '(?:item |total )?(?:quantity|qty|count)(?: owned| on hand| in stock)?|amount|how many|pcs|(?:in )?stock|(?:no|number) of items',
+  category: '(?:item )?(?:category|categories)',
+  seasonal: '(?:is )?seasonal',
+  memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description|details?)',
+}).map(([meaning, pattern]) => ({ meaning: meaning as Meaning, pattern: new RegExp(`^(?:${pattern})$`) }));
+
+/** Homebox writes "HB.serial_number" and "HB.field.Colour". */
+export const labelOf = (cell: string) =>
+  cell
+    .trim()
+    .replace(/^HB\.(?:field\.)?(.)/, (_, initial: string) => initial.toUpperCase())
+    .replaceAll('_', ' ')
+    .replace(/[?:]$/, '');
+
+export function usualMeaningOf(cell: string): Meaning | undefined {
+  const words = wordsIn(
+    labelOf(cell.slice(0, 100))
+      .replace(/\(.*/, '')
+      .replace(/(?<=[a-z])(?=[A-Z][a-z])/g, ' '),
+  );
+  return USUAL_LABELS.find(({ pattern }) => pattern.test(words.join(' ')))?.meaning;
+}
+
+export const namesItems = (meaning: Meaning | undefined) => meaning === 'name' || meaning === 'contents';
+
+export const isNumeric = (cell: string): boolean => /^[-x×$€£]?[\d０-９][\d０-９.,]*$/.test(cell.trim());
+
+/** Labels that may just as well be a row's own place or thing. */
+const LIKE_A_VALUE = /^(?:box|bin|tote|carton|shelf|drawer|cabinet|bag|storage|stock|folder)$/i;
+
+/** How many different things a row names by their usual labels. A row with a number in it is no header. */
+export function countUsualLabels(cells: Cells): number {
+  const filled = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
+  const labels = filled.length < 2 || filled.some(isNumeric) ? [] : filled.filter(usualMeaningOf);
+  return labels.every((label) => LIKE_A_VALUE.test(label)) ? 0 : new Set(labels.map(usualMeaningOf)).size;
+}
+
+/** The index of the row with the most usual labels, or -1. A form above it may have a "Name:" of its own. */
+export function findUsualHeader(rows: readonly Cells[]): number {
+  const counts = rows.slice(0, OPENING_ROWS).map(countUsualLabels);
+  const at = counts.indexOf(Math.max(1, ...counts));
+  const widthOf = (cells: Cells = []) => cells.filter((cell) => cell.trim()).length;
+  const isAmidRows = counts[at] === 1 && at > 0 && widthOf(rows[at - 1]) >= widthOf(rows[at]);
+  return isAmidRows ? -1 : at;
+}

@@ -1,0 +1,117 @@
+import type { Space } from '../../records/schemas';
+import { nameKey } from '../../text/plainText';
+import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
+import { withoutBullets, withSingleSpaces } from '../notes/markup';
+import {
+  isTopicInCapitals,
+  namesContainer,
+  namesNothingButSpace,
+  namesNumberedContainer,
+  namesSpace,
+  roleOfHeading,
+  splitPath,
+} from '../placeNames';
+import { splitEnumeration } from '../wording';
+import type { Column } from './columns';
+import type { TableRow } from './findTables';
+import { type Meaning, namesItems } from './labels';
+
+interface Table {
+  spaces: readonly Space[];
+  columns: readonly Column[];
+  isExact: boolean;
+}
+
+const YES = /^(?:y|yes|true|1|x|[✓✔✅☑]\ufe0f?|seasonal)$/iu;
+const NO = /^(?:n|no|false|0)$/i;
+const TOTAL =
+  /^(?:(?:grand|sub|estimated)[ -]?|(.{1,30}) (?:sub)?)?totals?(?: (?:value|cost|items|weight|for .+))?:?$/i;
+
+/** A filled cell, with what its column says about it. */
+type Cell = Omit<Column, 'key'> & { value: string };
+
+const cellsMeaning = (cells: readonly Cell[], meaning: Meaning) => cells.filter((cell) => cell.meaning === meaning);
+
+export const textOfRow = ({ cells }: TableRow): string =>
+  withSingleSpaces(cells.filter((cell) => cell.trim()).join(' · '));
+
+/** A 3 under "Box no." is "Box 3". */
+const placeNameIn = ({ label, value }: Cell) =>
+  /^#?\d+$/.test(value) ? `${label.split(/[ #/]/)[0]} ${value}` : withSingleSpaces(value);
+
+function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
+  const placeCells = (['space', 'place', 'container'] as const).flatMap((meaning) => cellsMeaning(cells, meaning));
+  const written = placeCells.flatMap((cell) => (isExact ? cell.value : splitPath(spaces, placeNameIn(cell))));
+  const names = isExact ? written : [...new Set(written)];
+  const [meaning, first = ''] = [placeCells[0]?.meaning, names[0]];
+  const isPath = names.length > placeCells.length;
+  if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpace(spaces, first))) {
+    return { names, startsWith: 'space' };
+  }
+  const mayBeSpace = meaning === 'place' && !columns.some((column) => column.meaning === 'space');
+  return { names, startsWith: mayBeSpace && !namesContainer(first) ? 'either' : 'container' };
+}
+
+function statedFieldsOf(cells: readonly Cell[], { columns }: Table): StatedFields {
+  const valueOf = (meaning: Meaning) => cellsMeaning(cells, meaning)[0]?.value ?? '';
+  const season = valueOf('seasonal');
+  const isDetail = ({ meaning }: Cell) =>
+    meaning === 'detail' || (meaning === 'seasonal' && !YES.test(season) && !NO.test(season));
+  return {
+    quantity: columns.some(({ meaning }) => meaning === 'quantity') ? valueOf('quantity') : undefined,
+    category: valueOf('category'),
+    seasonal: season ? !NO.test(season) : undefined,
+    memo: [
+      ...cellsMeaning(cells, 'memo').map(({ value }) => value),
+      ...cells.filter(isDetail).map(({ label, value }) => `${label}: ${value}`),
+    ].join('\n'),
+  };
+}
+
+/** A cell alone in its row heads the rows below, unless it is just an item with nothing more said about it. */
+function isSection({ meaning, value }: Cell, isFirstColumn: boolean, { spaces }: Table): boolean {
+  if (!namesItems(meaning)) return isFirstColumn && /\p{L}/u.test(value);
+  return (
+    value.endsWith(':') ||
+    namesNothingButSpace(spaces, value) ||
+    namesNumberedContainer(value) ||
+    isTopicInCapitals(value)
+  );
+}
+
+function isTotal({ value }: Cell, { spaces }: Table): boolean {
+  const [total, totalOf] = TOTAL.exec(value) ?? [];
+  return total !== undefined && (!totalOf || namesSpace(spaces, totalOf) || namesContainer(totalOf));
+}
+
+/** `written` is the row as it stands in the sheet, and `values` its cells tidied and filled in from above. */
+export function readRow(written: TableRow, values: readonly string[], table: Table): Entry[] {
+  const { line } = written;
+  const cells = values.flatMap((value, at): Cell | [] =>
+    value ? { label: '', meaning: 'memo', ...table.columns[at], value } : [],
+  );
+  const [first] = cells;
+  const names = [
+    ...cellsMeaning(cells, 'name').map(({ value }) => value),
+    ...cellsMeaning(cells, 'contents').flatMap(({ value }) => splitEnumeration(value.replaceAll('\n', ';'))),
+  ].filter(nameKey);
+
+  if (first && !table.isExact) {
+    if ([first, ...cellsMeaning(cells, 'name')].some((cell) => isTotal(cell, table))) {
+      return [plainEntry(line, textOfRow(written), 'leftOut')];
+    }
+    if (cells.length === 1 && table.columns.length > 1 && isSection(first, !!values[0], table)) {
+      const heading = placeNameIn(first).replace(/:$/, '');
+      return [plainEntry(line, heading, first.meaning === 'space' ? 'space' : roleOfHeading(table.spaces, heading))];
+    }
+  }
+  const fields = { ...statedFieldsOf(cells, table), place: placeOf(cells, table), isExact: table.isExact };
+  if (names.length === 0) {
+    return [{ ...plainEntry(line, textOfRow(written), 'leftOut'), ...fields, warning: 'This row has no name.' }];
+  }
+  return names.map((name) => ({
+    ...plainEntry(line, table.isExact ? name : withSingleSpaces(withoutBullets(name) || name), 'item'),
+    ...fields,
+    ...(names.length > 1 && !fields.quantity && { quantity: undefined }),
+  }));
+}

@@ -1,0 +1,144 @@
+import { type Entry, plainEntry } from '../entry';
+import { isBulleted, withSingleSpaces } from '../notes/markup';
+import { readNote } from '../notes/readNote';
+import { namesNumberedContainer, roleOfHeading } from '../placeNames';
+import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';
+import { type Column, isRowOfPlaces, readColumns, sampleColumns, type TableContext } from './columns';
+import type { TableRow } from './findTables';
+import {
+  type Cells,
+  countUsualLabels,
+  findUsualHeader,
+  isNumeric,
+  type Meaning,
+  MOST_COLUMNS,
+  namesItems,
+} from './labels';
+import { readRow, textOfRow } from './readRow';
+
+export interface ReadEntries {
+  entries: readonly Entry[];
+  columns: readonly Column[];
+}
+
+const NOTHING = /^(?:[-–—☐]|\[ ?\]|n\/a)$/i;
+const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
+/** Homebox fills every field that was never set. */
+const UNSET_IN_HOMEBOX = /^(?:false|0|0\.00?|000-000|0001-\d\d-\d\d.*)$/i;
+/** From the outside in: a new value in one ends what those after it carried down. */
+const CARRIED_DOWN: readonly Meaning[] = ['space', 'place', 'container', 'category'];
+
+export const joinRead = (parts: readonly ReadEntries[]): ReadEntries => ({
+  entries: parts.flatMap(({ entries }) => entries),
+  columns: parts.flatMap(({ columns }) => columns),
+});
+
+/**
+ * Whether a column's blanks mean "as above". People who write that way start with a value and never write it twice
+ * running, and they put the column before the names or leave most of it blank.
+ */
+function isWrittenOncePerGroup(values: Cells, standsBeforeNames: boolean): boolean {
+  const filled = values.filter(Boolean);
+  const repeats = values.some((value, at) => value && value === values[at - 1]);
+  return !repeats && (standsBeforeNames || (!!values[0] && filled.length > 1 && filled.length <= values.length / 2));
+}
+
+/** Changes the rows in place. */
+function fillFromAbove(rows: readonly string[][], columns: readonly Column[]): void {
+  const nameAt = columns.findIndex(({ meaning }) => namesItems(meaning));
+  const groupStarts = new Set<Cells>();
+  const carried = CARRIED_DOWN.flatMap((meaning) => columns.filter((column) => column.meaning === meaning));
+  for (const column of carried) {
+    const at = columns.indexOf(column);
+    const values = rows.map((cells) => cells[at] ?? '');
+    // After the names, a blank box or category is simply none.
+    const mayCarry = at < nameAt || (column === carried[0] && /space|place/.test(column.meaning));
+    const fillsBlanks = mayCarry && isWrittenOncePerGroup(values, at < nameAt);
+    let above = '';
+    for (const cells of rows) {
+      const value = cells[at] ?? '';
+      if (DITTO.test(value)) cells[at] = above;
+      else if (value || groupStarts.has(cells)) {
+        above = value;
+        groupStarts.add(cells);
+      } else if (fillsBlanks && cells[nameAt]) cells[at] = above;
+    }
+  }
+}
+
+function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[], context: TableContext): ReadEntries {
+  const isExact = isOwnHeader(header?.cells ?? []);
+  const written = rows.map(({ cells }) => cells.map(withoutFormulaGuard));
+  const columns = readColumns(header?.cells, isExact ? [] : written, context);
+  const isUnset = (cell: string, at: number) =>
+    NOTHING.test(cell) ||
+    (columns[at]?.meaning === 'detail' && header?.cells[at]?.startsWith('HB.') && UNSET_IN_HOMEBOX.test(cell));
+  const tidy = (cell: string, at: number) => (isUnset(cell.trim(), at) ? '' : cell.trim());
+  const values = isExact ? written : written.map((cells) => cells.map(tidy));
+  if (!isExact) fillFromAbove(values, columns);
+  const table = { spaces: context.spaces, columns, isExact };
+  return { columns, entries: rows.flatMap((row, at) => readRow(row, values[at] ?? [], table)) };
+}
+
+function readColumnsAsPlaces(header: TableRow, rows: readonly TableRow[], { spaces }: TableContext): Entry[] {
+  return header.cells
+    .slice(0, MOST_COLUMNS)
+    .map(withSingleSpaces)
+    .flatMap((place, at) => [
+      plainEntry(header.line, place, roleOfHeading(spaces, place)),
+      ...rows.flatMap(({ line, cells }) => (cells[at] ? plainEntry(line, withSingleSpaces(cells[at]), 'item') : [])),
+    ]);
+}
+
+/** Words above a column of numbers are labels, in whatever language. */
+function hasUnknownHeader([first, ...rest]: readonly TableRow[]): boolean {
+  if (!first || first.cells.some((cell) => /\d/.test(cell))) return false;
+  const samples = sampleColumns(rest.map(({ cells }) => cells));
+  return samples.some((values, at) => first.cells[at]?.trim() && values.length > 1 && values.every(isNumeric));
+}
+
+/** What stands above a header is its title, unless it is a note with bullets. */
+function readAboveHeader(rows: readonly TableRow[], { spaces }: TableContext): Entry[] {
+  const lines = rows.map(({ cells }) => cells.join());
+  if (lines.some(isBulleted)) {
+    return readNote(spaces, lines).map((entry) => ({ ...entry, line: rows[entry.line - 1]?.line ?? entry.line }));
+  }
+  return rows.map((row) => plainEntry(row.line, textOfRow(row), 'leftOut'));
+}
+
+/** Reads a table as people lay it out: under a title, in sections, and with its header again further down. */
+export function readTable(rows: readonly TableRow[], context: TableContext, hasHeader = false): ReadEntries {
+  const [first, ...rest] = rows;
+  const usualAt = findUsualHeader(rows.slice(0, hasHeader ? 1 : undefined).map(({ cells }) => cells));
+  if (first && usualAt < 0 && isRowOfPlaces(context.spaces, first.cells)) {
+    return { columns: [], entries: readColumnsAsPlaces(first, rest, context) };
+  }
+  const headerAt = usualAt < 0 && (hasHeader || hasUnknownHeader(rows)) ? 0 : usualAt;
+  const header = rows[headerAt];
+  if (!header) return readUnderHeader(undefined, rows, context);
+
+  const headerText = textOfRow(header);
+  const isHeaderAgain = (row: TableRow) =>
+    row.cells[0] === header.cells[0] && (textOfRow(row) === headerText || countUsualLabels(row.cells) > 1);
+  const starts = rows.flatMap((row, at) => (row === header || isHeaderAgain(row) ? at : []));
+
+  /** A cell alone above a header names that section. Above the only header it is more often the sheet's title. */
+  function headingAbove(start: number | undefined): Entry[] {
+    const row = start ? rows[start - 1] : undefined;
+    if (row?.cells.filter((cell) => cell.trim()).length !== 1) return [];
+    const text = textOfRow(row).replace(/^#+ |:$/g, '');
+    const role = roleOfHeading(context.spaces, text);
+    const isSection = starts.length > 1 && starts[0] !== 0;
+    return isSection || role === 'space' || namesNumberedContainer(text) ? [plainEntry(row.line, text, role)] : [];
+  }
+  const rowsBefore = (start: number | undefined, from: number) =>
+    rows.slice(from, (start ?? rows.length) - headingAbove(start).length);
+
+  return joinRead([
+    { entries: readAboveHeader(rowsBefore(starts[0], 0), context), columns: [] },
+    ...starts.flatMap((at, nth) => [
+      { entries: headingAbove(at), columns: [] },
+      readUnderHeader(rows[at], rowsBefore(starts[nth + 1], at + 1), context),
+    ]),
+  ]);
+}

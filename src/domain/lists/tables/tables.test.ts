@@ -1,0 +1,113 @@
+import { expect, it } from 'vitest';
+
+import { homeAfter, itemsOf, previewOf, savedAs } from '../../../../tests/support/lists';
+
+it.each([
+  ['a title and empty rows', 'Our things;;\n;;\nQTY;ITEM NAME;ROOM\n2;Pan;kitchen', ['Kitchen: Pan ×2']],
+  [
+    'section and totals rows',
+    'Item,Qty,Value\nKitchen,,\nPan,2,30\nLadle,,\nKitchen total,3,30\nGARAGE,,\nSaw,1,\nTotal,4,30',
+    ['Kitchen: Pan ×2 {Value: 30}', 'Kitchen: Ladle', 'Garage: Saw'],
+  ],
+  [
+    'a header under each section',
+    'Kitchen\nItem\tQty\nPan\t2\n\nGarage\nItem\tQty\nSaw\t1',
+    ['Kitchen: Pan ×2', 'Garage: Saw'],
+  ],
+  [
+    'a header under each box',
+    'Box 1,\nItem,Qty\nPan,2\nCamping,\nItem,Qty\nTent,1',
+    ['Storage/Box 1: Pan ×2', 'Storage/Camping: Tent'],
+  ],
+  [
+    'blanks that mean "as above"',
+    'Room,Box,Item\nGarage,Shelf,Oil\n,,Saw\nAttic,,Fan\n,,Rug',
+    ['Garage/Shelf: Oil', 'Garage/Shelf: Saw', 'Attic: Fan', 'Attic: Rug'],
+  ],
+  ['blanks that mean none', 'Room,Item\nGarage,Oil\nGarage,Saw\n,Fan', ['Garage: Oil', 'Garage: Saw', 'Storage: Fan']],
+  [
+    'one blank after the names',
+    'Item,Room\nOil,Garage\nPan,Kitchen\nFan,',
+    ['Garage: Oil', 'Kitchen: Pan', 'Storage: Fan'],
+  ],
+  ['ditto marks', 'Item\tRoom\nOil\tGarage\nSaw\tditto', ['Garage: Oil', 'Garage: Saw']],
+  ['no header', 'Garage\tDrill\t2\tblue\nKitchen\tPan\t1\t', ['Garage: Drill ×2 {blue}', 'Kitchen: Pan']],
+  ['no header, with commas', 'Rice,2,1.5\nBeans,5,1.95', ['Storage: Rice ×2 {1.5}', 'Storage: Beans ×5 {1.95}']],
+  ['quantities that count up', 'Tape\t1\nPens\t2\nMugs\t3', ['Storage: Tape', 'Storage: Pens ×2', 'Storage: Mugs ×3']],
+  [
+    'a header in another language',
+    'Artikel;Anzahl;Marke\nHammer;2;Acme\nZange;1;',
+    ['Storage: Hammer ×2 {Marke: Acme}', 'Storage: Zange'],
+  ],
+  [
+    'no header, with values like labels',
+    'Saw\tStorage\tTools\nNotes\tStudy\tPaper',
+    ['Storage: Saw {Tools}', 'Study: Notes {Paper}'],
+  ],
+  ['a form above the header', 'Name:,Jo Smith\nItem,Room\nSaw,Garage', ['Garage: Saw']],
+  ['one column', 'Item\nTape\nGlue', ['Storage: Tape', 'Storage: Glue']],
+  [
+    'numbered boxes with their contents',
+    'Box #,Room,Contents\n3,Kitchen,"mugs, 2 x pans"',
+    ['Kitchen/Box 3: mugs', 'Kitchen/Box 3: pans ×2'],
+  ],
+  ['a description for a name', 'Item #,Description,Location\n7,Lamp,Box 2', ['Storage/Box 2: Lamp {Item #: 7}']],
+  ['a location beside a room', 'Item,Room,Location\nPan,Kitchen,By the window', ['Kitchen/By the window: Pan']],
+  [
+    'a location under a room',
+    '## Kitchen\n| Item | Location |\n|-|-|\n| **Pan** | Counter |',
+    ['Kitchen/Counter: Pan'],
+  ],
+  [
+    'a checklist',
+    '| Packed? | Item |\n|---|---|\n| [ ] | 2 x Socks |\n| Yes | Comb |',
+    ['Storage: Socks ×2', 'Storage: Comb {Packed: Yes}'],
+  ],
+  ['a column for each room', 'Kitchen\tGarage\nPan\tSaw\n\tOil x2', ['Kitchen: Pan', 'Garage: Saw', 'Garage: Oil ×2']],
+  [
+    'a stray quotation mark',
+    'Item\tQty\n"Dune" poster\t1\nRuler 12"\t2',
+    ['Storage: "Dune" poster', 'Storage: Ruler 12" ×2'],
+  ],
+  [
+    'quantities as sheets write them',
+    'Item,Qty\nBuns,11.0\nRice,500 g\nNails,"1,500"',
+    ['Storage: Buns ×11', 'Storage: Rice {Quantity: 500 g}', 'Storage: Nails {Quantity: 1,500}'],
+  ],
+  [
+    'Homebox’s unset fields',
+    'HB.location,HB.name,HB.insured,HB.purchase_price,HB.serial_number\nShed,Saw,false,0,X1',
+    ['Shed: Saw {Serial number: X1}'],
+  ],
+  ['folders', 'Entry Name,Primary Folder,Subfolder-level1,Quantity\nSaw,Garage,Wall,2', ['Garage/Wall: Saw ×2']],
+  ['a note above the cells', 'Attic:\n- Fan\n\nItem\tRoom\nSaw\tGarage', ['Attic: Fan', 'Garage: Saw']],
+  [
+    'names with commas, which are no table',
+    'Scarf, wool, green\nHat, felt, red',
+    ['Storage: Scarf, wool, green', 'Storage: Hat, felt, red'],
+  ],
+  ['names that are also labels', 'Tools, old\nHat, felt', ['Storage: Tools, old', 'Storage: Hat, felt']],
+])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it('takes a category and a flag from their columns, and keeps the text of a category that the home lacks', () => {
+  const text = 'Name,Category,Seasonal\nSaw,stationery,yes\nPan,Heirlooms,\nWinter coat,,no\nFan,Seasonal,';
+  expect(itemsOf(homeAfter(text))).toMatchObject([
+    { category: 'Stationery', seasonal: true, memo: '' },
+    { category: 'Kitchenware', seasonal: false, memo: 'Category: Heirlooms' },
+    { category: null, seasonal: false },
+    { category: 'Seasonal', seasonal: true },
+  ]);
+});
+
+it('shows a row with no name, by its line', () => {
+  expect(previewOf('Name,Memo,Qty\nSaw,"two\nlines",1\n,blue,2').leftOut).toMatchObject([
+    { line: 4, text: 'blue · 2', warning: 'This row has no name.' },
+  ]);
+});
+
+it('lets the user say what a column means', () => {
+  const text = 'Name,Kind,Price\nLOMMARP,Bookcase,179';
+  const [, kind, price] = previewOf(text).columns;
+  const meanings = { [kind.key]: 'name', [price.key]: 'leftOut' };
+  expect(savedAs(text, { meanings })).toEqual(['Storage: Bookcase {Name: LOMMARP}']);
+});

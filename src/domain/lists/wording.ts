@@ -1,0 +1,30 @@
+import { fold, singular, wordsOf } from '../text/fold';
+import { type Part, splitIntoClauses } from '../vocabulary/parts';
+import { type Reading, readName } from '../vocabulary/readName';
+
+/** What a line is shows in its opening, and the vocabulary is made for names and not for paragraphs. */
+const openingOf = (text: string) => text.slice(0, 100);
+
+export const wordsIn = (text: string): string[] => wordsOf(fold(openingOf(text)));
+
+export const readOpening = (text: string): Reading => readName(openingOf(text));
+
+/** The parts that say what a line is about, in the order written. */
+export const subjectOf = (text: string): Part[] => splitIntoClauses(fold(openingOf(text))).subject;
+
+export const isThing = ({ senses }: Part): boolean => senses.some(({ role }) => !role);
+
+export const mentionsThing = (text: string): boolean => subjectOf(text).some(isThing);
+
+export const isPlural = (word = ''): boolean => singular(word) !== word;
+
+export const isInCapitals = (text: string): boolean => /\p{Lu}{2}/u.test(text) && !/^[^(]*\p{Ll}/u.test(text);
+
+export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean): boolean =>
+  list.filter(test).length > list.length / 2;
+
+/** "mugs, plates (blue, white) and" has two: a comma in brackets or inside a number parts nothing. */
+export const splitEnumeration = (text: string): string[] =>
+  (text.match(/(?:\([^()]*\)|\d,\d{3}|[^,;、，])+/g) ?? []).flatMap(
+    (part) => part.trim().replace(/^(?:and|&) |\.$/g, '') || [],
+  );

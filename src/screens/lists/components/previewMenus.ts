@@ -1,0 +1,78 @@
+import { categoryIcon } from '../../../components/kit/Icon';
+import { showMenu } from '../../../components/sheets/dialogs';
+import { promptText } from '../../../components/sheets/promptText';
+import type { Role } from '../../../domain/lists/entry';
+import type { KeyedEntry } from '../../../domain/lists/placeEntries';
+import type { PreviewItem } from '../../../domain/lists/preview';
+import type { PreviewRow } from '../../../domain/lists/previewRows';
+import { linesOf, withLineReplaced } from '../../../domain/lists/readEntries';
+import { LIMITS } from '../../../domain/records/limits';
+import { cutTo } from '../../../domain/text/plainText';
+import { currentHome } from '../../../store/home';
+import type { ListEditor } from '../hooks/useListForm';
+
+const MOST_HEADINGS_OFFERED = 20;
+
+const ROLES = [
+  { becomes: 'item', title: 'Make it an item', icon: 'cube-outline' },
+  { becomes: 'container', title: 'Make it a container', icon: 'archive-outline' },
+  { becomes: 'space', title: 'Make it a space', icon: 'home-outline' },
+  { becomes: 'leftOut', title: 'Leave it out', icon: 'eye-off-outline' },
+] as const;
+
+const titleOf = ({ line, text }: KeyedEntry) => `Line ${line}: ${cutTo(text, LIMITS.itemName)}`;
+
+function showCategoryMenu({ values, change }: ListEditor, { key }: KeyedEntry): void {
+  const choose = (id: string | null) => () => change({ categoryIds: { ...values.categoryIds, [key]: id } });
+  showMenu('Category', [
+    ...currentHome().categories.map(({ id, name, color }) => ({
+      title: name,
+      icon: categoryIcon(id),
+      color,
+      run: choose(id),
+    })),
+    { title: 'No category', icon: 'tag-off-outline', run: choose(null) },
+  ]);
+}
+
+const editLine = ({ values, change }: ListEditor, { line }: KeyedEntry) =>
+  promptText({
+    title: 'Edit the line',
+    label: `Line ${line}`,
+    initial: linesOf(values.text)[line - 1],
+    limit: Infinity,
+    async save(replacement) {
+      change({ text: withLineReplaced(values.text, line, replacement) });
+      return { ok: true };
+    },
+  });
+
+function showLineMenu(editor: ListEditor, entry: KeyedEntry, shownAs: Role, item?: PreviewItem): void {
+  const { values, change } = editor;
+  showMenu(titleOf(entry), [
+    !!item?.isAlreadyThere && {
+      title: item.willBeAdded ? 'Don’t add it again' : 'Add it again',
+      icon: 'content-duplicate',
+      run: () => change({ addedAgain: { ...values.addedAgain, [entry.key]: !item.willBeAdded } }),
+    },
+    !!item && { title: 'Change category', icon: 'tag-outline', run: () => showCategoryMenu(editor, entry) },
+    ...ROLES.filter(({ becomes }) => becomes !== shownAs).map(({ becomes, ...choice }) => ({
+      ...choice,
+      run: () => change({ roles: { ...values.roles, [entry.key]: becomes } }),
+    })),
+    { title: 'Edit the line', icon: 'pencil-outline', run: () => editLine(editor, entry) },
+  ]);
+}
+
+export function showRowMenu(editor: ListEditor, row: PreviewRow): void {
+  if (row.kind === 'leftOutTitle') return;
+  if (row.kind === 'item') return showLineMenu(editor, row.item.entry, 'item', row.item);
+  if (row.kind === 'leftOut') return showLineMenu(editor, row.entry, 'leftOut');
+  const lines = row.headings.slice(0, MOST_HEADINGS_OFFERED).map((heading) => ({
+    title: titleOf(heading),
+    icon: 'text' as const,
+    run: () => showLineMenu(editor, heading, heading.role),
+  }));
+  if (lines.length > 1) showMenu('Which line?', lines);
+  else lines[0]?.run();
+}

@@ -1,0 +1,70 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { useLeaveGuard } from '../../../components/layout/useLeaveGuard';
+import { BLANK_LIST_FORM, type ListForm, listToSave, previewList, problemOf } from '../../../domain/lists/preview';
+import type { Snapshot } from '../../../domain/records/snapshot';
+import type { Place } from '../../../domain/rules/items';
+import { useForm } from '../../../hooks/useForm';
+import { useVocabulary } from '../../../hooks/useVocabulary';
+import { addList } from '../../../store/actions/lists';
+import { currentHome, type Outcome, useHome } from '../../../store/home';
+import { spotlight } from '../../../store/spotlight';
+
+/** A longer text is read when typing pauses, and not at every key. */
+const LONGEST_READ_AT_ONCE = 1000;
+const PAUSE_MS = 400;
+
+function useTextToRead(text: string): string {
+  const [settled, setSettled] = useState(text);
+  const isPasted = Math.abs(text.length - settled.length) > LONGEST_READ_AT_ONCE;
+  if (text !== settled && (text.length <= LONGEST_READ_AT_ONCE || isPasted)) setSettled(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+export function useListForm(chosenPlace: Place | undefined) {
+  useVocabulary();
+  const form = useForm<ListForm>({ ...BLANK_LIST_FORM, ...chosenPlace }, { draftName: 'list' });
+  const leave = useLeaveGuard(form);
+
+  // The list shows in the home before it is written, and would be marked as already there meanwhile.
+  const [homeBeforeSave, setHomeBeforeSave] = useState<Snapshot>();
+  const home = useHome((snapshot) => homeBeforeSave ?? snapshot);
+
+  const text = useTextToRead(form.values.text);
+  const { spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings } = form.values;
+  const preview = useMemo(
+    () => previewList(home, { text, spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings }),
+    [home, text, spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings],
+  );
+
+  async function saveList(values: ListForm): Promise<Outcome> {
+    const latest = values.text === text ? preview : previewList(home, values);
+    const problem = problemOf(latest);
+    if (problem) return { ok: false, errors: { text: problem } };
+    const list = listToSave(latest);
+    setHomeBeforeSave(home);
+    const outcome = await addList(list);
+    if (outcome.ok)
+      spotlight(
+        currentHome()
+          .items.slice(home.items.length)
+          .map(({ id }) => id),
+      );
+    else setHomeBeforeSave(undefined);
+    return outcome;
+  }
+
+  return {
+    preview,
+    values: form.values,
+    change: form.change,
+    error: form.errors.text ?? preview.refusal,
+    save: () => form.submit(({ to }) => saveList(to), leave),
+  };
+}
+
+export type ListEditor = ReturnType<typeof useListForm>;
