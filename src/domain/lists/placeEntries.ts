@@ -39,7 +39,8 @@ function follow(from: NamedPlace, path: PlacePath | undefined, entry: KeyedEntry
   const heading = isHeading(entry) ? entry : undefined;
   const [space, ...inside] = path.names;
   if (path.startsWith === 'space' || (path.startsWith === 'either' && !from.space)) {
-    const start = { ...NOWHERE, space, spaceHeading: heading, isExact: entry.isExact };
+    const spaceHeading = heading ?? (space === from.space ? from.spaceHeading : undefined);
+    const start = { ...NOWHERE, space, spaceHeading, isExact: entry.isExact };
     return follow(start, { names: inside, startsWith: 'container' }, entry);
   }
   return {

@@ -1,4 +1,5 @@
 import { memoizeByObject } from '../memoize';
+import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { nameKey } from '../text/plainText';
 import { allKindsOf, isAmong, type Thing } from '../vocabulary/lexicon';
@@ -71,7 +72,7 @@ export function isTopicInCapitals(name: string): boolean {
 /** A bare slash, dash or comma makes a path only after a space: "Garage/Shelf", but not "Hats/gloves". */
 export function splitPath(spaces: readonly Space[], text: string): string[] {
   const splitAt = (separator: RegExp) => text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
-  if (spaceCalled(spaces, text)) return [text];
+  if (text.length > LIMITS.memo || spaceCalled(spaces, text)) return [text];
   if (PATH_SEPARATOR.test(text) || !LOOSE_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
   const names = splitAt(LOOSE_SEPARATOR);
   return namesSpace(spaces, names[0] ?? '') ? names : [text];
@@ -86,6 +87,13 @@ export function spacePathOf(spaces: readonly Space[], heading: string): string[]
   );
   return space ? [space, ...containers] : [];
 }
+
+/** Whether a name is a place even with nothing to mark it as a heading. */
+export const isSurelyPlace = (spaces: readonly Space[], name: string): boolean =>
+  namesNumberedContainer(name) || namesNothingButSpace(spaces, name);
+
+export const mayBePlace = (spaces: readonly Space[], name: string): boolean =>
+  namesContainer(name) || spacePathOf(spaces, name).length > 0;
 
 export const roleOfHeading = (spaces: readonly Space[], heading: string) =>
   spacePathOf(spaces, heading).length > 0 ? 'space' : 'container';

@@ -1,3 +1,4 @@
+import { LIMITS } from '../records/limits';
 import { singular } from '../text/fold';
 import { isAmong } from '../vocabulary/lexicon';
 import { isNumber } from '../vocabulary/parts';
@@ -79,12 +80,12 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
     trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}(?: \\p{L}+)?)`),
     (counted) => followsNoSize(counted) && isCountOrAmount(counted),
   ],
-  [leading(`(?<count>${SMALL_NUMBER}) (?=\\p{L})`), countsWhatFollows],
+  [leading(`(?<count>${SMALL_NUMBER})(?: [-–—])? (?=\\p{L})`), countsWhatFollows],
 ];
 
 /** Takes a leading or trailing quantity off a line. Sizes, model names and whatever is unsure give nothing. */
 export function splitQuantity(text: string): CountedName | undefined {
-  if (!/[\d０-９]/.test(text)) return undefined;
+  if (text.length > LIMITS.memo || !/[\d０-９]/.test(text)) return undefined;
   for (const [pattern, holds] of FORMS) {
     const { name, count } = pattern.exec(text)?.groups ?? {};
     if (name && count && /\p{L}/u.test(name) && (holds?.({ name, count }) ?? true)) return { name, count };

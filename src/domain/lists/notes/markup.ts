@@ -7,6 +7,8 @@ export interface NoteLine {
   text: string;
   indent: number;
   rank: number;
+  /** The first character of its bullet, the same for all numbers. */
+  bullet: string;
   endsInColon: boolean;
   opensParagraph: boolean;
   /** Front matter, a quotation, a comment, or nothing but links or HTML. */
@@ -26,7 +28,7 @@ const MARKERS = [
   String.raw`${SYMBOL}[\ufe0f\u200d\p{Emoji_Modifier}]*`,
 ];
 const BULLETS = new RegExp(`^(?:(?:${MARKERS.join('|')})\\s*){1,8}`, 'u');
-const LEADING_NUMBER = /^\((\d+)\) /;
+const LEADING_NUMBER = /^\(?(\d+)(?:\)| [-–—]) /;
 const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
 const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
 const EMPHASIS = /(?<![\p{L}\d*_])(\*{1,3}|_{1,3}|~~|`)(?=[^\s*_])(.{0,300}?[^\s*_])\1(?![\p{L}\d])/gu;
@@ -80,6 +82,7 @@ function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
     text: text.replace(/ ?[:：]$/, '') || withSingleSpaces(body),
     indent: level ? 0 : indentation.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length,
     rank,
+    bullet: rank === RANKS.bulleted ? trimmed.charAt(0).replace(/\d/, '1') : '',
     endsInColon: /[:：]$/.test(text),
     isMarkup: !text || /^(?:<[a-z/!]|> |\{[{%:])/i.test(trimmed) || isOnlyLinks(body, rank !== RANKS.plain),
   };

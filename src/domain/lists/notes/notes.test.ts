@@ -29,6 +29,22 @@ it.each([
     'Box 1 - plates, mugs\nBox 2 - atlas',
     ['Storage/Box 1: plates', 'Storage/Box 1: mugs', 'Storage/Box 2: atlas'],
   ],
+  [
+    'a line of things under a box',
+    'BOX 1\nplates, bowls, mugs\nBlue tote: hats',
+    ['Storage/Box 1: plates', 'Storage/Box 1: bowls', 'Storage/Box 1: mugs', 'Storage/Blue tote: hats'],
+  ],
+  [
+    'places with marks of their own',
+    '1. Kitchen\n- Pan\n📦 Box 1\nPlates\n🚗 Garage\nOil',
+    ['Kitchen: Pan', 'Kitchen/Box 1: Plates', 'Garage: Oil'],
+  ],
+  [
+    'a paragraph that opens like the others',
+    'Attic\nFan\n\nShed\nSaw\n\nFreezer\nPeas',
+    ['Attic: Fan', 'Shed: Saw', 'Shed/Freezer: Peas'],
+  ],
+  ['a thing with its details', 'Drill: DeWalt 20V, with charger', ['Storage: Drill: DeWalt 20V, with charger']],
   ['a box with a label', 'Box 3: Books\n- Atlas', ['Storage/Box 3: Books: Atlas']],
   ['paragraphs', 'Top drawer\nPens\n\nBlue bin\nHats', ['Storage/Top drawer: Pens', 'Storage/Blue bin: Hats']],
   ['a list all in capitals', 'GARAGE\nDRILL\nHAMMER', ['Garage: DRILL', 'Garage: HAMMER']],

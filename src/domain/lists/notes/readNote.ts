@@ -3,14 +3,24 @@ import type { Space } from '../../records/schemas';
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import {
+  isSurelyPlace,
   isTopicInCapitals,
+  mayBePlace,
   namesContainer,
   namesNothingButSpace,
   namesNumberedContainer,
   roleOfHeading,
 } from '../placeNames';
 import { splitQuantity } from '../quantities';
-import { holdsForMost, isInCapitals, mentionsThing, readOpening, splitEnumeration, wordsIn } from '../wording';
+import {
+  holdsForMost,
+  isInCapitals,
+  isPlural,
+  mentionsThing,
+  readOpening,
+  splitEnumeration,
+  wordsIn,
+} from '../wording';
 import { type NoteLine, readNoteLines } from './markup';
 import { findProse } from './prose';
 
@@ -26,6 +36,8 @@ type Following = Pick<NoteLine, 'text' | 'indent' | 'rank' | 'opensParagraph'>;
 interface Note {
   spaces: readonly Space[];
   hasParagraphs: boolean;
+  /** Whether most paragraphs open with a place, so that the others do too. */
+  hasHeadedParagraphs: boolean;
   hasNumberedContainers: boolean;
 }
 
@@ -38,9 +50,8 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: Following, not
   }
   const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   const isSetApart = leadsParagraph && note.hasParagraphs;
-  if (!standsOut && !isSetApart) return false;
-  const isPlace = namesContainer(text) || roleOfHeading(note.spaces, text) === 'space';
-  return isPlace || (standsOut && (isSetApart || isTopicInCapitals(text)));
+  if (isSetApart) return standsOut || note.hasHeadedParagraphs || mayBePlace(note.spaces, text);
+  return standsOut && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
 }
 
 function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, next: Following | undefined, note: Note) {
@@ -58,7 +69,8 @@ function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, next: Fol
 }
 
 function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { spaces }: Note): Entry {
-  const rank = line.rank === RANKS.plain && isInCapitals(line.text) ? RANKS.prominent : line.rank;
+  const standsOut = line.rank === RANKS.plain && isInCapitals(line.text) && !namesNumberedContainer(line.text);
+  const rank = standsOut ? RANKS.prominent : line.rank;
   const opensAside = ASIDE.test(line.text);
   const role = opensAside ? 'leftOut' : roleOfHeading(spaces, line.text);
   return { ...line, rank, role, holdsOnlyIndented, opensAside };
@@ -67,10 +79,14 @@ function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { spaces }: No
 const areThings = (names: readonly string[]) =>
   holdsForMost(names, (name) => wordsIn(name).length <= MOST_WORDS_IN_ENUMERATED_NAME && mentionsThing(name));
 
-/** Commas stay in a name, unless the line is too long for one and plainly counts off things. */
-function itemEntries(line: NoteLine): Entry[] {
-  const names = splitRemark(line.text)[0].length > LIMITS.itemName ? splitEnumeration(line.text) : [];
-  return (names.length > 3 && areThings(names) ? names : [line.text]).map((text) => ({ ...line, text, role: 'item' }));
+/** Commas stay in a name, unless the line plainly counts off things: under "Box 3", or at great length. */
+function itemEntries(line: NoteLine, previous: NoteLine | undefined): Entry[] {
+  const names = splitEnumeration(line.text);
+  const countsOff =
+    names.length > 2 &&
+    (splitRemark(line.text)[0].length > LIMITS.itemName || namesNumberedContainer(previous?.text ?? '')) &&
+    areThings(names);
+  return (countsOff ? names : [line.text]).map((text) => ({ ...line, text, role: 'item' }));
 }
 
 /** "Box 3: mugs, kettle" is a heading with its items, unlike "Fuses: 6" and "Scarf: wool, green". */
@@ -79,11 +95,11 @@ function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | undefined {
   if (!label || !contents || splitQuantity(label) || splitQuantity(line.text)?.name === label) return undefined;
   const names = splitEnumeration(contents);
   const hasColon = /[:：]/.test(line.text.charAt(label.length));
-  const isPlace = namesNumberedContainer(label) || namesNothingButSpace(note.spaces, label);
-  const canHold = namesContainer(label) || roleOfHeading(note.spaces, label) === 'space';
-  const isTopic = hasColon && readOpening(label).thing?.members.length !== 0;
-  const mayBePlace = names.length > 1 ? canHold || isTopic : canHold && hasColon;
-  if (!isPlace && !(mayBePlace && areThings(names))) return undefined;
+  const canHold = mayBePlace(note.spaces, label);
+  const { thing } = readOpening(label);
+  const isTopic = !thing || (thing.members.length > 0 && (thing.kinds.length === 0 || wordsIn(label).some(isPlural)));
+  const leadsList = names.length > 1 ? canHold || (isTopic && hasColon) : canHold && hasColon;
+  if (!isSurelyPlace(note.spaces, label) && !(leadsList && areThings(names))) return undefined;
   return [
     headingEntry({ ...line, text: label }, true, note),
     ...names.map((text): Entry => ({ ...line, text, role: 'item', indent: line.indent + 1 })),
@@ -92,12 +108,22 @@ function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | undefined {
 
 /** Reads lines of a note, the first of which has the number `firstLine`. */
 export function readNote(spaces: readonly Space[], raws: readonly string[], firstLine = 1, leadsToTable = false) {
-  const lines = readNoteLines(raws, firstLine);
+  const lines = readNoteLines(raws, firstLine).map((line, at, all) => {
+    // The number in "1. Kitchen" and the picture in "📦 Box 1" are no bullets of the list beneath them.
+    const isMarkedPlace = line.bullet && line.bullet !== all[at + 1]?.bullet && isSurelyPlace(spaces, line.text);
+    return isMarkedPlace && line.indent === all[at + 1]?.indent ? { ...line, rank: RANKS.prominent } : line;
+  });
   const prose = findProse(lines);
   const listed = lines.filter((line) => !line.isMarkup && !prose.has(line));
+  const openers = listed.filter(({ opensParagraph }, at) => opensParagraph && listed[at + 1]?.opensParagraph === false);
   const note = {
     spaces,
     hasParagraphs: lines.filter(({ opensParagraph }) => opensParagraph).length > 1,
+    hasHeadedParagraphs: holdsForMost(
+      openers,
+      (line) =>
+        line.rank === RANKS.plain && !line.endsInColon && !isInCapitals(line.text) && mayBePlace(spaces, line.text),
+    ),
     hasNumberedContainers: listed.filter(({ text }) => namesNumberedContainer(text)).length > 1,
   };
 
@@ -109,6 +135,6 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     const isHeading = isHeadingLine(line, previous, next, note);
     // In "Box 3: Books" above a list, what follows the colon is part of the box's name.
     const withItems = (!isHeading || /: .*,/.test(line.text.slice(0, 200))) && readHeadingWithItems(line, note);
-    return withItems || (isHeading ? headingEntry(line, isAboveIndented, note) : itemEntries(line));
+    return withItems || (isHeading ? headingEntry(line, isAboveIndented, note) : itemEntries(line, previous));
   });
 }

@@ -69,7 +69,12 @@ const cellsOfMarkdownRow = (line: string) =>
     .trim()
     .replace(/^\||\|$/g, '')
     .split(/(?<!\\)\|/)
-    .map(withoutMarkup);
+    .map((cell) =>
+      cell
+        .split(/<br ?\/?>/)
+        .map(withoutMarkup)
+        .join('\n'),
+    );
 
 interface MarkdownTable {
   /** The indexes of its first line and of the one after its last. */

@@ -3,10 +3,10 @@ import { nameKey } from '../../text/plainText';
 import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
 import { withoutBullets, withSingleSpaces } from '../notes/markup';
 import {
+  isSurelyPlace,
   isTopicInCapitals,
+  mayBePlace,
   namesContainer,
-  namesNothingButSpace,
-  namesNumberedContainer,
   namesSpace,
   roleOfHeading,
   splitPath,
@@ -71,17 +71,12 @@ function statedFieldsOf(cells: readonly Cell[], { columns }: Table): StatedField
 /** A cell alone in its row heads the rows below, unless it is just an item with nothing more said about it. */
 function isSection({ meaning, value }: Cell, isFirstColumn: boolean, { spaces }: Table): boolean {
   if (!namesItems(meaning)) return isFirstColumn && /\p{L}/u.test(value);
-  return (
-    value.endsWith(':') ||
-    namesNothingButSpace(spaces, value) ||
-    namesNumberedContainer(value) ||
-    isTopicInCapitals(value)
-  );
+  return value.endsWith(':') || isSurelyPlace(spaces, value) || isTopicInCapitals(value);
 }
 
 function isTotal({ value }: Cell, { spaces }: Table): boolean {
   const [total, totalOf] = TOTAL.exec(value) ?? [];
-  return total !== undefined && (!totalOf || namesSpace(spaces, totalOf) || namesContainer(totalOf));
+  return total !== undefined && (!totalOf || mayBePlace(spaces, totalOf));
 }
 
 /** `written` is the row as it stands in the sheet, and `values` its cells tidied and filled in from above. */
