@@ -5,6 +5,7 @@ import type { Entry } from './entry';
 import { readCount, splitQuantity } from './quantities';
 
 const REMARK = / [([]| (?:[-–—]|--) |[:;] |(?<=\p{L}{4})\. /u;
+const SENTENCE = /^(?:\S+ ){3}.*[.!?]$/;
 const DASH = / (?:[-–—]|--) /;
 
 /** A text as what stands before a mark and what follows it, without brackets that hold all of the latter. */
@@ -28,7 +29,7 @@ export function splitOverflow(text: string, limit: number): [string, string] {
   return [text.slice(0, end).trim(), text.slice(end).trim()];
 }
 
-/** A quantity may also stand before a remark: "Batteries x4 (for the clock)". */
+/** A quantity may also stand before a remark: "Batteries x4 (for the clock)". A sentence is no part of a name. */
 function splitLine(text: string): { name: string; count?: string; remark?: string } {
   const whole = splitQuantity(text);
   if (whole) return whole;
@@ -36,7 +37,8 @@ function splitLine(text: string): { name: string; count?: string; remark?: strin
     const counted = remark && splitQuantity(lead);
     if (counted) return { ...counted, remark };
   }
-  return { name: text };
+  const [name, remark] = splitRemark(text);
+  return SENTENCE.test(remark) ? { name, remark } : { name: text };
 }
 
 type ReadFields = Pick<ItemFields, 'name' | 'quantity' | 'memo'> & Pick<Entry, 'warning'>;

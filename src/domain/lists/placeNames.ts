@@ -10,7 +10,7 @@ import { isInCapitals, isThing, readOpening, subjectOf, wordsIn } from './wordin
 const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
 const HOLDING_KINDS = ['storage box', 'bags', 'furniture', 'drawer', 'shelf', 'cubby', 'locker', 'under the sink'];
-const PATH_SEPARATOR = / \/ | ?(?:[›»→\\]|-?>) ?/;
+const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|items|stuff|things)$/gi;
 const ITEM_COUNT = / \(\d+(?: items?)?\)$/i;

@@ -26,6 +26,8 @@ const MEASURE = new RegExp(
 );
 const ENDS_IN_SIZE = new RegExp(String.raw`(?:(?:^|[ (x×])[\d.,/]{1,9} ?(?:${LENGTHS})?|\bsize)$`, 'i');
 
+export const isUnitOfMeasure = (unit: string): boolean => MEASURE.test(unit) && !isAmount(unit);
+
 const isAmount = (word = '') => isAmong('amounts', singular(word.toLowerCase()));
 
 const followsNoSize = ({ name }: CountedName) => !ENDS_IN_SIZE.test(name);

@@ -1,5 +1,6 @@
 import { nameKey } from '../../text/plainText';
 import { RANKS } from '../entry';
+import { mentionsThing } from '../wording';
 
 /** A line of a note, with what its marks said about it. */
 export interface NoteLine {
@@ -11,7 +12,7 @@ export interface NoteLine {
   bullet: string;
   endsInColon: boolean;
   opensParagraph: boolean;
-  /** Front matter, a quotation, a comment, or nothing but links or HTML. */
+  /** Front matter, a quotation, a comment, a struck-out line, or nothing but links or HTML. */
   isMarkup: boolean;
 }
 
@@ -34,7 +35,7 @@ const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,
 const EMPHASIS = /(?<![\p{L}\d*_])(\*{1,3}|_{1,3}|~~|`)(?=[^\s*_])(.{0,300}?[^\s*_])\1(?![\p{L}\d])/gu;
 const LINK = /(!?)\[([^[\]]{0,300})\]\([^()]*(?:\([^()]*\)[^()]*)?\)/g;
 const ADDRESS = /\b(?:https?:\/\/|www\.)\S+/g;
-const TAG = /<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>/gi;
+const TAG = /<sup>[^<]*<\/sup>|<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>/gi;
 const DRAWN_RULE = /^(?:[-–—_=*~#+|\s\u2500-\u257f]*|`{3}\w*)$/;
 const UNDERLINE = /^(?:={3,}|-{3,})\s*$/;
 
@@ -65,7 +66,7 @@ function lengthOfFrontMatter(raws: readonly string[]): number {
 /** A bulleted link to a shop names a thing, but one into the document is its table of contents. */
 function isOnlyLinks(body: string, isListed: boolean): boolean {
   const rest = body.replace(LINK, isListed && !body.includes('](#') ? '$2' : '').replace(ADDRESS, '');
-  return rest !== body && (!/\p{L}/u.test(rest) || (!isListed && /\||: *$/.test(rest)));
+  return rest !== body && (!/\p{L}/u.test(rest) || (!isListed && (/\||: *$/.test(rest) || !mentionsThing(rest))));
 }
 
 function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
@@ -84,7 +85,11 @@ function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
     rank,
     bullet: rank === RANKS.bulleted ? trimmed.charAt(0).replace(/\d/, '1') : '',
     endsInColon: /[:：]$/.test(text),
-    isMarkup: !text || /^(?:<[a-z/!]|> |\{[{%:])/i.test(trimmed) || isOnlyLinks(body, rank !== RANKS.plain),
+    isMarkup:
+      !text ||
+      /^(?:<[a-z/!]|> |\{[{%:])/i.test(trimmed) ||
+      body.startsWith('~~') ||
+      isOnlyLinks(body, rank !== RANKS.plain),
   };
 }
 
@@ -113,7 +118,12 @@ export function readNoteLines(raws: readonly string[], firstLine: number): NoteL
     const isWrapped = previous?.rank === RANKS.bulleted && (raws[at - 1]?.length ?? 0) >= WRAPPED_LENGTH;
     if (UNDERLINE.test(raw) && previous?.opensParagraph && previous.rank === RANKS.plain) {
       previous.rank = raw.startsWith('=') ? 1 : 2;
-    } else if (!opensParagraph && isWrapped && line.rank !== RANKS.bulleted && line.indent > previous.indent) {
+    } else if (
+      !opensParagraph &&
+      isWrapped &&
+      line.rank !== RANKS.bulleted &&
+      (line.indent > previous.indent || /^\p{Ll}.*[^:]$/u.test(raw))
+    ) {
       previous.text += ` ${line.text}`;
     } else if (!opensParagraph) lines.push(line);
   });

@@ -45,6 +45,16 @@ it.each([
     ['Attic: Fan', 'Shed: Saw', 'Shed/Freezer: Peas'],
   ],
   ['a thing with its details', 'Drill: DeWalt 20V, with charger', ['Storage: Drill: DeWalt 20V, with charger']],
+  [
+    'a subtitle, struck-out lines and reminders',
+    '# Trip list\nPacking list for May\n\n~~Kite~~\nTent\nTODO: Update this.\nand [here](a.pdf)',
+    ['Storage: Tent'],
+  ],
+  [
+    'a sentence after a name',
+    '* **Laptop:** Desktops do not travel well.',
+    ['Storage: Laptop {Desktops do not travel well.}'],
+  ],
   ['a box with a label', 'Box 3: Books\n- Atlas', ['Storage/Box 3: Books: Atlas']],
   ['paragraphs', 'Top drawer\nPens\n\nBlue bin\nHats', ['Storage/Top drawer: Pens', 'Storage/Blue bin: Hats']],
   ['a list all in capitals', 'GARAGE\nDRILL\nHAMMER', ['Garage: DRILL', 'Garage: HAMMER']],

@@ -22,5 +22,7 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
 export function withTitleLeftOut(entries: readonly Entry[]): readonly Entry[] {
   const [first, ...rest] = entries.filter(({ role }) => role !== 'leftOut');
   if (!first || !isTitle(first, rest)) return entries;
-  return entries.map((entry) => (entry === first ? { ...entry, role: 'leftOut' } : entry));
+  const subtitle =
+    rest[0]?.role === 'item' && NAMES_A_LIST.test(rest[0].text) && isTitle(rest[0], rest.slice(1)) && rest[0];
+  return entries.map((entry) => (entry === first || entry === subtitle ? { ...entry, role: 'leftOut' } : entry));
 }

@@ -11,6 +11,7 @@ import {
   roleOfHeading,
   splitPath,
 } from '../placeNames';
+import { isUnitOfMeasure } from '../quantities';
 import { splitEnumeration } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
@@ -55,10 +56,13 @@ function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): P
 function statedFieldsOf(cells: readonly Cell[], { columns }: Table): StatedFields {
   const valueOf = (meaning: Meaning) => cellsMeaning(cells, meaning)[0]?.value ?? '';
   const season = valueOf('seasonal');
+  // 500 beside a unit of "g" is a weight, and no count.
+  const unit = cells.find(({ label, value }) => /^units?$/i.test(label) && isUnitOfMeasure(value));
+  const quantity = unit && valueOf('quantity') ? `${valueOf('quantity')} ${unit.value}` : valueOf('quantity');
   const isDetail = ({ meaning }: Cell) =>
     meaning === 'detail' || (meaning === 'seasonal' && !YES.test(season) && !NO.test(season));
   return {
-    quantity: columns.some(({ meaning }) => meaning === 'quantity') ? valueOf('quantity') : undefined,
+    quantity: columns.some(({ meaning }) => meaning === 'quantity') ? quantity : undefined,
     category: valueOf('category'),
     seasonal: season ? !NO.test(season) : undefined,
     memo: [

@@ -45,6 +45,12 @@ it.each([
     ['Storage: Saw {Tools}', 'Study: Notes {Paper}'],
   ],
   ['a form above the header', 'Name:,Jo Smith\nItem,Room\nSaw,Garage', ['Garage: Saw']],
+  [
+    'weights beside their unit',
+    'Item,Qty,Unit\nRice,500,g\nTuna,3,cans',
+    ['Storage: Rice {Quantity: 500 g\nUnit: g}', 'Storage: Tuna ×3 {Unit: cans}'],
+  ],
+  ['unevenly spaced paths', 'Item,Location\nSaw,Cabin /Wall/ Hook 2', ['Cabin/Wall › Hook 2: Saw']],
   ['one column', 'Item\nTape\nGlue', ['Storage: Tape', 'Storage: Glue']],
   [
     'numbered boxes with their contents',
