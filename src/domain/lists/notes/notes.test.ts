@@ -55,6 +55,12 @@ it.each([
     '* **Laptop:** Desktops do not travel well.',
     ['Storage: Laptop {Desktops do not travel well.}'],
   ],
+  ['rooms with one thing each', 'Attic: fan\nShed: saw\n\nTorch', ['Attic: fan', 'Shed: saw', 'Storage: Torch']],
+  [
+    'a long description with commas',
+    'Winter coat, navy, silk scarf inside, brass buttons, cleaned last April',
+    ['Storage: Winter coat {navy, silk scarf inside, brass buttons, cleaned last April}'],
+  ],
   ['a box with a label', 'Box 3: Books\n- Atlas', ['Storage/Box 3: Books: Atlas']],
   ['paragraphs', 'Top drawer\nPens\n\nBlue bin\nHats', ['Storage/Top drawer: Pens', 'Storage/Blue bin: Hats']],
   ['a list all in capitals', 'GARAGE\nDRILL\nHAMMER', ['Garage: DRILL', 'Garage: HAMMER']],

@@ -1,0 +1,49 @@
+import { LIMITS } from '../../records/limits';
+import { type Entry, RANKS } from '../entry';
+import { splitRemark } from '../itemFields';
+import { isSurelyPlace, mayBePlace, namesNumberedContainer } from '../placeNames';
+import { splitQuantity } from '../quantities';
+import { holdsForMost, isPlural, mentionsThing, readOpening, splitEnumeration, wordsIn } from '../wording';
+import { headingEntry, isAboveIndented, type Note } from './headings';
+import type { NoteLine } from './markup';
+
+const LABEL_AND_CONTENTS = /^(.{1,60}?)(?:: |：)(.+)$|^(.{1,60}?) [-–—=] (.+)$/;
+const MOST_WORDS_IN_ENUMERATED_NAME = 5;
+const NEARLY_ALL = 0.85;
+
+const isThingName = (name: string) => wordsIn(name).length <= MOST_WORDS_IN_ENUMERATED_NAME && mentionsThing(name);
+
+/** Commas stay in a name, unless the line plainly counts off things: under "Box 3", or at great length. */
+export function itemEntries(line: NoteLine, previous: NoteLine | undefined): Entry[] {
+  const names = splitEnumeration(line.text);
+  const countsOff =
+    names.length > 2 &&
+    (splitRemark(line.text)[0].length > LIMITS.itemName || namesNumberedContainer(previous?.text ?? '')) &&
+    names.filter(isThingName).length >= names.length * NEARLY_ALL;
+  return (countsOff ? names : [line.text]).map((text) => ({ ...line, text, role: 'item' }));
+}
+
+/** "Box 3: mugs, kettle" is a heading with its items, unlike "Fuses: 6" and "Scarf: wool, green". */
+export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | undefined {
+  const [label, contents] = LABEL_AND_CONTENTS.exec(line.text)?.slice(1).filter(Boolean) ?? [];
+  if (!label || !contents || splitQuantity(label) || splitQuantity(line.text)?.name === label) return undefined;
+  const names = splitEnumeration(contents);
+  const hasColon = /[:：]/.test(line.text.charAt(label.length));
+  const canHold = mayBePlace(note.spaces, label);
+  const { thing } = readOpening(label);
+  const isTopic = !thing || (thing.members.length > 0 && (thing.kinds.length === 0 || wordsIn(label).some(isPlural)));
+  const leadsList = names.length > 1 ? canHold || (isTopic && hasColon) : canHold && hasColon;
+  if (!isSurelyPlace(note.spaces, label) && !(leadsList && holdsForMost(names, isThingName))) return undefined;
+  return [
+    headingEntry({ ...line, text: label }, true, note),
+    ...names.map((text): Entry => ({ ...line, text, role: 'item', indent: line.indent + 1 })),
+  ];
+}
+
+/** In "Box 3: Books" above a list of its own, what follows the colon is part of the box's name. */
+export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { spaces }: Note): boolean {
+  if (!next || /: .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
+  if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;
+  const startsAnew = next.endsInColon || isSurelyPlace(spaces, next.text);
+  return !startsAnew && (next.rank === RANKS.bulleted || !next.opensParagraph);
+}
