@@ -5,7 +5,7 @@ import { nameKey } from '../text/plainText';
 import { allKindsOf, isAmong, type Thing } from '../vocabulary/lexicon';
 import { hasDigit, type Part } from '../vocabulary/parts';
 import { sameThingKey } from '../vocabulary/readName';
-import { isInCapitals, isThing, readOpening, subjectOf, wordsIn } from './wording';
+import { isInCapitals, mentionsThing, readOpening, subjectOf, wordsIn } from './wording';
 
 const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
@@ -59,7 +59,7 @@ export function namesSpace(spaces: readonly Space[], name: string): boolean {
 
 /** Unlike "Fridge" and "Toilet", which may be things in a list. */
 export const namesNothingButSpace = (spaces: readonly Space[], name: string): boolean =>
-  !readOpening(name).parts.some(isThing) && namesSpace(spaces, name);
+  !mentionsThing(name) && namesSpace(spaces, name);
 
 /** "TOOLS" and "GRANDPA" are over a list, where "USB" and "HDMI CABLE" are in one. */
 export function isTopicInCapitals(name: string): boolean {

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
-import { namesContainer, namesNumberedContainer, namesSpace, spacePathOf } from '../placeNames';
+import { namesContainer, namesNothingButSpace, namesNumberedContainer, spacePathOf } from '../placeNames';
 import { readCount } from '../quantities';
 import { holdsForMost, mentionsThing } from '../wording';
 import {
@@ -65,7 +65,7 @@ function findNameColumn(labels: Cells, meanings: readonly (Meaning | undefined)[
 /** A sheet with a column for each room or box, and its things beneath. */
 export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
   const labels = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
-  const isPlace = (label: string) => namesSpace(spaces, label) && !mentionsThing(label);
+  const isPlace = (label: string) => namesNothingButSpace(spaces, label);
   return labels.length > 1 && (labels.every(namesNumberedContainer) || holdsForMost(labels, isPlace));
 }
 

@@ -15,7 +15,10 @@ export interface TableRow {
 const DELIMITERS = ['\t', ',', ';'];
 const MARKDOWN_RULE = /^(?=.*\|)(?=.*-)[\s|:+-]+$/;
 
-const isFilled = (cells: Cells) => cells.some((cell) => cell.trim());
+/** Nothing, or the fence around a sheet that was copied from a chat. */
+const BLANK_CELL = /^(?:```\w*)?$/;
+
+const isFilled = (cells: Cells) => cells.some((cell) => !BLANK_CELL.test(cell.trim()));
 
 function cellsOfLine(line: string, delimiter: string): string[] {
   if (!line.includes('"')) return line.split(delimiter);

@@ -38,7 +38,9 @@ export const textOfRow = ({ cells }: TableRow): string =>
 
 /** A 3 under "Box no." is "Box 3". */
 const placeNameIn = ({ label, value }: Cell) =>
-  /^#?\d+$/.test(value) ? `${label.split(/[ #/]/)[0]} ${value}` : withSingleSpaces(value);
+  /^#?\d+$/.test(value)
+    ? `${label.split(/[ #/]/)[0]} ${value}`
+    : withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
 
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
   const placeCells = (['space', 'place', 'container'] as const).flatMap((meaning) => cellsMeaning(cells, meaning));

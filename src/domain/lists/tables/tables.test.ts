@@ -51,6 +51,7 @@ it.each([
     ['Storage: Rice {Quantity: 500 g\nUnit: g}', 'Storage: Tuna ×3 {Unit: cans}'],
   ],
   ['unevenly spaced paths', 'Item,Location\nSaw,Cabin /Wall/ Hook 2', ['Cabin/Wall › Hook 2: Saw']],
+  ['a fenced sheet with a full stop', '```csv\nItem,Room\nSaw,Shed.\nOil,Shed\n```', ['Shed: Saw', 'Shed: Oil']],
   ['one column', 'Item\nTape\nGlue', ['Storage: Tape', 'Storage: Glue']],
   [
     'numbered boxes with their contents',

@@ -16,12 +16,12 @@ const PAUSE_MS = 400;
 
 function useTextToRead(text: string): string {
   const [settled, setSettled] = useState(text);
-  const isPasted = Math.abs(text.length - settled.length) > LONGEST_READ_AT_ONCE;
-  if (text !== settled && (text.length <= LONGEST_READ_AT_ONCE || isPasted)) setSettled(text);
+  if (text !== settled && text.length <= LONGEST_READ_AT_ONCE) setSettled(text);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), PAUSE_MS);
+    const isPasted = Math.abs(text.length - settled.length) > LONGEST_READ_AT_ONCE;
+    const timer = setTimeout(() => setSettled(text), isPasted ? 0 : PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [text]);
+  }, [text, settled]);
   return settled;
 }
 
