@@ -16,7 +16,7 @@ export interface NewList {
   items: readonly ItemFields[];
 }
 
-const LONGEST_NAME_ON_NARROW_TILE = 12;
+const LONGEST_NAME_ON_NARROW_TILE = 11;
 
 export const addList =
   (list: NewList): Change =>
