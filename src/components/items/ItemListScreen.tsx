@@ -123,7 +123,7 @@ export function ItemListScreen({
           detail={detailOf?.(item)}
           checked={marked?.has(id)}
           highlighted={lit.has(id)}
-          counting={id === countingId}
+          counting={!marked && id === countingId}
           onPress={marked ? toggleOne : onOpenItem}
           onLongPress={toggleOne}
           onCount={setCountingId}

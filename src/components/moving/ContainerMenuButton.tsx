@@ -3,6 +3,7 @@ import type { Container, Space } from '../../domain/records/schemas';
 import { contentsOf, namesakeIn } from '../../domain/rules/containers';
 import { spacesInOrder } from '../../domain/rules/placeGroups';
 import { counted, quoted } from '../../domain/text/plainText';
+import { shareList } from '../../store/actions/lists';
 import { deleteContainer, moveContainer, renameContainer } from '../../store/actions/spaces';
 import { currentHome } from '../../store/home';
 import { IconButton } from '../kit/Button';
@@ -47,6 +48,7 @@ function showContainerMenu(container: Container) {
   showMenu(name, [
     others.length > 0 && { title: 'Move to another space', icon: 'arrow-right-top', run: chooseSpace },
     !!container.movedAt && { title: 'Put back', icon: 'arrow-u-left-top', run: () => askToPutBack([container]) },
+    { title: 'Share list', icon: 'share-variant-outline', run: () => shareList(name, contentsOf(currentHome(), id)) },
     { title: 'Rename', icon: 'pencil-outline', run: rename },
     { title: 'Delete', icon: 'trash-can-outline', danger: true, run: () => askToDelete(container) },
   ]);

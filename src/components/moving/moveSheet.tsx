@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Item, Space } from '../../domain/records/schemas';
+import type { Item } from '../../domain/records/schemas';
 import { type Place, readQuantity } from '../../domain/rules/items';
 import { totalQuantity } from '../../domain/rules/moves';
 import { counted, quoted } from '../../domain/text/plainText';

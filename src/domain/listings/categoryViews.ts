@@ -41,8 +41,10 @@ const longestUnchangedFirst = (items: readonly Item[]) =>
   sortedByName(items).sort((a, b) => changedTime(a) - changedTime(b));
 
 const itsPlace = (item: Item, home: Home) => placeName(home, item);
+const nearestPlace = ({ spaceId, containerId }: Item, { spaces, containers }: Home) =>
+  (byId(containers).get(containerId ?? '') ?? byId(spaces).get(spaceId))?.name ?? '';
 const itsAgeAndPlace = (item: Item, home: Home, today: string) =>
-  `Last changed ${howLongAgo(changedTime(item), today)} · ${placeName(home, item)}`;
+  `Last changed ${howLongAgo(changedTime(item), today)} · ${nearestPlace(item, home)}`;
 
 /** A section for each title that has items, in the order given, and the rest under "Other". */
 function underTitles(
@@ -69,16 +71,14 @@ function seasonTitleOf(reading: Reading): string | undefined {
 }
 
 /** A section for each thing, from A to Z. Only a thing that is recorded more than once has a heading. */
-function byThing(items: readonly Item[], { spaces, containers }: Home): Section[] {
-  const nearestPlace = ({ spaceId, containerId }: Item) =>
-    (byId(containers).get(containerId ?? '') ?? byId(spaces).get(spaceId))?.name ?? '';
+function byThing(items: readonly Item[], home: Home): Section[] {
   return [...groupBy(sortedByName(items), thingKeyOf)].map(([key, same]) => ({
     id: `thing/${key}`,
     items: same,
     ...(same.length > 1 && {
       title: same[0]?.name,
       total: totalQuantity(same),
-      summary: `in ${inProse([...new Set(same.map(nearestPlace))])}`,
+      summary: `in ${inProse([...new Set(same.map((item) => nearestPlace(item, home)))])}`,
       startsFolded: true,
     }),
   }));

@@ -1,4 +1,4 @@
-import { ROOM_ICONS } from '../../content/roomIcons';
+import { guessSpaceIcon } from '../floorPlan/iconGuess';
 import { getOrCreate } from '../memoize';
 import { LIMITS } from '../records/limits';
 import { byId } from '../records/recordLists';
@@ -11,7 +11,7 @@ import type { ListedSpace } from '../rules/lists';
 import { lengthOf, nameKey } from '../text/plainText';
 import { splitOverflow } from './itemFields';
 import type { NamedPlace } from './placeEntries';
-import { roomOf, spaceCalled, spaceMeantBy } from './placeNames';
+import { spaceCalled, spaceMeantBy } from './placeNames';
 import { isInCapitals, readOpening } from './wording';
 
 /** Where the items go that the list gives no place. With no such space in the home, it is the one called `spaceName`. */
@@ -64,8 +64,7 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedS
       const meant = isExact ? undefined : spaceMeantBy(home.spaces, name);
       const existing = spaceCalled(home.spaces, name) ?? (takenSpaces.has(meant) ? undefined : meant);
       takenSpaces.add(existing);
-      const icon = ROOM_ICONS.get((roomOf(name) ?? readOpening(name).thing)?.name) ?? 'home';
-      return existing ?? drafted(drafts.spaces, { id: `space/${key}`, name, icon });
+      return existing ?? drafted(drafts.spaces, { id: `space/${key}`, name, icon: guessSpaceIcon(name) });
     });
 
   function findContainer(spaceId: string, name: string): Container {

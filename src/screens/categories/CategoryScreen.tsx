@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { ItemListScreen } from '../../components/items/ItemListScreen';
-import { Button, ButtonRow } from '../../components/kit/Button';
+import { Button, ButtonRow, IconButton } from '../../components/kit/Button';
 import { Chip, ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { categoryIcon } from '../../components/kit/Icon';
@@ -14,6 +14,7 @@ import { placeLastUsed } from '../../domain/rules/items';
 import { counted } from '../../domain/text/plainText';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
+import { shareList } from '../../store/actions/lists';
 import { useHome } from '../../store/home';
 import { askToGather } from './askToGather';
 
@@ -43,6 +44,21 @@ export function CategoryScreen({ navigation, route }: RouteProps<'Category'>) {
       categoryId={categoryId}
       detailOf={(item) => view.detailOf?.(item, home, today)}
       onOpenItem={openItem}
+      actions={
+        sections.length > 0 && (
+          <IconButton
+            label="Share list"
+            icon="share-variant-outline"
+            size={20}
+            onPress={() =>
+              shareList(
+                category.name,
+                sections.flatMap((section) => section.items),
+              )
+            }
+          />
+        )
+      }
       toolbar={
         <ChipRow inset>
           {views.map(({ name }) => (

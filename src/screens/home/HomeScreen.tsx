@@ -49,7 +49,7 @@ export function HomeScreen({ navigation }: RouteProps<'Start'>) {
   );
   const addSpace = <IconButton label="Add space" icon="plus" onPress={() => navigation.navigate('SpaceForm', {})} />;
 
-  const addSeveral = () => navigation.navigate('AddSeveral', placeLastUsed(currentHome()));
+  const addSeveral = () => navigation.navigate('AddSeveral');
 
   if (spaces.length === 0) {
     const create = () => addStarterSpaces().then(stopEditing);

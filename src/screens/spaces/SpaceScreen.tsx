@@ -17,6 +17,7 @@ import type { Item } from '../../domain/records/schemas';
 import { containersIn, itemsBySpace } from '../../domain/rules/placeGroups';
 import { counted, formatNumber } from '../../domain/text/plainText';
 import type { RouteProps } from '../../navigation/routes';
+import { shareList } from '../../store/actions/lists';
 import { useHome } from '../../store/home';
 import { spotlight, useSpotlight } from '../../store/spotlight';
 import { askContainer } from './components/askContainer';
@@ -65,6 +66,16 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
       listKey={chosen?.id}
       remembersFolds={!chosen}
       onOpenItem={openItem}
+      actions={
+        items.length > 0 && (
+          <IconButton
+            label="Share list"
+            icon="share-variant-outline"
+            size={20}
+            onPress={() => shareList(space.name, shown)}
+          />
+        )
+      }
       toolbar={
         <ChipRow inset>
           {containersIn(containers, spaceId).length >= MANY_CONTAINERS && (

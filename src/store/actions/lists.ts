@@ -1,4 +1,3 @@
-// Home loads this module at start-up, so it must not import the list reader or the vocabulary.
 import { writeOutline } from '../../domain/lists/sharing/outline';
 import type { Item } from '../../domain/records/schemas';
 import * as lists from '../../domain/rules/lists';
