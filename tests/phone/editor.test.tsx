@@ -67,3 +67,10 @@ it('keeps the keyboard on the way from Title to Body, and on Android asks for it
   answer('CONTENT_FOCUSED');
   expect(webView().instance.requestFocus).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
+
+it('shows which formats are on at the caret', () => {
+  act(() => webView().props.onLoad());
+  answer('SELECTION_CHANGE', ['bold', { type: 'fontSize', value: '3' }]);
+  expect(screen.getByLabelText('Bold')).toBeSelected();
+  expect(screen.getByLabelText('Italic')).not.toBeSelected();
+});

@@ -23,6 +23,8 @@ export interface FieldProps {
 interface Props extends FieldProps {
   ref?: Ref<View>;
   focused?: boolean;
+  /** Takes whatever height the page has left. */
+  fills?: boolean;
   length?: number;
   limit?: number;
   children: ReactNode;
@@ -37,13 +39,14 @@ export function Field({
   before,
   after,
   focused,
+  fills,
   length = 0,
   limit = Infinity,
   children,
 }: Props) {
   const over = length > limit;
   return (
-    <View ref={ref} collapsable={false} style={styles.field}>
+    <View ref={ref} collapsable={false} style={[styles.field, fills && styles.filling]}>
       <View style={shapes.row}>
         <Text variant="label" tone="secondary" style={shapes.fill} aria-hidden>
           {label}
@@ -60,7 +63,9 @@ export function Field({
           >{`${formatNumber(length)} / ${formatNumber(limit)}`}</Text>
         )}
       </View>
-      <View style={[styles.box, focused && styles.focused, (over || !!error) && styles.invalid]}>
+      <View
+        style={[styles.box, fills && styles.filling, focused && styles.focused, (over || !!error) && styles.invalid]}
+      >
         {before}
         <View style={shapes.fill}>{children}</View>
         {after}
@@ -92,6 +97,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  filling: { flexGrow: 1, alignItems: 'stretch', minHeight: 220 },
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.danger },
 });

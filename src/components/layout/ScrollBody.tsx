@@ -47,6 +47,7 @@ export function ScrollBody({ keepsKeyboard, onNearEnd, children }: Props) {
     <ScrollView
       ref={scrollView}
       tabIndex={0}
+      contentContainerStyle={styles.page}
       keyboardShouldPersistTaps={keepsKeyboard ? 'always' : 'handled'}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
@@ -67,5 +68,6 @@ export function ScrollBody({ keepsKeyboard, onNearEnd, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.page, gap: spacing.md },
+  page: { flexGrow: 1 },
+  content: { flexGrow: 1, padding: spacing.page, gap: spacing.md },
 });

@@ -55,6 +55,7 @@ export function PostEditorScreen({ route }: RouteProps<'PostEditor'>) {
       <ScrollBody keepsKeyboard>
         <TextField
           label="Title"
+          wraps
           autoFocus={!post}
           limit={LIMITS.postTitle}
           value={values.title}

@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/kit/Button';
 import { LIMITS } from '../../../domain/records/limits';
 import { cleanHtml, visibleLength } from '../../../domain/text/html';
 import { colors } from '../../../theme/colors';
+import { radii } from '../../../theme/metrics';
 import type { EditorHandle } from './editorTypes';
 import { RichEditor } from './RichEditor';
 
@@ -27,8 +28,10 @@ interface Props {
 export function BodyField({ editor, html, error, onChange }: Props) {
   const [initialHtml] = useState(() => cleanHtml(html));
   const { frame, focused, onFocus, onBlur } = useFieldFocus();
+  const [active, onFormats] = useState<readonly unknown[]>([]);
   return (
     <Field
+      fills
       ref={frame}
       label="Body"
       error={error}
@@ -38,14 +41,22 @@ export function BodyField({ editor, html, error, onChange }: Props) {
     >
       <View style={styles.toolbar}>
         {FORMATS.map(({ format, ...button }) => (
-          <IconButton key={format} {...button} color={colors.text} onPress={() => editor.current?.format(format)} />
+          <IconButton
+            key={format}
+            {...button}
+            color={colors.text}
+            selected={active.includes(format)}
+            style={active.includes(format) && styles.active}
+            onPress={() => editor.current?.format(format)}
+          />
         ))}
       </View>
-      <RichEditor ref={editor} label="Body" {...{ initialHtml, onChange, onFocus, onBlur }} />
+      <RichEditor ref={editor} label="Body" {...{ initialHtml, onChange, onFormats, onFocus, onBlur }} />
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  active: { borderRadius: radii.card, backgroundColor: colors.highlight },
   toolbar: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.separator },
 });

@@ -4,7 +4,8 @@ import { createHTML, RichEditor as Pell } from 'react-native-pell-rich-editor';
 
 import { cleanHtml } from '../../../domain/text/html';
 import { colors } from '../../../theme/colors';
-import { EDITOR_HEIGHT, type EditorProps } from './editorTypes';
+import { editorPageScript } from './editorPageScript';
+import type { EditorProps } from './editorTypes';
 
 // The library's own toolbar calls this, but its types leave it out.
 declare module 'react-native-pell-rich-editor' {
@@ -28,12 +29,7 @@ const PAGE = {
   }).replace('<head>', `<head><meta http-equiv="Content-Security-Policy" content="${POLICY}">`),
 };
 
-/** The page's own text box is what a screen reader meets. */
-const naming = (label: string) =>
-  `Object.entries(${JSON.stringify({ role: 'textbox', 'aria-multiline': 'true', 'aria-label': label })})` +
-  `.forEach(([name, value]) => document.getElementById('content').setAttribute(name, value)); true;`;
-
-export function RichEditor({ ref, label, initialHtml, onChange, onFocus, onBlur }: EditorProps) {
+export function RichEditor({ ref, label, initialHtml, onChange, onFormats, onFocus, onBlur }: EditorProps) {
   const pell = useRef<Pell>(null);
   const loaded = useRef(false);
   const latest = useRef(initialHtml);
@@ -67,9 +63,12 @@ export function RichEditor({ ref, label, initialHtml, onChange, onFocus, onBlur 
         ref={pell}
         useContainer={false}
         scrollEnabled
-        injectedJavaScript={naming(label)}
+        injectedJavaScript={editorPageScript(label)}
         initialContentHTML={page.html}
-        editorInitializedCallback={() => (loaded.current = true)}
+        editorInitializedCallback={() => {
+          loaded.current = true;
+          pell.current?.registerToolbar(onFormats);
+        }}
         onContentProcessDidTerminate={restart}
         onRenderProcessGone={restart}
         onChange={(html) => onChange((latest.current = html))}
@@ -80,4 +79,4 @@ export function RichEditor({ ref, label, initialHtml, onChange, onFocus, onBlur 
   );
 }
 
-const styles = StyleSheet.create({ frame: { height: EDITOR_HEIGHT } });
+const styles = StyleSheet.create({ frame: { flex: 1 } });

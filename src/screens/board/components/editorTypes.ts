@@ -14,8 +14,8 @@ export interface EditorProps {
   /** Clean HTML, read once. */
   initialHtml: string;
   onChange(html: string): void;
+  /** Called with the formats that are on at the caret. */
+  onFormats(active: readonly unknown[]): void;
   onFocus(): void;
   onBlur(): void;
 }
-
-export const EDITOR_HEIGHT = 260;
