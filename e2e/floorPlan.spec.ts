@@ -43,6 +43,7 @@ test('a tile can be resized, moved by button, renamed and given an icon', async 
   await page.getByRole('radio', { name: 'Garden' }).tap();
   await app.tap('Save');
   await expect(app.tile('Garden')).toBeVisible();
+  await expect(app.button('Done')).toBeVisible();
   expect((await stored(page)).spaces[4]).toMatchObject({ name: 'Garden', icon: 'garden', width: 2 });
 });
 
@@ -81,6 +82,7 @@ for (const width of [320, 360]) {
   }) => {
     await page.setViewportSize({ width, height: 700 });
     await app.open(sampleHome());
+    await app.byId('draggable').waitFor();
     const rows = () =>
       app
         .byId('space-tile')
@@ -101,6 +103,7 @@ test('one long press goes on into a drag, by finger and by mouse, and opens noth
     ['Master bedroom', 'Living room', 0],
     ['Living room', 'Master bedroom', 1],
   ]) {
+    await app.byId('draggable').waitFor();
     await app.tile(from).hover();
     const { x, y, width, height } = await app.tile(to).boundingBox();
     await page.mouse.down();
@@ -112,4 +115,29 @@ test('one long press goes on into a drag, by finger and by mouse, and opens noth
     await page.waitForTimeout(600);
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
+});
+
+test('an empty cell adds a space there, with an icon guessed from its name until one is picked', async ({
+  app,
+  page,
+}) => {
+  const home = sampleHome();
+  await page.setViewportSize({ width: 320, height: 700 });
+  await app.open({
+    ...home,
+    spaces: home.spaces.map((space, at) =>
+      at === 0 ? { ...space, width: 1 } : at === 2 ? { ...space, width: 2 } : space,
+    ),
+  });
+  await app.button('Add space here').first().tap();
+  await app.field('Name').fill('Bathroom');
+  await expect(page.getByRole('radio', { name: 'Bath' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Sofa' }).tap();
+  await app.field('Name').fill('Conservatory');
+  await app.tap('Save');
+  await expect
+    .poll(async () => (await tileOrder(app)).slice(1, 4))
+    .toEqual(['Master bedroom', 'Conservatory', 'Small room']);
+  expect((await stored(page)).spaces.at(-1).icon).toBe('sofa');
+  expect((await app.text('Conservatory').boundingBox()).height).toBeLessThan(20);
 });

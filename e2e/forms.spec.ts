@@ -58,6 +58,19 @@ test.describe('the item form', () => {
     await expect.poll(async () => (await stored(page)).items).toHaveLength(1);
   });
 
+  test('closes on Save when it is empty after Save and add another, and counts a memo as its limit does', async ({
+    app,
+  }) => {
+    await app.tap('+ Item');
+    await app.field('Name').fill('Vase');
+    await app.field('Memo').fill(`${'m'.repeat(498)}  `);
+    await expect(app.text('500 / 500')).toBeVisible();
+    await app.tap('Save and add another');
+    await expect(app.byId('toast')).toContainText('Saved');
+    await app.tap('Save');
+    await expect(app.byId('item-row')).toHaveCount(2);
+  });
+
   test('takes back a flag that only the Seasonal category set, and no other', async ({ app, page }) => {
     const flag = page.getByRole('checkbox', { name: 'Seasonal' });
     await app.tap('+ Item');

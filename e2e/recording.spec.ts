@@ -162,6 +162,8 @@ test.describe('the item form', () => {
     await expect(app.field('Container').locator('option')).toHaveText(['None', 'Baking drawer']);
     await expect(chosen(app.field('Container'))).toHaveText('None');
     await expect(chosen(app.field('Category'))).toHaveText('Garden');
+    await app.choose('Space', 'Veranda');
+    await expect(chosen(app.field('Container'))).toHaveText('Crate');
   });
 });
 

@@ -14,11 +14,12 @@ export async function tourFullHome(app, home, look) {
   await see('category', /^See all in/);
   await see('selecting', 'Select', 'Select all');
   await see('move-sheet', 'Move');
+  await see('put-back-sheet', 'Close', 'Put back');
   await see('set-category-sheet', 'Close', 'Category');
   await see('set-seasonal-sheet', 'Close', 'Seasonal');
   await see('delete-items-dialog', 'Close', 'Delete');
   await see('undo-toast', 'Delete');
-  await tap('Undo', 'Back', new RegExp(`^${home.categories[1].name}, \\d`));
+  await tap('Undo', 'Back');
   await see('categorize-sheet', /^Categorize/);
   await see('home-editing', 'Close', 'Edit');
   await byId('space-tile').last().tap();
@@ -30,6 +31,7 @@ export async function tourFullHome(app, home, look) {
 
   await byId('space-tile').last().tap();
   await look('space');
+  await see('quantity-stepper', /^Quantity of/);
   await see('container-menu', /^Options for/);
   await see('container-prompt', 'Rename');
   await see('item-form-error', 'Close', '+ Item', 'Save');
@@ -78,6 +80,10 @@ export async function tourFullHome(app, home, look) {
   await byId('post-row').first().tap();
   await look('post-editor');
   await see('categories', 'Back', 'Back', 'Categories');
+  for (const { name } of home.categories) {
+    await see(`category ${name}`, new RegExp(`^${name}`));
+    await tap('Back');
+  }
   await see('backup', 'Back', 'Backup');
   await app.importFile(toJson(home));
   await app.button('Replace data').waitFor();

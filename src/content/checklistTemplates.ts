@@ -12,7 +12,7 @@ export const CHECKLIST_TEMPLATES: readonly { name: string; category: BuiltInKey 
       'Put raw meat and fish on the bottom shelf, sealed',
       'Move food that needs eating soon to the front',
       'Check that the fridge is at 40°F (4°C) or below',
-      'Add what ran out to the shopping list',
+      'Write down what needs buying again',
     ],
   },
   {

@@ -56,7 +56,7 @@ export const SPACE_ICONS = [
     label: 'Stairs',
     glyph: 'stairs',
     floor: 'stone',
-    suits: ['stairs', 'under the stairs', 'landing', 'upstairs', 'downstairs'],
+    suits: ['stairs', 'under the stairs', 'landing'],
   },
   { key: 'attic', label: 'Attic', glyph: 'home-roof', floor: 'stone', suits: ['attic'] },
   { key: 'garage', label: 'Garage', glyph: 'garage', floor: 'stone', suits: ['garage', 'carport'] },

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 
 import { Icon } from '../components/kit/Icon';
 import { Text } from '../components/kit/Text';
@@ -14,6 +15,9 @@ import { radii } from '../theme/metrics';
 import { fonts } from '../theme/typography';
 import type { TabRoutes } from './routes';
 import { TabStack } from './TabStack';
+
+// On by default on phones. In a browser, it takes the other tabs' controls out of the keyboard's reach.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

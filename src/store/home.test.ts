@@ -102,7 +102,7 @@ it('takes a save that changes nothing for no change, and leaves the offer to und
   await deleteItems(['Glue']);
   const [tape] = currentHome().items;
   await saveItem(tape.id, { from: tape, to: { ...tape, name: 'Tape ' } });
-  await moveItems([tape.id], tape);
+  await moveItems({ ids: [tape.id], to: tape });
   await flagItems([tape.id], false);
   expect([storage.writes, notices().offer.text]).toEqual([2, 'Deleted “Glue”']);
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
   AppState,
@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 
 import { ItemBadges } from '../../src/components/items/ItemRow';
+import { QuantityStepper } from '../../src/components/items/QuantityStepper';
 import { flagItems } from '../../src/store/actions/items';
 import { homeOf } from '../support/homes';
 import { letAppCatchUp, openApp, press, stored, type } from './app';
@@ -45,6 +46,12 @@ it('saves the autocorrected name when the correction and the return key arrive t
 it('lets the tab labels grow only as far as the bar has room', async () => {
   await openApp(HOME);
   expect(screen.getByText('Calendar').props).toMatchObject({ numberOfLines: 1, maxFontSizeMultiplier: 1.15 });
+});
+
+it('makes the tiles draggable once they are drawn', async () => {
+  await openApp(HOME);
+  await letAppCatchUp();
+  expect(within(screen.getByTestId('draggable')).getByLabelText('Room, 3 items')).toBeOnTheScreen();
 });
 
 it('announces errors and toasts', async () => {
@@ -84,17 +91,18 @@ it('refreshes today on return to the app', async () => {
 });
 
 it.each([
-  ['a space', () => press('Room, 3 items')],
+  ['a space', QuantityStepper, () => press('Room, 3 items')],
   [
     'search results',
+    ItemBadges,
     () => press('Search').then(() => fireEvent.changeText(screen.getByTestId('search-input'), 'room')),
   ],
-])('redraws only the edited row of %s', async (_, open) => {
+])('redraws only the edited row of %s', async (_, part, open) => {
   await openApp(HOME);
   await open();
   await letAppCatchUp();
-  // A row that redraws gives its badges a new props object.
-  const drawn = () => screen.UNSAFE_getAllByType(ItemBadges).map(({ props }) => props);
+  // A row that redraws gives its parts a new props object.
+  const drawn = () => screen.UNSAFE_getAllByType(part).map(({ props }) => props);
   const before = drawn();
   await act(() => flagItems(['item-1'], true));
   expect(drawn().map((props, at) => props !== before[at])).toEqual([false, true, false]);

@@ -67,9 +67,9 @@ export function List<T extends { id: string }>({
       ListHeaderComponent={measuring(HEADER, gapless ? styles.slimHeader : styles.header, header)}
       stickyHeaderIndices={sticks && rows.flatMap((row, index) => (sticks(row) ? index + 1 : []))}
       ListEmptyComponent={empty}
-      initialNumToRender={12}
+      initialNumToRender={14}
       maxToRenderPerBatch={12}
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       // In a browser this would also take the focus from a field whenever the list is scrolled by code.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

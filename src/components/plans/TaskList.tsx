@@ -21,7 +21,7 @@ import { promptText } from '../sheets/promptText';
 
 /** A list that can be dragged cannot be virtualized, so it grows as it is scrolled. */
 const ROWS_AT_A_TIME = 30;
-const ROWS_SETTLE_MS = 150;
+const ROWS_SETTLE_MS = 3000;
 
 function showTaskMenu(task: Task) {
   const tasks = tasksOf(currentHome().checklistItems, task.checklistId);
@@ -65,17 +65,20 @@ const TaskRow = memo(function TaskRow({ id }: { id: string }) {
 
 const renderTask = (id: string) => <TaskRow id={id} />;
 
-/** Scrolls to a task that has just been added. */
-function FollowNewTask({ lastId, count }: { lastId: string | undefined; count: number }) {
+/** Keeps itself in view while the rows above it find their places. */
+function ScrollToEnd() {
   const scroller = useScroller();
-  const before = useRef({ lastId, count });
+  const end = useRef<View>(null);
   useEffect(() => {
-    const wasAdded = count > before.current.count && lastId !== before.current.lastId;
-    before.current = { lastId, count };
-    const timer = wasAdded ? setTimeout(() => scroller?.scrollView.current?.scrollToEnd(), ROWS_SETTLE_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [lastId, count, scroller]);
-  return null;
+    const letGo = () => scroller?.follow(null);
+    scroller?.follow(end.current);
+    const timer = setTimeout(letGo, ROWS_SETTLE_MS);
+    return () => {
+      clearTimeout(timer);
+      letGo();
+    };
+  }, [scroller]);
+  return <View ref={end} collapsable={false} />;
 }
 
 interface Props {
@@ -87,6 +90,12 @@ interface Props {
 export function TaskList({ checklistId, header }: Props) {
   const ids = useHome(useShallow((home) => tasksOf(home.checklistItems, checklistId).map(({ id }) => id)));
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  const [known, setKnown] = useState({ ids, addedId: '' });
+  if (known.ids !== ids) {
+    const addedId = ids.slice(-1).find((id) => !known.ids.includes(id)) ?? '';
+    setKnown({ ids, addedId });
+    if (addedId) setLimit(Math.max(limit, ids.length));
+  }
   const drawn = useMemo(() => ids.slice(0, limit), [ids, limit]);
   const reorder = useCallback((moved: string[]) => reorderTasks([...moved, ...ids.slice(moved.length)]), [ids]);
 
@@ -94,7 +103,7 @@ export function TaskList({ checklistId, header }: Props) {
     <ScrollBody onNearEnd={() => limit < ids.length && setLimit(limit + ROWS_AT_A_TIME)}>
       {header}
       <Draggable ids={drawn} renderRecord={renderTask} onReorder={reorder} />
-      <FollowNewTask lastId={ids.at(-1)} count={ids.length} />
+      {known.addedId !== '' && <ScrollToEnd key={known.addedId} />}
     </ScrollBody>
   );
 }

@@ -4,8 +4,9 @@ import { apply, filled, NOW, planFields } from '../../../tests/support/homes';
 import { deleteRecords } from '../records/links';
 import { NEW_HOME } from '../records/snapshot';
 import { dayOf, dayWithEveryTime, momentOf, shiftMonth, timeOf, weeksOf } from '../text/dates';
+import { usesOf } from './categories';
 import { percentOf, reorderTasks, resetChecklist, updateTask } from './checklists';
-import { isOverdue, markPlanDone, savePlan, tasksOfPlan, upcomingPlans } from './plans';
+import { isOverdue, markPlanDone, reopenPlan, savePlan, tasksOfPlan, upcomingPlans } from './plans';
 
 const withPlan = (fields, tasks = []) => apply(NEW_HOME, savePlan('p', filled(planFields(fields)), tasks));
 
@@ -121,4 +122,26 @@ it('lists upcoming plans by date and time', () => {
     ['2027-01-09', '08:00'],
   ].map(([date, time], id) => ({ id, date, time, status: 'planned' }));
   expect(upcomingPlans(plans).map(({ id }) => id)).toEqual([2, 1, 0]);
+});
+
+it('reopens a plan without making a second next one', () => {
+  const home = apply(withPlan({ repeat: 'monthly' }), markPlanDone('p'), reopenPlan('p'));
+  expect(home.plans[0]).toMatchObject({ status: 'planned', completedAt: null });
+  // Version 1.0 gave the next plan a random id.
+  const released = { ...home, plans: [home.plans[0], { ...home.plans[1], id: 'other' }] };
+  expect([home, released].map((each) => apply(each, markPlanDone('p')).plans.length)).toEqual([2, 2]);
+});
+
+it('skips a template’s tasks that the plan has', () => {
+  const home = apply(withPlan({}, ['Wipe']), savePlan('p', filled(planFields()), ['wipe ', 'Sort']));
+  expect(home.checklistItems.map(({ text }) => text)).toEqual(['Wipe', 'Sort']);
+});
+
+it.each(['weekly', 'monthly', 'yearly'])('refuses to repeat %s past the year 9999', (repeat) =>
+  expect(() => apply(withPlan({ repeat, date: '9999-12-30' }), markPlanDone('p'))).toThrow('past the year 9999'),
+);
+
+it('does not count a plan’s own checklist among the uses of its category', () => {
+  const [{ id }] = NEW_HOME.categories;
+  expect(usesOf(withPlan({ categoryId: id }, ['Wipe']), id)).toEqual(['1 plan']);
 });

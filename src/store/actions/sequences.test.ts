@@ -5,6 +5,7 @@ import { newDevice, problemOf } from '../../../tests/support/devices';
 import { filled, homeOf, item, planFields } from '../../../tests/support/homes';
 import { fromFile, toJson } from '../../domain/document/format';
 import { NEW_HOME } from '../../domain/records/snapshot';
+import { waysBack } from '../../domain/rules/putBack';
 import { newId } from '../../services/ids';
 import { MAIN_KEY } from '../../services/storage/storedParts';
 import { currentHome, openHome } from '../home';
@@ -66,7 +67,20 @@ const argumentsFor = ({ any, id, idOrNew, ids, text, flag, place }) => ({
       ],
     },
   ],
-  moveItems: () => [ids('items'), place()],
+  moveItems: () => [
+    flag
+      ? { ids: ids('items'), to: place() }
+      : {
+          ids: [id('items')],
+          to: { spaceId: id('spaces'), containerId: newId() },
+          newContainerName: text,
+          quantity: 1,
+        },
+  ],
+  mergeItems: () => [[...new Set(ids('items'))]],
+  putBack: () => [waysBack(currentHome(), [any('items'), any('containers')])],
+  stepQuantity: () => [id('items'), flag ? 1 : -1],
+  reopenPlan: () => [any('plans')],
   categorizeItems: () => [new Map([[id('items'), id('categories')]])],
   flagItems: () => [ids('items'), flag],
   deleteItems: () => [ids('items')],
