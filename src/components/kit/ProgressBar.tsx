@@ -10,7 +10,7 @@ export function ProgressBar({ done, total }: Progress) {
   if (total === 0) return <Text variant="detail">No tasks</Text>;
   const percent = percentOf({ done, total });
   return (
-    <View style={[shapes.row, styles.line]}>
+    <View testID="progress" style={[shapes.row, styles.line]}>
       <View
         role="progressbar"
         aria-label="Progress"
