@@ -5,7 +5,7 @@ import { nameKey } from '../text/plainText';
 import { allKindsOf, isAmong, type Thing } from '../vocabulary/lexicon';
 import { hasDigit, type Part } from '../vocabulary/parts';
 import { sameThingKey } from '../vocabulary/readName';
-import { isInCapitals, mentionsThing, readOpening, subjectOf, wordsIn } from './wording';
+import { isInCapitals, isPlural, mentionsThing, readOpening, subjectOf, wordsIn } from './wording';
 
 const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
@@ -13,7 +13,7 @@ const HOLDING_KINDS = ['storage box', 'bags', 'furniture', 'drawer', 'shelf', 'c
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|items|stuff|things)$/gi;
-const ITEM_COUNT = / \(\d+(?: items?)?\)$/i;
+const LABEL_OR_ITEM_COUNT = /^(?:room|location|area): | \(\d+(?: items?)?\)$/gi;
 
 /** "Bedroom 2" is a bedroom, and "Box B" a box. */
 const nounOf = (name: string) => subjectOf(name).findLast(({ key }) => key.length > 1 && !hasDigit(key));
@@ -44,7 +44,8 @@ const spacesByMeaning = memoizeByObject(
   (spaces: readonly Space[]) => new Map(spaces.map((space) => [sameThingKey(space.name), space])),
 );
 
-export const spaceCalled = (spaces: readonly Space[], name: string) => spacesByName(spaces).get(nameKey(name));
+export const spaceCalled = (spaces: readonly Space[], name: string) =>
+  spacesByName(spaces).get(nameKey(name)) ?? spacesByName(spaces).get(nameKey(name.normalize('NFKC')));
 
 /** The space that this is another name for: Living room, for "Lounge". */
 export const spaceMeantBy = (spaces: readonly Space[], name: string) => spacesByMeaning(spaces).get(sameThingKey(name));
@@ -52,7 +53,8 @@ export const spaceMeantBy = (spaces: readonly Space[], name: string) => spacesBy
 export function namesSpace(spaces: readonly Space[], name: string): boolean {
   if (spaceCalled(spaces, name)) return true;
   const words = wordsIn(name);
-  if (words.length > MOST_WORDS_IN_ROOM) return false;
+  // "Tools & utilities" lists things, though it ends in a word for a room.
+  if (words.length > MOST_WORDS_IN_ROOM || (isPlural(words.at(-1)) && mentionsThing(name))) return false;
   if (spaceMeantBy(spaces, words.join(' '))) return true;
   return (nounOf(name)?.key === 'room' || roomOf(name) !== undefined) && !namesContainer(name);
 }
@@ -60,6 +62,15 @@ export function namesSpace(spaces: readonly Space[], name: string): boolean {
 /** Unlike "Fridge" and "Toilet", which may be things in a list. */
 export const namesNothingButSpace = (spaces: readonly Space[], name: string): boolean =>
   !mentionsThing(name) && namesSpace(spaces, name);
+
+/** A whole sort of things, such as people head a list with: "Clothes", "Baby stuff", but not "Cheese". */
+export function namesTopic(name: string): boolean {
+  const { thing, head, parts } = readOpening(name);
+  if (/\d/.test(name) || parts.length > 3 || head?.isBrand) return false;
+  if (/^(?:misc\w*\.?|others?)$/i.test(name) || isAmong('collective', nounOf(name)?.key ?? '')) return true;
+  if (!thing || thing.members.length < FEWEST_MEMBERS_OF_A_KIND) return false;
+  return thing.isTheme || thing.kinds.length === 0 || isPlural(wordsIn(name).at(-1));
+}
 
 /** "TOOLS" and "GRANDPA" are over a list, where "USB" and "HDMI CABLE" are in one. */
 export function isTopicInCapitals(name: string): boolean {
@@ -72,7 +83,7 @@ export function isTopicInCapitals(name: string): boolean {
 /** A bare slash, dash or comma makes a path only after a space: "Garage/Shelf", but not "Hats/gloves". */
 export function splitPath(spaces: readonly Space[], text: string): string[] {
   const splitAt = (separator: RegExp) => text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
-  if (text.length > LIMITS.memo || spaceCalled(spaces, text)) return [text];
+  if (text.length > LIMITS.memo || text.includes('://') || spaceCalled(spaces, text)) return [text];
   if (PATH_SEPARATOR.test(text) || !LOOSE_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
   const names = splitAt(LOOSE_SEPARATOR);
   return namesSpace(spaces, names[0] ?? '') ? names : [text];
@@ -81,7 +92,7 @@ export function splitPath(spaces: readonly Space[], text: string): string[] {
 /** The space that a heading names, then any containers: "Kitchen inventory", "Garage / Shelf". Empty if none. */
 export function spacePathOf(spaces: readonly Space[], heading: string): string[] {
   if (spaceCalled(spaces, heading)) return [heading];
-  const [first = '', ...containers] = splitPath(spaces, heading.replace(ITEM_COUNT, ''));
+  const [first = '', ...containers] = splitPath(spaces, heading.replace(LABEL_OR_ITEM_COUNT, ''));
   const space = [first.replace(AROUND_A_PLACE, ''), first].find(
     (name) => nameKey(name) !== 'room' && namesSpace(spaces, name),
   );

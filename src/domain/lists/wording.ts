@@ -23,8 +23,13 @@ export const isInCapitals = (text: string): boolean => /\p{Lu}{2}/u.test(text) &
 export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean): boolean =>
   list.filter(test).length > list.length / 2;
 
-/** "mugs, plates (blue, white) and" has two: a comma in brackets or inside a number parts nothing. */
-export const splitEnumeration = (text: string): string[] =>
-  (text.match(/(?:\([^()]*\)|\d,\d{3}|[^,;、，])+/g) ?? []).flatMap(
+/** "mugs, plates (blue, white) and cups" has three: a comma in brackets or inside a number parts nothing. */
+export function splitEnumeration(text: string): string[] {
+  const names = (text.match(/(?:\([^()]*\)|\d,\d{3}|[^,;、，])+/g) ?? []).flatMap(
     (part) => part.trim().replace(/^(?:and|&) |\.$/g, '') || [],
   );
+  // Plurals only, since "salt and pepper set" is one thing.
+  const pair = names.length > 1 ? (names.at(-1)?.split(/ and (?![^(]{0,100}\))/) ?? []) : [];
+  const isTwoThings = pair.length === 2 && pair.every((name) => wordsIn(name).some(isPlural));
+  return isTwoThings ? [...names.slice(0, -1), ...pair] : names;
+}

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
-import { namesContainer, namesNothingButSpace, namesNumberedContainer, spacePathOf } from '../placeNames';
+import { namesContainer, namesNothingButSpace, namesNumberedContainer, namesTopic, spacePathOf } from '../placeNames';
 import { readCount } from '../quantities';
 import { holdsForMost, mentionsThing } from '../wording';
 import {
@@ -69,13 +69,21 @@ export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
   return labels.length > 1 && (labels.every(namesNumberedContainer) || holdsForMost(labels, isPlace));
 }
 
+/** A packing sheet with a column for each sort of thing or each bag. A column of categories or boxes is not one. */
+export function hasTopicColumns([labels = [], ...rows]: readonly Cells[]): boolean {
+  const isGroup = (cell = '') => namesTopic(cell) || namesContainer(cell);
+  const holdsThings = (values: Cells) => holdsForMost(values, (value) => mentionsThing(value) && !isGroup(value));
+  const columns = sampleColumns(rows).flatMap((values, at) => (values[0] ? { label: labels[at], values } : []));
+  return columns.length > 1 && holdsForMost(columns, ({ label, values }) => isGroup(label) && holdsThings(values));
+}
+
 const HELD_ONCE: readonly (Meaning | undefined)[] = ['name', 'space', 'quantity', 'category', 'seasonal'];
 
 /** What each column means: as the user said, or else by its label, or by its values in a table with no header. */
 export function readColumns(header: Cells | undefined, rows: readonly Cells[], context: TableContext): Column[] {
   const samples = sampleColumns(rows, header?.length);
   const labels = samples.map((_, at) => labelOf(header?.[at] ?? ''));
-  const hasUsualLabels = countUsualLabels(header ?? []) > 0;
+  const hasUsualLabels = countUsualLabels(labels.filter((label) => usualMeaningOf(label) !== 'detail')) > 0;
   const meanings = samples
     .map(
       (_, at) =>

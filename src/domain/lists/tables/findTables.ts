@@ -10,6 +10,7 @@ import { type Cells, countUsualLabels, findUsualHeader, OPENING_ROWS } from './l
 export interface TableRow {
   line: number;
   cells: Cells;
+  followsBlankRow?: boolean;
 }
 
 const DELIMITERS = ['\t', ',', ';'];
@@ -31,10 +32,10 @@ export function parseSheet(text: string, delimiter: string): TableRow[] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   const rows = errors.length === 0 ? data : text.split('\n').map((line) => cellsOfLine(line, delimiter));
   let nextLine = 1;
-  return rows.flatMap((cells) => {
+  return rows.flatMap((cells, at) => {
     const line = nextLine;
     nextLine += cells.join('').split('\n').length;
-    return isFilled(cells) ? { line, cells } : [];
+    return isFilled(cells) ? { line, cells, followsBlankRow: at > 0 && !isFilled(rows[at - 1] ?? []) } : [];
   });
 }
 
@@ -46,7 +47,7 @@ function looksLikeRows(spaces: readonly Space[], lines: readonly string[], delim
   const width = rows.at(-1)?.length ?? 0;
   const fullRows = rows.filter(({ length }) => length === width);
   if (width < 2 || fullRows.length < Math.max(2, rows.length - 1)) return false;
-  const isTyped = holdsForMost(lines, (line) => line.includes(`${delimiter} `));
+  const isTyped = !holdsForMost(fullRows, ([, ...cells]) => cells.some((cell) => /^\S/.test(cell)) || !cells.join(''));
   return !isTyped || sampleColumns(fullRows).some((_, at, samples) => at > 0 && meaningOfValues(spaces, samples, at));
 }
 
@@ -64,7 +65,10 @@ export function findDelimiter(spaces: readonly Space[], lines: readonly string[]
     return labels > 1 ? labels : Number(holdsForMost(rows.slice(at + 1), ({ length }) => length === rows[at]?.length));
   });
   const best = Math.max(...scores);
-  return DELIMITERS.find((delimiter, at) => (best ? scores[at] === best : looksLikeRows(spaces, opening, delimiter)));
+  if (best) return DELIMITERS[scores.indexOf(best)];
+  // Decimal commas part a sheet's rows evenly too, but into fewer cells than its semicolons do.
+  const cellsBy = (delimiter: string) => opening.flatMap((line) => cellsOfLine(line, delimiter)).length;
+  return ['\t', cellsBy(';') > cellsBy(',') ? ';' : ','].find((delimiter) => looksLikeRows(spaces, opening, delimiter));
 }
 
 const cellsOfMarkdownRow = (line: string) =>

@@ -21,21 +21,25 @@ export const MOST_COLUMNS = 80;
 /** What a table is like is judged by this many rows at its top. */
 export const OPENING_ROWS = 30;
 
-const THING = '(?:item|thing|object|product|article|asset|ingredient)';
+const THING = '(?:item|thing|object|product|article|asset|ingredient|artikel|gegenstand|objet|articulo|objeto)';
 const USUAL_LABELS = Object.entries({
   name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|title|what(?: is it)?`,
   contents: `(?:box )?contents?|${THING}s|whats inside`,
-  space: '(?:room|space|area|zone)(?: name| area| location)?|(?:location|destination|which) room|destination',
+  space:
+    '(?:room|space|area|zone)(?: name| area| location)?|(?:location|destination|which) room|destination|raum|zimmer|habitacion',
   container:
     '(?:container|box|bin|tote|carton|shelf|drawer|cabinet|bag)(?: name| no| number| id| label| box| bin| shelf| drawer| container)?|' +
     'sub ?(?:location|folder)(?: level ?\\d)?|spot|position',
   place:
-    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|where(?: \\w+){0,3}|storage|(?:stored|kept)(?: in| at)?',
+    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|where(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
   quantity:
-    '(?:item |total )?(?:quantity|qty|count)(?: owned| on hand| in stock)?|amount|how many|pcs|(?:in )?stock|(?:no|number) of items',
+    '(?:item |total )?(?:quantity|qty|count)(?: owned| on hand| in stock)?|amount|how many|pcs|(?:in )?stock|(?:no|number) of items|anzahl|menge|quantite|cantidad',
   category: '(?:item )?(?:category|categories)',
   seasonal: '(?:is )?seasonal',
   memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description|details?)',
+  detail:
+    'brand|make|manufacturer|(?:model|serial)(?: no| number)?|s ?n|(?:purchase |estimated )?(?:price|cost|value)|' +
+    'purchased|purchase date|bought|warranty|condition|colou?r|size|weight|packed|link|url',
 }).map(([meaning, pattern]) => ({ meaning: meaning as Meaning, pattern: new RegExp(`^(?:${pattern})$`) }));
 
 /** Homebox writes "HB.serial_number" and "HB.field.Colour". */
@@ -66,7 +70,9 @@ const LIKE_A_VALUE = /^(?:box|bin|tote|carton|shelf|drawer|cabinet|bag|storage|s
 export function countUsualLabels(cells: Cells): number {
   const filled = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
   const labels = filled.length < 2 || filled.some(isNumeric) ? [] : filled.filter(usualMeaningOf);
-  return labels.every((label) => LIKE_A_VALUE.test(label)) ? 0 : new Set(labels.map(usualMeaningOf)).size;
+  const meanings = new Set(labels.map(usualMeaningOf).filter((meaning) => meaning !== 'detail'));
+  // "Brand" and "Price" show a header only together, and only where no other label does.
+  return labels.every((label) => LIKE_A_VALUE.test(label)) ? 0 : meanings.size || Number(labels.length > 1);
 }
 
 /** The index of the row with the most usual labels, or -1. A form above it may have a "Name:" of its own. */

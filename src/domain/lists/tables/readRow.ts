@@ -8,6 +8,7 @@ import {
   mayBePlace,
   namesContainer,
   namesSpace,
+  namesTopic,
   roleOfHeading,
   splitPath,
 } from '../placeNames';
@@ -21,12 +22,14 @@ interface Table {
   spaces: readonly Space[];
   columns: readonly Column[];
   isExact: boolean;
+  /** Whether it opens with a heading alone in its row, above rows that say more. */
+  hasSections: boolean;
 }
 
 const YES = /^(?:y|yes|true|1|x|[✓✔✅☑]\ufe0f?|seasonal)$/iu;
 const NO = /^(?:n|no|false|0)$/i;
 const TOTAL =
-  /^(?:(?:grand|sub|estimated)[ -]?|(.{1,30}) (?:sub)?)?totals?(?: (?:value|cost|items|weight|for .+))?:?$/i;
+  /^(?:(?:grand|sub|estimated)[ -]?|(.{1,30}) (?:sub)?)?(?:totals?|summe)(?: (?:value|cost|items|weight|for .+))?:?$/i;
 
 /** A filled cell, with what its column says about it. */
 type Cell = Omit<Column, 'key'> & { value: string };
@@ -55,16 +58,17 @@ function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): P
   return { names, startsWith: mayBeSpace && !namesContainer(first) ? 'either' : 'container' };
 }
 
-function statedFieldsOf(cells: readonly Cell[], { columns }: Table): StatedFields {
+function statedFieldsOf(cells: readonly Cell[], { columns, isExact }: Table): StatedFields {
   const valueOf = (meaning: Meaning) => cellsMeaning(cells, meaning)[0]?.value ?? '';
   const season = valueOf('seasonal');
-  // 500 beside a unit of "g" is a weight, and no count.
-  const unit = cells.find(({ label, value }) => /^units?$/i.test(label) && isUnitOfMeasure(value));
+  // 500 beside a unit of "g" is a weight, and no count, unless the weight has a column of its own.
+  const hasWeight = columns.some(({ label }) => /weight|size/i.test(label));
+  const unit = !hasWeight && cells.find(({ label, value }) => /^units?$/i.test(label) && isUnitOfMeasure(value));
   const quantity = unit && valueOf('quantity') ? `${valueOf('quantity')} ${unit.value}` : valueOf('quantity');
   const isDetail = ({ meaning }: Cell) =>
     meaning === 'detail' || (meaning === 'seasonal' && !YES.test(season) && !NO.test(season));
   return {
-    quantity: columns.some(({ meaning }) => meaning === 'quantity') ? quantity : undefined,
+    quantity: quantity || (isExact ? '' : undefined),
     category: valueOf('category'),
     seasonal: season ? !NO.test(season) : undefined,
     memo: [
@@ -75,8 +79,9 @@ function statedFieldsOf(cells: readonly Cell[], { columns }: Table): StatedField
 }
 
 /** A cell alone in its row heads the rows below, unless it is just an item with nothing more said about it. */
-function isSection({ meaning, value }: Cell, isFirstColumn: boolean, { spaces }: Table): boolean {
-  if (!namesItems(meaning)) return isFirstColumn && /\p{L}/u.test(value);
+function isSection({ meaning, value }: Cell, row: TableRow, { spaces, hasSections }: Table): boolean {
+  if (!namesItems(meaning)) return !!row.cells[0]?.trim() && /\p{L}/u.test(value);
+  if ((hasSections || row.followsBlankRow) && namesTopic(value)) return true;
   return value.endsWith(':') || isSurelyPlace(spaces, value) || isTopicInCapitals(value);
 }
 
@@ -98,10 +103,12 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
   ].filter(nameKey);
 
   if (first && !table.isExact) {
-    if ([first, ...cellsMeaning(cells, 'name')].some((cell) => isTotal(cell, table))) {
+    // Sortly lists its folders among its items.
+    const isFolder = cells.some(({ label, value }) => label === 'Entry Type' && value === 'Folder');
+    if (isFolder || [first, ...cellsMeaning(cells, 'name')].some((cell) => isTotal(cell, table))) {
       return [plainEntry(line, textOfRow(written), 'leftOut')];
     }
-    if (cells.length === 1 && table.columns.length > 1 && isSection(first, !!values[0], table)) {
+    if (cells.length === 1 && table.columns.length > 1 && isSection(first, written, table)) {
       const heading = placeNameIn(first).replace(/:$/, '');
       return [plainEntry(line, heading, first.meaning === 'space' ? 'space' : roleOfHeading(table.spaces, heading))];
     }
@@ -113,6 +120,5 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
   return names.map((name) => ({
     ...plainEntry(line, table.isExact ? name : withSingleSpaces(withoutBullets(name) || name), 'item'),
     ...fields,
-    ...(names.length > 1 && !fields.quantity && { quantity: undefined }),
   }));
 }

@@ -1,9 +1,9 @@
 import { type Entry, plainEntry } from '../entry';
 import { isBulleted, withSingleSpaces } from '../notes/markup';
 import { readNote } from '../notes/readNote';
-import { namesNumberedContainer, roleOfHeading } from '../placeNames';
+import { namesNumberedContainer, namesTopic, roleOfHeading } from '../placeNames';
 import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';
-import { type Column, isRowOfPlaces, readColumns, sampleColumns, type TableContext } from './columns';
+import { type Column, hasTopicColumns, isRowOfPlaces, readColumns, sampleColumns, type TableContext } from './columns';
 import type { TableRow } from './findTables';
 import {
   type Cells,
@@ -13,6 +13,7 @@ import {
   type Meaning,
   MOST_COLUMNS,
   namesItems,
+  usualMeaningOf,
 } from './labels';
 import { readRow, textOfRow } from './readRow';
 
@@ -68,15 +69,17 @@ function fillFromAbove(rows: readonly string[][], columns: readonly Column[]): v
 
 function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[], context: TableContext): ReadEntries {
   const isExact = isOwnHeader(header?.cells ?? []);
-  const written = rows.map(({ cells }) => cells.map(withoutFormulaGuard));
+  const written = rows.map(({ cells }) => cells.map((cell) => withoutFormulaGuard(isExact ? cell : cell.trim())));
   const columns = readColumns(header?.cells, isExact ? [] : written, context);
   const isUnset = (cell: string, at: number) =>
     NOTHING.test(cell) ||
     (columns[at]?.meaning === 'detail' && header?.cells[at]?.startsWith('HB.') && UNSET_IN_HOMEBOX.test(cell));
-  const tidy = (cell: string, at: number) => (isUnset(cell.trim(), at) ? '' : cell.trim());
-  const values = isExact ? written : written.map((cells) => cells.map(tidy));
-  if (!isExact) fillFromAbove(values, columns);
-  const table = { spaces: context.spaces, columns, isExact };
+  // Before "n/a" is cleared, since it says that there is none and not "as above".
+  if (!isExact) fillFromAbove(written, columns);
+  const values = isExact ? written : written.map((cells) => cells.map((cell, at) => (isUnset(cell, at) ? '' : cell)));
+  const [opener = [], second = []] = values.slice(0, 2).map((cells) => cells.filter(Boolean));
+  const hasSections = opener.length === 1 && second.length > 1 && opener.every(namesTopic);
+  const table = { spaces: context.spaces, columns, isExact, hasSections };
   return { columns, entries: rows.flatMap((row, at) => readRow(row, values[at] ?? [], table)) };
 }
 
@@ -106,16 +109,29 @@ function readAboveHeader(rows: readonly TableRow[], { spaces }: TableContext): E
   return rows.map((row) => plainEntry(row.line, textOfRow(row), 'leftOut'));
 }
 
+/** Tables set next to each other to fill a page, known by a header that starts over: Item, Qty, Item, Qty. */
+function splitSideBySide(header: TableRow, rows: readonly TableRow[]): TableRow[][] {
+  const labels = header.cells.slice(0, MOST_COLUMNS);
+  const starts = labels.flatMap((label, at) => (label === labels.find(Boolean) ? at : []));
+  if (labels.map(usualMeaningOf).filter(namesItems).length !== starts.length) return [];
+  return starts.map((start, nth) =>
+    rows.map((row) => ({ ...row, cells: row.cells.slice(nth && start, starts[nth + 1]) })).filter(textOfRow),
+  );
+}
+
 /** Reads a table as people lay it out: under a title, in sections, and with its header again further down. */
 export function readTable(rows: readonly TableRow[], context: TableContext, hasHeader = false): ReadEntries {
   const [first, ...rest] = rows;
-  const usualAt = findUsualHeader(rows.slice(0, hasHeader ? 1 : undefined).map(({ cells }) => cells));
-  if (first && usualAt < 0 && isRowOfPlaces(context.spaces, first.cells)) {
+  const grid = rows.map(({ cells }) => cells);
+  const usualAt = findUsualHeader(hasHeader ? grid.slice(0, 1) : grid);
+  if (first && usualAt < 0 && (isRowOfPlaces(context.spaces, first.cells) || hasTopicColumns(grid))) {
     return { columns: [], entries: readColumnsAsPlaces(first, rest, context) };
   }
   const headerAt = usualAt < 0 && (hasHeader || hasUnknownHeader(rows)) ? 0 : usualAt;
   const header = rows[headerAt];
   if (!header) return readUnderHeader(undefined, rows, context);
+  const sideBySide = splitSideBySide(header, rows);
+  if (sideBySide.length > 1) return joinRead(sideBySide.map((table) => readTable(table, context, hasHeader)));
 
   const headerText = textOfRow(header);
   const isHeaderAgain = (row: TableRow) =>

@@ -2,6 +2,8 @@ import { expect, it } from 'vitest';
 
 import { homeAfter, itemsOf, previewOf, savedAs } from '../../../../tests/support/lists';
 
+const LINKED_SHED = 'Shed (https://www.notion.so/Shed-0123456789abcdef0123456789abcdef)';
+
 it.each([
   ['a title and empty rows', 'Our things;;\n;;\nQTY;ITEM NAME;ROOM\n2;Pan;kitchen', ['Kitchen: Pan ×2']],
   [
@@ -94,6 +96,23 @@ it.each([
     ['Storage: Scarf, wool, green', 'Storage: Hat, felt, red'],
   ],
   ['names that are also labels', 'Tools, old\nHat, felt', ['Storage: Tools, old', 'Storage: Hat, felt']],
+  ['tables side by side', 'Item,Qty,,Item,Qty\nHat,2,,Soap,3', ['Storage: Hat ×2', 'Storage: Soap ×3']],
+  [
+    'a column for each topic',
+    'Clothes\tToiletries\nScarf\tComb',
+    ['Storage/Clothes: Scarf', 'Storage/Toiletries: Comb'],
+  ],
+  ['topics as sections', 'Item,Qty\nClothes,\nHat,1\nTools,\nSaw,1', ['Storage/Clothes: Hat', 'Storage/Tools: Saw']],
+  ['a topic after a blank row', 'Item,Qty\nHat,1\n,\nTools,\nSaw,1', ['Storage: Hat', 'Storage/Tools: Saw']],
+  ['a topic among things', 'Item,Qty\nHat,1\nBooks,\nSaw,1', ['Storage: Hat', 'Storage: Books', 'Storage: Saw']],
+  ['a header of details only', 'Gear,Brand,Price\nTent,Acme,$9', ['Storage: Tent {Brand: Acme\nPrice: $9}']],
+  ['German labels', 'Gegenstand;Raum;Anzahl\nTeller;Küche;12\nSumme;;12', ['Küche: Teller ×12']],
+  ['decimal commas', 'Reis;2;1,50\nMehl;3;0,99', ['Storage: Reis ×2 {1,50}', 'Storage: Mehl ×3 {0,99}']],
+  ['a room that does not apply', 'Room,Item\nShed,Saw\nN/A,Ring', ['Shed: Saw', 'Storage: Ring']],
+  ['the unit of a weight column', 'Item,Qty,Weight,Unit\nPegs,6,10,g', ['Storage: Pegs ×6 {Weight: 10\nUnit: g}']],
+  ['a quantity in the name beside an empty cell', 'Item,Qty\nSocks x3,', ['Storage: Socks ×3']],
+  ['a folder’s own row', 'Entry Name,Entry Type\nShed,Folder\nSaw,Item', ['Storage: Saw {Entry Type: Item}']],
+  ['a linked place', `Item,Place\nSaw,${LINKED_SHED}`, [`Shed: Saw {Place: ${LINKED_SHED}}`]],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
 it('takes a category and a flag from their columns, and keeps the text of a category that the home lacks', () => {
