@@ -30,6 +30,7 @@ export interface Entry extends StatedFields {
   holdsOnlyIndented?: boolean;
   /** A heading such as "Tips", whose lines are no belongings. */
   opensAside?: boolean;
+  endsContainer?: boolean;
   /** Written by this app, so nothing about it is guessed. */
   isExact?: boolean;
   warning?: string;

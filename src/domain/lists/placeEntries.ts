@@ -85,6 +85,8 @@ export function placeEntries(
     const key = `${nth}/${text}`;
     const entry = { ...guessed, key, role: roles[key] ?? guessed.role };
 
+    // A box that is told its room is there, whatever is above it.
+    if (entry.role === 'container' && isHeading(guessed) && entry.place) openHeading(entry, 'space', entry.place.names);
     if (entry.role === 'container') return openHeading(entry, 'container', [entry.text]);
     if (entry.role === 'space') {
       const names = namesOfSpaceHeading(spaces, guessed);
@@ -92,14 +94,18 @@ export function placeEntries(
       return openHeading(entry, 'container', names.slice(1));
     }
     // A heading that is left out still ends the container before it.
-    if (entry.role === 'leftOut' && (isHeading(guessed) || entry.opensAside))
+    if (entry.role === 'leftOut' && (isHeading(guessed) || entry.endsContainer))
       return openHeading(entry, 'container', []);
     if (entry.role === 'leftOut') return { entry, place: NOWHERE };
 
     const outer = closeWhile(({ entry: { indent, holdsOnlyIndented } }) =>
       holdsOnlyIndented ? entry.indent <= indent : entry.indent < indent - 1,
     );
-    const heading = open.at(-1)?.entry;
+    // An aside takes in its Markdown subheadings, unless it is the note's title or they name spaces.
+    const heading = open.findLast(
+      ({ entry: { role, rank } }, at) =>
+        role !== 'container' || rank >= RANKS.prominent || open[at - 1]?.entry.rank === 1,
+    )?.entry;
     if (heading?.opensAside && heading.role === 'leftOut' && !roles[key]) entry.role = 'leftOut';
     return { entry, place: follow(outer, entry.place, entry) };
   });

@@ -4,23 +4,27 @@ import { splitRemark } from '../itemFields';
 import { isSurelyPlace, mayBePlace, namesNumberedContainer } from '../placeNames';
 import { splitQuantity } from '../quantities';
 import { holdsForMost, isPlural, mentionsThing, readOpening, splitEnumeration, wordsIn } from '../wording';
-import { headingEntry, isAboveIndented, type Note } from './headings';
+import { headingEntry, isAboveIndented, NAMELESS_HEADING, type Note } from './headings';
 import type { NoteLine } from './markup';
 
-const LABEL_AND_CONTENTS = /^(.{1,60}?)(?:: |：)(.+)$|^(.{1,60}?) [-–—=] (.+)$/;
+/** "Box 3: mugs", "Box 3 - Kitchen - mugs, kettle" or "Box 3 - mugs". */
+const LABEL_AND_CONTENTS =
+  /^(.{1,60}?) ?(?:: |：)(.+)$|^(.{1,20}\d [-–—] [^,\d]{1,30}) [-–—] (\D.*,.+)$|^(.{1,60}?) [-–—=] (.+)$/;
 const MOST_WORDS_IN_ENUMERATED_NAME = 5;
 const NEARLY_ALL = 0.85;
 
 const isThingName = (name: string) => wordsIn(name).length <= MOST_WORDS_IN_ENUMERATED_NAME && mentionsThing(name);
 
-/** Commas stay in a name, unless the line plainly counts off things: under "Box 3", or at great length. */
-export function itemEntries(line: NoteLine, previous: NoteLine | undefined): Entry[] {
+/** Commas stay in a name, unless the line plainly counts off things: under a place, or at great length. */
+export function itemEntries(line: NoteLine, previous: NoteLine | undefined, { spaces }: Note): Entry[] {
   const names = splitEnumeration(line.text);
+  const above = previous?.text ?? '';
   const countsOff =
     names.length > 2 &&
-    (splitRemark(line.text)[0].length > LIMITS.itemName || namesNumberedContainer(previous?.text ?? '')) &&
+    (splitRemark(line.text)[0].length > LIMITS.itemName ||
+      (line.bullet ? namesNumberedContainer(above) : names.length > 3 || isSurelyPlace(spaces, above))) &&
     names.filter(isThingName).length >= names.length * NEARLY_ALL;
-  return (countsOff ? names : [line.text]).map((text) => ({ ...line, text, role: 'item' }));
+  return (countsOff ? names : [line.text.replace(/\b[,;]$/, '')]).map((text) => ({ ...line, text, role: 'item' }));
 }
 
 /** "Box 3: mugs, kettle" is a heading with its items, unlike "Fuses: 6" and "Scarf: wool, green". */
@@ -33,7 +37,8 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
   const { thing } = readOpening(label);
   const isTopic = !thing || (thing.members.length > 0 && (thing.kinds.length === 0 || wordsIn(label).some(isPlural)));
   const leadsList = names.length > 1 ? canHold || (isTopic && hasColon) : canHold && hasColon;
-  if (!isSurelyPlace(note.spaces, label) && !(leadsList && holdsForMost(names, isThingName))) return undefined;
+  const surelyLeads = isSurelyPlace(note.spaces, label) || NAMELESS_HEADING.test(label);
+  if (!surelyLeads && !(leadsList && holdsForMost(names, isThingName))) return undefined;
   return [
     headingEntry({ ...line, text: label }, true, note),
     ...names.map((text): Entry => ({ ...line, text, role: 'item', indent: line.indent + 1 })),

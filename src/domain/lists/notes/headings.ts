@@ -1,5 +1,6 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
+import { isOfKind } from '../../vocabulary/readName';
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import {
@@ -9,31 +10,49 @@ import {
   namesContainer,
   namesNothingButSpace,
   namesNumberedContainer,
+  namesTopic,
   roleOfHeading,
+  spacePathOf,
 } from '../placeNames';
 import { splitQuantity } from '../quantities';
-import { holdsForMost, isInCapitals } from '../wording';
+import { holdsForMost, isInCapitals, readOpening } from '../wording';
 import type { NoteLine } from './markup';
 
-const ASIDE = /^(?:(?:\w+ )?(?:tips|reminders)|notes?|to.?dos?|links|references|resources|table of contents)$/i;
+const ASIDE =
+  /^(?:(?:\w+ )?(?:tips|reminders)|(?:important |general |other )?notes?|to.?dos?|links|references|resources|table of contents)$/i;
+/** It only announces the lines of the place above it. */
+export const NAMELESS_HEADING = /^(?:the )?(?:contents?|items|list)$/i;
+const FURNITURE_WITH_NO_INSIDE = ['sofa', 'chair', 'bed', 'dining table', 'coffee table'];
+/** A note that has headings shows one within this many lines. */
+const OPENING_LINES = 5;
 
 /** How a note is laid out as a whole. */
 export interface Note {
   spaces: readonly Space[];
   hasParagraphs: boolean;
-  /** Whether most paragraphs open with a place, so that the others do too. */
+  /** Whether most paragraphs open with a place or a topic, so that the others do too. */
   hasHeadedParagraphs: boolean;
   hasNumberedContainers: boolean;
+  opensAsPlainList: boolean;
 }
+
+/** "Wardrobe" and "Under the bed" may head a paragraph, where "Bed" is just its first thing. */
+const mayHeadParagraph = (spaces: readonly Space[], text: string): boolean =>
+  mayBePlace(spaces, text) &&
+  (/^(?:in|on|under|behind) /i.test(text) ||
+    !FURNITURE_WITH_NO_INSIDE.some((kind) => isOfKind(readOpening(text), kind)));
 
 export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[]): Note {
   const openers = lines.filter(({ opensParagraph }, at) => opensParagraph && lines[at + 1]?.opensParagraph === false);
-  const isBarePlace = ({ rank, endsInColon, text }: NoteLine) =>
-    rank === RANKS.plain && !endsInColon && !isInCapitals(text) && mayBePlace(spaces, text);
+  const isBare = ({ rank, endsInColon, text }: NoteLine) => rank === RANKS.plain && !endsInColon && !isInCapitals(text);
+  const mayHead = ({ text }: NoteLine) => mayHeadParagraph(spaces, text) || (openers.length > 1 && namesTopic(text));
+  // Between Markdown headings, a blank line is only spacing.
+  const isMarkdown = holdsForMost(openers, ({ rank }) => rank < RANKS.prominent);
   return {
     spaces,
-    hasParagraphs: lines.filter(({ opensParagraph }) => opensParagraph).length > 1,
-    hasHeadedParagraphs: holdsForMost(openers, isBarePlace),
+    hasParagraphs: !isMarkdown && lines.filter(({ opensParagraph }) => opensParagraph).length > 1,
+    hasHeadedParagraphs: holdsForMost(openers, (line) => isBare(line) && mayHead(line)),
+    opensAsPlainList: lines.slice(0, OPENING_LINES).every((line) => isBare(line) && !isSurelyPlace(spaces, line.text)),
     hasNumberedContainers: lines.filter(({ text }) => namesNumberedContainer(text)).length > 1,
   };
 }
@@ -46,21 +65,26 @@ export const withMarkedPlacesRaised = (spaces: readonly Space[], lines: readonly
     return hasOwnMark && isSurelyPlace(spaces, line.text) ? { ...line, rank: RANKS.prominent } : line;
   });
 
-/** One space more is a slip of the thumb, or the padding of a list's numbers. */
+/** One space more is a slip of the thumb, or the padding of a list's numbers, unless the bullet changes with it. */
 export const isAboveIndented = (line: NoteLine, next: NoteLine | undefined): boolean =>
-  line.rank >= RANKS.prominent && (next?.indent ?? 0) > line.indent + 1;
+  line.rank >= RANKS.prominent &&
+  (next?.indent ?? 0) > line.indent + (line.bullet && line.bullet !== next?.bullet ? 0 : 1);
 
 /** Whether a line with no mark of a heading is one, by its words and by the line after it. */
 function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note: Note): boolean {
   const leadsParagraph = opensParagraph && !next.opensParagraph;
-  if (namesNothingButSpace(note.spaces, text)) return true;
+  // In the midst of a plain list, "Total Gym" and "IKEA KALLAX" are two more things.
+  const isAmidThings = note.opensAsPlainList && !opensParagraph && /^(?!.*room).* /i.test(text) && !namesTopic(text);
+  if (namesNothingButSpace(note.spaces, text)) return !isAmidThings;
+  const [space, ...inside] = / [/>›] |^(?:room|location|area): /i.test(text) ? spacePathOf(note.spaces, text) : [];
+  if (space && namesNothingButSpace(note.spaces, space) && inside.every(namesContainer)) return true;
   if (namesNumberedContainer(text)) {
     return (leadsParagraph || note.hasNumberedContainers) && !namesNumberedContainer(next.text);
   }
   const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   const isSetApart = leadsParagraph && note.hasParagraphs;
-  if (isSetApart) return standsOut || note.hasHeadedParagraphs || mayBePlace(note.spaces, text);
-  return standsOut && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
+  if (isSetApart) return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text);
+  return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
 }
 
 export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, next: NoteLine | undefined, note: Note) {
@@ -80,6 +104,7 @@ export function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { space
   const standsOut = line.rank === RANKS.plain && isInCapitals(line.text) && !namesNumberedContainer(line.text);
   const rank = standsOut ? RANKS.prominent : line.rank;
   const opensAside = ASIDE.test(line.text);
-  const role = opensAside ? 'leftOut' : roleOfHeading(spaces, line.text);
-  return { ...line, rank, role, holdsOnlyIndented, opensAside };
+  const role = opensAside || NAMELESS_HEADING.test(line.text) ? 'leftOut' : roleOfHeading(spaces, line.text);
+  const endsContainer = opensAside || line.opensParagraph || rank < RANKS.prominent;
+  return { ...line, rank, role, holdsOnlyIndented, opensAside, endsContainer };
 }

@@ -24,12 +24,16 @@ const SYMBOL = String.raw`[•‣⁃·∙・»\u2190-\u21ff\u2460-\u2473\u2500-\
 const MARKERS = [
   String.raw`[-*+–—]{1,3}>?(?:\s+|$)|[-+–—](?=[\p{L}[])|\*(?=\p{L}[^*]*$)`,
   String.raw`[o§Øü](?:\t| {2})|o (?=\p{Lu})`,
-  String.raw`\d{1,4}\)|\d{1,4}\.(?:\s|$|(?=\p{L}))|\(?[a-z]\)\s|(?:[a-z]|[ivx]{2,4})\.\s`,
-  String.raw`\[[ xX✓✔*~/-]?\](?!\()|\([ xX]?\)`,
+  String.raw`\d{1,4}\)|\d{1,4}\.(?:\s|$|(?=\p{L}))|\(?[a-zA-Z]\)\s|(?:[a-z]|[ivx]{2,4})\.\s`,
+  String.raw`[IVX]{1,4}\. (?![A-Z]\.)|(?:[A-Z]|[IVX]{2,4})\.\t`,
+  String.raw`\[ ?[xX✓✔*~/-]? ?\](?!\()|\([ xX]?\)`,
   String.raw`${SYMBOL}[\ufe0f\u200d\p{Emoji_Modifier}]*`,
 ];
 const BULLETS = new RegExp(`^(?:(?:${MARKERS.join('|')})\\s*){1,8}`, 'u');
 const LEADING_NUMBER = /^\(?(\d+)(?:\)| [-–—]) /;
+/** What a chat puts before each copied message: "[12/03/2024, 18:02] Sender: ". */
+const CHAT_STAMP = /^(?:\[[\d\s/.,:apm-]{12,28}\]|[\d/.]{6,10},? \d\d?:\d\d(?:\s[ap]m)? -) [^:]{1,40}: /i;
+const OUTLINER_BULLET_OF_HEADING = /^[-*] (?=#{1,6} )/;
 const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
 const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
 const EMPHASIS = /(?<![\p{L}\d*_])(\*{1,3}|_{1,3}|~~|`)(?=[^\s*_])(.{0,300}?[^\s*_])\1(?![\p{L}\d])/gu;
@@ -70,7 +74,7 @@ function isOnlyLinks(body: string, isListed: boolean): boolean {
 }
 
 function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
-  const trimmed = raw.trim();
+  const trimmed = raw.trim().replace(CHAT_STAMP, '').replace(OUTLINER_BULLET_OF_HEADING, '');
   const level = HASHES.exec(trimmed)?.[0].trim().length ?? 0;
   const isBold = BOLD_LINE.test(trimmed);
   const unframed = isBold ? trimmed.replace(/^[-*_=[]+|[-*_=\]]{1,9}(?=:?$)/g, '') : trimmed;
@@ -87,7 +91,7 @@ function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
     endsInColon: /[:：]$/.test(text),
     isMarkup:
       !text ||
-      /^(?:<[a-z/!]|> |\{[{%:])/i.test(trimmed) ||
+      /^(?:<[a-z/!]|> |\{[{%:]|\\[a-z]{3})/i.test(trimmed) ||
       body.startsWith('~~') ||
       isOnlyLinks(body, rank !== RANKS.plain),
   };

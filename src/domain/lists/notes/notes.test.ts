@@ -99,7 +99,30 @@ it.each([
     'Last updated: 2026-08-16\n[Back](index.md)\n<br>\n<!--\nold\n-->\n## Bag\n- Comb\n## Tips\n- Pack light',
     ['Storage/Bag: Comb'],
   ],
+  ['a chat', '[12/03/2024, 18:02:11] A: *Garage*\n3/12/24, 6:03 PM - B: Saw', ['Garage: Saw']],
+  ['an outliner', '- ## Tins\n- [x ] Tuna (8)\n- [ ] [Add others]\n\\newpage', ['Storage/Tins: Tuna ×8']],
+  ['a lettered outline', 'II. Attic\nA.\tFan\nJ. Crew hat\nPage 1 of 2', ['Attic: Fan', 'Attic: J. Crew hat']],
+  ['bare topics', 'Clothes\nHat\n\nMisc\nComb', ['Storage/Clothes: Hat', 'Storage/Misc: Comb']],
+  ['one topic among things', 'My list\n\nShoes\nHat', ['Storage: Shoes', 'Storage: Hat']],
+  ['furniture that opens paragraphs', 'Sofa\nTV\n\nBed', ['Storage: Sofa', 'Storage: TV', 'Storage: Bed']],
+  ['spacing', '# A\n# B\n\n# Attic\nFan\n\nTrunks\nHat', ['Attic: Fan', 'Attic: Trunks', 'Attic: Hat']],
+  ['a bare path and a labelled room', 'Kitchen > Drawer\nPan\nRoom: Attic\nFan', ['Kitchen/Drawer: Pan', 'Attic: Fan']],
+  ['a room in full-width letters', 'Ｋｉｔｃｈｅｎ:\nPan\nKitchen:\nPot', ['Kitchen: Pan', 'Kitchen: Pot']],
+  ['things that end like a room', '## Tools & utilities\n- Saw', ['Storage/Tools & utilities: Saw']],
+  ['another bullet one space in', '- Camping\n + Tent\n- Mop', ['Storage/Camping: Tent', 'Storage: Mop']],
+  ['details', '1. Hat\n   - Quantity: 2\n   - Owner: me\n2. Mop', ['Storage: Hat ×2 {Owner: me}', 'Storage: Mop']],
+  ['a heading with only details', '### Saw\n- Brand: X\n- Room: Shed', ['Shed: Saw {Brand: X\nRoom: Shed}']],
+  ['a box’s label', 'Box 1\nRoom: Attic\nContents: hats, maps', ['Attic/Box 1: hats', 'Attic/Box 1: maps']],
+  ['a box and its room', 'Box 1 - Den - hats, maps', ['Storage/Box 1 - Den: hats', 'Storage/Box 1 - Den: maps']],
+  ['items after an aside', '## Notes\n- Pack light\n## Items\n- Tent', ['Storage: Tent']],
+  ['things counted off', 'Attic\nfan, hats and maps\nRug,', ['Attic: fan', 'Attic: hats', 'Attic: maps', 'Attic: Rug']],
+  ['the subheadings of an aside', '## Bag\n- Comb\n## Important notes\n### Weather\n- Hot days', ['Storage/Bag: Comb']],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it('finds no heading in the midst of a plain list', () => {
+  const names = ['Mop', 'Saw', 'Hat', 'Fan', 'Rug', 'IKEA KALLAX', 'Pan', 'Total Gym', 'Tent'];
+  expect(savedAs(names.join('\n'))).toEqual(names.map((name) => `Storage: ${name}`));
+});
 
 it('keeps a place that is too long for a name in the memo', () => {
   const heading = 'The big blue box with the broken lid (from the old flat)';

@@ -1,28 +1,38 @@
 import type { Space } from '../../records/schemas';
 import type { Entry } from '../entry';
+import { isSurelyPlace } from '../placeNames';
+import { withDetailsGathered } from './details';
 import { isAllOneHeading, itemEntries, readHeadingWithItems } from './enumerations';
 import { headingEntry, isAboveIndented, isHeadingLine, surveyNote, withMarkedPlacesRaised } from './headings';
-import { readNoteLines } from './markup';
+import { type NoteLine, readNoteLines } from './markup';
 import { findProse } from './prose';
 
 /** A table stands to the line above it as a bulleted list does. */
 const [TABLE] = readNoteLines(['- row'], 1);
 
+const leftOut = (line: NoteLine): Entry => ({ ...line, role: 'leftOut' });
+
 /** Reads lines of a note, the first of which has the number `firstLine`. */
 export function readNote(spaces: readonly Space[], raws: readonly string[], firstLine = 1, leadsToTable = false) {
   const lines = withMarkedPlacesRaised(spaces, readNoteLines(raws, firstLine));
   const prose = findProse(lines);
-  const listed = lines.filter((line) => !line.isMarkup && !prose.has(line));
+  const isListed = (line: NoteLine) => !line.isMarkup && !prose.has(line);
+  const listed = withDetailsGathered(spaces, lines.filter(isListed));
   const note = surveyNote(spaces, listed);
 
-  let at = 0;
-  return lines.flatMap((line): Entry | Entry[] => {
-    if (line !== listed[at]) return { ...line, role: 'leftOut' };
+  const entries = listed.flatMap(({ details, ...line }, at): Entry[] => {
     const previous = listed[at - 1];
-    const next = listed[++at] ?? (leadsToTable ? TABLE : undefined);
-    if (!isHeadingLine(line, previous, next, note))
-      return readHeadingWithItems(line, note) ?? itemEntries(line, previous);
-    const heading = headingEntry(line, isAboveIndented(line, next), note);
-    return isAllOneHeading(line, next, note) ? heading : (readHeadingWithItems(line, note) ?? heading);
+    const next = listed[at + 1] ?? (leadsToTable ? TABLE : undefined);
+    // A heading with nothing but details beneath it names a thing.
+    const holdsNothing = !next || (next.rank <= line.rank && next.indent <= line.indent);
+    const isThing = details.length > 0 && holdsNothing && !isSurelyPlace(spaces, line.text);
+    const heading =
+      !isThing && isHeadingLine(line, previous, next, note) && headingEntry(line, isAboveIndented(line, next), note);
+    const withItems = heading && isAllOneHeading(line, next, note) ? undefined : readHeadingWithItems(line, note);
+    const headed = withItems ?? (heading && [heading]);
+    if (headed) return [...headed, ...details.map(leftOut)];
+    const memo = details.flatMap(({ text }) => (text === `Quantity: ${line.quantity}` ? [] : text)).join('\n');
+    return itemEntries(line, previous, note).map((item) => ({ ...item, memo }));
   });
+  return [...entries, ...lines.filter((line) => !isListed(line)).map(leftOut)].sort((a, b) => a.line - b.line);
 }
