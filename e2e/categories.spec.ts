@@ -94,3 +94,12 @@ test('flagged items keep a chip and a page once the Seasonal category is deleted
   await app.tap('Seasonal, 1', /^See all/);
   await expect(app.row('Sled')).toBeVisible();
 });
+
+test('what is marked as not seasonal leaves the Seasonal page, and is not suggested back', async ({ app }) => {
+  await app.open(homeOf([{ name: 'Wool scarf', category: 'Seasonal', seasonal: true }]));
+  await app.tap('Seasonal, 1', /^See all/, 'Select all in Winter', 'Seasonal', 'Mark as not seasonal');
+  await expect(app.text('Nothing in this category yet')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.tile('Room')).toContainText('1 item');
+  await expect(app.button(/^Categorize/)).toHaveCount(0);
+});

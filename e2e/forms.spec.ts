@@ -1,3 +1,5 @@
+import { drive } from '../scripts/driver';
+import { sampleHome } from '../scripts/sampleHome';
 import { homeOf } from '../tests/support/homes';
 import { expect, stored, test } from './app';
 
@@ -82,4 +84,43 @@ test.describe('the item form', () => {
       await expect(flag).toBeChecked({ checked: ticked });
     }
   });
+});
+
+test('a draft comes back with the place that it was started in', async ({ app, page }) => {
+  await app.open(
+    homeOf([
+      { name: 'Whisk', container: 'Drawer' },
+      { name: 'Hose', space: 'Shed' },
+    ]),
+  );
+  await app.tap(/^Room, /, 'Add to Drawer');
+  await app.field('Name').fill('Piping bag');
+  await page.waitForTimeout(200);
+  await app.open();
+  await app.tap('+ Item', 'Save');
+  await expect
+    .poll(async () => (await stored(page)).items[2])
+    .toMatchObject({ name: 'Piping bag', containerId: 'Drawer' });
+});
+
+test('a post’s editor follows another tab’s save of the body, and does not write over it', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open(sampleHome());
+  const other = drive(await context.newPage());
+  await other.open();
+  for (const tab of [app, other]) {
+    await tab.tab('more');
+    await tab.tap('Board', /^Our label rule/);
+  }
+  await other.field('Body').fill('Rewritten');
+  await other.tap('Save');
+  await expect(app.field('Body')).toHaveText('Rewritten');
+  await app.field('Tag').fill('rules');
+  await app.tap('Save');
+  await expect
+    .poll(async () => (await stored(page)).posts)
+    .toMatchObject([{ tag: 'rules', bodyHtml: expect.stringContaining('Rewritten') }]);
 });

@@ -37,6 +37,7 @@ test('a heading sticks, folds, names its first things, and is still folded after
   await expect(header(app, 'Box 1')).toBeInViewport({ ratio: 1 });
   await app.text('Box 1').tap();
   await expect(header(app, 'Box 1')).toContainText('Bolt 0, Bolt 1, Bolt 2 and 37 more');
+  await expect(app.row('Bolt 40')).toBeInViewport();
   await app.open();
   await app.tile('Room').tap();
   await expect(app.byId('item-row').first()).toContainText('Bolt 40');

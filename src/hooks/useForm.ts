@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { Edit } from '../domain/records/formEdits';
 import { hasChangedFields } from '../domain/records/recordLists';
@@ -29,8 +29,12 @@ export function useForm<T extends object>(untouched: T, { recordId, draftName }:
   const submitted = useRef(false);
 
   const dirty = hasChangedFields(untouched, changes);
+  // A new record's draft also holds what the form opened with, such as its place.
+  const keepDraft = useEffectEvent((name: string) =>
+    setDraft(name, dirty ? { ...(!recordId && untouched), ...changes } : undefined),
+  );
   useEffect(() => {
-    if (draft) setDraft(draft, dirty ? changes : undefined);
+    if (draft) keepDraft(draft);
   }, [draft, dirty, changes]);
   const dropDraft = () => void (draft && setDraft(draft, undefined));
 

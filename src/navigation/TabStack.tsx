@@ -21,7 +21,7 @@ export function TabStack({ getStart }: { getStart(): ComponentType<RouteProps<'S
   return (
     <Stack.Navigator {...STACK_OPTIONS}>
       <Stack.Screen name="Start" getComponent={getStart} />
-      <Stack.Screen name="Space" getComponent={() => SpaceScreen} />
+      <Stack.Screen name="Space" getId={({ params }) => params.spaceId} getComponent={() => SpaceScreen} />
       <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
       <Stack.Screen name="Category" getComponent={() => CategoryScreen} />
       <Stack.Screen name="Plan" getComponent={() => PlanScreen} />

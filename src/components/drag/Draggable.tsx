@@ -22,14 +22,16 @@ const HandleContext = createContext<ComponentType<{ children?: ReactNode }>>(Vie
 
 const useSortables = create<Partial<typeof import('./sortables')>>(() => ({}));
 
-/** If it cannot be fetched, every drag still has its button. */
-const loadSortables = () =>
-  import('./sortables').then(
-    (loaded) => useSortables.setState({ ...loaded }),
-    () => undefined,
-  );
+async function loadSortables() {
+  try {
+    const { SortableRecords, Handle } = await import('./sortables');
+    useSortables.setState({ SortableRecords, Handle });
+  } catch {
+    // A browser has gone offline too soon. Every drag still has its button.
+  }
+}
 
-/** Records that can be dragged into another order. The libraries for that are half of the app, so it draws without them first. */
+/** Records to drag into another order. The libraries for that are half of the app, so it draws without them first. */
 export const Draggable = memo(function Draggable(props: DraggableProps) {
   const { SortableRecords, Handle = View } = useSortables();
   // Swapping the records under a finger would lose its tap.

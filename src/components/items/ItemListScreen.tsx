@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { rowsOfSections, type SectionRow } from '../../domain/listings/sectionRows';
 import type { Section } from '../../domain/listings/sections';
 import { byId } from '../../domain/records/recordLists';
 import type { Item } from '../../domain/records/schemas';
@@ -35,31 +36,7 @@ interface Props extends Omit<ScreenProps, 'children'> {
   onOpenItem(id: string): void;
 }
 
-interface ListRow {
-  id: string;
-  section: Section;
-  /** Left out in the section's heading. */
-  item?: Item;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-function rowsOf(sections: readonly Section[], isFolded: (section: Section) => boolean): ListRow[] {
-  const rows = sections.flatMap((section): Pick<ListRow, 'id' | 'section' | 'item'>[] => [
-    ...(section.title === undefined ? [] : [{ id: section.id, section }]),
-    ...(isFolded(section) ? [] : section.items.map((item) => ({ id: item.id, section, item }))),
-  ]);
-  const shareACard = (a?: (typeof rows)[number], b?: (typeof rows)[number]) =>
-    a?.item && b?.item && a.section.title === b.section.title;
-  return rows.map((row, at) => ({
-    ...row,
-    isFirst: !shareACard(rows[at - 1], row),
-    isLast: !shareACard(row, rows[at + 1]),
-  }));
-}
-
 const idsOf = (items: readonly Item[]) => items.map(({ id }) => id);
-const isHeading = ({ item }: ListRow) => !item;
 
 /** Items under headings that fold and stick, with selection and the highlight after a save. */
 export function ItemListScreen({
@@ -77,7 +54,7 @@ export function ItemListScreen({
   const lit = useSpotlight(({ ids }) => ids);
   const { isFolded, fold } = useFolding(sections, lit, remembersFolds);
   const items = useMemo(() => sections.flatMap((section) => section.items), [sections]);
-  const rows = useMemo(() => rowsOf(sections, isFolded), [sections, isFolded]);
+  const rows = useMemo(() => rowsOfSections(sections, isFolded), [sections, isFolded]);
   const [countingId, setCountingId] = useState<string>();
 
   const { marked, selected, toggle, end } = useSelection();
@@ -95,7 +72,10 @@ export function ItemListScreen({
         section={section}
         folded={folded}
         highlighted={lit.has(section.id)}
-        onFold={(next) => fold(section, next)}
+        onFold={(next) => {
+          list.current?.returnToHeading(section.id);
+          fold(section, next);
+        }}
       >
         {!marked && sectionActions?.(section, { folded, select })}
         {marked && section.items.length > 0 && (
@@ -113,7 +93,7 @@ export function ItemListScreen({
     );
   }
 
-  const renderRow = ({ id, section, item, isFirst, isLast }: ListRow) =>
+  const renderRow = ({ id, section, item, isFirst, isLast }: SectionRow) =>
     item ? (
       <View style={isFirst && section.title === undefined && styles.unheaded}>
         <ItemRow
@@ -155,8 +135,8 @@ export function ItemListScreen({
         ),
       };
 
-  // A heading that stuck above rows of no heading would seem to be theirs.
-  const sticks = sections.every(({ title }) => title !== undefined) && !rows.every(isHeading) ? isHeading : undefined;
+  const headingIdOf = ({ section }: SectionRow) =>
+    section.items.length > 0 && !isFolded(section) ? section.id : undefined;
   return (
     <Screen {...screen} {...mode}>
       <List
@@ -165,7 +145,7 @@ export function ItemListScreen({
         rows={rows}
         rowHeight={46}
         gapless
-        sticks={sticks}
+        headingIdOf={headingIdOf}
         renderRow={renderRow}
         header={items.length === 0 && empty}
       />

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Section } from '../../domain/listings/sections';
 import { setDeviceNote, useDeviceNotes } from '../../store/deviceNotes';
@@ -13,17 +13,13 @@ export function useFolding(sections: readonly Section[], lit: ReadonlySet<string
   const kept = useDeviceNotes((notes) => (remembered ? notes.folded : undefined));
   const [thisVisit, setThisVisit] = useState<Folds>({});
 
-  const litId = useMemo(
-    () =>
-      lit.size > 0
-        ? sections.find(({ id, items }) => lit.has(id) || items.some((item) => lit.has(item.id)))?.id
-        : undefined,
-    [sections, lit],
-  );
-  const [revealedId, setRevealedId] = useState<string>();
-  if (litId !== revealedId) {
-    setRevealedId(litId);
-    if (litId) setThisVisit({ ...thisVisit, [litId]: false });
+  const [revealed, setRevealed] = useState<ReadonlySet<string>>();
+  if (lit.size > 0 && lit !== revealed) {
+    const litSections = sections.filter(({ id, items }) => lit.has(id) || items.some((item) => lit.has(item.id)));
+    if (litSections.length > 0) {
+      setRevealed(lit);
+      setThisVisit({ ...thisVisit, ...Object.fromEntries(litSections.map(({ id }) => [id, false])) });
+    }
   }
 
   const isFolded = useCallback(

@@ -12,6 +12,8 @@ const CONTEXT = 130;
 
 export interface ListHandle {
   scrollToRow(index: number): void;
+  /** If this heading is stuck to the top, scrolls back to where it belongs. */
+  returnToHeading(id: string): void;
 }
 
 interface Props<T> {
@@ -22,8 +24,8 @@ interface Props<T> {
   renderRow(row: T): ReactNode;
   /** For rows that draw their own gaps. */
   gapless?: boolean;
-  /** Whether a row stays at the top until the next such row comes. */
-  sticks?(row: T): boolean;
+  /** The id of the row that stays in view while this one is at the top. */
+  headingIdOf?(row: T): string | undefined;
   header?: ReactNode;
   empty?: ReactElement;
 }
@@ -35,7 +37,7 @@ export function List<T extends { id: string }>({
   rowHeight,
   renderRow,
   gapless,
-  sticks,
+  headingIdOf,
   header,
   empty,
 }: Props<T>) {
@@ -43,7 +45,20 @@ export function List<T extends { id: string }>({
   const [metrics] = useState(() => createRowMetrics(rowHeight));
   const keys = useMemo(() => [HEADER, ...rows.map(({ id }) => id)], [rows]);
 
+  // Not FlatList's sticky headers: in a browser they pile up, and on Android changing them can crash the app.
+  const [stuckId, setStuckId] = useState<string>();
+  const stuckIndex = stuckId === undefined ? -1 : rows.findIndex(({ id }) => id === stuckId);
+  const stuckRow = rows[stuckIndex];
+  function stickHeadingAt(offset: number) {
+    const top = rows[metrics.indexAt(keys, offset)];
+    setStuckId(top && headingIdOf?.(top));
+  }
+
   useImperativeHandle(ref, () => ({
+    returnToHeading(id) {
+      if (id === stuckId)
+        list.current?.scrollToOffset({ offset: metrics.layoutOf(keys, stuckIndex).offset, animated: false });
+    },
     scrollToRow(index) {
       const offset = index === 0 ? 0 : Math.max(0, metrics.layoutOf(keys, index).offset - CONTEXT);
       list.current?.scrollToOffset({ offset, animated: false });
@@ -57,24 +72,34 @@ export function List<T extends { id: string }>({
   );
 
   return (
-    <FlatList
-      ref={list}
-      data={rows}
-      tabIndex={0}
-      keyExtractor={({ id }) => rowKey(id)}
-      renderItem={({ item }) => measuring(item.id, !gapless && styles.row, renderRow(item))}
-      getItemLayout={(_, index) => metrics.layoutOf(keys, index)}
-      ListHeaderComponent={measuring(HEADER, gapless ? styles.slimHeader : styles.header, header)}
-      stickyHeaderIndices={sticks && rows.flatMap((row, index) => (sticks(row) ? index + 1 : []))}
-      ListEmptyComponent={empty}
-      initialNumToRender={14}
-      maxToRenderPerBatch={12}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      // In a browser this would also take the focus from a field whenever the list is scrolled by code.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      contentContainerStyle={[styles.content, useToastRoom()]}
-    />
+    <>
+      <FlatList
+        ref={list}
+        data={rows}
+        tabIndex={0}
+        keyExtractor={({ id }) => rowKey(id)}
+        renderItem={({ item, index }) =>
+          index === stuckIndex ? (
+            <View style={{ height: metrics.layoutOf(keys, index).length }} />
+          ) : (
+            measuring(item.id, !gapless && styles.row, renderRow(item))
+          )
+        }
+        getItemLayout={(_, index) => metrics.layoutOf(keys, index)}
+        ListHeaderComponent={measuring(HEADER, gapless ? styles.slimHeader : styles.header, header)}
+        onScroll={({ nativeEvent }) => stickHeadingAt(nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        ListEmptyComponent={empty}
+        initialNumToRender={14}
+        maxToRenderPerBatch={12}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        // In a browser this would also take the focus from a field whenever the list is scrolled by code.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        contentContainerStyle={[styles.content, useToastRoom()]}
+      />
+      {stuckRow && <View style={[styles.content, styles.stuck]}>{renderRow(stuckRow)}</View>}
+    </>
   );
 }
 
@@ -82,5 +107,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.page },
   header: { paddingTop: spacing.md },
   slimHeader: { paddingTop: spacing.xs },
+  stuck: { position: 'absolute', top: 0, left: 0, right: 0 },
   row: { paddingBottom: spacing.sm },
 });

@@ -1,23 +1,30 @@
 import type { Item } from '../../domain/records/schemas';
-import { type Place, placeName } from '../../domain/rules/items';
+import { placeName } from '../../domain/rules/items';
+import type { Move } from '../../domain/rules/moves';
 import { twinsOnArrival } from '../../domain/suggest/packing';
 import { inProse, quoted } from '../../domain/text/plainText';
 import { currentHome } from '../../store/home';
-import { confirm } from '../sheets/dialogs';
+import { askYesOrNo } from '../sheets/dialogs';
 
-/** Asks only if some of the items would arrive beside the same thing. Gives the id to add each to, by its own id. */
-export async function askToAddTogether(arriving: readonly Item[], place: Place): Promise<Map<string, string>> {
+/**
+ * Takes items as they would be after a move, and asks only if some would arrive beside the same thing.
+ * Gives the id to add each to, by its own id, or undefined if the move is called off.
+ */
+export async function askToAddTogether(moved: readonly Item[]): Promise<Move['addTo']> {
   const home = currentHome();
-  const twins = [...twinsOnArrival(home.items, arriving, place)];
-  const there = [...new Set(twins.map(([, { name, quantity }]) => `${quoted(name)} ×${quantity}`))];
+  const twins = twinsOnArrival(home.items, moved);
+  const there = [
+    ...new Set(twins.map(([, twin]) => `${quoted(twin.name)} ×${twin.quantity} in ${placeName(home, twin)}`)),
+  ];
   const together =
     twins.length > 0 &&
-    (await confirm({
+    (await askYesOrNo({
       title: 'Add them together?',
-      message: `${placeName(home, place)} already has ${inProse(there)}. Adding together sums the quantities and keeps the memos.`,
+      message: `You already have ${inProse(there)}. Adding together sums the quantities and keeps the memos.`,
       yes: 'Add together',
       no: 'Keep separate',
       safe: true,
     }));
+  if (together === undefined) return undefined;
   return new Map(together ? twins.map(([item, twin]) => [item.id, twin.id]) : []);
 }

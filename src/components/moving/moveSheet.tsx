@@ -20,7 +20,8 @@ function MoveSheet({ items, onMoved }: { items: readonly Item[]; onMoved(): void
   const what = { ids: items.map(({ id }) => id), quantity: available > 1 ? quantity : undefined };
 
   async function moveTo(to: Place) {
-    if (!error && (await moveItems({ ...what, to, addTo: await askToAddTogether(items, to) })).ok) onMoved();
+    const addTo = !error && (await askToAddTogether(items.map((item) => ({ ...item, ...to }))));
+    if (addTo && (await moveItems({ ...what, to, addTo })).ok) onMoved();
   }
 
   async function packInto(spaceId: string) {

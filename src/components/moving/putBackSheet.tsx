@@ -4,19 +4,25 @@ import { View } from 'react-native';
 import { groupBy } from '../../domain/records/recordLists';
 import type { Container, Item } from '../../domain/records/schemas';
 import { placeName } from '../../domain/rules/items';
-import { type WayBack, waysBack } from '../../domain/rules/putBack';
+import { isItem, type WayBack, waysBack } from '../../domain/rules/putBack';
 import { inProse } from '../../domain/text/plainText';
 import { useForm } from '../../hooks/useForm';
 import { putBack } from '../../store/actions/items';
-import { currentHome } from '../../store/home';
+import { currentHome, type Outcome } from '../../store/home';
 import { shapes } from '../../theme/shapes';
 import { Button } from '../kit/Button';
 import { Text } from '../kit/Text';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Sheet } from '../sheets/Sheet';
 import { openSheet } from '../sheets/sheetStack';
+import { askToAddTogether } from './askToAddTogether';
 
 const MOST_NAMES = 30;
+
+async function sendBack(ways: readonly WayBack[]): Promise<Outcome> {
+  const addTo = await askToAddTogether(ways.flatMap(({ record, to }) => (isItem(record) ? { ...record, ...to } : [])));
+  return addTo ? putBack(ways, addTo) : { ok: false };
+}
 
 function PutBackSheet({ ways, onDone }: { ways: readonly WayBack[]; onDone(): void }) {
   const [home] = useState(currentHome);
@@ -32,7 +38,7 @@ function PutBackSheet({ ways, onDone }: { ways: readonly WayBack[]; onDone(): vo
         <Button
           label="Put back"
           disabled={!ways.some(({ to }) => to)}
-          onPress={() => submit(() => putBack(ways), onDone)}
+          onPress={() => submit(() => sendBack(ways), onDone)}
         />
       }
     >
@@ -44,9 +50,7 @@ function PutBackSheet({ ways, onDone }: { ways: readonly WayBack[]; onDone(): vo
             </Text>
             <Text tone="secondary">
               {inProse(
-                group.map(({ record }) =>
-                  'quantity' in record ? record.name : `${record.name} (with all that is in it)`,
-                ),
+                group.map(({ record }) => (isItem(record) ? record.name : `${record.name} (the container)`)),
                 MOST_NAMES,
               )}
             </Text>
@@ -60,6 +64,6 @@ function PutBackSheet({ ways, onDone }: { ways: readonly WayBack[]; onDone(): vo
 /** One thing goes straight back. Otherwise a sheet first says what can't go, and where the rest will. */
 export async function askToPutBack(records: readonly (Item | Container)[]): Promise<boolean> {
   const ways = waysBack(currentHome(), records);
-  if (records.length === 1 && ways[0]?.to && ways[0].record === records[0]) return (await putBack(ways)).ok;
+  if (records.length === 1 && ways[0]?.to && ways[0].record === records[0]) return (await sendBack(ways)).ok;
   return (await openSheet((close) => <PutBackSheet ways={ways} onDone={() => close(true)} />)) === true;
 }

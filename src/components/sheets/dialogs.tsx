@@ -17,15 +17,15 @@ interface Question {
   safe?: boolean;
 }
 
-/** Asks before a delete, by default. `Alert` is not used because it does nothing in a browser. */
-export async function confirm({ title, message, yes = 'Delete', no = 'Cancel', safe }: Question): Promise<boolean> {
-  const answer = await openSheet((close) => (
+/** Undefined if closed without an answer. `Alert` is not used because it does nothing in a browser. */
+export const askYesOrNo = ({ title, message, yes = 'Delete', no = 'Cancel', safe }: Question) =>
+  openSheet<boolean>((close) => (
     <Sheet
       title={title}
       footer={
         <>
           <Button label={yes} kind={safe ? 'main' : 'danger'} onPress={() => close(true)} />
-          <Button label={no} kind="plain" onPress={() => close()} />
+          <Button label={no} kind="plain" onPress={() => close(false)} />
         </>
       }
     >
@@ -34,8 +34,9 @@ export async function confirm({ title, message, yes = 'Delete', no = 'Cancel', s
       </ScrollBody>
     </Sheet>
   ));
-  return answer === true;
-}
+
+/** Asks before a delete, by default. */
+export const confirm = async (question: Question): Promise<boolean> => (await askYesOrNo(question)) === true;
 
 export const confirmDiscard = () =>
   confirm({ title: 'Discard your changes?', message: 'They have not been saved.', yes: 'Discard', no: 'Keep editing' });

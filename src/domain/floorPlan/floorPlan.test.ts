@@ -5,6 +5,7 @@ import { SPACE_ICONS } from '../../content/spaceIcons';
 import { thingCalled } from '../vocabulary/lexicon';
 import { guessSpaceIcon } from './iconGuess';
 import { layOutPlan, wallsOf } from './layout';
+import { widthForName } from './nameSize';
 
 const planOf = (widths) => layOutPlan(widths.map((width, id) => ({ id, width })));
 
@@ -50,6 +51,9 @@ it.each([
   ['Zorblax', 'home'],
   ['', 'home'],
 ])('gives %j the icon %s', (name, icon) => expect(guessSpaceIcon(name)).toBe(icon));
+
+it('makes a new space wide only for a word that no small tile can hold', () =>
+  expect(['Conservatory', 'Downstairs bathroom', 'Wohnzimmerschrank'].map(widthForName)).toEqual([1, 1, 2]));
 
 it('ties icons only to entries that the vocabulary has', () =>
   expect(SPACE_ICONS.flatMap(({ suits }) => suits).filter((name) => !thingCalled(name))).toEqual([]));

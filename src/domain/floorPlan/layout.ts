@@ -28,7 +28,7 @@ export function layOutPlan(spaces: readonly Space[]): Plot[] {
 }
 
 /** One cell's length of wall, along its top or down its left side. */
-export interface Wall {
+interface Wall {
   row: number;
   column: number;
   side: 'top' | 'left';

@@ -1,5 +1,9 @@
+import type { Space } from '../records/schemas';
+
 const LARGEST = 15;
-const SMALLEST = 9;
+const SMALLEST = 8;
+/** What a 1×1 tile has for its name on the narrowest phone. */
+const NARROWEST_ROOM = 60;
 export const NAME_LINES = 3;
 
 /** Widths in Nunito Bold, in ems and rounded up. Measuring would take a layout pass for every tile. */
@@ -34,3 +38,6 @@ export function nameSizeFor(name: string, width: number): number {
   while (size > SMALLEST && linesNeeded(words, width / size) > NAME_LINES) size -= 0.5;
   return size;
 }
+
+/** A new space is wide only if its name would not be readable otherwise. */
+export const widthForName = (name: string): Space['width'] => (nameSizeFor(name, NARROWEST_ROOM) > SMALLEST ? 1 : 2);

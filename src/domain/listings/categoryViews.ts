@@ -21,7 +21,7 @@ import { namesOfFirst, type Section, sectionOfPlace } from './sections';
 type Home = Pick<Snapshot, 'spaces' | 'containers' | 'items'>;
 
 /** One way of looking at a category's items. */
-export interface CategoryView {
+interface CategoryView {
   name: string;
   sectionsOf(items: readonly Item[], home: Home): Section[];
   /** What a row says under an item's name. */

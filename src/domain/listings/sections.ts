@@ -37,14 +37,14 @@ export function sectionsOfSpace(
   space: Space,
   containers: readonly Container[],
   items: readonly Item[],
-  isFiltered: boolean,
+  { isFiltered, isOverview }: { isFiltered: boolean; isOverview: boolean },
 ): Section[] {
   const groups = groupByPlace([space], containers, items).filter(
     (group) => group.items.length > 0 || (group.container && !isFiltered),
   );
-  const containerCount = groups.filter(({ container }) => container).length;
+  const hasContainers = groups.some(({ container }) => container);
   return groups.map((group) => ({
-    ...sectionOfPlace(group, group.container?.name ?? (containerCount > 0 ? 'Loose items' : undefined)),
-    startsFolded: group.container !== null && !isFiltered && containerCount >= MANY_CONTAINERS,
+    ...sectionOfPlace(group, group.container?.name ?? (hasContainers ? 'Loose items' : undefined)),
+    startsFolded: group.container !== null && !isFiltered && isOverview,
   }));
 }

@@ -30,7 +30,7 @@ export const namesNumberedContainer = (name: string): boolean =>
   /^[\p{L} ]{2,30} #?(?:[A-Z]?\d{1,3}|[A-Z])(?:$| [-–—(])/u.test(name) && namesContainer(name);
 
 /** The vocabulary's room for a name. A word of several senses ("Laundry") is one only when it stands alone. */
-export function roomOf(name: string): Thing | undefined {
+function roomOf(name: string): Thing | undefined {
   const noun = nounOf(name);
   const senses = wordsIn(name).length === 1 ? noun?.senses : [noun?.owner];
   return senses?.find((thing) => thing?.role === 'room');

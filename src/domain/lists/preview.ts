@@ -125,9 +125,12 @@ export function decideFields(draftHome: Snapshot, { fields }: PreviewItem): Item
   return { ...fields, categoryId: isOverruled ? null : categoryId, seasonal: fields.seasonal ?? isInSeasonal };
 }
 
-export const listToSave = ({ drafts, draftHome, placements }: Preview): NewList => ({
-  ...drafts,
-  items: placements.flatMap(({ item }) => (item?.willBeAdded ? decideFields(draftHome, item) : [])),
+export const itemsToAdd = ({ placements }: Preview) =>
+  placements.flatMap(({ item }) => (item?.willBeAdded ? item : []));
+
+export const listToSave = (preview: Preview): NewList => ({
+  ...preview.drafts,
+  items: itemsToAdd(preview).map((item) => decideFields(preview.draftHome, item)),
 });
 
 /** Why a list cannot be saved, if it cannot. */

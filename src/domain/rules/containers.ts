@@ -1,6 +1,6 @@
 import { deleteRecords, followTargets } from '../records/links';
 import type { Container } from '../records/schemas';
-import { type Change, requireRecord, type Snapshot } from '../records/snapshot';
+import { type Change, inTurn, requireRecord, type Snapshot } from '../records/snapshot';
 import { putUnique, twinOf } from '../records/uniqueNames';
 import { moveItems } from './items';
 
@@ -32,6 +32,8 @@ export const moveContainer =
       return followTargets(putUnique(home, 'containers', moved));
     }
     const contents = contentsOf(home, id).map((item) => item.id);
-    const emptied = moveItems(contents, { spaceId, containerId: namesake.id })(home, context);
-    return deleteRecords('containers', [id])(emptied, context);
+    return inTurn([deleteRecords('containers', [id]), moveItems(contents, { spaceId, containerId: namesake.id })])(
+      home,
+      context,
+    );
   };

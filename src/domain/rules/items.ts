@@ -45,7 +45,7 @@ function stampFor(stored: Item, changed: Place, now: string): Partial<Item> {
 
 /** The one way that stored items change. An item that ends up as it was is left untouched. */
 export const updateItems =
-  (ids: readonly string[], fieldsFor: (item: Item, home: Snapshot) => Partial<ItemFields>): Change =>
+  (ids: readonly string[], fieldsFor: (item: Item, home: Snapshot) => Partial<Item>): Change =>
   (home, { now }) => {
     const chosen = new Set(ids);
     const items = updateRecords(home.items, (item) => {

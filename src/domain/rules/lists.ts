@@ -1,9 +1,9 @@
+import { widthForName } from '../floorPlan/nameSize';
 import { nextOrder } from '../records/ordering';
 import { prepareRecord } from '../records/putRecord';
 import type { Category, Container, Records, Space } from '../records/schemas';
 import type { Change } from '../records/snapshot';
 import { uniqueKey, type UNIQUELY_NAMED } from '../records/uniqueNames';
-import { lengthOf } from '../text/plainText';
 import type { ItemFields } from './items';
 
 export type ListedSpace = Pick<Space, 'id' | 'name' | 'icon'>;
@@ -15,8 +15,6 @@ export interface NewList {
   categories: readonly Category[];
   items: readonly ItemFields[];
 }
-
-const LONGEST_NAME_ON_NARROW_TILE = 11;
 
 export const addList =
   (list: NewList): Change =>
@@ -43,10 +41,12 @@ export const addList =
     }
 
     const firstOrder = nextOrder(home.spaces);
-    const spaces = list.spaces.map((space, at): Space => {
-      const width = lengthOf(space.name) > LONGEST_NAME_ON_NARROW_TILE ? 2 : 1;
-      return { ...space, width, order: firstOrder + at, createdAt: now };
-    });
+    const spaces = list.spaces.map((space, at) => ({
+      ...space,
+      width: widthForName(space.name),
+      order: firstOrder + at,
+      createdAt: now,
+    }));
     appendMissing('spaces', spaces);
     appendMissing('categories', list.categories);
     const containers = list.containers.map((container) => ({ ...container, spaceId: savedId(container.spaceId) }));

@@ -3,11 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { apply, homeOf, placesOf } from '../../../tests/support/homes';
 import { fromJson, toJson } from '../document/format';
 import { deleteRecords } from '../records/links';
-import { moveContainer } from './containers';
-import { moveItems } from './items';
+import { addContainer, moveContainer } from './containers';
+import { moveItems, stepQuantity } from './items';
 import { makeMove, mergeItems } from './moves';
 import { putBack, waysBack } from './putBack';
 import { deleteSpace } from './spaces';
+import { revert } from './undo';
 
 const HOME = homeOf([
   { name: 'Candles', space: 'Hall', container: 'Drawer', quantity: 6, memo: 'white' },
@@ -48,6 +49,16 @@ it.each([
   expect(() => apply(home, mergeItems(['item-0', 'item-1']))).toThrow(message);
 });
 
+it('does not undo half of a split or a merge', () => {
+  const changes = [makeMove({ ids: ['item-0'], to: to('Shed'), quantity: 2 }), mergeItems(['item-0', 'item-1'])];
+  for (const after of changes.map((change) => apply(HOME, change))) {
+    expect(apply(after, revert(HOME, after))).toEqual(HOME);
+    for (const { id } of after.items.filter(({ name }) => name === 'Candles')) {
+      expect(() => apply(after, stepQuantity(id, -1), revert(HOME, after))).toThrow('have been changed since');
+    }
+  }
+});
+
 describe('putting back', () => {
   const swapped = apply(HOME, moveItems(['item-0', 'item-1', 'item-2'], to('Shed')));
   const allPutBack = (home) => apply(home, putBack(waysBack(home, home.items)));
@@ -65,8 +76,25 @@ describe('putting back', () => {
   it('says which cannot go, and leaves them', () => {
     const home = apply(swapped, deleteRecords('containers', ['Box']), deleteSpace('Hall', 'delete'));
     const gone = 'the earlier place is gone';
-    expect(waysBack(home, home.items).map(({ obstacle }) => obstacle)).toEqual([gone, undefined, gone, 'never moved']);
+    expect(waysBack(home, home.items).map(({ obstacle }) => obstacle)).toEqual([
+      gone,
+      undefined,
+      gone,
+      'no earlier place is known',
+    ]);
     expect(placesOf(allPutBack(home))).toEqual({ Candles: 'Shed/', candles: 'Loft/', Coat: 'Shed/', Hose: 'Shed/' });
+  });
+
+  it('does not send merged items to where only some of them came from', () =>
+    expect(placesOf(allPutBack(apply(swapped, mergeItems(['item-0', 'item-1'])))).Candles).toBe('Shed/'));
+
+  it('returns the contents of a merged box to its space', () => {
+    const merged = apply(
+      HOME,
+      addContainer({ id: 'twin', spaceId: 'Hall', name: 'box' }),
+      moveContainer('Box', 'Hall', true),
+    );
+    expect(placesOf(allPutBack(merged)).Coat).toBe('Loft/');
   });
 
   it('takes a box back with what came in it', () =>

@@ -28,6 +28,8 @@ export const mergeItems =
       memo,
       categoryId: items.find(({ categoryId }) => categoryId)?.categoryId ?? null,
       seasonal: items.some(({ seasonal }) => seasonal),
+      // They came from different places, so there is no one place to put them back in.
+      ...(items[0]?.movedAt && { movedAt: null, previousSpaceId: null, previousContainerId: null }),
     };
     return inTurn([updateItems(ids.slice(0, 1), () => fields), deleteRecords('items', ids.slice(1))])(home, context);
   };

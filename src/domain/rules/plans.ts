@@ -3,7 +3,7 @@ import { derivedId } from '../records/derivedId';
 import { applyEdit, type Edit } from '../records/formEdits';
 import { LIMITS } from '../records/limits';
 import { putRecord } from '../records/putRecord';
-import { groupBy, hasChangedFields } from '../records/recordLists';
+import { findById, groupBy, hasChangedFields } from '../records/recordLists';
 import { Refusal } from '../records/refusal';
 import { type Checklist, type Plan, validateRecord } from '../records/schemas';
 import { type Change, requireRecord, type Snapshot } from '../records/snapshot';
@@ -72,6 +72,16 @@ export function nextDateOf({ date, repeat }: Plan): string | undefined {
   return next?.length === 'YYYY-MM-DD'.length ? next : undefined;
 }
 
+/** It follows from the plan's own id, so the next plan is known again however it has been edited. */
+const idOfNextPlan = ({ id }: Plan) => derivedId(`plan after ${id}`);
+
+/** What an earlier Mark done made of a plan. Version 1.0 gave it a random id, so it is also known by its fields. */
+export function nextPlanOf({ plans }: Snapshot, plan: Plan): Plan | undefined {
+  const { title, repeat, spaceId, time } = plan;
+  const fields = { date: nextDateOf(plan), title, repeat, spaceId, time };
+  return findById(plans, idOfNextPlan(plan)) ?? plans.find((other) => !hasChangedFields(other, fields));
+}
+
 /** Adds the plan that follows a repeating one, with its tasks unticked, unless an earlier Mark done has made it. */
 const addNextPlan =
   (plan: Plan): Change =>
@@ -80,18 +90,8 @@ const addNextPlan =
     if (!date) {
       throw new Refusal('This plan can’t repeat past the year 9999. Set Repeat to None to finish it.');
     }
-    // Its id follows from this plan's, so it is known again however it has been edited.
-    const id = derivedId(`plan after ${plan.id}`);
-    const isNext = (other: Plan) =>
-      other.id === id ||
-      !hasChangedFields(other, {
-        date,
-        title: plan.title,
-        repeat: plan.repeat,
-        spaceId: plan.spaceId,
-        time: plan.time,
-      });
-    if (home.plans.some(isNext)) return home;
+    if (nextPlanOf(home, plan)) return home;
+    const id = idOfNextPlan(plan);
     const list = {
       id: newId(),
       name: cutTo(plan.title, LIMITS.checklistName).trim(),

@@ -32,10 +32,12 @@ export function templatesOf(home: Snapshot): Template[] {
   return [...own, ...bundled];
 }
 
-/** The template whose tasks a plan has all of. */
+/** The template whose tasks a plan has most of. */
 export function templateOfPlan(home: Snapshot, planId: string): Template | undefined {
   const present = new Set(tasksOfPlan(home, planId).map(({ text }) => nameKey(text)));
-  return templatesOf(home).find(({ tasks }) => tasks.length > 0 && tasks.every((text) => present.has(nameKey(text))));
+  return templatesOf(home).find(
+    ({ tasks }) => tasks.filter((text) => present.has(nameKey(text))).length > tasks.length / 2,
+  );
 }
 
 /** A template fills in only what the user has not chosen, which a form leaves undefined. */

@@ -56,6 +56,25 @@ function revertList(now: List, before: List, after: List, mustStay: ReadonlySet<
   return [...reverted, ...before.filter(({ id }) => !byId(after).has(id) && !byId(now).has(id))];
 }
 
+/** A split or a merge passes quantity from one item to another, so reversing only half of it would change the total. */
+function isTransferDisturbed(
+  home: Snapshot,
+  before: Snapshot,
+  after: Snapshot,
+  mustStay: ReadonlySet<AnyRecord>,
+): boolean {
+  const involved = after.items.filter(({ id, quantity }) => byId(before.items).get(id)?.quantity !== quantity);
+  const deleted = before.items.filter(({ id }) => !byId(after.items).has(id));
+  const isTransfer = involved.length + deleted.length > 1 && involved.some(({ id }) => byId(before.items).has(id));
+  return (
+    isTransfer &&
+    involved.some(({ id, quantity }) => {
+      const now = byId(home.items).get(id);
+      return now?.quantity !== quantity || (!byId(before.items).has(id) && mustStay.has(now));
+    })
+  );
+}
+
 const cannotBringBack = (record: unknown, cause: string) =>
   new Refusal(`Can’t bring back ${quoted(labelOf(record) ?? '')}. ${cause}.`);
 
@@ -64,6 +83,8 @@ export const revert =
   (before: Snapshot, after: Snapshot): Change =>
   (home) => {
     const mustStay = laterWork(home, after);
+    if (isTransferDisturbed(home, before, after, mustStay))
+      throw new Refusal('Can’t undo: the items have been changed since.');
     const lists = COLLECTIONS.map((name) => [name, revertList(home[name], before[name], after[name], mustStay)]);
     const restored = followTargets(Object.fromEntries(lists) as Snapshot);
     const result = withoutTwinSearches(applyCascades(restored));

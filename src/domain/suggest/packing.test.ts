@@ -6,6 +6,7 @@ const containers = (...names) => names.map((name) => ({ name }));
 
 it.each([
   [['Box 1', 'box 6: books', 'Box 2', 'Drawer 9'], 'Box 7'],
+  [['Box 3', 'Baby clothes 6-9 months', 'PS5 stuff', 'A4 paper tray', 'Toys 2'], 'Box 4'],
   [['Box 12', 'Crate #3'], 'Crate #4'],
   [['상자 2'], '상자 3'],
   [['Shelf 2', 'Taxes 2024'], undefined],

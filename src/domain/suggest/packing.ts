@@ -1,11 +1,12 @@
 import { memoizeByObject } from '../memoize';
-import { groupBy } from '../records/recordLists';
+import { byId, groupBy } from '../records/recordLists';
 import type { Container, Item } from '../records/schemas';
-import { isSamePlace, type Place } from '../rules/items';
+import { isSamePlace } from '../rules/items';
 import { fold, wordsOf } from '../text/fold';
 import { allKindsOf, thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
-import { isOfKind, readingOf, sameThingKey } from '../vocabulary/readName';
+import { isOfKind, readingOf, readName } from '../vocabulary/readName';
+import { sameThings } from './ownItems';
 
 const FIXTURES = [
   'drawer',
@@ -32,20 +33,21 @@ export function isBox(container: { name: string }): boolean {
   return isOfKind(reading, 'storage box') || !(reading.thing?.role === 'room' || reading.parts.some(isFixed));
 }
 
-/** "Box 12: winter things" is number 12 of the series "Box ". */
+/** "Box 12: winter things" is number 12 of the series "Box ". So is "Karton 12", but not "PS5" or "Baby clothes 6". */
 const numberingOf = memoizeByObject(({ name }: { name: string }) => {
-  const [, series, digits] = /^(\D+)(\d{1,3})(?!\d)/.exec(name.trim()) ?? [];
-  return series && isBox({ name: series })
-    ? { series, key: wordsOf(fold(series)).join(''), number: Number(digits) }
-    : null;
+  const [, series, digits, rest] = /^(\D+)(\d{1,3})\b(.*)/.exec(name.trim()) ?? [];
+  if (!series) return null;
+  const reading = readName(series);
+  const isForeignWord = series.endsWith(' ') && !rest && reading.parts.every(({ senses }) => senses.length === 0);
+  const isNumberedBox = isForeignWord || isOfKind(reading, 'storage box');
+  return isNumberedBox ? { series, key: wordsOf(fold(series)).join(''), number: Number(digits) } : null;
 });
 
-/** The name that follows the newest numbered box, counted across the home. */
+/** The next name in the home's longest series of numbered boxes, or of equals the newest. */
 export function nextBoxName(containers: readonly Container[]): string | undefined {
-  const numbered = containers.flatMap((container) => numberingOf(container) ?? []);
-  const newest = numbered.at(-1);
-  const highest = numbered.reduce((most, { key, number }) => (key === newest?.key ? Math.max(most, number) : most), 0);
-  return newest && `${newest.series}${highest + 1}`;
+  const newestFirst = containers.flatMap((container) => numberingOf(container) ?? []).reverse();
+  const [longest] = [...groupBy(newestFirst, ({ key }) => key).values()].sort((a, b) => b.length - a.length);
+  return longest && `${longest[0]?.series}${Math.max(...longest.map(({ number }) => number)) + 1}`;
 }
 
 export function boxWithSameNumber(containers: readonly Container[], name: string): Container | undefined {
@@ -56,16 +58,13 @@ export function boxWithSameNumber(containers: readonly Container[], name: string
   );
 }
 
-/** For each of the items that would arrive beside the same thing, that thing. */
-export function twinsOnArrival(items: readonly Item[], arriving: readonly Item[], place: Place): Map<Item, Item> {
-  const twins = new Map<Item, Item>();
-  const there = groupBy(
-    items.filter((item) => isSamePlace(item, place)),
-    ({ name }) => sameThingKey(name),
-  );
-  for (const item of there.size > 0 ? arriving : []) {
-    const twin = !isSamePlace(item, place) && there.get(sameThingKey(item.name))?.[0];
-    if (twin) twins.set(item, twin);
-  }
-  return twins;
+/** Takes items as they would be after a move, and pairs each that would arrive beside the same thing with that thing. */
+export function twinsOnArrival(items: readonly Item[], moved: readonly Item[]): [arriving: Item, twin: Item][] {
+  const arriving = moved.filter((item) => !isSamePlace(item, byId(items).get(item.id) ?? item));
+  return arriving.flatMap((item) => {
+    const twin = sameThings(items, item.name).find(
+      (other) => isSamePlace(other, item) && !byId(arriving).has(other.id),
+    );
+    return twin ? [[item, twin]] : [];
+  });
 }

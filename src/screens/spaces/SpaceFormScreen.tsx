@@ -7,6 +7,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { SPACE_ICONS } from '../../content/spaceIcons';
 import { guessSpaceIcon } from '../../domain/floorPlan/iconGuess';
+import { widthForName } from '../../domain/floorPlan/nameSize';
 import { mapEdit } from '../../domain/records/formEdits';
 import { LIMITS } from '../../domain/records/limits';
 import type { SpaceFields } from '../../domain/rules/spaces';
@@ -18,13 +19,17 @@ import { saveSpace } from '../../store/actions/spaces';
 
 const ICONS = SPACE_ICONS.map(({ key, label, glyph }) => ({ value: key, label, picture: <IconDisc name={glyph} /> }));
 
-/** An undefined icon has not been picked, and follows the name. */
-type Values = Omit<SpaceFields, 'icon'> & { icon?: string };
+/** An undefined icon or width has not been chosen, and follows the name. */
+type Values = Pick<SpaceFields, 'name'> & Partial<SpaceFields>;
 
-const fieldsOf = (values: Values): SpaceFields => ({ ...values, icon: values.icon ?? guessSpaceIcon(values.name) });
+const fieldsOf = ({ name, icon = guessSpaceIcon(name), width = widthForName(name) }: Values): SpaceFields => ({
+  name,
+  icon,
+  width,
+});
 
 export function SpaceFormScreen({ route: { params } }: RouteProps<'SpaceForm'>) {
-  const { name = '', icon, width = 1 } = useEditedRecord('spaces', params.spaceId) ?? {};
+  const { name = '', icon, width } = useEditedRecord('spaces', params.spaceId) ?? {};
   const form = useForm<Values>({ name, icon, width }, { recordId: params.spaceId, draftName: 'space' });
   const { id, values, errors, change, submit } = form;
   const leave = useLeaveGuard(form);

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { CategorizePrompt } from '../../components/categories/CategorizePrompt';
 import { CategoryChip } from '../../components/categories/CategoryChip';
@@ -14,7 +14,7 @@ import { createContainer } from '../../components/moving/createContainer';
 import { MANY_CONTAINERS, placeRowId, sectionsOfSpace } from '../../domain/listings/sections';
 import { findById } from '../../domain/records/recordLists';
 import type { Item } from '../../domain/records/schemas';
-import { containersIn, itemsBySpace } from '../../domain/rules/placeGroups';
+import { itemsBySpace } from '../../domain/rules/placeGroups';
 import { counted, formatNumber } from '../../domain/text/plainText';
 import type { RouteProps } from '../../navigation/routes';
 import { shareList } from '../../store/actions/lists';
@@ -41,9 +41,11 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
     [items, shown, choose],
   );
 
+  const hasMany = containers.filter((container) => container.spaceId === spaceId).length >= MANY_CONTAINERS;
+  const [isOverview] = useState(hasMany);
   const sections = useMemo(
-    () => (space ? sectionsOfSpace(space, containers, shown, chosen !== undefined) : []),
-    [space, containers, shown, chosen],
+    () => (space ? sectionsOfSpace(space, containers, shown, { isFiltered: chosen !== undefined, isOverview }) : []),
+    [space, containers, shown, chosen, isOverview],
   );
   const openItem = useCallback((itemId: string) => navigation.navigate('ItemForm', { itemId }), [navigation]);
 
@@ -78,7 +80,7 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
       }
       toolbar={
         <ChipRow inset>
-          {containersIn(containers, spaceId).length >= MANY_CONTAINERS && (
+          {hasMany && (
             <Chip
               label="Go to"
               icon="archive-search-outline"

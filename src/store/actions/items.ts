@@ -1,11 +1,12 @@
 import type { Edit } from '../../domain/records/formEdits';
 import { deleteRecords } from '../../domain/records/links';
-import { findById } from '../../domain/records/recordLists';
-import { inTurn } from '../../domain/records/snapshot';
+import { byId, findById } from '../../domain/records/recordLists';
+import { type Change, inTurn } from '../../domain/records/snapshot';
 import * as items from '../../domain/rules/items';
 import * as moves from '../../domain/rules/moves';
 import * as returns from '../../domain/rules/putBack';
 import { counted, quoted } from '../../domain/text/plainText';
+import { leaveUncategorized } from '../deviceNotes';
 import { commit, currentHome } from '../home';
 
 /** One item by its name, several by their number. */
@@ -35,29 +36,36 @@ export function moveItems(move: moves.Move) {
 export const mergeItems = (ids: readonly string[]) =>
   commit(moves.mergeItems(ids), { done: `Added ${nameOrCountOf(ids.slice(0, 1))} together`, undoable: true });
 
-export function putBack(ways: readonly returns.WayBack[]) {
+export function putBack(ways: readonly returns.WayBack[], addTo?: moves.Move['addTo']) {
   const going = ways.flatMap(({ record, to }) => (to ? { name: quoted(record.name), to } : []));
   const [only, ...others] = going;
   const done =
     only && others.length === 0
       ? `Put ${only.name} back in ${items.placeName(currentHome(), only.to)}`
       : `Put ${counted(going.length, 'thing')} back`;
-  return commit(returns.putBack(ways), { done, undoable: true });
+  return commit(returns.putBack(ways, addTo), { done, undoable: true });
 }
 
 export const stepQuantity = (id: string, step: 1 | -1) => commit(items.stepQuantity(id, step));
 
-export const categorizeItems = (choices: ReadonlyMap<string, string | null>) =>
-  commit(items.categorizeItems(choices), {
-    done: `Set the category of ${nameOrCountOf([...choices.keys()])}`,
-    undoable: true,
-  });
+/** Commits a change by which the user takes categories away, so that no suggestion puts them back. */
+async function commitLeaving(ids: readonly string[], change: Change, done: string) {
+  const outcome = await commit(change, { done, undoable: true });
+  if (outcome.ok) leaveUncategorized(ids.filter((id) => byId(currentHome().items).get(id)?.categoryId === null));
+  return outcome;
+}
+
+export function categorizeItems(choices: ReadonlyMap<string, string | null>) {
+  const ids = [...choices.keys()];
+  return commitLeaving(ids, items.categorizeItems(choices), `Set the category of ${nameOrCountOf(ids)}`);
+}
 
 export const flagItems = (ids: readonly string[], seasonal: boolean) =>
-  commit(items.flagItems(ids, seasonal), {
-    done: `Marked ${nameOrCountOf(ids)} as ${seasonal ? 'seasonal' : 'not seasonal'}`,
-    undoable: true,
-  });
+  commitLeaving(
+    seasonal ? [] : ids,
+    items.flagItems(ids, seasonal),
+    `Marked ${nameOrCountOf(ids)} as ${seasonal ? 'seasonal' : 'not seasonal'}`,
+  );
 
 export const deleteItems = (ids: readonly string[]) =>
   commit(deleteRecords('items', ids), { done: `Deleted ${nameOrCountOf(ids)}`, undoable: true });

@@ -4,7 +4,7 @@ import type { Plan } from '../../domain/records/schemas';
 import * as plans from '../../domain/rules/plans';
 import { shortDay } from '../../domain/text/dates';
 import { quoted } from '../../domain/text/plainText';
-import { commit } from '../home';
+import { commit, currentHome } from '../home';
 
 export const savePlan = (id: string, edit: Edit<plans.PlanFields>, newTasks: readonly string[]) =>
   commit(plans.savePlan(id, edit, newTasks), {
@@ -16,7 +16,7 @@ export const savePlan = (id: string, edit: Edit<plans.PlanFields>, newTasks: rea
 export const addPlanTask = (planId: string, text: string) => commit(plans.addPlanTasks(planId, [text]), { form: true });
 
 export function markPlanDone(plan: Plan) {
-  const next = plans.nextDateOf(plan);
+  const next = plans.nextPlanOf(currentHome(), plan)?.date ?? plans.nextDateOf(plan);
   return commit(plans.markPlanDone(plan.id), {
     done: next ? `Plan finished. The next one is on ${shortDay(next)}.` : 'Plan finished',
     undoable: true,

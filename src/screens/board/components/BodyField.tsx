@@ -1,4 +1,4 @@
-import { type RefObject, useState } from 'react';
+import { type RefObject, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Field, useFieldFocus } from '../../../components/fields/Field';
@@ -26,8 +26,18 @@ interface Props {
 }
 
 export function BodyField({ editor, html, error, onChange }: Props) {
-  const [initialHtml] = useState(() => cleanHtml(html));
+  // The editor reads its text once. Until the user is in it, it starts again when another tab saves the post.
+  const [htmlWhenEntered, setHtmlWhenEntered] = useState<string>();
+  const startingHtml = htmlWhenEntered ?? html;
+  const initialHtml = useMemo(() => cleanHtml(startingHtml), [startingHtml]);
   const { frame, focused, onFocus, onBlur } = useFieldFocus();
+  if (focused && htmlWhenEntered === undefined) setHtmlWhenEntered(html);
+
+  function reportChange(changed: string) {
+    setHtmlWhenEntered(startingHtml);
+    onChange(changed);
+  }
+
   const [active, onFormats] = useState<readonly unknown[]>([]);
   return (
     <Field
@@ -51,7 +61,13 @@ export function BodyField({ editor, html, error, onChange }: Props) {
           />
         ))}
       </View>
-      <RichEditor ref={editor} label="Body" {...{ initialHtml, onChange, onFormats, onFocus, onBlur }} />
+      <RichEditor
+        key={initialHtml}
+        onChange={reportChange}
+        ref={editor}
+        label="Body"
+        {...{ initialHtml, onFormats, onFocus, onBlur }}
+      />
     </Field>
   );
 }

@@ -9,7 +9,7 @@ import {
   type NewItemStart,
 } from '../../../domain/forms/itemForm';
 import { type Edit, mapEdit } from '../../../domain/records/formEdits';
-import { flagChoice, isSamePlace } from '../../../domain/rules/items';
+import { flagChoice } from '../../../domain/rules/items';
 import { useEditedRecord } from '../../../hooks/useEditedRecord';
 import { useForm } from '../../../hooks/useForm';
 import { useVocabulary } from '../../../hooks/useVocabulary';
@@ -35,11 +35,11 @@ export function useItemForm(params: { itemId: string } | NewItemStart) {
 
   async function store(id: string, edit: Edit<ItemFormValues>) {
     const fieldsEdit = mapEdit(edit, fieldsOf);
-    const { to } = fieldsEdit;
-    const addTo = item && !isSamePlace(item, to) ? await askToAddTogether([{ ...item, name: to.name }], to) : undefined;
-    const outcome = await saveItem(id, fieldsEdit, addTo?.get(id));
+    const addTo = await askToAddTogether(item ? [{ ...item, ...fieldsEdit.to }] : []);
+    if (!addTo) return { ok: false };
+    const outcome = await saveItem(id, fieldsEdit, addTo.get(id));
     if (!outcome.ok) return outcome;
-    lastSaved.current = addTo?.get(id) ?? id;
+    lastSaved.current = addTo.get(id) ?? id;
     if (edit.to.categoryId === null && edit.from.categoryId !== null) leaveUncategorized([id]);
     return outcome;
   }
@@ -57,7 +57,9 @@ export function useItemForm(params: { itemId: string } | NewItemStart) {
     setSeasonal: (seasonal: boolean) => form.change(flagChoice(home.categories, fields.categoryId, seasonal)),
     // The empty form that follows "Save and add another" has nothing left to save.
     save: (onSaved: () => void) =>
-      lastSaved.current && !form.dirty ? onSaved() : form.submit((edit) => store(form.id, edit), onSaved),
+      lastSaved.current && !(fields.name + fields.memo).trim()
+        ? onSaved()
+        : form.submit((edit) => store(form.id, edit), onSaved),
     saveAndAddAnother,
   };
 }

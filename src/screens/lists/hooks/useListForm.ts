@@ -1,12 +1,21 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { useLeaveGuard } from '../../../components/layout/useLeaveGuard';
-import { BLANK_LIST_FORM, type ListForm, listToSave, previewList, problemOf } from '../../../domain/lists/preview';
+import {
+  BLANK_LIST_FORM,
+  itemsToAdd,
+  type ListForm,
+  listToSave,
+  type PreviewItem,
+  previewList,
+  problemOf,
+} from '../../../domain/lists/preview';
 import type { Snapshot } from '../../../domain/records/snapshot';
 import type { Place } from '../../../domain/rules/items';
 import { useForm } from '../../../hooks/useForm';
 import { useVocabulary } from '../../../hooks/useVocabulary';
 import { addList } from '../../../store/actions/lists';
+import { leaveUncategorized } from '../../../store/deviceNotes';
 import { currentHome, type Outcome, useHome } from '../../../store/home';
 import { spotlight } from '../../../store/spotlight';
 
@@ -23,6 +32,14 @@ function useTextToRead(text: string): string {
     return () => clearTimeout(timer);
   }, [text, settled]);
   return settled;
+}
+
+/** Points the new items out, and notes those for which the user chose no category. They are the last in the home. */
+function followUp(added: readonly PreviewItem[]): void {
+  const { items } = currentHome();
+  const ids = items.slice(items.length - added.length).map(({ id }) => id);
+  spotlight(ids);
+  leaveUncategorized(ids.filter((_, at) => added[at]?.fields.categoryId === null));
 }
 
 export function useListForm(chosenPlace: Place | undefined) {
@@ -48,12 +65,7 @@ export function useListForm(chosenPlace: Place | undefined) {
     const list = listToSave(latest);
     setHomeBeforeSave(home);
     const outcome = await addList(list);
-    if (outcome.ok)
-      spotlight(
-        currentHome()
-          .items.slice(home.items.length)
-          .map(({ id }) => id),
-      );
+    if (outcome.ok) followUp(itemsToAdd(latest));
     else setHomeBeforeSave(undefined);
     return outcome;
   }
