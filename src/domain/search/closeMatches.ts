@@ -8,6 +8,7 @@ import { matchBroaderKinds, matchByAssociation, matchPhrase, type OnMatch } from
 import type { Query, Span, Word } from './query';
 import { FIT } from './ranking';
 import type { SearchIndex } from './searchIndex';
+import type { Correction } from './spelling';
 import { fitInField } from './wordFits';
 
 /** How much a word of the query tells about what is wanted. English puts the thing itself last. */
@@ -59,6 +60,23 @@ function raisingWorths(worths: QueryFits, span: Span, cost: number): OnMatch {
   };
 }
 
+/** Credits each correction as written. Only the likeliest that the home has are followed on to other names. */
+function creditCorrections(index: SearchIndex, worths: QueryFits, span: Span, corrections: Correction[]): void {
+  const isWholeQuery = worths.length === 1;
+  let costOfAnswer: number | undefined;
+  for (const { key, cost } of corrections.sort((a, b) => a.cost - b.cost)) {
+    const creditAsWritten = raisingWorths(worths, span, cost);
+    const labels = labelsSpelling(index, key);
+    for (const label of labels) creditAsWritten(label, FIT.wholeWord);
+
+    const namesWithWord = labels.filter(({ field }) => field === 'name').length;
+    if (namesWithWord > 0) costOfAnswer ??= cost;
+    const isAnswered = namesWithWord >= ENOUGH_NAMES || cost > (costOfAnswer ?? cost);
+    const phrase = isWholeQuery && isAnswered ? undefined : lexicon().phrases.get(key);
+    if (phrase) matchPhrase(index, phrase, FIT.likelyThing, raisingWorths(worths, span, cost + COST_OF_OTHER_NAME));
+  }
+}
+
 /** Credits what is only near to each span: broader kinds, associations, and what a typo may have meant. */
 function creditNearMisses(index: SearchIndex, query: Query, worths: QueryFits): string[] {
   const corrected: string[] = [];
@@ -69,40 +87,37 @@ function creditNearMisses(index: SearchIndex, query: Query, worths: QueryFits): 
     if (span.phrase) matchBroaderKinds(index, span.phrase, credit);
     if (!namesOneThing) matchByAssociation(index, span.key, FIT.related, credit);
 
-    for (const { key, cost } of [...correctionsOf(index, span), ...abbreviationsOf(index, span)]) {
-      const creditAsWritten = raisingWorths(worths, span, cost);
-      const labels = labelsSpelling(index, key);
-      for (const label of labels) creditAsWritten(label, FIT.wholeWord);
-      const isAnswered =
-        query.words.length === 1 && labels.filter(({ field }) => field === 'name').length >= ENOUGH_NAMES;
-      const phrase = !isAnswered && lexicon().phrases.get(key);
-      if (phrase) matchPhrase(index, phrase, FIT.likelyThing, raisingWorths(worths, span, cost + COST_OF_OTHER_NAME));
-      corrected.push(key);
-    }
+    const corrections = [...correctionsOf(index, span), ...abbreviationsOf(index, span)];
+    creditCorrections(index, worths, span, corrections);
+    for (const { key } of corrections) corrected.push(key);
   }
   return corrected;
 }
 
-function rankByScore(index: SearchIndex, worths: QueryFits): Item[] {
-  const scores = new Uint16Array(index.items.length);
-  const found: number[] = [];
+/** What the words of the query are worth to each item that has any, by its position. */
+function scoreItems(index: SearchIndex, worths: QueryFits): Map<number, number> {
+  const scores = new Map<number, number>();
+  const itemCount = index.items.length;
   const weighted = worths.map(({ word, fits }) => ({ fits, weight: weightOf(word) }));
   // Descriptions go last, and only add to a score: "green trampoline" is not close to all that is green.
   for (const { fits, weight } of weighted.sort((a, b) => b.weight - a.weight)) {
-    for (let at = 0; at < scores.length; at++) {
+    for (let at = 0; at < itemCount; at++) {
       const worth = fits[at];
-      if (!worth || (weight === WEIGHT.description && !scores[at])) continue;
-      if (!scores[at]) found.push(at);
-      scores[at] = (scores[at] ?? 0) + weight * worth;
+      if (!worth || (weight === WEIGHT.description && !scores.has(at))) continue;
+      scores.set(at, (scores.get(at) ?? 0) + weight * worth);
     }
   }
-  const scoreAt = (at: number) => scores[at] ?? 0;
-  const lengthAt = (at: number) => index.names[at]?.length ?? 0;
-  const best = found.reduce((highest, at) => Math.max(highest, scoreAt(at)), 0);
+  return scores;
+}
+
+function rankByScore(index: SearchIndex, worths: QueryFits): Item[] {
+  const found: { at: number; score: number; nameLength: number }[] = [];
+  scoreItems(index, worths).forEach((score, at) => found.push({ at, score, nameLength: index.names[at]?.length ?? 0 }));
+  const best = found.reduce((highest, { score }) => Math.max(highest, score), 0);
   return found
-    .filter((at) => scoreAt(at) >= best * SHARE_OF_BEST)
-    .sort((a, b) => scoreAt(b) - scoreAt(a) || lengthAt(a) - lengthAt(b) || a - b)
-    .map((at) => index.items[at] as Item);
+    .filter(({ score }) => score >= best * SHARE_OF_BEST)
+    .sort((a, b) => b.score - a.score || a.nameLength - b.nameLength || a.at - b.at)
+    .map(({ at }) => index.items[at] as Item);
 }
 
 /** The items with the most telling words of a query that none has all of, typos forgiven. Closest first. */

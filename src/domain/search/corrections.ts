@@ -1,5 +1,5 @@
 import { memoizeByObject } from '../memoize';
-import { letterMaskOf } from '../text/fold';
+import { letterMaskOf, singular } from '../text/fold';
 import { isKnownWord, lexicon, stemsOf } from '../vocabulary/lexicon';
 import { hasDigit } from '../vocabulary/parts';
 import type { Span, Word } from './query';
@@ -12,6 +12,18 @@ const SHORTEST_HALF = 3;
 const spellingOf = (key: string): Spelling => ({ key, letters: letterMaskOf(key) });
 
 const ownWordsOf = memoizeByObject((index: SearchIndex) => [...index.labelsByStem.keys()].map(spellingOf));
+
+const ownWordsEndingInSOf = memoizeByObject((index: SearchIndex) =>
+  [...new Set(index.terms.flatMap(({ words }) => words))].filter((word) => word.endsWith('s')).map(spellingOf),
+);
+
+/** The home's words that are one slip away. A slip can spoil the singular ("wpies", "batterise"), so plurals count. */
+function ownWordsCloseTo(index: SearchIndex, typed: Spelling, words: readonly Word[]): Correction[] {
+  const inSingular = respellClosely(typed, ownWordsOf(index));
+  if (inSingular.length > 0) return inSingular;
+  const asWritten = spellingOf(words.map(({ text }) => text).join(''));
+  return respellClosely(asWritten, ownWordsEndingInSOf(index)).map(({ key, cost }) => ({ key: singular(key), cost }));
+}
 
 /** A real word is taken as meant: "pens" is not a slip for "pans". */
 const isSpeltRight = (index: SearchIndex, { key }: Word) => index.labelsByStem.has(key) || isKnownWord(key);
@@ -49,7 +61,7 @@ export function correctionsOf(index: SearchIndex, { words, key, phrase }: Span):
   // A real word's neighbour can still show it to be a slip: "frying pen".
   if (words.every((word) => isSpeltRight(index, word))) return words.length > 1 ? respellClosely(typed, names) : [];
 
-  const closeWords = respellClosely(typed, ownWordsOf(index));
+  const closeWords = ownWordsCloseTo(index, typed, words);
   const closeNames = respellClosely(typed, names).filter((name) => !index.labelsByStem.has(name.key));
   if (closeWords.length > 0) return [...closeWords, ...closeNames];
 

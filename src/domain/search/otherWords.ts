@@ -1,12 +1,8 @@
-import { letterMaskOf } from '../text/fold';
-import { lexicon, type Phrase, type Thing } from '../vocabulary/lexicon';
+import { lexicon, type Phrase, phrasesStartingWith, type Thing } from '../vocabulary/lexicon';
 import { type Mention, mentionsOf } from './meanings';
 import { FIT, type Fit } from './ranking';
 import type { Label, SearchIndex } from './searchIndex';
 import { weakerOf } from './wordFits';
-
-/** A shorter start of a name could be the start of too much. */
-const SHORTEST_HALF_TYPED = 4;
 
 export type OnMatch = (label: Label, fit: Fit, reason?: string) => void;
 
@@ -46,12 +42,7 @@ export function matchPhrase(index: SearchIndex, phrase: Phrase, bestFit: Fit, on
 
 /** Matches the names that start with the key: "flashl" for Torch. */
 export function matchHalfTyped(index: SearchIndex, key: string, onMatch: OnMatch): void {
-  if (key.length < SHORTEST_HALF_TYPED) return;
-  const letters = letterMaskOf(key);
-  for (const phrase of lexicon().phrasesByInitial.get(key.charAt(0)) ?? []) {
-    const isStarted = (phrase.letters & letters) === letters && phrase.key.startsWith(key);
-    if (isStarted) matchPhrase(index, phrase, FIT.halfTypedThing, onMatch);
-  }
+  for (const phrase of phrasesStartingWith(key)) matchPhrase(index, phrase, FIT.halfTypedThing, onMatch);
 }
 
 /** A word and the others of its root, real or not: "hanging" gives "hang" and "hanger". */

@@ -73,7 +73,7 @@ export function readQuery(text: string): Query {
   const folded = fold(text.slice(0, MOST_CHARACTERS));
   const typed = splitIntoWords(folded);
   const spans = spansOf(typed);
-  const meant = withoutFillers(typed, spans);
+  const meant = typed.length > 1 ? withoutFillers(typed, spans) : typed;
   for (const word of meant.slice(0, -1)) word.isModifier = true;
   const specific = meant.filter(({ key }) => !isAmong('collective', key));
   const words = [specific, meant].find(({ length }) => length > 0) ?? typed;

@@ -1,4 +1,6 @@
-import { memoizeByString } from '../memoize';
+import { memoizeByObject, memoizeByString } from '../memoize';
+import { groupBy } from '../records/recordLists';
+import { sieveByLetters } from './letterSieve';
 
 const SHORTEST = { toRespell: 3, toSoundOut: 5, forTwoSlips: 6 };
 
@@ -26,12 +28,6 @@ const soundOf = memoizeByString((word) =>
     .replace(/(.)\1+/g, '$1'),
 );
 
-function hasAtMostBits(bits: number, most: number): boolean {
-  let rest = bits;
-  for (let cleared = 0; cleared < most; cleared++) rest &= rest - 1;
-  return rest === 0;
-}
-
 /**
  * How many letters were changed, dropped, added or swapped, or Infinity if more than `most`. Edit-distance libraries
  * fill a table for every pair of words, where this gives up on most pairs within a few letters.
@@ -48,6 +44,8 @@ function countSlips(a: string, b: string, most: number, inA = 0, inB = 0): numbe
   return 1 + Math.min(ifSwapped, ifChanged, ifAdded, ifDropped);
 }
 
+const usualSlipsIn = ({ key }: Spelling) => (key.length < SHORTEST.forTwoSlips ? 1 : 2);
+
 function costAsWholeWord(typed: Spelling, word: Spelling, mostSlips: number): number | undefined {
   const slips = countSlips(typed.key, word.key, mostSlips);
   if (slips === 0 || slips > mostSlips) return undefined;
@@ -57,7 +55,7 @@ function costAsWholeWord(typed: Spelling, word: Spelling, mostSlips: number): nu
   const hasSameLetters = typed.letters === word.letters;
   const hasSameInitial = typed.key[0] === word.key[0];
   const isLongEnough = typed.key.length >= SHORTEST.toSoundOut;
-  const usual = typed.key.length < SHORTEST.forTwoSlips ? 1 : 2;
+  const usual = usualSlipsIn(typed);
   const isLikely = hasSameInitial || soundsAlike || hasSameLetters;
   if (slips > (isLikely ? usual + Number(soundsAlike && isLongEnough) : Number(isLongEnough))) return undefined;
   const relief = (soundsAlike ? COST.soundsAlike : 0) + (hasSameLetters ? COST.sameLetters : 0);
@@ -69,25 +67,33 @@ function costAsStartOfWord(typed: string, word: string): number | undefined {
   return countSlips(typed, word.slice(0, typed.length), 1) === 1 ? COST.halfTyped : undefined;
 }
 
+const byLengthOf = memoizeByObject((words: readonly Spelling[]) => groupBy(words, ({ key }) => key.length));
+
 /** The candidates that are one slip away, which most typos are and which is quick to tell. */
 export function respellClosely(typed: Spelling, candidates: readonly Spelling[]): Correction[] {
   const found: Correction[] = [];
-  for (const word of candidates) {
-    const cost = hasAtMostBits(typed.letters ^ word.letters, 2) && costAsWholeWord(typed, word, 1);
-    if (cost) found.push({ key: word.key, cost });
+  for (let length = typed.key.length - 1; length <= typed.key.length + 1; length++) {
+    const ofLength = byLengthOf(candidates).get(length);
+    if (!ofLength) continue;
+    for (const word of sieveByLetters(ofLength, typed.letters, { mostLacking: 1, mostAdded: 1 })) {
+      const cost = costAsWholeWord(typed, word, 1);
+      if (cost) found.push({ key: word.key, cost });
+    }
   }
   return found;
 }
 
 /** The candidates that are two slips away, or three that keep the sound, or that were half typed with one. */
 export function respellLoosely(typed: Spelling, candidates: readonly Spelling[]): Correction[] {
-  const found: Correction[] = [];
-  if (typed.key.length < SHORTEST.toSoundOut) return found;
-  for (const word of candidates) {
-    if (!hasAtMostBits(typed.letters & ~word.letters, 2)) continue;
-    const asWholeWord = hasAtMostBits(word.letters & ~typed.letters, 2) && costAsWholeWord(typed, word, 3);
-    const cost = asWholeWord || costAsStartOfWord(typed.key, word.key);
-    if (cost) found.push({ key: word.key, cost });
+  if (typed.key.length < SHORTEST.toSoundOut) return [];
+  const found = new Map<Spelling, Correction>();
+  for (const word of sieveByLetters(candidates, typed.letters, { mostLacking: 2, mostAdded: 2 })) {
+    const cost = costAsWholeWord(typed, word, usualSlipsIn(typed) + 1);
+    if (cost) found.set(word, { key: word.key, cost });
   }
-  return found;
+  for (const word of sieveByLetters(candidates, typed.letters, { mostLacking: 1 })) {
+    const cost = costAsStartOfWord(typed.key, word.key);
+    if (cost && !found.has(word)) found.set(word, { key: word.key, cost });
+  }
+  return [...found.values()];
 }

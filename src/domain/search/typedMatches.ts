@@ -1,6 +1,7 @@
 import { letterMaskOf, withoutJoiners } from '../text/fold';
 import { isNumber } from '../vocabulary/parts';
 import { labelsSpelling } from './labelsByWord';
+import { sieveByLetters } from './letterSieve';
 import type { Word } from './query';
 import { FIT, type Fit } from './ranking';
 import type { SearchIndex, Term } from './searchIndex';
@@ -17,10 +18,9 @@ export function matchAsTyped(index: SearchIndex, word: Word, followsWord: boolea
   const { text, key } = word;
   const found: WordFits = { word, fits: new Uint8Array(index.names.length), fitsAnywhere: false, reasons: new Map() };
   const bare = withoutJoiners(text);
-  const letters = letterMaskOf(bare);
   const isMeantWhole = followsWord && isNumber(bare);
-  for (const term of index.terms) {
-    if ((term.letters & letters) !== letters || !(bare ? term.bare.includes(bare) : term.text.includes(text))) continue;
+  for (const term of sieveByLetters(index.terms, letterMaskOf(bare))) {
+    if (!(bare ? term.bare.includes(bare) : term.text.includes(text))) continue;
     const fit = fitInTerm(term, bare || text);
     for (const label of term.labels) noteFit(found, label, isMeantWhole && fit < FIT.wholeWord ? FIT.fragment : fit);
   }

@@ -49,12 +49,15 @@ export const foldedName = memoizeByObject((record: { name: string }) => fold(rec
 /** Folded text without hyphens and apostrophes: "dad's t-shirt" gives "dads tshirt". */
 export const withoutJoiners = (folded: string): string => folded.replace(/['-]/g, '');
 
+const PLAIN_WORDS = /^[a-z\d]+(?: [a-z\d]+)*$/;
+
 /** The runs of letters and digits in folded text, with "and" for a lone "&" or "+". */
-export const wordsOf = (folded: string): string[] =>
-  folded
-    .replace(/'/g, '')
-    .replace(/(?<!\S)[&+](?!\S)/g, 'and')
-    .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+export function wordsOf(folded: string): string[] {
+  // Most names are plain, and the Unicode classes are slow.
+  if (PLAIN_WORDS.test(folded)) return folded.split(' ');
+  const spelledOut = folded.replace(/'/g, '').replace(/(?<!\S)[&+](?!\S)/g, 'and');
+  return spelledOut.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
 
 /** A 32-bit sketch of which letters a text has, to rule most texts out without comparing strings. */
 export function letterMaskOf(text: string): number {

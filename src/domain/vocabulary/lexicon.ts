@@ -42,6 +42,9 @@ export interface OfferedName {
 /** A thing with many names and brands is a common one, and its later names are the rarer. */
 const OBSCURITY = { perLetter: 1, perEarlierName: 3, perWording: -1, mostWordings: 10 };
 
+/** A shorter start of a name could be the start of too much. */
+const SHORTEST_START = 4;
+
 /** Words in the singular. Joined, they make a key in which "tooth brushes" meets "toothbrush". */
 export const stemsOf = (folded: string): string[] => wordsOf(folded).map(singular);
 
@@ -59,6 +62,7 @@ export const allKindsOf = memoizeByObject((thing: Thing): ReadonlySet<Thing> => 
 const tables = {
   phrases: new Map<string, Phrase>(),
   phrasesByInitial: new Map<string, Phrase[]>(),
+  phrasesByStart: new Map<string, Phrase[]>(),
   /** The things that have a word in a name or a need: "wine" gives the corkscrew. */
   thingsByWord: new Map<string, Set<Thing>>(),
   everydayNames: [] as OfferedName[],
@@ -69,6 +73,7 @@ function addPhrase(written: string, stems: readonly string[]): Phrase {
     const letters = letterMaskOf(key);
     const phrase = { key, letters, written, owner: undefined, isBrand: false, senses: [], remedies: [] };
     getOrCreate(tables.phrasesByInitial, key.charAt(0), () => []).push(phrase);
+    getOrCreate(tables.phrasesByStart, key.slice(0, SHORTEST_START), () => []).push(phrase);
     return phrase;
   });
 }
@@ -138,6 +143,13 @@ export function lexicon(): Readonly<typeof tables> {
 }
 
 export const isKnownWord = (stem: string): boolean => lexicon().phrases.has(stem) || lexicon().thingsByWord.has(stem);
+
+/** The phrases that a half-typed key may grow into. */
+export function phrasesStartingWith(key: string): Phrase[] {
+  if (key.length < SHORTEST_START) return [];
+  const withSameStart = lexicon().phrasesByStart.get(key.slice(0, SHORTEST_START)) ?? [];
+  return withSameStart.filter((phrase) => phrase.key.startsWith(key));
+}
 
 /** The vocabulary's thing of exactly this name. */
 export const thingCalled = (name: string): Thing | undefined => lexicon().phrases.get(keyOfName(name))?.owner;

@@ -45,6 +45,8 @@ function isVarietyOf(product: Part, noun: Part, subject: readonly Part[]): boole
 function findHead(subject: readonly Part[]): Part | undefined {
   const naming = subject.filter((part) => !onlyDescribes(part) && !isSeason(part));
   const last = naming.at(-1) ?? subject.find(({ owner }) => owner && owner.role !== 'description');
+  if (naming.length <= 1) return last;
+
   const known = naming.filter(({ senses }) => senses.length > 0);
   const products = known.filter(
     (part, at) => !known.slice(0, at).some((earlier) => isVarietyOf(earlier, part, subject)),
@@ -56,11 +58,13 @@ function findHead(subject: readonly Part[]): Part | undefined {
   return endsInNewNoun ? last : (head ?? last);
 }
 
+const isMoreExactThan = ({ senses }: Part, thing: Thing) =>
+  !thing.isTheme && senses.some((sense) => isSortOf(thing, sense));
+
 /** A modifier may name the thing more exactly than the noun does: "Cheddar cheese", "Nurofen tablets". */
 function findThing(head: Part, modifiers: readonly Part[]): Thing | undefined {
-  const isMoreExact = (thing: Thing) => !thing.isTheme && head.senses.some((sense) => isSortOf(thing, sense));
   for (const { owner, senses, isBrand } of modifiers) {
-    const exact = senses.find((thing) => (isBrand || thing === owner) && isMoreExact(thing));
+    const exact = senses.find((thing) => (isBrand || thing === owner) && isMoreExactThan(head, thing));
     if (exact) return exact;
   }
   return thingNamedBy(head);
