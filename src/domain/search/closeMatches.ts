@@ -1,7 +1,7 @@
 import type { Item } from '../records/schemas';
 import { isKnownWord, lexicon } from '../vocabulary/lexicon';
 import { onlyDescribes } from '../vocabulary/readName';
-import { abbreviationsOf, correctionsOf } from './corrections';
+import { abbreviationsOf, correctionsOf, misspellingsOf } from './corrections';
 import { labelsSpelling } from './labelsByWord';
 import type { QueryFits } from './matches';
 import { matchBroaderKinds, matchByAssociation, matchPhrase, type OnMatch } from './otherWords';
@@ -87,7 +87,11 @@ function creditNearMisses(index: SearchIndex, query: Query, worths: QueryFits): 
     if (span.phrase) matchBroaderKinds(index, span.phrase, credit);
     if (!namesOneThing) matchByAssociation(index, span.key, FIT.related, credit);
 
-    const corrections = [...correctionsOf(index, span), ...abbreviationsOf(index, span)];
+    const corrections = [
+      ...correctionsOf(index, span),
+      ...abbreviationsOf(index, span),
+      ...misspellingsOf(index, span),
+    ];
     creditCorrections(index, worths, span, corrections);
     for (const { key } of corrections) corrected.push(key);
   }

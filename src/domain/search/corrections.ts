@@ -4,7 +4,7 @@ import { isKnownWord, lexicon, stemsOf } from '../vocabulary/lexicon';
 import { hasDigit } from '../vocabulary/parts';
 import type { Span, Word } from './query';
 import type { SearchIndex } from './searchIndex';
-import { type Correction, COST, respellClosely, respellLoosely, type Spelling } from './spelling';
+import { canBeMisheardAs, type Correction, COST, respellClosely, respellLoosely, type Spelling } from './spelling';
 
 const MOST_WORDS_TO_RESPELL = 3;
 const SHORTEST_HALF = 3;
@@ -51,6 +51,13 @@ export function abbreviationsOf(index: SearchIndex, { words, key }: Span): Corre
       found.push({ key: start, cost: COST.halfTyped });
   }
   return found;
+}
+
+/** The home's unknown words that sound like this known one, for a slip in the record: Cannister, for "canister". */
+export function misspellingsOf(index: SearchIndex, { words, key }: Span): Correction[] {
+  if (!isKnownWord(key)) return [];
+  const nearWords = ownWordsCloseTo(index, spellingOf(key), words);
+  return nearWords.filter((word) => !isKnownWord(word.key) && canBeMisheardAs(key, word.key));
 }
 
 /** What a typo may have meant, among the home's words and the vocabulary's. It looks further only while it has to. */

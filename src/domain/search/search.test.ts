@@ -135,6 +135,7 @@ describe('close matches', () => {
     ['a slip in words that were run together', 'purplefoldr', 'Purple folder'],
     ['a slip in the ending of a plural', 'batterise', 'AA batteries'],
     ['a slip that looks like another plural', 'wpies', 'Baby wipes'],
+    ['a slip in the record', 'scissors', 'Kitchen scisors'],
     ['a slip in a joined name', 'hairdyrer', 'Hair dryer'],
     ['a slip in another name of two words', 'toilet papre', 'Loo roll'],
   ])('forgives %s', (_, query, name) => expect(ask(homeOf([name, 'Other']), query).close).toEqual([name]));

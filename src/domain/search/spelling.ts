@@ -28,6 +28,13 @@ const soundOf = memoizeByString((word) =>
     .replace(/(.)\1+/g, '$1'),
 );
 
+/** "Scissors" has no singular, but a misspelling of it is given one. */
+const withoutFinalS = (word: string) => word.replace(/s$/, '');
+
+/** Short words have too few consonants to be told apart by them: "boat", "beat". */
+export const canBeMisheardAs = (word: string, other: string): boolean =>
+  word.length >= SHORTEST.toSoundOut && soundOf(withoutFinalS(word)) === soundOf(withoutFinalS(other));
+
 /**
  * How many letters were changed, dropped, added or swapped, or Infinity if more than `most`. Edit-distance libraries
  * fill a table for every pair of words, where this gives up on most pairs within a few letters.
