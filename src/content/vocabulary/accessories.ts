@@ -9,19 +9,21 @@ export const ACCESSORIES: Topic = [
     baseball cap, cap, ball cap, snapback, trucker hat, baseball hat; brands: New Era; kinds: hat
     flat cap, newsboy cap; kinds: hat
     fedora, trilby; kinds: hat
-    bowler hat, derby hat; kinds: hat
-    cowboy hat, Stetson; brands: Akubra; kinds: hat
-    beret; kinds: hat
-    top hat; kinds: hat
+    bowler hat, derby hat, bowler, derby?; kinds: hat
+    cowboy hat, Stetson, ten-gallon hat; brands: Akubra; kinds: hat
+    beret, tam, tam-o'-shanter; kinds: hat
+    top hat, topper?, opera hat; kinds: hat
     bucket hat; kinds: hat
     turban; kinds: hat
     yarmulke, kippah, skullcap; kinds: hat
     bonnet; kinds: hat
     fascinator; kinds: hat
     belt
+    sash, waistband
     belt buckle, buckle
     suspenders, braces?
     ties, neckties; kinds: formal wear
+    bolo tie, bolo, bootlace tie; kinds: ties
     bow tie, dickie bow; kinds: ties
     cravat, ascot; kinds: ties
     cummerbund; kinds: formal wear
@@ -42,29 +44,30 @@ export const ACCESSORIES: Topic = [
       kinds: eyewear; for: eyesight
     reading glasses, readers?, cheaters, reading specs; kinds: eyeglasses; for: small print
     bifocals, varifocals, multifocals; kinds: eyeglasses
+    monocle; kinds: eyewear
     glasses case, spectacle case, eyeglass case; kinds: eyewear`,
   },
   {
     kinds: 'jewelry',
     entries: `
     necklace, neck chain, necklet, chain?
-    choker; kinds: necklace
+    choker, neckband, collar?; kinds: necklace
     gold chain; kinds: necklace, valuables
     pocket watch, fob watch; kinds: watch
     signet ring, class ring; kinds: rings
     rosary, rosary beads, prayer beads
     amulet, talisman, lucky charm
-    gemstones, gems, precious stones; kinds: valuables
+    gemstones, gems, precious stones, jewels?; kinds: valuables
     pendant; kinds: necklace
     locket; kinds: necklace
     pearls, pearl necklace; kinds: necklace
-    bracelet, bangle, wristlet; brands: Pandora
+    bracelet, bangle, wristlet, wristband?, armlet; brands: Pandora
     anklet, ankle bracelet
     earrings, ear studs, studs?, hoops?
     rings
     wedding ring, wedding band; kinds: rings, valuables
     engagement ring, diamond ring; kinds: rings, valuables
-    brooch, broach, pin?
+    brooch, broach, pin?, breastpin
     cufflinks
     tie clip, tie pin, tie bar, tie tack
     tiara, diadem, crown?
@@ -81,10 +84,10 @@ export const ACCESSORIES: Topic = [
       Herschel, Eastpak, Fjallraven, Deuter, Macpac?, Berghaus?, Kånken, Gregory?
     school bag, book bag, satchel?; kinds: backpack
     messenger bag, satchel
-    briefcase, attaché case
+    briefcase, attaché case, portfolio?, dispatch case
     laptop bag, laptop case, laptop sleeve, computer bag
     tote bag, canvas bag, tote?, carryall?, shopper
-    shopping bags, grocery bags, reusable bags, bags for life
+    shopping bags, grocery bags, reusable bags, bags for life, enviro bags, eco bags
     plastic bags, carrier bags; kinds: shopping bags
     paper bags
     shopping cart, shopping trolley, granny cart, trolley?, cart?

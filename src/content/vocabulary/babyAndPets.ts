@@ -41,8 +41,8 @@ export const BABY_AND_PETS: Topic = [
     baby gate, stair gate, safety gate; for: childproofing
     child locks, cabinet locks, cupboard locks; for: childproofing
     outlet covers, socket covers; for: childproofing
-    pacifier, dummy, soother, binky, paci, comforter?, dodie; brands: MAM?, NUK; for: soothe the baby
-    teether, teething ring, teething toy; brands: Sophie la Girafe, Sophie the Giraffe; for: teething
+    pacifier, dummy, soother, binky, paci, comforter?, dodie, teething ring?; brands: MAM?, NUK; for: soothe the baby
+    teether, teething ring, teething toy, soother?; brands: Sophie la Girafe, Sophie the Giraffe; for: teething
     bottle nipples, teats
     bottle sterilizer, bottle steriliser, sterilizer, steriliser
     bottle warmer

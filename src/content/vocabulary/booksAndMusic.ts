@@ -57,19 +57,20 @@ export const BOOKS_AND_MUSIC: Topic = [
     double bass, upright bass, contrabass
     harp
     piano, pianoforte; brands: Steinway, Yamaha?
+    organ, harmonium, reed organ
     digital piano, electric piano, music keyboard, synthesizer, synthesiser, synth, keyboard?; brands: Korg, Roland,
       Casiotone, Clavinova, Casio?, Yamaha?, Nord?, Akai; kinds: piano
     accordion, squeezebox, concertina
-    harmonica, mouth organ; brands: Hohner
+    harmonica, mouth organ, mouth harp, blues harp; brands: Hohner
     descant recorder, recorder
     tin whistle, penny whistle
     flute
     clarinet
     oboe
     saxophone, sax
-    trumpet, cornet
+    trumpet, cornet, horn?
     bugle
-    tuba, sousaphone
+    tuba, sousaphone, bass horn
     bassoon
     kazoo
     ocarina
@@ -84,6 +85,9 @@ export const BOOKS_AND_MUSIC: Topic = [
     xylophone, glockenspiel, marimba; kinds: percussion
     maracas; kinds: percussion
     cymbals; brands: Zildjian; kinds: percussion
+    gong, tam-tam, chime?; kinds: percussion
+    handbell, bell?; kinds: percussion
+    castanets; kinds: percussion
     music accessories, instrument accessories`,
   },
   {

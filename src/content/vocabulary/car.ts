@@ -17,7 +17,7 @@ export const CAR: Topic = [
     lug wrench, wheel brace, tire iron, tyre iron, wheel wrench; for: flat tire, flat tyre, change wheel
     lug nuts, wheel nuts
     locking wheel nut key, wheel lock key
-    tire inflator, tyre inflator, tire pump, tyre pump; brands: ARB?; for: flat tire, flat tyre
+    tire inflator, tyre inflator, tire pump, tyre pump, air pump?; brands: ARB?; for: flat tire, flat tyre
     tire pressure gauge, tyre pressure gauge, tire gauge, tyre gauge
     hubcaps, wheel trims, wheel covers
     motor oil, engine oil, car oil, oil?, 5W-30, 10W-40, 0W-20, 5W-40, 10W-30; brands: Castrol, Mobil 1, Valvoline,
@@ -35,6 +35,8 @@ export const CAR: Topic = [
     brake pads
     fan belt, drive belt, serpentine belt
     headlight bulbs, headlights, car bulbs
+    tail lights, rear lights, tail lamps
+    turn signals, indicators, blinkers
     warning triangle, hazard triangle, emergency triangle; kinds: emergency supplies; for: breakdown
     road flares, flares?; kinds: emergency supplies; for: breakdown
     tow rope, tow strap, towline, snatch strap; for: breakdown
@@ -49,6 +51,7 @@ export const CAR: Topic = [
     seat covers, car seat covers
     windshield shade, windscreen shade, car sunshade, windshield cover, windscreen cover
     exhaust pipe, tailpipe
+    car muffler, silencer, muffler?
     mud flaps, splash guards, mudguards?
     OBD scanner, OBD reader, OBD2, code reader
     breakdown kit, roadside kit, car emergency kit; kinds: emergency supplies

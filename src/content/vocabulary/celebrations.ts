@@ -117,7 +117,7 @@ export const CELEBRATIONS: Topic = [
     balloon pump
     helium tank, helium canister
     bunting, pennant banner; kinds: party decorations
-    banner; kinds: party decorations
+    banner, streamers?; kinds: party decorations
     streamers, paper chains; kinds: party decorations
     confetti; kinds: party decorations
     paper lanterns, Chinese lanterns; kinds: party decorations

@@ -9,7 +9,7 @@ export const CLEANING: Topic = [
     all-purpose cleaner, multi-purpose cleaner, surface cleaner, surface spray, cleaning spray, spray cleaner,
       kitchen cleaner, kitchen spray; brands: Mr Clean, Mr Muscle, Fabuloso, Formula 409, Spray n Wipe, Flash?,
       Method?, Mrs Meyer's, Stardrops, Fantastik, Koh?
-    cleaner, cleaning solution, cleaning fluid
+    cleaner, cleaning solution, cleaning fluid, cleaning agent, cleansing agent, cleanser?
     cream cleaner, scouring cream, scouring powder; brands: Cif, Ajax, Bar Keepers Friend, Pink Stuff, Gumption, Jif?
     bleach, chlorine bleach; brands: Clorox, Domestos, White King, Javex; kinds: disinfectant, laundry; for: whiten,
       mold, mould
@@ -49,10 +49,11 @@ export const CLEANING: Topic = [
       brands: Mr Sheen, Pledge?, Old English, Murphy's Oil Soap
     metal polish, silver polish, brass polish, polish?; brands: Brasso, Silvo; for: tarnish
     floor polish, floor wax
-    dish soap, washing-up liquid, dishwashing liquid, dish detergent, dish liquid, dishwashing soap;
+    dish soap, washing-up liquid, dishwashing liquid, dish detergent, dish liquid, dishwashing soap, washing-up soap;
       brands: Fairy Liquid, Morning Fresh, Fairy?, Dawn?, Palmolive?, Ecover?; for: wash dishes, washing up,
       dirty dishes
-    dishwasher tablets, dishwasher pods, dishwasher detergent, dishwasher tabs, dishwashing tablets, dishwasher powder;
+    dishwasher tablets, dishwasher pods, dishwasher detergent, dishwasher tabs, dishwashing tablets,
+      dishwasher powder, dishwashing detergent?, dishwasher liquid, dishwasher gel, dishwasher pacs;
       brands: Finish Quantum, Finish tablets, Finish?, Cascade?; for: wash dishes
     dishwasher salt
     rinse aid, rinse agent; brands: Jet-Dry
@@ -84,7 +85,7 @@ export const CLEANING: Topic = [
     bucket, pail
     washing-up bowl, dishpan, dish tub, basin?
     squeegee, window wiper; for: clean windows
-    spray bottle, mister, spritzer, squirt bottle, atomizer?, sprayer?
+    spray bottle, mister, spritzer, squirt bottle, atomizer?, sprayer?, atomiser?
     rubber gloves, cleaning gloves, dish gloves, washing-up gloves, dishwashing gloves, marigolds, gloves?
     disposable gloves, latex gloves, nitrile gloves, vinyl gloves, surgical gloves, medical gloves, gloves?;
       kinds: first aid
@@ -112,7 +113,7 @@ export const CLEANING: Topic = [
       trash barrel, ash bin, garbage pail, waste basket?, trash?, rubbish?; brands: Simplehuman, Brabantia;
       kinds: cleaning supplies
     dumpster, skip
-    wastebasket, wastepaper basket, wastepaper bin; kinds: trash can
+    wastebasket, wastepaper basket, wastepaper bin, bin?; kinds: trash can
     kitchen bin, pedal bin, step can, swing bin; kinds: trash can
     wheelie bin, trash cart, wheely bin; kinds: trash can
     recycling bin, recycle bin, recycling box; kinds: trash can
@@ -122,7 +123,7 @@ export const CLEANING: Topic = [
     toilet paper, toilet roll, loo roll, toilet tissue, bathroom tissue, bath tissue, bog roll, loo paper,
       lavatory paper, dunny roll, TP, dunny paper, bog paper; brands: Andrex, Charmin, Cottonelle, Quilton, Cushelle,
       Sorbent, Angel Soft, Quilted Northern, Who Gives A Crap, Scott?, Kleenex?; kinds: paper goods, bathroom supplies
-    tissues, facial tissues, kleenex, paper hankies, paper handkerchiefs, hankies?; brands: Puffs?;
+    tissues, facial tissues, kleenex, paper hankies, paper handkerchiefs, hankies?, paper tissues; brands: Puffs?;
       kinds: paper goods; for: runny nose, sneeze, blow nose
     wet wipes, wipes, moist towelettes, hand wipes; brands: Wet Ones; kinds: paper goods
     pest control, pests, vermin, bug stuff, insect control`,

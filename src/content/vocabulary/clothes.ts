@@ -7,9 +7,9 @@ export const CLOTHES: Topic = [
     entries: `
     outfit, ensemble
     tops
-    T-shirts, tees, tee shirts; kinds: shirts
+    T-shirts, tees, tee shirts, jersey?; kinds: shirts
     shirts; kinds: tops
-    dress shirt, button-down, button-up, business shirt; kinds: shirts
+    dress shirt, button-down, button-up, business shirt, collared shirt; kinds: shirts
     polo shirt, polo, golf shirt; kinds: shirts
     flannel shirt, flanno, plaid shirt; kinds: shirts
     blouses; kinds: shirts
@@ -17,7 +17,7 @@ export const CLOTHES: Topic = [
     tube top, boob tube; kinds: tops
     tunic, smock; kinds: tops
     sweaters, jumpers, pullover, knitwear, jersey?; kinds: tops
-    cardigans, cardi, cardy; kinds: sweaters
+    cardigans, cardi, cardy, button-up sweater; kinds: sweaters
     turtleneck, polo neck, roll neck, skivvy; kinds: sweaters
     sweatshirts, crewneck; kinds: tops
     hoodie, hoody, hooded sweatshirt, hooded top, bunny hug; brands: Oodie; kinds: sweatshirts
@@ -49,7 +49,7 @@ export const CLOTHES: Topic = [
     sari, saree
     kurta, kameez
     tailcoat, morning coat; kinds: formal wear
-    lab coat, white coat; kinds: workwear
+    lab coat, white coat, laboratory coat; kinds: workwear
     bomber jacket, flight jacket; kinds: jacket
     crop top; kinds: tops
     culottes; kinds: trousers
@@ -61,16 +61,16 @@ export const CLOTHES: Topic = [
     skirts
     pencil skirt; kinds: skirts
     kilt
-    trousers, pants, slacks, strides, britches
+    trousers, pants, slacks, strides, britches, breeches, trews, daks
     jeans, denims, blue jeans, 501s; brands: Levi's, Wrangler; kinds: trousers
     chinos, khakis; brands: Dockers; kinds: trousers
     corduroys, cords?; kinds: trousers
     cargo pants, cargo trousers, cargos, combats; kinds: trousers
     capris, cropped trousers, pedal pushers; kinds: trousers
     sweatpants, joggers, tracksuit bottoms, jogging bottoms, track pants, trackies, trackie daks, sweats?,
-      trackie bottoms; kinds: trousers, sportswear
+      trackie bottoms, track bottoms, jogging pants; kinds: trousers, sportswear
     leggings, yoga pants, jeggings, tights?; brands: Lululemon?, Sweaty Betty, Lorna Jane; kinds: trousers
-    shorts, bermudas
+    shorts, bermudas, short pants, short trousers
     overalls, dungarees, bib overalls
     jumpsuit, playsuit, romper, catsuit
     workwear, work clothes; brands: Carhartt, Dickies
@@ -84,15 +84,16 @@ export const CLOTHES: Topic = [
     tutu, ballet skirt; for: ballet
     sleepwear, nightwear, nightclothes
     pajamas, pyjamas, PJs, jammies, jim-jams, jarmies, jamas; kinds: sleepwear
-    nightgown, nightie, nightdress, nightshirt, negligee; kinds: sleepwear
+    nightgown, nightie, nightdress, nightshirt, negligee, nighty; kinds: sleepwear
     bathrobe, dressing gown, robe, housecoat, gown?; kinds: sleepwear
     underwear, undies, undergarments, underclothes, underclothing, smalls?; brands: Bonds?, Hanes, Fruit of the Loom,
       Jockey?, Calvin Klein?
-    underpants, briefs, jocks, Y-fronts, pants?; kinds: underwear
+    underpants, briefs, jocks, Y-fronts, pants?, underdrawers, jockey shorts, undershorts, skivvies?, grundies,
+      boxers?; kinds: underwear
     boxers, boxer shorts, boxer briefs; kinds: underpants
     panties, knickers, underpants?, pants?; kinds: underpants
     G-string, thong?; kinds: underpants
-    bras, brassiere, bralette; kinds: lingerie
+    bras, brassiere, bralette, bandeau; kinds: lingerie
     lingerie, intimates, intimate apparel; kinds: underwear
     undershirt, vest, singlet?; kinds: underwear
     camisole, cami, chemise; kinds: underwear
@@ -101,16 +102,16 @@ export const CLOTHES: Topic = [
     garter belt, suspender belt, suspenders?; kinds: lingerie
     hosiery
     socks; kinds: hosiery
-    tights, pantyhose, nylons?, stockings?; kinds: hosiery
+    tights, pantyhose, nylons?, stockings?, leotards?; kinds: hosiery
     stockings, hold-ups, nylons?, tights?; kinds: hosiery`,
   },
   {
     kinds: 'shoes',
     entries: `
     sneakers, trainers, running shoes, tennis shoes, gym shoes, athletic shoes, sports shoes, runners?, plimsolls?,
-      kicks, joggers?, sandshoes?; brands: Nike, Adidas, New Balance, Asics, Reebok, Skechers, Hoka, Air Jordans,
-      Puma, Brooks?, Saucony, On Cloud, Mizuno, Allbirds, Air Max, Air Force 1, Yeezy, Sambas, Stan Smith, Ultraboost,
-      Veja, Dunlop Volley
+      kicks, joggers?, sandshoes?, takkies; brands: Nike, Adidas, New Balance, Asics, Reebok, Skechers, Hoka,
+      Air Jordans, Puma, Brooks?, Saucony, On Cloud, Mizuno, Allbirds, Air Max, Air Force 1, Yeezy, Sambas,
+      Stan Smith, Ultraboost, Veja, Dunlop Volley
     canvas shoes, plimsolls, sandshoes, daps; brands: Converse, Keds, Vans?, Chucks, Chuck Taylor, Superga;
       kinds: sneakers
     boots; brands: Dr. Martens, Doc Martens, Timberland, Blundstone, Docs?, DMs, Timbs, Blunnies, R.M. Williams,
@@ -127,8 +128,8 @@ export const CLOTHES: Topic = [
     brogues, oxfords, wingtips; kinds: dress shoes
     loafers, slip-ons, moccasins
     boat shoes, deck shoes; brands: Sperry
-    clogs, mules; brands: Crocs
-    slippers, house shoes, baffies; brands: Mahabis, Uggs?
+    clogs, mules, sabots; brands: Crocs
+    slippers, house shoes, baffies, carpet slippers; brands: Mahabis, Uggs?
     cleats, football boots, soccer cleats, footy boots, soccer shoes; kinds: sports equipment
     dance shoes, ballet shoes, ballet slippers; for: dancing
     shoelaces, laces, bootlaces, shoestrings

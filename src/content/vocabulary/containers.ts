@@ -40,7 +40,7 @@ export const CONTAINERS: Topic = [
     windowsill, window ledge, sill
     cubby, cubbyhole, pigeonhole, compartment
     storage cube, fabric bin, cube bin
-    basket, hamper?
+    basket, hamper?, handbasket
     rack
     rail, rod?
     locker

@@ -100,8 +100,8 @@ export const COOKWARE: Topic = [
     category: 'kitchenware',
     kinds: 'kitchen appliances',
     entries: `
-    kettle, tea kettle, electric kettle, electric jug, jug?, water boiler; brands: Russell Hobbs?, Fellow Stagg,
-      Breville?; for: boil water, make tea, hot water
+    kettle, tea kettle, electric kettle, electric jug, jug?, water boiler, billy?, boiler?; brands: Russell Hobbs?,
+      Fellow Stagg, Breville?; for: boil water, make tea, hot water
     tea urn, hot water urn, hot water dispenser, urn?
     toaster; brands: Dualit; for: toast
     toaster oven, mini oven, convection oven, countertop oven

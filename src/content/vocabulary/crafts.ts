@@ -61,7 +61,8 @@ export const CRAFTS: Topic = [
     fabric, fabric scraps, fat quarters, material?, cloth?, textiles; kinds: sewing
     needlework supplies, needlework, needlecraft
     knitting supplies, knitting; kinds: needlework
-    yarn, knitting wool, ball of wool, wool?; brands: Red Heart, Lion Brand, Stylecraft; kinds: knitting; for: crochet
+    yarn, knitting wool, ball of wool, wool?, thread?; brands: Red Heart, Lion Brand, Stylecraft; kinds: knitting;
+      for: crochet
     knitting needles, needles?; brands: KnitPro, Addi; kinds: knitting
     crochet hooks, crochet needles; kinds: needlework
     embroidery thread, embroidery floss; brands: DMC; kinds: needlework, sewing
@@ -77,7 +78,7 @@ export const CRAFTS: Topic = [
     category: 'stationery',
     kinds: 'sewing',
     entries: `
-    thread, sewing thread, sewing cotton, cotton reels, cotton?; brands: Gütermann; for: mend, sew
+    thread, sewing thread, sewing cotton, cotton reels, cotton?, yarn?; brands: Gütermann; for: mend, sew
     sewing needles, needles?; for: mend, sew
     thimble
     pincushion`,

@@ -99,6 +99,17 @@ export const DESCRIBING_WORDS: Topic = [
     upper, top?
     lower, bottom
     middle, center, centre
+    two, 2
+    three, 3
+    four, 4
+    five, 5
+    six, 6
+    seven, 7
+    eight, 8
+    nine, 9
+    ten, 10
+    eleven, 11
+    twelve, 12
     back, rear`,
   },
 ];

@@ -33,8 +33,8 @@ export const ELECTRONICS: Topic = [
     modem; for: internet
     Wi-Fi extender, Wi-Fi booster, range extender, repeater; for: internet
     network switch, Ethernet switch
-    TV, television, telly, television set, flat screen; brands: Bravia, Hisense, Vizio, TCL, Samsung?, LG?, Sony?,
-      Panasonic?
+    TV, television, telly, television set, flat screen, idiot box, goggle box; brands: Bravia, Hisense, Vizio, TCL,
+      Samsung?, LG?, Sony?, Panasonic?
     remote control, remote, TV remote, clicker, zapper, channel changer, controller?, TV control, doofer, flicker?,
       converter?, flipper?, changer, buttons?; for: change channel
     streaming stick, media streamer, TV stick; brands: Roku, Chromecast, Fire Stick, Fire TV, Apple TV, Now TV;
@@ -108,7 +108,8 @@ export const ELECTRONICS: Topic = [
     Lightning cable, Lightning lead, iPhone cable, iPhone lead, iPhone cord; kinds: USB cables, charging cable
     HDMI cable, HDMI lead, HDMI cord, HDMI; for: connect TV, laptop to TV
     Ethernet cable, network cable, LAN cable, Ethernet lead, Ethernet cord, patch cable, internet cable, Cat5, Cat6
-    power cables, power cords, power leads, mains leads, mains cables, kettle lead, flex?
+    power cables, power cords, power leads, mains leads, mains cables, kettle lead, flex?, electrical cords,
+      electric cords, electrical leads
     audio cables, audio leads; kinds: audio equipment
     aux cable, aux cord, aux lead, jack lead; kinds: audio cables
     RCA cable, phono lead, AV cable; kinds: audio cables
@@ -139,12 +140,12 @@ export const ELECTRONICS: Topic = [
     trackpad, touchpad
     monitor, computer screen, computer monitor, screen?, display?; brands: BenQ, UltraSharp
     webcam, web camera; brands: C920; kinds: camera; for: video call
-    printer, inkjet; brands: Epson, LaserJet, DeskJet, Pixma, HP?, Brother?, Canon?, OfficeJet, EcoTank, Envy?;
-      for: print, printing
+    printer, inkjet, printing machine; brands: Epson, LaserJet, DeskJet, Pixma, HP?, Brother?, Canon?, OfficeJet,
+      EcoTank, Envy?; for: print, printing
     3D printer; brands: Prusa, Creality
     printer filament, filament, PLA
     scanner; for: scan
-    photocopier, copier, copy machine
+    photocopier, copier, copy machine, Xerox machine
     fax machine, fax
     USB hub, USB splitter
     docking station, laptop dock, dock?
@@ -167,8 +168,8 @@ export const ELECTRONICS: Topic = [
   {
     kinds: 'audio equipment',
     entries: `
-    headphones, earphones?, cans?; brands: Sennheiser, Skullcandy, Beats?, Bose?, QuietComfort, XM4, XM5, QC35, QC45,
-      Sony?, Shokz, JBL?, Marshall?; for: listen to music, music
+    headphones, earphones?, cans?, headset?; brands: Sennheiser, Skullcandy, Beats?, Bose?, QuietComfort, XM4, XM5,
+      QC35, QC45, Sony?, Shokz, JBL?, Marshall?; for: listen to music, music
     earbuds, earphones, in-ear headphones, buds?, earpieces, headphones?; brands: AirPods, EarPods, Galaxy Buds,
       Pixel Buds, Jaybird; kinds: headphones
     headset; brands: Jabra; kinds: headphones; for: calls
@@ -181,7 +182,7 @@ export const ELECTRONICS: Topic = [
     subwoofer, woofer; kinds: speaker
     stereo, hi-fi, sound system, stereo system, music centre; for: play music
     amplifier, amp, AV receiver; brands: Marshall?, Vox?, Denon, Marantz, Onkyo
-    radio, transistor radio, DAB radio, wireless?, DAB; brands: Roberts?
+    radio, transistor radio, DAB radio, wireless?, DAB, radio set, tuner?, receiver?; brands: Roberts?
     boombox, ghetto blaster; kinds: stereo
     record player, turntable, gramophone, phonograph, record deck, decks?; brands: Victrola, Crosley, Audio-Technica,
       Technics, Rega, Pro-Ject?; for: play vinyl
@@ -190,6 +191,7 @@ export const ELECTRONICS: Topic = [
     MP3 player, music player, iPod
     voice recorder, dictaphone
     microphone, mic, mike?; brands: Shure, Rode?, Blue Yeti, SM58; for: recording
+    megaphone, bullhorn, loudhailer
     karaoke machine; kinds: party supplies`,
   },
   {
@@ -204,7 +206,7 @@ export const ELECTRONICS: Topic = [
     action camera, action cam; brands: GoPro, Insta360; kinds: camcorder
     camera lens, zoom lens, telephoto lens, lens?; brands: Sigma?, Tamron, Nikkor
     camera bag, camera case
-    camera flash, flashgun, speedlight
+    camera flash, flashgun, speedlight, flashbulb, flash?
     camera film, 35mm film, film?; brands: Kodak, Ilford
     tripod, camera stand; brands: Manfrotto, GorillaPod, Joby
     gimbal, camera stabilizer

@@ -76,6 +76,7 @@ export const FRESH_FOOD: Topic = [
     beef
     steak, beefsteak; kinds: beef
     sirloin; kinds: steak
+    fillet steak, filet mignon, beef tenderloin, eye fillet; kinds: steak
     ribeye, Scotch fillet; kinds: steak
     brisket; kinds: beef
     roast beef, pot roast, beef joint; kinds: beef
@@ -89,7 +90,7 @@ export const FRESH_FOOD: Topic = [
     pork chops; kinds: pork
     ground pork, pork mince, minced pork; kinds: pork, ground meat
     ribs, spare ribs; kinds: pork
-    ham; kinds: pork
+    ham, gammon?; kinds: pork
     gammon; kinds: ham
     bacon, rashers; kinds: pork
     pancetta, lardons; kinds: bacon
@@ -97,6 +98,7 @@ export const FRESH_FOOD: Topic = [
     hot dogs, frankfurters, wieners, franks, weenies; kinds: sausages
     black pudding, blood sausage
     deli meat, cold cuts, lunch meat, luncheon meat, charcuterie
+    bologna, baloney, polony, devon?; kinds: deli meat
     salami; kinds: deli meat
     pepperoni; kinds: deli meat
     chorizo; kinds: deli meat, sausages
@@ -106,6 +108,7 @@ export const FRESH_FOOD: Topic = [
     mutton
     venison
     liver
+    offal, variety meats, giblets
     poultry
     chicken, chook; kinds: poultry
     chicken breasts, chicken fillets; kinds: chicken
@@ -165,13 +168,15 @@ export const FRESH_FOOD: Topic = [
     tortillas, tortilla wraps, wraps?; kinds: bread
     crumpets
     pastries
-    croissants; kinds: pastries
+    croissants, crescent rolls; kinds: pastries
     muffins
     scones
     donuts, doughnuts; brands: Krispy Kreme
-    pancakes, hotcakes, crepes, pikelets, flapjacks?, griddlecakes
+    pancakes, hotcakes, crepes, pikelets, flapjacks?, griddlecakes, French pancakes
     waffles; brands: Eggo
     cake, gateau, sponge cake; brands: Mr Kipling; kinds: dessert
+    wedding cake, bridal cake; kinds: cake
+    Swiss roll, jelly roll; kinds: cake
     cupcakes, fairy cakes; kinds: cake
     fruitcake; kinds: cake
     cheesecake; kinds: cake
@@ -190,11 +195,12 @@ export const FRESH_FOOD: Topic = [
     takeout, takeaway
     pizza; brands: DiGiorno
     quiche
+    omelette, omelet, frittata
     curry
     stew, casserole?
     chili con carne, chilli con carne
     mac and cheese, macaroni cheese, macaroni and cheese, Kraft Dinner
-    sandwiches, sarnies, butties
+    sandwiches, sarnies, butties, sangers, hoagies, subs?
     sausage rolls
     pasties, Cornish pasties
     falafel

@@ -69,7 +69,7 @@ export const FURNISHINGS: Topic = [
     category: 'household',
     kinds: 'home decor',
     entries: `
-    candles, wax candles; for: power cut, power outage, blackout, power failure, no power
+    candles, wax candles, tapers?, candlesticks?; for: power cut, power outage, blackout, power failure, no power
     scented candles, jar candles; brands: Yankee Candle, WoodWick, Diptyque, Glasshouse?, Ecoya; kinds: candles
     tea lights, votives, tea light candles, votive candles; kinds: candles
     taper candles, dinner candles, tapers; kinds: candles
@@ -85,12 +85,13 @@ export const FURNISHINGS: Topic = [
     oil burner, wax warmer, wax burner; kinds: home fragrance
     potpourri; kinds: home fragrance
     vase, flower vase, bud vase, urn?; for: flowers, bouquet
+    pottery, earthenware?, clayware
     picture frame, photo frame, frames
     wall art, wall decor, wall decorations, art prints, framed prints, pictures?, paintings?, artwork?, prints?
-    posters; kinds: wall art
+    posters, placards; kinds: wall art
     tapestry, wall hanging; kinds: wall art
     wall stickers, wall decals; kinds: wall art
-    clock, timepiece?
+    clock, timepiece?, timekeeper
     wall clock; kinds: clock
     alarm clock, bedside clock, clock radio; kinds: clock; for: wake up
     mantel clock, carriage clock; kinds: clock
@@ -107,8 +108,10 @@ export const FURNISHINGS: Topic = [
     centerpiece, centrepiece
     plant stand
     flag, banner?, pennant
+    flagpole, flagstaff
     bookends
     ashtray
+    hookah, shisha, narghile
     fridge magnets, refrigerator magnets
     dreamcatcher
     wind chimes
@@ -120,10 +123,12 @@ export const FURNISHINGS: Topic = [
     curtains, drapes, drapery, window treatments
     net curtains, sheers, sheer curtains, voiles, lace curtains; kinds: curtains
     curtain rod, curtain pole, curtain rail, curtain track, drapery rod
+    pelmet, valance board, window valance, valance?, cornice?
     curtain rings, curtain hooks
     tiebacks, holdbacks, curtain ties
     blinds, window shades, window blinds, roller blinds, roller shades, Venetian blinds, shades?
     rug, carpet, area rug, floor rug, carpeting, mat?; brands: Ruggable
+    sheepskin rug, hearthrug; kinds: rug
     hall runner, carpet runner, runner?; kinds: rug
     rug pad, rug gripper, underlay
     doormat, welcome mat, floor mat, entrance mat, mat?`,

@@ -5,7 +5,7 @@ export const FURNITURE: Topic = [
   {
     kinds: 'furniture',
     entries: `
-    sofa, couch, settee, chesterfield, davenport, lounge suite, lounge?, divan?
+    sofa, couch, settee, chesterfield, davenport, lounge suite, lounge?, divan?, three-seater
     loveseat, two-seater; kinds: sofa
     sectional, corner sofa, modular sofa; kinds: sofa
     sofa bed, sleeper sofa, pull-out couch, futon, hide-a-bed, bed settee; kinds: sofa, bed; for: guests
@@ -20,8 +20,9 @@ export const FURNITURE: Topic = [
     stool, bar stool, counter stool, footstool?
     footstool, ottoman, pouf, pouffe, hassock, footrest, tuffet
     bean bag, bean bag chair
-    bench, pew
+    bench, pew, settle?
     table
+    whatnot, étagère
     dining table, kitchen table, dinner table; kinds: table
     coffee table, cocktail table; kinds: table
     side table, end table, occasional table, lamp table, accent table; kinds: table
@@ -39,15 +40,16 @@ export const FURNITURE: Topic = [
     headboard, bedhead
     mattress; brands: Tempur, Sealy, Serta, Casper?
     box spring, bed base
-    wardrobe, armoire, closet, clothes cupboard, cupboard?, robe?, built-in wardrobe; brands: Pax?
+    wardrobe, armoire, closet, clothes cupboard, cupboard?, robe?, built-in wardrobe, almirah, clothes press;
+      brands: Pax?
     coat closet, coat cupboard, hall closet, hall cupboard; kinds: cabinet
     broom closet, broom cupboard, utility closet, utility cupboard, cleaning cupboard; kinds: cabinet
     linen closet, airing cupboard, linen cupboard, linen press, hot press; kinds: cabinet
     chest of drawers, dresser, drawers?, bureau, tallboy, highboy, chiffonier; brands: Malm
-    bookcase, bookshelf; brands: Billy?
+    bookcase, bookshelf, bookstand; brands: Billy?
     shelving unit, shelf unit, racking, shelves?, shelving?; brands: Kallax
     cabinet, cupboard, closet?, press?
-    sideboard, buffet, credenza
+    sideboard, buffet, credenza, dresser?
     china cabinet, display cabinet, hutch?, Welsh dresser, curio cabinet, display case, showcase, vitrine;
       kinds: cabinet
     filing cabinet, file cabinet; kinds: cabinet
@@ -79,9 +81,10 @@ export const FURNITURE: Topic = [
     fireguard, fire screen, fireplace screen
     fireplace tools, fire irons, fire poker, companion set, poker?
     wood stove, wood burner, log burner, wood-burning stove
-    mailbox, letterbox, postbox
+    mailbox, letterbox, postbox, mail slot
     banister, bannister, handrail, railing, balustrade
     gutters, guttering, eavestroughs
+    air vent, vent, ventilator, air brick
     downspout, drainpipe, downpipe
     window screen, fly screen, insect screen
     shutters`,
@@ -94,8 +97,8 @@ export const FURNITURE: Topic = [
     camping fridge, car fridge, portable fridge, camp fridge; brands: Engel, Waeco, Dometic; kinds: refrigerator,
       camping gear
     freezer, deep freeze, chest freezer, deep freezer
-    stove, cooker?, range?, kitchen range, range cooker, gas cooker, electric cooker, cookstove, oven?; brands: Aga,
-      Rangemaster
+    stove, cooker?, range?, kitchen range, range cooker, gas cooker, electric cooker, cookstove, oven?, hotplate?;
+      brands: Aga, Rangemaster
     oven, wall oven
     broiler, grill?
     cooktop, hob, stovetop, stove?, burner?

@@ -32,9 +32,9 @@ export const GARDEN: Topic = [
     leaf blower, blower, garden vac; brands: Ego?; kinds: power tools; for: leaves
     tiller, rotavator, rototiller, cultivator
     scarifier, dethatcher, lawn aerator
-    wheelbarrow, barrow, garden cart
-    garden hose, hose, hosepipe, water hose; brands: Hozelock, Gardena, Flexzilla, Hoselink, Pope?, Nylex;
-      for: water plants, watering
+    wheelbarrow, barrow, garden cart, lawn cart
+    garden hose, hose, hosepipe, water hose, garden pipe; brands: Hozelock, Gardena, Flexzilla, Hoselink, Pope?,
+      Nylex; for: water plants, watering
     hose reel
     hose nozzle, hose gun, hose sprayer, spray nozzle
     watering can, watering pot; for: water plants, watering
@@ -95,6 +95,9 @@ export const GARDEN: Topic = [
     birdhouse, nest box, bird box; kinds: outdoor living
     birdbath; kinds: outdoor living
     garden gnome, gnome, garden ornament, lawn ornament; kinds: outdoor living
+    weather vane, wind vane, weathercock
+    scarecrow, bird scarer
+    sundial
     barbecue, BBQ, grill, barbeque, barbie?, gas grill, charcoal grill, barbecue grill, BBQ grill, braai;
       brands: Weber, Char-Broil, Big Green Egg, Blackstone, Char-Griller, BeefEater?, Ziggy?, Weber kettle, Weber Q;
       kinds: outdoor living; for: cookout, grilling

@@ -39,11 +39,14 @@ export const GRAMMAR = {
     those this these there some any all many much of for to in on at with from and or find locate look looking search
     show tell need want lost put keep leave store hide see seen know remember moved took still ever earth heck hell
     just help use rid something anything someone anyone somebody anybody inside under near hey ok whered whos theres
-    more out happened own buy bought borrow should must enough other another if so no`,
+    more out happened own buy bought borrow should must enough other another if so no run ran hi hello oh um think thought
+    wonder wondering sure might maybe supposed doesnt isnt arent wasnt couldnt trying try forgot misplaced lend lent
+    give grab fetch bring`,
 
   /** Say nothing anywhere in a question, the end included: "where has the drill gone". */
   closingFillers: `
     please pls thanks again now anywhere somewhere around gone go went kept stored hidden hiding live left keep put
     away last is are be at to it them one where with in on for thingy thingamajig whatsit stash stashed packed located
-    today yet already lying about got has have did do we i`,
+    today yet already lying about got has have did do we i exactly usually normally actually currently whereabouts
+    ended disappeared vanished lately nowadays`,
 } as const;

@@ -32,7 +32,7 @@ export const HARDWARE: Topic = [
     knobs, drawer pulls, cabinet handles, drawer handles, cupboard handles, handles?
     doorstop, door stopper, door wedge
     door knocker, knocker
-    latch, hasp, door catch
+    latch, hasp, door catch, bolt?, catch?
     casters, castors, caster wheels
     felt pads, furniture pads, floor protectors, furniture sliders; for: scratches
     cotter pins, split pins?
@@ -139,11 +139,12 @@ export const HARDWARE: Topic = [
     faucet, tap, spigot, mixer tap, water faucet; brands: Moen, Grohe; kinds: fixtures
     O-rings, gaskets, tap washers, faucet washers, rubber seals; for: drip, leak
     hose clamps, jubilee clips, hose clips
-    pipes, tubing, pipe fittings
+    pipes, tubing, pipe fittings, piping?
     stopcock, shutoff valve, stop tap, stop valve; for: turn off water
     radiator key, bleed key; for: bleed radiator
     sump pump, water pump; for: flood
     water heater, hot water tank, immersion heater, hot water system, geyser; kinds: large appliances
+    cistern, water tank, toilet tank
     water softener`,
   },
 ];

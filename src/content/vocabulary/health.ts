@@ -7,8 +7,8 @@ export const HEALTH: Topic = [
     kinds: 'first aid supplies',
     entries: `
     first aid kit, first aid box, medical kit, med kit, first aid bag; kinds: emergency supplies; for: injury, cut, burn
-    Band-Aids, plasters, adhesive bandages, sticking plasters, bandages?; brands: Elastoplast, Nexcare, Curad,
-      Leukoplast; for: cut, graze, scrape, blister, bleeding, boo-boo, skinned knee, wound
+    Band-Aids, plasters, adhesive bandages, sticking plasters, bandages?, adhesive plasters; brands: Elastoplast,
+      Nexcare, Curad, Leukoplast; for: cut, graze, scrape, blister, bleeding, boo-boo, skinned knee, wound
     blister plasters, blister pads, blister bandages; brands: Compeed; kinds: plasters; for: blister
     bandages, roller bandages; for: wound, cut, bleeding, injury
     elastic bandage, crepe bandage, compression bandage, Ace bandage; brands: Tubigrip; kinds: bandages; for: sprain,
@@ -20,6 +20,7 @@ export const HEALTH: Topic = [
     kinesiology tape, sports tape, strapping tape, athletic tape; brands: KT Tape; for: sprain
     arm sling, triangular bandage, sling?
     splint
+    plaster cast, cast?
     knee brace, knee support
     wrist brace, wrist support, wrist splint; for: sprain
     ankle brace, ankle support; for: sprain
@@ -32,8 +33,8 @@ export const HEALTH: Topic = [
     hydrogen peroxide, peroxide; kinds: antiseptic
     iodine; brands: Betadine; kinds: antiseptic
     saline, saline solution, eyewash, wound wash
-    ice pack, cold pack, cold compress, gel pack; for: swelling, bruise, sprain, bump, swollen, sprained ankle,
-      black eye
+    ice pack, cold pack, cold compress, gel pack, ice bag; for: swelling, bruise, sprain, bump, swollen,
+      sprained ankle, black eye
     heating pad, heat pack, heat pad, wheat bag, heat wrap, heat bag; brands: ThermaCare; for: cramps, back pain,
       sore back, stiff neck
     hot water bottle, hottie, hot water bag; for: cramps, keep warm, period pain
@@ -71,7 +72,7 @@ export const HEALTH: Topic = [
     hearing aids, deaf aids; brands: Phonak, Oticon; for: hear
     mobility aids, walking aids, disability aids
     crutches; kinds: mobility aids; for: broken leg
-    walking stick, cane, walking cane, stick?; brands: HurryCane; kinds: mobility aids
+    walking stick, cane, walking cane, stick?, staff?; brands: HurryCane; kinds: mobility aids
     walking frame, Zimmer frame, walker?, rollator, Zimmer, wheelie walker; kinds: mobility aids
     wheelchair; kinds: mobility aids`,
   },
@@ -99,8 +100,8 @@ export const HEALTH: Topic = [
     loratadine; brands: Claritin, Clarityn, Claratyne; kinds: antihistamines
     fexofenadine; brands: Allegra, Telfast, Allevia; kinds: antihistamines
     EpiPen, adrenaline pen, epinephrine injector, auto-injector; brands: Jext; for: anaphylaxis, allergic reaction
-    inhaler, asthma inhaler, asthma pump, puffer?; brands: Ventolin, salbutamol, albuterol, Symbicort, Asmol,
-      Seretide, ProAir; for: wheezing
+    inhaler, asthma inhaler, asthma pump, puffer?, inhalator; brands: Ventolin, salbutamol, albuterol, Symbicort,
+      Asmol, Seretide, ProAir; for: wheezing
     inhaler spacer, spacer?; for: asthma
     antacids, indigestion tablets, heartburn tablets, stomach medicine; brands: Tums, Rennie, Gaviscon, Rolaids,
       Mylanta, Quick-Eze, Alka-Seltzer, Pepto-Bismol, Pepcid, Zantac, De-Gas?; for: heartburn, indigestion, reflux,

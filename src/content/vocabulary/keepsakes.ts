@@ -6,12 +6,12 @@ export const KEEPSAKES: Topic = [
     category: 'storageBox',
     kinds: 'keepsakes',
     entries: `
-    souvenirs
+    souvenirs, mementos?, keepsakes?
     memory box, keepsake box
     time capsule
     heirlooms; kinds: valuables
     antiques; kinds: valuables
-    photos, photographs, snapshots, pics, pictures?, snaps?, prints?
+    photos, photographs, snapshots, pics, pictures?, snaps?, prints?, photo prints
     old photos, old pictures; kinds: photos
     family photos, family pictures; kinds: photos
     passport photos, ID photos; kinds: photos
@@ -40,13 +40,13 @@ export const KEEPSAKES: Topic = [
     guest book, visitors book
     graduation cap, mortarboard
     graduation gown, cap and gown, academic gown
-    awards, prizes
+    awards, prizes, accolades, honors, honours
     trophies; kinds: awards
     medals, medallions; kinds: awards
     plaques; kinds: awards
     rosettes, prize ribbons; kinds: awards
     old letters, love letters; kinds: letters
-    postcards
+    postcards, postal cards, picture postcards
     old cards, old birthday cards, old greeting cards
     old diaries, old journals, old notebooks
     ticket stubs, old tickets, concert tickets

@@ -46,7 +46,7 @@ export const KITCHEN_UTENSILS: Topic = [
     wooden spoons, mixing spoons, cooking spoons; for: stir
     slotted spoon, draining spoon, skimmer
     ladle, soup ladle, dipper
-    whisk, balloon whisk, egg beater, beater; kinds: baking tools; for: whip cream, beat eggs
+    whisk, balloon whisk, egg beater, beater, egg whisk; kinds: baking tools; for: whip cream, beat eggs
     tongs, kitchen tongs, serving tongs
     pasta server, spaghetti spoon
     rice paddle
@@ -145,6 +145,7 @@ export const KITCHEN_UTENSILS: Topic = [
     water filter jug, water filter pitcher, filter jug; brands: Brita, ZeroWater
     water filter, Brita filter, water filter cartridges; brands: Maxtra
     jars, glass jars; brands: Le Parfait
+    crock, earthenware jar, stoneware jar, crock pot?
     mason jars, canning jars, preserving jars, jam jars, Kilner jars; brands: Kilner, Weck, Ball jars, Fowlers;
       kinds: jars
     spice jars, spice bottles; kinds: jars

@@ -28,8 +28,8 @@ export const LAUNDRY_AND_SEWING: Topic = [
     rotary airer, rotary clothesline, Hills hoist, whirligig; kinds: clothesline
     drying rack, clothes airer, clothes horse, airer, laundry rack; for: dry clothes, wet clothes, dry washing,
       dry laundry
-    iron, steam iron, clothes iron, smoothing iron, flat iron?; brands: Rowenta, Sunbeam?, Tefal?; kinds: appliances;
-      for: creases, wrinkles, ironing, press clothes, wrinkled shirt, creased
+    iron, steam iron, clothes iron, smoothing iron, flat iron?, pressing iron; brands: Rowenta, Sunbeam?, Tefal?;
+      kinds: appliances; for: creases, wrinkles, ironing, press clothes, wrinkled shirt, creased
     ironing board, ironing table
     trouser press, pants press; for: creases
     ironing board cover
@@ -79,7 +79,7 @@ export const LAUNDRY_AND_SEWING: Topic = [
     rotary cutter
     interfacing, interlining
     embroidery machine; kinds: sewing machine
-    bobbins, spools
+    bobbins, spools, reels?
     seam ripper, unpicker, stitch ripper, quick unpick
     fabric scissors, dressmaking scissors, sewing scissors, dressmaking shears, pinking shears; kinds: scissors
     tailor's chalk, dressmaker's chalk

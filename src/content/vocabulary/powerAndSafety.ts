@@ -30,7 +30,7 @@ export const POWER_AND_SAFETY: Topic = [
     power inverter, inverter
     battery tester
     generator, genny, genset; kinds: emergency supplies; for: power cut, power outage, blackout
-    doorbell, door chime, door buzzer, buzzer, bell?
+    doorbell, door chime, door buzzer, buzzer, bell?, front door bell
     thermostat, heating control; brands: Ecobee, Tado, Nest?, Hive?`,
   },
   {
@@ -52,10 +52,10 @@ export const POWER_AND_SAFETY: Topic = [
     fluorescent tubes, tube lights, fluorescent lights, fluoro tubes; kinds: light bulbs
     matches, matchbox, matchsticks, matchbook, safety matches; brands: Swan Vestas, Redheads;
       kinds: emergency supplies; for: light candles, light fire, light a candle, start a fire
-    lighter, cigarette lighter, gas lighter, candle lighter, igniter; brands: Zippo, Bic?, Clipper?;
+    lighter, cigarette lighter, gas lighter, candle lighter, igniter, ignitor; brands: Zippo, Bic?, Clipper?;
       kinds: emergency supplies; for: light candles, light fire, light a candle, start a fire, light the stove
-    umbrella, brolly, gamp, bumbershoot; brands: Fulton, Knirps, Totes?, Blunt?; kinds: fashion accessories;
-      for: rain, wet weather, raining, stay dry`,
+    umbrella, brolly, gamp, bumbershoot, parasol?; brands: Fulton, Knirps, Totes?, Blunt?;
+      kinds: fashion accessories; for: rain, wet weather, raining, stay dry`,
   },
   {
     category: 'household',
@@ -101,6 +101,7 @@ export const POWER_AND_SAFETY: Topic = [
     safety glasses, safety goggles, eye protection, protective goggles, safety specs, goggles?
     work gloves, safety gloves, rigger gloves, protective gloves, gardening gloves?; brands: Mechanix
     dust masks, respirator, N95 masks, N95, KN95, FFP2, P2 masks, mask?, face masks?; for: fumes, smoke
+    gas mask, respirator?
     ear defenders, hearing protection, ear protectors, ear protection, earmuffs?; brands: Peltor; for: noise
     face shield, face visor
     welding helmet, welding mask
@@ -126,7 +127,7 @@ export const POWER_AND_SAFETY: Topic = [
     combination lock, combo lock; kinds: locks
     door lock, deadbolt, deadlock, mortise lock, mortice lock, door bolt; kinds: locks
     door chain, security chain; kinds: locks
-    safe, strongbox, fireproof safe, fireproof box, safe box; brands: SentrySafe, Sentry?; for: valuables
+    safe, strongbox, fireproof safe, fireproof box, safe box, vault; brands: SentrySafe, Sentry?; for: valuables
     key safe, lockbox, key box
     spare keys, extra keys, duplicate keys, backup keys; kinds: keys; for: locked out, lost keys`,
   },

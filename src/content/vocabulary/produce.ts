@@ -72,13 +72,14 @@ export const PRODUCE: Topic = [
     kinds: 'vegetables',
     entries: `
     potatoes, spuds, taters, tatties; brands: Maris Piper, Yukon Gold
-    sweet potatoes, kumara, yams
+    baked potatoes, jacket potatoes; kinds: potatoes
+    sweet potatoes, kumara, yams, kumera
     carrots
     parsnips
     turnips
     rutabaga, swede, neeps
     beets, beetroot
-    radishes
+    radishes, daikon, mooli
     celeriac, celery root
     onions
     spring onions, scallions, green onions, salad onions, shallots?; kinds: onions
@@ -120,6 +121,7 @@ export const PRODUCE: Topic = [
     corn, sweetcorn, maize, corn on the cob
     peas, garden peas, petits pois
     snow peas, mangetout; kinds: peas
+    sugar snap peas, snap peas, sugar snaps
     green beans, string beans, French beans, runner beans
     bean sprouts`,
   },
@@ -149,14 +151,14 @@ export const PRODUCE: Topic = [
     cinnamon, cinnamon sticks
     nutmeg
     cloves
-    ginger, root ginger
+    ginger, root ginger, gingerroot
     allspice
     mixed spice, pumpkin pie spice, pumpkin spice
     cumin, jeera
     turmeric, haldi
     paprika, pimentón
     chili powder, chilli powder
-    cayenne, cayenne pepper
+    cayenne, cayenne pepper, red pepper?, ground red pepper
     chili flakes, chilli flakes, red pepper flakes, crushed chillies
     curry powder
     garam masala

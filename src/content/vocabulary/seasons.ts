@@ -11,8 +11,8 @@ export const SEASONS: Topic = [
       cold weather clothes; kinds: clothes; for: keep warm
     snow gear, snow equipment; for: snow
     ski gear, skiing, ski equipment, skiwear; kinds: snow gear, sports equipment
-    heater, space heater, portable heater, electric heater, room heater, electric fire, radiator?; brands: Dimplex,
-      Goldair, De'Longhi?; kinds: appliances; for: keep warm, heating, cold room
+    heater, space heater, portable heater, electric heater, room heater, electric fire, radiator?, warmer?;
+      brands: Dimplex, Goldair, De'Longhi?; kinds: appliances; for: keep warm, heating, cold room
     fan heater, blow heater; kinds: heater
     oil-filled radiator, radiator, oil heater, column heater, oil-filled rad, oil-filled heater, rad; kinds: heater
     patio heater, outdoor heater; kinds: heater
@@ -55,7 +55,7 @@ export const SEASONS: Topic = [
       thermal shirt; brands: Heattech, Icebreaker, Smartwool?; kinds: underwear
     wool socks, thermal socks, bed socks; brands: Darn Tough, Smartwool; kinds: socks
     snow boots, winter boots, moon boots; brands: Sorel; kinds: boots, snow gear
-    Ugg boots, Uggs, sheepskin boots; kinds: boots
+    Ugg boots, Uggs, sheepskin boots, uggies; kinds: boots
     snowsuit, ski suit; kinds: snow gear`,
   },
   {
@@ -79,7 +79,7 @@ export const SEASONS: Topic = [
     snowboard; brands: Burton?, Lib Tech; kinds: sports equipment
     snowshoes; brands: Tubbs
     ice skates, figure skates, hockey skates, skates?; brands: Bauer, CCM; kinds: sports equipment
-    sled, sledge, toboggan, sleigh
+    sled, sledge, toboggan, sleigh, bobsled, bobsleigh
     ice grips, crampons, ice cleats; brands: Yaktrax
     snow shovel, snow pusher; kinds: shovel; for: clear snow, driveway
     snow blower, snow thrower
@@ -111,7 +111,7 @@ export const SEASONS: Topic = [
     sun visor, visor; kinds: hat
     sunglasses, sunnies, dark glasses, shades?, aviators; brands: Ray-Ban, Oakley, Maui Jim, Wayfarers, Persol;
       kinds: eyewear; for: sun, glare, bright
-    fan, electric fan, cooling fan; brands: Vornado, Lasko, Honeywell?, Dyson?, Dreo; kinds: appliances;
+    fan, electric fan, cooling fan, ventilator?; brands: Vornado, Lasko, Honeywell?, Dyson?, Dreo; kinds: appliances;
       for: keep cool, heatwave, cool down, hot night
     desk fan, table fan; kinds: fan
     tower fan; kinds: fan
@@ -153,7 +153,7 @@ export const SEASONS: Topic = [
     kinds: 'swimming gear, beach gear',
     entries: `
     swimsuit, swimming costume, bathing suit, swimwear, bathers, togs, swimmers, cossie, cozzie, bathing costume,
-      swimmies, one-piece, swim costume, bathing togs; brands: Speedo, Seafolly
+      swimmies, one-piece, swim costume, bathing togs, swimming suit, maillot; brands: Speedo, Seafolly
     bikini, two-piece swimsuit, two-piece; kinds: swimsuit
     tankini; kinds: swimsuit
     swim trunks, swimming trunks, swim shorts, swimming shorts, board shorts, boardies, bathing trunks, trunks?,

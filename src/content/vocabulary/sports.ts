@@ -51,7 +51,7 @@ export const SPORTS: Topic = [
     mouthguard, gumshield
     elbow pads, skate pads
     whistle
-    stopwatch
+    stopwatch, timer?
     boxing gloves, sparring gloves
     cricket pads, batting pads
     sweatband, wristband
@@ -74,12 +74,14 @@ export const SPORTS: Topic = [
     surfboard, mini mal, longboard?, shortboard, foamie; kinds: water sports, beach gear
     paddleboard, SUP, stand-up paddleboard; kinds: water sports
     kayak, canoe?; brands: Hobie; kinds: water sports
+    jet ski, water scooter
     canoe; kinds: water sports
-    dinghy, inflatable boat, raft, rowboat; kinds: water sports
+    dinghy, inflatable boat, raft, rowboat, dory, skiff, rowing boat; kinds: water sports
     oars, paddles; kinds: water sports
     wetsuit, springsuit, steamer?; brands: Rip Curl, O'Neill; kinds: water sports; for: surfing, diving
     life jacket, life vest, buoyancy aid, PFD, life preserver, flotation device, lifebelt; kinds: water sports,
       safety equipment
+    life ring, life buoy, lifesaver?
     scuba gear, diving gear, aqualung; kinds: water sports
     fishing gear, fishing tackle, fishing, angling, tackle; brands: Daiwa, Abu Garcia, Rapala, Shimano?, Penn?
     fishing rod, fishing pole, rod?, rod and reel, fly rod; brands: Ugly Stik; kinds: fishing gear
@@ -87,6 +89,7 @@ export const SPORTS: Topic = [
     fishing line; kinds: fishing gear
     fish hooks, fishing hooks; kinds: fishing gear
     fishing lures, lures, bait; kinds: fishing gear
+    fishing floats, bobbers; kinds: fishing gear
     tackle box; kinds: fishing gear
     waders; kinds: fishing gear
     fitness equipment, exercise equipment, gym equipment, workout gear, fitness, home gym equipment, weights?;
@@ -129,7 +132,8 @@ export const SPORTS: Topic = [
     electric bike, e-bike; kinds: bicycle
     balance bike; brands: Strider; kinds: bicycle, outdoor toys
     bike helmet, cycle helmet, bicycle helmet, cycling helmet; kinds: helmet
-    bike pump, bicycle pump, track pump, pump?; for: flat tire, flat tyre, inflate, pump up tires, pump up tyres
+    bike pump, bicycle pump, track pump, pump?, tire pump?, tyre pump?; for: flat tire, flat tyre, inflate,
+      pump up tires, pump up tyres
     bike lock, bicycle lock, cycle lock, D-lock, U-lock; brands: Kryptonite; kinds: locks; for: lock up bike
     bike lights, bicycle lights, cycle lights
     puncture repair kit, patch kit, puncture kit, tire repair kit; for: flat tire, flat tyre, puncture
@@ -146,8 +150,8 @@ export const SPORTS: Topic = [
   {
     kinds: 'camping gear',
     entries: `
-    tent; brands: Vango, Coleman?, Outwell, Oztent, Big Agnes, Quechua, Eurohike, MSR?, OZtrail?, Kathmandu?,
-      Hubba Hubba
+    tent, bivvy, bivouac; brands: Vango, Coleman?, Outwell, Oztent, Big Agnes, Quechua, Eurohike, MSR?, OZtrail?,
+      Kathmandu?, Hubba Hubba
     tent pegs, tent stakes, pegs?
     tent poles
     guy ropes, guy lines

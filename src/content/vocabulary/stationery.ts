@@ -49,7 +49,7 @@ export const STATIONERY: Topic = [
     pencil sharpener, sharpener?
     pencil case, pencil pouch, pencil box, pen case; brands: Smiggle
     pencil grips
-    ruler, straightedge, rule?; for: measure, straight line
+    ruler, straightedge, rule?, measuring stick?; for: measure, straight line
     geometry set, maths set
     protractor; kinds: geometry set; for: measure angles
     set square, drafting triangle; kinds: geometry set
@@ -112,7 +112,7 @@ export const STATIONERY: Topic = [
     entries: `
     folders, file folders, manila folders, document wallet, document holder, files?
     hanging files, suspension files; brands: Pendaflex; kinds: folders
-    binder, ring binder; kinds: folders
+    binder, ring binder, file?, loose-leaf binder; kinds: folders
     lever arch file; kinds: binder
     box file, file box; kinds: folders
     expanding file, accordion file, concertina file, file organizer; kinds: folders
@@ -139,7 +139,7 @@ export const STATIONERY: Topic = [
     staple remover
     clipboard
     rubber stamp, date stamp, stamper
-    ink pad, stamp pad
+    ink pad, stamp pad, inking pad
     magnifying glass, magnifier, loupe, hand lens; for: small print, read small print
     paper cutter, guillotine, paper trimmer
     laser pointer, presentation clicker`,
@@ -154,16 +154,16 @@ export const STATIONERY: Topic = [
       kinds: tape, gift wrapping
     double-sided tape; kinds: tape, craft supplies
     tape dispenser
-    glue, adhesive, paste?; brands: UHU, Bostik; for: stick, gluing
+    glue, adhesive, paste?, mucilage; brands: UHU, Bostik; for: stick, gluing
     glue stick, Pritt stick; brands: Pritt, UHU stick; kinds: glue, school supplies
     Blu Tack, blue tack, sticky tack, poster putty, mounting putty; for: hang posters
     mounting squares, sticky pads, sticky fixers
     diary, journal; kinds: notebook
     planner, agenda, datebook, appointment book, personal organizer, personal organiser, Filofax, diary?;
       brands: Erin Condren
-    calendar, wall planner
+    calendar, wall planner, almanac
     timetable, schedule
-    address book, phone book
+    address book, phone book, telephone book, telephone directory, phone directory
     stickers, sticker sheets, decals; kinds: craft supplies
     page flags, sticky tabs, page markers, sticky flags
     bookmarks

@@ -71,10 +71,10 @@ export const TABLEWARE: Topic = [
     cheese board, charcuterie board, serving board, grazing board
     cake stand, cake plate, cake dome
     tureen, soup tureen
-    gravy boat, sauce boat, gravy jug
+    gravy boat, sauce boat, gravy jug, gravy holder, gravy dish
     butter dish, butter keeper
     sugar bowl, sugar basin, sugar pot
-    pitcher, jug, water jug, ewer, carafe?
+    pitcher, jug, water jug, ewer, carafe?, flagon
     milk jug, cream jug, cream pitcher, creamer?; kinds: jug
     carafe, decanter?
     drink dispenser, beverage dispenser
@@ -116,7 +116,7 @@ export const TABLEWARE: Topic = [
       Stanley cup, Yeti?; kinds: mugs
     drinking glasses, glassware, water glasses, juice glasses, glasses?, crystal?; brands: Duralex, Libbey, Waterford,
       Waterford crystal
-    tumblers, beakers; brands: Tervis; kinds: drinking glasses, cups
+    tumblers, beakers, glasses?; brands: Tervis; kinds: drinking glasses, cups
     tankard, stein, beer mug; kinds: barware`,
   },
   {
@@ -138,15 +138,16 @@ export const TABLEWARE: Topic = [
     category: 'kitchenware',
     kinds: 'barware',
     entries: `
-    corkscrew, wine opener, waiter's friend, wine key, bottle opener?; for: open wine, open a bottle of wine
+    corkscrew, wine opener, waiter's friend, wine key, bottle opener?, bottle screw, cork puller; for: open wine,
+      open a bottle of wine
     bottle opener, beer opener, beverage opener, church key; for: open beer, open a bottle
     cocktail shaker, Boston shaker, martini shaker
     jigger, spirit measure, shot measure
     muddler
     bar spoon, swizzle sticks, drink stirrers
-    ice bucket, champagne bucket
+    ice bucket, champagne bucket, wine bucket, wine cooler?
     ice pick
-    wine cooler, wine chiller
+    wine cooler, wine chiller, wine bucket?
     wine stopper, bottle stopper, wine saver; brands: Vacu Vin
     wine aerator, wine pourer
     corks, wine corks, stoppers?

@@ -13,8 +13,10 @@ export const TOOLS: Topic = [
     toolbox, tool kit, tool chest, tool set, tool bag, tool case, tool cabinet; for: repair, fix
     tool belt, tool pouch
     workbench, work table; brands: Workmate
+    anvil
     sawhorse, trestle, sawbuck
     ladder, extension ladder; brands: Werner; for: reach, climb, gutters, get on the roof
+    scaffolding, scaffold tower
     stepladder, folding ladder, steps?; brands: Little Giant, Bailey?; kinds: ladder; for: high shelf,
       change a light bulb
     step stool, kick stool, hop-up; for: reach, high shelf
@@ -28,7 +30,7 @@ export const TOOLS: Topic = [
       sand down
     sanding block, sanding sponge
     blowtorch, blowlamp, propane torch, gas torch
-    hand truck, sack truck, sack barrow, hand trolley, dolly?, trolley?; for: move furniture
+    hand truck, sack truck, sack barrow, hand trolley, dolly?, trolley?, handcart, pushcart; for: move furniture
     grabber, reacher, litter picker`,
   },
   {
@@ -64,7 +66,7 @@ export const TOOLS: Topic = [
     chisel, wood chisel, gouge
     wood plane, hand plane, block plane, plane?
     metal file, rasp, needle files, file?
-    crowbar, pry bar, wrecking bar, jemmy, prise bar, pinch bar
+    crowbar, pry bar, wrecking bar, jemmy, prise bar, pinch bar, jimmy bar
     clamps, C-clamps, G-clamps, bar clamps
     vise, vice, bench vise, bench vice
     utility knife, Stanley knife, box cutter, carpet knife, retractable knife, box knife; kinds: knives;
@@ -78,7 +80,7 @@ export const TOOLS: Topic = [
     wire brush; for: rust
     awl, bradawl, gimlet
     center punch, centre punch, nail punch
-    axe, ax, hatchet, tomahawk; for: chop wood
+    axe, ax, hatchet, tomahawk, chopper?; for: chop wood
     Torx keys, star keys, Torx driver
     ball-peen hammer, ball-pein hammer; kinds: hammer
     precision screwdrivers, jeweler's screwdrivers, jeweller's screwdrivers; brands: iFixit; kinds: screwdriver
@@ -106,7 +108,7 @@ export const TOOLS: Topic = [
     try square, carpenter's square, combination square, speed square
     plumb bob, plumb line
     chalk line
-    yardstick, meter stick, metre stick, folding rule
+    yardstick, meter stick, metre stick, folding rule, measuring stick, measuring rod, ruler?
     multimeter, voltmeter, multitester; brands: Fluke; kinds: electrical supplies
     voltage tester, circuit tester, mains tester, socket tester; kinds: electrical supplies
     moisture meter, damp meter`,
@@ -117,6 +119,7 @@ export const TOOLS: Topic = [
     entries: `
     drill, power drill, electric drill, cordless drill, drill driver; brands: DeWalt?, Makita?, Ryobi?, Milwaukee?,
       Bosch?, Black & Decker?, Ozito?; for: make hole, put up shelf, drill holes
+    hand drill, brace and bit, auger?
     hammer drill, combi drill, SDS drill, rotary hammer; kinds: drill
     impact driver, impact wrench, rattle gun
     electric screwdriver, cordless screwdriver, screw gun; kinds: screwdriver
@@ -142,6 +145,7 @@ export const TOOLS: Topic = [
     heat gun, hot air gun; for: strip paint
     soldering iron, soldering gun, soldering station
     welder, welding machine
-    air compressor, compressor; for: inflate`,
+    air compressor, compressor; for: inflate
+    jackhammer, pneumatic drill, demolition hammer`,
   },
 ];

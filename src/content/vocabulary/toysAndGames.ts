@@ -26,6 +26,7 @@ export const TOYS_AND_GAMES: Topic = [
     toy boat
     toy plane, toy airplane, toy aeroplane
     toy truck, toy lorry, truck?, lorry?; kinds: toy cars
+    toy fire engine, fire engine, fire truck
     toy dinosaurs, dinosaurs
     toy sword, lightsaber
     doll stroller, doll pram, doll carriage
@@ -47,7 +48,7 @@ export const TOYS_AND_GAMES: Topic = [
     puppets, marionette
     marbles
     yo-yo
-    spinning top; brands: Beyblade
+    spinning top, whirligig?; brands: Beyblade
     Slinky
     kaleidoscope
     fidget toys, fidget spinner, pop it
@@ -100,7 +101,7 @@ export const TOYS_AND_GAMES: Topic = [
     tarot cards, tarot deck
     poker set, poker chips; kinds: card games
     cribbage board, cribbage; kinds: card games
-    dice
+    dice, die?
     dominoes
     mahjong
     Jenga, tumbling tower

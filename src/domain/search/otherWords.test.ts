@@ -47,6 +47,7 @@ describe('other words', () => {
     ['something for a headache', ['Aspirin'], ['Plasters']],
     ['hair stuff', ['GHDs'], ['Stuffing']],
     ['where did we shove the tent?', ['Tent'], ['Shovel']],
+    ['have we run out of batteries', ['AA batteries'], ['Marble run']],
     ['where is the will', ['Will'], ['Thermos']],
     ['tent', [], [{ name: 'Photos', category: 'Storage-box contents' }]],
     ['adidas', [], ['Nike trainers']],
@@ -96,6 +97,7 @@ describe('places', () => {
 
   it.each([
     ['storage', ['Storage'], ['Albums', 'Skis', 'Storage bags']],
+    ['box twelve', ['Blue box 12'], ['Albums']],
     ['box 1', ['Blue box 1'], ['Skis', 'Albums', 'Box cutter 18mm']],
   ])('%s leads with the place and what is in it', (query, places, items) => {
     const answer = answerIn(things, query);
