@@ -10,7 +10,8 @@ export const CLEANING: Topic = [
       kitchen cleaner, kitchen spray; brands: Mr Clean, Mr Muscle, Fabuloso, Formula 409, Spray n Wipe, Flash?,
       Method?, Mrs Meyer's, Stardrops, Fantastik, Koh?
     cleaner, cleaning solution, cleaning fluid, cleaning agent, cleansing agent, cleanser?
-    cream cleaner, scouring cream, scouring powder; brands: Cif, Ajax, Bar Keepers Friend, Pink Stuff, Gumption, Jif?
+    cream cleaner, scouring cream, scouring powder, powder cleanser, cream cleanser?, kitchen cleanser; brands: Cif,
+      Ajax, Bar Keepers Friend, Pink Stuff, Gumption, Jif?
     bleach, chlorine bleach; brands: Clorox, Domestos, White King, Javex; kinds: disinfectant, laundry; for: whiten,
       mold, mould
     disinfectant, germicide; brands: Lysol, Dettol, Zoflora, Pine O Cleen, Jeyes Fluid, Milton?, Canesten rinse;
@@ -30,10 +31,11 @@ export const CLEANING: Topic = [
     toilet blocks, rim blocks, cistern blocks; brands: Bloo; kinds: toilet cleaner
     whisk broom, hand brush, hand broom; kinds: broom
     stick vacuum, cordless vacuum, stick vac, cordless hoover; brands: Tineco; kinds: vacuum
-    compost bags, caddy liners, food waste bags; kinds: trash bags
+    compost bags, caddy liners, food waste bags, compostable bags; kinds: trash bags
     oven cleaner; brands: Easy-Off, Oven Pride; for: clean the oven
     floor cleaner; brands: Pine-Sol, Bona
-    toilet cleaner, toilet bowl cleaner, loo cleaner; brands: Harpic, Toilet Duck, Duck?
+    toilet cleaner, toilet bowl cleaner, loo cleaner, toilet bowl cleanser, toilet gel; brands: Harpic, Toilet Duck,
+      Duck?
     bathroom cleaner, bathroom spray, shower cleaner, shower spray; brands: Scrubbing Bubbles, Cillit Bang
     drain cleaner, drain unblocker, unblocker, drain opener, clog remover; brands: Drano, Liquid-Plumr;
       for: blocked sink, clog, blocked drain, blocked shower, clogged drain, unblock, unclog
@@ -45,15 +47,15 @@ export const CLEANING: Topic = [
       mildew
     degreaser, grease remover; brands: Simple Green, Elbow Grease
     adhesive remover, sticky stuff remover; brands: Goo Gone, Goof Off
-    furniture polish, wood polish, furniture wax, beeswax polish, polish?, wood cleaner, dusting spray;
-      brands: Mr Sheen, Pledge?, Old English, Murphy's Oil Soap
+    furniture polish, wood polish, furniture wax, beeswax polish, polish?, wood cleaner, dusting spray,
+      furniture spray; brands: Mr Sheen, Pledge?, Old English, Murphy's Oil Soap
     metal polish, silver polish, brass polish, polish?; brands: Brasso, Silvo; for: tarnish
     floor polish, floor wax
     dish soap, washing-up liquid, dishwashing liquid, dish detergent, dish liquid, dishwashing soap, washing-up soap;
       brands: Fairy Liquid, Morning Fresh, Fairy?, Dawn?, Palmolive?, Ecover?; for: wash dishes, washing up,
       dirty dishes
     dishwasher tablets, dishwasher pods, dishwasher detergent, dishwasher tabs, dishwashing tablets,
-      dishwasher powder, dishwashing detergent?, dishwasher liquid, dishwasher gel, dishwasher pacs;
+      dishwasher powder, dishwashing detergent?, dishwasher liquid, dishwasher gel, dishwasher pacs, action pacs;
       brands: Finish Quantum, Finish tablets, Finish?, Cascade?; for: wash dishes
     dishwasher salt
     rinse aid, rinse agent; brands: Jet-Dry
@@ -86,7 +88,8 @@ export const CLEANING: Topic = [
     washing-up bowl, dishpan, dish tub, basin?
     squeegee, window wiper; for: clean windows
     spray bottle, mister, spritzer, squirt bottle, atomizer?, sprayer?, atomiser?
-    rubber gloves, cleaning gloves, dish gloves, washing-up gloves, dishwashing gloves, marigolds, gloves?
+    rubber gloves, cleaning gloves, dish gloves, washing-up gloves, dishwashing gloves, marigolds, gloves?,
+      household gloves, kitchen gloves
     disposable gloves, latex gloves, nitrile gloves, vinyl gloves, surgical gloves, medical gloves, gloves?;
       kinds: first aid
     vacuum cleaner, vacuum, hoover, vac, sweeper?, lux; brands: Dyson, Vax, Sebo, Numatic, Dirt Devil, Oreck, Gtech,
@@ -100,10 +103,12 @@ export const CLEANING: Topic = [
       Nilfisk, Sun Joe; kinds: power tools; for: clean patio, driveway
     trash bags, garbage bags, bin bags, bin liners, rubbish bags, refuse sacks, trash can liners, black sacks,
       dustbin bags, refuse bags, kitchen bags, trash liners, bin sacks, garbo bags, black bags, tidy bags,
-      kitchen drawstring bags, drawstring trash bags, lawn and leaf bags, can liners; brands: Hefty?, Glad?, ForceFlex
-    air freshener, room spray, freshener, deodorizer, deodoriser, odor eliminator, odour eliminator, fabric refresher,
-      fabric freshener, scented oil, air spray, air effects, carpet freshener; brands: Febreze, Air Wick, Glade,
-      Ambi Pur, Poo-Pourri; for: smell, odor, odour, stink, bad smell
+      kitchen drawstring bags, drawstring trash bags, lawn and leaf bags, can liners, waste bags, compactor bags;
+      brands: Hefty?, Glad?, ForceFlex
+    air freshener, room spray, freshener, deodorizer, deodoriser, odor eliminator, odour eliminator,
+      fabric refresher, fabric freshener, scented oil, air spray, air effects, carpet freshener, odor remover,
+      odour remover, room mist, aromatherapy mist, linen spray; brands: Febreze, Air Wick, Glade, Ambi Pur,
+      Poo-Pourri; for: smell, odor, odour, stink, bad smell
     moisture absorber, damp trap, desiccant, silica gel; brands: DampRid; for: damp, condensation`,
   },
   {
@@ -125,7 +130,7 @@ export const CLEANING: Topic = [
       Sorbent, Angel Soft, Quilted Northern, Who Gives A Crap, Scott?, Kleenex?; kinds: paper goods, bathroom supplies
     tissues, facial tissues, kleenex, paper hankies, paper handkerchiefs, hankies?, paper tissues; brands: Puffs?;
       kinds: paper goods; for: runny nose, sneeze, blow nose
-    wet wipes, wipes, moist towelettes, hand wipes; brands: Wet Ones; kinds: paper goods
+    wet wipes, wipes, moist towelettes, hand wipes, flushable wipes, towelettes; brands: Wet Ones; kinds: paper goods
     pest control, pests, vermin, bug stuff, insect control`,
   },
   {

@@ -129,7 +129,7 @@ export const CLOTHES: Topic = [
     loafers, slip-ons, moccasins
     boat shoes, deck shoes; brands: Sperry
     clogs, mules, sabots; brands: Crocs
-    slippers, house shoes, baffies, carpet slippers; brands: Mahabis, Uggs?
+    slippers, house shoes, baffies, carpet slippers, uggies?; brands: Mahabis, Uggs?
     cleats, football boots, soccer cleats, footy boots, soccer shoes; kinds: sports equipment
     dance shoes, ballet shoes, ballet slippers; for: dancing
     shoelaces, laces, bootlaces, shoestrings

@@ -82,6 +82,10 @@ export const DESCRIBING_WORDS: Topic = [
     reusable, washable
     water-resistant, waterproof?, rainproof, weatherproof
     non-slip, anti-slip, non-skid
+    non-stick
+    all-in-one, all in 1
+    non-drowsy
+    lite, low-fat, reduced-fat
     self-adhesive, sticky?, stick-on
     clip-on
     plug-in

@@ -97,7 +97,7 @@ export const FRESH_FOOD: Topic = [
     sausages, bangers, snags, chipolatas
     hot dogs, frankfurters, wieners, franks, weenies; kinds: sausages
     black pudding, blood sausage
-    deli meat, cold cuts, lunch meat, luncheon meat, charcuterie
+    deli meat, cold cuts, lunch meat, luncheon meat, charcuterie, deli slices
     bologna, baloney, polony, devon?; kinds: deli meat
     salami; kinds: deli meat
     pepperoni; kinds: deli meat
@@ -162,7 +162,7 @@ export const FRESH_FOOD: Topic = [
     flatbread; kinds: bread
     chapati, roti, chapatti; kinds: flatbread
     bread rolls, buns, baps, dinner rolls, rolls?; kinds: bread
-    bagels; kinds: bread
+    bagels, beigels; kinds: bread
     pita, pitta, pita bread, pitta bread; kinds: bread
     naan, naan bread; kinds: bread
     tortillas, tortilla wraps, wraps?; kinds: bread
@@ -190,7 +190,8 @@ export const FRESH_FOOD: Topic = [
   {
     kinds: 'meals',
     entries: `
-    ready meals, TV dinners, microwave meals, frozen dinners; brands: Lean Cuisine, Stouffer's
+    ready meals, TV dinners, microwave meals, frozen dinners, meal bowls, burrito bowls; brands: Lean Cuisine,
+      Stouffer's
     leftovers, leftover food
     takeout, takeaway
     pizza; brands: DiGiorno
@@ -224,7 +225,7 @@ export const FRESH_FOOD: Topic = [
     hash browns
     tater tots, potato gems
     frozen peas; kinds: peas
-    puff pastry, pastry?
+    puff pastry, pastry?, pastry sheets
     pie crust, shortcrust pastry, pastry case, pie shell, pastry?
     filo pastry, phyllo dough, filo, phyllo, pastry?`,
   },

@@ -95,7 +95,7 @@ export const GARDEN: Topic = [
     birdhouse, nest box, bird box; kinds: outdoor living
     birdbath; kinds: outdoor living
     garden gnome, gnome, garden ornament, lawn ornament; kinds: outdoor living
-    weather vane, wind vane, weathercock
+    weather vane, wind vane, weathercock, vane
     scarecrow, bird scarer
     sundial
     barbecue, BBQ, grill, barbeque, barbie?, gas grill, charcoal grill, barbecue grill, BBQ grill, braai;

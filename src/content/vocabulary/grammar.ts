@@ -6,7 +6,7 @@ export const GRAMMAR = {
     m l xl xxl single double queen king twin travel unopened mixed other etc cotton silk leather plastic steel led x
     piece ml oz g kg lb mm cm inch ft gallon litre liter quart qt ct count pk w v set kit pack multipack pair bundle
     refill sample electric rechargeable waterproof lined plain good best nice original classic ultra pro max plus tip
-    and`,
+    and flavor flavour free ply regular super strength maximum wrapped variety`,
 
   /** Gather things of a theme: "camping stuff". */
   collective: 'stuff thing item gear supply equipment product accessory essential',
@@ -14,7 +14,7 @@ export const GRAMMAR = {
   /** Nouns that, after a thing, give only its packaging, shade or material: "Shampoo bottle", "Towels charcoal". */
   varieties: `
     bottle tube sachet packet roll reel stick bar spray powder liquid gel pod capsule tab scent fragrance charcoal
-    pastel rose sage mint cream pearl glitter fabric linen canvas fleece felt glass china chisel`,
+    pastel rose sage mint cream pearl glitter fabric linen canvas fleece felt glass china chisel zipper`,
 
   /** Take the category of what they hold or fit, without being it: "Pen tray", "Blender attachments". */
   holders: `

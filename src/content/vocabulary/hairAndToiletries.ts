@@ -161,6 +161,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     water flosser, oral irrigator, Waterpik
     interdental brushes; brands: TePe, Piksters
     mouthwash, mouth rinse, oral rinse, gargle; brands: Listerine, Corsodyl, Scope?, Plax; for: bad breath
+    breath freshener, breath strips, breath spray
     tongue scraper, tongue cleaner; for: bad breath
     whitening strips, teeth whitening kit, Whitestrips
     dentures, false teeth, teeth?, falsies?
@@ -176,8 +177,8 @@ export const HAIR_AND_TOILETRIES: Topic = [
     entries: `
     tampons; brands: Tampax, Lil-Lets, Playtex, o.b.?, Tom Organic
     sanitary pads, sanitary towels, sanitary napkins, period pads, maxi pads, menstrual pads, pads?, ultra thin pads,
-      overnight pads, night pads; brands: Kotex, Bodyform, Stayfree, Always?, Libra?, Always Ultra, Always Infinity,
-      U by Kotex
+      overnight pads, night pads, pads with wings, regular pads, winged pads; brands: Kotex, Bodyform, Stayfree,
+      Always?, Libra?, Always Ultra, Always Infinity, U by Kotex
     panty liners, pantiliners, daily liners; brands: Carefree?
     menstrual cup, period cup; brands: Mooncup, DivaCup
     period underwear, period pants, period panties; brands: Thinx, Modibodi`,
@@ -189,7 +190,7 @@ export const HAIR_AND_TOILETRIES: Topic = [
     soap, bar soap, soap bar, toilet soap, beauty bar, castile soap; brands: Imperial Leather, Irish Spring,
       Dr Bronner's, Dove?, Pears?, Ivory?, Dial?, Palmolive?
     body wash, shower gel, shower cream, bath gel; brands: Radox, Sanex, Original Source, Dove?, Palmolive?, Olay?
-    bubble bath, bath foam, bath soak; brands: Matey, Mr Bubble
+    bubble bath, bath foam, bath soak, milk bath, oat bath, oatmeal bath; brands: Matey, Mr Bubble
     bath bombs, bath fizzers; brands: Lush?
     bath salts, bath crystals
     Epsom salts, magnesium flakes; kinds: bath salts; for: sore muscles

@@ -29,6 +29,7 @@ export const HARDWARE: Topic = [
     hinges
     brackets, shelf brackets, angle brackets, corner braces
     doorknobs, door handles
+    handles, grips?, handgrips
     knobs, drawer pulls, cabinet handles, drawer handles, cupboard handles, handles?
     doorstop, door stopper, door wedge
     door knocker, knocker

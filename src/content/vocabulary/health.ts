@@ -20,7 +20,7 @@ export const HEALTH: Topic = [
     kinesiology tape, sports tape, strapping tape, athletic tape; brands: KT Tape; for: sprain
     arm sling, triangular bandage, sling?
     splint
-    plaster cast, cast?
+    plaster cast, cast?, plaster bandage
     knee brace, knee support
     wrist brace, wrist support, wrist splint; for: sprain
     ankle brace, ankle support; for: sprain
@@ -80,7 +80,8 @@ export const HEALTH: Topic = [
     category: 'household',
     kinds: 'medicine',
     entries: `
-    pills, tablets?, caplets, capsules?
+    pills, tablets?, caplets, capsules?, chewable tablets, chewables, softgels, gelcaps, liquid gels,
+      effervescent tablets
     prescription medicine, prescriptions, prescription drugs, Rx, scripts
     painkillers, pain relievers, pain relief, analgesics, pain medicine, pain meds, pain pills, headache tablets,
       headache pills, pain tablets, headache medicine, fever reducer; brands: Excedrin, Anadin, Mersyndol, Midol,
@@ -103,14 +104,14 @@ export const HEALTH: Topic = [
     inhaler, asthma inhaler, asthma pump, puffer?, inhalator; brands: Ventolin, salbutamol, albuterol, Symbicort,
       Asmol, Seretide, ProAir; for: wheezing
     inhaler spacer, spacer?; for: asthma
-    antacids, indigestion tablets, heartburn tablets, stomach medicine; brands: Tums, Rennie, Gaviscon, Rolaids,
-      Mylanta, Quick-Eze, Alka-Seltzer, Pepto-Bismol, Pepcid, Zantac, De-Gas?; for: heartburn, indigestion, reflux,
-      upset stomach, tummy ache, stomach ache, acid reflux, acid
+    antacids, indigestion tablets, heartburn tablets, stomach medicine, acid reducer, heartburn relief; brands: Tums,
+      Rennie, Gaviscon, Rolaids, Mylanta, Quick-Eze, Alka-Seltzer, Pepto-Bismol, Pepcid, Zantac, De-Gas?;
+      for: heartburn, indigestion, reflux, upset stomach, tummy ache, stomach ache, acid reflux, acid
     omeprazole; brands: Prilosec, Losec, Nexium; for: heartburn, reflux
-    diarrhea medicine, diarrhoea tablets, loperamide; brands: Imodium, Gastro-Stop; for: upset stomach, diarrhea,
-      diarrhoea
-    laxatives, stool softener, senna; brands: Dulcolax, Senokot, MiraLAX, Movicol, Metamucil, Fybogel, Coloxyl,
-      Colace, Ex-Lax; for: constipation, constipated
+    diarrhea medicine, diarrhoea tablets, loperamide, anti-diarrheal, anti-diarrhoeal; brands: Imodium, Gastro-Stop;
+      for: upset stomach, diarrhea, diarrhoea
+    laxatives, stool softener, senna, psyllium husk, fiber supplement, fibre supplement; brands: Dulcolax, Senokot,
+      MiraLAX, Movicol, Metamucil, Fybogel, Coloxyl, Colace, Ex-Lax; for: constipation, constipated
     rehydration salts, electrolytes, rehydration sachets; brands: Dioralyte, Pedialyte, Hydralyte; for: dehydration,
       hangover, gastro
     travel sickness tablets, motion sickness pills, seasickness tablets; brands: Dramamine, Kwells, Stugeron, Gravol;
@@ -120,11 +121,11 @@ export const HEALTH: Topic = [
       Demazin, Day Nurse, Lemsip Max; for: cold, flu
     decongestant, pseudoephedrine, sinus tablets; brands: Sudafed; kinds: cold medicine; for: blocked nose,
       stuffy nose, congestion, cold, bunged up, sinus
-    cough syrup, cough medicine, cough mixture, linctus, expectorant; brands: Robitussin, Benylin, Mucinex, Covonia;
-      kinds: cold medicine; for: cough
+    cough syrup, cough medicine, cough mixture, linctus, expectorant, cold syrup, cough suppressant;
+      brands: Robitussin, Benylin, Mucinex, Covonia; kinds: cold medicine; for: cough
     cough drops, lozenges, throat lozenges, cough sweets, throat sweets, cough lollies, pastilles, throat pastilles,
-      throaties; brands: Strepsils, Ricola, Fisherman's Friend, Halls?, Soothers?, Butter-Menthol, Lockets?, Cepacol;
-      kinds: cold medicine; for: sore throat, cough
+      throaties, throat drops, menthol drops; brands: Strepsils, Ricola, Fisherman's Friend, Halls?, Soothers?,
+      Butter-Menthol, Lockets?, Cepacol; kinds: cold medicine; for: sore throat, cough
     vapor rub, vapour rub, chest rub; brands: Vicks, Vicks VapoRub, Olbas Oil; kinds: cold medicine; for: congestion,
       cough, cold
     nasal spray, nose spray, nose drops; brands: Flonase, Otrivin, Afrin, Beconase, Fess, Nasonex, Sinex, Nasacort;
@@ -138,10 +139,12 @@ export const HEALTH: Topic = [
       kinds: ointment; for: insect bite, mosquito bite, bee sting, itchy bites, bug bites, mozzie bites, itch
     calamine lotion, calamine; for: itch, rash, chickenpox, sunburn
     burn gel, burn cream; brands: Burnshield; kinds: ointment; for: scald, burn
-    antifungal cream, clotrimazole; brands: Canesten, Lotrimin, Lamisil, Daktarin; for: athlete's foot, thrush
+    antifungal cream, clotrimazole, antifungal, athlete's foot spray, athlete's foot cream; brands: Canesten,
+      Lotrimin, Lamisil, Daktarin; for: athlete's foot, thrush
     cold sore cream, acyclovir, aciclovir; brands: Zovirax, Abreva; kinds: ointment
     hemorrhoid cream, haemorrhoid cream, piles cream; brands: Anusol, Preparation H; kinds: ointment
     arnica, arnica cream; kinds: ointment; for: bruise
+    homeopathic remedies, homeopathic tablets, homeopathic medicine
     teething gel, mouth ulcer gel, oral gel; brands: Bonjela, Orajel, Anbesol; for: toothache, canker sore, teething
     head lice treatment, nit treatment, lice shampoo; brands: Hedrin
     antibiotics; brands: amoxicillin, penicillin, doxycycline; for: infection

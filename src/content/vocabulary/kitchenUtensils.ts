@@ -129,8 +129,8 @@ export const KITCHEN_UTENSILS: Topic = [
     kinds: 'food storage',
     entries: `
     food containers, Tupperware, food storage containers, airtight containers, plastic containers,
-      meal prep containers, food tubs, leftover containers, plastic tubs?, containers?; brands: Sistema, Lock & Lock,
-      Snapware, Rubbermaid?, Décor?, GladWare, Pyrex?; for: leftovers
+      meal prep containers, food tubs, leftover containers, plastic tubs?, containers?, containers and lids;
+      brands: Sistema, Lock & Lock, Snapware, Rubbermaid?, Décor?, GladWare, Pyrex?; for: leftovers
     glass containers; brands: Glasslock, Pyrex?; kinds: food containers
     takeout containers, takeaway containers, takeaway tubs, deli containers; kinds: food containers
     lunch box, lunch containers, lunch pail, lunch tin, sandwich box; brands: Sistema?; for: packed lunch,
@@ -159,11 +159,12 @@ export const KITCHEN_UTENSILS: Topic = [
     oil dispenser, oil bottle, oil pourer
     ice cube tray, ice tray, ice molds, ice moulds
     popsicle molds, ice lolly moulds, ice pop molds, icy pole moulds
-    food bags, food storage bags, gallon bags, quart bags, slider bags, storage bags?; brands: Ziploc?
+    food bags, food storage bags, gallon bags, quart bags, slider bags, storage bags?, gallon storage bags,
+      quart storage bags, zipper storage bags, slider storage bags; brands: Ziploc?
     freezer bags; kinds: food bags
     sandwich bags, snack bags, baggies; kinds: food bags
-    Ziploc bags, zip-lock bags, resealable bags, snap lock bags, zipper bags; brands: Ziploc, Ziplock, Stasher;
-      kinds: food bags
+    Ziploc bags, zip-lock bags, resealable bags, snap lock bags, zipper bags, reclosable bags; brands: Ziploc,
+      Ziplock, Stasher; kinds: food bags
     oven bags, roasting bags; kinds: food bags
     bag clips, chip clips, food clips; brands: Klippits
     food covers, bowl covers`,

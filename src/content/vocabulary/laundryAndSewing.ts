@@ -17,9 +17,9 @@ export const LAUNDRY_AND_SEWING: Topic = [
     dryer sheets, tumble dryer sheets; brands: Bounce?; for: static
     dryer balls
     color catchers, colour catchers
-    stain remover, stain stick, spot remover, prewash spray, laundry booster; brands: OxiClean, Vanish, Napisan, Sard,
-      Shout?, Preen, Spray 'n Wash, Tide pen, Tide to Go, Dr Beckmann; for: spill, stain, wine stain, get a stain out,
-      grease stain
+    stain remover, stain stick, spot remover, prewash spray, laundry booster, stain and odor remover,
+      stain and odour remover, pre-treater, stain treatment; brands: OxiClean, Vanish, Napisan, Sard, Shout?, Preen,
+      Spray 'n Wash, Tide pen, Tide to Go, Dr Beckmann; for: spill, stain, wine stain, get a stain out, grease stain
     spray starch, laundry starch, ironing spray, starch?
     laundry basket, laundry hamper, hamper, washing basket, clothes basket, clothes hamper, linen basket, laundry bin
     laundry bag, delicates bag, mesh wash bag

@@ -114,7 +114,8 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     cleansing milk, cleansing lotion; kinds: cleanser
     makeup remover; for: remove makeup, take off makeup
     micellar water, cleansing water; brands: Bioderma; kinds: cleanser, makeup remover
-    face wipes, makeup wipes, facial wipes, cleansing wipes, makeup remover wipes; kinds: makeup remover
+    face wipes, makeup wipes, facial wipes, cleansing wipes, makeup remover wipes, cleansing cloths,
+      cleansing towelettes; kinds: makeup remover
     toner, facial toner, skin tonic, astringent
     rose water; kinds: toner
     witch hazel; brands: Thayers; kinds: toner

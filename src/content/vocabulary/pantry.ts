@@ -32,6 +32,7 @@ export const PANTRY: Topic = [
     semolina; kinds: grains
     pasta; brands: Barilla, De Cecco, San Remo
     spaghetti; kinds: pasta
+    angel hair pasta, angel hair, capellini; kinds: pasta
     penne; kinds: pasta
     fusilli, rotini; kinds: pasta
     macaroni; kinds: pasta
@@ -99,6 +100,7 @@ export const PANTRY: Topic = [
     vanilla extract, vanilla essence, vanilla
     vanilla beans, vanilla pods
     cocoa, cocoa powder, cacao, hot chocolate?
+    cacao nibs, cocoa nibs
     chocolate chips, choc chips; kinds: chocolate
     baking chocolate, cooking chocolate; kinds: chocolate
     desiccated coconut, shredded coconut
@@ -113,7 +115,7 @@ export const PANTRY: Topic = [
     glacé cherries, candied cherries
     mixed peel, candied peel
     mincemeat, fruit mince
-    cake mix; brands: Betty Crocker, Duncan Hines
+    cake mix, baking mix; brands: Betty Crocker, Duncan Hines
     pancake mix, batter mix; brands: Bisquick
     shortening, vegetable fat; brands: Crisco, Trex, Copha
     lard, dripping?

@@ -46,7 +46,7 @@ export const SEASONS: Topic = [
     mittens, mitts; kinds: gloves
     winter hat, warm hat; kinds: hat
     beanie, woolly hat, wool hat, bobble hat, knit hat, knitted hat, knit cap, woolen hat, woollen hat, toque, tuque,
-      stocking cap, ski hat; kinds: winter hat
+      stocking cap, ski hat, beany; kinds: winter hat
     fur hat, trapper hat, ushanka; kinds: winter hat
     earmuffs, ear warmers
     balaclava, ski mask

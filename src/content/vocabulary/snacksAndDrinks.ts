@@ -8,6 +8,7 @@ export const SNACKS_AND_DRINKS: Topic = [
     snacks, nibbles, munchies, treats
     dessert, pudding, afters
     custard, custard powder; brands: Ambrosia; kinds: dessert
+    chocolate mousse; kinds: dessert
     Jell-O, jelly, gelatin dessert, jelly crystals, gelatin?; kinds: dessert
     rice pudding, creamed rice; kinds: dessert
     meringues; kinds: dessert`,
@@ -122,7 +123,7 @@ export const SNACKS_AND_DRINKS: Topic = [
     root beer; kinds: soda
     tonic water, tonic, mixers?; brands: Fever-Tree; kinds: soda
     energy drinks; brands: Red Bull, Monster?
-    sports drinks; brands: Gatorade, Powerade, Lucozade
+    sports drinks, electrolyte water, electrolyte drinks; brands: Gatorade, Powerade, Lucozade
     fruit punch, punch?
     eggnog
     alcohol, booze, alcoholic drinks, grog, liquor?, alcoholic beverages, adult drinks`,

@@ -35,7 +35,8 @@ describe('guessBuiltIn', () => {
     examples('household', ['Dish soap lime zest', 'Large trash bags 30 gallon', 'Bath towels charcoal', 'Advil 200mg']);
     examples('cosmetics', ['Body lotion cocoa butter', 'Blush peach', 'Colgate Total', 'Dyson hair dryer']);
     examples('stationery', ['Printer paper 500 sheets', 'Sharpie fine point']);
-    examples('none', ['Microwave popcorn', 'Coffee table']);
+    examples('none', ['Microwave popcorn', 'Coffee table', 'Cane sugar', 'Light mayonnaise', 'Grade AA eggs']);
+    examples('kitchenware', ['Round containers & lids', 'Double zipper gallon storage bags']);
   });
 
   describe('suggests nothing when unsure', () => {

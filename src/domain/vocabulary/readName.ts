@@ -32,13 +32,27 @@ const isSeason = ({ owner }: Part) => owner?.isTheme === true && owner.season !=
 const thingNamedBy = ({ owner, isBrand, senses }: Part) =>
   owner ?? (isBrand && senses.length === 1 ? senses[0] : undefined);
 
+/** After these, a food is a scent, flavour or shade. After anything else it is the food: "Cane sugar", "Light mayo". */
+const KINDS_WITH_SCENTS = [
+  'cleaning supplies',
+  'laundry supplies',
+  'toiletries',
+  'medicine',
+  'candles',
+  'home fragrance',
+  'house paint',
+  'linens',
+];
+
+const comesInScents = (thing: Thing) =>
+  thing.category === 'cosmetics' || KINDS_WITH_SCENTS.some((kind) => isSortOf(thing, thingCalled(kind)));
+
 /** Whether a noun only says how a product comes: "Shampoo bottle", "Dish soap lime", "Muffin pan 12 cup". */
 function isVarietyOf(product: Part, noun: Part, subject: readonly Part[]): boolean {
   const thing = thingNamedBy(product);
   if (!thing || thing.isTheme) return false;
   if (!product.isBrand && isNumber(subject[subject.indexOf(noun) - 1]?.key ?? '')) return true;
-  const canBeScented = thing.category !== undefined && thing.category !== 'kitchenware';
-  return isAmong('varieties', noun.key) || (canBeScented && isSortOf(noun.owner, thingCalled('food')));
+  return isAmong('varieties', noun.key) || (isSortOf(noun.owner, thingCalled('food')) && comesInScents(thing));
 }
 
 /** The last noun decides, and a brand only where there is no noun. */
