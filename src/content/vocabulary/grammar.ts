@@ -14,7 +14,7 @@ export const GRAMMAR = {
   /** Nouns that, after a thing, give only its packaging, shade or material: "Shampoo bottle", "Towels charcoal". */
   varieties: `
     bottle tube sachet packet roll reel stick bar spray powder liquid gel pod capsule tab scent fragrance charcoal
-    pastel rose sage mint cream pearl glitter fabric linen canvas fleece felt glass china chisel zipper`,
+    pastel rose sage mint cream pearl glitter fabric linen canvas fleece felt glass china chisel`,
 
   /** Take the category of what they hold or fit, without being it: "Pen tray", "Blender attachments". */
   holders: `

@@ -41,10 +41,16 @@ interface Clauses {
   remarks: Part[];
 }
 
+/** Whether what looks like a preposition belongs to a number: "2 in 1 shampoo", "10 in skillet". */
+function isPartOfMeasure(parts: readonly Part[], at: number): boolean {
+  const previous = parts[at - 1]?.key ?? '';
+  if (hasDigit(previous) && hasDigit(parts[at + 1]?.key ?? '')) return true;
+  const followsThing = parts.slice(0, at).some(({ senses }) => senses.some(({ role }) => !role));
+  return parts[at]?.key === 'in' && isNumber(previous) && !followsThing;
+}
+
 function splitAtPreposition(parts: Part[]): Clauses {
-  // "2 in 1 shampoo" has none.
-  const isBetweenNumbers = (at: number) => hasDigit(parts[at - 1]?.key ?? '') && hasDigit(parts[at + 1]?.key ?? '');
-  const cut = parts.findIndex(({ key }, at) => at > 0 && isAmong('prepositions', key) && !isBetweenNumbers(at));
+  const cut = parts.findIndex(({ key }, at) => at > 0 && isAmong('prepositions', key) && !isPartOfMeasure(parts, at));
   if (cut < 0) return { subject: parts, qualifiers: [], remarks: [] };
 
   const before = parts.slice(0, cut);
