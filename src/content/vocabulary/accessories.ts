@@ -91,7 +91,7 @@ export const ACCESSORIES: Topic = [
     plastic bags, carrier bags; kinds: shopping bags
     paper bags
     shopping cart, shopping trolley, granny cart, trolley?, cart?
-    fanny pack, bum bag, belt bag, waist bag, hip pack
+    fanny pack, bum bag, belt bag, waist bag, hip pack, waist pack
     gym bag, sports bag, kit bag, duffel bag?
     drawstring bag, PE bag
     luggage, baggage; kinds: travel gear
@@ -116,8 +116,8 @@ export const ACCESSORIES: Topic = [
     luggage strap
     passport holder, travel wallet, passport cover
     money belt, neck pouch
-    maps, road map, street directory, road atlas; brands: Ordnance Survey, Rand McNally, Melway, A-Z, OS map, UBD;
-      for: directions
+    maps, road map, street directory, road atlas, charts?; brands: Ordnance Survey, Rand McNally, Melway, A-Z,
+      OS map, UBD; for: directions
     guidebook, travel guide; brands: Lonely Planet; kinds: books
     phrasebook; kinds: books`,
   },

@@ -57,6 +57,8 @@ export const BOOKS_AND_MUSIC: Topic = [
     double bass, upright bass, contrabass
     harp
     piano, pianoforte; brands: Steinway, Yamaha?
+    upright piano, upright?; kinds: piano
+    grand piano, baby grand; kinds: piano
     organ, harmonium, reed organ
     digital piano, electric piano, music keyboard, synthesizer, synthesiser, synth, keyboard?; brands: Korg, Roland,
       Casiotone, Clavinova, Casio?, Yamaha?, Nord?, Akai; kinds: piano
@@ -65,6 +67,7 @@ export const BOOKS_AND_MUSIC: Topic = [
     descant recorder, recorder
     tin whistle, penny whistle
     flute
+    panpipes, pan flute
     clarinet
     oboe
     saxophone, sax
@@ -86,7 +89,7 @@ export const BOOKS_AND_MUSIC: Topic = [
     maracas; kinds: percussion
     cymbals; brands: Zildjian; kinds: percussion
     gong, tam-tam, chime?; kinds: percussion
-    handbell, bell?; kinds: percussion
+    handbell, bell?, chime?; kinds: percussion
     castanets; kinds: percussion
     music accessories, instrument accessories`,
   },

@@ -13,7 +13,7 @@ export const BROAD_KINDS: Topic = [
     decorating supplies, decorating, painting and decorating, painting?; kinds: DIY
     plumbing supplies, plumbing; kinds: DIY
     electrical supplies, electrical, electrics
-    batteries; brands: Duracell, Energizer, Eveready, Rayovac, Varta, Eneloop
+    batteries, cells?, dry cells; brands: Duracell, Energizer, Eveready, Rayovac, Varta, Eneloop
     light bulbs, bulbs, light globes, globes?, LEDs?, lamps?; brands: Osram, Sylvania, Philips Hue; kinds: lighting;
       for: blown bulb
     lighting, lights, lamps?
@@ -47,7 +47,7 @@ export const BROAD_KINDS: Topic = [
     category: 'cosmetics',
     entries: `
     beauty products, beauty, cosmetics
-    makeup, makeup things; kinds: beauty
+    makeup, makeup things, cosmetics?; kinds: beauty
     skincare, skin products, facial, skin, face; kinds: beauty
     hair care, hair products, hair styling, hair things, hair; kinds: beauty
     nail care, manicure, pedicure, nail supplies; kinds: beauty

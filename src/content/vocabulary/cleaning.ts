@@ -12,8 +12,8 @@ export const CLEANING: Topic = [
     cleaner, cleaning solution, cleaning fluid, cleaning agent, cleansing agent, cleanser?
     cream cleaner, scouring cream, scouring powder, powder cleanser, cream cleanser?, kitchen cleanser; brands: Cif,
       Ajax, Bar Keepers Friend, Pink Stuff, Gumption, Jif?
-    bleach, chlorine bleach; brands: Clorox, Domestos, White King, Javex; kinds: disinfectant, laundry; for: whiten,
-      mold, mould
+    bleach, chlorine bleach, whitener?; brands: Clorox, Domestos, White King, Javex; kinds: disinfectant, laundry;
+      for: whiten, mold, mould
     disinfectant, germicide; brands: Lysol, Dettol, Zoflora, Pine O Cleen, Jeyes Fluid, Milton?, Canesten rinse;
       for: germs, disinfect
     disinfectant spray, antibacterial spray, antibac spray; brands: Glen 20; kinds: disinfectant
@@ -81,7 +81,7 @@ export const CLEANING: Topic = [
     dustpan, dustpan and brush, brush and pan; for: sweep, crumbs
     carpet sweeper, sweeper; brands: Ewbank
     mop, floor mop, swab?; brands: Swiffer, Vileda, O-Cedar, Bona?; for: clean floor, spill, wash the floor
-    mop heads, mop pads, mop refills, mopping cloths, mopping pads, sweeping cloths, floor wipes
+    mop heads, mop pads, mop refills, mopping cloths, mopping pads, sweeping cloths, floor wipes; brands: WetJet
     steam mop; brands: Shark?; kinds: mop, steam cleaner
     steam cleaner, steamer?
     bucket, pail

@@ -28,7 +28,7 @@ export const CLOTHES: Topic = [
     jacket, coat?; kinds: outerwear
     rainwear, waterproofs, rain gear, wet weather gear, oilskins; for: rain, stay dry
     raincoat, rain jacket, waterproof jacket, mackintosh, cagoule, slicker, mac?, macintosh, kagoul, waterproof?,
-      anorak?, pac-a-mac; brands: Gore-Tex, Driza-Bone, Regatta?; kinds: coat, jacket, rainwear; for: wet
+      anorak?, pac-a-mac, mack?; brands: Gore-Tex, Driza-Bone, Regatta?; kinds: coat, jacket, rainwear; for: wet
     windbreaker, anorak, windcheater, spray jacket, windjammer; kinds: jacket, rainwear
     rain pants, waterproof trousers, overtrousers; kinds: rainwear
     puddle suit, rain suit, splash suit; kinds: rainwear
@@ -71,7 +71,7 @@ export const CLOTHES: Topic = [
       trackie bottoms, track bottoms, jogging pants; kinds: trousers, sportswear
     leggings, yoga pants, jeggings, tights?; brands: Lululemon?, Sweaty Betty, Lorna Jane; kinds: trousers
     shorts, bermudas, short pants, short trousers
-    overalls, dungarees, bib overalls
+    overalls, dungarees, bib overalls, coveralls?
     jumpsuit, playsuit, romper, catsuit
     workwear, work clothes; brands: Carhartt, Dickies
     uniform
@@ -79,7 +79,7 @@ export const CLOTHES: Topic = [
     maternity clothes, maternity wear, pregnancy clothes
     sportswear, activewear, gym clothes, workout clothes, gym kit, PE kit, sports kit, athletic wear, running gear,
       running kit, running clothes; brands: Lululemon, Gymshark, Under Armour, Nike?, Adidas?
-    tracksuit, sweatsuit, jogging suit, shell suit, sweats; kinds: sportswear
+    tracksuit, sweatsuit, jogging suit, shell suit, sweats, warm-up suit; kinds: sportswear
     leotard, unitard; kinds: sportswear; for: ballet, gymnastics
     tutu, ballet skirt; for: ballet
     sleepwear, nightwear, nightclothes
@@ -112,7 +112,7 @@ export const CLOTHES: Topic = [
       kicks, joggers?, sandshoes?, takkies; brands: Nike, Adidas, New Balance, Asics, Reebok, Skechers, Hoka,
       Air Jordans, Puma, Brooks?, Saucony, On Cloud, Mizuno, Allbirds, Air Max, Air Force 1, Yeezy, Sambas,
       Stan Smith, Ultraboost, Veja, Dunlop Volley
-    canvas shoes, plimsolls, sandshoes, daps; brands: Converse, Keds, Vans?, Chucks, Chuck Taylor, Superga;
+    canvas shoes, plimsolls, sandshoes, daps, pumps?; brands: Converse, Keds, Vans?, Chucks, Chuck Taylor, Superga;
       kinds: sneakers
     boots; brands: Dr. Martens, Doc Martens, Timberland, Blundstone, Docs?, DMs, Timbs, Blunnies, R.M. Williams,
       Bean Boots
@@ -128,7 +128,7 @@ export const CLOTHES: Topic = [
     brogues, oxfords, wingtips; kinds: dress shoes
     loafers, slip-ons, moccasins
     boat shoes, deck shoes; brands: Sperry
-    clogs, mules, sabots; brands: Crocs
+    clogs, mules, sabots, wooden shoes, geta; brands: Crocs
     slippers, house shoes, baffies, carpet slippers, uggies?; brands: Mahabis, Uggs?
     cleats, football boots, soccer cleats, footy boots, soccer shoes; kinds: sports equipment
     dance shoes, ballet shoes, ballet slippers; for: dancing

@@ -17,7 +17,7 @@ export const CONTAINERS: Topic = [
     kinds: 'storage box',
     entries: `
     box
-    tub
+    tub, vat
     crate
     bin
     tote
@@ -32,7 +32,7 @@ export const CONTAINERS: Topic = [
     vial, phial, ampoule
     aerosol, aerosol can, spray can
     lids, covers?, tops?
-    trash, rubbish, garbage, refuse, waste, junk?
+    trash, rubbish, garbage, refuse, waste, junk?, litter?
     drawer
     junk drawer, odds and ends drawer, bits and bobs drawer, messy drawer, man drawer, everything drawer, bits drawer;
       kinds: drawer

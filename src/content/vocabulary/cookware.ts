@@ -29,11 +29,11 @@ export const COOKWARE: Topic = [
     saucepan, stewpan, pot?; kinds: pans, pots; for: boil
     milk pan; kinds: saucepan
     wok, stir-fry pan, kadai, karahi; kinds: pans; for: stir fry
-    stockpot, soup pot, stew pot, pasta pot, cauldron; kinds: pots
+    stockpot, soup pot, stew pot, pasta pot, cauldron, soup kettle; kinds: pots
     Dutch oven, cocotte, French oven, cast iron casserole; brands: Staub, Le Creuset?; kinds: pots, casserole dish
     casserole dish, casserole, casserole pot, Dutch oven?; brands: Le Creuset?; kinds: ovenware
-    baking dish, oven dish, ovenproof dish, lasagna dish, lasagne dish, gratin dish, 9x13; brands: Pyrex?;
-      kinds: ovenware, bakeware
+    baking dish, oven dish, ovenproof dish, lasagna dish, lasagne dish, gratin dish, 9x13, casserole?;
+      brands: Pyrex?; kinds: ovenware, bakeware
     roasting pan, roasting tin, roasting tray, roasting dish, roaster; kinds: ovenware, pans; for: roast
     grill pan, griddle pan, griddle, tawa; kinds: pans
     paella pan; kinds: pans
@@ -93,8 +93,8 @@ export const COOKWARE: Topic = [
     measuring cups; for: measure
     measuring spoons; for: measure
     measuring jug, liquid measuring cup, measuring cup?; brands: Pyrex?; kinds: jug; for: measure
-    kitchen scale, food scale, baking scale, cooking scale, weighing scales?, scales?, balance?; brands: Salter?,
-      Escali; for: weigh, weigh flour`,
+    kitchen scale, food scale, baking scale, cooking scale, weighing scales?, scales?, balance?, weighing machine?;
+      brands: Salter?, Escali; for: weigh, weigh flour`,
   },
   {
     category: 'kitchenware',
@@ -144,7 +144,7 @@ export const COOKWARE: Topic = [
     soup maker
     chocolate fountain
     dehydrator, food dehydrator
-    meat grinder, mincer
+    meat grinder, mincer, grinder?
     meat slicer, deli slicer
     hot plate, portable hob, portable cooktop, electric burner
     food warmer, warming tray, chafing dish

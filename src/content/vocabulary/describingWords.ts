@@ -67,7 +67,7 @@ export const DESCRIBING_WORDS: Topic = [
     ceramic, porcelain, earthenware, stoneware
     wicker, rattan
     faux leather, leatherette, pleather, vegan leather
-    plexiglass, perspex, lucite
+    plexiglass, perspex, lucite, Plexiglas
     artificial, fake, faux, imitation, synthetic
     fluffy, fuzzy, furry
     cozy, cosy

@@ -5,8 +5,8 @@ export const ELECTRONICS: Topic = [
   {
     kinds: 'electronics',
     entries: `
-    phone, cell phone, mobile phone, smartphone, mobile, cellular phone, telephone, cell?; brands: Samsung Galaxy,
-      Google Pixel, Nokia, Motorola, OnePlus, Android, Samsung?, Pixel, Galaxy?; for: call
+    phone, cell phone, mobile phone, smartphone, mobile, cellular phone, telephone, cell?, handset;
+      brands: Samsung Galaxy, Google Pixel, Nokia, Motorola, OnePlus, Android, Samsung?, Pixel, Galaxy?; for: call
     iPhone; kinds: phone
     landline, home phone, cordless phone, house phone, telephone?; kinds: phone
     pager, beeper, bleeper
@@ -135,7 +135,7 @@ export const ELECTRONICS: Topic = [
   {
     kinds: 'computer accessories',
     entries: `
-    keyboard, computer keyboard; brands: Keychron, Logitech?; for: typing
+    keyboard, computer keyboard, keypad; brands: Keychron, Logitech?; for: typing
     computer mouse, mouse; brands: MX Master, Logitech?
     trackpad, touchpad
     monitor, computer screen, computer monitor, screen?, display?; brands: BenQ, UltraSharp
@@ -180,7 +180,7 @@ export const ELECTRONICS: Topic = [
       Nest Hub, Echo Show; kinds: speaker
     soundbar; brands: Sonos Beam, Sonos Arc; kinds: speaker
     subwoofer, woofer; kinds: speaker
-    stereo, hi-fi, sound system, stereo system, music centre; for: play music
+    stereo, hi-fi, sound system, stereo system, music centre, music system; for: play music
     amplifier, amp, AV receiver; brands: Marshall?, Vox?, Denon, Marantz, Onkyo
     radio, transistor radio, DAB radio, wireless?, DAB, radio set, tuner?, receiver?; brands: Roberts?
     boombox, ghetto blaster; kinds: stereo
@@ -205,6 +205,7 @@ export const ELECTRONICS: Topic = [
     camcorder, video camera, movie camera; brands: Handycam; kinds: camera
     action camera, action cam; brands: GoPro, Insta360; kinds: camcorder
     camera lens, zoom lens, telephoto lens, lens?; brands: Sigma?, Tamron, Nikkor
+    lens cap, lens cover
     camera bag, camera case
     camera flash, flashgun, speedlight, flashbulb, flash?
     camera film, 35mm film, film?; brands: Kodak, Ilford

@@ -62,8 +62,8 @@ export const FURNISHINGS: Topic = [
     shower seat, shower chair, shower stool
     hair catcher, drain strainer, drain cover
     grab bar, grab rail
-    bathroom scale, weighing scales?, body scale, weight scale, scales?; brands: Withings, Renpho; for: weigh myself,
-      weight, weigh`,
+    bathroom scale, weighing scales?, body scale, weight scale, scales?, weighing machine?; brands: Withings, Renpho;
+      for: weigh myself, weight, weigh`,
   },
   {
     category: 'household',
@@ -103,7 +103,7 @@ export const FURNISHINGS: Topic = [
       brands: Lladró, Hummel, Royal Doulton?, Willow Tree, Precious Moments
     sculpture, statue
     incense holder, incense burner, censer; kinds: home fragrance
-    hourglass, sandglass, sand timer
+    hourglass, sandglass, sand timer, egg timer?
     terrarium
     centerpiece, centrepiece
     plant stand
@@ -114,7 +114,7 @@ export const FURNISHINGS: Topic = [
     hookah, shisha, narghile
     fridge magnets, refrigerator magnets
     dreamcatcher
-    wind chimes
+    wind chimes, chimes?
     artificial flowers, fake flowers, silk flowers, faux flowers, plastic flowers
     artificial plants, fake plants, faux plants
     dried flowers, pampas grass

@@ -45,14 +45,14 @@ export const FURNITURE: Topic = [
     coat closet, coat cupboard, hall closet, hall cupboard; kinds: cabinet
     broom closet, broom cupboard, utility closet, utility cupboard, cleaning cupboard; kinds: cabinet
     linen closet, airing cupboard, linen cupboard, linen press, hot press; kinds: cabinet
-    chest of drawers, dresser, drawers?, bureau, tallboy, highboy, chiffonier; brands: Malm
-    bookcase, bookshelf, bookstand; brands: Billy?
+    chest of drawers, dresser, drawers?, bureau, tallboy, highboy, chiffonier, commode?; brands: Malm
+    bookcase, bookshelf, bookstand, book rack; brands: Billy?
     shelving unit, shelf unit, racking, shelves?, shelving?; brands: Kallax
     cabinet, cupboard, closet?, press?
     sideboard, buffet, credenza, dresser?
     china cabinet, display cabinet, hutch?, Welsh dresser, curio cabinet, display case, showcase, vitrine;
       kinds: cabinet
-    filing cabinet, file cabinet; kinds: cabinet
+    filing cabinet, file cabinet, file drawers; kinds: cabinet
     medicine cabinet, bathroom cabinet, medicine chest, medicine cupboard; kinds: cabinet
     drinks cabinet, liquor cabinet, cocktail cabinet; kinds: cabinet
     TV stand, TV unit, entertainment center, entertainment centre, entertainment unit, media console, TV cabinet
@@ -80,6 +80,8 @@ export const FURNITURE: Topic = [
     mantelpiece, mantel, mantelshelf, chimneypiece, mantle, mantlepiece
     fireguard, fire screen, fireplace screen
     fireplace tools, fire irons, fire poker, companion set, poker?
+    bellows
+    coal scuttle, coal bucket, coal hod
     wood stove, wood burner, log burner, wood-burning stove
     mailbox, letterbox, postbox, mail slot
     banister, bannister, handrail, railing, balustrade
@@ -96,7 +98,7 @@ export const FURNITURE: Topic = [
     mini fridge, bar fridge, beer fridge, drinks fridge; kinds: refrigerator
     camping fridge, car fridge, portable fridge, camp fridge; brands: Engel, Waeco, Dometic; kinds: refrigerator,
       camping gear
-    freezer, deep freeze, chest freezer, deep freezer
+    freezer, deep freeze, chest freezer, deep freezer, icebox?
     stove, cooker?, range?, kitchen range, range cooker, gas cooker, electric cooker, cookstove, oven?, hotplate?;
       brands: Aga, Rangemaster
     oven, wall oven

@@ -47,8 +47,8 @@ export const HAIR_AND_TOILETRIES: Topic = [
     category: 'cosmetics',
     kinds: 'hair appliances',
     entries: `
-    hair dryer, blow dryer, hair drier, blow drier, dryer?; brands: Dyson Supersonic, Parlux, Supersonic;
-      for: dry hair
+    hair dryer, blow dryer, hair drier, blow drier, dryer?, hand blower; brands: Dyson Supersonic, Parlux,
+      Supersonic; for: dry hair
     hair diffuser, diffuser?
     hair straightener, straightener, flat iron, straightening iron, hair iron, straightening tongs; brands: GHD,
       Cloud Nine; for: straighten hair

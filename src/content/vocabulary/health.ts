@@ -6,11 +6,12 @@ export const HEALTH: Topic = [
     category: 'household',
     kinds: 'first aid supplies',
     entries: `
-    first aid kit, first aid box, medical kit, med kit, first aid bag; kinds: emergency supplies; for: injury, cut, burn
+    first aid kit, first aid box, medical kit, med kit, first aid bag, medicine box; kinds: emergency supplies;
+      for: injury, cut, burn
     Band-Aids, plasters, adhesive bandages, sticking plasters, bandages?, adhesive plasters; brands: Elastoplast,
       Nexcare, Curad, Leukoplast; for: cut, graze, scrape, blister, bleeding, boo-boo, skinned knee, wound
     blister plasters, blister pads, blister bandages; brands: Compeed; kinds: plasters; for: blister
-    bandages, roller bandages; for: wound, cut, bleeding, injury
+    bandages, roller bandages, dressings?; for: wound, cut, bleeding, injury
     elastic bandage, crepe bandage, compression bandage, Ace bandage; brands: Tubigrip; kinds: bandages; for: sprain,
       sprained ankle, twisted ankle
     gauze, gauze pads, gauze swabs; kinds: wound dressing
@@ -37,7 +38,7 @@ export const HEALTH: Topic = [
       sprained ankle, black eye
     heating pad, heat pack, heat pad, wheat bag, heat wrap, heat bag; brands: ThermaCare; for: cramps, back pain,
       sore back, stiff neck
-    hot water bottle, hottie, hot water bag; for: cramps, keep warm, period pain
+    hot water bottle, hottie, hot water bag, bed warmer; for: cramps, keep warm, period pain
     thermometer, digital thermometer, ear thermometer, clinical thermometer; brands: ThermoScan; for: fever,
       temperature, take temperature
     blood pressure monitor, blood pressure cuff, BP monitor, sphygmomanometer, blood pressure machine, BP machine,
@@ -54,7 +55,7 @@ export const HEALTH: Topic = [
     neti pot, sinus rinse; brands: NeilMed; for: congestion
     nasal strips; brands: Breathe Right; for: snoring
     pill cutter, pill splitter
-    bedpan
+    bedpan, chamber pot
     stethoscope
     Covid tests, lateral flow tests, rapid antigen tests, RAT tests, LFT, rapid tests, RATs; brands: BinaxNOW,
       Flowflex

@@ -27,7 +27,7 @@ export const KITCHEN_UTENSILS: Topic = [
     carving knife, carving set
     boning knife
     filleting knife, fillet knife
-    cleaver, meat cleaver, butcher knife
+    cleaver, meat cleaver, butcher knife, chopper?
     cheese knife
     mezzaluna, herb chopper
     oyster knife, oyster shucker`,
@@ -52,7 +52,7 @@ export const KITCHEN_UTENSILS: Topic = [
     rice paddle
     carving fork, meat fork
     peeler, vegetable peeler, potato peeler, parer; for: peel, peel potatoes
-    grater, cheese grater, box grater, food shredder; brands: Microplane?; for: grate, grate cheese
+    grater, cheese grater, box grater, food shredder, shredder?; brands: Microplane?; for: grate, grate cheese
     zester, Microplane; kinds: grater
     mandoline, vegetable slicer, slicer, mandolin?; brands: Benriner
     spiralizer, spiraliser
@@ -113,7 +113,7 @@ export const KITCHEN_UTENSILS: Topic = [
     category: 'kitchenware',
     kinds: 'kitchen organizers',
     entries: `
-    dish rack, dish drainer, dish drying rack, draining rack, plate rack
+    dish rack, dish drainer, dish drying rack, draining rack, plate rack, draining board, drainboard
     spice rack, spice carousel
     utensil holder, utensil crock, utensil pot
     cutlery tray, silverware tray, flatware organizer
@@ -163,8 +163,8 @@ export const KITCHEN_UTENSILS: Topic = [
       quart storage bags, zipper storage bags, slider storage bags; brands: Ziploc?
     freezer bags; kinds: food bags
     sandwich bags, snack bags, baggies; kinds: food bags
-    Ziploc bags, zip-lock bags, resealable bags, snap lock bags, zipper bags, reclosable bags; brands: Ziploc,
-      Ziplock, Stasher; kinds: food bags
+    Ziploc bags, zip-lock bags, resealable bags, snap lock bags, zipper bags, reclosable bags, double zipper bags;
+      brands: Ziploc, Ziplock, Stasher; kinds: food bags
     oven bags, roasting bags; kinds: food bags
     bag clips, chip clips, food clips; brands: Klippits
     food covers, bowl covers`,
@@ -173,8 +173,8 @@ export const KITCHEN_UTENSILS: Topic = [
     category: 'kitchenware',
     kinds: 'food wrap',
     entries: `
-    aluminum foil, aluminium foil, tin foil, foil, kitchen foil, silver foil, alfoil; brands: Reynolds Wrap, Bacofoil,
-      Reynolds?; for: wrap food
+    aluminum foil, aluminium foil, tin foil, foil, kitchen foil, silver foil, alfoil, silver paper;
+      brands: Reynolds Wrap, Bacofoil, Reynolds?; for: wrap food
     plastic wrap, cling film, Saran wrap, cling wrap, Glad wrap, food film, cling; brands: Press'n Seal;
       for: wrap food
     parchment paper, baking paper, baking parchment, greaseproof paper, parchment, greaseproof; brands: Glad Bake;

@@ -45,13 +45,15 @@ export const LAUNDRY_AND_SEWING: Topic = [
     clothes rack, clothes rail, garment rack, hanging rail
     washing machine, clothes washer, washer?, front loader, top loader, washer dryer; brands: Maytag;
       kinds: large appliances; for: wash clothes
-    tumble dryer, clothes dryer, dryer, drier, tumble drier; kinds: large appliances; for: dry clothes`,
+    tumble dryer, clothes dryer, dryer, drier, tumble drier; kinds: large appliances; for: dry clothes
+    mangle, wringer`,
   },
   {
     category: 'household',
     entries: `
     shoe care, shoe cleaning kit, shoeshine kit; kinds: cleaning supplies
-    shoe polish, boot polish, shoe cream, dubbin, blacking, polish?; brands: Kiwi?; kinds: shoe care; for: shine shoes
+    shoe polish, boot polish, shoe cream, dubbin, blacking, polish?, shoe shine; brands: Kiwi?; kinds: shoe care;
+      for: shine shoes
     shoe brush, suede brush, boot brush; kinds: shoe care
     shoehorn; kinds: shoe care
     shoe trees, shoe stretchers, boot shapers; kinds: shoe care

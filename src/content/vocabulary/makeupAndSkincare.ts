@@ -52,7 +52,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     category: 'cosmetics',
     kinds: 'lip makeup',
     entries: `
-    lipstick, lippy, lippie, lip color, lip colour, lip crayon; brands: Ruby Woo, Pillow Talk
+    lipstick, lippy, lippie, lip color, lip colour, lip crayon, lip rouge; brands: Ruby Woo, Pillow Talk
     lip gloss, lip plumper
     lip liner, lip pencil, lip liner pencil
     lip tint, lip stain
@@ -72,7 +72,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     eyelash curler, lash curler
     makeup brush cleaner
     blotting paper, blotting sheets; for: oily skin
-    tweezers; brands: Tweezerman; for: pluck, eyebrows, splinter`,
+    tweezers, forceps; brands: Tweezerman; for: pluck, eyebrows, splinter`,
   },
   {
     category: 'cosmetics',
@@ -115,7 +115,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     makeup remover; for: remove makeup, take off makeup
     micellar water, cleansing water; brands: Bioderma; kinds: cleanser, makeup remover
     face wipes, makeup wipes, facial wipes, cleansing wipes, makeup remover wipes, cleansing cloths,
-      cleansing towelettes; kinds: makeup remover
+      cleansing towelettes, makeup removing towelettes; kinds: makeup remover
     toner, facial toner, skin tonic, astringent
     rose water; kinds: toner
     witch hazel; brands: Thayers; kinds: toner
@@ -162,8 +162,8 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     category: 'cosmetics',
     kinds: 'nail care',
     entries: `
-    nail polish, nail varnish, nail lacquer, nail enamel, nail color, nail colour, polish?; brands: OPI, Essie,
-      Sally Hansen, Barry M, Orly; kinds: makeup
+    nail polish, nail varnish, nail lacquer, nail enamel, nail color, nail colour, polish?, nail paint; brands: OPI,
+      Essie, Sally Hansen, Barry M, Orly; kinds: makeup
     gel polish, gel nails; brands: Gelish, Shellac?; kinds: nail polish
     base coat; kinds: nail polish
     top coat; kinds: nail polish

@@ -6,13 +6,13 @@ export const POWER_AND_SAFETY: Topic = [
     category: 'household',
     kinds: 'electrical supplies',
     entries: `
-    extension cord, extension lead, extension cable, extension reel, cable reel; for: reach socket
+    extension cord, extension lead, extension cable, extension reel, cable reel, drop cord; for: reach socket
     power strip, power board, power bar, multi-plug, multi-socket, plug board, outlet strip, extension lead?,
       surge protector?, extension block, four-way
     surge protector, surge suppressor; kinds: power strip
     plug adapter, plug adaptor, double adapter, double adaptor, outlet adapter, adapter?, adaptor?
     wall socket, power outlet, electrical outlet, power point, plug socket, outlet, socket, wall outlet,
-      electric outlet
+      electric outlet, receptacle?
     mains plug, electrical plug, power plug, plug?
     smart plug, smart outlet, wifi plug; brands: Kasa, Tapo
     timer switch, plug timer, outlet timer, light timer
@@ -50,8 +50,9 @@ export const POWER_AND_SAFETY: Topic = [
     spotlight bulbs, GU10, MR16; kinds: light bulbs
     smart bulbs, smart lights; brands: LIFX; kinds: light bulbs
     fluorescent tubes, tube lights, fluorescent lights, fluoro tubes; kinds: light bulbs
-    matches, matchbox, matchsticks, matchbook, safety matches; brands: Swan Vestas, Redheads;
-      kinds: emergency supplies; for: light candles, light fire, light a candle, start a fire
+    matches, matchbox, matchsticks, matchbook, safety matches, strike on box matches, strike anywhere matches;
+      brands: Swan Vestas, Redheads; kinds: emergency supplies; for: light candles, light fire, light a candle,
+      start a fire
     lighter, cigarette lighter, gas lighter, candle lighter, igniter, ignitor; brands: Zippo, Bic?, Clipper?;
       kinds: emergency supplies; for: light candles, light fire, light a candle, start a fire, light the stove
     umbrella, brolly, gamp, bumbershoot, parasol?; brands: Fulton, Knirps, Totes?, Blunt?;
@@ -61,9 +62,9 @@ export const POWER_AND_SAFETY: Topic = [
     category: 'household',
     kinds: 'lighting',
     entries: `
-    flashlight, torch, pocket torch, electric torch, penlight; brands: Maglite, Ledlenser, Olight, Streamlight,
-      Dolphin torch, Fenix; kinds: camping gear, emergency supplies; for: power cut, power outage, blackout, dark,
-      see in the dark, power is out, lights out, power failure, no power
+    flashlight, torch, pocket torch, electric torch, penlight, flash lamp; brands: Maglite, Ledlenser, Olight,
+      Streamlight, Dolphin torch, Fenix; kinds: camping gear, emergency supplies; for: power cut, power outage,
+      blackout, dark, see in the dark, power is out, lights out, power failure, no power
     headlamp, head torch, headlight?; brands: Petzl, Black Diamond; kinds: flashlight
     lantern, hurricane lamp, storm lantern, camping light, lamp?, camp light, camping lantern; brands: Tilley lamp;
       kinds: camping gear; for: power cut, power outage, blackout

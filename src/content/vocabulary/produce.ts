@@ -77,7 +77,7 @@ export const PRODUCE: Topic = [
     carrots
     parsnips
     turnips
-    rutabaga, swede, neeps
+    rutabaga, swede, neeps, yellow turnip
     beets, beetroot
     radishes, daikon, mooli
     celeriac, celery root

@@ -111,14 +111,14 @@ export const SEASONS: Topic = [
     sun visor, visor; kinds: hat
     sunglasses, sunnies, dark glasses, shades?, aviators; brands: Ray-Ban, Oakley, Maui Jim, Wayfarers, Persol;
       kinds: eyewear; for: sun, glare, bright
-    fan, electric fan, cooling fan, ventilator?; brands: Vornado, Lasko, Honeywell?, Dyson?, Dreo; kinds: appliances;
-      for: keep cool, heatwave, cool down, hot night
+    fan, electric fan, cooling fan, ventilator?, blower?; brands: Vornado, Lasko, Honeywell?, Dyson?, Dreo;
+      kinds: appliances; for: keep cool, heatwave, cool down, hot night
     desk fan, table fan; kinds: fan
     tower fan; kinds: fan
     hand fan, folding fan, paper fan; for: keep cool
     pedestal fan, standing fan, floor fan; kinds: fan
-    air conditioner, portable air conditioner, AC unit, aircon, air conditioning, AC?, window unit, window AC;
-      brands: Midea; kinds: appliances; for: keep cool, heatwave
+    air conditioner, portable air conditioner, AC unit, aircon, air conditioning, AC?, window unit, window AC,
+      cooler?; brands: Midea; kinds: appliances; for: keep cool, heatwave
     air cooler, evaporative cooler, swamp cooler; for: keep cool
     summer duvet, summer quilt, summer doona; kinds: duvet
     parasol, sun umbrella, sunshade, umbrella?; for: shade

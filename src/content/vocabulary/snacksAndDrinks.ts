@@ -41,7 +41,7 @@ export const SNACKS_AND_DRINKS: Topic = [
     shortbread; kinds: cookies
     ladyfingers, sponge fingers, savoiardi; kinds: cookies
     wafers; kinds: cookies
-    candy, sweets, lollies, confectionery, sweeties, treats?; brands: Skittles, Starburst
+    candy, sweets, lollies, confectionery, sweeties, treats?, bonbons?; brands: Skittles, Starburst
     candy apples, toffee apples; kinds: candy`,
   },
   {

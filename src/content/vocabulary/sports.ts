@@ -55,7 +55,7 @@ export const SPORTS: Topic = [
     boxing gloves, sparring gloves
     cricket pads, batting pads
     sweatband, wristband
-    punching bag, punch bag, heavy bag, punchball
+    punching bag, punch bag, heavy bag, punchball, punching ball
     martial arts uniform, karate suit, judo suit, gi
     skateboard, longboard; brands: Penny board
     scooter, kick scooter; brands: Razor?, Micro?; kinds: outdoor toys
@@ -127,6 +127,8 @@ export const SPORTS: Topic = [
     entries: `
     bicycle, bike, pushbike, cycle, pushie, road bike, two-wheeler; brands: Schwinn, Raleigh, Brompton, Cannondale,
       Trek?, Specialized?, Giant?, Boardman, Malvern Star
+    unicycle, monocycle
+    tandem, tandem bicycle, tandem bike; kinds: bicycle
     mountain bike, MTB; kinds: bicycle
     BMX; kinds: bicycle
     electric bike, e-bike; kinds: bicycle

@@ -55,6 +55,7 @@ export const STATIONERY: Topic = [
     set square, drafting triangle; kinds: geometry set
     drawing compass, pair of compasses, compass?; kinds: geometry set; for: draw circles
     calculator, adding machine; brands: Texas Instruments, TI-84, Casio?, TI-83, TI-89, TI-30; for: math, sums, add up
+    slide rule
     index cards, flash cards, revision cards, record cards, cue cards; for: study
     exercise book, composition book, workbook, copybook; kinds: notebook`,
   },
@@ -97,7 +98,7 @@ export const STATIONERY: Topic = [
     category: 'stationery',
     kinds: 'paper fasteners',
     entries: `
-    stapler; brands: Swingline, Rapesco; for: attach papers
+    stapler, stapling machine; brands: Swingline, Rapesco; for: attach papers
     staples
     paper clips; brands: Gem clips
     binder clips, bulldog clips, foldback clips
@@ -121,7 +122,7 @@ export const STATIONERY: Topic = [
     sheet protectors, plastic wallets, punched pockets, plastic sleeves, page protectors, poly pockets
     labels, sticky labels, label sheets, tags?, stickers?; brands: Avery
     label maker, label printer, labeler, labeller; brands: Dymo, P-touch, Brother?
-    hole punch, hole puncher, paper punch
+    hole punch, hole puncher, paper punch, perforator
     laminator, laminating machine
     laminating pouches, laminating sheets
     paper shredder, shredder; brands: Fellowes; for: destroy documents, shred`,
@@ -158,7 +159,7 @@ export const STATIONERY: Topic = [
     glue stick, Pritt stick; brands: Pritt, UHU stick; kinds: glue, school supplies
     Blu Tack, blue tack, sticky tack, poster putty, mounting putty; for: hang posters
     mounting squares, sticky pads, sticky fixers
-    diary, journal; kinds: notebook
+    diary, journal, logbook?; kinds: notebook
     planner, agenda, datebook, appointment book, personal organizer, personal organiser, Filofax, diary?;
       brands: Erin Condren
     calendar, wall planner, almanac

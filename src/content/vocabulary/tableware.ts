@@ -34,7 +34,7 @@ export const TABLEWARE: Topic = [
     toothpicks, cocktail sticks, cocktail picks
     paper plates, disposable plates; brands: Dixie, Chinet; kinds: plates, party supplies
     paper cups, disposable cups, Solo cups; kinds: cups, party supplies
-    tea infuser, tea strainer, tea ball`,
+    tea infuser, tea strainer, tea ball, sieve?`,
   },
   {
     category: 'kitchenware',
@@ -106,7 +106,7 @@ export const TABLEWARE: Topic = [
     kinds: 'drinkware',
     entries: `
     cups
-    mugs, coffee mugs, tea mugs; kinds: cups
+    mugs, coffee mugs, tea mugs, beakers?; kinds: cups
     cat mug; kinds: mugs
     dog mug; kinds: mugs
     teacups, cups and saucers; kinds: cups

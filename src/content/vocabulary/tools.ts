@@ -10,7 +10,7 @@ export const TOOLS: Topic = [
     power tools; brands: DeWalt, Makita, Ryobi, Milwaukee, Black & Decker, Festool, Einhell, Ozito, Ridgid, Metabo,
       Worx, Hilti, Bosch?
     measuring tools, measuring instruments
-    toolbox, tool kit, tool chest, tool set, tool bag, tool case, tool cabinet; for: repair, fix
+    toolbox, tool kit, tool chest, tool set, tool bag, tool case, tool cabinet, carpenter's kit; for: repair, fix
     tool belt, tool pouch
     workbench, work table; brands: Workmate
     anvil
@@ -71,8 +71,8 @@ export const TOOLS: Topic = [
     vise, vice, bench vise, bench vice
     utility knife, Stanley knife, box cutter, carpet knife, retractable knife, box knife; kinds: knives;
       for: open boxes
-    pocket knife, penknife, Swiss army knife, jackknife, folding knife, clasp knife; brands: Opinel, Victorinox?,
-      Buck?, Spyderco, Benchmade; kinds: camping gear, knives
+    pocket knife, penknife, Swiss army knife, jackknife, folding knife, clasp knife, switchblade, flick knife;
+      brands: Opinel, Victorinox?, Buck?, Spyderco, Benchmade; kinds: camping gear, knives
     multi-tool; brands: Leatherman, Gerber?, SOG; kinds: camping gear
     staple gun, tacker; for: upholstery
     rivet gun, riveter
