@@ -103,6 +103,8 @@ export const DESCRIBING_WORDS: Topic = [
     upper, top?
     lower, bottom
     middle, center, centre
+    back, rear
+    one, 1
     two, 2
     three, 3
     four, 4
@@ -113,7 +115,6 @@ export const DESCRIBING_WORDS: Topic = [
     nine, 9
     ten, 10
     eleven, 11
-    twelve, 12
-    back, rear`,
+    twelve, 12`,
   },
 ];

@@ -97,6 +97,7 @@ describe('places', () => {
 
   it.each([
     ['storage', ['Storage'], ['Albums', 'Skis', 'Storage bags']],
+    ['box one', ['Blue box 1'], ['Skis']],
     ['box twelve', ['Blue box 12'], ['Albums']],
     ['box 1', ['Blue box 1'], ['Skis', 'Albums', 'Box cutter 18mm']],
   ])('%s leads with the place and what is in it', (query, places, items) => {

@@ -57,14 +57,19 @@ function spansOf(words: readonly Word[]): Span[] {
   return spans;
 }
 
+/** A first word closes nothing ("left glove"), and "box one" has a number where "the blue one" has none. */
+function isClosingFiller({ key }: Word, previous: Word | undefined): boolean {
+  if (!previous || (key === 'one' && isAmong('holders', previous.key))) return false;
+  return isAmong('closingFillers', key);
+}
+
 function withoutFillers(words: readonly Word[], spans: readonly Span[]): Word[] {
   // "Can opener" and "post it" need theirs.
   const inLongerName = spans.flatMap((span) => (span.words.length > 1 && span.phrase?.senses.length ? span.words : []));
   // No list has every verb, but in a question an unknown word before "the" is one: "where did we shove the tent".
   const isVerb = ({ key }: Word, at: number) =>
     isAmong('fillers', words[0]?.key ?? '') && isAmong('determiners', words[at + 1]?.key ?? '') && !isKnownWord(key);
-  // A first word closes nothing: "left glove".
-  const isAside = (word: Word, at: number) => (at > 0 && isAmong('closingFillers', word.key)) || isVerb(word, at);
+  const isAside = (word: Word, at: number) => isClosingFiller(word, words[at - 1]) || isVerb(word, at);
   const said = words.filter((word, at) => inLongerName.includes(word) || !isAside(word, at));
   return said.filter((word) => inLongerName.includes(word) || word === said.at(-1) || !isAmong('fillers', word.key));
 }
