@@ -11,10 +11,11 @@ import { placeName } from '../rules/items';
 import { totalQuantity } from '../rules/moves';
 import { groupByPlace, spacesInOrder } from '../rules/placeGroups';
 import { builtInStillFor } from '../suggest/categoryNames';
+import { thingKeyOf } from '../suggest/ownItems';
 import { isBox } from '../suggest/packing';
 import { howLongAgo, momentOfInstant } from '../text/dates';
 import { byName, counted, inProse } from '../text/plainText';
-import { kindsOf, type Reading, readingOf, sameThingKey, themesOf } from '../vocabulary/readName';
+import { kindsOf, type Reading, readingOf, themesOf } from '../vocabulary/readName';
 import { nearestKindGroup } from './kindGroups';
 import { namesOfFirst, type Section, sectionOfPlace } from './sections';
 
@@ -33,8 +34,6 @@ interface CategoryView {
 }
 
 const sortedByName = (items: readonly Item[]) => [...items].sort(byName);
-
-const thingKeyOf = memoizeByObject((item: Item) => sameThingKey(item.name));
 
 const changedTime = memoizeByObject((item: Item) => momentOfInstant(item.updatedAt).getTime());
 const longestUnchangedFirst = (items: readonly Item[]) =>

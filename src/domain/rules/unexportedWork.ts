@@ -24,10 +24,11 @@ const countOwnRecords = ({ items, plans, checklistItems, posts }: Snapshot) =>
   items.length + plans.length + checklistItems.length + posts.length;
 
 /** For a home of which no export is known. */
-export const allWorkIn = (home: Snapshot): UnexportedWork => ({
-  changes: countOwnRecords(home),
-  since: timesOfWork(home)[0] ?? null,
-});
+export function allWorkIn(home: Snapshot): UnexportedWork {
+  const changes = countOwnRecords(home);
+  // A large home is due whatever its dates, so they are not read at start-up.
+  return { changes, since: (changes < CHANGES_WORTH_A_BACKUP && timesOfWork(home)[0]) || null };
+}
 
 /** A change counts once, or once for each record that it adds: a pasted list is a lot of work. */
 export function withChange(work: UnexportedWork, before: Snapshot, after: Snapshot, now: number): UnexportedWork {

@@ -5,7 +5,7 @@ import { lexicon, type OfferedName } from '../vocabulary/lexicon';
 
 const MOST_COMPLETIONS = 5;
 
-const ownNames = memoizeByObject((items: readonly Item[]) => {
+export const ownNames = memoizeByObject((items: readonly Item[]) => {
   const names = new Map(items.map((item) => [foldedName(item), item.name]));
   return [...names].map(([folded, name]) => ({ name, folded, obscurity: folded.length }));
 });

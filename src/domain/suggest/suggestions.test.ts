@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { homeOf } from '../../../tests/support/homes';
+import { groupBy } from '../records/recordLists';
+import { lexicon } from '../vocabulary/lexicon';
 import { suggestCategory } from './category';
 import { completions } from './completions';
-import { sameThings } from './ownItems';
+import { sameThings, thingKeyOf } from './ownItems';
 
 function suggested(things, name, containerId = null) {
   const home = homeOf(things);
@@ -133,4 +135,13 @@ it.each([
   ['🧦', '🧦'],
 ])('knows %s when %j is typed', (name, typed) => {
   expect(sameThings(homeOf([name, 'Candle holder', '🧤']).items, typed)).toMatchObject([{ name }]);
+});
+
+it('finds the same things as comparing every name would', () => {
+  const names = lexicon().everydayNames.flatMap(({ name }, at) => (at % 3 ? name : `Spare ${name}, red`));
+  const { items } = homeOf([...names.slice(0, 4000), 'Red', 'Attic', 'Loft', '12']);
+  const misses = [...groupBy(items, thingKeyOf).values()].flatMap((same) =>
+    same.filter(({ name }) => sameThings(items, name).length !== same.length),
+  );
+  expect(misses.map(({ name }) => name)).toEqual([]);
 });

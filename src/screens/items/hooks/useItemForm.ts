@@ -19,6 +19,9 @@ import { leaveUncategorized } from '../../../store/deviceNotes';
 import { useHome } from '../../../store/home';
 import { spotlight } from '../../../store/spotlight';
 
+/** Scrolling a long list to the saved row takes a moment, which "Saved" should not wait for. */
+const TOAST_FIRST_MS = 120;
+
 export function useItemForm(params: { itemId: string } | NewItemStart) {
   const home = useHome((snapshot) => snapshot);
   const recordId = 'itemId' in params ? params.itemId : undefined;
@@ -31,7 +34,10 @@ export function useItemForm(params: { itemId: string } | NewItemStart) {
   useVocabulary();
 
   const lastSaved = useRef<string | null>(null);
-  useEffect(() => () => void (lastSaved.current && spotlight([lastSaved.current])), []);
+  useEffect(() => {
+    const showSaved = () => lastSaved.current && spotlight([lastSaved.current]);
+    return () => void setTimeout(showSaved, TOAST_FIRST_MS);
+  }, []);
 
   async function store(id: string, edit: Edit<ItemFormValues>) {
     const fieldsEdit = mapEdit(edit, fieldsOf);
