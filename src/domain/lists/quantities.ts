@@ -19,11 +19,14 @@ const LENGTHS = String.raw`['"’”′″]|mm|cm|m|in|inch(?:es)?|ft|foot|feet|
 
 /** After a number, these make it a size: "12 inch ruler", "4 man tent". */
 const MEASURE = new RegExp(
-  String.raw`^(?:${LENGTHS}|[mk]?g|[mc]?l|[kmgt]b|k|v|w|mah|oz|fl|lbs?|qt|gal|tsp|tbsp|wks?|x|to|or|and|by|of|dozen|` +
+  String.raw`^(?:${LENGTHS}|[mk]?g|[mc]?l|[kmgt]b|k|v|w|mah|oz|fl|lbs?|qt|gal|tsp|tbsp|wks?|dozen|` +
     String.raw`(?:gram|kilo|pound|ounce|lit(?:er|re)|gallon|quart|pint|volt|watt|amp|hour|day|week|month|year)s?|` +
     String.raw`man|person|seater|season|speed|way|gang|port|pin|ply|tier|ring|hole|slice|piece|pack|cup|gauge)(?![\p{L}])`,
   'iu',
 );
+/** The number before these is one of two: "2 or 3 towels", "2 lamps + 8 bulbs". */
+const SECOND_NUMBER = /^(?:x|to|or|and|by|of)(?!\p{L})| (?:[+&]|and) \d+ /iu;
+const MOST_COUNTED_IN_SINGULAR = 24;
 const ENDS_IN_SIZE = new RegExp(String.raw`(?:(?:^|[ (x×])[\d.,/]{1,9} ?(?:${LENGTHS})?|\bsize)$`, 'i');
 
 export const isUnitOfMeasure = (unit: string): boolean => MEASURE.test(unit) && !isAmount(unit);
@@ -42,15 +45,16 @@ function isModelNumber({ name, count }: CountedName, sign: 'x' | 'X'): boolean {
   return isOfKind(reading, 'electronics') && (isLarge || count === '1');
 }
 
-/** "12 eggs" and "2 cans of soup", unlike "7 Wonders" and "6 drawer dresser". */
+/** "12 eggs" and "2 cans of soup", unlike "7 Wonders", "6 drawer dresser", "501 jeans" and "550 cord". */
 function countsWhatFollows({ name, count }: CountedName): boolean {
   const isPartOfName = !isNumber(subjectOf(`${count} ${name}`)[0]?.key ?? '');
-  if (isPartOfName || MEASURE.test(name)) return false;
+  const isUnroundedHundreds = /^\d\d[1-9]$/.test(count);
+  if (isPartOfName || isUnroundedHundreds || MEASURE.test(name) || SECOND_NUMBER.test(name)) return false;
   const words = wordsIn(name.split(/[,:(]| (?:[-–—]|for|with) /)[0] ?? '');
   if (count === '1' || isAmount(words[0])) return true;
   if (words.some(isPlural)) return mentionsThing(name) || /^\p{Ll}/u.test(name);
   const [only, ...others] = subjectOf(name);
-  return only !== undefined && others.length === 0 && isThing(only);
+  return only !== undefined && others.length === 0 && isThing(only) && Number(count) <= MOST_COUNTED_IN_SINGULAR;
 }
 
 function isCountOrAmount(counted: CountedName): boolean {
