@@ -6,7 +6,6 @@ import { readCount } from '../quantities';
 import { holdsForMost, mentionsThing } from '../wording';
 import {
   type Cells,
-  countUsualLabels,
   isNumeric,
   labelOf,
   type Meaning,
@@ -36,13 +35,9 @@ export function sampleColumns(rows: readonly Cells[], fewest = 0): string[][] {
   return Array.from({ length }, (_, at) => sample.flatMap((cells) => cells[at]?.trim() || []));
 }
 
-export function meaningOfValues(
-  spaces: readonly Space[],
-  samples: readonly Cells[],
-  column: number,
-): Meaning | undefined {
-  const values = samples[column] ?? [];
-  const numbersTheRows = column === 0 && values.length > 2 && values.every((value, at) => Number(value) === at + 1);
+export function meaningOfValues(spaces: readonly Space[], samples: readonly Cells[], at: number): Meaning | undefined {
+  const values = samples[at] ?? [];
+  const numbersTheRows = at === 0 && values.length > 2 && values.every((value, row) => Number(value) === row + 1);
   if (numbersTheRows) return 'detail';
   const isCount = (value: string) =>
     readCount(value).quantity <= LIMITS.quantity || (samples.length === 2 && isNumeric(value));
@@ -77,23 +72,34 @@ export function hasTopicColumns([labels = [], ...rows]: readonly Cells[]): boole
   return columns.length > 1 && holdsForMost(columns, ({ label, values }) => isGroup(label) && holdsThings(values));
 }
 
+/** Words above a column of numbers are labels, in whatever language. */
+export function hasOwnLabels([labels, ...rows]: readonly Cells[]): boolean {
+  if (!labels || labels.some((cell) => /\d/.test(cell))) return false;
+  return sampleColumns(rows).some((values, at) => labels[at]?.trim() && values.length > 1 && values.every(isNumeric));
+}
+
 const HELD_ONCE: readonly (Meaning | undefined)[] = ['name', 'space', 'quantity', 'category', 'seasonal'];
 
-/** What each column means: as the user said, or else by its label, or by its values in a table with no header. */
+/** What each column means: as the user said, or else by its label, or else by its values. */
 export function readColumns(header: Cells | undefined, rows: readonly Cells[], context: TableContext): Column[] {
   const samples = sampleColumns(rows, header?.length);
   const labels = samples.map((_, at) => labelOf(header?.[at] ?? ''));
-  const hasUsualLabels = countUsualLabels(labels.filter((label) => usualMeaningOf(label) !== 'detail')) > 0;
-  const meanings = samples
-    .map(
-      (_, at) =>
-        usualMeaningOf(labels[at] ?? '') ?? (hasUsualLabels ? undefined : meaningOfValues(context.spaces, samples, at)),
-    )
+  const labelled = labels.map(usualMeaningOf);
+  // A row with a quantity and no box is one thing, even under "Items": "Rice, brown".
+  const hasThingPerRow = labelled.includes('quantity') && !labelled.includes('container');
+  // Beside usual labels, numbers under another one ("Blades") count something else. Boxes are boxes under any.
+  function meaningOfUnlabelled(at: number): Meaning | undefined {
+    if (!labelled.some(Boolean)) return meaningOfValues(context.spaces, samples, at);
+    return holdsForMost(samples[at] ?? [], namesNumberedContainer) ? 'container' : undefined;
+  }
+  const meanings = labelled
+    .map((meaning, at) => meaning ?? meaningOfUnlabelled(at))
     // "Item #" numbers the rows, and an "Amount" of $40 is a price.
     .map((meaning, at) => (namesItems(meaning) && holdsForMost(samples[at] ?? [], isNumeric) ? undefined : meaning))
     .map((meaning, at) => (meaning === 'quantity' && /[$€£]/.test(samples[at]?.[0] ?? '') ? undefined : meaning))
     .map((meaning, at, all) => (HELD_ONCE.includes(meaning) && all.indexOf(meaning) < at ? undefined : meaning))
-    .map((meaning, _, all) => (meaning === 'contents' && all.includes('name') ? undefined : meaning));
+    .map((meaning, _, all) => (meaning === 'contents' && all.includes('name') ? undefined : meaning))
+    .map((meaning) => (meaning === 'contents' && hasThingPerRow ? 'name' : meaning));
   if (!meanings.some(namesItems)) meanings[findNameColumn(labels, meanings, samples)] = 'name';
 
   const columns = labels.map((written, at) => {

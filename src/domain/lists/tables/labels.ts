@@ -24,22 +24,22 @@ export const OPENING_ROWS = 30;
 const THING = '(?:item|thing|object|product|article|asset|ingredient|artikel|gegenstand|objet|articulo|objeto)';
 const USUAL_LABELS = Object.entries({
   name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|title|what(?: is it)?`,
-  contents: `(?:box )?contents?|${THING}s|whats inside`,
+  contents: `(?:box )?contents?|${THING}s|whats inside|inhalt|contenu|contenido`,
   space:
     '(?:room|space|area|zone)(?: name| area| location)?|(?:location|destination|which) room|destination|raum|zimmer|habitacion',
   container:
-    '(?:container|box|bin|tote|carton|shelf|drawer|cabinet|bag)(?: name| no| number| id| label| box| bin| shelf| drawer| container)?|' +
+    '(?:storage |moving )?(?:container|box|bin|tote|carton|shelf|drawer|cabinet|bag)(?: name| no| number| id| label| box| bin| shelf| drawer| container)?|' +
     'sub ?(?:location|folder)(?: level ?\\d)?|spot|position',
   place:
-    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|where(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
+    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
   quantity:
-    '(?:item |total )?(?:quantity|qty|count)(?: owned| on hand| in stock)?|amount|how many|pcs|(?:in )?stock|(?:no|number) of items|anzahl|menge|quantite|cantidad',
+    '(?:item |total |current |stock )?(?:quantity|qty|count)(?: owned| left| available| remaining| on hand| in stock)?|amount|how many|pcs|(?:in )?stock|(?:no|number) of items|anzahl|menge|quantite|cantidad',
   category: '(?:item )?(?:category|categories)',
   seasonal: '(?:is )?seasonal',
   memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description|details?)',
   detail:
     'brand|make|manufacturer|(?:model|serial)(?: no| number)?|s ?n|(?:purchase |estimated )?(?:price|cost|value)|' +
-    'purchased|purchase date|bought|warranty|condition|colou?r|size|weight|packed|link|url',
+    'purchased|purchase date|bought|warranty|condition|colou?r|size|weight|packed|link|url|tags',
 }).map(([meaning, pattern]) => ({ meaning: meaning as Meaning, pattern: new RegExp(`^(?:${pattern})$`) }));
 
 /** Homebox writes "HB.serial_number" and "HB.field.Colour". */
@@ -64,7 +64,7 @@ export const namesItems = (meaning: Meaning | undefined) => meaning === 'name' |
 export const isNumeric = (cell: string): boolean => /^[-x×$€£]?[\d０-９][\d０-９.,]*$/.test(cell.trim());
 
 /** Labels that may just as well be a row's own place or thing. */
-const LIKE_A_VALUE = /^(?:box|bin|tote|carton|shelf|drawer|cabinet|bag|storage|stock|folder)$/i;
+const LIKE_A_VALUE = /^(?:storage |moving )?(?:box|bin|tote|carton|shelf|drawer|cabinet|bag|storage|stock|folder)$/i;
 
 /** How many different things a row names by their usual labels. A row with a number in it is no header. */
 export function countUsualLabels(cells: Cells): number {

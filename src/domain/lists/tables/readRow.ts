@@ -42,7 +42,7 @@ export const textOfRow = ({ cells }: TableRow): string =>
 /** A 3 under "Box no." is "Box 3". */
 const placeNameIn = ({ label, value }: Cell) =>
   /^#?\d+$/.test(value)
-    ? `${label.split(/[ #/]/)[0]} ${value}`
+    ? `${label.split(/(?<!^storage|^moving)[ #/]/i)[0]} ${value}`
     : withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
 
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {

@@ -3,18 +3,9 @@ import { isBulleted, withSingleSpaces } from '../notes/markup';
 import { readNote } from '../notes/readNote';
 import { namesNumberedContainer, namesTopic, roleOfHeading } from '../placeNames';
 import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';
-import { type Column, hasTopicColumns, isRowOfPlaces, readColumns, sampleColumns, type TableContext } from './columns';
+import { type Column, hasOwnLabels, hasTopicColumns, isRowOfPlaces, readColumns, type TableContext } from './columns';
 import type { TableRow } from './findTables';
-import {
-  type Cells,
-  countUsualLabels,
-  findUsualHeader,
-  isNumeric,
-  type Meaning,
-  MOST_COLUMNS,
-  namesItems,
-  usualMeaningOf,
-} from './labels';
+import { type Cells, countUsualLabels, findUsualHeader, MOST_COLUMNS, namesItems, usualMeaningOf } from './labels';
 import { readRow, textOfRow } from './readRow';
 
 export interface ReadEntries {
@@ -27,7 +18,7 @@ const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
 /** Homebox fills every field that was never set. */
 const UNSET_IN_HOMEBOX = /^(?:false|0|0\.00?|000-000|0001-\d\d-\d\d.*)$/i;
 /** From the outside in: a new value in one ends what those after it carried down. */
-const CARRIED_DOWN: readonly Meaning[] = ['space', 'place', 'container', 'category'];
+const CARRIED_DOWN = ['space', 'place', 'container', 'category'] as const;
 
 export const joinRead = (parts: readonly ReadEntries[]): ReadEntries => ({
   entries: parts.flatMap(({ entries }) => entries),
@@ -93,13 +84,6 @@ function readColumnsAsPlaces(header: TableRow, rows: readonly TableRow[], { spac
     ]);
 }
 
-/** Words above a column of numbers are labels, in whatever language. */
-function hasUnknownHeader([first, ...rest]: readonly TableRow[]): boolean {
-  if (!first || first.cells.some((cell) => /\d/.test(cell))) return false;
-  const samples = sampleColumns(rest.map(({ cells }) => cells));
-  return samples.some((values, at) => first.cells[at]?.trim() && values.length > 1 && values.every(isNumeric));
-}
-
 /** What stands above a header is its title, unless it is a note with bullets. */
 function readAboveHeader(rows: readonly TableRow[], { spaces }: TableContext): Entry[] {
   const lines = rows.map(({ cells }) => cells.join());
@@ -123,11 +107,13 @@ function splitSideBySide(header: TableRow, rows: readonly TableRow[]): TableRow[
 export function readTable(rows: readonly TableRow[], context: TableContext, hasHeader = false): ReadEntries {
   const [first, ...rest] = rows;
   const grid = rows.map(({ cells }) => cells);
+  const isCaptionOfPicture = hasHeader && rows.length === 2 && first?.cells.join() === '';
+  if (isCaptionOfPicture) return { columns: [], entries: readAboveHeader(rows, context) };
   const usualAt = findUsualHeader(hasHeader ? grid.slice(0, 1) : grid);
   if (first && usualAt < 0 && (isRowOfPlaces(context.spaces, first.cells) || hasTopicColumns(grid))) {
     return { columns: [], entries: readColumnsAsPlaces(first, rest, context) };
   }
-  const headerAt = usualAt < 0 && (hasHeader || hasUnknownHeader(rows)) ? 0 : usualAt;
+  const headerAt = usualAt < 0 && (hasHeader || hasOwnLabels(grid)) ? 0 : usualAt;
   const header = rows[headerAt];
   if (!header) return readUnderHeader(undefined, rows, context);
   const sideBySide = splitSideBySide(header, rows);

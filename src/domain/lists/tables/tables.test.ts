@@ -113,6 +113,11 @@ it.each([
   ['a quantity in the name beside an empty cell', 'Item,Qty\nSocks x3,', ['Storage: Socks ×3']],
   ['a folder’s own row', 'Entry Name,Entry Type\nShed,Folder\nSaw,Item', ['Storage: Saw {Entry Type: Item}']],
   ['a linked place', `Item,Place\nSaw,${LINKED_SHED}`, [`Shed: Saw {Place: ${LINKED_SHED}}`]],
+  ['a shop, which is no place', 'Item,Where bought\nSaw,Acme', ['Storage: Saw {Where bought: Acme}']],
+  ['longer labels', 'Item,Current qty,Moving box\nSaw,2,4', ['Storage/Moving box 4: Saw ×2']],
+  ['one thing for each quantity', 'Items,Qty,Unit\n"Rice, brown",2,of', ['Storage: Rice, brown ×2 {Unit: of}']],
+  ['German contents', 'Kiste,Inhalt\nBox 1,"Briefe, Schach"', ['Storage/Box 1: Briefe', 'Storage/Box 1: Schach']],
+  ['numbers that count something else', 'Gear,Brand,Size,Blades\nFan,,,3', ['Storage: Fan {Blades: 3}']],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
 it('takes a category and a flag from their columns, and keeps the text of a category that the home lacks', () => {
