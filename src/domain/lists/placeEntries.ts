@@ -1,6 +1,6 @@
 import type { Space } from '../records/schemas';
 import { type Entry, isHeading, type PlacePath, RANKS, type Role } from './entry';
-import { spacePathOf, splitPath } from './placeNames';
+import { namesContainer, namesNumberedContainer, spacePathOf, splitPath } from './placeNames';
 
 export interface KeyedEntry extends Entry {
   /** Its text and how many had that text before, which edits to other lines leave alone. */
@@ -78,12 +78,21 @@ export function placeEntries(
     return heading;
   }
 
+  /** There, "Office: pens" sorts what the box holds, and does not take the pens out of it. */
+  function isInsideBox({ indent, rank, endsContainer }: Entry): boolean {
+    const box = open.findLast(({ entry }) => entry.role === 'container' && namesContainer(entry.text))?.entry;
+    if (!box || box.holdsOnlyIndented) return indent > (box?.indent ?? indent);
+    return rank === RANKS.bulleted || (!endsContainer && namesNumberedContainer(box.text));
+  }
+
   return entries.map((guessed) => {
     const text = guessed.text.slice(0, LONGEST_KEY);
     const nth = (timesSeen.get(text) ?? 0) + 1;
     timesSeen.set(text, nth);
     const key = `${nth}/${text}`;
-    const entry = { ...guessed, key, role: roles[key] ?? guessed.role };
+    const sortsBox = guessed.role === 'space' && guessed.holdsOnlyIndented && isInsideBox(guessed);
+    const entry = { ...guessed, key, role: roles[key] ?? (sortsBox ? 'container' : guessed.role) };
+    if (sortsBox) entry.rank = RANKS.bulleted;
 
     // A box that is told its room is there, whatever is above it.
     if (entry.role === 'container' && isHeading(guessed) && entry.place) openHeading(entry, 'space', entry.place.names);
@@ -94,10 +103,11 @@ export function placeEntries(
       return openHeading(entry, 'container', names.slice(1));
     }
     // A heading that is left out still ends the container before it.
-    if (entry.role === 'leftOut' && (isHeading(guessed) || entry.endsContainer))
-      return openHeading(entry, 'container', []);
-    if (entry.role === 'leftOut') return { entry, place: NOWHERE };
+    const wasHeading = isHeading(guessed) || entry.endsContainer;
+    if (entry.role === 'leftOut') return wasHeading ? openHeading(entry, 'container', []) : { entry, place: NOWHERE };
 
+    // An item that is written as a heading is not inside the section before it.
+    if (entry.rank < RANKS.prominent) closeWhile(({ depth }) => depth >= depthOf(entry, 'item'));
     const outer = closeWhile(({ entry: { indent, holdsOnlyIndented } }) =>
       holdsOnlyIndented ? entry.indent <= indent : entry.indent < indent - 1,
     );

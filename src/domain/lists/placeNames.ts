@@ -72,6 +72,8 @@ export function namesTopic(name: string): boolean {
   return thing.isTheme || thing.kinds.length === 0 || isPlural(wordsIn(name).at(-1));
 }
 
+export const namesOneThing = (name: string) => mentionsThing(name) && !namesContainer(name) && !namesTopic(name);
+
 /** "TOOLS" and "GRANDPA" are over a list, where "USB" and "HDMI CABLE" are in one. */
 export function isTopicInCapitals(name: string): boolean {
   if (!isInCapitals(name)) return false;

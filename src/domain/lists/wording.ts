@@ -23,13 +23,13 @@ export const isInCapitals = (text: string): boolean => /\p{Lu}{2}/u.test(text) &
 export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean): boolean =>
   list.filter(test).length > list.length / 2;
 
-/** "mugs, plates (blue, white) and cups" has three: a comma in brackets or inside a number parts nothing. */
+/** "mugs, plates (blue, white) and cups" has three: a comma in brackets, a number or a list with semicolons stays. */
 export function splitEnumeration(text: string): string[] {
-  const names = (text.match(/(?:\([^()]*\)|\d,\d{3}|[^,;、，])+/g) ?? []).flatMap(
-    (part) => part.trim().replace(/^(?:and|&) |\.$/g, '') || [],
-  );
+  const separators = text.replace(/\([^()]*\)/g, '').split('; ').length > 2 ? ';' : ',;、，';
+  const onePart = new RegExp(String.raw`(?:\([^()]*\)|\d,\d{3}|, etc\b|[^${separators}])+`, 'g');
+  const names = (text.match(onePart) ?? []).flatMap((part) => part.trim().replace(/^(?:and|&) |\.$/g, '') || []);
   // Plurals only, since "salt and pepper set" is one thing.
-  const pair = names.length > 1 ? (names.at(-1)?.split(/ and (?![^(]{0,100}\))/) ?? []) : [];
+  const pair = names.length > 1 ? (names.at(-1)?.split(/ and (?<! with .{0,40})(?![^(]{0,100}\))/) ?? []) : [];
   const isTwoThings = pair.length === 2 && pair.every((name) => wordsIn(name).some(isPlural));
   return isTwoThings ? [...names.slice(0, -1), ...pair] : names;
 }

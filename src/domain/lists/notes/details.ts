@@ -1,16 +1,26 @@
 import type { Space } from '../../records/schemas';
 import { type Entry, RANKS } from '../entry';
-import { namesNumberedContainer, spacePathOf } from '../placeNames';
+import { isSurelyPlace, namesNumberedContainer, namesOneThing, namesTopic, spacePathOf } from '../placeNames';
 import { namesItems, usualMeaningOf } from '../tables/labels';
 import { mentionsThing } from '../wording';
+import { isAboveIndented } from './headings';
 import type { NoteLine } from './markup';
+import { readsAsRemark } from './prose';
 
 type DescribedLine = NoteLine & Pick<Entry, 'quantity' | 'place'> & { details: NoteLine[] };
 
-/** Gives lines such as "Serial: X1" and "Qty: 2" to the line above them, which they describe. */
+/** Beneath a thing, a line is a remark by its wording, or by being the last and naming nothing known. */
+function isRemarkOn(spaces: readonly Space[], above: NoteLine, line: NoteLine, next: NoteLine | undefined): boolean {
+  if (above.rank < RANKS.plain || above.endsInColon || !isAboveIndented(above, line)) return false;
+  if (isSurelyPlace(spaces, above.text) || namesTopic(above.text)) return false;
+  if (next && isAboveIndented(above, next)) return readsAsRemark(line) && (readsAsRemark(next) || /: /.test(next.text));
+  return readsAsRemark(line) || (namesOneThing(above.text) && !mentionsThing(line.text));
+}
+
+/** Gives remarks, and lines such as "Serial: X1" and "Qty: 2", to the line above them, which they describe. */
 export function withDetailsGathered(spaces: readonly Space[], lines: readonly NoteLine[]): DescribedLine[] {
   const gathered: DescribedLine[] = [];
-  for (const line of lines) {
+  for (const [at, line] of lines.entries()) {
     const above = gathered.at(-1);
     const [, label, value = ''] = /^([^:]{1,20}): (.+)$/.exec(line.text) ?? [];
     const meaning = label ? usualMeaningOf(label) : undefined;
@@ -21,7 +31,8 @@ export function withDetailsGathered(spaces: readonly Space[], lines: readonly No
     const isAttached = above && (isBeneath || !line.opensParagraph || above.rank < RANKS.plain);
     // After one usual label, any other that names no thing is a detail too.
     const isFurther = isBeneath && above.details[0] && label && !namesItems(meaning) && !mentionsThing(label);
-    if (isAttached && (givesPlace || isFurther || meaning === 'detail' || meaning === 'quantity')) {
+    const isRemark = isBeneath && isRemarkOn(spaces, above, line, lines[at + 1]);
+    if (isAttached && (givesPlace || isFurther || isRemark || meaning === 'detail' || meaning === 'quantity')) {
       above.details.push(line);
       if (givesPlace) above.place = { names, startsWith: 'space' };
       if (meaning === 'quantity') above.quantity = value;

@@ -38,7 +38,8 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
   const isTopic = !thing || (thing.members.length > 0 && (thing.kinds.length === 0 || wordsIn(label).some(isPlural)));
   const leadsList = names.length > 1 ? canHold || (isTopic && hasColon) : canHold && hasColon;
   const surelyLeads = isSurelyPlace(note.spaces, label) || NAMELESS_HEADING.test(label);
-  if (!surelyLeads && !(leadsList && holdsForMost(names, isThingName))) return undefined;
+  const countsOff = hasColon && contents.includes('; ') && names.length > 2 && holdsForMost(names, mentionsThing);
+  if (!surelyLeads && !countsOff && !(leadsList && holdsForMost(names, isThingName))) return undefined;
   return [
     headingEntry({ ...line, text: label }, true, note),
     ...names.map((text): Entry => ({ ...line, text, role: 'item', indent: line.indent + 1 })),

@@ -10,6 +10,7 @@ import {
   namesContainer,
   namesNothingButSpace,
   namesNumberedContainer,
+  namesOneThing,
   namesTopic,
   roleOfHeading,
   spacePathOf,
@@ -25,6 +26,7 @@ export const NAMELESS_HEADING = /^(?:the )?(?:contents?|items|list)$/i;
 const FURNITURE_WITH_NO_INSIDE = ['sofa', 'chair', 'bed', 'dining table', 'coffee table'];
 /** A note that has headings shows one within this many lines. */
 const OPENING_LINES = 5;
+const MOST_EMPTY_SECTIONS = 4;
 
 /** How a note is laid out as a whole. */
 export interface Note {
@@ -33,6 +35,7 @@ export interface Note {
   /** Whether most paragraphs open with a place or a topic, so that the others do too. */
   hasHeadedParagraphs: boolean;
   hasNumberedContainers: boolean;
+  hasThingsAsHeadings: boolean;
   opensAsPlainList: boolean;
 }
 
@@ -48,8 +51,10 @@ export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[])
   const mayHead = ({ text }: NoteLine) => mayHeadParagraph(spaces, text) || (openers.length > 1 && namesTopic(text));
   // Between Markdown headings, a blank line is only spacing.
   const isMarkdown = holdsForMost(openers, ({ rank }) => rank < RANKS.prominent);
+  const emptyHeadings = lines.filter(({ rank }, at) => rank < RANKS.prominent && rank === lines[at + 1]?.rank);
   return {
     spaces,
+    hasThingsAsHeadings: emptyHeadings.filter(({ text }) => namesOneThing(text)).length > MOST_EMPTY_SECTIONS,
     hasParagraphs: !isMarkdown && lines.filter(({ opensParagraph }) => opensParagraph).length > 1,
     hasHeadedParagraphs: holdsForMost(openers, (line) => isBare(line) && mayHead(line)),
     opensAsPlainList: lines.slice(0, OPENING_LINES).every((line) => isBare(line) && !isSurelyPlace(spaces, line.text)),
@@ -92,7 +97,8 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
   if (!next || splitRemark(line.text)[0].length > LIMITS.itemName) return false;
   if (line.endsInColon) return true;
   if (line.rank === RANKS.bulleted && splitRemark(line.text)[0].length > LIMITS.containerName) return false;
-  if (splitQuantity(line.text) && !/\)$/.test(line.text)) return false;
+  // "Tools (6)" may count the lines beneath it, but "Saw (x6)" counts saws.
+  if (splitQuantity(line.text) && !/\(\d+(?: \p{L}+)?\)$/u.test(line.text)) return false;
   if (isAboveIndented(line, next)) return true;
   if (line.rank === RANKS.bulleted) return false;
   const followsPlainLine = !line.opensParagraph && previous?.rank === RANKS.plain;

@@ -33,7 +33,8 @@ const BULLETS = new RegExp(`^(?:(?:${MARKERS.join('|')})\\s*){1,8}`, 'u');
 const LEADING_NUMBER = /^\(?(\d+)(?:\)| [-–—]) /;
 /** What a chat puts before each copied message: "[12/03/2024, 18:02] Sender: ". */
 const CHAT_STAMP = /^(?:\[[\d\s/.,:apm-]{12,28}\]|[\d/.]{6,10},? \d\d?:\d\d(?:\s[ap]m)? -) [^:]{1,40}: /i;
-const OUTLINER_BULLET_OF_HEADING = /^[-*] (?=#{1,6} )/;
+const HTML_BULLET = /^<li>(?!\s*<a )/i;
+const BULLET_OF_HEADING = /^[-*] (?=#{1,6} )/;
 const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
 const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
 const EMPHASIS = /(?<![\p{L}\d*_])(\*{1,3}|_{1,3}|~~|`)(?=[^\s*_])(.{0,300}?[^\s*_])\1(?![\p{L}\d])/gu;
@@ -74,7 +75,7 @@ function isOnlyLinks(body: string, isListed: boolean): boolean {
 }
 
 function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
-  const trimmed = raw.trim().replace(CHAT_STAMP, '').replace(OUTLINER_BULLET_OF_HEADING, '');
+  const trimmed = raw.trim().replace(CHAT_STAMP, '').replace(BULLET_OF_HEADING, '').replace(HTML_BULLET, '- ');
   const level = HASHES.exec(trimmed)?.[0].trim().length ?? 0;
   const isBold = BOLD_LINE.test(trimmed);
   const unframed = isBold ? trimmed.replace(/^[-*_=[]+|[-*_=\]]{1,9}(?=:?$)/g, '') : trimmed;

@@ -117,11 +117,24 @@ it.each([
   ['items after an aside', '## Notes\n- Pack light\n## Items\n- Tent', ['Storage: Tent']],
   ['things counted off', 'Attic\nfan, hats and maps\nRug,', ['Attic: fan', 'Attic: hats', 'Attic: maps', 'Attic: Rug']],
   ['the subheadings of an aside', '## Bag\n- Comb\n## Important notes\n### Weather\n- Hot days', ['Storage/Bag: Comb']],
+  ['remarks', '- Saw\n  - needs a blade\n- Hat\n  - Acme', ['Storage: Saw {needs a blade}', 'Storage: Hat {Acme}']],
+  ['things beneath a counted thing', '- Tent (x2)\n  - Pegs', ['Storage: Tent ×2', 'Storage: Pegs']],
+  ['a room in a box', 'Box 1\nOffice: pens\n\nAttic: fan', ['Storage/Box 1 › Office: pens', 'Attic: fan']],
+  ['a caption', '| ![](a.jpg) |\n|-|\n| Our shed |\n\nShed:\n- Saw', ['Shed: Saw']],
+  ['an HTML list', '<li><a href="/">Home</a></li>\n<li>Saw</li>', ['Storage: Saw']],
+  ['semicolons', 'Ski: hat, red; map; wax', ['Storage/Ski: hat, red', 'Storage/Ski: map', 'Storage/Ski: wax']],
+  ['run-on names', 'Shed: maps, etc, tin with nuts and pins', ['Shed: maps, etc', 'Shed: tin with nuts and pins']],
+  ['headed prose', '# Shed\n### We do not go out of the house in the rain if we can help it.\n- Hat', ['Shed: Hat']],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
 it('finds no heading in the midst of a plain list', () => {
   const names = ['Mop', 'Saw', 'Hat', 'Fan', 'Rug', 'IKEA KALLAX', 'Pan', 'Total Gym', 'Tent'];
   expect(savedAs(names.join('\n'))).toEqual(names.map((name) => `Storage: ${name}`));
+});
+
+it('reads many empty headings that name things as items', () => {
+  const names = ['Kettle', 'Wok', 'Zorb', 'Grater', 'Spatula', 'Colander', 'Ladle'];
+  expect(savedAs(['# Kitchen', ...names].join('\n## '))).toEqual(names.map((name) => `Kitchen: ${name}`));
 });
 
 it('keeps a place that is too long for a name in the memo', () => {

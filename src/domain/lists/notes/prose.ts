@@ -1,5 +1,6 @@
 import { isAmong } from '../../vocabulary/lexicon';
 import type { Part } from '../../vocabulary/parts';
+import { onlyDescribes } from '../../vocabulary/readName';
 import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { holdsForMost, isThing, readOpening, subjectOf, wordsIn } from '../wording';
@@ -10,6 +11,7 @@ const MOST_WORDS_IN_NAME = 7;
 const SENTENCE_END = /(?:(?<!\betc)[.!?。])["”)]?$/;
 const ABOUT_THE_LIST =
   /^(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |see |\[(?:add|list|item|other)\b.*\]$|page \d+ of \d+$|\([^()]{15,}\)$)/i;
+const CLAUSE_OPENING = /^(?:\S+ (?:an?|the)|(?:\S+ )?(?:for|from|in|to|at|by|with)) /i;
 const JOINING_WORDS = ['a', 'an', 'and', 'or', 'other'];
 
 /** "we", "is", "where": the words that sentences have and names lack. */
@@ -25,6 +27,13 @@ function opensWithThing(text: string): boolean {
   const opening = subjectOf(text).slice(0, 4);
   const first = opening.find((part) => isThing(part) || isSentenceWord(part));
   return first !== undefined && !isSentenceWord(first);
+}
+
+/** "needs a new battery", "Bought in 2019" and "blue" say something of a thing, unlike "All Open Letters". */
+export function readsAsRemark({ text }: NoteLine): boolean {
+  const [first] = subjectOf(text);
+  if (!first || isThing(first) || /^\d+ |^\p{Lu}\S* \p{Lu}/u.test(text)) return false;
+  return isSentenceWord(first) || CLAUSE_OPENING.test(text) || readOpening(text).parts.every(onlyDescribes);
 }
 
 /** Weighs the signs of a sentence. `doubt` is what the line's surroundings add to them or take away. */
@@ -44,7 +53,8 @@ function readsAsSentence({ text, endsInColon }: NoteLine, doubt: number): boolea
 
 /** The lines that talk about the list instead of being part of it. */
 export function findProse(lines: readonly NoteLine[]): Set<NoteLine> {
-  const unheaded = lines.filter(({ rank, isMarkup }) => rank >= RANKS.plain && !isMarkup);
+  const isLongSentence = (text: string) => SENTENCE_END.test(text) && wordsIn(text).length > 2 * MOST_WORDS_IN_NAME;
+  const unheaded = lines.filter((line) => !line.isMarkup && (line.rank >= RANKS.plain || isLongSentence(line.text)));
   const areItemsBulleted = holdsForMost(unheaded, ({ rank }) => rank === RANKS.bulleted);
   const prose = new Set<NoteLine>();
   unheaded.forEach((line, at) => {

@@ -1,5 +1,5 @@
 import type { Space } from '../../records/schemas';
-import type { Entry } from '../entry';
+import { type Entry, RANKS } from '../entry';
 import { isSurelyPlace } from '../placeNames';
 import { withDetailsGathered } from './details';
 import { isAllOneHeading, itemEntries, readHeadingWithItems } from './enumerations';
@@ -25,7 +25,8 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     const next = listed[at + 1] ?? (leadsToTable ? TABLE : undefined);
     // A heading with nothing but details beneath it names a thing.
     const holdsNothing = !next || (next.rank <= line.rank && next.indent <= line.indent);
-    const isThing = details.length > 0 && holdsNothing && !isSurelyPlace(spaces, line.text);
+    const mayBeThing = details.length > 0 || (note.hasThingsAsHeadings && line.rank < RANKS.prominent);
+    const isThing = mayBeThing && holdsNothing && !isSurelyPlace(spaces, line.text);
     const heading =
       !isThing && isHeadingLine(line, previous, next, note) && headingEntry(line, isAboveIndented(line, next), note);
     const withItems = heading && isAllOneHeading(line, next, note) ? undefined : readHeadingWithItems(line, note);
