@@ -63,3 +63,25 @@ test('a toast stays clear of the main button', async ({ app }) => {
     expect(toast.y + toast.height).toBeLessThan(main.y);
   }
 });
+
+test('the last row can be scrolled clear of a tall offer to undo', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open(withLongestNames(sampleHome()));
+  await app.tap(/^Entrance/, 'Select');
+  await app.byId('item-row').first().tap();
+  await app.tap('Move', /^TV cabinet/);
+  await app.button('Undo').tap({ trial: true });
+  await page.mouse.move(160, 180);
+  await page.mouse.wheel(0, 2000);
+  const toast = await app.byId('toast').boundingBox();
+  expect(toast.height).toBeGreaterThan(120);
+  await expect
+    .poll(() =>
+      app
+        .byId('item-row')
+        .last()
+        .boundingBox()
+        .then(({ y, height }) => y + height),
+    )
+    .toBeLessThan(toast.y);
+});

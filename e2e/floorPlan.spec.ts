@@ -82,7 +82,6 @@ for (const width of [320, 360]) {
   }) => {
     await page.setViewportSize({ width, height: 700 });
     await app.open(sampleHome());
-    await app.byId('draggable').waitFor();
     const rows = () =>
       app
         .byId('space-tile')
@@ -103,7 +102,6 @@ test('one long press goes on into a drag, by finger and by mouse, and opens noth
     ['Master bedroom', 'Living room', 0],
     ['Living room', 'Master bedroom', 1],
   ]) {
-    await app.byId('draggable').waitFor();
     await app.tile(from).hover();
     const { x, y, width, height } = await app.tile(to).boundingBox();
     await page.mouse.down();

@@ -63,6 +63,8 @@ export function drive(page: Page) {
       }
       await page.goto('/');
       await page.getByRole('heading').first().waitFor();
+      // The tiles are drawn anew as they become draggable, and one that is measured just then has no size.
+      if ((await byId('space-tile').count()) > 0) await byId('draggable').waitFor();
     },
   };
 }

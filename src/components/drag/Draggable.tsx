@@ -1,5 +1,5 @@
 import { type ComponentType, createContext, memo, type ReactNode, useContext, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { spacing } from '../../theme/metrics';
@@ -7,7 +7,7 @@ import { spacing } from '../../theme/metrics';
 export interface DraggableProps {
   ids: string[];
   renderRecord(id: string): ReactNode;
-  /** With it, the records are tiles that wrap and are dragged after this long a hold. Without, rows with a `DragHandle`. */
+  /** With it, the records are tiles that drag after this long a hold. Without, rows with a `DragHandle`. */
   holdMs?: number;
   /** Whether a finger that is already on its way still picks a tile up. */
   picksUpInMotion?: boolean;
@@ -34,8 +34,9 @@ async function loadSortables() {
 /** Records to drag into another order. The libraries for that are half of the app, so it draws without them first. */
 export const Draggable = memo(function Draggable(props: DraggableProps) {
   const { SortableRecords, Handle = View } = useSortables();
-  // Swapping the records under a finger would lose its tap.
+  // Swapping the records under a finger or a mouse would lose its tap.
   const [touched, setTouched] = useState(false);
+  const hold = () => setTouched(true);
   const release = () => void setTimeout(() => setTouched(false), TAP_SETTLES_MS);
 
   useEffect(() => {
@@ -55,9 +56,9 @@ export const Draggable = memo(function Draggable(props: DraggableProps) {
   return (
     <View
       style={props.holdMs ? styles.tiles : styles.rows}
-      onTouchStart={() => setTouched(true)}
-      onTouchEnd={release}
-      onTouchCancel={release}
+      {...(Platform.OS === 'web'
+        ? { onPointerDown: hold, onPointerUp: release, onPointerLeave: release }
+        : { onTouchStart: hold, onTouchEnd: release, onTouchCancel: release })}
     >
       {props.ids.map((id) => (
         <View key={id}>{props.renderRecord(id)}</View>

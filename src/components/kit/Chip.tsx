@@ -30,7 +30,7 @@ export function Chip({ label, suffix, count, icon, iconColor, selected, onPress,
         aria-label={count === undefined ? name : `${name}, ${count}`}
         selected={selected}
         onPress={onPress}
-        style={[styles.content, onRemove && styles.beforeRemove]}
+        style={[styles.content, icon && styles.afterIcon, onRemove && styles.beforeRemove]}
       >
         {icon && <Icon name={icon} size={16} color={selected ? colors.text : iconColor} />}
         <Text variant="label" numberOfLines={1} style={styles.label}>
@@ -97,6 +97,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.gap,
   },
+  // Keeps the icons in line where chips are stretched to one width.
+  afterIcon: { justifyContent: 'flex-start' },
   beforeRemove: { paddingRight: 0 },
   label: { flexShrink: 1 },
   suffix: { flexShrink: 0, maxWidth: 130 },

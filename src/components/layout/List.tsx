@@ -98,15 +98,15 @@ export function List<T extends { id: string }>({
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={[styles.content, useToastRoom()]}
       />
-      {stuckRow && <View style={[styles.content, styles.stuck]}>{renderRow(stuckRow)}</View>}
+      {stuckRow && <View style={styles.stuck}>{renderRow(stuckRow)}</View>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.page },
+  content: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
   header: { paddingTop: spacing.md },
   slimHeader: { paddingTop: spacing.xs },
-  stuck: { position: 'absolute', top: 0, left: 0, right: 0 },
+  stuck: { position: 'absolute', top: 0, left: spacing.page, right: spacing.page },
   row: { paddingBottom: spacing.sm },
 });

@@ -13,6 +13,7 @@ import { IconButton } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
+import { useOfferHeight } from './useToastRoom';
 
 /** Where the body of the screen in front ends. Toasts sit on this line, clear of the main button and the keyboard. */
 export const useToastFloor = create(() => ({ floor: 0 }));
@@ -28,6 +29,7 @@ function NoticeCard({ kind }: { kind: NoticeKind }) {
   return (
     <View
       testID="toast"
+      onLayout={({ nativeEvent }) => undo && useOfferHeight.setState({ height: nativeEvent.layout.height })}
       role={failed ? 'alert' : undefined}
       style={[styles.card, failed && styles.failed, !undo && styles.seeThrough]}
     >

@@ -1,10 +1,12 @@
 import { useContext } from 'react';
+import { create } from 'zustand';
 
 import { useNotices } from '../../store/notices';
+import { spacing } from '../../theme/metrics';
 import { SheetContext } from '../sheets/sheetStack';
 
-/** Enough for a toast of three lines. */
-const ROOM = { paddingBottom: 96 };
+/** How tall the offer to undo is, which depends on its text and on the system's text size. */
+export const useOfferHeight = create(() => ({ height: 0 }));
 
 /**
  * The foot of whatever scrolls, so that its last control can be scrolled clear of the offer to undo.
@@ -12,5 +14,6 @@ const ROOM = { paddingBottom: 96 };
  */
 export function useToastRoom() {
   const isOffering = useNotices(({ offer }) => offer !== null);
-  return useContext(SheetContext) === null && isOffering && ROOM;
+  const height = useOfferHeight((offer) => offer.height);
+  return useContext(SheetContext) === null && isOffering && { paddingBottom: height + spacing.page };
 }

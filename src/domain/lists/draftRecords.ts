@@ -40,12 +40,12 @@ function withoutShouting(name: string): string {
 
 /** The app has no containers inside containers, so they share a name, from as far out as fits. */
 function containerNameOf(names: readonly string[]): string {
-  let joined = splitOverflow(names.at(-1) ?? '', LIMITS.containerName)[0];
+  let sharedName = splitOverflow(names.at(-1) ?? '', LIMITS.containerName)[0];
   for (const outer of names.slice(0, -1).reverse()) {
-    if (lengthOf(`${outer} › ${joined}`) > LIMITS.containerName) break;
-    joined = `${outer} › ${joined}`;
+    if (lengthOf(`${outer} › ${sharedName}`) > LIMITS.containerName) break;
+    sharedName = `${outer} › ${sharedName}`;
   }
-  return joined;
+  return sharedName;
 }
 
 /** Finds the home's places and categories by the names in a list, and drafts those that it lacks. */

@@ -30,16 +30,16 @@ const isSpeltRight = (index: SearchIndex, { key }: Word) => index.labelsByStem.h
 
 /** The home's neighbouring words, run together. One slip leaves one half of such a word as it was. */
 function joinedWordsLike(index: SearchIndex, key: string): Spelling[] {
-  const joined = new Set<string>();
+  const closedSpellings = new Set<string>();
   for (let cut = SHORTEST_HALF; cut <= key.length - SHORTEST_HALF; cut++) {
     const [start, end] = [key.slice(0, cut), key.slice(cut)];
     for (const { folded } of [start, end].flatMap((half) => index.labelsByStem.get(half) ?? [])) {
       stemsOf(folded).forEach((stem, at, stems) => {
-        if (at > 0 && (stems[at - 1] === start || stem === end)) joined.add(stems[at - 1] + stem);
+        if (at > 0 && (stems[at - 1] === start || stem === end)) closedSpellings.add(stems[at - 1] + stem);
       });
     }
   }
-  return [...joined].map(spellingOf);
+  return [...closedSpellings].map(spellingOf);
 }
 
 /** The home's words that may be this one cut short: "dehumid" for "dehumidifier". */
