@@ -3,9 +3,9 @@ import Papa from 'papaparse';
 import type { Space } from '../../records/schemas';
 import { isBulleted, withoutMarkup } from '../notes/markup';
 import { isOwnHeader } from '../sharing/spreadsheet';
-import { holdsForMost } from '../wording';
+import { holdsForMost, mentionsThing } from '../wording';
 import { isRowOfPlaces, meaningOfValues, sampleColumns } from './columns';
-import { type Cells, countUsualLabels, findUsualHeader, OPENING_ROWS } from './labels';
+import { type Cells, countUsualLabels, findUsualHeader, OPENING_ROWS, usualMeaningOf } from './labels';
 
 export interface TableRow {
   line: number;
@@ -61,7 +61,10 @@ export function findDelimiter(spaces: readonly Space[], lines: readonly string[]
     const at = findUsualHeader(rows);
     const labels = countUsualLabels(rows[at] ?? []);
     if (labels === 0) return Number(isRowOfPlaces(spaces, rows[0] ?? []) && rows[1]?.length === rows[0]?.length);
-    // One usual label may be chance: "Notes, chemistry".
+    // One usual label may be chance: "Notes, chemistry". With no rows to bear it out, the line itself has to.
+    const ownLabels = rows[at]?.filter((cell) => !usualMeaningOf(cell)) ?? [];
+    if (rows.length === 1 && !holdsForMost(ownLabels, (cell) => cell.startsWith(' ') || mentionsThing(cell)))
+      return labels;
     return labels > 1 ? labels : Number(holdsForMost(rows.slice(at + 1), ({ length }) => length === rows[at]?.length));
   });
   const best = Math.max(...scores);

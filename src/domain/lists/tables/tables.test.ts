@@ -130,6 +130,10 @@ it('takes a category and a flag from their columns, and keeps the text of a cate
   ]);
 });
 
+it.each(['Name,Qty', 'Item,Brand\n', 'Name, Price, Colour', 'id;name;expiry\n;;'])('finds no item in only %j', (text) =>
+  expect(previewOf(text).placements).toEqual([]),
+);
+
 it('shows a row with no name, by its line', () => {
   expect(previewOf('Name,Memo,Qty\nSaw,"two\nlines",1\n,blue,2').leftOut).toMatchObject([
     { line: 4, text: 'blue · 2', warning: 'This row has no name.' },
