@@ -107,7 +107,7 @@ export function placeEntries(
     if (entry.role === 'leftOut') return wasHeading ? openHeading(entry, 'container', []) : { entry, place: NOWHERE };
 
     // An item that is written as a heading is not inside the section before it.
-    if (entry.rank < RANKS.prominent) closeWhile(({ depth }) => depth >= depthOf(entry, 'item'));
+    if (entry.rank < RANKS.prominent || entry.isAlsoHeading) closeWhile(({ depth }) => depth >= depthOf(entry, 'item'));
     const outer = closeWhile(({ entry: { indent, holdsOnlyIndented } }) =>
       holdsOnlyIndented ? entry.indent <= indent : entry.indent < indent - 1,
     );

@@ -1,6 +1,7 @@
 import { nameKey } from '../text/plainText';
 import { plainEntry } from './entry';
 import { refuseTooManyBytes, refuseTooManyLines } from './listSize';
+import { withThingsOfHeadings } from './notes/headingThings';
 import { readNote } from './notes/readNote';
 import { withTitleLeftOut } from './notes/title';
 import { findOutlineTitle, readOutlineLine } from './sharing/outline';
@@ -29,7 +30,7 @@ function readNoteWithTables(lines: readonly string[], context: TableContext): Re
     ...tables.flatMap(({ rows, hasHeader }, nth) => [noteBefore(nth), readTable(rows, context, hasHeader)]),
     noteBefore(tables.length),
   ]);
-  return { entries: withTitleLeftOut(entries), columns };
+  return { entries: withThingsOfHeadings(withTitleLeftOut(entries)), columns };
 }
 
 function readOutline(lines: readonly string[], titleAt: number, { spaces }: TableContext): ReadEntries {
