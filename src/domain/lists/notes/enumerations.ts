@@ -12,6 +12,7 @@ const LABEL_AND_CONTENTS =
   /^(.{1,60}?) ?(?:: |：)(.+)$|^(.{1,20}\d [-–—] [^,\d]{1,30}) [-–—] (\D.*,.+)$|^(.{1,60}?) [-–—=] (.+)$/;
 const MOST_WORDS_IN_ENUMERATED_NAME = 5;
 const NEARLY_ALL = 0.85;
+const OVER_HALF = 0.51;
 
 const isThingName = (name: string) => wordsIn(name).length <= MOST_WORDS_IN_ENUMERATED_NAME && mentionsThing(name);
 
@@ -19,11 +20,13 @@ const isThingName = (name: string) => wordsIn(name).length <= MOST_WORDS_IN_ENUM
 export function itemEntries(line: NoteLine, previous: NoteLine | undefined, { spaces }: Note): Entry[] {
   const names = splitEnumeration(line.text);
   const above = previous?.text ?? '';
+  // Nobody describes a thing without spaces after the commas, so there a few unknown words change nothing.
+  const shareOfKnownThings = /[,;] /.test(line.text) ? NEARLY_ALL : OVER_HALF;
   const countsOff =
     names.length > 2 &&
     (splitRemark(line.text)[0].length > LIMITS.itemName ||
       (line.bullet ? namesNumberedContainer(above) : names.length > 3 || isSurelyPlace(spaces, above))) &&
-    names.filter(isThingName).length >= names.length * NEARLY_ALL;
+    names.filter(isThingName).length >= names.length * shareOfKnownThings;
   return (countsOff ? names : [line.text.replace(/\b[,;]$/, '')]).map((text) => ({ ...line, text, role: 'item' }));
 }
 

@@ -34,6 +34,7 @@ const LEADING_NUMBER = /^\(?(\d+)(?:\)| [-–—]) /;
 /** What a chat puts before each copied message: "[12/03/2024, 18:02] Sender: ". */
 const CHAT_STAMP = /^(?:\[[\d\s/.,:apm-]{12,28}\]|[\d/.]{6,10},? \d\d?:\d\d(?:\s[ap]m)? -) [^:]{1,40}: /i;
 const HTML_BULLET = /^<li>(?!\s*<a )/i;
+const HTML_HEADING = /^<h([1-6])\b[^<>]*>/i;
 const BULLET_OF_HEADING = /^[-*] (?=#{1,6} )/;
 const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
 const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
@@ -75,11 +76,16 @@ function isOnlyLinks(body: string, isListed: boolean): boolean {
 }
 
 function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
-  const trimmed = raw.trim().replace(CHAT_STAMP, '').replace(BULLET_OF_HEADING, '').replace(HTML_BULLET, '- ');
+  const trimmed = raw
+    .trim()
+    .replace(CHAT_STAMP, '')
+    .replace(BULLET_OF_HEADING, '')
+    .replace(HTML_BULLET, '- ')
+    .replace(HTML_HEADING, (_, level) => `${'#'.repeat(Number(level))} `);
   const level = HASHES.exec(trimmed)?.[0].trim().length ?? 0;
   const isBold = BOLD_LINE.test(trimmed);
   const unframed = isBold ? trimmed.replace(/^[-*_=[]+|[-*_=\]]{1,9}(?=:?$)/g, '') : trimmed;
-  const body = withoutBullets(level ? trimmed.replace(HASHES, '').replace(/ #{1,6}$/, '') : unframed);
+  const body = withoutBullets(level ? trimmed.replace(HASHES, '').replace(/ #{1,6}$|#{2,6}$/, '') : unframed);
   const rank = level || (isBold ? RANKS.prominent : body === trimmed ? RANKS.plain : RANKS.bulleted);
   // A number after a tab is a second cell, even where the other lines have none.
   const text = withoutMarkup(body.replace(/\t ?[x×]?(?=\d[\d.,]{0,9}$)/, ' ×'));

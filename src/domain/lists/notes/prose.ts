@@ -10,7 +10,7 @@ const FEWEST_WORDS_IN_SENTENCE = 4;
 const MOST_WORDS_IN_NAME = 7;
 const SENTENCE_END = /(?:(?<!\betc)[.!?。])["”)]?$/;
 const ABOUT_THE_LIST =
-  /^(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |see |\[(?:add|list|item|other)\b.*\]$|page \d+ of \d+$|\([^()]{15,}\)$)/i;
+  /^(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |see |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$|\([^()]{15,}\)$)/i;
 const CLAUSE_OPENING = /^(?:\S+ (?:an?|the)|(?:\S+ )?(?:for|from|in|to|at|by|with)) /i;
 const JOINING_WORDS = ['a', 'an', 'and', 'or', 'other'];
 

@@ -42,7 +42,7 @@ export function parseSheet(text: string, delimiter: string): TableRow[] {
 /** "Scarf, wool, green" is one name, so commas make a table with no header only where the lines are clearly rows. */
 function looksLikeRows(spaces: readonly Space[], lines: readonly string[], delimiter: string): boolean {
   if (delimiter === '\t') return holdsForMost(lines, (line) => !isBulleted(line) && /\S *\t/.test(line.trimEnd()));
-  if (lines.some((line) => isBulleted(line) || /^#|^[^,;]*:(?: |$)/.test(line))) return false;
+  if (lines.some((line) => isBulleted(line) || /^#|^\s*<|^[^,;]*:(?: |$)/.test(line))) return false;
   const rows = lines.map((line) => cellsOfLine(line, delimiter));
   const width = rows.at(-1)?.length ?? 0;
   const fullRows = rows.filter(({ length }) => length === width);
@@ -94,9 +94,13 @@ interface MarkdownTable {
   rows: TableRow[];
 }
 
+/** A Markdown note may hold its tables as HTML. */
+const withHtmlCellsBarred = (line: string) =>
+  /^\s*<tr\b.*<\/t[dh]>/i.test(line) ? `|${line.replace(/<\/tr>/gi, '').replace(/<\/t[dh]>/gi, '|')}` : line;
+
 export function findMarkdownTables(lines: readonly string[]): MarkdownTable[] {
   const tables: MarkdownTable[] = [];
-  lines.forEach((line, at) => {
+  lines.map(withHtmlCellsBarred).forEach((line, at) => {
     if (!line.includes('|')) return;
     const hasHeader = MARKDOWN_RULE.test(lines[at + 1] ?? '');
     const startsTable =
