@@ -9,10 +9,14 @@ import { readsAsRemark } from './prose';
 
 type DescribedLine = NoteLine & Pick<Entry, 'quantity' | 'place'> & { details: NoteLine[] };
 
+const PROCESSOR_OR_MEMORY = /^[\d.]+ ?(?:GHz (?:Intel|AMD)|GB RAM)\b/i;
+
 /** Beneath a thing, a line is a remark by its wording, or by being the last and naming nothing known. */
-function isRemarkOn(spaces: readonly Space[], above: NoteLine, line: NoteLine, next: NoteLine | undefined): boolean {
+function isRemarkOn(spaces: readonly Space[], above: DescribedLine, line: NoteLine, next?: NoteLine): boolean {
   if (above.rank < RANKS.plain || above.endsInColon || !isAboveIndented(above, line)) return false;
   if (isSurelyPlace(spaces, above.text) || namesTopic(above.text)) return false;
+  if (PROCESSOR_OR_MEMORY.test(above.details[0]?.text ?? '')) return /\d ?[MGT]B\b|graphics/i.test(line.text);
+  if (PROCESSOR_OR_MEMORY.test(line.text)) return namesOneThing(above.text);
   if (next && isAboveIndented(above, next)) return readsAsRemark(line) && (readsAsRemark(next) || /: /.test(next.text));
   return readsAsRemark(line) || (namesOneThing(above.text) && !mentionsThing(line.text));
 }

@@ -76,12 +76,8 @@ function isOnlyLinks(body: string, isListed: boolean): boolean {
 }
 
 function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
-  const trimmed = raw
-    .trim()
-    .replace(CHAT_STAMP, '')
-    .replace(BULLET_OF_HEADING, '')
-    .replace(HTML_BULLET, '- ')
-    .replace(HTML_HEADING, (_, level) => `${'#'.repeat(Number(level))} `);
+  const hashed = raw.trim().replace(HTML_HEADING, (_, level) => `${'#'.repeat(Number(level))} `);
+  const trimmed = hashed.replace(CHAT_STAMP, '').replace(BULLET_OF_HEADING, '').replace(HTML_BULLET, '- ');
   const level = HASHES.exec(trimmed)?.[0].trim().length ?? 0;
   const isBold = BOLD_LINE.test(trimmed);
   const unframed = isBold ? trimmed.replace(/^[-*_=[]+|[-*_=\]]{1,9}(?=:?$)/g, '') : trimmed;

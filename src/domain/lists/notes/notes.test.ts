@@ -143,6 +143,12 @@ it.each([
     ['soda', 'zorb', 'sugar', 'bread'].map((name) => `Storage: ${name}`),
   ],
   ['a sum', '- Tent\n\n200+15= 215', ['Storage: Tent']],
+  ['tallies', '- Tent\n\n**total cost $62, sold**\n\n**Number of things:** 62', ['Storage: Tent']],
+  [
+    'the insides of a computer',
+    '- Laptop\n  - 2.6 GHz Intel i5\n  - 500 GB hard disk\n- Hat',
+    ['Storage: Laptop {2.6 GHz Intel i5\n500 GB hard disk}', 'Storage: Hat'],
+  ],
   ['semicolons', 'Ski: hat, red; map; wax', ['Storage/Ski: hat, red', 'Storage/Ski: map', 'Storage/Ski: wax']],
   ['run-on names', 'Shed: maps, etc, tin with nuts and pins', ['Shed: maps, etc', 'Shed: tin with nuts and pins']],
   ['headed prose', '# Shed\n### We do not go out of the house in the rain if we can help it.\n- Hat', ['Shed: Hat']],

@@ -11,6 +11,7 @@ const MOST_WORDS_IN_NAME = 7;
 const SENTENCE_END = /(?:(?<!\betc)[.!?。])["”)]?$/;
 const ABOUT_THE_LIST =
   /^(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |see |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$|\([^()]{15,}\)$)/i;
+const TALLY = /^(?:total (?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d/i;
 const CLAUSE_OPENING = /^(?:\S+ (?:an?|the)|(?:\S+ )?(?:for|from|in|to|at|by|with)) /i;
 const JOINING_WORDS = ['a', 'an', 'and', 'or', 'other'];
 
@@ -56,7 +57,7 @@ export function findProse(lines: readonly NoteLine[]): Set<NoteLine> {
   const isLongSentence = (text: string) => SENTENCE_END.test(text) && wordsIn(text).length > 2 * MOST_WORDS_IN_NAME;
   const unheaded = lines.filter((line) => !line.isMarkup && (line.rank >= RANKS.plain || isLongSentence(line.text)));
   const areItemsBulleted = holdsForMost(unheaded, ({ rank }) => rank === RANKS.bulleted);
-  const prose = new Set<NoteLine>();
+  const prose = new Set(lines.filter(({ text }) => TALLY.test(text)));
   unheaded.forEach((line, at) => {
     const previous = line.opensParagraph ? undefined : unheaded[at - 1];
     const followsProse = previous !== undefined && previous.line === line.line - 1 && prose.has(previous);

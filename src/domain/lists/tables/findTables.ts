@@ -14,6 +14,7 @@ export interface TableRow {
 }
 
 const DELIMITERS = ['\t', ',', ';'];
+const HTML_ROW = /^\s*<tr\b.*<\/t[dh]>/i;
 const MARKDOWN_RULE = /^(?=.*\|)(?=.*-)[\s|:+-]+$/;
 
 /** Nothing, or the fence around a sheet that was copied from a chat. */
@@ -62,9 +63,8 @@ export function findDelimiter(spaces: readonly Space[], lines: readonly string[]
     const labels = countUsualLabels(rows[at] ?? []);
     if (labels === 0) return Number(isRowOfPlaces(spaces, rows[0] ?? []) && rows[1]?.length === rows[0]?.length);
     // One usual label may be chance: "Notes, chemistry". With no rows to bear it out, the line itself has to.
-    const ownLabels = rows[at]?.filter((cell) => !usualMeaningOf(cell)) ?? [];
-    if (rows.length === 1 && !holdsForMost(ownLabels, (cell) => cell.startsWith(' ') || mentionsThing(cell)))
-      return labels;
+    const others = rows[at]?.filter((cell) => !usualMeaningOf(cell)) ?? [];
+    if (rows.length === 1 && !holdsForMost(others, (cell) => /^ /.test(cell) || mentionsThing(cell))) return labels;
     return labels > 1 ? labels : Number(holdsForMost(rows.slice(at + 1), ({ length }) => length === rows[at]?.length));
   });
   const best = Math.max(...scores);
@@ -94,13 +94,10 @@ interface MarkdownTable {
   rows: TableRow[];
 }
 
-/** A Markdown note may hold its tables as HTML. */
-const withHtmlCellsBarred = (line: string) =>
-  /^\s*<tr\b.*<\/t[dh]>/i.test(line) ? `|${line.replace(/<\/tr>/gi, '').replace(/<\/t[dh]>/gi, '|')}` : line;
-
 export function findMarkdownTables(lines: readonly string[]): MarkdownTable[] {
   const tables: MarkdownTable[] = [];
-  lines.map(withHtmlCellsBarred).forEach((line, at) => {
+  lines.forEach((raw, at) => {
+    const line = HTML_ROW.test(raw) ? `|${raw.replace(/<\/t[dh]>(?:\s*<\/tr>)?/gi, '|')}` : raw;
     if (!line.includes('|')) return;
     const hasHeader = MARKDOWN_RULE.test(lines[at + 1] ?? '');
     const startsTable =
