@@ -13,19 +13,27 @@ const NONE: readonly Item[] = [];
 const sortKeyOf = (reading: Reading) => `${guessBuiltIn(reading)}/${reading.thing?.name ?? reading.head?.key}`;
 
 export const thingKeyOf = memoizeByObject((item: Item) => sameThingKey(item.name));
+const sortKeyOfItem = memoizeByObject((item: Item) => sortKeyOf(readingOf(item)));
 const joinedStemsOf = memoizeByObject((item: Item) => stemsOf(foldedName(item)).join(''));
 
-/** Taking a name apart is slow, so it is done only for the items that have one of a thing's names among their letters. */
+/** Past this many things, as for a pasted list, reading every name once is quicker than a search for each. */
+const MOST_SEARCHES = 50;
+const ANY_NAME = '';
+
+/** Taking a name apart is slow, so it is done only for items that have one of a thing's names among their letters. */
 const candidatesAmong = memoizeByObject((items: readonly Item[]) => {
   const texts = items.map(joinedStemsOf);
-  return memoizeByString((keys) => {
+  let searches = 0;
+  const mentioning = memoizeByString((keys) => {
+    searches++;
     const mention = new RegExp(keys);
     const candidates = items.filter((_, at) => mention.test(texts[at] ?? ''));
     return {
       byThing: groupBy(candidates, thingKeyOf),
-      bySort: groupBy(candidates, (item) => item.categoryId && sortKeyOf(readingOf(item))),
+      bySort: groupBy(candidates, (item) => item.categoryId && sortKeyOfItem(item)),
     };
   });
+  return (keys: string) => mentioning(searches < MOST_SEARCHES ? keys : ANY_NAME);
 });
 
 function candidatesFor(items: readonly Item[], { thing, head, parts }: Reading) {
@@ -51,5 +59,5 @@ export function* prepareNames(items: readonly Item[]): Generator<void> {
   while (!prepareLexiconStep()) yield;
   for (const item of items) yield void joinedStemsOf(item);
   yield void ownNames(items);
-  for (const item of items) yield void readingOf(item);
+  for (const item of items) yield void [thingKeyOf(item), sortKeyOfItem(item)];
 }
