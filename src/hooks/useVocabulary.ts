@@ -6,16 +6,17 @@ import { currentHome } from '../store/home';
 /** Short enough to leave a frame time to draw, and a keystroke time to land. */
 const SLICE_MS = 6;
 
-/** Reads the vocabulary and the home's names while the keyboard rises, so that the first key does not wait for it. */
-export function useVocabulary(): void {
+/** Reads the vocabulary and the home's names in idle moments, so that the first key does not wait for it. */
+export function useVocabulary(delayMs = 0): void {
   useEffect(() => {
-    const steps = prepareNames(currentHome().items);
+    let steps: Generator<void> | undefined;
     function runSlice() {
+      steps ??= prepareNames(currentHome().items);
       const deadline = performance.now() + SLICE_MS;
       while (performance.now() < deadline) if (steps.next().done) return;
       timer = setTimeout(runSlice);
     }
-    let timer = setTimeout(runSlice);
+    let timer = setTimeout(runSlice, delayMs);
     return () => clearTimeout(timer);
-  }, []);
+  }, [delayMs]);
 }

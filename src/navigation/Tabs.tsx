@@ -5,6 +5,7 @@ import { enableScreens } from 'react-native-screens';
 
 import { Icon } from '../components/kit/Icon';
 import { Text } from '../components/kit/Text';
+import { useVocabulary } from '../hooks/useVocabulary';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -29,7 +30,11 @@ const TABS = [
   { name: 'More', icon: 'dots-horizontal', getStart: () => MoreScreen },
 ] as const;
 
+/** On a slow phone, the time that a keyboard takes to rise is too short to read the vocabulary in. */
+const AFTER_START_UP_MS = 1500;
+
 export function Tabs() {
+  useVocabulary(AFTER_START_UP_MS);
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
