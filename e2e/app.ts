@@ -47,13 +47,21 @@ export async function countTaps(page) {
   return () => page.evaluate(() => window.taps);
 }
 
+/** The drag library ignores a press until it has measured its records and placed them itself. */
+export const untilDraggable = (record) =>
+  expect(
+    record
+      .locator('xpath=ancestor::*[contains(@style, "position: absolute")][ancestor::*[@data-testid="draggable"]]')
+      .first(),
+  ).toBeAttached();
+
 /** A real finger: down on one element, held, moved in small steps to another, and lifted. */
 export async function drag(page, from, to = from, holdMs = 900) {
   const centre = async (locator) => {
     const { x, y, width, height } = await locator.boundingBox();
     return { x: x + width / 2, y: y + height / 2 };
   };
-  await page.getByTestId('draggable').first().waitFor({ state: 'attached' });
+  await untilDraggable(from);
   await from.tap({ trial: true });
   const [start, end] = [await centre(from), await centre(to)];
   const session = await page.context().newCDPSession(page);

@@ -1,6 +1,6 @@
-import { useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
+import { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { spacing } from '../../theme/metrics';
@@ -10,10 +10,15 @@ import type { DraggableProps } from './Draggable';
 
 export const Handle = Sortable.Handle;
 
-export function SortableRecords({ ids, renderRecord, holdMs, picksUpInMotion, onDragging, onReorder }: DraggableProps) {
+/** Hands the page to the list, which scrolls it at its edges. It comes first, so its effect runs before the list's. */
+function PageLink({ to }: { to: AnimatedRef<ScrollView> }) {
   const scrollView = useScroller()?.scrollView;
+  useEffect(() => void to(scrollView?.current), [to, scrollView]);
+  return null;
+}
+
+export function SortableRecords({ ids, renderRecord, holdMs, picksUpInMotion, onDragging, onReorder }: DraggableProps) {
   const scrollableRef = useAnimatedRef<ScrollView>();
-  useLayoutEffect(() => void scrollableRef(scrollView?.current), [scrollableRef, scrollView]);
   const window = useWindowDimensions();
 
   const shared = {
@@ -25,7 +30,7 @@ export function SortableRecords({ ids, renderRecord, holdMs, picksUpInMotion, on
     onActiveItemDropped: () => onDragging?.(false),
   };
 
-  return holdMs ? (
+  const list = holdMs ? (
     <Sortable.Flex
       {...shared}
       dragActivationDelay={holdMs}
@@ -51,5 +56,11 @@ export function SortableRecords({ ids, renderRecord, holdMs, picksUpInMotion, on
       overDrag="vertical"
       onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(data)}
     />
+  );
+  return (
+    <>
+      <PageLink to={scrollableRef} />
+      {list}
+    </>
   );
 }
