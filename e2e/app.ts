@@ -26,7 +26,7 @@ export const test = base.extend({
   app: ({ page }, use) => use(drive(page)),
 });
 
-export const stored = async (page) => JSON.parse((await storedText(page)) ?? 'null');
+export const stored = async (page) => JSON.parse((await storedText(page)) || 'null');
 
 /** Makes the browser's storage refuse every write until it is switched back. */
 export const setWritesFailing = (page, failing) =>

@@ -1,26 +1,30 @@
 import type { Page } from '@playwright/test';
 
-import { toJson } from '../src/domain/document/format';
+import { toJsonPieces } from '../src/domain/document/format';
 import type { Snapshot } from '../src/domain/records/snapshot';
 import { TEXTS } from '../src/services/storage/browserDatabase';
-import { DATABASE, DOCUMENT } from '../src/services/storage/browserStorage';
+import { DATABASE } from '../src/services/storage/browserStorage';
 
-/** Reads the stored document in the page, after putting `text` in its place if there is one. */
-export const storedText = (page: Page, text?: string) =>
-  page.evaluate<string | undefined>(`new Promise((resolve, reject) => {
-    const [name, texts, key, text] = ${JSON.stringify([DATABASE, TEXTS, DOCUMENT, text])};
+/** Reads the stored document in the page, after putting a home or a text in its place if one is given. */
+export function storedText(page: Page, replacement?: Snapshot | string) {
+  const pieces = typeof replacement === 'string' ? [replacement] : replacement && toJsonPieces(replacement);
+  return page.evaluate<string>(`new Promise((resolve, reject) => {
+    const [name, texts, pieces] = ${JSON.stringify([DATABASE, TEXTS, pieces])};
     const opening = indexedDB.open(name, 1);
     opening.onupgradeneeded = () => opening.result.createObjectStore(texts);
     opening.onerror = reject;
     opening.onsuccess = () => {
-      const transaction = opening.result.transaction(texts, text === null ? 'readonly' : 'readwrite');
-      if (text !== null) transaction.objectStore(texts).put(text, key);
-      const reading = transaction.objectStore(texts).get(key);
-      transaction.oncomplete = () => resolve(reading.result);
+      const transaction = opening.result.transaction(texts, pieces ? 'readwrite' : 'readonly');
+      const [store, allPieces] = [transaction.objectStore(texts), IDBKeyRange.bound(0, Infinity)];
+      if (pieces) store.delete(allPieces);
+      pieces?.forEach((piece, at) => store.put(piece, at));
+      const reading = store.getAll(allPieces);
+      transaction.oncomplete = () => resolve(reading.result.join(''));
       transaction.onabort = reject;
       opening.result.close();
     };
   })`);
+}
 
 /** Finds things in the web build as a person does: by the names on show. Tests, screenshots and the benchmark share it. */
 export function drive(page: Page) {
@@ -59,7 +63,7 @@ export function drive(page: Page) {
     async open(stored?: Snapshot | string) {
       if (stored !== undefined) {
         await page.goto('/metadata.json');
-        await storedText(page, typeof stored === 'string' ? stored : toJson(stored));
+        await storedText(page, stored);
       }
       await page.goto('/');
       await page.getByRole('heading').first().waitFor();

@@ -4,7 +4,7 @@ import { Directory, disk } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { toJson } from '../../src/domain/document/format';
+import { toIndentedJson, toJson } from '../../src/domain/document/format';
 import { homeOf } from '../support/homes';
 import { openApp, press, stored, type } from './app';
 
@@ -34,7 +34,7 @@ it('shares a dated file once it is written, claims nothing, and erases it with t
   await press('Export backup');
   expect(shared).toEqual([
     expect.stringMatching(/^cache\/exports\/home-organizer-backup-[\d-]{10}\.json$/),
-    toJson(HOME, 2),
+    toIndentedJson(HOME),
   ]);
   expect(screen.queryByTestId('toast')).toBeNull();
 
@@ -75,6 +75,6 @@ it('offers a folder on Android alone, and counts only a saved file as an export'
   jest.setSystemTime(new Date(2027, 0, 6, 12));
   Directory.pickDirectoryAsync.mockResolvedValueOnce(new Directory('downloads'));
   await press('Save to a folder');
-  expect(disk.get('downloads/home-organizer-backup-2027-01-06.json')).toBe(toJson(HOME, 2));
+  expect(disk.get('downloads/home-organizer-backup-2027-01-06.json')).toBe(toIndentedJson(HOME));
   expect(screen.getByText('Last export: Wed, Jan 6, 2027')).toBeOnTheScreen();
 });

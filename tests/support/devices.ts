@@ -11,7 +11,7 @@ import { androidStore } from './androidStore';
 export const deviceWith = (home, notes = androidStore()) => ({ home, notes, eraseCopies: async () => undefined });
 
 let power = { stepsLeft: Infinity };
-for (const method of ['get', 'put']) {
+for (const method of ['get', 'getAll', 'put', 'delete']) {
   const real = IDBObjectStore.prototype[method];
   IDBObjectStore.prototype[method] = function (...args) {
     const request = real.apply(this, args);

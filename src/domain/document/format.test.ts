@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { homeWithPosts } from '../../../tests/support/homes';
 import { Refusal } from '../records/refusal';
 import { findFault } from './faults';
-import { fromFile, fromJson, toJson } from './format';
+import { fromFile, fromJson, toIndentedJson, toJson } from './format';
 
 const TEXT = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
 const CLEAN = fromJson(TEXT);
@@ -30,7 +30,9 @@ it.each([
   ['another key order', eachObject((entries) => entries.reverse())],
   ['unknown keys', eachObject((entries) => [...entries, ['extra', 1]])],
   ['omitted nullable fields', eachObject((entries) => entries.filter(([, value]) => value !== null))],
-])('reads a file with %s like the clean one', (_, text) => expect(toJson(fromFile(Buffer.from(text)), 2)).toBe(TEXT));
+])('reads a file with %s like the clean one', (_, text) =>
+  expect(toIndentedJson(fromFile(Buffer.from(text)))).toBe(TEXT),
+);
 
 describe('refuses', () => {
   it.each([

@@ -6,12 +6,21 @@ import { type Collection, SCHEMAS } from '../records/schemas';
 import { COLLECTIONS, NOUNS, type Snapshot } from '../records/snapshot';
 import { byteLengthOf, cutTo, formatNumber, quoted } from '../text/plainText';
 import { findFault, labelOf } from './faults';
+import { jsonPiecesOfList } from './jsonPieces';
 
 /** The version of the JSON document that both the stored value and a backup hold. */
 export const FORMAT_VERSION = 1;
 
-export const toJson = (home: Snapshot, indent?: number): string =>
-  JSON.stringify({ version: FORMAT_VERSION, ...home }, null, indent);
+/** The document's text, in pieces of which a small change alters few. */
+export const toJsonPieces = (home: Snapshot): string[] => [
+  `{"version":${FORMAT_VERSION}`,
+  ...COLLECTIONS.flatMap((name) => [`,"${name}":`, ...jsonPiecesOfList(home[name])]),
+  '}',
+];
+
+export const toJson = (home: Snapshot): string => toJsonPieces(home).join('');
+
+export const toIndentedJson = (home: Snapshot): string => JSON.stringify({ version: FORMAT_VERSION, ...home }, null, 2);
 
 const NOT_OURS = 'The file is not a backup from this app.';
 

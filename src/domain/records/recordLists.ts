@@ -20,8 +20,10 @@ export const linkIfExists = (list: readonly Identified[], id: string | null) => 
 export const hasChangedFields = <T extends object>(record: T, fields: Partial<T>): boolean =>
   (Object.keys(fields) as (keyof T)[]).some((key) => record[key] !== fields[key]);
 
-const sameListIfUnchanged = <T>(list: readonly T[], next: readonly T[]) =>
-  list.length === next.length && list.every((record, index) => record === next[index]) ? list : next;
+export const hasSameRecords = <T>(list: readonly T[], other: readonly T[]): boolean =>
+  list.length === other.length && list.every((record, index) => record === other[index]);
+
+const sameListIfUnchanged = <T>(list: readonly T[], next: readonly T[]) => (hasSameRecords(list, next) ? list : next);
 
 /** Sets fields on the records that `fieldsFor` answers. Untouched records, and an untouched list, stay identical. */
 export function updateRecords<T extends object>(

@@ -4,7 +4,7 @@ import type { KeyValueStore } from './storage';
 
 export const TEXTS = 'texts';
 
-type Database = IDBPDatabase<{ [TEXTS]: { key: string; value: string } }>;
+type Database = IDBPDatabase<{ [TEXTS]: { key: string | number; value: string } }>;
 
 /** Connects to an IndexedDB database of texts when first asked, and again after the browser has closed it. */
 export function browserDatabase(name: string): () => Promise<Database> {
@@ -32,7 +32,7 @@ export function databaseStore(name: string): KeyValueStore {
       // Committed at once, so that a page that closes now does not take the write with it.
       await Promise.all([transaction.store.put(value, key), transaction.commit(), transaction.done]);
     },
-    getAllKeys: async () => (await connect()).getAllKeys(TEXTS),
+    getAllKeys: async () => (await (await connect()).getAllKeys(TEXTS)).map(String),
     async multiRemove(keys) {
       for (const key of keys) await (await connect()).delete(TEXTS, key);
     },

@@ -1,3 +1,4 @@
+import { toJsonPieces } from '../../domain/document/format';
 import type { Snapshot } from '../../domain/records/snapshot';
 import { browserDatabase, TEXTS } from './browserDatabase';
 import type { LastGoodCopy } from './lastGoodCopy';
@@ -6,9 +7,11 @@ import { MAIN_KEY, readStoredHome, removeStoredHome } from './storedParts';
 import { isFullButShrinking, parseStoredText, textToStore } from './storedText';
 
 export const DATABASE = 'home-organizer';
-export const DOCUMENT = 'document';
 /** New with each save, so that a tab can tell that another has saved without reading the whole document. */
 const REVISION = 'revision';
+
+/** The document's text is stored in pieces under 0, 1, 2 and so on, so that a save writes only those that changed. */
+const piecesFrom = (first: number) => IDBKeyRange.bound(first, Infinity);
 
 interface Options {
   /** Where version 1.0 kept its data. */
@@ -21,37 +24,47 @@ interface Options {
 export function createBrowserStorage({ localStore, lastGoodCopy, newId }: Options): Storage {
   const connect = browserDatabase(DATABASE);
   /** As last read or written. Undefined until a read has succeeded. */
-  let known: { revision?: string; text?: string } | undefined;
+  let known: { revision?: string; pieces: readonly string[] } | undefined;
   /** The home's text, whichever store holds it. */
   let storedText = '';
 
   async function read() {
     const { store, done } = (await connect()).transaction(TEXTS);
-    const [revision, text] = await Promise.all([store.get(REVISION), store.get(DOCUMENT), done]);
-    return { revision, text };
+    const [revision, pieces] = await Promise.all([store.get(REVISION), store.getAll(piecesFrom(0)), done]);
+    return { revision, pieces };
   }
 
-  /** The check and the write share one transaction. Without a text, it empties the database. */
-  async function replaceDocument(text: string | undefined): Promise<void> {
+  /** The check and the write share one transaction. With no pieces, it empties the database. */
+  async function replaceDocument(pieces: readonly string[]): Promise<void> {
     const { store, done } = (await connect()).transaction(TEXTS, 'readwrite', { durability: 'strict' });
-    const revision = newId();
+    const revision = pieces.length > 0 ? newId() : undefined;
+    const put = async (key: string | number, text: string) => store.put(text, key);
+    const remove = async (keys: string | IDBKeyRange) => store.delete(keys);
     async function checkAndReplace() {
       if (known && (await store.get(REVISION)) !== known.revision) throw new ChangedElsewhere();
-      await (text ? Promise.all([store.put(text, DOCUMENT), store.put(revision, REVISION)]) : store.clear());
+      const changes = pieces.flatMap((piece, at) => (piece === known?.pieces[at] ? [] : put(at, piece)));
+      await Promise.all([
+        ...changes,
+        remove(piecesFrom(pieces.length)),
+        revision ? put(REVISION, revision) : remove(REVISION),
+      ]);
     }
-    await Promise.all([checkAndReplace(), done]);
-    known = text ? { revision, text } : {};
+    const replacing = checkAndReplace();
+    // A request that fails ends the transaction by itself. One that throws at once would let the others through.
+    replacing.catch(() => store.transaction.abort()).catch(() => undefined);
+    await Promise.all([replacing, done]);
+    known = { revision, pieces };
   }
 
-  async function write(text: string): Promise<void> {
-    const isFirst = known?.text === undefined;
-    await replaceDocument(text);
+  async function write(pieces: readonly string[]): Promise<void> {
+    const isFirst = !known?.pieces.length;
+    await replaceDocument(pieces);
     // The save has happened. If the old copy cannot go now, the next load tries again.
-    if (isFirst) await removeLocalCopyOnceReadBack(text).catch(() => undefined);
+    if (isFirst) await removeLocalCopyOnceReadBack(pieces).catch(() => undefined);
   }
 
-  async function removeLocalCopyOnceReadBack(text: string): Promise<void> {
-    if ((await read()).text === text) await removeStoredHome(localStore);
+  async function removeLocalCopyOnceReadBack(pieces: readonly string[]): Promise<void> {
+    if ((await read()).pieces.join('') === pieces.join('')) await removeStoredHome(localStore);
   }
 
   /** Finishes a move that was stopped. Other data than what was moved is never thrown away unasked. */
@@ -61,33 +74,34 @@ export function createBrowserStorage({ localStore, lastGoodCopy, newId }: Option
   }
 
   /** localStorage has a quota of its own, so it can hold the home until there is room. If it cannot, the copy goes. */
-  async function shrinkFullDatabase(text: string): Promise<void> {
+  async function shrinkFullDatabase(pieces: readonly string[]): Promise<void> {
     try {
-      await localStore.setItem(MAIN_KEY, text);
+      await localStore.setItem(MAIN_KEY, pieces.join(''));
     } catch {
       await lastGoodCopy.giveUpRoom();
-      return write(text);
+      return write(pieces);
     }
-    await replaceDocument(undefined);
-    await write(text).catch(() => undefined);
+    await replaceDocument([]);
+    await write(pieces).catch(() => undefined);
   }
 
   async function load(): Promise<Snapshot | null> {
     known = await read();
-    if (known.text !== undefined) {
-      const home = parseStoredText(known.text);
-      storedText = known.text;
-      await removeLeftovers(known.text).catch(() => undefined);
+    if (known.pieces.length > 0) {
+      const text = known.pieces.join('');
+      const home = parseStoredText(text);
+      storedText = text;
+      await removeLeftovers(text).catch(() => undefined);
       return home;
     }
     const reading = localStore.getItem(MAIN_KEY).then((main) => readStoredHome(localStore, main));
     await reading.catch(() => undefined);
     // Another tab may have moved the data away while it was being read.
-    if ((await read()).text !== undefined) return load();
+    if ((await read()).pieces.length > 0) return load();
     const local = await reading;
     storedText = local?.text ?? '';
     // If it cannot move now, it still opens from where it is, and the next save moves it.
-    if (local) await write(local.text).catch(() => undefined);
+    if (local) await write([local.text]).catch(() => undefined);
     return local?.home ?? null;
   }
 
@@ -97,10 +111,10 @@ export function createBrowserStorage({ localStore, lastGoodCopy, newId }: Option
     async save(home) {
       const text = textToStore(home, storedText);
       try {
-        await write(text);
+        await write(toJsonPieces(home));
       } catch (error) {
         if (!isFullButShrinking(error, text, storedText)) throw error;
-        await shrinkFullDatabase(text);
+        await shrinkFullDatabase(toJsonPieces(home));
       }
       storedText = text;
     },

@@ -3,7 +3,7 @@ import { expect, it, vi } from 'vitest';
 
 import { newDevice, problemOf } from '../../../tests/support/devices';
 import { filled, homeOf, item, planFields } from '../../../tests/support/homes';
-import { fromFile, toJson } from '../../domain/document/format';
+import { fromFile, toIndentedJson, toJson } from '../../domain/document/format';
 import { NEW_HOME } from '../../domain/records/snapshot';
 import { waysBack } from '../../domain/rules/putBack';
 import { newId } from '../../services/ids';
@@ -202,7 +202,7 @@ it.each(['phone', 'browser'])(
         await app.finishCopy();
 
         expect(await device.start().home.load()).toEqual(currentHome());
-        expect(fromFile(Buffer.from(toJson(currentHome(), 2)))).toEqual(currentHome());
+        expect(fromFile(Buffer.from(toIndentedJson(currentHome())))).toEqual(currentHome());
         device.wipeMainStorage();
         expect((await problemOf(device.start()))?.restorable[0].home ?? NEW_HOME).toEqual(currentHome());
       }),

@@ -1,4 +1,4 @@
-import { fromFile, toJson } from '../../domain/document/format';
+import { fromFile, toIndentedJson } from '../../domain/document/format';
 import { CAPACITY } from '../../domain/records/limits';
 import { Refusal } from '../../domain/records/refusal';
 import { NEW_HOME, type Snapshot } from '../../domain/records/snapshot';
@@ -33,7 +33,7 @@ export async function exportText(
 }
 
 async function exportBackupTo(send: Destination): Promise<boolean> {
-  if (!(await exportText('backup', toJson(currentHome(), 2), send))) return false;
+  if (!(await exportText('backup', toIndentedJson(currentHome()), send))) return false;
   setDeviceNote('lastExportTime', Date.now());
   restartBackupReminder();
   return true;
