@@ -86,6 +86,7 @@ export const BABY_AND_PETS: Topic = [
     cat treats; brands: Dreamies; kinds: pet food, cat supplies
     fish food, fish flakes; brands: Tetra, TetraMin; kinds: pet food
     bird seed, bird food, bird feed; kinds: pet food
+    fat balls, suet balls, suet cakes; kinds: bird food
     hay, timothy hay; for: rabbit, guinea pig
     dog leash, dog lead, leash, lead?, tether; brands: Flexi?; kinds: dog supplies; for: walk the dog, walkies,
       dog walk

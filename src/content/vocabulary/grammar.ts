@@ -32,6 +32,15 @@ export const GRAMMAR = {
 
   determiners: 'the my our some any',
 
+  /** Whoever stands between one of each is not what a question is after: "where did Grandpa put the saw". */
+  auxiliaries: 'did does do has have had would could might wheres whered think',
+  verbsOfHandling: `
+    put keep kept leave left hide hid hidden store stored stash stashed pack packed move moved take took taken borrow
+    borrowed see seen find found have got`,
+
+  /** What a question may ask for, which is then no word to find: "which box are the baubles in". */
+  askedPlaces: 'room space place box bin tub crate bag basket container drawer shelf cupboard cabinet closet',
+
   /** Open a question or link its words. As a query's last word, each is meant: "the will", "box a". */
   fillers: `
     where wheres what whats which who how can cant cannot could would will do does did didnt dont is are was were be
@@ -48,5 +57,5 @@ export const GRAMMAR = {
     please pls thanks again now anywhere somewhere around gone go went kept stored hidden hiding live left keep put
     away last is are be at to it them one where with in on for thingy thingamajig whatsit stash stashed packed located
     today yet already lying about got has have did do we i exactly usually normally actually currently whereabouts
-    ended disappeared vanished lately nowadays`,
+    ended disappeared vanished lately nowadays been was were`,
 } as const;

@@ -71,7 +71,7 @@ export const STATIONERY: Topic = [
     lined paper, ruled paper, loose leaf, notebook paper, filler paper, foolscap
     graph paper, squared paper, grid paper
     photo paper
-    writing paper, notepaper, letter paper
+    writing paper, notepaper, letter paper; brands: Basildon Bond
     carbon paper
     thermal paper, till rolls
     flip chart, easel pad`,

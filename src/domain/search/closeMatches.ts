@@ -1,6 +1,6 @@
 import type { Item } from '../records/schemas';
-import { isKnownWord, lexicon } from '../vocabulary/lexicon';
-import { onlyDescribes } from '../vocabulary/readName';
+import { allKindsOf, isKnownWord, lexicon } from '../vocabulary/lexicon';
+import { onlyDescribes, readingOf } from '../vocabulary/readName';
 import { abbreviationsOf, correctionsOf, misspellingsOf } from './corrections';
 import { labelsSpelling } from './labelsByWord';
 import type { QueryFits } from './matches';
@@ -80,12 +80,11 @@ function creditCorrections(index: SearchIndex, worths: QueryFits, span: Span, co
 /** Credits what is only near to each span: broader kinds, associations, and what a typo may have meant. */
 function creditNearMisses(index: SearchIndex, query: Query, worths: QueryFits): string[] {
   const corrected: string[] = [];
-  // Whoever asks for a rolling pin by name is not after all that goes with pins.
-  const namesOneThing = query.spans.some(({ phrase, words }) => phrase?.owner && words.length >= query.words.length);
   for (const span of query.spans) {
     const credit = raisingWorths(worths, span, 0);
     if (span.phrase) matchBroaderKinds(index, span.phrase, credit);
-    if (!namesOneThing) matchByAssociation(index, span.key, FIT.related, credit);
+    // Whoever asks for a rolling pin by name is not after all that goes with pins.
+    if (!query.namedThing) matchByAssociation(index, span.key, FIT.related, credit);
 
     const corrections = [
       ...correctionsOf(index, span),
@@ -124,9 +123,17 @@ function rankByScore(index: SearchIndex, worths: QueryFits): Item[] {
     .map(({ at }) => index.items[at] as Item);
 }
 
+/** An air mattress shares a word with an air fryer, and no kind. A "Butcher board" may be any sort of board. */
+function isSurelySomethingElse({ namedThing, words }: Query, item: Item): boolean {
+  if (!namedThing || words.length === 1) return false;
+  const { thing, head } = readingOf(item);
+  if (!thing || words.some(({ key }) => key === head?.key)) return false;
+  return ![...allKindsOf(thing)].some((kind) => allKindsOf(namedThing).has(kind));
+}
+
 /** The items with the most telling words of a query that none has all of, typos forgiven. Closest first. */
 export function findCloseMatches(index: SearchIndex, query: Query, queryFits: QueryFits) {
   const worths = toWorths(queryFits);
   const corrected = creditNearMisses(index, query, worths);
-  return { items: rankByScore(index, worths), corrected };
+  return { items: rankByScore(index, worths).filter((item) => !isSurelySomethingElse(query, item)), corrected };
 }

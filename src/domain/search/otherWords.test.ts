@@ -48,10 +48,17 @@ describe('other words', () => {
     ['hair stuff', ['GHDs'], ['Stuffing']],
     ['where did we shove the tent?', ['Tent'], ['Shovel']],
     ['have we run out of batteries', ['AA batteries'], ['Marble run']],
+    ['where does dad keep the ladder', ['Stepladder'], ["Dad's watch"]],
+    ['has anyone seen where the kids put glue', ['Glue'], ['Kids books']],
+    ['where has the Zorb been left', ['Zorb'], ['Beans']],
+    ['do we have batteries left in the drawer', [{ name: 'Batteries', container: 'Drawer' }], ['Drawer liner']],
+    ['which box are the baubles in', ['Baubles'], ['Box cutter']],
     ['where is the will', ['Will'], ['Thermos']],
     ['tent', [], [{ name: 'Photos', category: 'Storage-box contents' }]],
     ['adidas', [], ['Nike trainers']],
-  ])('%s', (query, results, others) => expect(resultsOf(answerIn([...others, ...results], query))).toEqual(results));
+  ])('%s', (query, results, others) =>
+    expect(resultsOf(answerIn([...others, ...results], query))).toEqual(results.map((each) => each.name ?? each)),
+  );
 
   it('ranks another word in a name above the very word in a memo', () => {
     const things = [{ name: 'Batteries', memo: 'for the flashlight' }, 'Torch'];
@@ -76,10 +83,21 @@ describe('other words', () => {
     ['sweeping', 'Dustpan'],
     ['sharpen pencils', 'Sharpener'],
     ['dehumidifier', 'Dehumid'],
+    ['school bag', 'JanSport backpack'],
   ])('offers what is close to %s', (query, name) => {
     const { close, items } = answerIn([name, 'Other'], query);
     expect([close, namesOf(items)]).toEqual([true, [name]]);
   });
+
+  it.each([
+    ['air fryer', ['Deep fryer'], ['Air mattress']],
+    ['ironing board', [], ['Chopping boards']],
+    ['dog food', [], ['Cumin']],
+    ['sewing machine', ['Sewing kit'], []],
+    ['chopping board', ['Maple board'], []],
+  ])('offers nothing for %s that is surely something else', (query, close, others) =>
+    expect(namesOf(answerIn([...others, ...close], query).items)).toEqual(close),
+  );
 
   it('offers the items with the most telling words when none has them all', () => {
     const answer = answerIn(['Spare bulbs', 'Boat paint', 'Spare shed key'], 'spare boat key');

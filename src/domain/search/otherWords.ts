@@ -1,4 +1,5 @@
 import { lexicon, type Phrase, phrasesStartingWith, type Thing } from '../vocabulary/lexicon';
+import { readingOf } from '../vocabulary/readName';
 import { type Mention, mentionsOf } from './meanings';
 import { FIT, type Fit } from './ranking';
 import type { Label, SearchIndex } from './searchIndex';
@@ -63,8 +64,8 @@ export function matchByAssociation(index: SearchIndex, key: string, fit: Fit, on
 /** Matches what was recorded only by its kind: Boots, for "hiking boots". */
 export function matchBroaderKinds(index: SearchIndex, phrase: Phrase, onMatch: OnMatch): void {
   for (const kind of phrase.owner?.kinds ?? []) {
-    for (const { label, fit, hasBrand } of mentionsOf(index, kind)) {
-      const isKindItself = fit === FIT.sameThing && label.field === 'name' && !hasBrand;
+    for (const { label, fit } of mentionsOf(index, kind)) {
+      const isKindItself = fit === FIT.sameThing && label.field === 'name' && !readingOf(label.record).head?.isBrand;
       if (isKindItself) onMatch(label, FIT.related, `Related to ${phrase.written}`);
     }
   }

@@ -1,6 +1,6 @@
 import { LIMITS } from '../records/limits';
 import { fold, withoutJoiners } from '../text/fold';
-import { isAmong, isKnownWord, lexicon, type Phrase, stemsOf } from '../vocabulary/lexicon';
+import { isAmong, isKnownWord, lexicon, type Phrase, stemsOf, type Thing } from '../vocabulary/lexicon';
 import { MOST_WORDS_IN_PHRASE } from '../vocabulary/parts';
 
 /** More than anyone types. What is pasted beyond these is not read. */
@@ -34,6 +34,8 @@ export interface Query {
   spans: readonly Span[];
   /** Whether it asks for all that goes with something: "hair stuff". */
   isAfterTheme: boolean;
+  /** What it asks for, if all of it is one name in the vocabulary. */
+  namedThing: Thing | undefined;
 }
 
 function splitIntoWords(folded: string): Word[] {
@@ -63,13 +65,36 @@ function isClosingFiller({ key }: Word, previous: Word | undefined): boolean {
   return isAmong('closingFillers', key);
 }
 
+const namesThing = ({ key }: Word) => {
+  const owner = lexicon().phrases.get(key)?.owner;
+  return owner !== undefined && !owner.role && !owner.isTheme;
+};
+
+/** "the kids" in "where did the kids put the glue", but not "Skoda" in "where has the Skoda been left". */
+function whoHandledIt(words: readonly Word[]): readonly Word[] {
+  const auxiliaryAt = words.findIndex(({ key }) => isAmong('auxiliaries', key));
+  if (auxiliaryAt < 0) return [];
+  const clause = words.slice(Math.max(auxiliaryAt, words.map(({ key }) => key).lastIndexOf('where')) + 1);
+  const verbAt = clause.findIndex(({ key }) => isAmong('verbsOfHandling', key));
+  const object = clause[verbAt + 1]?.key;
+  if (!object || isAmong('prepositions', object) || isAmong('closingFillers', object)) return [];
+  return clause.slice(0, verbAt).some(namesThing) ? [] : clause.slice(0, verbAt + 1);
+}
+
+function placeAskedFor([opener, place, verb]: readonly Word[]): Word | undefined {
+  const isAsked = /^(?:which|what)$/.test(opener?.key ?? '') && isAmong('fillers', verb?.key ?? '');
+  return isAsked && isAmong('askedPlaces', place?.key ?? '') ? place : undefined;
+}
+
 function withoutFillers(words: readonly Word[], spans: readonly Span[]): Word[] {
   // "Can opener" and "post it" need theirs.
   const inLongerName = spans.flatMap((span) => (span.words.length > 1 && span.phrase?.senses.length ? span.words : []));
   // No list has every verb, but in a question an unknown word before "the" is one: "where did we shove the tent".
   const isVerb = ({ key }: Word, at: number) =>
     isAmong('fillers', words[0]?.key ?? '') && isAmong('determiners', words[at + 1]?.key ?? '') && !isKnownWord(key);
-  const isAside = (word: Word, at: number) => isClosingFiller(word, words[at - 1]) || isVerb(word, at);
+  const framing = [...whoHandledIt(words), placeAskedFor(words)];
+  const isAside = (word: Word, at: number) =>
+    isClosingFiller(word, words[at - 1]) || isVerb(word, at) || framing.includes(word);
   const said = words.filter((word, at) => inLongerName.includes(word) || !isAside(word, at));
   return said.filter((word) => inLongerName.includes(word) || word === said.at(-1) || !isAmong('fillers', word.key));
 }
@@ -82,10 +107,12 @@ export function readQuery(text: string): Query {
   for (const word of meant.slice(0, -1)) word.isModifier = true;
   const specific = meant.filter(({ key }) => !isAmong('collective', key));
   const words = [specific, meant].find(({ length }) => length > 0) ?? typed;
+  const meantSpans = spans.filter((span) => span.words.some((word) => words.includes(word)));
   return {
     compact: withoutJoiners(folded).replace(/ /g, ''),
     words: words.filter((word) => word === words.find((first) => first.text === word.text)),
-    spans: spans.filter((span) => span.words.some((word) => words.includes(word))),
+    spans: meantSpans,
     isAfterTheme: words.length < meant.length,
+    namedThing: meantSpans.find((span) => span.phrase?.owner && span.words.length >= words.length)?.phrase?.owner,
   };
 }
