@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLLECTIONS, NOUNS, recordsOnShow, type Snapshot } from '../../domain/records/snapshot';
-import { formatNumber } from '../../domain/text/plainText';
+import { capitalized, formatNumber } from '../../domain/text/plainText';
 import { useForm } from '../../hooks/useForm';
 import { chooseBackup, replaceHome } from '../../store/actions/wholeHome';
 import { useHomeState } from '../../store/home';
@@ -44,7 +44,7 @@ function ReplaceSheet({ backup, onReplaced }: { backup: Snapshot; onReplaced(): 
           {line('', 'On device', 'In file')}
           {COLLECTIONS.map((name) =>
             line(
-              pluralize(NOUNS[name]).replace(/^./, (first) => first.toUpperCase()),
+              capitalized(pluralize(NOUNS[name])),
               status === 'ready' ? formatNumber(recordsOnShow(home, name).length) : '?',
               formatNumber(recordsOnShow(backup, name).length),
             ),

@@ -7,12 +7,13 @@ import { readCount, splitQuantity } from './quantities';
 const REMARK = / [([]| (?:[-–—]|--) |[:;] |(?<=\p{L}{4})\. /u;
 const SENTENCE = /^(?:\S+ ){3}.*[.!?]$/;
 const DASH = / (?:[-–—]|--) /;
+const LAST_BAR = / \| (?=[^|]*$)/;
 
 /** A text as what stands before a mark and what follows it, without brackets that hold all of the latter. */
 function splitAt(text: string, mark: RegExp): [string, string] {
   const found = mark.exec(text);
   if (!found || !nameKey(text.slice(0, found.index))) return [text, ''];
-  const rest = text.slice(found.index).replace(/^[-–—:;,. ]+/, '');
+  const rest = text.slice(found.index).replace(/^[-–—:;,.| ]+/, '');
   return [text.slice(0, found.index), rest.replace(/^\(([^()]*)\)$/, '$1')];
 }
 
@@ -33,7 +34,14 @@ export function splitOverflow(text: string, limit: number): [string, string] {
 function splitLine(text: string): { name: string; count?: string; remark?: string } {
   const whole = splitQuantity(text);
   if (whole) return whole;
-  for (const [lead, remark] of [splitAt(text, DASH), splitRemark(text)]) {
+  // "Chops (3 bags, boneless)" is read as "Chops (3 bags) - boneless". In "Jeans (32, blue)" nothing says that it is a count.
+  const unbracketed = text.replace(/(\((?:[x×]\d+|\d+ \p{L}+)), ([^()]+)\)$/u, '$1) - $2');
+  for (const [lead, remark] of [
+    splitAt(text, DASH),
+    splitRemark(text),
+    splitAt(unbracketed, DASH),
+    splitAt(text, LAST_BAR),
+  ]) {
     const counted = remark && splitQuantity(lead);
     if (counted) return { ...counted, remark };
   }

@@ -73,6 +73,7 @@ it.each([
   'Jigsaw puzzle 500 pcs',
   '2019 tax returns',
   '501 jeans',
+  'Jeans (32, blue)',
   '550 Cord',
   '2 lamps + 8 bulbs',
   'Baby clothes 3 - 6',
@@ -105,6 +106,8 @@ it.each([
 
 it.each([
   ['Socks (5 pairs)', 'Socks ×5 {Quantity: 5 pairs}'],
+  ['Chops (3 bags, boneless)', 'Chops ×3 {boneless\nQuantity: 3 bags}'],
+  ['Dates | 2 | use soon', 'Dates ×2 {use soon}'],
   ['Batteries x4 (for the clock)', 'Batteries ×4 {for the clock}'],
   [
     'Drill - the cordless one that we borrowed from next door and never gave back.',

@@ -9,7 +9,18 @@ import { isInCapitals, isPlural, mentionsThing, readOpening, subjectOf, wordsIn 
 
 const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
-const HOLDING_KINDS = ['storage box', 'bags', 'furniture', 'drawer', 'shelf', 'cubby', 'locker', 'under the sink'];
+const HOLDING_KINDS = [
+  'storage box',
+  'bags',
+  'furniture',
+  'drawer',
+  'shelf',
+  'cubby',
+  'locker',
+  'safe',
+  'freezer',
+  'under the sink',
+];
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|items|stuff|things)$/gi;
@@ -84,10 +95,12 @@ export function isTopicInCapitals(name: string): boolean {
 
 /** A bare slash, dash or comma makes a path only after a space: "Garage/Shelf", but not "Hats/gloves". */
 export function splitPath(spaces: readonly Space[], text: string): string[] {
-  const splitAt = (separator: RegExp) => text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
+  const splitAt = (separator: RegExp | string) =>
+    text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
   if (text.length > LIMITS.memo || text.includes('://') || spaceCalled(spaces, text)) return [text];
   if (PATH_SEPARATOR.test(text) || !LOOSE_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
-  const names = splitAt(LOOSE_SEPARATOR);
+  // After another mark, commas only list what is there: "Pantry: oils, sauces".
+  const names = splitAt(LOOSE_SEPARATOR.exec(text)?.[0] ?? LOOSE_SEPARATOR);
   return namesSpace(spaces, names[0] ?? '') ? names : [text];
 }
 

@@ -29,7 +29,8 @@ const SECOND_NUMBER = /^(?:x|to|or|and|by|of)(?!\p{L})| (?:[+&]|and) \d+ /iu;
 const MOST_COUNTED_IN_SINGULAR = 24;
 const ENDS_IN_SIZE = new RegExp(String.raw`(?:(?:^|[ (x×])[\d.,/]{1,9} ?(?:${LENGTHS})?|\bsize)$`, 'i');
 
-export const isUnitOfMeasure = (unit: string): boolean => MEASURE.test(unit) && !isAmount(unit);
+export const isUnitOfMeasure = (unit: string): boolean =>
+  [unit, singular(unit)].some((each) => MEASURE.test(each)) && !isAmount(unit);
 
 const isAmount = (word = '') => isAmong('amounts', singular(word.toLowerCase()));
 
@@ -64,7 +65,7 @@ function isCountOrAmount(counted: CountedName): boolean {
 
 const leading = (pattern: string) => new RegExp(`^${pattern}(?<name>\\S.*)$`, 'iu');
 const trailing = (pattern: string, flags = 'iu') => new RegExp(`^(?<name>.*?\\S)${pattern}$`, flags);
-const BREAK = '(?: [-–—=]|[:,])';
+const BREAK = '(?: [-–—=|]|[:,])';
 
 /** The first pattern that fits, and whose test holds, gives the quantity. */
 const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [

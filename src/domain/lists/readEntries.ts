@@ -1,15 +1,25 @@
 import { nameKey } from '../text/plainText';
-import { plainEntry } from './entry';
+import { type Entry, plainEntry } from './entry';
 import { refuseTooManyBytes, refuseTooManyLines } from './listSize';
 import { withThingsOfHeadings } from './notes/headingThings';
 import { readNote } from './notes/readNote';
 import { withTitleLeftOut } from './notes/title';
+import { withWhereabouts } from './notes/whereabouts';
 import { findOutlineTitle, readOutlineLine } from './sharing/outline';
 import type { TableContext } from './tables/columns';
 import { findDelimiter, findMarkdownTables, parseSheet } from './tables/findTables';
 import { joinRead, type ReadEntries, readTable } from './tables/readTable';
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
+
+/** What people write in a place that holds nothing. An "Empty box" is a thing to own. */
+const SAYS_NOTHING_IS_THERE =
+  /^[([]?(?:empty(?: drawer| shelf| slot)?|nothing(?: yet| here)?|none|n\/a|tb[cd]|[.…?]+)[)\].]?$/i;
+
+const withPlaceholderLeftOut = (entry: Entry): Entry =>
+  entry.role === 'item' && !entry.isExact && SAYS_NOTHING_IS_THERE.test(entry.text)
+    ? { ...entry, role: 'leftOut' }
+    : entry;
 
 export const linesOf = (text: string): string[] => text.split(LINE_BREAK);
 
@@ -30,7 +40,7 @@ function readNoteWithTables(lines: readonly string[], context: TableContext): Re
     ...tables.flatMap(({ rows, hasHeader }, nth) => [noteBefore(nth), readTable(rows, context, hasHeader)]),
     noteBefore(tables.length),
   ]);
-  return { entries: withThingsOfHeadings(withTitleLeftOut(entries)), columns };
+  return { entries: withWhereabouts(context.spaces, withThingsOfHeadings(withTitleLeftOut(entries))), columns };
 }
 
 function readOutline(lines: readonly string[], titleAt: number, { spaces }: TableContext): ReadEntries {
@@ -61,7 +71,7 @@ export function readEntries(text: string, context: TableContext): ReadEntries {
   // One line may hold many items.
   refuseTooManyLines(entries.filter(({ role }) => role === 'item').length);
   return {
-    entries: entries.filter((entry) => nameKey(entry.text)),
+    entries: entries.filter((entry) => nameKey(entry.text)).map(withPlaceholderLeftOut),
     columns: [...new Map(columns.map((column) => [column.key, column])).values()],
   };
 }

@@ -1,6 +1,7 @@
 import { memoizeByObject } from '../memoize';
 import type { Item } from '../records/schemas';
 import { fold, foldedName } from '../text/fold';
+import { capitalized } from '../text/plainText';
 import { lexicon, type OfferedName } from '../vocabulary/lexicon';
 
 const MOST_COMPLETIONS = 5;
@@ -9,9 +10,6 @@ export const ownNames = memoizeByObject((items: readonly Item[]) => {
   const names = new Map(items.map((item) => [foldedName(item), item.name]));
   return [...names].map(([folded, name]) => ({ name, folded, obscurity: folded.length }));
 });
-
-/** "iPad" keeps its own capital. */
-const capitalized = (name: string) => name.replace(/^[a-z](?![A-Z])/, (initial) => initial.toUpperCase());
 
 /** The likeliest names that start with the text, then those with a later word that does. */
 function namesCompleting(candidates: readonly OfferedName[], typed: string): OfferedName[] {

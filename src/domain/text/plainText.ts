@@ -35,3 +35,6 @@ export function inProse(names: readonly string[], most = 3): string {
     names.length > most + 1 ? [...names.slice(0, most), `${formatNumber(names.length - most)} more`] : names;
   return [shown.slice(0, -1).join(', '), shown.at(-1)].filter(Boolean).join(' and ');
 }
+
+/** "iPad" keeps its own capital. */
+export const capitalized = (name: string) => name.replace(/^[a-z](?![A-Z])/, (initial) => initial.toUpperCase());

@@ -40,7 +40,8 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
   const { thing } = readOpening(label);
   const isTopic = !thing || (thing.members.length > 0 && (thing.kinds.length === 0 || wordsIn(label).some(isPlural)));
   const leadsList = names.length > 1 ? canHold || (isTopic && hasColon) : canHold && hasColon;
-  const surelyLeads = isSurelyPlace(note.spaces, label) || NAMELESS_HEADING.test(label);
+  const leadsLikeTheOthers = note.hasLabelledLists && hasColon && names.filter(isThingName).length > 1;
+  const surelyLeads = leadsLikeTheOthers || isSurelyPlace(note.spaces, label) || NAMELESS_HEADING.test(label);
   const countsOff = hasColon && contents.includes('; ') && names.length > 2 && holdsForMost(names, mentionsThing);
   if (!surelyLeads && !countsOff && !(leadsList && holdsForMost(names, isThingName))) return undefined;
   return [
@@ -51,6 +52,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
 
 /** In "Box 3: Books" above a list of its own, what follows the colon is part of the box's name. */
 export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { spaces }: Note): boolean {
+  if (line.rank < RANKS.prominent && next?.rank === RANKS.bulleted) return true;
   if (!next || /: .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
   if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;
   const startsAnew = next.endsInColon || isSurelyPlace(spaces, next.text);

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
+import { thingCalled } from '../../vocabulary/lexicon';
 import { isOfKind } from '../../vocabulary/readName';
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
@@ -21,6 +22,8 @@ import type { NoteLine } from './markup';
 
 const ASIDE =
   /^(?:(?:\w+ )?(?:tips|reminders)|(?:important |general |other )?notes?|to.?dos?|links|references|resources|table of contents)$/i;
+const NOT_OWNED =
+  /^(?:(?:not in|out of) stock|(?:need |still )?to buy|(?:shopping|wish) ?list|sold|donated|given away|legend|layout)$/i;
 /** It only announces the lines of the place above it. */
 export const NAMELESS_HEADING = /^(?:the )?(?:contents?|items|list)$/i;
 const FURNITURE_WITH_NO_INSIDE = ['sofa', 'chair', 'bed', 'dining table', 'coffee table'];
@@ -31,9 +34,14 @@ const MOST_EMPTY_SECTIONS = 4;
 /** How a note is laid out as a whole. */
 export interface Note {
   spaces: readonly Space[];
+  firstLine: number | undefined;
   hasParagraphs: boolean;
   /** Whether most paragraphs open with a place or a topic, so that the others do too. */
   hasHeadedParagraphs: boolean;
+  /** Whether most paragraphs have a lone line above them, which is then their heading. */
+  hasLoneHeadings: boolean;
+  /** Whether most lines are like "Dairy: milk, butter". */
+  hasLabelledLists: boolean;
   hasNumberedContainers: boolean;
   hasThingsAsHeadings: boolean;
   opensAsPlainList: boolean;
@@ -52,8 +60,15 @@ export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[])
   // Between Markdown headings, a blank line is only spacing.
   const isMarkdown = holdsForMost(openers, ({ rank }) => rank < RANKS.prominent);
   const emptyHeadings = lines.filter(({ rank }, at) => rank < RANKS.prominent && rank === lines[at + 1]?.rank);
+  const belowLoneLine = new Set(
+    lines.filter((_, at) => lines[at - 1]?.opensParagraph && lines[at - 1]?.rank === RANKS.plain),
+  );
   return {
     spaces,
+    firstLine: lines[0]?.line,
+    hasLoneHeadings:
+      openers.length > 1 && holdsForMost(openers, (line) => belowLoneLine.has(line) && isBare(line) && !mayHead(line)),
+    hasLabelledLists: lines.length > 1 && holdsForMost(lines, ({ text }) => /^[^:,]{1,40}: [^,]+,/.test(text)),
     hasThingsAsHeadings: emptyHeadings.filter(({ text }) => namesOneThing(text)).length > MOST_EMPTY_SECTIONS,
     hasParagraphs: !isMarkdown && lines.filter(({ opensParagraph }) => opensParagraph).length > 1,
     hasHeadedParagraphs: holdsForMost(openers, (line) => isBare(line) && mayHead(line)),
@@ -86,6 +101,7 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   if (namesNumberedContainer(text)) {
     return (leadsParagraph || note.hasNumberedContainers) && !namesNumberedContainer(next.text);
   }
+  if (note.hasLoneHeadings && opensParagraph && next.opensParagraph) return !(thingCalled(text) && namesOneThing(text));
   const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   const isSetApart = leadsParagraph && note.hasParagraphs;
   if (isSetApart) return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text);
@@ -106,10 +122,11 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
   return leadsBullets || line.rank < Math.min(RANKS.plain, next.rank) || readsAsHeading(line, next, note);
 }
 
-export function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { spaces }: Note): Entry {
+export function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { spaces, firstLine }: Note): Entry {
   const standsOut = line.rank === RANKS.plain && isInCapitals(line.text) && !namesNumberedContainer(line.text);
   const rank = standsOut ? RANKS.prominent : line.rank;
-  const opensAside = ASIDE.test(line.text);
+  // A note that is all a shopping list was pasted for the sake of its lines.
+  const opensAside = ASIDE.test(line.text) || (line.line !== firstLine && NOT_OWNED.test(splitRemark(line.text)[0]));
   const role = opensAside || NAMELESS_HEADING.test(line.text) ? 'leftOut' : roleOfHeading(spaces, line.text);
   const endsContainer = opensAside || line.opensParagraph || rank < RANKS.prominent;
   return { ...line, rank, role, holdsOnlyIndented, opensAside, endsContainer };

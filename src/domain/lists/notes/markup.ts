@@ -37,6 +37,8 @@ const HTML_BULLET = /^<li>(?!\s*<a )/i;
 const HTML_HEADING = /^<h([1-6])\b[^<>]*>/i;
 const BULLET_OF_HEADING = /^[-*] (?=#{1,6} )/;
 const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
+/** Closing hashes, or an anchor. */
+const HEADING_END = / #{1,6}$|#{2,6}$| \{#[^{}]*\}$/;
 const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
 const EMPHASIS = /(?<![\p{L}\d*_])(\*{1,3}|_{1,3}|~~|`)(?=[^\s*_])(.{0,300}?[^\s*_])\1(?![\p{L}\d])/gu;
 const LINK = /(!?)\[([^[\]]{0,300})\]\([^()]*(?:\([^()]*\)[^()]*)?\)/g;
@@ -81,7 +83,7 @@ function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
   const level = HASHES.exec(trimmed)?.[0].trim().length ?? 0;
   const isBold = BOLD_LINE.test(trimmed);
   const unframed = isBold ? trimmed.replace(/^[-*_=[]+|[-*_=\]]{1,9}(?=:?$)/g, '') : trimmed;
-  const body = withoutBullets(level ? trimmed.replace(HASHES, '').replace(/ #{1,6}$|#{2,6}$/, '') : unframed);
+  const body = withoutBullets(level ? trimmed.replace(HASHES, '').replace(HEADING_END, '') : unframed);
   const rank = level || (isBold ? RANKS.prominent : body === trimmed ? RANKS.plain : RANKS.bulleted);
   // A number after a tab is a second cell, even where the other lines have none.
   const text = withoutMarkup(body.replace(/\t ?[x×]?(?=\d[\d.,]{0,9}$)/, ' ×'));

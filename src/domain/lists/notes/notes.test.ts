@@ -152,7 +152,51 @@ it.each([
   ['semicolons', 'Ski: hat, red; map; wax', ['Storage/Ski: hat, red', 'Storage/Ski: map', 'Storage/Ski: wax']],
   ['run-on names', 'Shed: maps, etc, tin with nuts and pins', ['Shed: maps, etc', 'Shed: tin with nuts and pins']],
   ['headed prose', '# Shed\n### We do not go out of the house in the rain if we can help it.\n- Hat', ['Shed: Hat']],
+  ['an anchor', '## Tools {#tools}\n- Saw', ['Storage/Tools: Saw']],
+  ['comments', '# Keep this file current.\n# Hashed lines are skipped.\nRice', ['Storage: Rice']],
+  ['a heading that lists its topics', '## Shed: oils, paints\n- Primer', ['Shed/oils, paints: Primer']],
+  ['a box with nothing in it', 'Box 4:\n(empty)\nBox 5:\nEmpty jars\n...', ['Storage/Box 5: Empty jars']],
+  ['what is still to buy', 'Shed\n- Saw\n\nTo buy (soon)\n- Nails', ['Shed: Saw']],
+  ['a shopping list and nothing else', 'Shopping list:\n- Nails', ['Storage: Nails']],
+  [
+    'headings with a blank line beneath',
+    'Dry goods\n\nRice\nOats\n\nOils and sauces\n\nTahini\nPesto',
+    ['Dry goods: Rice', 'Dry goods: Oats', 'Oils and sauces: Tahini', 'Oils and sauces: Pesto'].map(
+      (each) => `Storage/${each}`,
+    ),
+  ],
+  [
+    'things with a blank line beneath',
+    'Mop\n\nSaw\nHat\n\nFan\n\nRug\nPan',
+    ['Mop', 'Saw', 'Hat', 'Fan', 'Rug', 'Pan'].map((name) => `Storage: ${name}`),
+  ],
+  [
+    'a label before each line’s things',
+    'Carbs: bread, oats, zorb\nCold: milk, butter',
+    ['Carbs: bread', 'Carbs: oats', 'Carbs: zorb', 'Cold: milk', 'Cold: butter'].map((each) => `Storage/${each}`),
+  ],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it('reads a note whose lines say where each thing is', () => {
+  const cases = [
+    ['Passports - top drawer in the study', 'Study/Top drawer: Passports'],
+    ['Spare keys: kitchen drawer', 'Kitchen/Drawer: Spare keys'],
+    ['Fairy lights are in the attic.', 'Attic: Fairy lights'],
+    ['Tent → garage, top shelf', 'Garage/Top shelf: Tent'],
+    ['Fuses x4 (Box 3)', 'Storage/Box 3: Fuses ×4'],
+    ['Photos | lounge bookcase', 'Living room/Bookcase: Photos'],
+    ['Peas - freezer', 'Storage/Freezer: Peas'],
+    ['Radio - broken', 'Storage: Radio - broken'],
+    ['Onions (bag)', 'Storage: Onions (bag)'],
+    ['Jack in the box', 'Storage: Jack in the box'],
+  ];
+  expect(savedAs(cases.map(([line]) => line).join('\n'))).toEqual(cases.map(([, saved]) => saved));
+});
+
+it.each([
+  ['under a heading', 'Box 1:\nRug (hall)\nLamp (study)\nTowels (bathroom)', 'Storage/Box 1: Towels (bathroom)'],
+  ['among plain lines', 'Rug\nLamp\nTowels (bathroom)', 'Storage: Towels (bathroom)'],
+])('leaves a room in the name %s', (_, text, last) => expect(savedAs(text).at(-1)).toBe(last));
 
 it('finds no heading in the midst of a plain list', () => {
   const names = ['Mop', 'Saw', 'Hat', 'Fan', 'Rug', 'IKEA KALLAX', 'Pan', 'Total Gym', 'Tent'];

@@ -55,9 +55,14 @@ function readsAsSentence({ text, endsInColon }: NoteLine, doubt: number): boolea
 /** The lines that talk about the list instead of being part of it. */
 export function findProse(lines: readonly NoteLine[]): Set<NoteLine> {
   const isLongSentence = (text: string) => SENTENCE_END.test(text) && wordsIn(text).length > 2 * MOST_WORDS_IN_NAME;
+  // Sentences after a hash, line upon line, are a text file's comments.
+  const isHashedSentence = (line?: NoteLine) => line?.rank === 1 && SENTENCE_END.test(line.text);
+  const comments = lines.filter(
+    (line, at) => isHashedSentence(line) && [lines[at - 1], lines[at + 1]].some(isHashedSentence),
+  );
   const unheaded = lines.filter((line) => !line.isMarkup && (line.rank >= RANKS.plain || isLongSentence(line.text)));
   const areItemsBulleted = holdsForMost(unheaded, ({ rank }) => rank === RANKS.bulleted);
-  const prose = new Set(lines.filter(({ text }) => TALLY.test(text)));
+  const prose = new Set([...comments, ...lines.filter(({ text }) => TALLY.test(text))]);
   unheaded.forEach((line, at) => {
     const previous = line.opensParagraph ? undefined : unheaded[at - 1];
     const followsProse = previous !== undefined && previous.line === line.line - 1 && prose.has(previous);

@@ -23,7 +23,7 @@ export const OPENING_ROWS = 30;
 
 const THING = '(?:item|thing|object|product|article|asset|ingredient|artikel|gegenstand|objet|articulo|objeto)';
 const USUAL_LABELS = Object.entries({
-  name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|title|what(?: is it)?`,
+  name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|part|component|title|what(?: is it)?`,
   contents: `(?:box )?contents?|${THING}s|whats inside|inhalt|contenu|contenido`,
   space:
     '(?:room|space|area|zone)(?: name| area| location)?|(?:location|destination|which) room|destination|raum|zimmer|habitacion',
@@ -31,7 +31,7 @@ const USUAL_LABELS = Object.entries({
     '(?:storage |moving )?(?:container|box|bin|tote|carton|shelf|drawer|cabinet|bag)(?: name| no| number| id| label| box| bin| shelf| drawer| container)?|' +
     'sub ?(?:location|folder)(?: level ?\\d)?|spot|position',
   place:
-    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
+    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
   quantity:
     '(?:item |total |current |stock )?(?:quantity|qty|count)(?: owned| left| available| remaining| on hand| in stock)?|amount|how many|pcs|(?:in )?stock|(?:no|number) of items|anzahl|menge|quantite|cantidad',
   category: '(?:item )?(?:category|categories)',

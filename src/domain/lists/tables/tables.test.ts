@@ -117,6 +117,10 @@ it.each([
   ['longer labels', 'Item,Current qty,Moving box\nSaw,2,4', ['Storage/Moving box 4: Saw ×2']],
   ['one thing for each quantity', 'Items,Qty,Unit\n"Rice, brown",2,of', ['Storage: Rice, brown ×2 {Unit: of}']],
   ['German contents', 'Kiste,Inhalt\nBox 1,"Briefe, Schach"', ['Storage/Box 1: Briefe', 'Storage/Box 1: Schach']],
+  ['a location of some sort', 'Part,Workshop location\nFuse,Shed', ['Shed: Fuse']],
+  ['a location of purchase', 'Item,Purchase location\nSaw,Acme', ['Storage: Saw {Purchase location: Acme}']],
+  ['an empty drawer', 'Drawer,Contents\n1,Fuses\n2,Empty drawer', ['Storage/Drawer 1: Fuses']],
+  ['cups as a unit', 'Item,Qty,Unit\nRice,3,cups', ['Storage: Rice {Quantity: 3 cups\nUnit: cups}']],
   ['numbers that count something else', 'Gear,Brand,Size,Blades\nFan,,,3', ['Storage: Fan {Blades: 3}']],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
