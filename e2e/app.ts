@@ -61,7 +61,7 @@ export async function drag(page, from, to = from, holdMs = 900) {
     const { x, y, width, height } = await locator.boundingBox();
     return { x: x + width / 2, y: y + height / 2 };
   };
-  await untilDraggable(from);
+  if (from !== to) await untilDraggable(from);
   await from.tap({ trial: true });
   const [start, end] = [await centre(from), await centre(to)];
   const session = await page.context().newCDPSession(page);
