@@ -1,16 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** While `active`, Android's back button ends a mode of the screen and does not leave it. */
 export function useBackButton(active: boolean, end: () => void): void {
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (!active || !focused || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      end();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [active, focused, end]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!active || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        end();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [active, end]),
+  );
 }

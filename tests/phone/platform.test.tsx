@@ -11,6 +11,7 @@ import {
 
 import { ItemBadges } from '../../src/components/items/ItemRow';
 import { QuantityStepper } from '../../src/components/items/QuantityStepper';
+import { ContainerMenuButton } from '../../src/components/moving/ContainerMenuButton';
 import { flagItems } from '../../src/store/actions/items';
 import { homeOf } from '../support/homes';
 import { letAppCatchUp, openApp, press, stored, type } from './app';
@@ -103,6 +104,16 @@ it.each([
   await letAppCatchUp();
   // A row that redraws gives its parts a new props object.
   const drawn = () => screen.UNSAFE_getAllByType(part).map(({ props }) => props);
+  const before = drawn();
+  await act(() => flagItems(['item-1'], true));
+  expect(drawn().map((props, at) => props !== before[at])).toEqual([false, true, false]);
+});
+
+it('redraws only the heading of the container in which something changed', async () => {
+  await openApp(homeOf(['A', 'B', 'C'].map((name) => ({ name, container: `Box ${name}` }))));
+  await press('Room, 3 items');
+  await letAppCatchUp();
+  const drawn = () => screen.UNSAFE_getAllByType(ContainerMenuButton).map(({ props }) => props);
   const before = drawn();
   await act(() => flagItems(['item-1'], true));
   expect(drawn().map((props, at) => props !== before[at])).toEqual([false, true, false]);

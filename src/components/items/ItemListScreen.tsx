@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { rowsOfSections, type SectionRow } from '../../domain/listings/sectionRows';
@@ -11,13 +11,11 @@ import { useSpotlight } from '../../store/spotlight';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { Button, IconButton } from '../kit/Button';
-import { Tick } from '../kit/Checkbox';
-import { Touchable } from '../kit/Touchable';
 import { List, type ListHandle } from '../layout/List';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { useScrollToRow } from '../layout/useScrollToRow';
 import { ItemRow } from './ItemRow';
-import { SectionHeader } from './SectionHeader';
+import { type SectionActions, SectionHeader } from './SectionHeader';
 import { SelectionBar } from './SelectionBar';
 import { useFolding } from './useFolding';
 import { useSelection } from './useSelection';
@@ -30,13 +28,12 @@ interface Props extends Omit<ScreenProps, 'children'> {
   /** The category whose page this is. */
   categoryId?: string;
   detailOf?(item: Item): string | undefined;
-  sectionActions?(section: Section, state: { folded: boolean; select(): void }): ReactNode;
+  /** Must keep its identity between renders, or every heading redraws. */
+  sectionActions: SectionActions;
   empty: ReactElement;
   /** Must keep its identity between renders, or every row redraws. */
   onOpenItem(id: string): void;
 }
-
-const idsOf = (items: readonly Item[]) => items.map(({ id }) => id);
 
 /** Items under headings that fold and stick, with selection and the highlight after a save. */
 export function ItemListScreen({
@@ -64,34 +61,13 @@ export function ItemListScreen({
   const list = useRef<ListHandle>(null);
   useScrollToRow(list, lit.size > 0 ? rows.findIndex(({ id }) => lit.has(id)) : -1);
 
-  function renderHeading(section: Section) {
-    const [folded, checked] = [isFolded(section), areSelected(section.items)];
-    const select = () => toggle(idsOf(section.items));
-    return (
-      <SectionHeader
-        section={section}
-        folded={folded}
-        highlighted={lit.has(section.id)}
-        onFold={(next) => {
-          list.current?.returnToHeading(section.id);
-          fold(section, next);
-        }}
-      >
-        {!marked && sectionActions?.(section, { folded, select })}
-        {marked && section.items.length > 0 && (
-          <Touchable
-            role="checkbox"
-            aria-label={`Select all in ${section.title}`}
-            aria-checked={checked}
-            onPress={select}
-            style={styles.tick}
-          >
-            <Tick checked={checked} />
-          </Touchable>
-        )}
-      </SectionHeader>
-    );
-  }
+  const foldInView = useCallback(
+    (id: string, folded: boolean) => {
+      list.current?.returnToHeading(id);
+      fold(id, folded);
+    },
+    [fold],
+  );
 
   const renderRow = ({ id, section, item, isFirst, isLast }: SectionRow) =>
     item ? (
@@ -110,7 +86,15 @@ export function ItemListScreen({
         />
       </View>
     ) : (
-      renderHeading(section)
+      <SectionHeader
+        section={section}
+        folded={isFolded(section)}
+        highlighted={lit.has(id)}
+        checked={marked ? areSelected(section.items) : undefined}
+        actions={sectionActions}
+        onFold={foldInView}
+        onSelect={toggle}
+      />
     );
 
   const mode: Partial<ScreenProps> = marked
@@ -121,7 +105,7 @@ export function ItemListScreen({
           <Button
             kind="link"
             label={areSelected(items) ? 'Select none' : 'Select all'}
-            onPress={() => toggle(idsOf(items))}
+            onPress={() => toggle(items.map(({ id }) => id))}
           />
         ),
         footer: <SelectionBar items={selected} onDone={end} />,
@@ -154,6 +138,5 @@ export function ItemListScreen({
 }
 
 const styles = StyleSheet.create({
-  tick: { alignItems: 'center', justifyContent: 'center' },
   unheaded: { paddingTop: spacing.xs },
 });

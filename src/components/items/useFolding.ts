@@ -27,9 +27,12 @@ export function useFolding(sections: readonly Section[], lit: ReadonlySet<string
       title !== undefined && (thisVisit[id] ?? kept?.[id] ?? startsFolded),
     [thisVisit, kept],
   );
-  function fold({ id }: Section, folded: boolean) {
-    setThisVisit({ ...thisVisit, [id]: folded });
-    if (remembered) setDeviceNote('folded', { ...kept, [id]: folded });
-  }
+  const fold = useCallback(
+    (id: string, folded: boolean) => {
+      setThisVisit((folds) => ({ ...folds, [id]: folded }));
+      if (remembered) setDeviceNote('folded', { ...useDeviceNotes.getState().folded, [id]: folded });
+    },
+    [remembered],
+  );
   return { isFolded, fold };
 }

@@ -18,7 +18,8 @@ export const toJsonPieces = (home: Snapshot): string[] => [
   '}',
 ];
 
-export const toJson = (home: Snapshot): string => toJsonPieces(home).join('');
+/** Added up and not joined, since an engine then copies the text only if it is read. */
+export const toJson = (home: Snapshot): string => toJsonPieces(home).reduce((text, piece) => text + piece);
 
 export const toIndentedJson = (home: Snapshot): string => JSON.stringify({ version: FORMAT_VERSION, ...home }, null, 2);
 

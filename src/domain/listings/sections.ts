@@ -1,3 +1,4 @@
+import { hasChangedFields, hasSameRecords } from '../records/recordLists';
 import type { Container, Item, Space } from '../records/schemas';
 import { groupByPlace, type PlaceGroup } from '../rules/placeGroups';
 import { inProse } from '../text/plainText';
@@ -16,6 +17,12 @@ export interface Section {
   container?: Container;
   items: readonly Item[];
 }
+
+/** Sections are made anew after every change, mostly of the same things. */
+export const isSameSection = (a: Section, b: Section): boolean =>
+  hasSameRecords(a.items, b.items) &&
+  !hasChangedFields(a, { ...b, items: a.items }) &&
+  !hasChangedFields(b, { ...a, items: b.items });
 
 export const placeRowId = (spaceId: string, containerId = '') => `place/${spaceId}/${containerId}`;
 

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { ItemListScreen } from '../../components/items/ItemListScreen';
+import type { SectionActions } from '../../components/items/SectionHeader';
 import { Button, ButtonRow, IconButton } from '../../components/kit/Button';
 import { Chip, ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
@@ -29,6 +30,20 @@ export function CategoryScreen({ navigation, route }: RouteProps<'Category'>) {
   const view = views.find(({ name }) => name === viewName) ?? views[0];
   const sections = useMemo(() => view.sectionsOf(items, home), [view, items, home]);
   const openItem = useCallback((itemId: string) => navigation.navigate('ItemForm', { itemId }), [navigation]);
+  const sectionActions = useCallback<SectionActions>(
+    ({ title, container, items: inside }, { select }) => (
+      <>
+        {view.action === 'select' && (
+          <Button kind="link" label="Select" aria-label={`Select all in ${title}`} onPress={select} />
+        )}
+        {view.action === 'gather' && (
+          <Button kind="link" label="Gather" aria-label={`Gather ${title}`} onPress={() => askToGather(inside)} />
+        )}
+        {container && <ContainerMenuButton container={container} />}
+      </>
+    ),
+    [view.action],
+  );
 
   const category = findById(listedCategories(home.categories), categoryId);
   if (!category) return <GoneScreen noun="category" />;
@@ -66,17 +81,7 @@ export function CategoryScreen({ navigation, route }: RouteProps<'Category'>) {
           ))}
         </ChipRow>
       }
-      sectionActions={({ title, container, items: inside }, { select }) => (
-        <>
-          {view.action === 'select' && (
-            <Button kind="link" label="Select" aria-label={`Select all in ${title}`} onPress={select} />
-          )}
-          {view.action === 'gather' && (
-            <Button kind="link" label="Gather" aria-label={`Gather ${title}`} onPress={() => askToGather(inside)} />
-          )}
-          {container && <ContainerMenuButton container={container} />}
-        </>
-      )}
+      sectionActions={sectionActions}
       empty={
         <EmptyState
           icon={categoryIcon(categoryId)}

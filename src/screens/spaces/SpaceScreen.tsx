@@ -4,6 +4,7 @@ import { CategorizePrompt } from '../../components/categories/CategorizePrompt';
 import { CategoryChip } from '../../components/categories/CategoryChip';
 import { useCategoryFilter } from '../../components/categories/useCategoryFilter';
 import { ItemListScreen } from '../../components/items/ItemListScreen';
+import type { SectionActions } from '../../components/items/SectionHeader';
 import { Button, ButtonRow, IconButton } from '../../components/kit/Button';
 import { Chip, ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
@@ -48,11 +49,30 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
     [space, containers, shown, chosen, isOverview],
   );
   const openItem = useCallback((itemId: string) => navigation.navigate('ItemForm', { itemId }), [navigation]);
+  const add = useCallback(
+    (route: 'ItemForm' | 'AddSeveral', containerId: string | null) =>
+      navigation.navigate(route, { spaceId, containerId }),
+    [navigation, spaceId],
+  );
+  const sectionActions = useCallback<SectionActions>(
+    ({ container }, { folded }) =>
+      container && (
+        <>
+          <IconButton label={`Add to ${container.name}`} icon="plus" onPress={() => add('ItemForm', container.id)} />
+          {!folded && (
+            <IconButton
+              label={`Add a list to ${container.name}`}
+              icon="playlist-plus"
+              onPress={() => add('AddSeveral', container.id)}
+            />
+          )}
+          <ContainerMenuButton container={container} />
+        </>
+      ),
+    [add],
+  );
 
   if (!space) return <GoneScreen noun="space" />;
-
-  const add = (route: 'ItemForm' | 'AddSeveral', containerId: string | null) =>
-    navigation.navigate(route, { spaceId, containerId });
 
   function showContainer(id: string | undefined) {
     if (!id) return;
@@ -101,21 +121,7 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
           hint="Add one item, or type a whole list with Add several."
         />
       }
-      sectionActions={({ container }, { folded }) =>
-        container && (
-          <>
-            <IconButton label={`Add to ${container.name}`} icon="plus" onPress={() => add('ItemForm', container.id)} />
-            {!folded && (
-              <IconButton
-                label={`Add a list to ${container.name}`}
-                icon="playlist-plus"
-                onPress={() => add('AddSeveral', container.id)}
-              />
-            )}
-            <ContainerMenuButton container={container} />
-          </>
-        )
-      }
+      sectionActions={sectionActions}
       footer={
         <ButtonRow>
           <Button

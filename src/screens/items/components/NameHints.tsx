@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/kit/Button';
@@ -7,7 +8,7 @@ import { placeName } from '../../../domain/rules/items';
 import { completions } from '../../../domain/suggest/completions';
 import { sameThings } from '../../../domain/suggest/ownItems';
 import { counted, quoted } from '../../../domain/text/plainText';
-import { useHome } from '../../../store/home';
+import { currentHome, useHome } from '../../../store/home';
 import { colors } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
 import { shapes } from '../../../theme/shapes';
@@ -25,7 +26,8 @@ interface Props {
 /** Completions of a name, and where the home already has such a thing. */
 export function NameHints({ name, itemId, onComplete, onOpen }: Props) {
   const home = useHome((snapshot) => snapshot);
-  const names = completions(home.items, name);
+  // Only a keystroke changes them, so the save of this very item does not wait for them.
+  const names = useMemo(() => completions(currentHome().items, name), [name]);
   const twins = sameThings(home.items, name).filter(({ id }) => id !== itemId);
 
   return (
