@@ -5,7 +5,7 @@ import type { Entry } from './entry';
 import { readCount, splitQuantity } from './quantities';
 
 const REMARK = / [([]| (?:[-–—]|--) |[:;] |(?<=\p{L}{4})\. /u;
-const SENTENCE = /^(?:\S+ ){3}.*[.!?]$/;
+const SENTENCE = /^(?:(?:\S+ ){3}|\p{Lu}\S* ).*[.!?]$/u;
 const DASH = / (?:[-–—]|--) /;
 const LAST_BAR = / \| (?=[^|]*$)/;
 

@@ -31,6 +31,7 @@ it.each([
   ['Fuses 6 pcs', 'Fuses', 6],
   ['Fuses, 6', 'Fuses', 6],
   ['Fuses (qty: 6)', 'Fuses', 6],
+  ['2 black jeans', 'black jeans', 2],
   ['1 laundry bag', 'laundry bag', 1],
   ['4 AA batteries', 'AA batteries', 4],
   ['4 pairs of socks', 'pairs of socks', 4],

@@ -70,8 +70,12 @@ export function placeEntries(
     return open.at(-1)?.place ?? NOWHERE;
   }
 
-  function openHeading(entry: KeyedEntry, startsWith: 'space' | 'container', names: readonly string[]): PlacedEntry {
-    const depth = depthOf(entry, startsWith);
+  function openHeading(
+    entry: KeyedEntry,
+    startsWith: 'space' | 'container',
+    names: readonly string[],
+    depth = depthOf(entry, startsWith),
+  ): PlacedEntry {
     const outer = closeWhile((heading) => heading.depth >= depth);
     const heading = { entry, depth, place: follow(outer, { names, startsWith }, entry) };
     open.push(heading);
@@ -99,6 +103,10 @@ export function placeEntries(
     if (entry.role === 'container') return openHeading(entry, 'container', [entry.text]);
     if (entry.role === 'space') {
       const names = namesOfSpaceHeading(spaces, guessed);
+      // "### Pantry" under "## Kitchen" leaves the next "###" to the kitchen.
+      const isSubheading = open.some((outer) => outer.entry.role === 'space' && outer.entry.rank < entry.rank);
+      if (isSubheading && entry.rank < RANKS.prominent)
+        return openHeading(entry, 'space', names, depthOf(entry, 'container'));
       openHeading(entry, 'space', names.slice(0, 1));
       return openHeading(entry, 'container', names.slice(1));
     }

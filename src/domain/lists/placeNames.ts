@@ -18,7 +18,6 @@ const HOLDING_KINDS = [
   'cubby',
   'locker',
   'safe',
-  'freezer',
   'under the sink',
 ];
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;

@@ -1,8 +1,8 @@
 import { LIMITS } from '../records/limits';
 import { singular } from '../text/fold';
 import { isAmong } from '../vocabulary/lexicon';
-import { isNumber } from '../vocabulary/parts';
-import { isOfKind } from '../vocabulary/readName';
+import { hasDigit, isNumber } from '../vocabulary/parts';
+import { isOfKind, onlyDescribes } from '../vocabulary/readName';
 import { isPlural, isThing, mentionsThing, readOpening, subjectOf, wordsIn } from './wording';
 
 /** A name, and its quantity as written: "6", "2 pairs". */
@@ -54,7 +54,7 @@ function countsWhatFollows({ name, count }: CountedName): boolean {
   const words = wordsIn(name.split(/[,:(]| (?:[-–—]|for|with) /)[0] ?? '');
   if (count === '1' || isAmount(words[0])) return true;
   if (words.some(isPlural)) return mentionsThing(name) || /^\p{Ll}/u.test(name);
-  const [only, ...others] = subjectOf(name);
+  const [only, ...others] = subjectOf(name).filter((part) => !onlyDescribes(part) || hasDigit(part.key));
   return only !== undefined && others.length === 0 && isThing(only) && Number(count) <= MOST_COUNTED_IN_SINGULAR;
 }
 

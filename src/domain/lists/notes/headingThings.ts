@@ -12,7 +12,7 @@ const isAnyOf = (name: string, ...kinds: string[]) => kinds.some((kind) => isOfK
 function namesOwnedThing({ text, line, rank, indent, holdsOnlyIndented }: Entry, following: readonly Entry[]): boolean {
   const { thing } = readOpening(text);
   if (!thing || thing.isTheme || thing.members.length > MOST_SORTS_OF_ONE_THING || !namesOneThing(text)) return false;
-  if (isAnyOf(text, 'refrigerator') || /^(?:in|inside|on|under|behind|for|per) /i.test(text)) return false;
+  if (isAnyOf(text, 'freezer', 'refrigerator') || /^(?:in|inside|on|under|behind|for|per) /i.test(text)) return false;
   const end = following.findIndex((entry) => (holdsOnlyIndented ? entry.indent <= indent : isHeading(entry)));
   const beneath = following.slice(0, end < 0 ? undefined : end).filter(({ role }) => role !== 'leftOut');
   if (beneath.some((entry) => entry.line === line || isAnyOf(entry.text, thing.name))) return false;

@@ -18,12 +18,9 @@ import {
 } from '../placeNames';
 import { splitQuantity } from '../quantities';
 import { holdsForMost, isInCapitals, readOpening } from '../wording';
+import { headsAside } from './asides';
 import type { NoteLine } from './markup';
 
-const ASIDE =
-  /^(?:(?:\w+ )?(?:tips|reminders)|(?:important |general |other )?notes?|to.?dos?|links|references|resources|table of contents)$/i;
-const NOT_OWNED =
-  /^(?:(?:not in|out of) stock|(?:need |still )?to buy|(?:shopping|wish) ?list|sold|donated|given away|legend|layout)$/i;
 /** It only announces the lines of the place above it. */
 export const NAMELESS_HEADING = /^(?:the )?(?:contents?|items|list)$/i;
 const FURNITURE_WITH_NO_INSIDE = ['sofa', 'chair', 'bed', 'dining table', 'coffee table'];
@@ -125,8 +122,7 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
 export function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { spaces, firstLine }: Note): Entry {
   const standsOut = line.rank === RANKS.plain && isInCapitals(line.text) && !namesNumberedContainer(line.text);
   const rank = standsOut ? RANKS.prominent : line.rank;
-  // A note that is all a shopping list was pasted for the sake of its lines.
-  const opensAside = ASIDE.test(line.text) || (line.line !== firstLine && NOT_OWNED.test(splitRemark(line.text)[0]));
+  const opensAside = headsAside(line.text, line.line === firstLine);
   const role = opensAside || NAMELESS_HEADING.test(line.text) ? 'leftOut' : roleOfHeading(spaces, line.text);
   const endsContainer = opensAside || line.opensParagraph || rank < RANKS.prominent;
   return { ...line, rank, role, holdsOnlyIndented, opensAside, endsContainer };

@@ -12,7 +12,7 @@ export interface NoteLine {
   bullet: string;
   endsInColon: boolean;
   opensParagraph: boolean;
-  /** Front matter, a quotation, a comment, a struck-out line, or nothing but links or HTML. */
+  /** Front matter, a quotation, a comment, a struck-out line, a note in italics, or nothing but links or HTML. */
   isMarkup: boolean;
 }
 
@@ -40,10 +40,11 @@ const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
 /** Closing hashes, or an anchor. */
 const HEADING_END = / #{1,6}$|#{2,6}$| \{#[^{}]*\}$/;
 const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
+const ITALIC_NOTE = /^([*_])(?:[^\s*_]+ ){4,}[^\s*_]+\1$/;
 const EMPHASIS = /(?<![\p{L}\d*_])(\*{1,3}|_{1,3}|~~|`)(?=[^\s*_])(.{0,300}?[^\s*_])\1(?![\p{L}\d])/gu;
 const LINK = /(!?)\[([^[\]]{0,300})\]\([^()]*(?:\([^()]*\)[^()]*)?\)/g;
 const ADDRESS = /\b(?:https?:\/\/|www\.)\S+/g;
-const TAG = /<sup>[^<]*<\/sup>|<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>/gi;
+const TAG = /<sup>.{0,100}?<\/sup>|<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>/gi;
 const DRAWN_RULE = /^(?:[-–—_=*~#+|\s\u2500-\u257f]*|`{3}\w*)$/;
 const UNDERLINE = /^(?:={3,}|-{3,})\s*$/;
 
@@ -66,7 +67,7 @@ export const withoutMarkup = (text: string): string =>
 
 /** How many lines at the top are YAML or TOML between two fences. */
 function lengthOfFrontMatter(raws: readonly string[]): number {
-  const [fence = '', first = ''] = raws;
+  const [fence = '', first = ''] = [raws[0], raws[1] || raws[2]];
   if (!/^(?:---|\+\+\+)\s*$/.test(fence) || !/^[\w-]+ ?[:=]/.test(first)) return 0;
   return raws.findIndex((raw, at) => at > 0 && raw.trim() === fence.trim()) + 1;
 }
@@ -98,6 +99,7 @@ function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
       !text ||
       /^(?:<[a-z/!]|> |\{[{%:]|\\[a-z]{3})/i.test(trimmed) ||
       body.startsWith('~~') ||
+      ITALIC_NOTE.test(trimmed) ||
       isOnlyLinks(body, rank !== RANKS.plain),
   };
 }

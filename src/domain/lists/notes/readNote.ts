@@ -12,6 +12,10 @@ const [TABLE] = readNoteLines(['- row'], 1);
 
 const leftOut = (line: NoteLine): Entry => ({ ...line, role: 'leftOut' });
 
+/** After a list, "Here is what we take in winter:" starts another, though it gives that one no name. */
+const leadsNextList = (line: NoteLine, previous: NoteLine | undefined) =>
+  line.endsInColon && line.opensParagraph && previous?.rank === RANKS.bulleted;
+
 /** Reads lines of a note, the first of which has the number `firstLine`. */
 export function readNote(spaces: readonly Space[], raws: readonly string[], firstLine = 1, leadsToTable = false) {
   const lines = withMarkedPlacesRaised(spaces, readNoteLines(raws, firstLine));
@@ -35,5 +39,8 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     const memo = details.flatMap(({ text }) => (text === `Quantity: ${line.quantity}` ? [] : text)).join('\n');
     return itemEntries(line, previous, note).map((item) => ({ ...item, memo }));
   });
-  return [...entries, ...lines.filter((line) => !isListed(line)).map(leftOut)].sort((a, b) => a.line - b.line);
+  const unlisted = lines.flatMap((line, at) =>
+    isListed(line) ? [] : { ...leftOut(line), endsContainer: leadsNextList(line, lines[at - 1]) },
+  );
+  return [...entries, ...unlisted].sort((a, b) => a.line - b.line);
 }

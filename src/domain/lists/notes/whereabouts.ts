@@ -2,9 +2,10 @@ import type { Space } from '../../records/schemas';
 import { singular } from '../../text/fold';
 import { capitalized } from '../../text/plainText';
 import { isAmong, thingCalled } from '../../vocabulary/lexicon';
+import { isOfKind } from '../../vocabulary/readName';
 import { type Entry, isHeading, type PlacePath } from '../entry';
 import { namesContainer, namesNothingButSpace, namesSpace, spacePathOf } from '../placeNames';
-import { holdsForMost } from '../wording';
+import { holdsForMost, readOpening } from '../wording';
 
 const THING_AND_REST =
   /^(.{1,80}?)(?: (?:[-–—=|@→]|[-=]>) |: |(?:,| is| are|) (?=(?:in|on|under|behind) the )| \((?=.*\)$))(.{1,80}?)[.)]?$/i;
@@ -23,13 +24,18 @@ function pathFromRoom(spaces: readonly Space[], text: string): string[] {
   return end > 0 && namesContainer(text) ? [words.slice(0, end).join(' '), words.slice(end).join(' ')] : [];
 }
 
+/** "bag" and "2 tins" only say how much there is. */
+function namesHolder(text: string): boolean {
+  if (/^\d/.test(text) || isAmong('amounts', singular(text))) return false;
+  return namesContainer(text) || isOfKind(readOpening(text), 'freezer');
+}
+
 function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry {
   const [, text, said = ''] = THING_AND_REST.exec(entry.text) ?? [];
   if (!text || entry.role !== 'item' || entry.place || thingCalled(entry.text)) return entry;
   const where = said.replace(LEAD_IN, '');
   const path = pathFromRoom(spaces, where);
-  const isAmount = /^\d/.test(where) || isAmong('amounts', singular(where));
-  if (path.length === 0 && !SAYS_WHERE.test(said) && (isAmount || !namesContainer(where))) return entry;
+  if (path.length === 0 && !SAYS_WHERE.test(said) && !namesHolder(where)) return entry;
   const place: PlacePath =
     path.length > 0
       ? { names: path.map(capitalized), startsWith: 'space' }
