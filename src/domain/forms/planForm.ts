@@ -1,3 +1,4 @@
+import type { Edit } from '../records/formEdits';
 import { findById } from '../records/recordLists';
 import type { PlanFields } from '../rules/plans';
 import { fillFromTemplate, type Template } from '../rules/templates';
@@ -25,4 +26,10 @@ export function fieldsOfPlanForm(values: PlanFormValues, templates: readonly Tem
     values.categoryId,
   );
   return { ...values, title: name, categoryId };
+}
+
+/** The template that a stored plan opened with adds nothing, or its deleted and renamed tasks would come back. */
+export function tasksToAdd({ from, to, ofStoredRecord }: Edit<PlanFormValues>, templates: readonly Template[]) {
+  const isNewlyChosen = !ofStoredRecord || from.templateId !== to.templateId;
+  return (isNewlyChosen && findById(templates, to.templateId)?.tasks) || [];
 }

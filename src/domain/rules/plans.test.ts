@@ -132,6 +132,13 @@ it('reopens a plan without making a second next one', () => {
   expect([home, released].map((each) => apply(each, markPlanDone('p')).plans.length)).toEqual([2, 2]);
 });
 
+it('makes no next plan again after that one was finished and deleted', () => {
+  const home = apply(withPlan({ repeat: 'weekly' }), markPlanDone('p'));
+  const { id } = home.plans[1];
+  const again = apply(home, markPlanDone(id), deleteRecords('plans', [id]), reopenPlan('p'), markPlanDone('p'));
+  expect(again.plans.map(({ date }) => date)).toEqual(['2027-01-31', '2027-02-14']);
+});
+
 it('skips a template’s tasks that the plan has', () => {
   const home = apply(withPlan({}, ['Wipe']), savePlan('p', filled(planFields()), ['wipe ', 'Sort']));
   expect(home.checklistItems.map(({ text }) => text)).toEqual(['Wipe', 'Sort']);

@@ -3,7 +3,7 @@ import { derivedId } from '../records/derivedId';
 import { applyEdit, type Edit } from '../records/formEdits';
 import { LIMITS } from '../records/limits';
 import { putRecord } from '../records/putRecord';
-import { findById, groupBy, hasChangedFields } from '../records/recordLists';
+import { byId, groupBy, hasChangedFields } from '../records/recordLists';
 import { Refusal } from '../records/refusal';
 import { type Checklist, type Plan, validateRecord } from '../records/schemas';
 import { type Change, requireRecord, type Snapshot } from '../records/snapshot';
@@ -73,13 +73,24 @@ export function nextDateOf({ date, repeat }: Plan): string | undefined {
 }
 
 /** It follows from the plan's own id, so the next plan is known again however it has been edited. */
-const idOfNextPlan = ({ id }: Plan) => derivedId(`plan after ${id}`);
+const idOfPlanAfter = (id: string) => derivedId(`plan after ${id}`);
+
+/** A year of weekly plans. */
+const MOST_DELETED_IN_A_ROW = 53;
+
+/** The first that is left of the plans that came after one. */
+function successorOf(plans: readonly Plan[], id: string, deleted = 0): Plan | undefined {
+  const nextId = idOfPlanAfter(id);
+  return (
+    byId(plans).get(nextId) ?? (deleted < MOST_DELETED_IN_A_ROW ? successorOf(plans, nextId, deleted + 1) : undefined)
+  );
+}
 
 /** What an earlier Mark done made of a plan. Version 1.0 gave it a random id, so it is also known by its fields. */
 export function nextPlanOf({ plans }: Snapshot, plan: Plan): Plan | undefined {
   const { title, repeat, spaceId, time } = plan;
   const fields = { date: nextDateOf(plan), title, repeat, spaceId, time };
-  return findById(plans, idOfNextPlan(plan)) ?? plans.find((other) => !hasChangedFields(other, fields));
+  return successorOf(plans, plan.id) ?? plans.find((other) => !hasChangedFields(other, fields));
 }
 
 /** Adds the plan that follows a repeating one, with its tasks unticked, unless an earlier Mark done has made it. */
@@ -91,7 +102,7 @@ const addNextPlan =
       throw new Refusal('This plan can’t repeat past the year 9999. Set Repeat to None to finish it.');
     }
     if (nextPlanOf(home, plan)) return home;
-    const id = idOfNextPlan(plan);
+    const id = idOfPlanAfter(plan.id);
     const list = {
       id: newId(),
       name: cutTo(plan.title, LIMITS.checklistName).trim(),

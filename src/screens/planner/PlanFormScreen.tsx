@@ -10,7 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { TemplatePicker } from '../../components/plans/TemplatePicker';
-import { blankPlanValues, fieldsOfPlanForm, type PlanFormValues } from '../../domain/forms/planForm';
+import { blankPlanValues, fieldsOfPlanForm, type PlanFormValues, tasksToAdd } from '../../domain/forms/planForm';
 import { mapEdit } from '../../domain/records/formEdits';
 import { LIMITS } from '../../domain/records/limits';
 import { findById } from '../../domain/records/recordLists';
@@ -51,7 +51,7 @@ export function PlanFormScreen({ route: { params } }: RouteProps<'PlanForm'>) {
 
   const save = () =>
     submit(
-      (edit) => savePlan(id, mapEdit(edit, fieldsOf), template?.tasks ?? []),
+      (edit) => savePlan(id, mapEdit(edit, fieldsOf), tasksToAdd(edit, templates)),
       () => {
         spotlight([id]);
         leave();
