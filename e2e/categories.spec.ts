@@ -47,6 +47,22 @@ test('a lent thing and a box each go back, and one whose place is gone says so',
   await expect(app.byId('way-back')).toHaveText(['Can’t go back: the earlier place is goneDrill']);
 });
 
+test('a memo that is typed before Put back arrives with the item', async ({ app, page }) => {
+  await app.open(
+    homeOf([
+      { name: 'Chairs', quantity: 6 },
+      { name: 'Hose', space: 'Lent out' },
+    ]),
+  );
+  await app.tap(/^Room, /, 'Select', 'Select all', 'Move');
+  await app.field('How many').fill('2');
+  await app.tap('Lent out', 'Back', /^Lent out, /, 'Chairs');
+  await app.field('Memo').fill('one leg bent');
+  await app.tap('Put back', 'Add together');
+  await expect(app.byId('item-row')).toHaveText([/Hose/]);
+  expect((await stored(page)).items[0]).toMatchObject({ quantity: 6, memo: 'one leg bent' });
+});
+
 test('duplicates are gathered into one place with Undo; the page adds items and plans a clear-out', async ({
   app,
   page,

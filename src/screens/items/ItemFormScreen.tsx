@@ -49,7 +49,13 @@ export function ItemFormScreen({ navigation, route }: RouteProps<'ItemForm'>) {
   }
 
   const [wayBack] = item?.movedAt && isSamePlace(item, values) ? waysBack(currentHome(), [item]) : [];
-  const putBack = async (moved: Item) => (await askToPutBack([moved])) && !form.dirty && leave();
+  async function putBack(moved: Item) {
+    // What has been typed goes back with the item, which may be added to another there.
+    if (form.dirty && wayBack?.to && wayBack.record === moved) {
+      change(wayBack.to);
+      await save();
+    } else if ((await askToPutBack([moved])) && !form.dirty) leave();
+  }
 
   function showInSpace({ id, spaceId }: Item) {
     const [tabs] = navigation.getState().routes;
