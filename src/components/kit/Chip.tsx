@@ -17,14 +17,15 @@ interface Props {
   icon?: IconName;
   iconColor?: string;
   selected?: boolean;
+  maxWidth?: number;
   onPress(): void;
   onRemove?(): void;
 }
 
-export function Chip({ label, suffix, count, icon, iconColor, selected, onPress, onRemove }: Props) {
+export function Chip({ label, suffix, count, icon, iconColor, selected, maxWidth, onPress, onRemove }: Props) {
   const name = suffix ? `${label} · ${suffix}` : label;
   return (
-    <View style={[styles.chip, suffix !== undefined && styles.withSuffix]}>
+    <View style={[styles.chip, suffix !== undefined && styles.withSuffix, maxWidth !== undefined && { maxWidth }]}>
       <View style={[styles.pill, selected && styles.selected]} />
       <Touchable
         aria-label={count === undefined ? name : `${name}, ${count}`}

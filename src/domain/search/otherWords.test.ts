@@ -73,6 +73,7 @@ describe('other words', () => {
     ['attic', { name: 'Skis', space: 'Loft' }, 'Loft is also called attic'],
     ['flashlihgt', 'Torch', 'Also called flashlight'],
     ['torch', 'Red torch', undefined],
+    ['box #4', { name: 'Skis', container: 'Box 4' }, undefined],
     ['scisors', 'Scissors', undefined],
   ])('says why %s finds %j', (query, thing, reason) => {
     const { items, reasonFor } = answerIn([thing], query);
@@ -109,6 +110,7 @@ describe('places', () => {
   const things = [
     { name: 'Storage bags', space: 'Kitchen' },
     { name: 'Box cutter 18mm', space: 'Kitchen' },
+    { name: 'Cereal box 12 pack', space: 'Kitchen' },
     { name: 'Albums', space: 'Storage', container: 'Blue box 12' },
     { name: 'Skis', space: 'Storage', container: 'Blue box 1' },
   ];
@@ -116,8 +118,8 @@ describe('places', () => {
   it.each([
     ['storage', ['Storage'], ['Albums', 'Skis', 'Storage bags']],
     ['box one', ['Blue box 1'], ['Skis']],
-    ['box twelve', ['Blue box 12'], ['Albums']],
-    ['box 1', ['Blue box 1'], ['Skis', 'Albums', 'Box cutter 18mm']],
+    ['box twelve', ['Blue box 12'], ['Albums', 'Cereal box 12 pack']],
+    ['box 1', ['Blue box 1'], ['Skis', 'Albums', 'Box cutter 18mm', 'Cereal box 12 pack']],
   ])('%s leads with the place and what is in it', (query, places, items) => {
     const answer = answerIn(things, query);
     expect([namesOf(answer.places), namesOf(answer.items)]).toEqual([places, items]);

@@ -7,7 +7,7 @@ import { MOST_WORDS_IN_PHRASE } from '../vocabulary/parts';
 const MOST_CHARACTERS = 2 * LIMITS.query;
 const MOST_WORDS = 16;
 
-const SENTENCE_PUNCTUATION = /^"+|[?!,.:;"]+$/g;
+const SENTENCE_PUNCTUATION = /^"+|^#(?=\d)|[?!,.:;"]+$/g;
 
 export interface Word {
   /** As typed, and folded. */

@@ -1,9 +1,10 @@
 import type { Item } from '../records/schemas';
 import { withoutJoiners } from '../text/fold';
 import { byName } from '../text/plainText';
-import { hasDigit } from '../vocabulary/parts';
+import { lexicon } from '../vocabulary/lexicon';
+import { hasDigit, isNumber } from '../vocabulary/parts';
 import type { QueryFits } from './matches';
-import type { Query } from './query';
+import type { Query, Word } from './query';
 import { FIT, WEAKEST_RESULT } from './ranking';
 import type { FoundPlace, SearchIndex } from './searchIndex';
 
@@ -52,13 +53,19 @@ function rankPlaces(index: SearchIndex, queryFits: QueryFits, overall: Uint8Arra
   return (clear.length > 0 ? clear : found).sort((a, b) => b.fit - a.fit || byName(a.place, b.place));
 }
 
+const isNumberInAnyForm = ({ key }: Word) =>
+  hasDigit(key) ||
+  lexicon()
+    .phrases.get(key)
+    ?.owner?.phrases.some((name) => isNumber(name.key));
+
 /** Every place and item that has all the words, best first. */
 export function rankResults(index: SearchIndex, query: Query, queryFits: QueryFits) {
   if (!queryFits.every(({ fitsAnywhere }) => fitsAnywhere)) return { places: [], items: [] };
   const overall = fitsOfQuery(index, query, queryFits);
   const places = rankPlaces(index, queryFits, overall);
   // A number picks out one place, even if its name has more words: "bin 3" for Blue bin 3.
-  const namingFit = query.words.length > 1 && hasDigit(query.compact) ? FIT.besideName : FIT.wholeName;
+  const namingFit = query.words.length > 1 && query.words.some(isNumberInAnyForm) ? FIT.besideName : FIT.wholeName;
   const namedPlaces = new Set<string | null>(places.filter(({ fit }) => fit >= namingFit).map(({ place }) => place.id));
 
   const itemsByFit: Item[][] = [];

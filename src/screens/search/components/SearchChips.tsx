@@ -36,6 +36,9 @@ export function QuickSearchChips({
     ));
 }
 
+/** It fits beside "All spaces" on the narrowest phone. */
+const WIDEST_SPACE_CHIP = 180;
+
 interface Props {
   query: string;
   /** What was found in the whole home. */
@@ -60,6 +63,7 @@ export function SpaceChips({ query, found, spaceId, onChoose }: Props) {
           key={id}
           label={name}
           count={count}
+          maxWidth={WIDEST_SPACE_CHIP}
           selected={id === spaceId}
           onPress={() => onChoose(id === spaceId ? null : id)}
         />
