@@ -22,6 +22,32 @@ export const COSMETIC_KINDS: KindGroups = {
   Toiletries: ['toiletries'],
 };
 
+/** Things that are in use all year in many homes, by the season that they come out for where they are put away. */
+export const SEASON_LEANINGS: KindGroups = {
+  Winter: [
+    'sweaters',
+    'sweatshirts',
+    'outerwear',
+    'boots',
+    'slippers',
+    'tights',
+    'duvet',
+    'blanket',
+    'hot water bottle',
+    'humidifier',
+  ],
+  Summer: [
+    'shorts',
+    'tank top',
+    'outdoor living',
+    'patio furniture',
+    'camping gear',
+    'gardening supplies',
+    'lawn games',
+  ],
+  Holidays: ['gift wrapping supplies'],
+};
+
 /** Categories that are proposed when many things without one share their kind. */
 export const PROPOSED_CATEGORIES: KindGroups = {
   Food: ['food'],

@@ -85,6 +85,7 @@ export const GARDEN: Topic = [
     outdoor living, patio?, backyard?, garden?
     patio furniture, garden furniture, outdoor furniture, lawn furniture, patio set, outdoor setting;
       kinds: outdoor living, furniture
+    garden chair, patio chair, outdoor chair; kinds: patio furniture, chair
     picnic table, picnic bench; kinds: patio furniture, table
     porch swing, swing seat, garden swing; kinds: patio furniture
     gazebo, pop-up canopy, marquee, party tent, canopy, pop-up tent?; brands: E-Z Up, CoolCabana;

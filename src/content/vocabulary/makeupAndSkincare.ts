@@ -163,7 +163,7 @@ export const MAKEUP_AND_SKINCARE: Topic = [
     kinds: 'nail care',
     entries: `
     nail polish, nail varnish, nail lacquer, nail enamel, nail color, nail colour, polish?, nail paint; brands: OPI,
-      Essie, Sally Hansen, Barry M, Orly; kinds: makeup
+      Essie, Sally Hansen, Barry M, Orly; kinds: nail care, makeup
     gel polish, gel nails; brands: Gelish, Shellac?; kinds: nail polish
     base coat; kinds: nail polish
     top coat; kinds: nail polish

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { homeOf } from '../../../tests/support/homes';
-import { COSMETIC_KINDS, HOUSEHOLD_KINDS, PROPOSED_CATEGORIES } from '../../content/kindGroups';
+import { COSMETIC_KINDS, HOUSEHOLD_KINDS, PROPOSED_CATEGORIES, SEASON_LEANINGS } from '../../content/kindGroups';
 import { NEW_HOME } from '../records/snapshot';
 import { templatesOf } from '../rules/templates';
 import { thingCalled } from '../vocabulary/lexicon';
@@ -27,12 +27,25 @@ it('groups household things by kind', () =>
   ]));
 
 it('groups seasonal things by season', () =>
-  expect(listed(leading('seasonal'), ['Tent', 'Christmas scarf', 'Summer dresses', 'Parka', 'Paddling pool'])).toEqual([
-    'Winter: Parka',
-    'Summer: Paddling pool,Summer dresses',
-    'Holidays: Christmas scarf',
-    'Other: Tent',
-  ]));
+  expect(listed(leading('seasonal'), ['Atlas', 'Christmas scarf', 'Summer dresses', 'Parka', 'Paddling pool'])).toEqual(
+    ['Winter: Parka', 'Summer: Paddling pool,Summer dresses', 'Holidays: Christmas scarf', 'Other: Atlas'],
+  ));
+
+it('places a thing with no season of its own by its container, or else by its kind', () => {
+  const things = [
+    'Cardigan',
+    'Garden chairs',
+    { name: 'Blanket', container: 'Summer box' },
+    { name: 'Skis', container: 'Summer box' },
+  ];
+  expect(listed(leading('seasonal'), things)).toEqual(['Winter: Cardigan,Skis', 'Summer: Blanket,Garden chairs']);
+});
+
+it('tells containers of one name apart by their spaces', () => {
+  const home = homeOf(['Hall', 'Shed'].map((space) => ({ name: 'Scissors', space, container: `in ${space}` })));
+  home.containers = home.containers.map((container) => ({ ...container, name: 'Drawer' }));
+  expect(leading('stationery').sectionsOf(home.items, home)[0].summary).toBe('in Hall › Drawer and Shed › Drawer');
+});
 
 it('makes one row of the same thing under any of its names, with its total and its places', () => {
   const home = homeOf([
@@ -47,9 +60,13 @@ it('makes one row of the same thing under any of its names, with its total and i
 });
 
 it('puts what has sat longest first, and says when it last changed', () => {
-  const things = ['Blusher', { name: 'Mascara', updatedAt: '2025-01-06T12:00:00Z' }];
+  const things = [
+    'Blusher',
+    { name: 'Mascara', updatedAt: '2025-01-06T12:00:00Z' },
+    { name: 'Nail polish', updatedAt: '2021-01-06T12:00:00Z' },
+  ];
   const home = homeOf(things);
-  expect(listed(leading('cosmetics'), things)).toEqual(['Makeup: Mascara,Blusher']);
+  expect(listed(leading('cosmetics'), things)).toEqual(['Nails: Nail polish', 'Makeup: Mascara,Blusher']);
   expect(leading('cosmetics').detailOf(home.items[1], home, '2027-01-06')).toBe('Last changed 2 years ago · Room');
 });
 
@@ -73,7 +90,7 @@ it('proposes a category where several things share a kind, unless it is there', 
 });
 
 it('groups only by kinds that the vocabulary has', () => {
-  const kinds = [HOUSEHOLD_KINDS, COSMETIC_KINDS, PROPOSED_CATEGORIES].flatMap((groups) =>
+  const kinds = [HOUSEHOLD_KINDS, COSMETIC_KINDS, PROPOSED_CATEGORIES, SEASON_LEANINGS].flatMap((groups) =>
     Object.values(groups).flat(),
   );
   expect(kinds.filter((kind) => !thingCalled(kind))).toEqual([]);

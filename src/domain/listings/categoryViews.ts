@@ -1,13 +1,13 @@
 import type { BuiltInKey } from '../../content/builtInCategories';
 import { CLEAR_OUT_TEMPLATES } from '../../content/checklistTemplates';
-import { COSMETIC_KINDS, HOUSEHOLD_KINDS, type KindGroups } from '../../content/kindGroups';
+import { COSMETIC_KINDS, HOUSEHOLD_KINDS, type KindGroups, SEASON_LEANINGS } from '../../content/kindGroups';
 import type { PlanStart } from '../forms/planForm';
 import { memoizeByObject } from '../memoize';
 import { byId, groupBy, linkIfExists } from '../records/recordLists';
 import type { Category, Item } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import { listsSeasonal } from '../rules/categories';
-import { placeName } from '../rules/items';
+import { placeName, shortPlaceName } from '../rules/items';
 import { totalQuantity } from '../rules/moves';
 import { groupByPlace, spacesInOrder } from '../rules/placeGroups';
 import { builtInStillFor } from '../suggest/categoryNames';
@@ -38,20 +38,19 @@ const sortedByName = (items: readonly Item[]) => [...items].sort(byName);
 const changedTime = memoizeByObject((item: Item) => momentOfInstant(item.updatedAt).getTime());
 const longestUnchangedFirst = (items: readonly Item[]) =>
   sortedByName(items).sort((a, b) => changedTime(a) - changedTime(b));
+const oldestTime = ({ items: [oldest] }: Section) => (oldest ? changedTime(oldest) : 0);
 
 const itsPlace = (item: Item, home: Home) => placeName(home, item);
-const nearestPlace = ({ spaceId, containerId }: Item, { spaces, containers }: Home) =>
-  (byId(containers).get(containerId ?? '') ?? byId(spaces).get(spaceId))?.name ?? '';
 const itsAgeAndPlace = (item: Item, home: Home, today: string) =>
-  `Last changed ${howLongAgo(changedTime(item), today)} · ${nearestPlace(item, home)}`;
+  `Last changed ${howLongAgo(changedTime(item), today)} · ${placeName(home, item)}`;
 
 /** A section for each title that has items, in the order given, and the rest under "Other". */
 function underTitles(
   items: readonly Item[],
   titles: readonly string[],
-  titleOf: (reading: Reading) => string | undefined,
+  titleOf: (item: Item) => string | undefined,
 ): Section[] {
-  const groups = groupBy(items, (item) => titleOf(readingOf(item)) ?? 'Other');
+  const groups = groupBy(items, (item) => titleOf(item) ?? 'Other');
   return [...titles, 'Other'].flatMap((title) => {
     const group = groups.get(title);
     return group ? { id: `title/${title}`, title, summary: namesOfFirst(group), items: group } : [];
@@ -59,7 +58,7 @@ function underTitles(
 }
 
 const byKind = (items: readonly Item[], groups: KindGroups) =>
-  underTitles(items, Object.keys(groups), (reading) => nearestKindGroup(reading, groups));
+  underTitles(items, Object.keys(groups), (item) => nearestKindGroup(readingOf(item), groups));
 
 const SEASON_TITLES = { winter: 'Winter', summer: 'Summer', holidays: 'Holidays' };
 
@@ -67,6 +66,16 @@ const SEASON_TITLES = { winter: 'Winter', summer: 'Summer', holidays: 'Holidays'
 function seasonTitleOf(reading: Reading): string | undefined {
   const season = [...themesOf(reading), ...kindsOf(reading)].find((thing) => thing.season)?.season;
   return season && SEASON_TITLES[season];
+}
+
+/** By the thing's own season, or else by its container's, or else by the one that its kind leans to. */
+function seasonTitleOfItem(item: Item, { containers }: Home): string | undefined {
+  const container = byId(containers).get(item.containerId ?? '');
+  return (
+    seasonTitleOf(readingOf(item)) ??
+    (container && seasonTitleOf(readingOf(container))) ??
+    nearestKindGroup(readingOf(item), SEASON_LEANINGS)
+  );
 }
 
 /** A section for each thing, from A to Z. Only a thing that is recorded more than once has a heading. */
@@ -77,7 +86,7 @@ function byThing(items: readonly Item[], home: Home): Section[] {
     ...(same.length > 1 && {
       title: same[0]?.name,
       total: totalQuantity(same),
-      summary: `in ${inProse([...new Set(same.map((item) => nearestPlace(item, home)))])}`,
+      summary: `in ${inProse([...new Set(same.map((item) => shortPlaceName(home, item)))])}`,
       startsFolded: true,
     }),
   }));
@@ -136,12 +145,14 @@ const LEADING_VIEWS: Record<BuiltInKey, CategoryView> = {
   kitchenware: DUPLICATES,
   cosmetics: {
     name: 'By kind',
-    sectionsOf: (items) => byKind(longestUnchangedFirst(items), COSMETIC_KINDS),
+    sectionsOf: (items) =>
+      byKind(longestUnchangedFirst(items), COSMETIC_KINDS).sort((a, b) => oldestTime(a) - oldestTime(b)),
     detailOf: itsAgeAndPlace,
   },
   seasonal: {
     name: 'By season',
-    sectionsOf: (items) => underTitles(sortedByName(items), Object.values(SEASON_TITLES), seasonTitleOf),
+    sectionsOf: (items, home) =>
+      underTitles(sortedByName(items), Object.values(SEASON_TITLES), (item) => seasonTitleOfItem(item, home)),
     detailOf: itsPlace,
     action: 'select',
   },

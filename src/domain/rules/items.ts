@@ -1,8 +1,10 @@
+import { memoizeByObject } from '../memoize';
 import { applyEdit, type Edit } from '../records/formEdits';
 import { prepareRecord, putRecord } from '../records/putRecord';
-import { byId, hasChangedFields, updateRecords } from '../records/recordLists';
-import type { Category, Item } from '../records/schemas';
+import { byId, groupBy, hasChangedFields, updateRecords } from '../records/recordLists';
+import type { Category, Container, Item } from '../records/schemas';
 import type { Change, Snapshot } from '../records/snapshot';
+import { nameKey } from '../text/plainText';
 import { isSeasonal } from './categories';
 import { spacesInOrder } from './placeGroups';
 
@@ -15,6 +17,16 @@ export const isSamePlace = (a: Place, b: Place): boolean => a.spaceId === b.spac
 export function placeName(home: Pick<Snapshot, 'spaces' | 'containers'>, { spaceId, containerId }: Place): string {
   const names = [byId(home.spaces).get(spaceId)?.name, byId(home.containers).get(containerId ?? '')?.name];
   return names.filter(Boolean).join(' › ');
+}
+
+const containersByName = memoizeByObject((containers: readonly Container[]) =>
+  groupBy(containers, ({ name }) => nameKey(name)),
+);
+
+/** "Camping tub", unless another space has one too. */
+export function shortPlaceName(home: Pick<Snapshot, 'spaces' | 'containers'>, place: Place): string {
+  const name = byId(home.containers).get(place.containerId ?? '')?.name;
+  return name && containersByName(home.containers).get(nameKey(name))?.length === 1 ? name : placeName(home, place);
 }
 
 /** Where the newest item is, or else the first space. */

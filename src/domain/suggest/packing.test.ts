@@ -32,6 +32,7 @@ it('tells boxes from what is part of the house', () => {
     'Under the sink',
     'Top cupboard',
     'Door',
+    'Next to the bins',
   ];
   expect([...boxes, ...fixed].filter((name) => isBox({ name }))).toEqual(boxes);
 });

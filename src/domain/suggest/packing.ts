@@ -2,7 +2,7 @@ import { memoizeByObject } from '../memoize';
 import { byId, groupBy } from '../records/recordLists';
 import type { Container, Item } from '../records/schemas';
 import { isSamePlace } from '../rules/items';
-import { fold, wordsOf } from '../text/fold';
+import { fold, foldedName, wordsOf } from '../text/fold';
 import { allKindsOf, thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
 import { isOfKind, readingOf, readName } from '../vocabulary/readName';
@@ -24,8 +24,11 @@ const FIXTURES = [
   'appliances',
 ];
 
+const NAMES_A_SPOT = /^(?:under|behind|beside|next to|on|on top of|in front of|above|below|by|near) the /;
+
 /** People name a box after what is in it, so whatever is not known for a drawer, a shelf or the like counts as one. */
 export function isBox(container: { name: string }): boolean {
+  if (NAMES_A_SPOT.test(foldedName(container))) return false;
   const reading = readingOf(container);
   const isFixed = ({ owner, key }: Part) =>
     key === 'door' ||

@@ -56,6 +56,7 @@ describe('sameThingKey', () => {
     ['Nurofen', 'Calpol'],
     ['Nike trainers', 'Adidas trainers'],
     ['Hook 1.5', 'Hook 15'],
+    ['C++ book', 'C# book'],
     ['Key for shed', 'Key for garage'],
     ['🧦', '🧤'],
   ])('differs for %s and %s', (a, b) => expect(sameThingKey(a)).not.toBe(sameThingKey(b)));

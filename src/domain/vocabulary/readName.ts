@@ -114,7 +114,7 @@ export const countsAs = ({ thing, modifiers }: Reading, kind: Thing | undefined)
 /** `kind` is any name from the vocabulary: "food", "tools", "storage box". */
 export const isOfKind = (reading: Reading, kind: string): boolean => countsAs(reading, thingCalled(kind));
 
-/** Equal for "Torch" and "Flashlights", or "Red scarf" and "Scarf, red". Colours, sizes and brands differ. */
+/** Equal for "Torch" and "Flashlights", or "Red scarf" and "Scarf, red". Colours, sizes, brands and C++ or C# differ. */
 export function sameThingKey(name: string): string {
   const { parts, thing } = readName(name);
   const isNamedOutright = parts.some(({ owner }) => owner === thing);
@@ -123,5 +123,6 @@ export function sameThingKey(name: string): string {
   const keyOfPart = ({ key, owner, isBrand }: Part) =>
     owner && !isBrand ? `[${owner.name}]` : hasDigit(key) ? `[${key}]` : key;
   const distinctive = parts.filter((part) => !goesWithoutSaying(part));
-  return distinctive.map(keyOfPart).join('') || fold(name);
+  const signs = name.match(/(?<=\p{L})[+#]+/gu) ?? [];
+  return [...distinctive.map(keyOfPart), ...signs].join('') || fold(name);
 }
