@@ -5,7 +5,8 @@ import { newDevice, problemOf } from '../../../tests/support/devices';
 import { apply, homeOf, homeWithPosts } from '../../../tests/support/homes';
 import { stepQuantity } from '../../domain/rules/items';
 import { newId } from '../ids';
-import { createBrowserStorage } from './browserStorage';
+import { browserDatabase, TEXTS } from './browserDatabase';
+import { createBrowserStorage, DATABASE } from './browserStorage';
 import { ChangedElsewhere } from './storage';
 import { MAIN_KEY } from './storedParts';
 
@@ -70,6 +71,19 @@ it('writes a small part of a large home for one change, from the first save afte
   await home.save(changed);
   expect(put.mock.calls.map(([text]) => text).join('').length).toBeLessThan(JSON.stringify(changed).length / 20);
   expect(await browser.start().home.load()).toEqual(changed);
+});
+
+it('notices a missing piece, and offers the copy, which can be restored', async () => {
+  const browser = newDevice('browser');
+  const first = browser.start();
+  await first.home.save(homeOfSize(1000));
+  await first.finishCopy();
+  await (await browserDatabase(DATABASE)()).delete(TEXTS, 20);
+  const app = browser.start();
+  const { message, restorable } = await problemOf(app);
+  expect(message).toBe('A part of the stored data is missing.');
+  await app.home.save(restorable[0].home);
+  expect(await browser.start().home.load()).toEqual(homeOfSize(1000));
 });
 
 it('lets one of two tabs that save at once through, and tells the other', async () => {

@@ -2,7 +2,7 @@ import { toJsonPieces } from '../../domain/document/format';
 import type { Snapshot } from '../../domain/records/snapshot';
 import { browserDatabase, TEXTS } from './browserDatabase';
 import type { LastGoodCopy } from './lastGoodCopy';
-import { ChangedElsewhere, type KeyValueStore, type Storage } from './storage';
+import { ChangedElsewhere, type KeyValueStore, PART_MISSING, type Storage, UnreadableData } from './storage';
 import { MAIN_KEY, readStoredHome, removeStoredHome } from './storedParts';
 import { isFullButShrinking, parseStoredText, textToStore } from './storedText';
 
@@ -12,6 +12,8 @@ const REVISION = 'revision';
 
 /** The document's text is stored in pieces under 0, 1, 2 and so on, so that a save writes only those that changed. */
 const piecesFrom = (first: number) => IDBKeyRange.bound(first, Infinity);
+
+const MISSING = '';
 
 interface Options {
   /** Where version 1.0 kept its data. */
@@ -30,7 +32,14 @@ export function createBrowserStorage({ localStore, lastGoodCopy, newId }: Option
 
   async function read() {
     const { store, done } = (await connect()).transaction(TEXTS);
-    const [revision, pieces] = await Promise.all([store.get(REVISION), store.getAll(piecesFrom(0)), done]);
+    const [revision, texts, numbers] = await Promise.all([
+      store.get(REVISION),
+      store.getAll(piecesFrom(0)),
+      store.getAllKeys(piecesFrom(0)),
+      done,
+    ]);
+    const byNumber = new Map(numbers.map((number, at) => [number, texts[at]]));
+    const pieces = Array.from({ length: Number(numbers.at(-1) ?? -1) + 1 }, (_, at) => byNumber.get(at) ?? MISSING);
     return { revision, pieces };
   }
 
@@ -89,6 +98,8 @@ export function createBrowserStorage({ localStore, lastGoodCopy, newId }: Option
     known = await read();
     if (known.pieces.length > 0) {
       const text = known.pieces.join('');
+      // Without a run of records, the text is still valid JSON.
+      if (known.pieces.includes(MISSING)) throw new UnreadableData(PART_MISSING, text);
       const home = parseStoredText(text);
       storedText = text;
       await removeLeftovers(text).catch(() => undefined);

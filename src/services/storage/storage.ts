@@ -46,6 +46,7 @@ export class UnreadableData extends Error {
 }
 
 export const DATA_MISSING = 'The stored data is missing.';
+export const PART_MISSING = 'A part of the stored data is missing.';
 
 /** Another browser tab has saved since this one loaded. Nothing was written. */
 export class ChangedElsewhere extends Error {}

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { FORMAT_VERSION } from '../../domain/document/format';
 import { groupBy } from '../../domain/records/recordLists';
 import { timesOfWork } from '../../domain/rules/unexportedWork';
-import { DATA_MISSING, type KeyValueStore, UnreadableData } from './storage';
+import { DATA_MISSING, type KeyValueStore, PART_MISSING, UnreadableData } from './storage';
 import { parseStoredText, salvage } from './storedText';
 
 export const MAIN_KEY = 'home-organizer';
@@ -60,7 +60,7 @@ async function followMainValue(store: KeyValueStore, main: string) {
     throw new UnreadableData('The list of stored parts is damaged.', main);
   }
   const text = await joinParts(store, pointer.parts);
-  if (text.length !== pointer.length) throw new UnreadableData('A part of the stored data is missing.', text);
+  if (text.length !== pointer.length) throw new UnreadableData(PART_MISSING, text);
   return { text, parts: pointer.parts };
 }
 
