@@ -51,6 +51,13 @@ it('adds what is already there only when told to, or when the list has more of i
   expect(homeAfter('Scissors', { addedAgain: { [keyOf('Scissors', 'Scissors')]: true } }, home).items).toHaveLength(2);
 });
 
+it.each([
+  ['Item,Serial\nDrill,SN1', 'Item,Serial\nDrill,SN2\nDrill,SN1', { memo: 'Serial: SN2' }],
+  ['Towel x2', 'Towel x6\nTowel x2', { quantity: 6 }],
+])('adds the namesake that differs from %j', (stored, pasted, added) =>
+  expect(homeAfter(pasted, {}, homeAfter(stored)).items.slice(1)).toMatchObject([added]),
+);
+
 it.each(CASES.lists)('changes nothing when $kind is pasted again, and is undone with its places', ({ text }) => {
   const home = homeAfter(text);
   expect(homeAfter(text, {}, home)).toBe(home);

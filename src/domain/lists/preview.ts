@@ -1,13 +1,12 @@
-import { getOrCreate, memoizeByObject } from '../memoize';
-import { groupBy } from '../records/recordLists';
+import { memoizeByObject } from '../memoize';
 import { Refusal } from '../records/refusal';
-import type { Item } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import { isSeasonal } from '../rules/categories';
 import type { ItemFields } from '../rules/items';
 import type { NewList } from '../rules/lists';
 import { suggestCategory } from '../suggest/category';
 import { nameKey } from '../text/plainText';
+import { findAlreadyThere } from './alreadyThere';
 import { createDrafts, type DefaultPlace, type FoundPlace } from './draftRecords';
 import { isHeading, type Role } from './entry';
 import { readItemFields } from './itemFields';
@@ -62,19 +61,12 @@ export interface Preview {
   refusal?: string;
 }
 
-const sameItemKey = ({ spaceId, containerId, name }: PreviewItem['fields']) =>
-  `${spaceId}/${containerId}/${nameKey(name)}`;
-
-const storedByKey = memoizeByObject((items: readonly Item[]) => groupBy(items, sameItemKey));
-
 function buildPreview(home: Snapshot, form: ListForm): Preview {
   const { entries, columns } = readEntries(form.text, { spaces: home.spaces, meanings: form.meanings });
   const placed = placeEntries(home.spaces, entries, form.roles);
   const spaceNames = new Set(placed.flatMap(({ place }) => place.space ?? []));
   const { drafts, findPlace, findCategory } = createDrafts(home, form, spaceNames);
   const findPlaceOnce = memoizeByObject(findPlace);
-  // Each stored item answers for one line, so that a list with two "Scissors" adds the second.
-  const unmatched = new Map<string, Item[]>();
 
   function readItem(entry: KeyedEntry, { space, container, fullName }: FoundPlace): PreviewItem | undefined {
     const category = findCategory(entry.category ?? '', entry.isExact);
@@ -85,9 +77,7 @@ function buildPreview(home: Snapshot, form: ListForm): Preview {
     const { [entry.key]: categoryId = isStatedAsNone ? null : category?.id } = form.categoryIds;
     const { seasonal } = entry;
     const fields = { ...read, spaceId: space.id, containerId: container?.id ?? null, categoryId, seasonal };
-    const twins = getOrCreate(unmatched, sameItemKey(fields), (key) => [...(storedByKey(home.items).get(key) ?? [])]);
-    const isAlreadyThere = twins.pop() !== undefined;
-    return { entry, fields, warning, isAlreadyThere, willBeAdded: !isAlreadyThere || !!form.addedAgain[entry.key] };
+    return { entry, fields, warning, isAlreadyThere: false, willBeAdded: true };
   }
 
   const placements = placed.flatMap(({ entry, place }): Placement | [] => {
@@ -95,6 +85,15 @@ function buildPreview(home: Snapshot, form: ListForm): Preview {
     const item = entry.role === 'item' && readItem(entry, findPlaceOnce(place));
     return item ? { entry, place, ...findPlaceOnce(place), item } : [];
   });
+  const items = placements.flatMap(({ item }) => item ?? []);
+  const alreadyThere = findAlreadyThere(
+    home.items,
+    items.map(({ fields }) => fields),
+  );
+  for (const item of items.filter(({ fields }) => alreadyThere.has(fields))) {
+    item.isAlreadyThere = true;
+    item.willBeAdded = !!form.addedAgain[item.entry.key];
+  }
   const used = new Set(
     placements.flatMap(({ entry, place }) => [entry, place.spaceHeading, ...place.containerHeadings]),
   );
