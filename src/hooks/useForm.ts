@@ -7,21 +7,26 @@ import { newId } from '../services/ids';
 import { draftOf, setDraft } from '../store/deviceNotes';
 import type { Outcome } from '../store/home';
 
-interface Options {
+interface Options<T> {
   /** The stored record that the form edits. Without it, the form makes a new one. */
   recordId?: string;
   /** Keeps what is typed on the device under this name and the record's id, until it is saved or discarded. */
   draftName?: string;
+  /** What the user chose by where they opened the form, such as a place. It outweighs a draft. */
+  chosen?: Partial<T>;
 }
 
 /**
  * A form's values and errors; the rules do the validating. It shows the user's changes on top of `untouched`, which
  * may change while it is open, so that an Undo or another tab's save shows in the fields that were left alone.
  */
-export function useForm<T extends object>(untouched: T, { recordId, draftName }: Options = {}) {
+export function useForm<T extends object>(untouched: T, { recordId, draftName, chosen }: Options<NoInfer<T>> = {}) {
   const draft = draftName && `${draftName}/${recordId ?? ''}`;
   const [newRecordId] = useState(newId);
-  const [changes, setChanges] = useState<Partial<T>>(() => (draft && draftOf(draft)) || {});
+  const [changes, setChanges] = useState<Partial<T>>(() => {
+    const drafted = draft && draftOf(draft);
+    return drafted ? { ...drafted, ...chosen } : {};
+  });
   const [errors, setErrors] = useState<FieldErrors>({});
   // A phone can deliver an autocorrection and the return key together, with no render between them.
   const latest = useRef(changes);

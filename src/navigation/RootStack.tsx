@@ -10,7 +10,7 @@ import { SpaceFormScreen } from '../screens/spaces/SpaceFormScreen';
 import { useHomeState } from '../store/home';
 import { colors } from '../theme/colors';
 import type { Routes } from './routes';
-import { STACK_OPTIONS } from './stackOptions';
+import { STACK_OPTIONS, useHomeKey } from './stackOptions';
 import { Tabs } from './Tabs';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -23,6 +23,7 @@ const THEME = {
 
 export function RootStack() {
   const readable = useHomeState(({ status }) => status === 'ready');
+  const homeKey = useHomeKey();
   const navigation = useNavigationContainerRef<Routes>();
   useBrowserBack(navigation);
   return (
@@ -31,11 +32,13 @@ export function RootStack() {
         {readable ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="SpaceForm" getComponent={() => SpaceFormScreen} />
-            <Stack.Screen name="ItemForm" getComponent={() => ItemFormScreen} />
-            <Stack.Screen name="AddSeveral" getComponent={() => AddSeveralScreen} />
-            <Stack.Screen name="PlanForm" getComponent={() => PlanFormScreen} />
-            <Stack.Screen name="PostEditor" getComponent={() => PostEditorScreen} />
+            <Stack.Group navigationKey={homeKey}>
+              <Stack.Screen name="SpaceForm" getComponent={() => SpaceFormScreen} />
+              <Stack.Screen name="ItemForm" getComponent={() => ItemFormScreen} />
+              <Stack.Screen name="AddSeveral" getComponent={() => AddSeveralScreen} />
+              <Stack.Screen name="PlanForm" getComponent={() => PlanFormScreen} />
+              <Stack.Screen name="PostEditor" getComponent={() => PostEditorScreen} />
+            </Stack.Group>
           </>
         ) : (
           <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />

@@ -29,7 +29,8 @@ type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   Recovery: undefined;
   SpaceForm: { spaceId?: string; beforeSpaceId?: string };
-  ItemForm: { itemId: string } | NewItemStart;
+  /** A new item with no place given opens in the one last used. */
+  ItemForm: { itemId?: string } & Partial<NewItemStart>;
   AddSeveral: Place | undefined;
   PlanForm: { planId?: string; start?: PlanStart };
   PostEditor: { postId?: string };

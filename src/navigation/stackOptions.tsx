@@ -25,3 +25,6 @@ export const STACK_OPTIONS = {
   screenOptions: { headerShown: false },
   screenLayout: (props: LayoutProps) => <ScreenLayout {...props} />,
 };
+
+/** As a `navigationKey`, it closes the forms and the screens of single records when all data is replaced. */
+export const useHomeKey = () => useHomeState(({ generation }) => String(generation));

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { derivedId } from '../domain/records/derivedId';
 import type { UnexportedWork } from '../domain/rules/unexportedWork';
+import { tellOtherTabs } from '../services/otherTabs';
 import type { KeyValueStore } from '../services/storage/storage';
 
 /** What belongs to this device and not to the backup. Each is stored under its own key. */
@@ -37,7 +38,9 @@ export async function loadDeviceNotes(): Promise<void> {
 export function setDeviceNote<Key extends keyof DeviceNotes>(key: Key, value: DeviceNotes[Key]): void {
   if (useDeviceNotes.getState()[key] === value) return;
   useDeviceNotes.setState((notes) => ({ ...notes, [key]: value }));
-  (value === undefined ? store.multiRemove([key]) : store.setItem(key, JSON.stringify(value))).catch(() => undefined);
+  // Another tab may have read the note, and would offer a draft that has been saved or discarded.
+  const remove = () => store.multiRemove([key]).then(() => tellOtherTabs('changed'));
+  (value === undefined ? remove() : store.setItem(key, JSON.stringify(value))).catch(() => undefined);
 }
 
 export async function eraseDeviceNotes(): Promise<void> {

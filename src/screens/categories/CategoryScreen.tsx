@@ -11,7 +11,6 @@ import { ContainerMenuButton } from '../../components/moving/ContainerMenuButton
 import { builtInKeyOf, clearOutPlanFor, viewsOf } from '../../domain/listings/categoryViews';
 import { findById } from '../../domain/records/recordLists';
 import { inCategory, listedCategories } from '../../domain/rules/categories';
-import { placeLastUsed } from '../../domain/rules/items';
 import { counted } from '../../domain/text/plainText';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
@@ -96,10 +95,7 @@ export function CategoryScreen({ navigation, route }: RouteProps<'Category'>) {
             label="Plan a clear-out"
             onPress={() => navigation.navigate('PlanForm', { start: clearOutPlanFor(home, category) })}
           />
-          <Button
-            label="+ Item"
-            onPress={() => navigation.navigate('ItemForm', { ...placeLastUsed(home), ...preset })}
-          />
+          <Button label="+ Item" onPress={() => navigation.navigate('ItemForm', preset)} />
         </ButtonRow>
       }
     />

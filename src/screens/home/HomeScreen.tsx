@@ -12,13 +12,12 @@ import { Text } from '../../components/kit/Text';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import type { Space } from '../../domain/records/schemas';
-import { placeLastUsed } from '../../domain/rules/items';
 import { spacesInOrder } from '../../domain/rules/placeGroups';
 import { counted } from '../../domain/text/plainText';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { RouteProps, TabRoutes } from '../../navigation/routes';
 import { addStarterSpaces } from '../../store/actions/spaces';
-import { currentHome, useHome } from '../../store/home';
+import { useHome } from '../../store/home';
 import { BackupReminder } from './components/BackupReminder';
 import { CategoryChips } from './components/CategoryChips';
 import { FloorPlan } from './components/FloorPlan';
@@ -91,7 +90,7 @@ export function HomeScreen({ navigation }: RouteProps<'Start'>) {
       footer={
         <ButtonRow>
           <Button kind="plain" label="Add several" icon="playlist-plus" onPress={addSeveral} />
-          <Button label="+ Item" onPress={() => navigation.navigate('ItemForm', placeLastUsed(currentHome()))} />
+          <Button label="+ Item" onPress={() => navigation.navigate('ItemForm', {})} />
         </ButtonRow>
       }
     >

@@ -39,6 +39,7 @@ export function PlanFormScreen({ route: { params } }: RouteProps<'PlanForm'>) {
   const form = useForm<PlanFormValues>(plan ? { ...plan, templateId } : blankPlanValues(today, params.start), {
     recordId: params.planId,
     draftName: 'plan',
+    chosen: params.start?.date ? { date: params.start.date } : undefined,
   });
   const { id, errors, change, submit } = form;
   const leave = useLeaveGuard(form);

@@ -9,10 +9,11 @@ import {
   type NewItemStart,
 } from '../../../domain/forms/itemForm';
 import { type Edit, mapEdit } from '../../../domain/records/formEdits';
-import { flagChoice } from '../../../domain/rules/items';
+import { flagChoice, placeLastUsed } from '../../../domain/rules/items';
 import { useEditedRecord } from '../../../hooks/useEditedRecord';
 import { useForm } from '../../../hooks/useForm';
 import { useVocabulary } from '../../../hooks/useVocabulary';
+import type { Routes } from '../../../navigation/routes';
 import { newId } from '../../../services/ids';
 import { saveItem } from '../../../store/actions/items';
 import { leaveUncategorized } from '../../../store/deviceNotes';
@@ -22,12 +23,11 @@ import { spotlight } from '../../../store/spotlight';
 /** Scrolling a long list to the saved row takes a moment, which "Saved" should not wait for. */
 const TOAST_FIRST_MS = 120;
 
-export function useItemForm(params: { itemId: string } | NewItemStart) {
+export function useItemForm({ itemId: recordId, ...chosen }: Routes['ItemForm']) {
   const home = useHome((snapshot) => snapshot);
-  const recordId = 'itemId' in params ? params.itemId : undefined;
   const item = useEditedRecord('items', recordId);
-  const [start, setStart] = useState<NewItemStart>('itemId' in params ? { spaceId: '', containerId: null } : params);
-  const form = useForm(item ? formValuesOf(item) : blankFormValues(start), { recordId, draftName: 'item' });
+  const [start, setStart] = useState<NewItemStart>(() => ({ ...placeLastUsed(home), ...chosen }));
+  const form = useForm(item ? formValuesOf(item) : blankFormValues(start), { recordId, draftName: 'item', chosen });
   const fieldsOf = (values: ItemFormValues) => fieldsOfForm(home, values, item);
   const fields = fieldsOf(form.values);
 

@@ -44,7 +44,7 @@ function followUp(added: readonly PreviewItem[]): void {
 
 export function useListForm(chosenPlace: Place | undefined) {
   useVocabulary();
-  const form = useForm<ListForm>({ ...BLANK_LIST_FORM, ...chosenPlace }, { draftName: 'list' });
+  const form = useForm<ListForm>({ ...BLANK_LIST_FORM, ...chosenPlace }, { draftName: 'list', chosen: chosenPlace });
   const leave = useLeaveGuard(form);
 
   // The list shows in the home before it is written, and would be marked as already there meanwhile.
