@@ -8,6 +8,10 @@ import type { Query, Word } from './query';
 import { FIT, WEAKEST_RESULT } from './ranking';
 import type { FoundPlace, SearchIndex } from './searchIndex';
 
+// The bundler makes every use of an import a call, which the loops over all items cannot afford.
+const { none, insideWord, mentionedThing, startOfName, inNamedPlace, wholeName } = FIT;
+const weakestResult = WEAKEST_RESULT;
+
 const GAPS = [' ', '-', "'"].map((gap) => gap.charCodeAt(0));
 
 /** Whether a name is the text or starts with it, spaces, hyphens and apostrophes aside. */
@@ -16,9 +20,9 @@ function fitFromStart(name: string, compact: string): number {
   for (let at = 0; at < name.length; at++) {
     const code = name.charCodeAt(at);
     if (code === compact.charCodeAt(matched)) matched++;
-    else if (!GAPS.includes(code)) return matched === compact.length && matched > 0 ? FIT.startOfName : FIT.none;
+    else if (!GAPS.includes(code)) return matched === compact.length && matched > 0 ? startOfName : none;
   }
-  return matched === compact.length ? FIT.wholeName : FIT.none;
+  return matched === compact.length ? wholeName : none;
 }
 
 /** The fit of the whole query at every position. */
@@ -26,11 +30,13 @@ function fitsOfQuery(index: SearchIndex, query: Query, queryFits: QueryFits): Ui
   const [first, ...others] = queryFits.map(({ fits }) => fits);
   const overall = first?.slice() ?? new Uint8Array();
   const asked = withoutJoiners(query.words.map(({ text }) => text).join(''));
+  // "tooth brush" starts Toothbrush, but a single word that is only inside another starts nothing.
+  const weakestAtStart = others.length > 0 ? insideWord : mentionedThing;
   for (let at = 0; at < overall.length; at++) {
     let fit = overall[at];
     if (!fit) continue;
-    for (const fits of others) fit = Math.min(fit, fits[at] ?? FIT.none);
-    if (fit >= FIT.insideWord) {
+    for (const fits of others) fit = Math.min(fit, fits[at] ?? none);
+    if (fit >= weakestAtStart) {
       const name = index.names[at] ?? '';
       fit = Math.max(fit, fitFromStart(name, query.compact), asked === query.compact ? fit : fitFromStart(name, asked));
     }
@@ -45,8 +51,8 @@ function rankPlaces(index: SearchIndex, queryFits: QueryFits, overall: Uint8Arra
   index.places.forEach((place, at) => {
     const position = index.items.length + at;
     const fit = overall[position];
-    if (!fit || fit < WEAKEST_RESULT) return;
-    if (queryFits.some(({ fits }) => (fits[position] ?? FIT.none) >= FIT.insideWord)) found.push({ place, fit });
+    if (!fit || fit < weakestResult) return;
+    if (queryFits.some(({ fits }) => (fits[position] ?? none) >= insideWord)) found.push({ place, fit });
   });
   // With a Box 1 to open, Box 12 would only push its contents down.
   const clear = found.filter(({ fit }) => fit > FIT.fragment);
@@ -65,16 +71,16 @@ export function rankResults(index: SearchIndex, query: Query, queryFits: QueryFi
   const overall = fitsOfQuery(index, query, queryFits);
   const places = rankPlaces(index, queryFits, overall);
   // A number picks out one place, even if its name has more words: "bin 3" for Blue bin 3.
-  const namingFit = query.words.length > 1 && query.words.some(isNumberInAnyForm) ? FIT.besideName : FIT.wholeName;
+  const namingFit = query.words.length > 1 && query.words.some(isNumberInAnyForm) ? FIT.besideName : wholeName;
   const namedPlaces = new Set<string | null>(places.filter(({ fit }) => fit >= namingFit).map(({ place }) => place.id));
 
   const itemsByFit: Item[][] = [];
   for (let at = 0; at < index.items.length; at++) {
     const ownFit = overall[at];
-    const item = ownFit && ownFit >= WEAKEST_RESULT && index.items[at];
+    const item = ownFit && ownFit >= weakestResult && index.items[at];
     if (!item) continue;
     const isInNamedPlace = namedPlaces.size > 0 && (namedPlaces.has(item.containerId) || namedPlaces.has(item.spaceId));
-    (itemsByFit[isInNamedPlace ? Math.max(ownFit, FIT.inNamedPlace) : ownFit] ??= []).push(item);
+    (itemsByFit[isInNamedPlace ? Math.max(ownFit, inNamedPlace) : ownFit] ??= []).push(item);
   }
   return {
     places: places.map(({ place }) => place),
