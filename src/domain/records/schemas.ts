@@ -91,7 +91,8 @@ export const SCHEMAS = {
     title: requiredText('Title', LIMITS.postTitle),
     bodyHtml: z
       .string()
-      .transform(cleanHtml)
+      // Named inside a function, so that a home with no posts starts without the HTML library.
+      .transform((html) => cleanHtml(html))
       .refine((html) => visibleLength(html) <= LIMITS.postBody, tooLong('Body', LIMITS.postBody)),
     tag: orNull(optionalText('Tag', LIMITS.postTag)),
     createdAt: instant,

@@ -7,6 +7,7 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -15,7 +16,7 @@ import type { Plan } from '../records/schemas';
 
 // A day is `YYYY-MM-DD` on the local calendar and a month `YYYY-MM`. Neither passes through UTC.
 
-export const dayOf = (moment: Date): string => format(moment, 'yyyy-MM-dd');
+export const dayOf = (moment: Date): string => formatISO(moment, { representation: 'date' });
 export const timeOf = (moment: Date): string => format(moment, 'HH:mm');
 export const monthOf = (day: string): string => day.slice(0, 7);
 
