@@ -42,7 +42,7 @@ const oldestTime = ({ items: [oldest] }: Section) => (oldest ? changedTime(oldes
 
 const itsPlace = (item: Item, home: Home) => placeName(home, item);
 const itsAgeAndPlace = (item: Item, home: Home, today: string) =>
-  `Last changed ${howLongAgo(changedTime(item), today)} · ${placeName(home, item)}`;
+  `Last changed ${howLongAgo(changedTime(item), today)} · ${shortPlaceName(home, item)}`;
 
 /** A section for each title that has items, in the order given, and the rest under "Other". */
 function underTitles(
