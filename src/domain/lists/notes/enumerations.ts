@@ -36,7 +36,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
   if (!label || !contents || splitQuantity(label) || splitQuantity(line.text)?.name === label) return undefined;
   const names = splitEnumeration(contents);
   const hasColon = /[:：]/.test(line.text.charAt(label.length));
-  const canHold = mayBePlace(note.spaces, label);
+  const canHold = mayBePlace(note.spaces, label) || (names.length > 1 && / kit$/i.test(label));
   const { thing } = readOpening(label);
   const isTopic = !thing || (thing.members.length > 0 && (thing.kinds.length === 0 || wordsIn(label).some(isPlural)));
   const leadsList = names.length > 1 ? canHold || (isTopic && hasColon) : canHold && hasColon;

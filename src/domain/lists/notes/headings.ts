@@ -79,7 +79,8 @@ export const withMarkedPlacesRaised = (spaces: readonly Space[], lines: readonly
   lines.map((line, at) => {
     const next = lines[at + 1];
     const hasOwnMark = line.bullet && line.bullet !== next?.bullet && line.indent === next?.indent;
-    return hasOwnMark && isSurelyPlace(spaces, line.text) ? { ...line, rank: RANKS.prominent } : line;
+    const standsOut = isInCapitals(line.text) && !isInCapitals(next?.text ?? '') && !!next?.bullet;
+    return hasOwnMark && (standsOut || isSurelyPlace(spaces, line.text)) ? { ...line, rank: RANKS.prominent } : line;
   });
 
 /** One space more is a slip of the thumb, or the padding of a list's numbers, unless the bullet changes with it. */

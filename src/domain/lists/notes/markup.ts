@@ -1,6 +1,6 @@
 import { nameKey } from '../../text/plainText';
 import { RANKS } from '../entry';
-import { mentionsThing } from '../wording';
+import { holdsForMost, mentionsThing } from '../wording';
 
 /** A line of a note, with what its marks said about it. */
 export interface NoteLine {
@@ -68,7 +68,7 @@ export const withoutMarkup = (text: string): string =>
 /** How many lines at the top are YAML or TOML between two fences. */
 function lengthOfFrontMatter(raws: readonly string[]): number {
   const [fence = '', first = ''] = [raws[0], raws[1] || raws[2]];
-  if (!/^(?:---|\+\+\+)\s*$/.test(fence) || !/^[\w-]+ ?[:=]/.test(first)) return 0;
+  if (!/^(?:---|\+\+\+)\s*$/.test(fence) || !/^(?:[\w-]+ ?[:=]|\{)/.test(first)) return 0;
   return raws.findIndex((raw, at) => at > 0 && raw.trim() === fence.trim()) + 1;
 }
 
@@ -111,6 +111,15 @@ function withoutLineNumbers(raws: readonly string[]): readonly string[] {
   return countsUp ? raws.map((raw) => raw.replace(LEADING_NUMBER, '- ')) : raws;
 }
 
+/** One space is a slip, unless the note is laid out with it: most lines have it, under several that do not. */
+function withNarrowIndentsWidened(lines: NoteLine[]): NoteLine[] {
+  const stepsIn = lines.filter(
+    ({ indent, bullet }, at) => indent === 1 && bullet !== '1' && lines[at - 1]?.indent === 0,
+  );
+  const isLayout = stepsIn.length > 1 && holdsForMost(lines, ({ indent }) => indent > 0);
+  return isLayout ? lines.map((line) => ({ ...line, indent: 2 * line.indent })) : lines;
+}
+
 /** The lines that say something, without their marks. A bullet that an editor has wrapped is joined up again. */
 export function readNoteLines(raws: readonly string[], firstLine: number): NoteLine[] {
   const frontMatter = firstLine === 1 ? lengthOfFrontMatter(raws) : 0;
@@ -138,5 +147,5 @@ export function readNoteLines(raws: readonly string[], firstLine: number): NoteL
       previous.text += ` ${line.text}`;
     } else if (!opensParagraph) lines.push(line);
   });
-  return lines;
+  return withNarrowIndentsWidened(lines);
 }

@@ -28,8 +28,8 @@ const USUAL_LABELS = Object.entries({
   space:
     '(?:room|space|area|zone)(?: name| area| location)?|(?:location|destination|which) room|destination|raum|zimmer|habitacion',
   container:
-    '(?:storage |moving )?(?:container|box|bin|tote|carton|shelf|drawer|cabinet|bag)(?: name| no| number| id| label| box| bin| shelf| drawer| container)?|' +
-    'sub ?(?:location|folder)(?: level ?\\d)?|spot|position',
+    '(?:storage |moving |parent |which |in )?(?:container|box|bin|tote|carton|shelf|drawer|cabinet|bag)(?: name| no| number| id| label| box| bin| shelf| drawer| container)?|' +
+    'sub ?(?:location|folder)(?: level ?\\d)?|spot|position|(?:location|place) details?',
   place:
     '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
   quantity:

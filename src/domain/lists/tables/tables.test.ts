@@ -119,6 +119,7 @@ it.each([
   ['German contents', 'Kiste,Inhalt\nBox 1,"Briefe, Schach"', ['Storage/Box 1: Briefe', 'Storage/Box 1: Schach']],
   ['a location of some sort', 'Part,Workshop location\nFuse,Shed', ['Shed: Fuse']],
   ['a location of purchase', 'Item,Purchase location\nSaw,Acme', ['Storage: Saw {Purchase location: Acme}']],
+  ['a parent container', 'Name,Parent Container\nMap,Red bag', ['Storage/Red bag: Map']],
   ['an empty drawer', 'Drawer,Contents\n1,Fuses\n2,Empty drawer', ['Storage/Drawer 1: Fuses']],
   ['cups as a unit', 'Item,Qty,Unit\nRice,3,cups', ['Storage: Rice {Quantity: 3 cups\nUnit: cups}']],
   ['numbers that count something else', 'Gear,Brand,Size,Blades\nFan,,,3', ['Storage: Fan {Blades: 3}']],
