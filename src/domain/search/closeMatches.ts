@@ -1,5 +1,5 @@
 import type { Item } from '../records/schemas';
-import { allKindsOf, isKnownWord, lexicon } from '../vocabulary/lexicon';
+import { allKindsOf, isKnownWord, lexicon, thingOfKey } from '../vocabulary/lexicon';
 import { onlyDescribes, readingOf } from '../vocabulary/readName';
 import { abbreviationsOf, correctionsOf, misspellingsOf } from './corrections';
 import { labelsSpelling } from './labelsByWord';
@@ -31,7 +31,7 @@ function worthOf(fit: number, mayBeHalfTyped = false): number {
 }
 
 function weightOf({ key, isModifier }: Word): number {
-  const owner = lexicon().phrases.get(key)?.owner;
+  const owner = thingOfKey(key);
   if (key.length < SHORTEST_NOUN || onlyDescribes({ key, owner })) return WEIGHT.description;
   return isModifier ? WEIGHT.modifier : WEIGHT.noun;
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '../records/limits';
 import { fold, withoutJoiners } from '../text/fold';
-import { isAmong, isKnownWord, lexicon, type Phrase, stemsOf, type Thing } from '../vocabulary/lexicon';
+import { isAmong, isKnownWord, lexicon, type Phrase, stemsOf, type Thing, thingOfKey } from '../vocabulary/lexicon';
 import { MOST_WORDS_IN_PHRASE } from '../vocabulary/parts';
 
 /** More than anyone types. What is pasted beyond these is not read. */
@@ -66,7 +66,7 @@ function isClosingFiller({ key }: Word, previous: Word | undefined): boolean {
 }
 
 const namesThing = ({ key }: Word) => {
-  const owner = lexicon().phrases.get(key)?.owner;
+  const owner = thingOfKey(key);
   return owner !== undefined && !owner.role && !owner.isTheme;
 };
 

@@ -1,7 +1,7 @@
 import type { Item } from '../records/schemas';
 import { withoutJoiners } from '../text/fold';
 import { byName } from '../text/plainText';
-import { lexicon } from '../vocabulary/lexicon';
+import { thingOfKey } from '../vocabulary/lexicon';
 import { hasDigit, isNumber } from '../vocabulary/parts';
 import type { QueryFits } from './matches';
 import type { Query, Word } from './query';
@@ -60,10 +60,7 @@ function rankPlaces(index: SearchIndex, queryFits: QueryFits, overall: Uint8Arra
 }
 
 const isNumberInAnyForm = ({ key }: Word) =>
-  hasDigit(key) ||
-  lexicon()
-    .phrases.get(key)
-    ?.owner?.phrases.some((name) => isNumber(name.key));
+  hasDigit(key) || thingOfKey(key)?.phrases.some((name) => isNumber(name.key));
 
 /** Every place and item that has all the words, best first. */
 export function rankResults(index: SearchIndex, query: Query, queryFits: QueryFits) {

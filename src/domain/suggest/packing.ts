@@ -3,9 +3,9 @@ import { byId, groupBy } from '../records/recordLists';
 import type { Container, Item } from '../records/schemas';
 import { isSamePlace } from '../rules/items';
 import { fold, foldedName, wordsOf } from '../text/fold';
-import { allKindsOf, thingCalled } from '../vocabulary/lexicon';
+import { thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
-import { isOfKind, readingOf, readName } from '../vocabulary/readName';
+import { isOfKind, isSortOf, readingOf, readName } from '../vocabulary/readName';
 import { sameThings } from './ownItems';
 
 const FIXTURES = [
@@ -31,8 +31,7 @@ export function isBox(container: { name: string }): boolean {
   if (NAMES_A_SPOT.test(foldedName(container))) return false;
   const reading = readingOf(container);
   const isFixed = ({ owner, key }: Part) =>
-    key === 'door' ||
-    (owner !== undefined && FIXTURES.some((kind) => [...allKindsOf(owner)].some((each) => each === thingCalled(kind))));
+    key === 'door' || FIXTURES.some((kind) => isSortOf(owner, thingCalled(kind)));
   return isOfKind(reading, 'storage box') || !(reading.thing?.role === 'room' || reading.parts.some(isFixed));
 }
 

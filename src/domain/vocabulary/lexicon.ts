@@ -151,5 +151,7 @@ export function phrasesStartingWith(key: string): Phrase[] {
   return withSameStart.filter((phrase) => phrase.key.startsWith(key));
 }
 
+export const thingOfKey = (key: string): Thing | undefined => lexicon().phrases.get(key)?.owner;
+
 /** The vocabulary's thing of exactly this name. */
-export const thingCalled = (name: string): Thing | undefined => lexicon().phrases.get(keyOfName(name))?.owner;
+export const thingCalled = (name: string): Thing | undefined => thingOfKey(keyOfName(name));

@@ -19,7 +19,7 @@ const LIKE_AN_ADJECTIVE = /(?:ed|ing|y|al|ic|ive|ous|ure|less|able|free|proof)$/
 
 const NOT_NOUNS = ['trailing', 'collective', 'determiners'] as const;
 
-const isSortOf = (thing: Thing | undefined, kind: Thing | undefined) =>
+export const isSortOf = (thing: Thing | undefined, kind: Thing | undefined) =>
   thing !== undefined && kind !== undefined && allKindsOf(thing).has(kind);
 
 /** Whether a word only says what a thing is like, how many there are or where they belong. */

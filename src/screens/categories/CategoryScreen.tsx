@@ -2,7 +2,8 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { ItemListScreen } from '../../components/items/ItemListScreen';
 import type { SectionActions } from '../../components/items/SectionHeader';
-import { Button, ButtonRow, IconButton } from '../../components/kit/Button';
+import { ShareListButton } from '../../components/items/ShareListButton';
+import { Button, ButtonRow } from '../../components/kit/Button';
 import { Chip, ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { categoryIcon } from '../../components/kit/Icon';
@@ -14,7 +15,6 @@ import { inCategory, listedCategories } from '../../domain/rules/categories';
 import { counted } from '../../domain/text/plainText';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
-import { shareList } from '../../store/actions/lists';
 import { useHome } from '../../store/home';
 import { askToGather } from './askToGather';
 
@@ -60,17 +60,7 @@ export function CategoryScreen({ navigation, route }: RouteProps<'Category'>) {
       onOpenItem={openItem}
       actions={
         sections.length > 0 && (
-          <IconButton
-            label="Share list"
-            icon="share-variant-outline"
-            size={20}
-            onPress={() =>
-              shareList(
-                category.name,
-                sections.flatMap((section) => section.items),
-              )
-            }
-          />
+          <ShareListButton title={category.name} items={sections.flatMap((section) => section.items)} />
         )
       }
       toolbar={

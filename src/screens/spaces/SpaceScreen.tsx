@@ -5,6 +5,7 @@ import { CategoryChip } from '../../components/categories/CategoryChip';
 import { useCategoryFilter } from '../../components/categories/useCategoryFilter';
 import { ItemListScreen } from '../../components/items/ItemListScreen';
 import type { SectionActions } from '../../components/items/SectionHeader';
+import { ShareListButton } from '../../components/items/ShareListButton';
 import { Button, ButtonRow, IconButton } from '../../components/kit/Button';
 import { Chip, ChipRow } from '../../components/kit/Chip';
 import { EmptyState } from '../../components/kit/EmptyState';
@@ -18,7 +19,6 @@ import type { Item } from '../../domain/records/schemas';
 import { itemsBySpace } from '../../domain/rules/placeGroups';
 import { counted, formatNumber } from '../../domain/text/plainText';
 import type { RouteProps } from '../../navigation/routes';
-import { shareList } from '../../store/actions/lists';
 import { useHome } from '../../store/home';
 import { spotlight, useSpotlight } from '../../store/spotlight';
 import { askContainer } from './components/askContainer';
@@ -88,16 +88,7 @@ export function SpaceScreen({ navigation, route: { params } }: RouteProps<'Space
       listKey={chosen?.id}
       remembersFolds={!chosen}
       onOpenItem={openItem}
-      actions={
-        items.length > 0 && (
-          <IconButton
-            label="Share list"
-            icon="share-variant-outline"
-            size={20}
-            onPress={() => shareList(space.name, shown)}
-          />
-        )
-      }
+      actions={items.length > 0 && <ShareListButton title={space.name} items={shown} />}
       toolbar={
         <ChipRow inset>
           {hasMany && (

@@ -121,11 +121,12 @@ export function createBrowserStorage({ localStore, lastGoodCopy, newId }: Option
 
     async save(home) {
       const text = textToStore(home, storedText);
+      const pieces = toJsonPieces(home);
       try {
-        await write(toJsonPieces(home));
+        await write(pieces);
       } catch (error) {
         if (!isFullButShrinking(error, text, storedText)) throw error;
-        await shrinkFullDatabase(toJsonPieces(home));
+        await shrinkFullDatabase(pieces);
       }
       storedText = text;
     },
