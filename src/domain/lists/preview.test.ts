@@ -23,6 +23,12 @@ it('groups items under their places, marks the new ones and counts them', () => 
   expect(summaryOf(preview)).toBe('4 items · 2 spaces · 1 container');
 });
 
+it('counts for a place only what will be added, as the summary does', () => {
+  const preview = previewOf('Saw\nOil', {}, homeAfter('Saw'));
+  expect(rowsOf(preview)[0]).toMatchObject({ name: 'Storage', itemCount: 1 });
+  expect(summaryOf(preview)).toMatch(/^1 item /);
+});
+
 it('puts items with no place into the chosen one, or into a Storage that it makes', () => {
   const home = homeOf([{ name: 'Pegs', space: 'Shed', container: 'Tub' }]);
   const chosen = { spaceId: 'Shed', containerId: 'Tub' };

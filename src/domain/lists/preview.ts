@@ -124,7 +124,7 @@ export function decideFields(draftHome: Snapshot, { fields }: PreviewItem): Item
   return { ...fields, categoryId: isOverruled ? null : categoryId, seasonal: fields.seasonal ?? isInSeasonal };
 }
 
-export const itemsToAdd = ({ placements }: Preview) =>
+export const itemsToAdd = ({ placements }: Pick<Preview, 'placements'>) =>
   placements.flatMap(({ item }) => (item?.willBeAdded ? item : []));
 
 export const listToSave = (preview: Preview): NewList => ({

@@ -1,7 +1,7 @@
 import { groupBy } from '../records/recordLists';
 import { counted } from '../text/plainText';
 import type { KeyedEntry } from './placeEntries';
-import type { Placement, Preview, PreviewItem } from './preview';
+import { itemsToAdd, type Placement, type Preview, type PreviewItem } from './preview';
 
 export interface PlaceRow {
   kind: 'space' | 'container';
@@ -31,13 +31,12 @@ export function rowsOf({ placements, leftOut, drafts }: Preview): PreviewRow[] {
     const headings = inside.flatMap(
       ({ place }) => (kind === 'space' ? place.spaceHeading : place.containerHeadings) ?? [],
     );
-    const itemCount = inside.filter(({ item }) => item).length;
     return {
       ...record,
       id: `${kind}:${record.id}`,
       kind,
       isNew: newPlaces.has(record),
-      itemCount,
+      itemCount: itemsToAdd({ placements: inside }).length,
       headings: distinct(headings),
     };
   }
@@ -71,7 +70,7 @@ export const rowsByConcern = (rows: readonly PreviewRow[]) => ({
 export function summaryOf({ placements }: Preview): string {
   const containers = distinct(placements.flatMap(({ container }) => container ?? []));
   return [
-    counted(placements.filter(({ item }) => item?.willBeAdded).length, 'item'),
+    counted(itemsToAdd({ placements }).length, 'item'),
     counted(distinct(placements.map(({ space }) => space)).length, 'space'),
     counted(containers.length, 'container'),
   ].join(' · ');

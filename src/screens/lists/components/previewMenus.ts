@@ -1,4 +1,4 @@
-import { categoryIcon } from '../../../components/kit/Icon';
+import { askCategory } from '../../../components/categories/askCategory';
 import { showMenu } from '../../../components/sheets/dialogs';
 import { promptText } from '../../../components/sheets/promptText';
 import type { Role } from '../../../domain/lists/entry';
@@ -7,8 +7,7 @@ import type { PreviewItem } from '../../../domain/lists/preview';
 import type { PreviewRow } from '../../../domain/lists/previewRows';
 import { linesOf, withLineReplaced } from '../../../domain/lists/readEntries';
 import { LIMITS } from '../../../domain/records/limits';
-import { cutTo } from '../../../domain/text/plainText';
-import { currentHome } from '../../../store/home';
+import { cutTo, quoted } from '../../../domain/text/plainText';
 import type { ListEditor } from '../hooks/useListForm';
 
 const MOST_HEADINGS_OFFERED = 20;
@@ -22,17 +21,9 @@ const ROLES = [
 
 const titleOf = ({ line, text }: KeyedEntry) => `Line ${line}: ${cutTo(text, LIMITS.itemName)}`;
 
-function showCategoryMenu({ values, change }: ListEditor, { key }: KeyedEntry): void {
-  const choose = (id: string | null) => () => change({ categoryIds: { ...values.categoryIds, [key]: id } });
-  showMenu('Category', [
-    ...currentHome().categories.map(({ id, name, color }) => ({
-      title: name,
-      icon: categoryIcon(id),
-      color,
-      run: choose(id),
-    })),
-    { title: 'No category', icon: 'tag-off-outline', run: choose(null) },
-  ]);
+async function changeCategory({ values, change }: ListEditor, { entry, fields }: PreviewItem): Promise<void> {
+  const choice = await askCategory(`Category for ${quoted(fields.name)}`);
+  if (choice) change({ categoryIds: { ...values.categoryIds, [entry.key]: choice.categoryId } });
 }
 
 const editLine = ({ values, change }: ListEditor, { line }: KeyedEntry) =>
@@ -55,7 +46,7 @@ function showLineMenu(editor: ListEditor, entry: KeyedEntry, shownAs: Role, item
       icon: 'content-duplicate',
       run: () => change({ addedAgain: { ...values.addedAgain, [entry.key]: !item.willBeAdded } }),
     },
-    !!item && { title: 'Change category', icon: 'tag-outline', run: () => showCategoryMenu(editor, entry) },
+    !!item && { title: 'Change category', icon: 'tag-outline', run: () => changeCategory(editor, item) },
     ...ROLES.filter(({ becomes }) => becomes !== shownAs).map(({ becomes, ...choice }) => ({
       ...choice,
       run: () => change({ roles: { ...values.roles, [entry.key]: becomes } }),
