@@ -1,6 +1,8 @@
 import { nameKey } from '../text/plainText';
 import { type Entry, plainEntry } from './entry';
 import { refuseTooManyBytes, refuseTooManyLines } from './listSize';
+import { withHtmlAsMarkdown } from './markup/html';
+import { withWikiAsMarkdown } from './markup/wikis';
 import { withThingsOfHeadings } from './notes/headingThings';
 import { readNote } from './notes/readNote';
 import { withTitleLeftOut } from './notes/title';
@@ -28,8 +30,9 @@ export const withLineReplaced = (text: string, line: number, replacement: string
     .map((raw, at) => (at + 1 === line ? replacement : raw))
     .join('\n');
 
-function readNoteWithTables(lines: readonly string[], context: TableContext): ReadEntries {
-  refuseTooManyLines(lines.filter((line) => line.trim()).length);
+function readNoteWithTables(written: readonly string[], context: TableContext): ReadEntries {
+  refuseTooManyLines(written.filter((line) => line.trim()).length);
+  const lines = withHtmlAsMarkdown(withWikiAsMarkdown(written));
   const tables = findMarkdownTables(lines);
   const noteBefore = (nth: number) => {
     const start = tables[nth - 1]?.end ?? 0;

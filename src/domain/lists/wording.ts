@@ -16,12 +16,20 @@ export const isThing = ({ senses }: Part): boolean => senses.some(({ role }) => 
 
 export const mentionsThing = (text: string): boolean => subjectOf(text).some(isThing);
 
+/** Whether its main noun is a known thing: "Spare keys", unlike "Key facts". */
+export function namesThing(text: string): boolean {
+  const { head } = readOpening(text);
+  return head !== undefined && isThing(head) && !head.owner?.role;
+}
+
 export const isPlural = (word = ''): boolean => singular(word) !== word;
 
 export const isInCapitals = (text: string): boolean => /\p{Lu}{2}/u.test(text) && !/^[^(]*\p{Ll}/u.test(text);
 
-export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean): boolean =>
-  list.filter(test).length > list.length / 2;
+export const NEARLY_ALL = 0.8;
+
+export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean, share = 0.5): boolean =>
+  list.filter(test).length > list.length * share;
 
 /** "mugs, plates (blue, white) and cups" has three: a comma in brackets, a number or a list with semicolons stays. */
 export function splitEnumeration(text: string): string[] {

@@ -4,7 +4,7 @@ import { isSurelyPlace, namesNumberedContainer, namesOneThing, namesTopic, space
 import { namesItems, usualMeaningOf } from '../tables/labels';
 import { mentionsThing } from '../wording';
 import { isAboveIndented } from './headings';
-import type { NoteLine } from './markup';
+import type { NoteLine } from './noteLines';
 import { readsAsRemark } from './prose';
 
 type DescribedLine = NoteLine & Pick<Entry, 'quantity' | 'place'> & { details: NoteLine[] };

@@ -5,7 +5,7 @@ import { isSurelyPlace, mayBePlace, namesNumberedContainer } from '../placeNames
 import { splitQuantity } from '../quantities';
 import { holdsForMost, isPlural, mentionsThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { headingEntry, isAboveIndented, NAMELESS_HEADING, type Note } from './headings';
-import type { NoteLine } from './markup';
+import type { NoteLine } from './noteLines';
 
 /** "Box 3: mugs", "Box 3 - Kitchen - mugs, kettle" or "Box 3 - mugs". */
 const LABEL_AND_CONTENTS =

@@ -19,7 +19,7 @@ import {
 import { splitQuantity } from '../quantities';
 import { holdsForMost, isInCapitals, readOpening } from '../wording';
 import { headsAside } from './asides';
-import type { NoteLine } from './markup';
+import type { NoteLine } from './noteLines';
 
 /** It only announces the lines of the place above it. */
 export const NAMELESS_HEADING = /^(?:the )?(?:contents?|items|list)$/i;

@@ -4,7 +4,7 @@ import { onlyDescribes } from '../../vocabulary/readName';
 import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { holdsForMost, isThing, readOpening, subjectOf, wordsIn } from '../wording';
-import type { NoteLine } from './markup';
+import type { NoteLine } from './noteLines';
 
 const FEWEST_WORDS_IN_SENTENCE = 4;
 const MOST_WORDS_IN_NAME = 7;

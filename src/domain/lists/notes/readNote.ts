@@ -4,7 +4,7 @@ import { isSurelyPlace } from '../placeNames';
 import { withDetailsGathered } from './details';
 import { isAllOneHeading, itemEntries, readHeadingWithItems } from './enumerations';
 import { headingEntry, isAboveIndented, isHeadingLine, surveyNote, withMarkedPlacesRaised } from './headings';
-import { type NoteLine, readNoteLines } from './markup';
+import { type NoteLine, readNoteLines } from './noteLines';
 import { findProse } from './prose';
 
 /** A table stands to the line above it as a bulleted list does. */

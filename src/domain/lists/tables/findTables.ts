@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
 import type { Space } from '../../records/schemas';
-import { isBulleted, withoutMarkup } from '../notes/markup';
+import { isBulleted } from '../markup/bullets';
+import { withoutMarkup } from '../markup/inline';
 import { isOwnHeader } from '../sharing/spreadsheet';
 import { holdsForMost, mentionsThing } from '../wording';
 import { isRowOfPlaces, meaningOfValues, sampleColumns } from './columns';
@@ -14,7 +15,6 @@ export interface TableRow {
 }
 
 const DELIMITERS = ['\t', ',', ';'];
-const HTML_ROW = /^\s*<tr\b.*<\/t[dh]>/i;
 const MARKDOWN_RULE = /^(?=.*\|)(?=.*-)[\s|:+-]+$/;
 
 /** Nothing, or the fence around a sheet that was copied from a chat. */
@@ -96,8 +96,7 @@ interface MarkdownTable {
 
 export function findMarkdownTables(lines: readonly string[]): MarkdownTable[] {
   const tables: MarkdownTable[] = [];
-  lines.forEach((raw, at) => {
-    const line = HTML_ROW.test(raw) ? `|${raw.replace(/<\/t[dh]>(?:\s*<\/tr>)?/gi, '|')}` : raw;
+  lines.forEach((line, at) => {
     if (!line.includes('|')) return;
     const hasHeader = MARKDOWN_RULE.test(lines[at + 1] ?? '');
     const startsTable =
@@ -106,7 +105,7 @@ export function findMarkdownTables(lines: readonly string[]): MarkdownTable[] {
     const table = tables.at(-1);
     if (table?.end !== at) return;
     table.end++;
-    if (!MARKDOWN_RULE.test(line)) table.rows.push({ line: at + 1, cells: cellsOfMarkdownRow(line) });
+    if (line !== '|' && !MARKDOWN_RULE.test(line)) table.rows.push({ line: at + 1, cells: cellsOfMarkdownRow(line) });
   });
   return tables;
 }

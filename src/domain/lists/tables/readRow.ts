@@ -1,7 +1,8 @@
 import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
 import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
-import { withoutBullets, withSingleSpaces } from '../notes/markup';
+import { withoutBullets } from '../markup/bullets';
+import { withSingleSpaces } from '../markup/inline';
 import {
   isSurelyPlace,
   isTopicInCapitals,

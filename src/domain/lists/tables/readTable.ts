@@ -1,5 +1,6 @@
 import { type Entry, plainEntry } from '../entry';
-import { isBulleted, withSingleSpaces } from '../notes/markup';
+import { isBulleted } from '../markup/bullets';
+import { withSingleSpaces } from '../markup/inline';
 import { readNote } from '../notes/readNote';
 import { namesNumberedContainer, namesTopic, roleOfHeading } from '../placeNames';
 import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';

@@ -1,5 +1,8 @@
+import { LIMITS } from '../../records/limits';
 import { nameKey } from '../../text/plainText';
 import { RANKS } from '../entry';
+import { withoutBullets, withoutLineNumbers } from '../markup/bullets';
+import { ADDRESS, LINK, withoutMarkup, withSingleSpaces } from '../markup/inline';
 import { holdsForMost, mentionsThing } from '../wording';
 
 /** A line of a note, with what its marks said about it. */
@@ -20,50 +23,21 @@ const TAB_WIDTH = 4;
 /** An editor breaks lines at about this length or more. */
 const WRAPPED_LENGTH = 65;
 
-const SYMBOL = String.raw`[•‣⁃·∙・»\u2190-\u21ff\u2460-\u2473\u2500-\u27bf\ue000-\uf8ff\p{Extended_Pictographic}]`;
-const MARKERS = [
-  String.raw`[-*+–—]{1,3}>?(?:\s+|$)|[-+–—](?=[\p{L}[])|\*(?=\p{L}[^*]*$)`,
-  String.raw`[o§Øü](?:\t| {2})|o (?=\p{Lu})`,
-  String.raw`\d{1,4}\)|\d{1,4}\.(?:\s|$|(?=\p{L}))|\(?[a-zA-Z]\)\s|(?:[a-z]|[ivx]{2,4})\.\s`,
-  String.raw`[IVX]{1,4}\. (?![A-Z]\.)|(?:[A-Z]|[IVX]{2,4})\.\t`,
-  String.raw`\[ ?[xX✓✔*~/-]? ?\](?!\()|\([ xX]?\)`,
-  String.raw`${SYMBOL}[\ufe0f\u200d\p{Emoji_Modifier}]*`,
-];
-const BULLETS = new RegExp(`^(?:(?:${MARKERS.join('|')})\\s*){1,8}`, 'u');
-const LEADING_NUMBER = /^\(?(\d+)(?:\)| [-–—]) /;
 /** What a chat puts before each copied message: "[12/03/2024, 18:02] Sender: ". */
 const CHAT_STAMP = /^(?:\[[\d\s/.,:apm-]{12,28}\]|[\d/.]{6,10},? \d\d?:\d\d(?:\s[ap]m)? -) [^:]{1,40}: /i;
-const HTML_BULLET = /^<li>(?!\s*<a )/i;
-const HTML_HEADING = /^<h([1-6])\b[^<>]*>/i;
 const BULLET_OF_HEADING = /^[-*] (?=#{1,6} )/;
 const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
 /** Closing hashes, or an anchor. */
 const HEADING_END = / #{1,6}$|#{2,6}$| \{#[^{}]*\}$/;
 const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
 const ITALIC_NOTE = /^([*_])(?:[^\s*_]+ ){4,}[^\s*_]+\1$/;
-const EMPHASIS = /(?<![\p{L}\d*_])(\*{1,3}|_{1,3}|~~|`)(?=[^\s*_])(.{0,300}?[^\s*_])\1(?![\p{L}\d])/gu;
-const LINK = /(!?)\[([^[\]]{0,300})\]\([^()]*(?:\([^()]*\)[^()]*)?\)/g;
-const ADDRESS = /\b(?:https?:\/\/|www\.)\S+/g;
-const TAG = /<sup>.{0,100}?<\/sup>|<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>/gi;
-const DRAWN_RULE = /^(?:[-–—_=*~#+|\s\u2500-\u257f]*|`{3}\w*)$/;
-const UNDERLINE = /^(?:={3,}|-{3,})\s*$/;
-
-export const withSingleSpaces = (text: string): string => text.replace(/\s+/g, ' ').trim();
-
-export const withoutBullets = (raw: string): string => raw.trim().replace(BULLETS, '');
-
-export const isBulleted = (raw: string): boolean => BULLETS.test(raw.trim());
-
-/** Text without emphasis and tags. A link leaves its words, and a picture nothing. */
-export const withoutMarkup = (text: string): string =>
-  withSingleSpaces(
-    text
-      .replace(LINK, (_, isPicture: string, words: string) => (isPicture ? '' : words))
-      .replace(TAG, ' ')
-      .replace(EMPHASIS, '$2')
-      .replace(/\*\*|\[\[|\]\]|\\(?=[-*_#.&()[\]|])/g, '')
-      .replace(/&(amp|nbsp);/g, (_, name) => (name === 'amp' ? '&' : ' ')),
-  );
+const DRAWN_RULE = /^(?:[-–—_=*~^#+|\s\u2500-\u257f]*|`{3}\w*)$/;
+const UNDERLINES = '=-~^*';
+const UNDERLINE = /^([=~^*-])\1{2,}\s*$/;
+/** A name in bold or as a link, with a sentence hard upon it. */
+const NAME_BEFORE_SENTENCE =
+  /^(\*\*[^*]{1,80}[^*:]\*\*|\[[^[\]]{1,80}\]\([^()]*\))[.,]? (?=\p{Lu}\p{Ll}* (?:\p{Ll}\S* ){3})/u;
+const LINE_BREAK_AT_END = /(?:<br ?\/?>|[\\)*]| {2})$/;
 
 /** How many lines at the top are YAML or TOML between two fences. */
 function lengthOfFrontMatter(raws: readonly string[]): number {
@@ -79,15 +53,14 @@ function isOnlyLinks(body: string, isListed: boolean): boolean {
 }
 
 function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
-  const hashed = raw.trim().replace(HTML_HEADING, (_, level) => `${'#'.repeat(Number(level))} `);
-  const trimmed = hashed.replace(CHAT_STAMP, '').replace(BULLET_OF_HEADING, '').replace(HTML_BULLET, '- ');
+  const trimmed = raw.trim().replace(CHAT_STAMP, '').replace(BULLET_OF_HEADING, '');
   const level = HASHES.exec(trimmed)?.[0].trim().length ?? 0;
   const isBold = BOLD_LINE.test(trimmed);
   const unframed = isBold ? trimmed.replace(/^[-*_=[]+|[-*_=\]]{1,9}(?=:?$)/g, '') : trimmed;
   const body = withoutBullets(level ? trimmed.replace(HASHES, '').replace(HEADING_END, '') : unframed);
   const rank = level || (isBold ? RANKS.prominent : body === trimmed ? RANKS.plain : RANKS.bulleted);
   // A number after a tab is a second cell, even where the other lines have none.
-  const text = withoutMarkup(body.replace(/\t ?[x×]?(?=\d[\d.,]{0,9}$)/, ' ×'));
+  const text = withoutMarkup(body.replace(NAME_BEFORE_SENTENCE, '$1 - ').replace(/\t ?[x×]?(?=\d[\d.,]{0,9}$)/, ' ×'));
   const indentation = raw.slice(0, raw.length - raw.trimStart().length);
   return {
     text: text.replace(/ ?[:：]$/, '') || withSingleSpaces(body),
@@ -104,13 +77,6 @@ function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
   };
 }
 
-/** "(4) Candles" has a quantity, but (1), (2), (3) only number their lines. */
-function withoutLineNumbers(raws: readonly string[]): readonly string[] {
-  const numbers = raws.flatMap((raw) => LEADING_NUMBER.exec(raw)?.[1] ?? []);
-  const countsUp = numbers.length > 2 && numbers.every((number, at) => Number(number) === at + 1);
-  return countsUp ? raws.map((raw) => raw.replace(LEADING_NUMBER, '- ')) : raws;
-}
-
 /** One space is a slip, unless the note is laid out with it: most lines have it, under several that do not. */
 function withNarrowIndentsWidened(lines: NoteLine[]): NoteLine[] {
   const stepsIn = lines.filter(
@@ -118,6 +84,16 @@ function withNarrowIndentsWidened(lines: NoteLine[]): NoteLine[] {
   );
   const isLayout = stepsIn.length > 1 && holdsForMost(lines, ({ indent }) => indent > 0);
   return isLayout ? lines.map((line) => ({ ...line, indent: 2 * line.indent })) : lines;
+}
+
+/** What joins a line to the bullet that it continues: a space where an editor wrapped it, or a dash before a remark. */
+function jointBetween(bullet: NoteLine, line: NoteLine, rawAbove: string): string | undefined {
+  if (bullet.rank !== RANKS.bulleted || line.rank === RANKS.bulleted) return undefined;
+  const isIndented = line.indent > bullet.indent;
+  const isSentence = /^\p{Lu}.* .*[.!]$/u.test(line.text.slice(0, LIMITS.memo));
+  if (isIndented && isSentence && LINE_BREAK_AT_END.test(rawAbove.slice(-10))) return ' - ';
+  const runsOn = isIndented || (/^\p{Ll}/u.test(line.text) && line.rank === RANKS.plain && !line.endsInColon);
+  return runsOn && rawAbove.length >= WRAPPED_LENGTH ? ' ' : undefined;
 }
 
 /** The lines that say something, without their marks. A bullet that an editor has wrapped is joined up again. */
@@ -135,17 +111,11 @@ export function readNoteLines(raws: readonly string[], firstLine: number): NoteL
     isInHiddenHtml &&= !/-->|<\/(?:style|script)/.test(raw);
     opensParagraph = DRAWN_RULE.test(raw.trim()) || !nameKey(line.text);
 
-    const isWrapped = previous?.rank === RANKS.bulleted && (raws[at - 1]?.length ?? 0) >= WRAPPED_LENGTH;
+    const joint = previous && !opensParagraph && jointBetween(previous, line, raws[at - 1] ?? '');
     if (UNDERLINE.test(raw) && previous?.opensParagraph && previous.rank === RANKS.plain) {
-      previous.rank = raw.startsWith('=') ? 1 : 2;
-    } else if (
-      !opensParagraph &&
-      isWrapped &&
-      line.rank !== RANKS.bulleted &&
-      (line.indent > previous.indent || /^\p{Ll}.*[^:]$/u.test(raw))
-    ) {
-      previous.text += ` ${line.text}`;
-    } else if (!opensParagraph) lines.push(line);
+      previous.rank = UNDERLINES.indexOf(raw.charAt(0)) + 1;
+    } else if (joint) previous.text += joint + line.text;
+    else if (!opensParagraph) lines.push(line);
   });
   return withNarrowIndentsWidened(lines);
 }

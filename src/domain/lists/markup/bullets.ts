@@ -1,0 +1,33 @@
+import { holdsForMost, NEARLY_ALL } from '../wording';
+
+const SYMBOL = String.raw`[•‣⁃·∙・»\u2190-\u21ff\u2460-\u2473\u2500-\u27bf\ue000-\uf8ff\p{Extended_Pictographic}]`;
+const MARKERS = [
+  String.raw`[-*+–—]{1,3}>?(?:\s+|$)|[-+–—](?=[\p{L}[])|\*(?=\p{L}[^*]*$)`,
+  String.raw`[o§Øü](?:\t| {2})|o (?=\p{Lu})`,
+  String.raw`\d{1,4}\)|\d{1,4}\.(?:\s|$|(?=\p{L}))|\(?[a-zA-Z]\)\s|(?:[a-z]|[ivx]{2,4})\.\s`,
+  String.raw`[IVX]{1,4}\. (?![A-Z]\.)|(?:[A-Z]|[IVX]{2,4})\.\t`,
+  String.raw`\[ ?[xX✓✔*~/?-]? ?\](?!\()|\([ xX]?\)|_{2,9} `,
+  String.raw`${SYMBOL}[\ufe0f\u200d\p{Emoji_Modifier}]*|:[a-z_]{3,30}: `,
+];
+const BULLETS = new RegExp(`^(?:(?:${MARKERS.join('|')})\\s*){1,8}`, 'u');
+
+const MARKED_NUMBER = /^\(?(\d+)(?:\)| [-–—]|:) /;
+const BARE_NUMBER = /^[ *#]{0,4}(\d{1,4}) /;
+/** So many quantities do not count up by chance. */
+const FEWEST_BARE_LINE_NUMBERS = 8;
+
+export const withoutBullets = (raw: string): string => raw.trim().replace(BULLETS, '');
+
+export const isBulleted = (raw: string): boolean => BULLETS.test(raw.trim());
+
+/** "(4) Candles" has a quantity, but (1), (2), (3) only number their lines. */
+export function withoutLineNumbers(raws: readonly string[]): readonly string[] {
+  const stepsUp = (pattern: RegExp) =>
+    raws
+      .flatMap((raw) => pattern.exec(raw)?.[1] ?? [])
+      .map((number, at, numbers) => Number(number) === Number(numbers[at - 1] ?? 0) + 1);
+  const [marked, bare] = [stepsUp(MARKED_NUMBER), stepsUp(BARE_NUMBER)];
+  if (marked.length > 2 && marked.every(Boolean)) return raws.map((raw) => raw.replace(MARKED_NUMBER, '- '));
+  const countsUp = bare.filter(Boolean).length >= FEWEST_BARE_LINE_NUMBERS && holdsForMost(bare, Boolean, NEARLY_ALL);
+  return countsUp ? raws.map((raw) => raw.replace(BARE_NUMBER, '- ')) : raws;
+}

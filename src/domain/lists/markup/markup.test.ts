@@ -1,0 +1,43 @@
+import { expect, it } from 'vitest';
+
+import { savedAs } from '../../../../tests/support/lists';
+
+it.each([
+  ['entities', '- Caf&eacute; cups &amp; saucers&#8482;', ['Storage: Café cups & saucers™']],
+  ['an ampersand that is no entity', 'Cut&copy folder', ['Storage: Cut&copy folder']],
+  ['a wiki’s link', '- [[tools/saw|Hand saw]]', ['Storage: Hand saw']],
+  ['a link by reference and a footnote', '- [Saw][1]\n- Hat[^2]', ['Storage: Saw', 'Storage: Hat']],
+  ['a picture in a link', '- [![](a.jpg)](https://example.com) Saw', ['Storage: Saw']],
+  [
+    'Org’s headings',
+    '#+TITLE: Ours\n* Shed\n- Saw\n** Bin\n- Oil\n- [[https://a.b][Wax]]',
+    ['Shed: Saw', 'Shed/Bin: Oil', 'Shed/Bin: Wax'],
+  ],
+  ['a wiki’s bullets', '== Shed ==\n* Bin\n** [https://a.b Oil]\n* Saw', ['Shed/Bin: Oil', 'Shed: Saw']],
+  ['a wiki’s headings', '== Camping ==\n=== Bag ===\n* Map', ['Storage/Bag: Map']],
+  ['the same from the other end', '====== Shed ======\n===== Bag =====\n* Map', ['Shed/Bag: Map']],
+  ['other underlines', 'Shed\n----\n\nOdds\n~~~~\nSaw', ['Shed/Odds: Saw']],
+  [
+    'an HTML table with a cell on each line',
+    '<tr>\n<th>Item</th>\n<th>Qty</th>\n</tr>\n<tbody>\n\n<tr>\n<td>\nSaw\n</td>\n<td>2</td>\n</tr>\n</table>\n- Hat',
+    ['Storage: Saw ×2', 'Storage: Hat'],
+  ],
+  [
+    'nested HTML lists',
+    '<ul>\n<li>Bin\n<ul>\n<li><a href="https://a.b">Oil</a></li>\n</ul>\n<li class="a">CO<sub>2</sub> meter</li>',
+    ['Storage/Bin: Oil', 'Storage: CO2 meter'],
+  ],
+  [
+    'a sentence upon a bold name',
+    '- **Zorb** The one that we take along.',
+    ['Storage: Zorb {The one that we take along.}'],
+  ],
+  ['a sentence after a line break', '- Zorb<br>\n  It is the one we like.', ['Storage: Zorb {It is the one we like.}']],
+  ['a line to tick, and an emoji’s code', '___ Saw\n:tent: Tarp', ['Storage: Saw', 'Storage: Tarp']],
+])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it('takes bare numbers for the lines’ own only where many count up', () => {
+  const numbered = (length) => Array.from({ length }, (_, at) => `${at + 1} hats`).join('\n');
+  expect(savedAs(numbered(12)).at(-1)).toBe('Storage: hats');
+  expect(savedAs(numbered(4)).at(-1)).toBe('Storage: hats ×4');
+});

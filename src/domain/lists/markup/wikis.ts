@@ -1,0 +1,29 @@
+const HEADING = /^(={1,6}) ?([^=]*\p{L}[^=]*?) ?\1\s*$/u;
+const STARS = /^(\*{1,6}) /;
+const ORG_SETTING = /^\s*(?:#\+\w+|:[A-Z_]+:(?: |$))/;
+const ORG_LINK = /\[\[([^[\]()]{1,500})\]\[([^[\]]{1,300})\]\]/g;
+const WIKI_LINK = /\[\[?(https?:[^\s[\]|()]{1,500})[ |]([^[\]]{1,300})\]\]?/g;
+const LONGEST_HEADING = 200;
+
+/** Stars count the depth of a heading in Org, and of a bullet in a wiki or where there is nothing but stars. */
+function withStarsAsMarkdown(raws: readonly string[]): readonly string[] {
+  if (!raws.some((raw) => /^\*{2,6} [^*]+$/.test(raw) || ORG_SETTING.test(raw))) return raws;
+  const others = raws.filter((raw) => /^\s*(?:[-+|]|\d+\.) /.test(raw));
+  const areHeadings = others.length > raws.filter((raw) => STARS.test(raw)).length;
+  return raws.map((raw) =>
+    raw.replace(STARS, (_, { length }) => (areHeadings ? `${'#'.repeat(length)} ` : `${'  '.repeat(length - 1)}* `)),
+  );
+}
+
+/** Rewrites the headings, lists and links of Org and of wikis as Markdown, line for line. */
+export function withWikiAsMarkdown(raws: readonly string[]): string[] {
+  const headingIn = (raw: string) => (raw.length < LONGEST_HEADING ? HEADING.exec(raw) : null);
+  // DokuWiki gives its widest heading the most signs.
+  const isReversed = (raws.map(headingIn).find(Boolean)?.[1]?.length ?? 0) > 4;
+  return withStarsAsMarkdown(raws).map((raw) => {
+    const [, signs, title] = headingIn(raw) ?? [];
+    if (signs) return `${'#'.repeat(isReversed ? 7 - signs.length : signs.length)} ${title}`;
+    if (ORG_SETTING.test(raw)) return `> ${raw}`;
+    return raw.replace(ORG_LINK, '[$2]($1)').replace(WIKI_LINK, '[$2]($1)');
+  });
+}
