@@ -38,6 +38,17 @@ export const GRAMMAR = {
     put keep kept leave left hide hid hidden store stored stash stashed pack packed move moved take took taken borrow
     borrowed see seen find found have got`,
 
+  /** Open a task, and hardly ever a name. */
+  commands: `
+    download upload ensure remember learn cancel unplug confirm notify inform verify avoid consider ask tell arrange
+    renew prepare manage familiarize know buy`,
+
+  /** Open a task or a name: "Check the weather", "Check valve". */
+  possibleCommands: `
+    check charge recharge wash clean clear clip cut call book lock close turn switch set take make put print pay empty
+    refill fill feed prep start stop test rotate replace remove review send sync order pick leave keep use look go do
+    get try install update schedule`,
+
   /** What a question may ask for, which is then no word to find: "which box are the baubles in". */
   askedPlaces: 'room space place box bin tub crate bag basket container drawer shelf cupboard cabinet closet',
 

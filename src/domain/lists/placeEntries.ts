@@ -1,6 +1,6 @@
 import type { Space } from '../records/schemas';
 import { type Entry, isHeading, type PlacePath, RANKS, type Role } from './entry';
-import { namesContainer, namesNumberedContainer, spacePathOf, splitPath } from './placeNames';
+import { namesContainer, namesHolder, namesNumberedContainer, spacePathOf, splitPath } from './placeNames';
 
 export interface KeyedEntry extends Entry {
   /** Its text and how many had that text before, which edits to other lines leave alone. */
@@ -64,6 +64,8 @@ export function placeEntries(
 ): PlacedEntry[] {
   const timesSeen = new Map<string, number>();
   const open: OpenHeading[] = [];
+  const roomsAbovePeers = new Set<Entry>();
+  const firstHeading = entries.find(({ rank }) => rank < RANKS.prominent);
 
   function closeWhile(hasEnded: (heading: OpenHeading) => boolean): NamedPlace {
     open.length = open.findLastIndex((heading) => !hasEnded(heading)) + 1;
@@ -76,7 +78,9 @@ export function placeEntries(
     names: readonly string[],
     depth = depthOf(entry, startsWith),
   ): PlacedEntry {
-    const outer = closeWhile((heading) => heading.depth >= depth);
+    const hasEnded = ({ role, indent, holdsOnlyIndented }: Entry) =>
+      role !== 'space' && !!holdsOnlyIndented && entry.indent <= indent;
+    const outer = closeWhile((heading) => heading.depth >= depth || hasEnded(heading.entry));
     const heading = { entry, depth, place: follow(outer, { names, startsWith }, entry) };
     open.push(heading);
     return heading;
@@ -89,7 +93,24 @@ export function placeEntries(
     return rank === RANKS.bulleted || (!endsContainer && namesNumberedContainer(box.text));
   }
 
-  return entries.map((guessed) => {
+  /** Where levels or indents show what is inside a room, a topic level with it is not. A drawer still is. */
+  function closeRoomLevelWith({ text, rank, indent }: Entry): void {
+    const at = open.findIndex(({ entry }) => entry.role === 'space' && entry.rank === rank && entry.indent === indent);
+    const room = open[at]?.entry;
+    const showsLevels = room && (rank < RANKS.prominent || room.holdsOnlyIndented);
+    if (showsLevels && !roomsAbovePeers.has(room) && !namesHolder(text)) open.length = at;
+  }
+
+  /** An aside takes in what its level or indent puts beneath it, unless it is the note's title. */
+  function isInsideAside(): boolean {
+    const aside = open.findLast(({ entry }) => entry.role === 'space' || entry.opensAside)?.entry;
+    if (aside?.role !== 'leftOut') return false;
+    const isTitle = aside.rank === 1 && aside.line === firstHeading?.line;
+    const innermost = open.findLast(({ entry }) => entry === aside || isHeading(entry))?.entry;
+    return aside === innermost || !!aside.holdsOnlyIndented || (aside.rank < RANKS.prominent && !isTitle);
+  }
+
+  return entries.map((guessed, at) => {
     const text = guessed.text.slice(0, LONGEST_KEY);
     const nth = (timesSeen.get(text) ?? 0) + 1;
     timesSeen.set(text, nth);
@@ -98,10 +119,14 @@ export function placeEntries(
     const entry = { ...guessed, key, role: roles[key] ?? (sortsBox ? 'container' : guessed.role) };
     if (sortsBox) entry.rank = RANKS.bulleted;
 
+    if (entry.role === 'container') closeRoomLevelWith(entry);
     // A box that is told its room is there, whatever is above it.
     if (entry.role === 'container' && isHeading(guessed) && entry.place) openHeading(entry, 'space', entry.place.names);
     if (entry.role === 'container') return openHeading(entry, 'container', [entry.text]);
     if (entry.role === 'space') {
+      const next = entries[at + 1];
+      if (next?.role === 'container' && next.rank === entry.rank && next.indent === entry.indent)
+        roomsAbovePeers.add(entry);
       const names = namesOfSpaceHeading(spaces, guessed);
       // "### Pantry" under "## Kitchen" leaves the next "###" to the kitchen.
       const isSubheading = open.some((outer) => outer.entry.role === 'space' && outer.entry.rank < entry.rank);
@@ -119,12 +144,7 @@ export function placeEntries(
     const outer = closeWhile(({ entry: { indent, holdsOnlyIndented } }) =>
       holdsOnlyIndented ? entry.indent <= indent : entry.indent < indent - 1,
     );
-    // An aside takes in its Markdown subheadings, unless it is the note's title or they name spaces.
-    const heading = open.findLast(
-      ({ entry: { role, rank } }, at) =>
-        role !== 'container' || rank >= RANKS.prominent || open[at - 1]?.entry.rank === 1,
-    )?.entry;
-    if (heading?.opensAside && heading.role === 'leftOut' && !roles[key]) entry.role = 'leftOut';
+    if (isInsideAside() && !roles[key]) entry.role = 'leftOut';
     return { entry, place: follow(outer, entry.place, entry) };
   });
 }

@@ -4,7 +4,7 @@ import type { Space } from '../records/schemas';
 import { nameKey } from '../text/plainText';
 import { allKindsOf, isAmong, type Thing } from '../vocabulary/lexicon';
 import { hasDigit, type Part } from '../vocabulary/parts';
-import { sameThingKey } from '../vocabulary/readName';
+import { isOfKind, sameThingKey } from '../vocabulary/readName';
 import { isInCapitals, isPlural, mentionsThing, readOpening, subjectOf, wordsIn } from './wording';
 
 const MOST_WORDS_IN_ROOM = 5;
@@ -36,6 +36,16 @@ export function namesContainer(name: string): boolean {
   return noun !== undefined && holdsThings(noun);
 }
 
+export const saysWhere = (text: string): boolean =>
+  /^(?:in|inside|on|under|behind|above|below|by|next to) /i.test(text);
+
+/** Any part of a room that things are kept in. */
+export const namesHolder = (name: string): boolean =>
+  namesContainer(name) ||
+  saysWhere(name) ||
+  isOfKind(readOpening(name), 'freezer') ||
+  subjectOf(name).some(holdsThings);
+
 export const namesNumberedContainer = (name: string): boolean =>
   /^[\p{L} ]{2,30} #?(?:[A-Z]?\d{1,3}|[A-Z])(?:$| [-–—(])/u.test(name) && namesContainer(name);
 
@@ -60,12 +70,19 @@ export const spaceCalled = (spaces: readonly Space[], name: string) =>
 /** The space that this is another name for: Living room, for "Lounge". */
 export const spaceMeantBy = (spaces: readonly Space[], name: string) => spacesByMeaning(spaces).get(sameThingKey(name));
 
+/** "Utilities" and "Food storage" are sorts of things, where "Attic storage" is a place. */
+function isSubjectLikeRoom(name: string): boolean {
+  const [first, ...others] = subjectOf(name);
+  return /^utilities$/i.test(name) || (others.at(-1)?.key === 'storage' && !first?.owner?.role);
+}
+
 export function namesSpace(spaces: readonly Space[], name: string): boolean {
   if (spaceCalled(spaces, name)) return true;
   const words = wordsIn(name);
   // "Tools & utilities" lists things, though it ends in a word for a room.
   if (words.length > MOST_WORDS_IN_ROOM || (isPlural(words.at(-1)) && mentionsThing(name))) return false;
   if (spaceMeantBy(spaces, words.join(' '))) return true;
+  if (isSubjectLikeRoom(name)) return false;
   return (nounOf(name)?.key === 'room' || roomOf(name) !== undefined) && !namesContainer(name);
 }
 

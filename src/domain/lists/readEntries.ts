@@ -3,8 +3,10 @@ import { type Entry, plainEntry } from './entry';
 import { refuseTooManyBytes, refuseTooManyLines } from './listSize';
 import { withHtmlAsMarkdown } from './markup/html';
 import { withWikiAsMarkdown } from './markup/wikis';
+import { withSoleAsideKept } from './notes/asides';
 import { withThingsOfHeadings } from './notes/headingThings';
 import { readNote } from './notes/readNote';
+import { withTasksLeftOut } from './notes/tasks';
 import { withTitleLeftOut } from './notes/title';
 import { withWhereabouts } from './notes/whereabouts';
 import { findOutlineTitle, readOutlineLine } from './sharing/outline';
@@ -37,13 +39,17 @@ function readNoteWithTables(written: readonly string[], context: TableContext): 
   const noteBefore = (nth: number) => {
     const start = tables[nth - 1]?.end ?? 0;
     const raws = lines.slice(start, tables[nth]?.start);
-    return { entries: readNote(context.spaces, raws, start + 1, nth < tables.length), columns: [] };
+    return {
+      entries: readNote(context.spaces, raws, start + 1, { isBeside: tables.length > 0, leadsTo: nth < tables.length }),
+      columns: [],
+    };
   };
   const { entries, columns } = joinRead([
     ...tables.flatMap(({ rows, hasHeader }, nth) => [noteBefore(nth), readTable(rows, context, hasHeader)]),
     noteBefore(tables.length),
   ]);
-  return { entries: withWhereabouts(context.spaces, withThingsOfHeadings(withTitleLeftOut(entries))), columns };
+  const listed = withTasksLeftOut(withSoleAsideKept(withTitleLeftOut(entries)));
+  return { entries: withWhereabouts(context.spaces, withThingsOfHeadings(listed)), columns };
 }
 
 function readOutline(lines: readonly string[], titleAt: number, { spaces }: TableContext): ReadEntries {

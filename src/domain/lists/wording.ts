@@ -34,7 +34,7 @@ export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean, 
 /** "mugs, plates (blue, white) and cups" has three: a comma in brackets, a number or a list with semicolons stays. */
 export function splitEnumeration(text: string): string[] {
   const separators = text.replace(/\([^()]*\)/g, '').split('; ').length > 2 ? ';' : ',;、，';
-  const onePart = new RegExp(String.raw`(?:\([^()]*\)|\d,\d{3}|, etc\b|[^${separators}])+`, 'g');
+  const onePart = new RegExp(String.raw`(?:\([^()]*\)|\[[^[\]]*\]|\d,\d{3}|, etc\b|[^${separators}])+`, 'g');
   const names = (text.match(onePart) ?? []).flatMap((part) => part.trim().replace(/^(?:and|&) |\.$/g, '') || []);
   // Plurals only, since "salt and pepper set" is one thing.
   const pair = names.length > 1 ? (names.at(-1)?.split(/ and (?<! with .{0,40})(?![^(]{0,100}\))/) ?? []) : [];

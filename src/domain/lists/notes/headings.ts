@@ -14,6 +14,7 @@ import {
   namesOneThing,
   namesTopic,
   roleOfHeading,
+  saysWhere,
   spacePathOf,
 } from '../placeNames';
 import { splitQuantity } from '../quantities';
@@ -31,7 +32,6 @@ const MOST_EMPTY_SECTIONS = 4;
 /** How a note is laid out as a whole. */
 export interface Note {
   spaces: readonly Space[];
-  firstLine: number | undefined;
   hasParagraphs: boolean;
   /** Whether most paragraphs open with a place or a topic, so that the others do too. */
   hasHeadedParagraphs: boolean;
@@ -47,8 +47,7 @@ export interface Note {
 /** "Wardrobe" and "Under the bed" may head a paragraph, where "Bed" is just its first thing. */
 const mayHeadParagraph = (spaces: readonly Space[], text: string): boolean =>
   mayBePlace(spaces, text) &&
-  (/^(?:in|on|under|behind) /i.test(text) ||
-    !FURNITURE_WITH_NO_INSIDE.some((kind) => isOfKind(readOpening(text), kind)));
+  (saysWhere(text) || !FURNITURE_WITH_NO_INSIDE.some((kind) => isOfKind(readOpening(text), kind)));
 
 export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[]): Note {
   const openers = lines.filter(({ opensParagraph }, at) => opensParagraph && lines[at + 1]?.opensParagraph === false);
@@ -62,7 +61,6 @@ export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[])
   );
   return {
     spaces,
-    firstLine: lines[0]?.line,
     hasLoneHeadings:
       openers.length > 1 && holdsForMost(openers, (line) => belowLoneLine.has(line) && isBare(line) && !mayHead(line)),
     hasLabelledLists: lines.length > 1 && holdsForMost(lines, ({ text }) => /^[^:,]{1,40}: [^,]+,/.test(text)),
@@ -102,6 +100,7 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   if (note.hasLoneHeadings && opensParagraph && next.opensParagraph) return !(thingCalled(text) && namesOneThing(text));
   const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   const isSetApart = leadsParagraph && note.hasParagraphs;
+  if (isSetApart && note.hasLoneHeadings) return false;
   if (isSetApart) return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text);
   return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
 }
@@ -120,10 +119,10 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
   return leadsBullets || line.rank < Math.min(RANKS.plain, next.rank) || readsAsHeading(line, next, note);
 }
 
-export function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { spaces, firstLine }: Note): Entry {
+export function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { spaces }: Note): Entry {
   const standsOut = line.rank === RANKS.plain && isInCapitals(line.text) && !namesNumberedContainer(line.text);
   const rank = standsOut ? RANKS.prominent : line.rank;
-  const opensAside = headsAside(line.text, line.line === firstLine);
+  const opensAside = headsAside(line.text);
   const role = opensAside || NAMELESS_HEADING.test(line.text) ? 'leftOut' : roleOfHeading(spaces, line.text);
   const endsContainer = opensAside || line.opensParagraph || rank < RANKS.prominent;
   return { ...line, rank, role, holdsOnlyIndented, opensAside, endsContainer };

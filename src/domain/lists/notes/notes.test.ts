@@ -208,6 +208,66 @@ it.each([
     'Carbs: bread, oats, zorb\nCold: milk, butter',
     ['Carbs: bread', 'Carbs: oats', 'Carbs: zorb', 'Cold: milk', 'Cold: butter'].map((each) => `Storage/${each}`),
   ],
+  ['a topic level with a room', '## Shed\n- Saw\n## Clothes\n- Hat', ['Shed: Saw', 'Storage/Clothes: Hat']],
+  ['the same by indents', 'Shed\n  Saw\nClothes\n  Hat', ['Shed: Saw', 'Storage/Clothes: Hat']],
+  ['a drawer level with a room', '## Shed\n- Saw\n## Top drawer\n- Oil', ['Shed: Saw', 'Shed/Top drawer: Oil']],
+  ['a topic after a room, with no levels', 'Shed:\nSaw\nPaints:\nPrimer', ['Shed: Saw', 'Shed/Paints: Primer']],
+  [
+    'a room with nothing but topics',
+    '## Shed\n## Tools\n- Saw\n## Paints\n- Primer',
+    ['Shed/Tools: Saw', 'Shed/Paints: Primer'],
+  ],
+  [
+    'subjects that end like a room',
+    '## Food storage\n- Jar\n## Utilities\n- Tape',
+    ['Storage/Food storage: Jar', 'Storage/Utilities: Tape'],
+  ],
+  ['things after one bullet', '- pans (2), grater, peeler', ['Storage: pans ×2', 'Storage: grater', 'Storage: peeler']],
+  [
+    'two things, and a thing with its sort',
+    '- Pliers, tweezers\n- Charger, laptop',
+    ['Storage: Pliers', 'Storage: tweezers', 'Storage: Charger, laptop'],
+  ],
+  ['a count of each', '- plates and mugs (6 of each)', ['Storage: plates ×6', 'Storage: mugs ×6']],
+  [
+    'a maker and a description',
+    '- Drill, Bosch, cordless\n- Scarf, wool, green',
+    ['Storage: Drill, Bosch, cordless', 'Storage: Scarf, wool, green'],
+  ],
+  ['tags', '- Hat [cloth, sport, tent, ski]', ['Storage: Hat [cloth, sport, tent, ski]']],
+  [
+    'a label and its description',
+    '- Shorts: running shorts, gray, small\n- Belt: Acme belt, iron buckle',
+    ['Storage: Shorts: running shorts, gray, small', 'Storage: Belt: Acme belt, iron buckle'],
+  ],
+  [
+    'a topic’s line inside a box',
+    'Tub:\nSpices: cumin, paprika\nRice',
+    ['Storage/Tub › Spices: cumin', 'Storage/Tub › Spices: paprika', 'Storage/Tub: Rice'],
+  ],
+  ['a heading with a verb', 'Keep in the car for winter:\n- Shovel', ['Storage/Keep in the car for winter: Shovel']],
+  [
+    'short sentences around bullets',
+    '## Tub\n\nAssume all frozen.\n\n- Peas\n- Cod\n- Ham\n\nEnjoy!',
+    ['Storage/Tub: Peas', 'Storage/Tub: Cod', 'Storage/Tub: Ham'],
+  ],
+  ['a thing in brackets', '- Saw\n- (Drill)', ['Storage: Saw', 'Storage: (Drill)']],
+  [
+    'a thing above where it is',
+    '## Shed\n### Hammer\n\nOn the left.\n### Saw\n\nIt hangs where we can see it.',
+    ['Shed: Hammer {On the left.}', 'Shed: Saw {It hangs where we can see it.}'],
+  ],
+  [
+    'a task among things',
+    '- Tent\n- download offline maps\n- Charge the phone\n- Check valve\n- Wash bag\n- Get Out',
+    ['Tent', 'Check valve', 'Wash bag', 'Get Out'].map((name) => `Storage: ${name}`),
+  ],
+  ['a section of tasks', 'Bag:\nTent\nLast:\ncharge devices\nwash hair\nprep food\nsleep', ['Storage/Bag: Tent']],
+  [
+    'what is no thing, or not there',
+    '## Desk\n- Lamp\n## Apps\n- Maps\n## No longer owned\nOld ones:\n- Fan',
+    ['Storage/Desk: Lamp'],
+  ],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
 it('reads a note whose lines say where each thing is', () => {

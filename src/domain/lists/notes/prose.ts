@@ -1,74 +1,66 @@
-import { isAmong } from '../../vocabulary/lexicon';
-import type { Part } from '../../vocabulary/parts';
-import { onlyDescribes } from '../../vocabulary/readName';
+import { LIMITS } from '../../records/limits';
 import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
-import { holdsForMost, isThing, readOpening, subjectOf, wordsIn } from '../wording';
+import { holdsForMost, mentionsThing, splitEnumeration, wordsIn } from '../wording';
 import type { NoteLine } from './noteLines';
+import { MOST_WORDS_IN_NAME, opensWithThing, readsAsSentence, SENTENCE_END } from './sentences';
 
-const FEWEST_WORDS_IN_SENTENCE = 4;
-const MOST_WORDS_IN_NAME = 7;
-const SENTENCE_END = /(?:(?<!\betc)[.!?。])["”)]?$/;
 const ABOUT_THE_LIST =
-  /^(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$|\([^()]{3,}\)$)/i;
+  /^(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
 const TALLY = /^(?:total (?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d/i;
-const CLAUSE_OPENING = /^(?:\S+ (?:an?|the)|(?:\S+ )?(?:for|from|in|to|at|by|with)) /i;
-const JOINING_WORDS = ['a', 'an', 'and', 'or', 'other'];
 
-/** "we", "is", "where": the words that sentences have and names lack. */
-const isSentenceWord = ({ key, owner }: Part) =>
-  isAmong('fillers', key) &&
-  !owner &&
-  !JOINING_WORDS.includes(key) &&
-  !isAmong('prepositions', key) &&
-  !isAmong('determiners', key);
+const IN_BRACKETS = /^\([^()]{3,}\)$/;
+const SPEAKS = /\b(?:I|we|you|it|is|are|here|this|these|following|follows)\b/i;
 
-/** "Blue blanket that we got from Grandma" is about a thing, however it goes on. */
-function opensWithThing(text: string): boolean {
-  const opening = subjectOf(text).slice(0, 4);
-  const first = opening.find((part) => isThing(part) || isSentenceWord(part));
-  return first !== undefined && !isSentenceWord(first);
+const isLong = (text: string) => wordsIn(text).length > 2 * MOST_WORDS_IN_NAME;
+
+/** Sentences after a hash, line upon line, are a text file's comments. */
+const isHashedSentence = (line?: NoteLine) => line?.rank === 1 && SENTENCE_END.test(line.text);
+
+/** Where the things have bullets or rows, a line without needs less to be a sentence. */
+function isCommentary({ text }: NoteLine): boolean {
+  if (splitEnumeration(text.slice(0, LIMITS.memo)).length > wordsIn(text).length / 3 + 1) return false;
+  const isShort = wordsIn(splitRemark(text)[0]).length <= MOST_WORDS_IN_NAME;
+  return (SENTENCE_END.test(text) || isLong(text)) && !(isShort && opensWithThing(text));
 }
 
-/** "needs a new battery", "Bought in 2019" and "blue" say something of a thing, unlike "All Open Letters". */
-export function readsAsRemark({ text }: NoteLine): boolean {
-  const [first] = subjectOf(text);
-  if (!first || isThing(first) || /^\d+ |^\p{Lu}\S* \p{Lu}/u.test(text)) return false;
-  return isSentenceWord(first) || CLAUSE_OPENING.test(text) || readOpening(text).parts.every(onlyDescribes);
-}
-
-/** Weighs the signs of a sentence. `doubt` is what the line's surroundings add to them or take away. */
-function readsAsSentence({ text, endsInColon }: NoteLine, doubt: number): boolean {
-  if (text.split(' ', FEWEST_WORDS_IN_SENTENCE).length < FEWEST_WORDS_IN_SENTENCE) return false;
+function isProse(
+  line: NoteLine,
+  proseAbove: NoteLine | undefined,
+  areThingsMarked: boolean,
+  isAlone: boolean,
+): boolean {
+  const { text, rank, endsInColon } = line;
+  if (ABOUT_THE_LIST.test(text)) return true;
+  if (IN_BRACKETS.test(text)) return rank !== RANKS.bulleted || !mentionsThing(text);
   const [lead] = splitRemark(text);
-  const { parts } = readOpening(lead);
-  const isEnded = SENTENCE_END.test(text);
-  const sentenceWords = Math.min(2, parts.filter(isSentenceWord).length);
-  const signs = [
-    isEnded || (endsInColon && sentenceWords > 0),
-    isEnded && !parts.some(isThing),
-    wordsIn(lead).length > MOST_WORDS_IN_NAME,
-  ];
-  return sentenceWords + signs.filter(Boolean).length + doubt - (opensWithThing(lead) ? 2 : 0) >= 2;
+  if (endsInColon && !SPEAKS.test(lead) && lead.length <= LIMITS.itemName) return false;
+  if (rank === RANKS.plain) {
+    if (endsInColon && wordsIn(lead).length > MOST_WORDS_IN_NAME && SPEAKS.test(lead)) return true;
+    const runsOn = proseAbove && proseAbove.text.length > LIMITS.itemName && !proseAbove.endsInColon;
+    if ((runsOn && !SENTENCE_END.test(proseAbove.text) && areThingsMarked) || (areThingsMarked && isCommentary(line)))
+      return true;
+  }
+  const standsApart = rank === RANKS.plain && (!!proseAbove || areThingsMarked) && !endsInColon;
+  const isListed = rank === RANKS.bulleted || !line.opensParagraph || isAlone;
+  return readsAsSentence(text, endsInColon, standsApart ? 1 : -Number(isListed));
 }
 
 /** The lines that talk about the list instead of being part of it. */
-export function findProse(lines: readonly NoteLine[]): Set<NoteLine> {
-  const isLongSentence = (text: string) => SENTENCE_END.test(text) && wordsIn(text).length > 2 * MOST_WORDS_IN_NAME;
-  // Sentences after a hash, line upon line, are a text file's comments.
-  const isHashedSentence = (line?: NoteLine) => line?.rank === 1 && SENTENCE_END.test(line.text);
+export function findProse(lines: readonly NoteLine[], isBesideTable: boolean): Set<NoteLine> {
   const comments = lines.filter(
     (line, at) => isHashedSentence(line) && [lines[at - 1], lines[at + 1]].some(isHashedSentence),
   );
-  const unheaded = lines.filter((line) => !line.isMarkup && (line.rank >= RANKS.plain || isLongSentence(line.text)));
-  const areItemsBulleted = holdsForMost(unheaded, ({ rank }) => rank === RANKS.bulleted);
+  const unheaded = lines.filter(
+    ({ isMarkup, rank, text }) => !isMarkup && (rank >= RANKS.plain || (SENTENCE_END.test(text) && isLong(text))),
+  );
+  const possibleThings = unheaded.filter(({ rank, text }) => rank === RANKS.bulleted || !isLong(text));
+  const areThingsMarked = isBesideTable || holdsForMost(possibleThings, ({ rank }) => rank === RANKS.bulleted);
   const prose = new Set([...comments, ...lines.filter(({ text }) => TALLY.test(text))]);
   unheaded.forEach((line, at) => {
-    const previous = line.opensParagraph ? undefined : unheaded[at - 1];
-    const followsProse = previous !== undefined && previous.line === line.line - 1 && prose.has(previous);
-    const standsApart = line.rank === RANKS.plain && (followsProse || areItemsBulleted) && !line.endsInColon;
-    const isListed = line.rank === RANKS.bulleted || !line.opensParagraph || lines.length === 1;
-    if (ABOUT_THE_LIST.test(line.text) || readsAsSentence(line, standsApart ? 1 : -Number(isListed))) prose.add(line);
+    const previous = unheaded[at - 1];
+    const followsProse = previous?.line === line.line - 1 && prose.has(previous);
+    if (isProse(line, followsProse ? previous : undefined, areThingsMarked, lines.length === 1)) prose.add(line);
   });
   return prose;
 }

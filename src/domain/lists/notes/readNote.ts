@@ -10,6 +10,8 @@ import { findProse } from './prose';
 /** A table stands to the line above it as a bulleted list does. */
 const [TABLE] = readNoteLines(['- row'], 1);
 
+const NO_TABLE = { isBeside: false, leadsTo: false };
+
 const leftOut = (line: NoteLine): Entry => ({ ...line, role: 'leftOut' });
 
 /** After a list, "Here is what we take in winter:" starts another, though it gives that one no name. */
@@ -17,16 +19,20 @@ const leadsNextList = (line: NoteLine, previous: NoteLine | undefined) =>
   line.endsInColon && line.opensParagraph && previous?.rank === RANKS.bulleted;
 
 /** Reads lines of a note, the first of which has the number `firstLine`. */
-export function readNote(spaces: readonly Space[], raws: readonly string[], firstLine = 1, leadsToTable = false) {
+export function readNote(spaces: readonly Space[], raws: readonly string[], firstLine = 1, table = NO_TABLE) {
   const lines = withMarkedPlacesRaised(spaces, readNoteLines(raws, firstLine));
-  const prose = findProse(lines);
-  const isListed = (line: NoteLine) => !line.isMarkup && !prose.has(line);
-  const listed = withDetailsGathered(spaces, lines.filter(isListed));
+  const prose = findProse(lines, table.isBeside);
+  const listed = withDetailsGathered(
+    spaces,
+    lines.filter(({ isMarkup }) => !isMarkup),
+    prose,
+  );
+  const listedLines = new Set(listed.flatMap((line) => [line, ...line.details]).map(({ line }) => line));
   const note = surveyNote(spaces, listed);
 
   const entries = listed.flatMap(({ details, ...line }, at): Entry[] => {
     const previous = listed[at - 1];
-    const next = listed[at + 1] ?? (leadsToTable ? TABLE : undefined);
+    const next = listed[at + 1] ?? (table.leadsTo ? TABLE : undefined);
     // A heading with nothing but details beneath it names a thing.
     const holdsNothing = !next || (next.rank <= line.rank && next.indent <= line.indent);
     const mayBeThing = details.length > 0 || (note.hasThingsAsHeadings && line.rank < RANKS.prominent);
@@ -40,7 +46,7 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     return itemEntries(line, previous, note).map((item) => ({ ...item, memo }));
   });
   const unlisted = lines.flatMap((line, at) =>
-    isListed(line) ? [] : { ...leftOut(line), endsContainer: leadsNextList(line, lines[at - 1]) },
+    listedLines.has(line.line) ? [] : { ...leftOut(line), endsContainer: leadsNextList(line, lines[at - 1]) },
   );
   return [...entries, ...unlisted].sort((a, b) => a.line - b.line);
 }

@@ -2,15 +2,13 @@ import type { Space } from '../../records/schemas';
 import { singular } from '../../text/fold';
 import { capitalized } from '../../text/plainText';
 import { isAmong, thingCalled } from '../../vocabulary/lexicon';
-import { isOfKind } from '../../vocabulary/readName';
 import { type Entry, isHeading, type PlacePath } from '../entry';
-import { namesContainer, namesNothingButSpace, namesSpace, spacePathOf } from '../placeNames';
-import { holdsForMost, readOpening } from '../wording';
+import { namesContainer, namesHolder, namesNothingButSpace, namesSpace, saysWhere, spacePathOf } from '../placeNames';
+import { holdsForMost } from '../wording';
 
 const THING_AND_REST =
   /^(.{1,80}?)(?: (?:[-–—=|@→]|[-=]>) |: |(?:,| is| are|) (?=(?:in|on|under|behind) the )| \((?=.*\)$))(.{1,80}?)[.)]?$/i;
 const LEAD_IN = /^(?:(?:in|on|at) )?(?:(?:the|my|our) )?/i;
-const SAYS_WHERE = /^(?:in|on|under|behind|above|below|by|next to) /i;
 const BEFORE_ROOM = / (?:in|of) (?:the |my |our )?|, /i;
 
 /** The room and what is in it: "garage, top shelf", "top drawer in the study" or "kitchen drawer". Empty if no room. */
@@ -25,17 +23,14 @@ function pathFromRoom(spaces: readonly Space[], text: string): string[] {
 }
 
 /** "bag" and "2 tins" only say how much there is. */
-function namesHolder(text: string): boolean {
-  if (/^\d/.test(text) || isAmong('amounts', singular(text))) return false;
-  return namesContainer(text) || isOfKind(readOpening(text), 'freezer');
-}
+const isAmount = (text: string) => /^\d/.test(text) || isAmong('amounts', singular(text));
 
 function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry {
   const [, text, said = ''] = THING_AND_REST.exec(entry.text) ?? [];
   if (!text || entry.role !== 'item' || entry.place || thingCalled(entry.text)) return entry;
   const where = said.replace(LEAD_IN, '');
   const path = pathFromRoom(spaces, where);
-  if (path.length === 0 && !SAYS_WHERE.test(said) && !namesHolder(where)) return entry;
+  if (path.length === 0 && !saysWhere(said) && (isAmount(where) || !namesHolder(where))) return entry;
   const place: PlacePath =
     path.length > 0
       ? { names: path.map(capitalized), startsWith: 'space' }
