@@ -78,7 +78,7 @@ function isSubjectLikeRoom(name: string): boolean {
 
 export function namesSpace(spaces: readonly Space[], name: string): boolean {
   if (spaceCalled(spaces, name)) return true;
-  const words = wordsIn(name);
+  const words = wordsIn(name.split(' (', 1)[0] ?? '');
   // "Tools & utilities" lists things, though it ends in a word for a room.
   if (words.length > MOST_WORDS_IN_ROOM || (isPlural(words.at(-1)) && mentionsThing(name))) return false;
   if (spaceMeantBy(spaces, words.join(' '))) return true;

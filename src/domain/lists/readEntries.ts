@@ -1,6 +1,7 @@
 import { nameKey } from '../text/plainText';
 import { type Entry, plainEntry } from './entry';
 import { refuseTooManyBytes, refuseTooManyLines } from './listSize';
+import { withAlignedColumnsAsMarkdown } from './markup/alignedColumns';
 import { withHtmlAsMarkdown } from './markup/html';
 import { withWikiAsMarkdown } from './markup/wikis';
 import { withSoleAsideKept } from './notes/asides';
@@ -34,7 +35,7 @@ export const withLineReplaced = (text: string, line: number, replacement: string
 
 function readNoteWithTables(written: readonly string[], context: TableContext): ReadEntries {
   refuseTooManyLines(written.filter((line) => line.trim()).length);
-  const lines = withHtmlAsMarkdown(withWikiAsMarkdown(written));
+  const lines = withAlignedColumnsAsMarkdown(withHtmlAsMarkdown(withWikiAsMarkdown(written)));
   const tables = findMarkdownTables(lines);
   const noteBefore = (nth: number) => {
     const start = tables[nth - 1]?.end ?? 0;

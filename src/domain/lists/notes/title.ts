@@ -1,6 +1,6 @@
 import { type Entry, isHeading, RANKS } from '../entry';
 import { namesContainer } from '../placeNames';
-import { isPlural, mentionsThing, wordsIn } from '../wording';
+import { holdsForMost, isPlural, mentionsThing, wordsIn } from '../wording';
 
 const NAMES_A_LIST =
   /\b(?:inventory|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
@@ -13,6 +13,7 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   const isAboutContainers = namesContainer(first.text);
   if (isAboutContainers && !wordsIn(first.text).some(isPlural)) return false;
   if (first.role === 'item') return isHeading(next) && (isAboutContainers || !mentionsThing(first.text));
+  if (holdsForMost(rest, ({ place }) => !!place?.names[0]) && !rest.some(isHeading)) return true;
   const headings = rest.filter(isHeading);
   const hasPeer = headings.some(({ rank, indent }) => rank <= first.rank && indent <= first.indent);
   return !hasPeer && (isHeading(next) || (first.rank === 1 && headings.length > 0));

@@ -1,7 +1,14 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
-import { namesContainer, namesNothingButSpace, namesNumberedContainer, namesTopic, spacePathOf } from '../placeNames';
+import {
+  namesContainer,
+  namesNothingButSpace,
+  namesNumberedContainer,
+  namesOneThing,
+  namesTopic,
+  spacePathOf,
+} from '../placeNames';
 import { readCount } from '../quantities';
 import { holdsForMost, mentionsThing } from '../wording';
 import {
@@ -14,6 +21,7 @@ import {
   OPENING_ROWS,
   usualMeaningOf,
 } from './labels';
+import { findNameColumns } from './nameColumns';
 
 export interface Column {
   /** Shared by the columns of this label in all of a note's tables. */
@@ -46,17 +54,6 @@ export function meaningOfValues(spaces: readonly Space[], samples: readonly Cell
   return holdsForMost(values, namesContainer) ? 'container' : undefined;
 }
 
-/** Without a label to say so, the names are in the description, or in the free column with the most known things. */
-function findNameColumn(labels: Cells, meanings: readonly (Meaning | undefined)[], samples: readonly Cells[]): number {
-  const description = labels.findIndex((label) => /desc/i.test(label));
-  if (description >= 0) return description;
-  const scores = samples.map((values, at) => {
-    if (!holdsForMost(values, (value) => /\p{L}/u.test(value))) return -2;
-    return meanings[at] ? -1 : Number(holdsForMost(values, mentionsThing));
-  });
-  return scores.indexOf(Math.max(...scores));
-}
-
 /** A sheet with a column for each room or box, and its things beneath. */
 export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
   const labels = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
@@ -70,6 +67,13 @@ export function hasTopicColumns([labels = [], ...rows]: readonly Cells[]): boole
   const holdsThings = (values: Cells) => holdsForMost(values, (value) => mentionsThing(value) && !isGroup(value));
   const columns = sampleColumns(rows).flatMap((values, at) => (values[0] ? { label: labels[at], values } : []));
   return columns.length > 1 && holdsForMost(columns, ({ label, values }) => isGroup(label) && holdsThings(values));
+}
+
+/** One list, set in columns to save room. */
+export function isGridOfThings(rows: readonly Cells[]): boolean {
+  const columns = sampleColumns(rows).filter(({ length }) => length > 0);
+  const holdsThings = (values: Cells) => new Set(values).size === values.length && holdsForMost(values, namesOneThing);
+  return rows.length > 2 && columns.length > 2 && columns.every(holdsThings);
 }
 
 /** Words above a column of numbers are labels, in whatever language. */
@@ -100,7 +104,7 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
     .map((meaning, at, all) => (HELD_ONCE.includes(meaning) && all.indexOf(meaning) < at ? undefined : meaning))
     .map((meaning, _, all) => (meaning === 'contents' && all.includes('name') ? undefined : meaning))
     .map((meaning) => (meaning === 'contents' && hasThingPerRow ? 'name' : meaning));
-  if (!meanings.some(namesItems)) meanings[findNameColumn(labels, meanings, samples)] = 'name';
+  if (!meanings.some(namesItems)) for (const at of findNameColumns(labels, meanings, samples)) meanings[at] = 'name';
 
   const columns = labels.map((written, at) => {
     const label = written || `Column ${at + 1}`;

@@ -5,7 +5,7 @@ import { isBulleted } from '../markup/bullets';
 import { withoutMarkup } from '../markup/inline';
 import { isOwnHeader } from '../sharing/spreadsheet';
 import { holdsForMost, mentionsThing } from '../wording';
-import { isRowOfPlaces, meaningOfValues, sampleColumns } from './columns';
+import { isGridOfThings, isRowOfPlaces, meaningOfValues, sampleColumns } from './columns';
 import { type Cells, countUsualLabels, findUsualHeader, OPENING_ROWS, usualMeaningOf } from './labels';
 
 export interface TableRow {
@@ -99,8 +99,10 @@ export function findMarkdownTables(lines: readonly string[]): MarkdownTable[] {
   lines.forEach((line, at) => {
     if (!line.includes('|')) return;
     const hasHeader = MARKDOWN_RULE.test(lines[at + 1] ?? '');
+    const opensGrid = () => !isBulleted(line) && isGridOfThings(lines.slice(at, at + 3).map(cellsOfMarkdownRow));
     const startsTable =
-      tables.at(-1)?.end !== at && (hasHeader || line.trim().startsWith('|') || countUsualLabels(line.split('|')) > 1);
+      tables.at(-1)?.end !== at &&
+      (hasHeader || line.trim().startsWith('|') || countUsualLabels(line.split('|')) > 1 || opensGrid());
     if (startsTable) tables.push({ start: at, end: at, hasHeader, rows: [] });
     const table = tables.at(-1);
     if (table?.end !== at) return;

@@ -38,7 +38,7 @@ const USUAL_LABELS = Object.entries({
   seasonal: '(?:is )?seasonal',
   memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description|details?)',
   detail:
-    'brand|make|manufacturer|(?:model|serial)(?: no| number)?|s ?n|(?:purchase |estimated )?(?:price|cost|value)|' +
+    'brand|maker?|manufacturer|(?:model|serial)(?: no| number)?|s ?n|(?:purchase |estimated )?(?:price|cost|value)|' +
     'purchased|purchase date|bought|warranty|condition|colou?r|size|weight|packed|link|url|tags',
 }).map(([meaning, pattern]) => ({ meaning: meaning as Meaning, pattern: new RegExp(`^(?:${pattern})$`) }));
 

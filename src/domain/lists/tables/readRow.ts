@@ -25,12 +25,18 @@ interface Table {
   isExact: boolean;
   /** Whether it opens with a heading alone in its row, above rows that say more. */
   hasSections: boolean;
+  /** Whether its places are mostly rooms, so that an unknown one is a room too. */
+  placesAreSpaces: boolean;
 }
 
 const YES = /^(?:y|yes|true|1|x|[✓✔✅☑]\ufe0f?|seasonal)$/iu;
 const NO = /^(?:n|no|false|0)$/i;
 const TOTAL =
   /^(?:(?:grand|sub|estimated)[ -]?|(.{1,30}) (?:sub)?)?(?:totals?|summe)(?: (?:value|cost|items|weight|for .+))?:?$/i;
+
+/** Sortly lists its folders among its items. */
+const NO_BELONGING =
+  /^(?:entry type: folder|(?:have|own|owned): (?:n|no|false)|status: (?:sold|donated|given away|disposed|wish ?list|wanted))$/i;
 
 /** A filled cell, with what its column says about it. */
 type Cell = Omit<Column, 'key'> & { value: string };
@@ -46,7 +52,7 @@ const placeNameIn = ({ label, value }: Cell) =>
     ? `${label.split(/(?<!^storage|^moving)[ #/]/i)[0]} ${value}`
     : withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
 
-function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
+function placeOf(cells: readonly Cell[], { spaces, columns, isExact, placesAreSpaces }: Table): PlacePath {
   const placeCells = (['space', 'place', 'container'] as const).flatMap((meaning) => cellsMeaning(cells, meaning));
   const written = placeCells.flatMap((cell) => (isExact ? cell.value : splitPath(spaces, placeNameIn(cell))));
   const names = isExact ? written : [...new Set(written)];
@@ -55,7 +61,10 @@ function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): P
   if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpace(spaces, first))) {
     return { names, startsWith: 'space' };
   }
-  const mayBeSpace = meaning === 'place' && !columns.some((column) => column.meaning === 'space');
+  const mayBeSpace =
+    meaning === 'place' &&
+    (placesAreSpaces || names.length > 1) &&
+    !columns.some((column) => column.meaning === 'space');
   return { names, startsWith: mayBeSpace && !namesContainer(first) ? 'either' : 'container' };
 }
 
@@ -99,14 +108,15 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
   );
   const [first] = cells;
   const names = [
-    ...cellsMeaning(cells, 'name').map(({ value }) => value),
+    cellsMeaning(cells, 'name')
+      .map(({ value }) => value)
+      .join(' '),
     ...cellsMeaning(cells, 'contents').flatMap(({ value }) => splitEnumeration(value.replaceAll('\n', ';'))),
   ].filter(nameKey);
 
   if (first && !table.isExact) {
-    // Sortly lists its folders among its items.
-    const isFolder = cells.some(({ label, value }) => label === 'Entry Type' && value === 'Folder');
-    if (isFolder || [first, ...cellsMeaning(cells, 'name')].some((cell) => isTotal(cell, table))) {
+    const isNoBelonging = cells.some(({ label, value }) => NO_BELONGING.test(`${label}: ${value}`));
+    if (isNoBelonging || [first, ...cellsMeaning(cells, 'name')].some((cell) => isTotal(cell, table))) {
       return [plainEntry(line, textOfRow(written), 'leftOut')];
     }
     if (cells.length === 1 && table.columns.length > 1 && isSection(first, written, table)) {

@@ -1,10 +1,19 @@
 import { type Entry, plainEntry } from '../entry';
-import { isBulleted } from '../markup/bullets';
+import { isBulleted, withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
 import { readNote } from '../notes/readNote';
-import { namesNumberedContainer, namesTopic, roleOfHeading } from '../placeNames';
+import { namesHolder, namesNumberedContainer, namesTopic, roleOfHeading, spacePathOf } from '../placeNames';
 import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';
-import { type Column, hasOwnLabels, hasTopicColumns, isRowOfPlaces, readColumns, type TableContext } from './columns';
+import { holdsForMost } from '../wording';
+import {
+  type Column,
+  hasOwnLabels,
+  hasTopicColumns,
+  isGridOfThings,
+  isRowOfPlaces,
+  readColumns,
+  type TableContext,
+} from './columns';
 import type { TableRow } from './findTables';
 import { type Cells, countUsualLabels, findUsualHeader, MOST_COLUMNS, namesItems, usualMeaningOf } from './labels';
 import { readRow, textOfRow } from './readRow';
@@ -20,6 +29,7 @@ const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
 const UNSET_IN_HOMEBOX = /^(?:false|0|0\.00?|000-000|0001-\d\d-\d\d.*)$/i;
 /** From the outside in: a new value in one ends what those after it carried down. */
 const CARRIED_DOWN = ['space', 'place', 'container', 'category'] as const;
+const SHARE_OF_KNOWN_ROOMS = 0.3;
 
 export const joinRead = (parts: readonly ReadEntries[]): ReadEntries => ({
   entries: parts.flatMap(({ entries }) => entries),
@@ -71,7 +81,14 @@ function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[]
   const values = isExact ? written : written.map((cells) => cells.map((cell, at) => (isUnset(cell, at) ? '' : cell)));
   const [opener = [], second = []] = values.slice(0, 2).map((cells) => cells.filter(Boolean));
   const hasSections = opener.length === 1 && second.length > 1 && opener.every(namesTopic);
-  const table = { spaces: context.spaces, columns, isExact, hasSections };
+  const placeAt = columns.findIndex(({ meaning }) => meaning === 'place');
+  const places = [...new Set(values.flatMap((cells) => cells[placeAt] || []))].filter((place) => !namesHolder(place));
+  const placesAreSpaces = holdsForMost(
+    places,
+    (place) => spacePathOf(context.spaces, place).length > 0,
+    SHARE_OF_KNOWN_ROOMS,
+  );
+  const table = { spaces: context.spaces, columns, isExact, hasSections, placesAreSpaces };
   return { columns, entries: rows.flatMap((row, at) => readRow(row, values[at] ?? [], table)) };
 }
 
@@ -113,6 +130,11 @@ export function readTable(rows: readonly TableRow[], context: TableContext, hasH
   const usualAt = findUsualHeader(hasHeader ? grid.slice(0, 1) : grid);
   if (first && usualAt < 0 && (isRowOfPlaces(context.spaces, first.cells) || hasTopicColumns(grid))) {
     return { columns: [], entries: readColumnsAsPlaces(first, rest, context) };
+  }
+  if (usualAt < 0 && isGridOfThings(grid)) {
+    const cellsOf = ({ line, cells }: TableRow) =>
+      cells.map((cell) => plainEntry(line, withoutBullets(withSingleSpaces(cell)), 'item'));
+    return { columns: [], entries: rows.flatMap(cellsOf) };
   }
   const headerAt = usualAt < 0 && (hasHeader || hasOwnLabels(grid)) ? 0 : usualAt;
   const header = rows[headerAt];

@@ -123,6 +123,34 @@ it.each([
   ['an empty drawer', 'Drawer,Contents\n1,Fuses\n2,Empty drawer', ['Storage/Drawer 1: Fuses']],
   ['cups as a unit', 'Item,Qty,Unit\nRice,3,cups', ['Storage: Rice {Quantity: 3 cups\nUnit: cups}']],
   ['numbers that count something else', 'Gear,Brand,Size,Blades\nFan,,,3', ['Storage: Fan {Blades: 3}']],
+  [
+    'a maker and a model for a name',
+    'Maker,Model,Nib\nAcme,Safari,M\nAcme,Vista,M',
+    ['Storage: Acme Safari {Nib: M}', 'Storage: Acme Vista {Nib: M}'],
+  ],
+  [
+    'a color that tells names apart',
+    'Color,Type,Size\nRed,Shirt,\nBlue,Shirt,',
+    ['Storage: Red Shirt', 'Storage: Blue Shirt'],
+  ],
+  [
+    'locations that are no rooms',
+    'Item,Location\nFuse,A3\nLamp,white_crate_1',
+    ['Storage/A3: Fuse', 'Storage/white_crate_1: Lamp'],
+  ],
+  ['an unknown location among rooms', 'Item,Location\nSaw,Shed\nOar,Lakeside', ['Shed: Saw', 'Lakeside: Oar']],
+  ['a title above rows with places', '## Gear\n| Item | Location |\n|-|-|\n| Oar | Locker |', ['Storage/Locker: Oar']],
+  ['things that have gone', 'Item,Status\nSaw,Sold\nHat,', ['Storage: Hat']],
+  [
+    'one list in columns',
+    'pans | ladle | mop\nsieve | whisk | sponge\nmugs | grater | broom',
+    ['pans', 'ladle', 'mop', 'sieve', 'whisk', 'sponge', 'mugs', 'grater', 'broom'].map((name) => `Storage: ${name}`),
+  ],
+  [
+    'columns lined up with spaces',
+    'Item       Qty  Room\n---------  ---  ----\nHand saw     2  Shed\nFrying pan      Kitchen',
+    ['Shed: Hand saw ×2', 'Kitchen: Frying pan'],
+  ],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
 it('takes a category and a flag from their columns, and keeps the text of a category that the home lacks', () => {
