@@ -2,12 +2,15 @@ import { LIMITS } from '../records/limits';
 import type { ItemFields } from '../rules/items';
 import { cutTo, lengthOf, nameKey, quoted } from '../text/plainText';
 import type { Entry } from './entry';
-import { readCount, splitQuantity } from './quantities';
+import { readStatedCount, splitQuantity } from './quantities';
 
 const REMARK = / [([]| (?:[-–—]|--) |[:;] |(?<=\p{L}{4})\. /u;
 const SENTENCE = /^(?:(?:\S+ ){3}|\p{Lu}\S* ).*[.!?]$/u;
 const DASH = / (?:[-–—]|--) /;
 const LAST_BAR = / \| (?=[^|]*$)/;
+const COUNT_THEN_REMARK = /\(([x×]\d+|\d+[x×]|\d+ \p{L}+)[,;] ([^()]+)\)$/u;
+const REMARK_THEN_COUNT = /\(([^()]{1,100})[,;] ([x×]\d+|\d+[x×]|\d+ \p{L}+)\)$/u;
+const ADDRESS_AT_END = /(?: [-–—@|]|[:,])? [(<]?(https?:\/\/[^\s()<>]+)[)>]?$/;
 
 /** A text as what stands before a mark and what follows it, without brackets that hold all of the latter. */
 function splitAt(text: string, mark: RegExp): [string, string] {
@@ -32,10 +35,15 @@ export function splitOverflow(text: string, limit: number): [string, string] {
 
 /** A quantity may also stand before a remark: "Batteries x4 (for the clock)". A sentence is no part of a name. */
 function splitLine(text: string): { name: string; count?: string; remark?: string } {
+  const [tail, address] = (text.length <= LIMITS.memo && ADDRESS_AT_END.exec(text)) || [];
+  if (tail) {
+    const line = splitLine(text.slice(0, -tail.length));
+    return { ...line, remark: [line.remark ?? [], address].flat().join('\n') };
+  }
   const whole = splitQuantity(text);
   if (whole) return whole;
   // "Chops (3 bags, boneless)" is read as "Chops (3 bags) - boneless". In "Jeans (32, blue)" nothing says that it is a count.
-  const unbracketed = text.replace(/(\((?:[x×]\d+|\d+ \p{L}+)), ([^()]+)\)$/u, '$1) - $2');
+  const unbracketed = text.replace(COUNT_THEN_REMARK, '($1) - $2').replace(REMARK_THEN_COUNT, '($2) - $1');
   for (const [lead, remark] of [
     splitAt(text, DASH),
     splitRemark(text),
@@ -56,7 +64,7 @@ export function readItemFields(entry: Entry, details: string): ReadFields {
   const line = entry.quantity === undefined ? splitLine(entry.text) : { name: entry.text, count: entry.quantity };
   const [name, overflow] = splitOverflow(line.name, LIMITS.itemName);
   const count = line.count || '1';
-  const { quantity, hasUnit } = readCount(count);
+  const { quantity, hasUnit } = readStatedCount(count);
   const canHoldQuantity = quantity >= 1 && quantity <= LIMITS.quantity;
   const memo = [overflow, line.remark, (hasUnit || !canHoldQuantity) && `Quantity: ${count}`, details, entry.memo]
     .filter(Boolean)

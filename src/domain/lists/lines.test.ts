@@ -32,6 +32,8 @@ it.each([
   ['Fuses, 6', 'Fuses', 6],
   ['Fuses (qty: 6)', 'Fuses', 6],
   ['2 black jeans', 'black jeans', 2],
+  ['Two sleeping bags', 'sleeping bags', 2],
+  ['Avocados - 3 left', 'Avocados', 3],
   ['1 laundry bag', 'laundry bag', 1],
   ['4 AA batteries', 'AA batteries', 4],
   ['4 pairs of socks', 'pairs of socks', 4],
@@ -76,6 +78,9 @@ it.each([
   '501 jeans',
   'Jeans (32, blue)',
   '550 Cord',
+  'Three Musketeers',
+  'Two way radios',
+  'Jacket, black, 36',
   '2 lamps + 8 bulbs',
   'Baby clothes 3 - 6',
   'Boots, size: 9',
@@ -91,6 +96,14 @@ it.each([
   '=1+1',
   '손톱깎이',
 ])('keeps %j whole', (line) => expect(read(line)).toEqual([[line, 1]]));
+
+it('takes a doubtful number for a count among lines that open with one', () => {
+  const lines = ['2 hats', '3 scarves', '1 coat', '4 mugs', '2 Zorbs', '4 man tent'];
+  expect(read(lines.join('\n')).slice(-2)).toEqual([
+    ['Zorbs', 2],
+    ['4 man tent', 1],
+  ]);
+});
 
 it('drops blank lines and bare bullets, with any line ending', () => {
   expect(read('A\r\n\r\n  \n-\n---\nB\rC\n').map(([name]) => name)).toEqual(['A', 'B', 'C']);
@@ -108,6 +121,8 @@ it.each([
 it.each([
   ['Socks (5 pairs)', 'Socks ×5 {Quantity: 5 pairs}'],
   ['Chops (3 bags, boneless)', 'Chops ×3 {boneless\nQuantity: 3 bags}'],
+  ['Nutmeg (ground, 2 jars)', 'Nutmeg ×2 {ground\nQuantity: 2 jars}'],
+  ['Fuses x2 - https://example.com/a', 'Fuses ×2 {https://example.com/a}'],
   ['Dates | 2 | use soon', 'Dates ×2 {use soon}'],
   ['Batteries x4 (for the clock)', 'Batteries ×4 {for the clock}'],
   [

@@ -14,7 +14,7 @@ interface CountedName {
 const NUMBER = String.raw`[\d０-９]{1,9}(?:[.,]\d{1,3})?`;
 /** With nothing to say that it is a count, a longer number is a year or a model. */
 const SMALL_NUMBER = String.raw`(?:0|[1-9]\d{0,2})`;
-const PIECES = String.raw`(?:pcs?|pieces|units?|ea|each|items?)\.?`;
+const PIECES = String.raw`(?:pcs?|pieces|units?|ea|each|items?|left|total)\.?`;
 const LENGTHS = String.raw`['"’”′″]|mm|cm|m|in|inch(?:es)?|ft|foot|feet|yards?|met(?:er|re)s?`;
 
 /** After a number, these make it a size: "12 inch ruler", "4 man tent". */
@@ -46,11 +46,15 @@ function isModelNumber({ name, count }: CountedName, sign: 'x' | 'X'): boolean {
   return isOfKind(reading, 'electronics') && (isLarge || count === '1');
 }
 
-/** "12 eggs" and "2 cans of soup", unlike "7 Wonders", "6 drawer dresser", "501 jeans" and "550 cord". */
-function countsWhatFollows({ name, count }: CountedName): boolean {
+function isSizeOrModel({ name, count }: CountedName): boolean {
   const isPartOfName = !isNumber(subjectOf(`${count} ${name}`)[0]?.key ?? '');
   const isUnroundedHundreds = /^\d\d[1-9]$/.test(count);
-  if (isPartOfName || isUnroundedHundreds || MEASURE.test(name) || SECOND_NUMBER.test(name)) return false;
+  return isPartOfName || isUnroundedHundreds || MEASURE.test(name) || SECOND_NUMBER.test(name);
+}
+
+/** "12 eggs" and "2 cans of soup", unlike "7 Wonders", "6 drawer dresser", "501 jeans" and "550 cord". */
+function countsWhatFollows({ name, count }: CountedName): boolean {
+  if (isSizeOrModel({ name, count })) return false;
   const words = wordsIn(name.split(/[,:(]| (?:[-–—]|for|with) /)[0] ?? '');
   if (count === '1' || isAmount(words[0])) return true;
   if (words.some(isPlural)) return mentionsThing(name) || /^\p{Ll}/u.test(name);
@@ -62,6 +66,10 @@ function isCountOrAmount(counted: CountedName): boolean {
   const [, unit] = counted.count.split(' ');
   return unit ? isAmount(unit) && !/^(?:pack|piece|sheet)$/i.test(unit) : true;
 }
+
+/** "Jacket, black, 36" ends in a size. */
+const endsDescription = ({ name, count }: CountedName) =>
+  name.includes(', ') && Number(count) > MOST_COUNTED_IN_SINGULAR && !wordsIn(name).some(isPlural);
 
 const leading = (pattern: string) => new RegExp(`^${pattern}(?<name>\\S.*)$`, 'iu');
 const trailing = (pattern: string, flags = 'iu') => new RegExp(`^(?<name>.*?\\S)${pattern}$`, flags);
@@ -85,14 +93,34 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [trailing(`${BREAK}?(?: [x*] | ?× ?)(?<count>${NUMBER})`), followsNoSize],
   [
     trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}(?: \\p{L}+)?)`),
-    (counted) => followsNoSize(counted) && isCountOrAmount(counted),
+    (counted) => followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted),
   ],
   [leading(`(?<count>${SMALL_NUMBER})(?: [-–—])? (?=\\p{L})`), countsWhatFollows],
 ];
 
+const NUMBER_WORDS = 'two three four five six seven eight nine ten eleven twelve'.split(' ');
+const OPENS_WITH_NUMBER_WORD = new RegExp(`^(${NUMBER_WORDS.join('|')}) (.+)$`, 'i');
+
+/** "Two sleeping bags", unlike "Three Musketeers" and "Two way radios". */
+function splitNumberWord(text: string): CountedName | undefined {
+  const [, word = '', name] = OPENS_WITH_NUMBER_WORD.exec(text) ?? [];
+  const counted = name && { name, count: `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 2}` };
+  return counted && /^\p{Ll}/u.test(name) && wordsIn(name).some(isPlural) && countsWhatFollows(counted)
+    ? counted
+    : undefined;
+}
+
+/** Among lines that open with counts, any number that is no size is one: "2 Longsleeves". */
+export function splitLeadingNumber(text: string): CountedName | undefined {
+  const [, count, name = ''] = /^([1-9]\d?) (\p{L}.*)$/u.exec(text) ?? [];
+  return count && !isSizeOrModel({ name, count }) ? { name, count } : undefined;
+}
+
 /** Takes a leading or trailing quantity off a line. Sizes, model names and whatever is unsure give nothing. */
 export function splitQuantity(text: string): CountedName | undefined {
-  if (text.length > LIMITS.memo || !/[\d０-９]/.test(text)) return undefined;
+  if (text.length > LIMITS.memo) return undefined;
+  const inWords = splitNumberWord(text);
+  if (inWords || !/[\d０-９]/.test(text)) return inWords;
   for (const [pattern, holds] of FORMS) {
     const { name, count } = pattern.exec(text)?.groups ?? {};
     if (name && count && /\p{L}/u.test(name) && (holds?.({ name, count }) ?? true)) return { name, count };
@@ -106,4 +134,15 @@ const WRITTEN_COUNT = new RegExp(`^[x×]? ?(\\d+)(?:[.,]00?)? ?(?:[x×]|${PIECES
 export function readCount(written: string): { quantity: number; hasUnit: boolean } {
   const [, digits, unit] = WRITTEN_COUNT.exec(written.normalize('NFKC')) ?? [];
   return { quantity: !unit || isAmount(unit) ? Number(digits) : NaN, hasUnit: unit !== undefined };
+}
+
+const COUNT_WITH_WORDS = /^(?:[~≈]|about|approx\.?)? ?(\d{1,4})\+?(?: (\D*))?$/i;
+
+/** Where the text is known to be a quantity, other words may stand around the number: "~20", "10 tops". */
+export function readStatedCount(written: string): ReturnType<typeof readCount> {
+  const plain = readCount(written);
+  const [, digits, words = ''] = COUNT_WITH_WORDS.exec(written) ?? [];
+  const isCount =
+    Number.isNaN(plain.quantity) && digits && !MEASURE.test(words) && !isUnitOfMeasure(words) && !/^[%$€£]/.test(words);
+  return isCount ? { quantity: Number(digits), hasUnit: true } : plain;
 }

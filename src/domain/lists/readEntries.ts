@@ -6,6 +6,7 @@ import { withHtmlAsMarkdown } from './markup/html';
 import { withWikiAsMarkdown } from './markup/wikis';
 import { withSoleAsideKept } from './notes/asides';
 import { withThingsOfHeadings } from './notes/headingThings';
+import { withLeadingCounts } from './notes/leadingCounts';
 import { readNote } from './notes/readNote';
 import { withTasksLeftOut } from './notes/tasks';
 import { withTitleLeftOut } from './notes/title';
@@ -49,7 +50,7 @@ function readNoteWithTables(written: readonly string[], context: TableContext): 
     ...tables.flatMap(({ rows, hasHeader }, nth) => [noteBefore(nth), readTable(rows, context, hasHeader)]),
     noteBefore(tables.length),
   ]);
-  const listed = withTasksLeftOut(withSoleAsideKept(withTitleLeftOut(entries)));
+  const listed = withLeadingCounts(withTasksLeftOut(withSoleAsideKept(withTitleLeftOut(entries))));
   return { entries: withWhereabouts(context.spaces, withThingsOfHeadings(listed)), columns };
 }
 

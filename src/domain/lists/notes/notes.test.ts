@@ -251,6 +251,7 @@ it.each([
     '## Tub\n\nAssume all frozen.\n\n- Peas\n- Cod\n- Ham\n\nEnjoy!',
     ['Storage/Tub: Peas', 'Storage/Tub: Cod', 'Storage/Tub: Ham'],
   ],
+  ['a collection’s title', '# Pen collection\n- Biro', ['Storage: Biro']],
   ['a thing in brackets', '- Saw\n- (Drill)', ['Storage: Saw', 'Storage: (Drill)']],
   [
     'a thing above where it is',

@@ -3,7 +3,7 @@ import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { holdsForMost, mentionsThing, splitEnumeration, wordsIn } from '../wording';
 import type { NoteLine } from './noteLines';
-import { MOST_WORDS_IN_NAME, opensWithThing, readsAsSentence, SENTENCE_END } from './sentences';
+import { hasSentenceWord, MOST_WORDS_IN_NAME, opensWithThing, readsAsSentence, SENTENCE_END } from './sentences';
 
 const ABOUT_THE_LIST =
   /^(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
@@ -21,7 +21,7 @@ const isHashedSentence = (line?: NoteLine) => line?.rank === 1 && SENTENCE_END.t
 function isCommentary({ text }: NoteLine): boolean {
   if (splitEnumeration(text.slice(0, LIMITS.memo)).length > wordsIn(text).length / 3 + 1) return false;
   const isShort = wordsIn(splitRemark(text)[0]).length <= MOST_WORDS_IN_NAME;
-  return (SENTENCE_END.test(text) || isLong(text)) && !(isShort && opensWithThing(text));
+  return (SENTENCE_END.test(text) || isLong(text)) && !(isShort && opensWithThing(text) && !hasSentenceWord(text));
 }
 
 function isProse(

@@ -4,6 +4,7 @@ import { holdsForMost, isPlural, mentionsThing, wordsIn } from '../wording';
 
 const NAMES_A_LIST =
   /\b(?:inventory|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
+const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everything|stock|my|our|I|we)\b/i;
 
 function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   const [next] = rest;
@@ -16,7 +17,9 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   if (holdsForMost(rest, ({ place }) => !!place?.names[0]) && !rest.some(isHeading)) return true;
   const headings = rest.filter(isHeading);
   const hasPeer = headings.some(({ rank, indent }) => rank <= first.rank && indent <= first.indent);
-  return !hasPeer && (isHeading(next) || (first.rank === 1 && headings.length > 0));
+  return (
+    !hasPeer && (isHeading(next) || (first.rank === 1 && (headings.length > 0 || NAMES_BELONGINGS.test(first.text))))
+  );
 }
 
 /** Leaves out the first line if it names the whole list and not a place in it. */

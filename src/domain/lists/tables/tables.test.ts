@@ -140,6 +140,11 @@ it.each([
   ],
   ['an unknown location among rooms', 'Item,Location\nSaw,Shed\nOar,Lakeside', ['Shed: Saw', 'Lakeside: Oar']],
   ['a title above rows with places', '## Gear\n| Item | Location |\n|-|-|\n| Oar | Locker |', ['Storage/Locker: Oar']],
+  [
+    'words around a quantity',
+    'Item,Qty\nPegs,~20\nTop,9 sound\nOil,2 litres',
+    ['Storage: Pegs ×20 {Quantity: ~20}', 'Storage: Top ×9 {Quantity: 9 sound}', 'Storage: Oil {Quantity: 2 litres}'],
+  ],
   ['things that have gone', 'Item,Status\nSaw,Sold\nHat,', ['Storage: Hat']],
   [
     'one list in columns',
