@@ -10,6 +10,7 @@ const DASH = / (?:[-–—]|--) /;
 const LAST_BAR = / \| (?=[^|]*$)/;
 const COUNT_THEN_REMARK = /\(([x×]\d+|\d+[x×]|\d+ \p{L}+)[,;] ([^()]+)\)$/u;
 const REMARK_THEN_COUNT = /\(([^()]{1,100})[,;] ([x×]\d+|\d+[x×]|\d+ \p{L}+)\)$/u;
+const COUNT_IN_THE_MIDDLE = /(\((?:[x×]\d+|\d+[x×])\)|s [x×]\d{1,2}|s \(\d{1,2}\)),? (?=[\p{L}(]|(?<=\) )\d)/u;
 const ADDRESS_AT_END = /(?: [-–—@|]|[:,])? [(<]?(https?:\/\/[^\s()<>]+)[)>]?$/;
 
 /** A text as what stands before a mark and what follows it, without brackets that hold all of the latter. */
@@ -43,7 +44,10 @@ function splitLine(text: string): { name: string; count?: string; remark?: strin
   const whole = splitQuantity(text);
   if (whole) return whole;
   // "Chops (3 bags, boneless)" is read as "Chops (3 bags) - boneless". In "Jeans (32, blue)" nothing says that it is a count.
-  const unbracketed = text.replace(COUNT_THEN_REMARK, '($1) - $2').replace(REMARK_THEN_COUNT, '($2) - $1');
+  const unbracketed = text
+    .replace(COUNT_THEN_REMARK, '($1) - $2')
+    .replace(REMARK_THEN_COUNT, '($2) - $1')
+    .replace(COUNT_IN_THE_MIDDLE, '$1 - ');
   for (const [lead, remark] of [
     splitAt(text, DASH),
     splitRemark(text),

@@ -123,6 +123,8 @@ it.each([
   ['Chops (3 bags, boneless)', 'Chops ×3 {boneless\nQuantity: 3 bags}'],
   ['Nutmeg (ground, 2 jars)', 'Nutmeg ×2 {ground\nQuantity: 2 jars}'],
   ['Fuses x2 - https://example.com/a', 'Fuses ×2 {https://example.com/a}'],
+  ['Bandages (2x) or wraps', 'Bandages ×2 {or wraps}'],
+  ['Socks x3 for hiking', 'Socks ×3 {for hiking}'],
   ['Dates | 2 | use soon', 'Dates ×2 {use soon}'],
   ['Batteries x4 (for the clock)', 'Batteries ×4 {for the clock}'],
   [

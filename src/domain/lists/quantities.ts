@@ -57,7 +57,7 @@ function countsWhatFollows({ name, count }: CountedName): boolean {
   if (isSizeOrModel({ name, count })) return false;
   const words = wordsIn(name.split(/[,:(]| (?:[-–—]|for|with) /)[0] ?? '');
   if (count === '1' || isAmount(words[0])) return true;
-  if (words.some(isPlural)) return mentionsThing(name) || /^\p{Ll}/u.test(name);
+  if (words.some(isPlural)) return mentionsThing(name) || /^\p{Ll}| \p{Ll}+s\b/u.test(name);
   const [only, ...others] = subjectOf(name).filter((part) => !onlyDescribes(part) || hasDigit(part.key));
   return only !== undefined && others.length === 0 && isThing(only) && Number(count) <= MOST_COUNTED_IN_SINGULAR;
 }
@@ -85,7 +85,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [trailing(`${BREAK}? \\(?(?:qty|quantity)[.:]? ?(?<count>${NUMBER})\\)?`)],
   [trailing(`${BREAK}? \\(?(?<count>${NUMBER}) ?${PIECES}\\)?`), ({ name }) => !isOfKind(readOpening(name), 'puzzles')],
   [trailing(` ?[([][x×] ?(?<count>${NUMBER})[)\\]]`)],
-  [trailing(`${BREAK}? \\(?(?<count>${NUMBER}) ?[x×]\\)?`, 'u')],
+  [trailing(`${BREAK}? [(-]?(?<count>${NUMBER}) ?[x×]\\)?`, 'u')],
   [trailing(` ?[([](?<count>${SMALL_NUMBER}(?: \\p{L}+)?)[)\\]]`), isCountOrAmount],
   [trailing(`${BREAK}? ×(?<count>${NUMBER})`)],
   [trailing(`${BREAK}? [xｘ](?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'x')],

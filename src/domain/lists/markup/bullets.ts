@@ -31,3 +31,9 @@ export function withoutLineNumbers(raws: readonly string[]): readonly string[] {
   const countsUp = bare.filter(Boolean).length >= FEWEST_BARE_LINE_NUMBERS && holdsForMost(bare, Boolean, NEARLY_ALL);
   return countsUp ? raws.map((raw) => raw.replace(BARE_NUMBER, '- ')) : raws;
 }
+
+/** "-20 sleeping bag" is for the cold, but beside "-tent" the hyphen in "-2 tarps" is a bullet. */
+export const withHyphensSpaced = (raws: readonly string[]): readonly string[] =>
+  raws.filter((raw) => /^\s*-[\p{L}\d]/u.test(raw)).length > 1
+    ? raws.map((raw) => raw.replace(/^(\s*-)(?=\d)/, '$1 '))
+    : raws;

@@ -1,6 +1,6 @@
 const HEADING = /^\s*<h([1-6])\b[^<>]*>/i;
 /** A link within the site is its menu. */
-const LIST_ITEM = /^\s*(?:<[uo]l\b[^<>]*>)?<li\b[^<>]*>(?!\s*<a (?![^<>]*"http))/i;
+const LIST_ITEM = /^\s*(?:<[uo]l\b[^<>]*>|<\/li>)?<li\b[^<>]*>(?!\s*<a (?![^<>]*"http))/i;
 const ANCHOR = /<a [^<>]{0,300}?href="([^"()]{0,500})"[^<>]{0,300}>([^<>[\]]{1,300})<\/a>/gi;
 const MOST_LINES_IN_ROW = 50;
 const DEEPEST_LIST = 10;

@@ -34,6 +34,14 @@ it.each([
   ],
   ['a sentence after a line break', '- Zorb<br>\n  It is the one we like.', ['Storage: Zorb {It is the one we like.}']],
   ['a line to tick, and an emoji’s code', '___ Saw\n:tent: Tarp', ['Storage: Saw', 'Storage: Tarp']],
+  ['hyphens hard upon numbers', '-tent\n-2 tarps', ['Storage: tent', 'Storage: tarps ×2']],
+  ['settings with no fence', 'Title: Ours\nSummary: All\n\n## Shed\n- Saw\n  id:: 7\n* = heavy', ['Shed: Saw']],
+  [
+    'a list of links',
+    ['OM-1', 'OM-2', 'Tripod', 'Home page'].map((name) => `[${name}](https://a.b)`).join('\n'),
+    ['Storage: OM-1', 'Storage: OM-2', 'Storage: Tripod'],
+  ],
+  ['a heading with a link in it', 'Tub (with [this](https://a.b)):\n- Jack', ['Storage/Tub (with this): Jack']],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
 it('takes bare numbers for the lines’ own only where many count up', () => {

@@ -105,6 +105,8 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
 }
 
+const isSentences = (text: string) => text.length > LIMITS.containerName && /\p{Ll}{2}\.(?: |$)/u.test(text);
+
 export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, next: NoteLine | undefined, note: Note) {
   if (line.rank < RANKS.prominent) return true;
   if (!next || splitRemark(line.text)[0].length > LIMITS.itemName) return false;
@@ -113,10 +115,16 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
   // "Tools (6)" may count the lines beneath it, but "Saw (x6)" counts saws.
   if (splitQuantity(line.text) && !/\(\d+(?: \p{L}+)?\)$/u.test(line.text)) return false;
   if (isAboveIndented(line, next)) return true;
-  if (line.rank === RANKS.bulleted) return false;
+  if (line.rank === RANKS.bulleted || isSentences(line.text)) return false;
+  // The blank line beneath a heading opens no paragraph of its own.
+  const isUnderHeading = !!previous && previous.rank < RANKS.plain && previous.rank > 1;
   const followsPlainLine = !line.opensParagraph && previous?.rank === RANKS.plain;
   const leadsBullets = next.rank === RANKS.bulleted && (!followsPlainLine || namesContainer(line.text));
-  return leadsBullets || line.rank < Math.min(RANKS.plain, next.rank) || readsAsHeading(line, next, note);
+  return (
+    leadsBullets ||
+    line.rank < Math.min(RANKS.plain, next.rank) ||
+    readsAsHeading(isUnderHeading ? { ...line, opensParagraph: false } : line, next, note)
+  );
 }
 
 export function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { spaces }: Note): Entry {

@@ -1,9 +1,11 @@
 import { LIMITS } from '../../records/limits';
 import { nameKey } from '../../text/plainText';
 import { RANKS } from '../entry';
-import { withoutBullets, withoutLineNumbers } from '../markup/bullets';
-import { ADDRESS, LINK, withoutMarkup, withSingleSpaces } from '../markup/inline';
-import { holdsForMost, mentionsThing } from '../wording';
+import { withHyphensSpaced, withoutBullets, withoutLineNumbers } from '../markup/bullets';
+import { lengthOfFrontMatter } from '../markup/frontMatter';
+import { withoutMarkup, withSingleSpaces } from '../markup/inline';
+import { findLinkedThings, isOnlyLinks } from '../markup/links';
+import { holdsForMost } from '../wording';
 
 /** A line of a note, with what its marks said about it. */
 export interface NoteLine {
@@ -31,28 +33,17 @@ const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
 const HEADING_END = / #{1,6}$|#{2,6}$| \{#[^{}]*\}$/;
 const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
 const ITALIC_NOTE = /^([*_])(?:[^\s*_]+ ){4,}[^\s*_]+\1$/;
+/** HTML, a quotation, a template's or LaTeX's code, an outliner's property, or what a footnote's mark means. */
+const NO_TEXT_OF_THE_LIST = /^(?:<[a-z/!]|> |\{[{%:]|\\[a-z]{3}|[\w-]+:: |\*+ ?= |\[\^?[\w-]+\]: )/i;
 const DRAWN_RULE = /^(?:[-–—_=*~^#+|\s\u2500-\u257f]*|`{3}\w*)$/;
-const UNDERLINES = '=-~^*';
-const UNDERLINE = /^([=~^*-])\1{2,}\s*$/;
+const UNDERLINES = '=-~^*_';
+const UNDERLINE = /^([=~^*_-])\1{2,}\s*$/;
 /** A name in bold or as a link, with a sentence hard upon it. */
 const NAME_BEFORE_SENTENCE =
   /^(\*\*[^*]{1,80}[^*:]\*\*|\[[^[\]]{1,80}\]\([^()]*\))[.,]? (?=\p{Lu}\p{Ll}* (?:\p{Ll}\S* ){3})/u;
 const LINE_BREAK_AT_END = /(?:<br ?\/?>|[\\)*]| {2})$/;
 
-/** How many lines at the top are YAML or TOML between two fences. */
-function lengthOfFrontMatter(raws: readonly string[]): number {
-  const [fence = '', first = ''] = [raws[0], raws[1] || raws[2]];
-  if (!/^(?:---|\+\+\+)\s*$/.test(fence) || !/^(?:[\w-]+ ?[:=]|\{)/.test(first)) return 0;
-  return raws.findIndex((raw, at) => at > 0 && raw.trim() === fence.trim()) + 1;
-}
-
-/** A bulleted link to a shop names a thing, but one into the document is its table of contents. */
-function isOnlyLinks(body: string, isListed: boolean): boolean {
-  const rest = body.replace(LINK, isListed && !body.includes('](#') ? '$2' : '').replace(ADDRESS, '');
-  return rest !== body && (!/\p{L}/u.test(rest) || (!isListed && (/\||: *$/.test(rest) || !mentionsThing(rest))));
-}
-
-function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
+function readMarks(raw: string, isLinkedThing: boolean): Omit<NoteLine, 'line' | 'opensParagraph'> {
   const trimmed = raw.trim().replace(CHAT_STAMP, '').replace(BULLET_OF_HEADING, '');
   const level = HASHES.exec(trimmed)?.[0].trim().length ?? 0;
   const isBold = BOLD_LINE.test(trimmed);
@@ -70,10 +61,10 @@ function readMarks(raw: string): Omit<NoteLine, 'line' | 'opensParagraph'> {
     endsInColon: /[:：]$/.test(text),
     isMarkup:
       !text ||
-      /^(?:<[a-z/!]|> |\{[{%:]|\\[a-z]{3})/i.test(trimmed) ||
+      NO_TEXT_OF_THE_LIST.test(trimmed) ||
       body.startsWith('~~') ||
       ITALIC_NOTE.test(trimmed) ||
-      isOnlyLinks(body, rank !== RANKS.plain),
+      isOnlyLinks(body, rank !== RANKS.plain || isLinkedThing),
   };
 }
 
@@ -93,19 +84,20 @@ function jointBetween(bullet: NoteLine, line: NoteLine, rawAbove: string): strin
   const isSentence = /^\p{Lu}.* .*[.!]$/u.test(line.text.slice(0, LIMITS.memo));
   if (isIndented && isSentence && LINE_BREAK_AT_END.test(rawAbove.slice(-10))) return ' - ';
   const runsOn = isIndented || (/^\p{Ll}/u.test(line.text) && line.rank === RANKS.plain && !line.endsInColon);
-  return runsOn && rawAbove.length >= WRAPPED_LENGTH ? ' ' : undefined;
+  return runsOn && Math.max(rawAbove.length, isIndented ? bullet.text.length : 0) >= WRAPPED_LENGTH ? ' ' : undefined;
 }
 
 /** The lines that say something, without their marks. A bullet that an editor has wrapped is joined up again. */
 export function readNoteLines(raws: readonly string[], firstLine: number): NoteLine[] {
   const frontMatter = firstLine === 1 ? lengthOfFrontMatter(raws) : 0;
+  const linkedThings = findLinkedThings(raws);
   const lines: NoteLine[] = [];
   let opensParagraph = true;
   let isInHiddenHtml = false;
-  withoutLineNumbers(raws).forEach((raw, at) => {
+  withHyphensSpaced(withoutLineNumbers(raws)).forEach((raw, at) => {
     if (!raw.trim()) return void (opensParagraph = true);
     const previous = opensParagraph ? undefined : lines.at(-1);
-    const line = { ...readMarks(raw), line: firstLine + at, opensParagraph };
+    const line = { ...readMarks(raw, linkedThings.has(raw)), line: firstLine + at, opensParagraph };
     isInHiddenHtml ||= /^\s*<(?:!--|style|script)/.test(raw);
     line.isMarkup ||= isInHiddenHtml || at < frontMatter;
     isInHiddenHtml &&= !/-->|<\/(?:style|script)/.test(raw);

@@ -252,6 +252,11 @@ it.each([
     ['Storage/Tub: Peas', 'Storage/Tub: Cod', 'Storage/Tub: Ham'],
   ],
   ['a collection’s title', '# Pen collection\n- Biro', ['Storage: Biro']],
+  [
+    'a bag that opens a section',
+    'Misc\n----\nbag\npad\n\nShed\n----\nSaw',
+    ['Storage/Misc: bag', 'Storage/Misc: pad', 'Shed: Saw'],
+  ],
   ['a thing in brackets', '- Saw\n- (Drill)', ['Storage: Saw', 'Storage: (Drill)']],
   [
     'a thing above where it is',

@@ -6,7 +6,7 @@ import type { NoteLine } from './noteLines';
 import { hasSentenceWord, MOST_WORDS_IN_NAME, opensWithThing, readsAsSentence, SENTENCE_END } from './sentences';
 
 const ABOUT_THE_LIST =
-  /^(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
+  /^\**(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
 const TALLY = /^(?:total (?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d/i;
 
 const IN_BRACKETS = /^\([^()]{3,}\)$/;
@@ -57,9 +57,11 @@ export function findProse(lines: readonly NoteLine[], isBesideTable: boolean): S
   const possibleThings = unheaded.filter(({ rank, text }) => rank === RANKS.bulleted || !isLong(text));
   const areThingsMarked = isBesideTable || holdsForMost(possibleThings, ({ rank }) => rank === RANKS.bulleted);
   const prose = new Set([...comments, ...lines.filter(({ text }) => TALLY.test(text))]);
+  const afterHeading = new Set(lines.filter((_, at) => (lines[at - 1]?.rank ?? 0) < RANKS.plain));
   unheaded.forEach((line, at) => {
     const previous = unheaded[at - 1];
-    const followsProse = previous?.line === line.line - 1 && prose.has(previous);
+    const followsProse =
+      !line.opensParagraph && previous?.rank === RANKS.plain && prose.has(previous) && !afterHeading.has(line);
     if (isProse(line, followsProse ? previous : undefined, areThingsMarked, lines.length === 1)) prose.add(line);
   });
   return prose;

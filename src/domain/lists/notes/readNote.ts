@@ -1,11 +1,13 @@
 import type { Space } from '../../records/schemas';
 import { type Entry, RANKS } from '../entry';
 import { isSurelyPlace } from '../placeNames';
+import { headsAside } from './asides';
 import { withDetailsGathered } from './details';
 import { isAllOneHeading, itemEntries, readHeadingWithItems } from './enumerations';
 import { headingEntry, isAboveIndented, isHeadingLine, surveyNote, withMarkedPlacesRaised } from './headings';
 import { type NoteLine, readNoteLines } from './noteLines';
 import { findProse } from './prose';
+import { hasSentenceWord } from './sentences';
 
 /** A table stands to the line above it as a bulleted list does. */
 const [TABLE] = readNoteLines(['- row'], 1);
@@ -35,7 +37,12 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     const next = listed[at + 1] ?? (table.leadsTo ? TABLE : undefined);
     // A heading with nothing but details beneath it names a thing.
     const holdsNothing = !next || (next.rank <= line.rank && next.indent <= line.indent);
-    const mayBeThing = details.length > 0 || (note.hasThingsAsHeadings && line.rank < RANKS.prominent);
+    const mayBeThing =
+      details.length > 0 ||
+      (note.hasThingsAsHeadings &&
+        line.rank < RANKS.prominent &&
+        !hasSentenceWord(line.text) &&
+        !headsAside(line.text));
     const isThing = mayBeThing && holdsNothing && !isSurelyPlace(spaces, line.text);
     const heading =
       !isThing && isHeadingLine(line, previous, next, note) && headingEntry(line, isAboveIndented(line, next), note);

@@ -1,13 +1,13 @@
-import { holdsForMost, mentionsThing } from '../wording';
+import { holdsForMost, mentionsThing, namesThing } from '../wording';
 import type { Cells, Meaning } from './labels';
 
-const MAKER = /\b(?:brand|maker?|manufacturer)$/i;
+const MAKER = /\b(?:brand|maker?|manufacturer|producer)$/i;
 const MODEL = /\bmodel(?: name)?$/i;
 const COLOR = /^colou?r(?:way)?$/i;
 
 const isWritten = (values: Cells = []) => holdsForMost(values, (value) => /\p{L}/u.test(value));
 
-const varietyOf = (values: Cells = []) => new Set(values).size / values.length;
+const isToldApart = (values: Cells = []) => new Set(values).size > values.length / 2;
 
 /**
  * The columns that make up a name where no label says so: the description, or else the free column with the most known
@@ -24,17 +24,19 @@ export function findNameColumns(
   const description = labelled(/desc/i);
   if (description >= 0) return [description];
 
+  const holdsThings = (at: number) => holdsForMost(samples[at] ?? [], mentionsThing);
   const scores = samples.map((values, at) => {
     if (!isWritten(values) || !isFilled(values)) return -2;
-    return meanings[at] ? -1 : 2 * Number(holdsForMost(values, mentionsThing)) + Number(varietyOf(values) > 0.5);
+    if (meanings[at]) return -1;
+    // "Wine" is over the wines, where "Grapes" is over something that they have.
+    const isLabelledAsThing = namesThing(labels[at] ?? '') && !/s$/i.test(labels[at] ?? '');
+    return Number(holdsThings(at)) + Number(isToldApart(values)) * (isLabelledAsThing ? 2 : 0.5);
   });
   const best = scores.indexOf(Math.max(...scores));
-  const namesThings = (scores[best] ?? 0) >= 2;
+  if (holdsThings(best) && isToldApart(samples[best])) return [best];
   const [maker, model] = [labelled(MAKER), labelled(MODEL)];
-  const isToldApart = varietyOf(samples[best]) > 0.5;
-  if (namesThings && isToldApart) return [best];
   const columns = isWritten(samples[model])
-    ? [maker, model, namesThings ? best : -1]
-    : [best, isToldApart ? -1 : labelled(COLOR)];
+    ? [maker, model, holdsThings(best) ? best : -1]
+    : [best, isToldApart(samples[best]) ? maker : labelled(COLOR)];
   return columns.filter((at) => at >= 0);
 }

@@ -6,7 +6,6 @@ import { withSingleSpaces } from '../markup/inline';
 import {
   isSurelyPlace,
   isTopicInCapitals,
-  mayBePlace,
   namesContainer,
   namesSpace,
   namesTopic,
@@ -14,7 +13,7 @@ import {
   splitPath,
 } from '../placeNames';
 import { isUnitOfMeasure } from '../quantities';
-import { splitEnumeration } from '../wording';
+import { splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
 import { type Meaning, namesItems } from './labels';
@@ -36,7 +35,7 @@ const TOTAL =
 
 /** Sortly lists its folders among its items. */
 const NO_BELONGING =
-  /^(?:entry type: folder|(?:have|own|owned): (?:n|no|false)|status: (?:sold|donated|given away|disposed|wish ?list|wanted))$/i;
+  /^(?:entry type: folder|(?:have|own|owned): (?:n|no|false)|stat(?:us|e): (?:to buy|sold|donated|given away|disposed|wish ?list|wanted))$/i;
 
 /** A filled cell, with what its column says about it. */
 type Cell = Omit<Column, 'key'> & { value: string };
@@ -95,9 +94,10 @@ function isSection({ meaning, value }: Cell, row: TableRow, { spaces, hasSection
   return value.endsWith(':') || isSurelyPlace(spaces, value) || isTopicInCapitals(value);
 }
 
-function isTotal({ value }: Cell, { spaces }: Table): boolean {
+/** "Kitchen total", unlike "Colgate Total". */
+function isTotal({ value }: Cell): boolean {
   const [total, totalOf] = TOTAL.exec(value) ?? [];
-  return total !== undefined && (!totalOf || mayBePlace(spaces, totalOf));
+  return total !== undefined && !subjectOf(totalOf ?? '').some(({ isBrand }) => isBrand);
 }
 
 /** `written` is the row as it stands in the sheet, and `values` its cells tidied and filled in from above. */
@@ -116,7 +116,7 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
 
   if (first && !table.isExact) {
     const isNoBelonging = cells.some(({ label, value }) => NO_BELONGING.test(`${label}: ${value}`));
-    if (isNoBelonging || [first, ...cellsMeaning(cells, 'name')].some((cell) => isTotal(cell, table))) {
+    if (isNoBelonging || [first, ...cellsMeaning(cells, 'name')].some(isTotal)) {
       return [plainEntry(line, textOfRow(written), 'leftOut')];
     }
     if (cells.length === 1 && table.columns.length > 1 && isSection(first, written, table)) {

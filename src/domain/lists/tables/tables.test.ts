@@ -145,6 +145,12 @@ it.each([
     'Item,Qty\nPegs,~20\nTop,9 sound\nOil,2 litres',
     ['Storage: Pegs ×20 {Quantity: ~20}', 'Storage: Top ×9 {Quantity: 9 sound}', 'Storage: Oil {Quantity: 2 litres}'],
   ],
+  [
+    'a label that names the things',
+    'Producer,Wine,Qty,Grapes\nAcme,Unico,2,Merlot',
+    ['Storage: Acme Unico ×2 {Grapes: Merlot}'],
+  ],
+  ['a section’s total', 'Item,Qty\nColgate Total,2\nWash total,2', ['Storage: Colgate Total ×2']],
   ['things that have gone', 'Item,Status\nSaw,Sold\nHat,', ['Storage: Hat']],
   [
     'one list in columns',
