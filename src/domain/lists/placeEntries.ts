@@ -121,7 +121,8 @@ export function placeEntries(
 
     if (entry.role === 'container') closeRoomLevelWith(entry);
     // A box that is told its room is there, whatever is above it.
-    if (entry.role === 'container' && isHeading(guessed) && entry.place) openHeading(entry, 'space', entry.place.names);
+    if (entry.role === 'container' && isHeading(guessed) && entry.place?.startsWith === 'space')
+      openHeading(entry, 'space', entry.place.names);
     if (entry.role === 'container') return openHeading(entry, 'container', [entry.text]);
     if (entry.role === 'space') {
       const next = entries[at + 1];

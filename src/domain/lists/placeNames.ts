@@ -5,7 +5,7 @@ import { nameKey } from '../text/plainText';
 import { allKindsOf, isAmong, type Thing } from '../vocabulary/lexicon';
 import { hasDigit, type Part } from '../vocabulary/parts';
 import { isOfKind, sameThingKey } from '../vocabulary/readName';
-import { isInCapitals, isPlural, mentionsThing, readOpening, subjectOf, wordsIn } from './wording';
+import { endsInPlural, isInCapitals, isPlural, mentionsThing, readOpening, subjectOf, wordsIn } from './wording';
 
 const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
@@ -96,7 +96,7 @@ export function namesTopic(name: string): boolean {
   if (/\d/.test(name) || parts.length > 3 || head?.isBrand) return false;
   if (/^(?:misc\w*\.?|others?)$/i.test(name) || isAmong('collective', nounOf(name)?.key ?? '')) return true;
   if (!thing || thing.members.length < FEWEST_MEMBERS_OF_A_KIND) return false;
-  return thing.isTheme || thing.kinds.length === 0 || isPlural(wordsIn(name).at(-1));
+  return thing.isTheme || thing.kinds.length === 0 || endsInPlural(name);
 }
 
 export const namesOneThing = (name: string) => mentionsThing(name) && !namesContainer(name) && !namesTopic(name);
@@ -117,7 +117,11 @@ export function splitPath(spaces: readonly Space[], text: string): string[] {
   if (PATH_SEPARATOR.test(text) || !LOOSE_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
   // After another mark, commas only list what is there: "Pantry: oils, sauces".
   const names = splitAt(LOOSE_SEPARATOR.exec(text)?.[0] ?? LOOSE_SEPARATOR);
-  return namesSpace(spaces, names[0] ?? '') ? names : [text];
+  const [space = '', ...inside] = names;
+  // "Hall/Lobby" only names one room twice.
+  return namesSpace(spaces, space)
+    ? [space, ...inside.filter((name) => sameThingKey(name) !== sameThingKey(space))]
+    : [text];
 }
 
 /** The space that a heading names, then any containers: "Kitchen inventory", "Garage / Shelf". Empty if none. */

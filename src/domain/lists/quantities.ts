@@ -95,7 +95,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
     trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}(?: \\p{L}+)?)`),
     (counted) => followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted),
   ],
-  [leading(`(?<count>${SMALL_NUMBER})(?: [-–—])? (?=\\p{L})`), countsWhatFollows],
+  [leading(`(?<count>${SMALL_NUMBER})(?:\\+| [-–—])? (?=\\p{L})`), countsWhatFollows],
 ];
 
 const NUMBER_WORDS = 'two three four five six seven eight nine ten eleven twelve'.split(' ');

@@ -8,6 +8,7 @@ import { withSoleAsideKept } from './notes/asides';
 import { withThingsOfHeadings } from './notes/headingThings';
 import { withLeadingCounts } from './notes/leadingCounts';
 import { readNote } from './notes/readNote';
+import { withStrayLinesLeftOut } from './notes/strayLines';
 import { withTasksLeftOut } from './notes/tasks';
 import { withTitleLeftOut } from './notes/title';
 import { withWhereabouts } from './notes/whereabouts';
@@ -34,6 +35,16 @@ export const withLineReplaced = (text: string, line: number, replacement: string
     .map((raw, at) => (at + 1 === line ? replacement : raw))
     .join('\n');
 
+/** What only shows in the note as a whole, in the order in which it is looked for. */
+const REVIEWS: ((entries: readonly Entry[]) => readonly Entry[])[] = [
+  withTitleLeftOut,
+  withSoleAsideKept,
+  withTasksLeftOut,
+  withStrayLinesLeftOut,
+  withLeadingCounts,
+  withThingsOfHeadings,
+];
+
 function readNoteWithTables(written: readonly string[], context: TableContext): ReadEntries {
   refuseTooManyLines(written.filter((line) => line.trim()).length);
   const lines = withAlignedColumnsAsMarkdown(withHtmlAsMarkdown(withWikiAsMarkdown(written)));
@@ -50,8 +61,13 @@ function readNoteWithTables(written: readonly string[], context: TableContext): 
     ...tables.flatMap(({ rows, hasHeader }, nth) => [noteBefore(nth), readTable(rows, context, hasHeader)]),
     noteBefore(tables.length),
   ]);
-  const listed = withLeadingCounts(withTasksLeftOut(withSoleAsideKept(withTitleLeftOut(entries))));
-  return { entries: withWhereabouts(context.spaces, withThingsOfHeadings(listed)), columns };
+  return {
+    entries: withWhereabouts(
+      context.spaces,
+      REVIEWS.reduce((read, review) => review(read), entries),
+    ),
+    columns,
+  };
 }
 
 function readOutline(lines: readonly string[], titleAt: number, { spaces }: TableContext): ReadEntries {

@@ -1,4 +1,5 @@
 import { fold, singular, wordsOf } from '../text/fold';
+import { thingCalled } from '../vocabulary/lexicon';
 import { type Part, splitIntoClauses } from '../vocabulary/parts';
 import { type Reading, readName } from '../vocabulary/readName';
 
@@ -24,6 +25,8 @@ export function namesThing(text: string): boolean {
 
 export const isPlural = (word = ''): boolean => singular(word) !== word;
 
+export const endsInPlural = (text: string): boolean => isPlural(wordsIn(text).at(-1));
+
 export const isInCapitals = (text: string): boolean => /\p{Lu}{2}/u.test(text) && !/^[^(]*\p{Ll}/u.test(text);
 
 export const NEARLY_ALL = 0.8;
@@ -36,8 +39,11 @@ export function splitEnumeration(text: string): string[] {
   const separators = text.replace(/\([^()]*\)/g, '').split('; ').length > 2 ? ';' : ',;、，';
   const onePart = new RegExp(String.raw`(?:\([^()]*\)|\[[^[\]]*\]|\d,\d{3}|, etc\b|[^${separators}])+`, 'g');
   const names = (text.match(onePart) ?? []).flatMap((part) => part.trim().replace(/^(?:and|&) |\.$/g, '') || []);
-  // Plurals only, since "salt and pepper set" is one thing.
-  const pair = names.length > 1 ? (names.at(-1)?.split(/ and (?<! with .{0,40})(?![^(]{0,100}\))/) ?? []) : [];
-  const isTwoThings = pair.length === 2 && pair.every((name) => wordsIn(name).some(isPlural));
+  const last = names.length > 1 ? (names.at(-1) ?? '') : '';
+  const pair = last.split(/ (?:and|&) (?<! with .{0,40})(?![^(]{0,100}\))/);
+  // "Salt and pepper set" and "mac and cheese" are one thing each.
+  const areApart = () =>
+    pair.every(namesThing) && !thingCalled(last) && !!thingCalled(pair[1]?.replace(/^(?:an?|\d+) | \(.*/g, '') ?? '');
+  const isTwoThings = pair.length === 2 && (pair.every((name) => wordsIn(name).some(isPlural)) || areApart());
   return isTwoThings ? [...names.slice(0, -1), ...pair] : names;
 }

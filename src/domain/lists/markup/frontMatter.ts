@@ -10,6 +10,6 @@ export function lengthOfFrontMatter(raws: readonly string[]): number {
     const end = raws.findIndex((raw, at) => at > start && !SETTING.test(raw));
     return raws[end]?.trim() === '' && raws.some((raw) => raw.startsWith('#')) ? end : 0;
   }
-  if (!FENCE.test(first) || !SETTING.test(second)) return 0;
+  if (!FENCE.test(first) || !SETTING.test(second.replace(/^# /, ''))) return 0;
   return raws.findIndex((raw, at) => at > start && raw.trim() === first.trim()) + 1;
 }

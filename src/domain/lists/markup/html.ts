@@ -16,7 +16,9 @@ function withRowsAsMarkdown(raws: readonly string[]): string[] {
     if (!/^\s*<tr\b/i.test(raw)) return void (isInTable && /^\s*(?:<|$)/.test(raw) && (lines[start] = '|'));
     const following = lines.slice(start, start + MOST_LINES_IN_ROW);
     const length = following.findIndex((line) => /<\/tr/i.test(line)) + 1 || 1;
-    const row = following.slice(0, length).join(' ');
+    const row = following.slice(0, length).join('\n');
+    // A row around whole lists only lays out the page.
+    if (/\n\s*(?:[#*-]+ |<li)/.test(row) || !/<\/t[dh]>/i.test(row)) return void (isInTable = false);
     lines.fill('|', start, start + length);
     lines[start] = `|${row.replace(/<\/t[dh]>(?:\s*<\/tr>)?/gi, '|')}`;
     isInTable = true;

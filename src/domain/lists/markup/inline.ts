@@ -6,10 +6,13 @@ export const ADDRESS = /\b(?:https?:\/\/|www\.)[^\s<>]*[^\s<>.,;)]/g;
 const PICTURE = /!\[[^[\]]{0,300}\]\([^()]*\)|!\[\[[^[\]]{0,300}\]\]/g;
 /** Where a wiki's link leads, before the words that it shows. */
 const WIKI_TARGET = /\[\[[^[\]|]{1,200}\\?\|/g;
-const FOOTNOTE = /\[\^[\w-]{1,30}\]|<sup>.{0,100}?<\/sup>|<!--.{0,300}?-->/g;
+/** Also a comment, and where a link in reStructuredText leads. */
+const FOOTNOTE = /\[\^[\w-]{1,30}\]|<sup>.{0,100}?<\/sup>|<!--.{0,300}?-->| <[^<>\s]{1,300}>(?=`_)|(?<=`)__?/g;
 const EMPHASIS = /(?<![\p{L}\d*_])(\*{1,3}|_{1,3}|~~|`)(?=[^\s*_])(.{0,300}?[^\s*_])\1(?![\p{L}\d])/gu;
 const TAG_IN_TEXT = /<\/?(?:a|b|i|u|em|strong|sub)(?:\s[^<>]*)?>/gi;
 const TAG = /<\/?[a-z][a-z\d]*(?:\s[^<>]*)?\/?>/gi;
+
+export const isStruckOut = (text: string): boolean => /^\s*[*[]{0,3}(?:~~|<(?:s|del|strike)>)/.test(text);
 
 export const withSingleSpaces = (text: string): string => text.replace(/\s+/g, ' ').trim();
 

@@ -42,6 +42,14 @@ it.each([
     ['Storage: OM-1', 'Storage: OM-2', 'Storage: Tripod'],
   ],
   ['a heading with a link in it', 'Tub (with [this](https://a.b)):\n- Jack', ['Storage/Tub (with this): Jack']],
+  ['front matter that opens with a comment', '---\n# draft: true\ncover: false\n---\n- Saw', ['Storage: Saw']],
+  [
+    'struck-out things',
+    '- <s>Fan</s>\n- Saw\n\n| Item | Qty |\n|-|-|\n| ~~Hat~~ | 2 |\n| Mop | 3 |',
+    ['Storage: Saw', 'Storage: Mop ×3'],
+  ],
+  ['a table that only lays out lists', '<tr>\n<td>\n## Shed\n* Saw\n</td>\n</tr>', ['Shed: Saw']],
+  ['a link in reStructuredText', '- `Saw <saw_>`_', ['Storage: Saw']],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
 it('takes bare numbers for the lines’ own only where many count up', () => {

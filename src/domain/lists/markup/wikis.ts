@@ -1,6 +1,7 @@
 const HEADING = /^(={1,6}) ?([^=]*\p{L}[^=]*?) ?\1\s*$/u;
 const STARS = /^(\*{1,6}) /;
 const ORG_SETTING = /^\s*(?:#\+\w+|:[A-Z_]+:(?: |$))/;
+const ORG_PROGRESS = /^(#.{1,100}) \[(?:\d+\/\d+|\d+%)\]$/;
 const ORG_LINK = /\[\[([^[\]()]{1,500})\]\[([^[\]]{1,300})\]\]/g;
 const WIKI_LINK = /\[\[?(https?:[^\s[\]|()]{1,500})[ |]([^[\]]{1,300})\]\]?/g;
 const LONGEST_HEADING = 200;
@@ -24,6 +25,6 @@ export function withWikiAsMarkdown(raws: readonly string[]): string[] {
     const [, signs, title] = headingIn(raw) ?? [];
     if (signs) return `${'#'.repeat(isReversed ? 7 - signs.length : signs.length)} ${title}`;
     if (ORG_SETTING.test(raw)) return `> ${raw}`;
-    return raw.replace(ORG_LINK, '[$2]($1)').replace(WIKI_LINK, '[$2]($1)');
+    return raw.replace(ORG_PROGRESS, '$1').replace(ORG_LINK, '[$2]($1)').replace(WIKI_LINK, '[$2]($1)');
   });
 }

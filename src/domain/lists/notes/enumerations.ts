@@ -41,6 +41,7 @@ function countsOff(names: readonly string[], line: NoteLine, previous: NoteLine 
   if (!/[,;] /.test(line.text) || namesNumberedContainer(previous?.text ?? '')) return areSeparateThings(names);
   const isShort = names.length === 3 && line.text.length <= LIMITS.itemName;
   if (isShort && note.opensAsPlainList) return false;
+  if (names.every((name) => /^\p{L}+[^s]s$/u.test(name))) return true;
   // A maker is no second thing: "Drill, Bosch, cordless".
   return areSeparateThings(names) && holdsForMost(names.slice(1), (name) => namesThing(name) && !isBrand(name), 0.49);
 }

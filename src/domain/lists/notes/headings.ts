@@ -23,7 +23,8 @@ import { headsAside } from './asides';
 import type { NoteLine } from './noteLines';
 
 /** It only announces the lines of the place above it. */
-export const NAMELESS_HEADING = /^(?:the )?(?:contents?|items|list)$/i;
+export const NAMELESS_HEADING =
+  /^(?:the |full )?(?:contents?|items|list|intro(?:duction)?|overview|about|contributing)$/i;
 const FURNITURE_WITH_NO_INSIDE = ['sofa', 'chair', 'bed', 'dining table', 'coffee table'];
 /** A note that has headings shows one within this many lines. */
 const OPENING_LINES = 5;
@@ -113,7 +114,12 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
   if (line.endsInColon) return true;
   if (line.rank === RANKS.bulleted && splitRemark(line.text)[0].length > LIMITS.containerName) return false;
   // "Tools (6)" may count the lines beneath it, but "Saw (x6)" counts saws.
-  if (splitQuantity(line.text) && !/\(\d+(?: \p{L}+)?\)$/u.test(line.text)) return false;
+  if (
+    splitQuantity(line.text) &&
+    !(isAboveIndented(line, next) && namesContainer(line.text)) &&
+    !/\(\d+(?: \p{L}+)?\)$/u.test(line.text)
+  )
+    return false;
   if (isAboveIndented(line, next)) return true;
   if (line.rank === RANKS.bulleted || isSentences(line.text)) return false;
   // The blank line beneath a heading opens no paragraph of its own.

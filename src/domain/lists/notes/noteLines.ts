@@ -3,7 +3,7 @@ import { nameKey } from '../../text/plainText';
 import { RANKS } from '../entry';
 import { withHyphensSpaced, withoutBullets, withoutLineNumbers } from '../markup/bullets';
 import { lengthOfFrontMatter } from '../markup/frontMatter';
-import { withoutMarkup, withSingleSpaces } from '../markup/inline';
+import { isStruckOut, withoutMarkup, withSingleSpaces } from '../markup/inline';
 import { findLinkedThings, isOnlyLinks } from '../markup/links';
 import { holdsForMost } from '../wording';
 
@@ -62,7 +62,7 @@ function readMarks(raw: string, isLinkedThing: boolean): Omit<NoteLine, 'line' |
     isMarkup:
       !text ||
       NO_TEXT_OF_THE_LIST.test(trimmed) ||
-      body.startsWith('~~') ||
+      isStruckOut(body) ||
       ITALIC_NOTE.test(trimmed) ||
       isOnlyLinks(body, rank !== RANKS.plain || isLinkedThing),
   };

@@ -257,6 +257,27 @@ it.each([
     'Misc\n----\nbag\npad\n\nShed\n----\nSaw',
     ['Storage/Misc: bag', 'Storage/Misc: pad', 'Shed: Saw'],
   ],
+  [
+    'records',
+    'Item: Saw\nLocation: Shed\n\nItem: Pen\nQty: 2',
+    ['Shed: Saw {Location: Shed}', 'Storage: Pen ×2 {Qty: 2}'],
+  ],
+  ['a drawer beneath a thing', '- Pen\n  - Location: Top drawer', ['Storage/Top drawer: Pen {Location: Top drawer}']],
+  ['a room with two names', '## Hall/Lobby\n- Mat', ['Entrance: Mat']],
+  ['a room in a room', '## Kitchen/Pantry\n- Rice', ['Kitchen/Pantry: Rice']],
+  ['counted cupboards', '- 3 cupboards\n  - Iron', ['Storage/3 cupboards: Iron']],
+  [
+    'a last thing after “and”',
+    'Box 1: quilt, blanket & 4 pillows',
+    ['quilt', 'blanket', 'pillows ×4'].map((name) => `Storage/Box 1: ${name}`),
+  ],
+  [
+    'one thing with “and” in it',
+    'Box 1: jug, salt and pepper set',
+    ['Storage/Box 1: jug', 'Storage/Box 1: salt and pepper set'],
+  ],
+  ['a heading about the note', '## Overview\n- Saw\n## Shed\n- Oil', ['Storage: Saw', 'Shed: Oil']],
+  ['a stray line among bullets', `${'- Hat\n'.repeat(12)}\nHappy trails`, Array(12).fill('Storage: Hat')],
   ['a thing in brackets', '- Saw\n- (Drill)', ['Storage: Saw', 'Storage: (Drill)']],
   [
     'a thing above where it is',

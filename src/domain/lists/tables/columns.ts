@@ -82,13 +82,21 @@ export function hasOwnLabels([labels, ...rows]: readonly Cells[]): boolean {
   return sampleColumns(rows).some((values, at) => labels[at]?.trim() && values.length > 1 && values.every(isNumeric));
 }
 
+/** "Number" and "#" may only tell the rows apart, and "Storage" may be a disk's. */
+function isBeliedBy(label: string, values: Cells): boolean {
+  if (/^(?:#|number)$/i.test(label)) return new Set(values).size === values.length;
+  return /^storage$/i.test(label) && holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
+}
+
 const HELD_ONCE: readonly (Meaning | undefined)[] = ['name', 'space', 'quantity', 'category', 'seasonal'];
 
 /** What each column means: as the user said, or else by its label, or else by its values. */
 export function readColumns(header: Cells | undefined, rows: readonly Cells[], context: TableContext): Column[] {
   const samples = sampleColumns(rows, header?.length);
   const labels = samples.map((_, at) => labelOf(header?.[at] ?? ''));
-  const labelled = labels.map(usualMeaningOf);
+  const labelled = labels.map((label, at) =>
+    isBeliedBy(label, samples[at] ?? []) ? undefined : usualMeaningOf(label === '#' ? 'Number' : label),
+  );
   // A row with a quantity and no box is one thing, even under "Items": "Rice, brown".
   const hasThingPerRow = labelled.includes('quantity') && !labelled.includes('container');
   // Beside usual labels, numbers under another one ("Blades") count something else. Boxes are boxes under any.

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import type { Space } from '../../records/schemas';
 import { isBulleted } from '../markup/bullets';
-import { withoutMarkup } from '../markup/inline';
+import { isStruckOut, withoutMarkup } from '../markup/inline';
 import { isOwnHeader } from '../sharing/spreadsheet';
 import { holdsForMost, mentionsThing } from '../wording';
 import { isGridOfThings, isRowOfPlaces, meaningOfValues, sampleColumns } from './columns';
@@ -12,6 +12,7 @@ export interface TableRow {
   line: number;
   cells: Cells;
   followsBlankRow?: boolean;
+  isStruckOut?: boolean;
 }
 
 const DELIMITERS = ['\t', ',', ';'];
@@ -107,7 +108,12 @@ export function findMarkdownTables(lines: readonly string[]): MarkdownTable[] {
     const table = tables.at(-1);
     if (table?.end !== at) return;
     table.end++;
-    if (line !== '|' && !MARKDOWN_RULE.test(line)) table.rows.push({ line: at + 1, cells: cellsOfMarkdownRow(line) });
+    if (line !== '|' && !MARKDOWN_RULE.test(line))
+      table.rows.push({
+        line: at + 1,
+        cells: cellsOfMarkdownRow(line),
+        isStruckOut: isStruckOut(line.replace(/^[\s|\d]+/, '')),
+      });
   });
   return tables;
 }

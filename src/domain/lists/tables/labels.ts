@@ -33,7 +33,7 @@ const USUAL_LABELS = Object.entries({
   place:
     '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
   quantity:
-    '(?:item |total |current |stock )?(?:quantity|qty|count)(?: owned| ordered| packed| left| available| remaining| on hand| in stock)?|amount|how many|pcs|(?:in )?stock|(?:no|number) of items|anzahl|menge|quantite|cantidad',
+    '(?:item |total |current |stock )?(?:quantity|qty|count)(?: owned| ordered| packed| left| available| remaining| on hand| in stock)?|amount|number|how many|pcs|(?:in )?stock|(?:no|number) of items|anzahl|menge|quantite|cantidad',
   category: '(?:item )?(?:category|categories)',
   seasonal: '(?:is )?seasonal',
   memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description|details?)',

@@ -2,7 +2,7 @@ import { holdsForMost, mentionsThing, namesThing } from '../wording';
 import type { Cells, Meaning } from './labels';
 
 const MAKER = /\b(?:brand|maker?|manufacturer|producer)$/i;
-const MODEL = /\bmodel(?: name)?$/i;
+const MODEL = /\bmodel(?: name)?$|^part (?:no\.?|number|#)$/i;
 const COLOR = /^colou?r(?:way)?$/i;
 
 const isWritten = (values: Cells = []) => holdsForMost(values, (value) => /\p{L}/u.test(value));
@@ -22,7 +22,8 @@ export function findNameColumns(
   const isFilled = (values: Cells = []) => values.length >= height / 2;
   const labelled = (pattern: RegExp) => labels.findIndex((label, at) => pattern.test(label) && isFilled(samples[at]));
   const description = labelled(/desc/i);
-  if (description >= 0) return [description];
+  const [maker, model] = [labelled(MAKER), labelled(MODEL)];
+  if (description >= 0) return model === 0 ? [model, description] : [description];
 
   const holdsThings = (at: number) => holdsForMost(samples[at] ?? [], mentionsThing);
   const scores = samples.map((values, at) => {
@@ -33,8 +34,7 @@ export function findNameColumns(
     return Number(holdsThings(at)) + Number(isToldApart(values)) * (isLabelledAsThing ? 2 : 0.5);
   });
   const best = scores.indexOf(Math.max(...scores));
-  if (holdsThings(best) && isToldApart(samples[best])) return [best];
-  const [maker, model] = [labelled(MAKER), labelled(MODEL)];
+  if (holdsThings(best) && isToldApart(samples[best]) && (model < 0 || model > best)) return [best];
   const columns = isWritten(samples[model])
     ? [maker, model, holdsThings(best) ? best : -1]
     : [best, isToldApart(samples[best]) ? maker : labelled(COLOR)];

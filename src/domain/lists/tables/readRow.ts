@@ -115,7 +115,8 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
   ].filter(nameKey);
 
   if (first && !table.isExact) {
-    const isNoBelonging = cells.some(({ label, value }) => NO_BELONGING.test(`${label}: ${value}`));
+    const isNoBelonging =
+      written.isStruckOut || cells.some(({ label, value }) => NO_BELONGING.test(`${label}: ${value}`));
     if (isNoBelonging || [first, ...cellsMeaning(cells, 'name')].some(isTotal)) {
       return [plainEntry(line, textOfRow(written), 'leftOut')];
     }

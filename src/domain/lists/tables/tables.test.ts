@@ -151,6 +151,13 @@ it.each([
     ['Storage: Acme Unico ×2 {Grapes: Merlot}'],
   ],
   ['a section’s total', 'Item,Qty\nColgate Total,2\nWash total,2', ['Storage: Colgate Total ×2']],
+  ['a number sign over quantities', 'Item,#\nSaw,2\nHat,2', ['Storage: Saw ×2', 'Storage: Hat ×2']],
+  [
+    'numbers that tell the rows apart',
+    'Number,Item\n7,Saw\n9,Hat',
+    ['Storage: Saw {Number: 7}', 'Storage: Hat {Number: 9}'],
+  ],
+  ['a disk’s storage', 'Name,Storage\nLaptop,1TB SSD', ['Storage: Laptop {Storage: 1TB SSD}']],
   ['things that have gone', 'Item,Status\nSaw,Sold\nHat,', ['Storage: Hat']],
   [
     'one list in columns',
