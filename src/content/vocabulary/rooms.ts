@@ -7,7 +7,7 @@ export const ROOMS: Topic = [
     entries: `
     living room, lounge, sitting room, front room, lounge room, family room, parlor, parlour, drawing room, TV room,
       den?
-    dining room, dining area, dinette, breakfast room
+    dining room, dining area, dinette, breakfast room, breakfast nook, nook?
     kitchen, kitchenette, galley
     pantry, larder, food cupboard
     bedroom, bedchamber
@@ -23,7 +23,8 @@ export const ROOMS: Topic = [
     craft room, sewing room, hobby room, studio
     home gym, gym, exercise room, workout room
     bathroom, washroom, shower room, wet room, restroom?
-    en suite, en suite bathroom, master bathroom, master bath; kinds: bathroom
+    en suite, en suite bathroom, master bathroom, master bath, primary bathroom, primary bath; kinds: bathroom
+    guest bathroom, guest bath; kinds: bathroom
     toilet room, loo, WC, toilet, lavatory, restroom, powder room, half bath, water closet, dunny, lav, privy,
       cloakroom?
     dressing room, walk-in closet, walk-in wardrobe, walk-in robe

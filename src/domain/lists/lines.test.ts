@@ -78,6 +78,7 @@ it.each([
   '501 jeans',
   'Jeans (32, blue)',
   '550 Cord',
+  '20 degree bags',
   'Three Musketeers',
   'Two way radios',
   'Jacket, black, 36',

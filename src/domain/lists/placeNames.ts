@@ -5,7 +5,16 @@ import { nameKey } from '../text/plainText';
 import { allKindsOf, isAmong, type Thing } from '../vocabulary/lexicon';
 import { hasDigit, type Part } from '../vocabulary/parts';
 import { isOfKind, sameThingKey } from '../vocabulary/readName';
-import { endsInPlural, isInCapitals, isPlural, mentionsThing, readOpening, subjectOf, wordsIn } from './wording';
+import {
+  endsInPlural,
+  isInCapitals,
+  isPlural,
+  isThing,
+  mentionsThing,
+  readOpening,
+  subjectOf,
+  wordsIn,
+} from './wording';
 
 const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
@@ -22,6 +31,8 @@ const HOLDING_KINDS = [
 ];
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
+const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
+const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|items|stuff|things)$/gi;
 const LABEL_OR_ITEM_COUNT = /^(?:room|location|area): | \(\d+(?: items?)?\)$/gi;
 
@@ -73,7 +84,7 @@ export const spaceMeantBy = (spaces: readonly Space[], name: string) => spacesBy
 /** "Utilities" and "Food storage" are sorts of things, where "Attic storage" is a place. */
 function isSubjectLikeRoom(name: string): boolean {
   const [first, ...others] = subjectOf(name);
-  return /^utilities$/i.test(name) || (others.at(-1)?.key === 'storage' && !first?.owner?.role);
+  return /^utilities$/i.test(name) || (/^(?:storage|library)$/.test(others.at(-1)?.key ?? '') && !first?.owner?.role);
 }
 
 export function namesSpace(spaces: readonly Space[], name: string): boolean {
@@ -86,9 +97,11 @@ export function namesSpace(spaces: readonly Space[], name: string): boolean {
   return (nounOf(name)?.key === 'room' || roomOf(name) !== undefined) && !namesContainer(name);
 }
 
-/** Unlike "Fridge" and "Toilet", which may be things in a list. */
-export const namesNothingButSpace = (spaces: readonly Space[], name: string): boolean =>
-  !mentionsThing(name) && namesSpace(spaces, name);
+/** Unlike "Fridge" and "Toilet", which may be things in a list. A "Lounge" is hardly ever a sofa. */
+export function namesNothingButSpace(spaces: readonly Space[], name: string): boolean {
+  const mayBeThing = (part: Part) => isThing(part) && (part.owner?.role !== 'room' || part.key === 'toilet');
+  return !subjectOf(name).some(mayBeThing) && namesSpace(spaces, name);
+}
 
 /** A whole sort of things, such as people head a list with: "Clothes", "Baby stuff", but not "Cheese". */
 export function namesTopic(name: string): boolean {
@@ -117,11 +130,11 @@ export function splitPath(spaces: readonly Space[], text: string): string[] {
   if (PATH_SEPARATOR.test(text) || !LOOSE_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
   // After another mark, commas only list what is there: "Pantry: oils, sauces".
   const names = splitAt(LOOSE_SEPARATOR.exec(text)?.[0] ?? LOOSE_SEPARATOR);
-  const [space = '', ...inside] = names;
+  const [first = '', second = '', ...inside] = names;
+  if (FLOOR.test(first) && namesSpace(spaces, second)) return [`${first} ${second}`, ...inside];
+  if (!namesSpace(spaces, first) || WHICH_ROOM.test(second)) return [text];
   // "Hall/Lobby" only names one room twice.
-  return namesSpace(spaces, space)
-    ? [space, ...inside.filter((name) => sameThingKey(name) !== sameThingKey(space))]
-    : [text];
+  return sameThingKey(first) === sameThingKey(second) ? [first, ...inside] : names;
 }
 
 /** The space that a heading names, then any containers: "Kitchen inventory", "Garage / Shelf". Empty if none. */

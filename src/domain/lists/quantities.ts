@@ -20,7 +20,7 @@ const LENGTHS = String.raw`['"’”′″]|mm|cm|m|in|inch(?:es)?|ft|foot|feet|
 /** After a number, these make it a size: "12 inch ruler", "4 man tent". */
 const MEASURE = new RegExp(
   String.raw`^(?:${LENGTHS}|[mk]?g|[mc]?l|[kmgt]b|k|v|w|mah|oz|fl|lbs?|qt|gal|tsp|tbsp|wks?|dozen|` +
-    String.raw`(?:gram|kilo|pound|ounce|lit(?:er|re)|gallon|quart|pint|volt|watt|amp|hour|day|week|month|year)s?|` +
+    String.raw`(?:gram|kilo|pound|ounce|lit(?:er|re)|gallon|quart|pint|volt|watt|amp|degree|hour|day|week|month|year)s?|` +
     String.raw`man|person|seater|season|speed|way|gang|port|pin|ply|tier|ring|hole|slice|piece|pack|cup|gauge)(?![\p{L}])`,
   'iu',
 );
@@ -92,7 +92,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [trailing(`${BREAK}? X(?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'X')],
   [trailing(`${BREAK}?(?: [x*] | ?× ?)(?<count>${NUMBER})`), followsNoSize],
   [
-    trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}(?: \\p{L}+)?)`),
+    trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}\\+?(?: \\p{L}+)?)`),
     (counted) => followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted),
   ],
   [leading(`(?<count>${SMALL_NUMBER})(?:\\+| [-–—])? (?=\\p{L})`), countsWhatFollows],

@@ -1,7 +1,7 @@
 import { mentionsThing } from '../wording';
 import { ADDRESS, LINK } from './inline';
 
-const OPENING_LINK = /^\s*\[([^[\]]{1,100})\]\(http/;
+const OPENING_LINK = /^\s*((?:\d{1,3}x? )?\[[^[\]]{1,100})\]\(http/;
 const FEWEST_LINKED_THINGS = 3;
 
 /** A bulleted link to a shop names a thing, but one into the document is its table of contents. */
@@ -15,7 +15,9 @@ export function isOnlyLinks(body: string, isListed: boolean): boolean {
 export function findLinkedThings(raws: readonly string[]): Set<string> {
   const linked = raws.filter((raw) => {
     const [, words] = OPENING_LINK.exec(raw) ?? [];
-    return words && (/\d/.test(words) || mentionsThing(words)) && !/^(?:how|what|why|the|best|http)/i.test(words);
+    return (
+      words && (/\d/.test(words) || mentionsThing(words.slice(1))) && !/^\[(?:how|what|why|the|best|http)/i.test(words)
+    );
   });
   return new Set(linked.length < FEWEST_LINKED_THINGS ? [] : linked);
 }

@@ -13,6 +13,7 @@ it.each([
     '#+TITLE: Ours\n* Shed\n- Saw\n** Bin\n- Oil\n- [[https://a.b][Wax]]',
     ['Shed: Saw', 'Shed/Bin: Oil', 'Shed/Bin: Wax'],
   ],
+  ['Org’s tags', '* Shed\n** Lead   :Cable:Old:\n** Saw', ['Shed: Lead [Cable, Old]', 'Shed: Saw']],
   ['a wiki’s bullets', '== Shed ==\n* Bin\n** [https://a.b Oil]\n* Saw', ['Shed/Bin: Oil', 'Shed: Saw']],
   ['a wiki’s headings', '== Camping ==\n=== Bag ===\n* Map', ['Storage/Bag: Map']],
   ['the same from the other end', '====== Shed ======\n===== Bag =====\n* Map', ['Shed/Bag: Map']],

@@ -1,6 +1,7 @@
 const HEADING = /^(={1,6}) ?([^=]*\p{L}[^=]*?) ?\1\s*$/u;
 const STARS = /^(\*{1,6}) /;
 const ORG_SETTING = /^\s*(?:#\+\w+|:[A-Z_]+:(?: |$))/;
+const ORG_TAGS = /\s:([\w@:]{1,100}):$/;
 const ORG_PROGRESS = /^(#.{1,100}) \[(?:\d+\/\d+|\d+%)\]$/;
 const ORG_LINK = /\[\[([^[\]()]{1,500})\]\[([^[\]]{1,300})\]\]/g;
 const WIKI_LINK = /\[\[?(https?:[^\s[\]|()]{1,500})[ |]([^[\]]{1,300})\]\]?/g;
@@ -12,7 +13,9 @@ function withStarsAsMarkdown(raws: readonly string[]): readonly string[] {
   const others = raws.filter((raw) => /^\s*(?:[-+|]|\d+\.) /.test(raw));
   const areHeadings = others.length > raws.filter((raw) => STARS.test(raw)).length;
   return raws.map((raw) =>
-    raw.replace(STARS, (_, { length }) => (areHeadings ? `${'#'.repeat(length)} ` : `${'  '.repeat(length - 1)}* `)),
+    raw
+      .replace(ORG_TAGS, (_, tags: string) => ` [${tags.split(':').join(', ')}]`)
+      .replace(STARS, (_, { length }) => (areHeadings ? `${'#'.repeat(length)} ` : `${'  '.repeat(length - 1)}* `)),
   );
 }
 

@@ -39,8 +39,9 @@ function readDetail(
   // Level with an item, "Room: Attic" heads the lines below instead.
   if (place && (isBeneath || namesNumberedContainer(above.text))) return { place };
   if (meaning === 'quantity') return { quantity: value };
-  // After one usual label, any other that names no thing is a detail too.
-  const isFurther = above.details[0] && label && !namesItems(meaning) && !mentionsThing(label);
+  // Beside one usual label, any other that names no thing is a detail too.
+  const isBesideUsual = above.details[0] ?? /detail|quantity/.test((next && readLabel(next).meaning) ?? '');
+  const isFurther = isBesideUsual && label && !namesItems(meaning) && !mentionsThing(label);
   const isDetail =
     meaning === 'detail' || (isBeneath && (meaning === 'memo' || isFurther || isRemarkOn(spaces, above, line, next)));
   return isDetail ? {} : undefined;

@@ -10,6 +10,7 @@ const isAnyOf = (name: string, ...kinds: string[]) => kinds.some((kind) => isOfK
 
 /** "Laptop" above its charger is owned too, where "Laptop" above a MacBook, "Bedding" and "Per tent" only sort. */
 function namesOwnedThing({ text, line, rank, indent, holdsOnlyIndented }: Entry, following: readonly Entry[]): boolean {
+  if (rank < RANKS.prominent) return false;
   const { thing } = readOpening(text);
   if (!thing || thing.isTheme || thing.members.length > MOST_SORTS_OF_ONE_THING || !namesOneThing(text)) return false;
   if (isAnyOf(text, 'freezer', 'refrigerator') || /^(?:in|inside|on|under|behind|for|per) /i.test(text)) return false;

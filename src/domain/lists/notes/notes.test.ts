@@ -278,6 +278,24 @@ it.each([
   ],
   ['a heading about the note', '## Overview\n- Saw\n## Shed\n- Oil', ['Storage: Saw', 'Shed: Oil']],
   ['a stray line among bullets', `${'- Hat\n'.repeat(12)}\nHappy trails`, Array(12).fill('Storage: Hat')],
+  [
+    'bare rooms with other senses',
+    'Hall\nMat\nLounge\nRug\nGarden\nHoe\nHalls',
+    ['Entrance: Mat', 'Living room: Rug', 'Garden: Hoe', 'Garden: Halls'],
+  ],
+  [
+    'a room with its floor',
+    '## Lower level - Gym\n- Mat\n## Bathroom - guest\n- Soap',
+    ['Lower level Gym: Mat', 'Bathroom - guest: Soap'],
+  ],
+  ['tips that are things', '## Shed\n- Saw\n## Piping tips\n- Star', ['Shed: Saw', 'Storage/Piping tips: Star']],
+  ['a detail before the quantity', '## Fuses\n- Rating: 5 A\n- Qty: 9', ['Storage: Fuses ×9 {Rating: 5 A\nQty: 9}']],
+  [
+    'a statement beneath a thing',
+    '- Acme gin\n  - Gin is a spirit.\n  - It keeps well',
+    ['Storage: Acme gin {Gin is a spirit.\nIt keeps well}'],
+  ],
+  ['a bold label above bullets', '**Bag: hats, maps**\n- Cap', ['Storage/Bag: hats, maps: Cap']],
   ['a thing in brackets', '- Saw\n- (Drill)', ['Storage: Saw', 'Storage: (Drill)']],
   [
     'a thing above where it is',

@@ -3,7 +3,14 @@ import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { holdsForMost, mentionsThing, splitEnumeration, wordsIn } from '../wording';
 import type { NoteLine } from './noteLines';
-import { hasSentenceWord, MOST_WORDS_IN_NAME, opensWithThing, readsAsSentence, SENTENCE_END } from './sentences';
+import {
+  hasSentenceWord,
+  isLong,
+  MOST_WORDS_IN_NAME,
+  opensWithThing,
+  readsAsSentence,
+  SENTENCE_END,
+} from './sentences';
 
 const ABOUT_THE_LIST =
   /^\**(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
@@ -11,8 +18,6 @@ const TALLY = /^(?:total (?:cost|weight|value|price)|number of (?:things|items))
 
 const IN_BRACKETS = /^\([^()]{3,}\)$/;
 const SPEAKS = /\b(?:I|we|you|it|is|are|here|this|these|following|follows)\b/i;
-
-const isLong = (text: string) => wordsIn(text).length > 2 * MOST_WORDS_IN_NAME;
 
 /** Sentences after a hash, line upon line, are a text file's comments. */
 const isHashedSentence = (line?: NoteLine) => line?.rank === 1 && SENTENCE_END.test(line.text);
@@ -23,6 +28,9 @@ function isCommentary({ text }: NoteLine): boolean {
   const isShort = wordsIn(splitRemark(text)[0]).length <= MOST_WORDS_IN_NAME;
   return (SENTENCE_END.test(text) || isLong(text)) && !(isShort && opensWithThing(text) && !hasSentenceWord(text));
 }
+
+const breaksOff = (line: NoteLine | undefined) =>
+  !!line && line.text.length > LIMITS.itemName && !line.endsInColon && !SENTENCE_END.test(line.text);
 
 function isProse(
   line: NoteLine,
@@ -37,9 +45,7 @@ function isProse(
   if (endsInColon && !SPEAKS.test(lead) && lead.length <= LIMITS.itemName) return false;
   if (rank === RANKS.plain) {
     if (endsInColon && wordsIn(lead).length > MOST_WORDS_IN_NAME && SPEAKS.test(lead)) return true;
-    const runsOn = proseAbove && proseAbove.text.length > LIMITS.itemName && !proseAbove.endsInColon;
-    if ((runsOn && !SENTENCE_END.test(proseAbove.text) && areThingsMarked) || (areThingsMarked && isCommentary(line)))
-      return true;
+    if (areThingsMarked && (breaksOff(proseAbove) || isCommentary(line))) return true;
   }
   const standsApart = rank === RANKS.plain && (!!proseAbove || areThingsMarked) && !endsInColon;
   const isListed = rank === RANKS.bulleted || !line.opensParagraph || isAlone;

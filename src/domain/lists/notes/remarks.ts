@@ -9,6 +9,7 @@ import { readsAsRemark, SENTENCE_END } from './sentences';
 export type LineWithDetails = NoteLine & { details: NoteLine[] };
 
 const PROCESSOR_OR_MEMORY = /^(?:[\d.]+ ?(?:GHz (?:Intel|AMD)|GB (?:\S+ )?RAM)|Intel Core|AMD Ryzen)\b/i;
+const STATEMENT = /^[^:–—]{1,60} (?<! - .{0,60})(?:is|are|was|were) /;
 const OTHER_INSIDES = /\d ?[MGT]B\b|graphics|nvidia|radeon/i;
 
 /** Beneath a thing, a line is a remark by its wording, or by being the last and naming nothing known. */
@@ -17,6 +18,7 @@ export function isRemarkOn(spaces: readonly Space[], above: LineWithDetails, lin
   if (isSurelyPlace(spaces, above.text) || namesTopic(above.text)) return false;
   if (PROCESSOR_OR_MEMORY.test(above.details[0]?.text ?? '')) return OTHER_INSIDES.test(line.text);
   if (PROCESSOR_OR_MEMORY.test(line.text)) return !namesContainer(above.text) && !endsInPlural(above.text);
+  if (STATEMENT.test(line.text) && SENTENCE_END.test(line.text)) return true;
   if (next && isAboveIndented(above, next)) {
     return readsAsRemark(line.text) && (readsAsRemark(next.text) || /: /.test(next.text));
   }

@@ -8,6 +8,7 @@ const FEWEST_WORDS_IN_SENTENCE = 4;
 export const MOST_WORDS_IN_NAME = 7;
 export const SENTENCE_END = /(?:(?<!\betc)[.!?。])["”)]?$/;
 const CLAUSE_OPENING = /^(?:\S+ (?:an?|the)|(?:\S+ )?(?:for|from|in|to|at|by|with)) /i;
+const PRONOUN = /^(?:It|They|This|These|There|Also)(?:['’]\p{L}+)? \p{Ll}/u;
 const JOINING_WORDS = ['a', 'an', 'and', 'or', 'other'];
 
 /** "we", "is", "where": the words that sentences have and names lack. */
@@ -18,6 +19,8 @@ const isSentenceWord = ({ key, owner }: Part) =>
   !isAmong('prepositions', key) &&
   !isAmong('determiners', key);
 
+export const isLong = (text: string): boolean => wordsIn(text).length > 2 * MOST_WORDS_IN_NAME;
+
 export const hasSentenceWord = (text: string): boolean => readOpening(splitRemark(text)[0]).parts.some(isSentenceWord);
 
 /** "green", "XS", "55 mm" and "with a lid" say what a thing is like. */
@@ -26,6 +29,7 @@ export const isDescription = (text: string): boolean =>
 
 /** "Blue blanket that we got from Grandma" is about a thing, however it goes on. */
 export function opensWithThing(text: string): boolean {
+  if (PRONOUN.test(text)) return false;
   const opening = subjectOf(text).slice(0, 4);
   const first = opening.find((part) => isThing(part) || isSentenceWord(part));
   return first !== undefined && !isSentenceWord(first);
@@ -35,7 +39,7 @@ export function opensWithThing(text: string): boolean {
 export function readsAsRemark(text: string): boolean {
   const [first] = subjectOf(text);
   if (!first || isThing(first) || /^\d+ |^\p{Lu}\S* \p{Lu}/u.test(text)) return false;
-  return isSentenceWord(first) || CLAUSE_OPENING.test(text) || isDescription(text);
+  return isSentenceWord(first) || PRONOUN.test(text) || CLAUSE_OPENING.test(text) || isDescription(text);
 }
 
 /** Weighs the signs of a sentence. `doubt` is what the line's surroundings add to them or take away. */

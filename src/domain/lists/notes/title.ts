@@ -4,7 +4,7 @@ import { holdsForMost, isPlural, mentionsThing, wordsIn } from '../wording';
 
 const NAMES_A_LIST =
   /\b(?:inventory|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
-const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everything|stock|my|our|I|we)\b/i;
+const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everything|all|stock|my|our|I|we)\b/i;
 
 function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   const [next] = rest;

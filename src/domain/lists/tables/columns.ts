@@ -83,8 +83,8 @@ export function hasOwnLabels([labels, ...rows]: readonly Cells[]): boolean {
 }
 
 /** "Number" and "#" may only tell the rows apart, and "Storage" may be a disk's. */
-function isBeliedBy(label: string, values: Cells): boolean {
-  if (/^(?:#|number)$/i.test(label)) return new Set(values).size === values.length;
+function isBeliedBy(label: string, values: Cells, at: number): boolean {
+  if (/^(?:#|number)$/i.test(label)) return new Set(values).size === values.length && (at === 0 || values.length > 5);
   return /^storage$/i.test(label) && holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
 }
 
@@ -95,7 +95,7 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
   const samples = sampleColumns(rows, header?.length);
   const labels = samples.map((_, at) => labelOf(header?.[at] ?? ''));
   const labelled = labels.map((label, at) =>
-    isBeliedBy(label, samples[at] ?? []) ? undefined : usualMeaningOf(label === '#' ? 'Number' : label),
+    isBeliedBy(label, samples[at] ?? [], at) ? undefined : usualMeaningOf(label === '#' ? 'Number' : label),
   );
   // A row with a quantity and no box is one thing, even under "Items": "Rice, brown".
   const hasThingPerRow = labelled.includes('quantity') && !labelled.includes('container');

@@ -3,6 +3,7 @@ import type { Cells, Meaning } from './labels';
 
 const MAKER = /\b(?:brand|maker?|manufacturer|producer)$/i;
 const MODEL = /\bmodel(?: name)?$|^part (?:no\.?|number|#)$/i;
+const CODE = /\b(?:id|sku|code|path|url|link|image|photo)$/i;
 const COLOR = /^colou?r(?:way)?$/i;
 
 const isWritten = (values: Cells = []) => holdsForMost(values, (value) => /\p{L}/u.test(value));
@@ -28,7 +29,7 @@ export function findNameColumns(
   const holdsThings = (at: number) => holdsForMost(samples[at] ?? [], mentionsThing);
   const scores = samples.map((values, at) => {
     if (!isWritten(values) || !isFilled(values)) return -2;
-    if (meanings[at]) return -1;
+    if (meanings[at] || CODE.test(labels[at] ?? '')) return -1;
     // "Wine" is over the wines, where "Grapes" is over something that they have.
     const isLabelledAsThing = namesThing(labels[at] ?? '') && !/s$/i.test(labels[at] ?? '');
     return Number(holdsThings(at)) + Number(isToldApart(values)) * (isLabelledAsThing ? 2 : 0.5);

@@ -13,7 +13,7 @@ import {
   splitPath,
 } from '../placeNames';
 import { isUnitOfMeasure } from '../quantities';
-import { splitEnumeration, subjectOf } from '../wording';
+import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
 import { type Meaning, namesItems } from './labels';
@@ -24,6 +24,8 @@ interface Table {
   isExact: boolean;
   /** Whether it opens with a heading alone in its row, above rows that say more. */
   hasSections: boolean;
+  /** Whether most rows have more than a name, so that a name alone stands out. */
+  saysMoreOfMost: boolean;
   /** Whether its places are mostly rooms, so that an unknown one is a room too. */
   placesAreSpaces: boolean;
 }
@@ -88,10 +90,14 @@ function statedFieldsOf(cells: readonly Cell[], { columns, isExact }: Table): St
 }
 
 /** A cell alone in its row heads the rows below, unless it is just an item with nothing more said about it. */
-function isSection({ meaning, value }: Cell, row: TableRow, { spaces, hasSections }: Table): boolean {
+function isSection({ meaning, value }: Cell, row: TableRow, { spaces, hasSections, saysMoreOfMost }: Table): boolean {
   if (!namesItems(meaning)) return !!row.cells[0]?.trim() && /\p{L}/u.test(value);
   if ((hasSections || row.followsBlankRow) && namesTopic(value)) return true;
-  return value.endsWith(':') || isSurelyPlace(spaces, value) || isTopicInCapitals(value);
+  return (
+    value.endsWith(':') ||
+    isSurelyPlace(spaces, value) ||
+    (isTopicInCapitals(value) && (saysMoreOfMost || mentionsThing(value)))
+  );
 }
 
 /** "Kitchen total", unlike "Colgate Total". */

@@ -88,7 +88,8 @@ function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[]
     (place) => spacePathOf(context.spaces, place).length > 0,
     SHARE_OF_KNOWN_ROOMS,
   );
-  const table = { spaces: context.spaces, columns, isExact, hasSections, placesAreSpaces };
+  const saysMoreOfMost = holdsForMost(values, (cells) => cells.filter(Boolean).length > 1);
+  const table = { spaces: context.spaces, columns, isExact, hasSections, saysMoreOfMost, placesAreSpaces };
   return { columns, entries: rows.flatMap((row, at) => readRow(row, values[at] ?? [], table)) };
 }
 

@@ -158,6 +158,16 @@ it.each([
     ['Storage: Saw {Number: 7}', 'Storage: Hat {Number: 9}'],
   ],
   ['a disk’s storage', 'Name,Storage\nLaptop,1TB SSD', ['Storage: Laptop {Storage: 1TB SSD}']],
+  [
+    'a column of codes',
+    'Item id,Type,Notes\nTOP_1,Shirt,\nTOP_2,Shirt,',
+    ['Storage: Shirt {Item id: TOP_1}', 'Storage: Shirt {Item id: TOP_2}'],
+  ],
+  [
+    'a name in capitals among bare names',
+    'Name,Notes\nChess,\nZORBO,\nLudo,',
+    ['Storage: Chess', 'Storage: ZORBO', 'Storage: Ludo'],
+  ],
   ['things that have gone', 'Item,Status\nSaw,Sold\nHat,', ['Storage: Hat']],
   [
     'one list in columns',

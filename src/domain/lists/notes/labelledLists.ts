@@ -1,0 +1,63 @@
+import { LIMITS } from '../../records/limits';
+import { isOfKind } from '../../vocabulary/readName';
+import { type Entry, RANKS } from '../entry';
+import { isSurelyPlace, mayBePlace, namesTopic } from '../placeNames';
+import { splitQuantity } from '../quantities';
+import { holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
+import { areSeparateThings, isThingName } from './enumerations';
+import { headingEntry, isAboveIndented, NAMELESS_HEADING, type Note } from './headings';
+import type { NoteLine } from './noteLines';
+import { isDescription } from './sentences';
+
+/** "Box 3: mugs", "Box 3 - Kitchen - mugs, kettle" or "Box 3 - mugs". */
+const LABEL_AND_CONTENTS =
+  /^(.{1,60}?) ?(?:: |：)(.+)$|^(.{1,20}\d [-–—] [^,\d]{1,30}) [-–—] (\D.*,.+)$|^(.{1,60}?) [-–—=] (.+)$/;
+
+/** "Belt: Mission belt, iron buckle" is one belt, where "Belts: black belt, tan belt" are two. */
+function describesLabel(label: string, [first = '', ...others]: readonly string[]): boolean {
+  const { thing } = readOpening(label);
+  const isSort = (name: string) => !!thing && isOfKind(readOpening(name), thing.name);
+  return isSort(first) && !others.some(isSort) && !thing?.isTheme && !wordsIn(label).some(isPlural);
+}
+
+/** "Box 3: mugs, kettle" is a heading with its items, unlike "Fuses: 6" and "Scarf: wool, green". */
+export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | undefined {
+  const [label, contents] = LABEL_AND_CONTENTS.exec(line.text)?.slice(1).filter(Boolean) ?? [];
+  if (!label || !contents || splitQuantity(label) || splitQuantity(line.text)?.name === label) return undefined;
+  const names = splitEnumeration(contents);
+  const hasColon = /[:：]/.test(line.text.charAt(label.length));
+  const canHold = mayBePlace(note.spaces, label) || (names.length > 1 && / kit$/i.test(label));
+  const { thing } = readOpening(label);
+  const isTopic =
+    !thing ||
+    namesTopic(label) ||
+    (thing.members.length > 0 && (thing.kinds.length === 0 || wordsIn(label).some(isPlural)));
+  const leadsList =
+    names.length > 1
+      ? canHold || (isTopic && hasColon && !describesLabel(label, names))
+      : canHold && hasColon && names.every(namesThing);
+  const leadsLikeTheOthers =
+    note.hasLabelledLists &&
+    !describesLabel(label, names) &&
+    hasColon &&
+    names.filter(isThingName).length > 1 &&
+    !names.some(isDescription);
+  const surelyLeads = leadsLikeTheOthers || isSurelyPlace(note.spaces, label) || NAMELESS_HEADING.test(label);
+  const hasSemicolons = hasColon && contents.includes('; ') && names.length > 2 && holdsForMost(names, namesThing);
+  if (!surelyLeads && !hasSemicolons && !(leadsList && areSeparateThings(names))) return undefined;
+  // A topic sorts the things of the heading above it, where a box takes that heading's place.
+  const rank = canHold || line.opensParagraph || line.rank < RANKS.plain ? line.rank : RANKS.bulleted;
+  return [
+    headingEntry({ ...line, rank, text: label }, true, note),
+    ...names.map((text): Entry => ({ ...line, text, role: 'item', indent: line.indent + 1 })),
+  ];
+}
+
+/** In "Box 3: Books" above a list of its own, what follows the colon is part of the box's name. */
+export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { spaces }: Note): boolean {
+  if (line.rank < RANKS.plain && next?.rank === RANKS.bulleted) return true;
+  if (!next || /: .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
+  if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;
+  const startsAnew = next.endsInColon || isSurelyPlace(spaces, next.text);
+  return !startsAnew && (next.rank === RANKS.bulleted || !next.opensParagraph);
+}
