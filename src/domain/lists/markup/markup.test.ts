@@ -14,6 +14,7 @@ it.each([
     ['Shed: Saw', 'Shed/Bin: Oil', 'Shed/Bin: Wax'],
   ],
   ['Org’s tags', '* Shed\n** Lead   :Cable:Old:\n** Saw', ['Shed: Lead [Cable, Old]', 'Shed: Saw']],
+  ['text beneath a thing in Org', '* Shed\n** Saw\nneeds a blade\n** Oil', ['Shed: Saw {needs a blade}', 'Shed: Oil']],
   ['a wiki’s bullets', '== Shed ==\n* Bin\n** [https://a.b Oil]\n* Saw', ['Shed/Bin: Oil', 'Shed: Saw']],
   ['a wiki’s headings', '== Camping ==\n=== Bag ===\n* Map', ['Storage/Bag: Map']],
   ['the same from the other end', '====== Shed ======\n===== Bag =====\n* Map', ['Shed/Bag: Map']],

@@ -12,11 +12,14 @@ function withStarsAsMarkdown(raws: readonly string[]): readonly string[] {
   if (!raws.some((raw) => /^\*{2,6} [^*]+$/.test(raw) || ORG_SETTING.test(raw))) return raws;
   const others = raws.filter((raw) => /^\s*(?:[-+|]|\d+\.) /.test(raw));
   const areHeadings = others.length > raws.filter((raw) => STARS.test(raw)).length;
-  return raws.map((raw) =>
-    raw
-      .replace(ORG_TAGS, (_, tags: string) => ` [${tags.split(':').join(', ')}]`)
-      .replace(STARS, (_, { length }) => (areHeadings ? `${'#'.repeat(length)} ` : `${'  '.repeat(length - 1)}* `)),
-  );
+  let depth = 0;
+  return raws.map((raw) => {
+    const stars = STARS.exec(raw)?.[1]?.length;
+    depth = stars ?? (/^[^=]/.test(raw) ? depth : 0);
+    if (!stars) return areHeadings ? raw : '  '.repeat(depth) + raw;
+    const text = raw.slice(stars).replace(ORG_TAGS, (_, tags: string) => ` [${tags.split(':').join(', ')}]`);
+    return (areHeadings ? '#'.repeat(stars) : `${'  '.repeat(stars - 1)}*`) + text;
+  });
 }
 
 /** Rewrites the headings, lists and links of Org and of wikis as Markdown, line for line. */
