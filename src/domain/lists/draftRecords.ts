@@ -9,8 +9,8 @@ import { freshColor } from '../rules/categories';
 import type { Place } from '../rules/items';
 import type { ListedSpace } from '../rules/lists';
 import { lengthOf, nameKey } from '../text/plainText';
+import type { NamedPlace } from './entry';
 import { splitOverflow } from './itemFields';
-import type { NamedPlace } from './placeEntries';
 import { spaceCalled, spaceMeantBy } from './placeNames';
 import { isInCapitals, readOpening } from './wording';
 

@@ -39,6 +39,25 @@ export interface Entry extends StatedFields {
   warning?: string;
 }
 
+export interface KeyedEntry extends Entry {
+  /** Its text and how many had that text before, which edits to other lines leave alone. */
+  key: string;
+}
+
+/** A place as the list names it, with the lines that did so. Without a space, it is in the chosen one. */
+export interface NamedPlace {
+  space?: string;
+  spaceHeading?: KeyedEntry;
+  containers: readonly string[];
+  containerHeadings: readonly KeyedEntry[];
+  isExact?: boolean;
+}
+
+export interface PlacedEntry {
+  entry: KeyedEntry;
+  place: NamedPlace;
+}
+
 export const plainEntry = (line: number, text: string, role: Role): Entry => ({
   line,
   text,

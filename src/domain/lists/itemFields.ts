@@ -2,7 +2,8 @@ import { LIMITS } from '../records/limits';
 import type { ItemFields } from '../rules/items';
 import { cutTo, lengthOf, nameKey, quoted } from '../text/plainText';
 import type { Entry } from './entry';
-import { readStatedCount, splitQuantity } from './quantities';
+import { readStatedCount } from './quantities/counts';
+import { splitQuantity } from './quantities/inLines';
 
 const REMARK = / [([]| (?:[-–—]|--) |[:;] |(?<=\p{L}{4})\. /u;
 const SENTENCE = /^(?:(?:\S+ ){3}|\p{Lu}\S* ).*[.!?]$/u;

@@ -1,6 +1,6 @@
 import { groupBy } from '../records/recordLists';
 import { counted } from '../text/plainText';
-import type { KeyedEntry } from './placeEntries';
+import type { KeyedEntry } from './entry';
 import { itemsToAdd, type Placement, type Preview, type PreviewItem } from './preview';
 
 export interface PlaceRow {

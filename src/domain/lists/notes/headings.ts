@@ -17,7 +17,7 @@ import {
   saysWhere,
   spacePathOf,
 } from '../placeNames';
-import { splitQuantity } from '../quantities';
+import { splitQuantity } from '../quantities/inLines';
 import { holdsForMost, isInCapitals, readOpening } from '../wording';
 import { headsAside } from './asides';
 import type { NoteLine } from './noteLines';

@@ -2,7 +2,7 @@ import { LIMITS } from '../../records/limits';
 import { isOfKind } from '../../vocabulary/readName';
 import { type Entry, RANKS } from '../entry';
 import { isSurelyPlace, mayBePlace, namesTopic } from '../placeNames';
-import { splitQuantity } from '../quantities';
+import { splitQuantity } from '../quantities/inLines';
 import { holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
 import { headingEntry, isAboveIndented, NAMELESS_HEADING, type Note } from './headings';

@@ -1,5 +1,5 @@
 import type { Entry } from '../entry';
-import { splitLeadingNumber, splitQuantity } from '../quantities';
+import { splitLeadingNumber, splitQuantity } from '../quantities/inLines';
 import { holdsForMost } from '../wording';
 
 const FEWEST_COUNTED_LINES = 5;

@@ -9,7 +9,7 @@ import {
   namesTopic,
   spacePathOf,
 } from '../placeNames';
-import { readCount } from '../quantities';
+import { readCount } from '../quantities/counts';
 import { holdsForMost, mentionsThing } from '../wording';
 import {
   type Cells,

@@ -12,7 +12,7 @@ import {
   roleOfHeading,
   splitPath,
 } from '../placeNames';
-import { isUnitOfMeasure } from '../quantities';
+import { isUnitOfMeasure } from '../quantities/units';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';

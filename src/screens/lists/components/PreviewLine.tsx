@@ -5,7 +5,7 @@ import { Icon, IconDisc, spaceIcon } from '../../../components/kit/Icon';
 import { SectionTitle } from '../../../components/kit/Row';
 import { Text } from '../../../components/kit/Text';
 import { Touchable } from '../../../components/kit/Touchable';
-import type { KeyedEntry } from '../../../domain/lists/placeEntries';
+import type { KeyedEntry } from '../../../domain/lists/entry';
 import { decideFields, type PreviewItem } from '../../../domain/lists/preview';
 import type { PlaceRow, PreviewRow } from '../../../domain/lists/previewRows';
 import { findById } from '../../../domain/records/recordLists';

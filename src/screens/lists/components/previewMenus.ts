@@ -1,8 +1,7 @@
 import { askCategory } from '../../../components/categories/askCategory';
 import { showMenu } from '../../../components/sheets/dialogs';
 import { promptText } from '../../../components/sheets/promptText';
-import type { Role } from '../../../domain/lists/entry';
-import type { KeyedEntry } from '../../../domain/lists/placeEntries';
+import type { KeyedEntry, Role } from '../../../domain/lists/entry';
 import type { PreviewItem } from '../../../domain/lists/preview';
 import type { PreviewRow } from '../../../domain/lists/previewRows';
 import { linesOf, withLineReplaced } from '../../../domain/lists/readEntries';

@@ -1,9 +1,8 @@
-import { LIMITS } from '../records/limits';
-import { singular } from '../text/fold';
-import { isAmong } from '../vocabulary/lexicon';
-import { hasDigit, isNumber } from '../vocabulary/parts';
-import { isOfKind, onlyDescribes } from '../vocabulary/readName';
-import { isPlural, isThing, mentionsThing, readOpening, subjectOf, wordsIn } from './wording';
+import { LIMITS } from '../../records/limits';
+import { hasDigit, isNumber } from '../../vocabulary/parts';
+import { isOfKind, onlyDescribes } from '../../vocabulary/readName';
+import { isPlural, isThing, mentionsThing, readOpening, subjectOf, wordsIn } from '../wording';
+import { isAmount, LENGTHS, MEASURE, PIECES } from './units';
 
 /** A name, and its quantity as written: "6", "2 pairs". */
 interface CountedName {
@@ -14,25 +13,10 @@ interface CountedName {
 const NUMBER = String.raw`[\d０-９]{1,9}(?:[.,]\d{1,3})?`;
 /** With nothing to say that it is a count, a longer number is a year or a model. */
 const SMALL_NUMBER = String.raw`(?:0|[1-9]\d{0,2})`;
-const PIECES = String.raw`(?:pcs?|pieces|units?|ea|each|items?|left|total)\.?`;
-const LENGTHS = String.raw`['"’”′″]|mm|cm|m|in|inch(?:es)?|ft|foot|feet|yards?|met(?:er|re)s?`;
-
-/** After a number, these make it a size: "12 inch ruler", "4 man tent". */
-const MEASURE = new RegExp(
-  String.raw`^(?:${LENGTHS}|[mk]?g|[mc]?l|[kmgt]b|k|v|w|mah|oz|fl|lbs?|qt|gal|tsp|tbsp|wks?|dozen|` +
-    String.raw`(?:gram|kilo|pound|ounce|lit(?:er|re)|gallon|quart|pint|volt|watt|amp|degree|hour|day|week|month|year)s?|` +
-    String.raw`man|person|seater|season|speed|way|gang|port|pin|ply|tier|ring|hole|slice|piece|pack|cup|gauge)(?![\p{L}])`,
-  'iu',
-);
 /** The number before these is one of two: "2 or 3 towels", "2 lamps + 8 bulbs". */
 const SECOND_NUMBER = /^(?:x|to|or|and|by|of)(?!\p{L})| (?:[+&]|and) \d+ /iu;
 const MOST_COUNTED_IN_SINGULAR = 24;
 const ENDS_IN_SIZE = new RegExp(String.raw`(?:(?:^|[ (x×])[\d.,/]{1,9} ?(?:${LENGTHS})?|\bsize)$`, 'i');
-
-export const isUnitOfMeasure = (unit: string): boolean =>
-  [unit, singular(unit)].some((each) => MEASURE.test(each)) && !isAmount(unit);
-
-const isAmount = (word = '') => isAmong('amounts', singular(word.toLowerCase()));
 
 const followsNoSize = ({ name }: CountedName) => !ENDS_IN_SIZE.test(name);
 
@@ -126,23 +110,4 @@ export function splitQuantity(text: string): CountedName | undefined {
     if (name && count && /\p{L}/u.test(name) && (holds?.({ name, count }) ?? true)) return { name, count };
   }
   return undefined;
-}
-
-const WRITTEN_COUNT = new RegExp(`^[x×]? ?(\\d+)(?:[.,]00?)? ?(?:[x×]|${PIECES}|(\\p{L}+))?$`, 'iu');
-
-/** The number in "6", "x6", "6.0", "6 pcs" or "6 boxes", and NaN for anything else, such as "2.5" or "500 g". */
-export function readCount(written: string): { quantity: number; hasUnit: boolean } {
-  const [, digits, unit] = WRITTEN_COUNT.exec(written.normalize('NFKC')) ?? [];
-  return { quantity: !unit || isAmount(unit) ? Number(digits) : NaN, hasUnit: unit !== undefined };
-}
-
-const COUNT_WITH_WORDS = /^(?:[~≈]|about|approx\.?)? ?(\d{1,4})\+?(?: (\D*))?$/i;
-
-/** Where the text is known to be a quantity, other words may stand around the number: "~20", "10 tops". */
-export function readStatedCount(written: string): ReturnType<typeof readCount> {
-  const plain = readCount(written);
-  const [, digits, words = ''] = COUNT_WITH_WORDS.exec(written) ?? [];
-  const isCount =
-    Number.isNaN(plain.quantity) && digits && !MEASURE.test(words) && !isUnitOfMeasure(words) && !/^[%$€£]/.test(words);
-  return isCount ? { quantity: Number(digits), hasUnit: true } : plain;
 }

@@ -1,0 +1,20 @@
+import { isAmount, isUnitOfMeasure, MEASURE, PIECES } from './units';
+
+const WRITTEN_COUNT = new RegExp(`^[x×]? ?(\\d+)(?:[.,]00?)? ?(?:[x×]|${PIECES}|(\\p{L}+))?$`, 'iu');
+
+/** The number in "6", "x6", "6.0", "6 pcs" or "6 boxes", and NaN for anything else, such as "2.5" or "500 g". */
+export function readCount(written: string): { quantity: number; hasUnit: boolean } {
+  const [, digits, unit] = WRITTEN_COUNT.exec(written.normalize('NFKC')) ?? [];
+  return { quantity: !unit || isAmount(unit) ? Number(digits) : NaN, hasUnit: unit !== undefined };
+}
+
+const COUNT_WITH_WORDS = /^(?:[~≈]|about|approx\.?)? ?(\d{1,4})\+?(?: (\D*))?$/i;
+
+/** Where the text is known to be a quantity, other words may stand around the number: "~20", "10 tops". */
+export function readStatedCount(written: string): ReturnType<typeof readCount> {
+  const plain = readCount(written);
+  const [, digits, words = ''] = COUNT_WITH_WORDS.exec(written) ?? [];
+  const isCount =
+    Number.isNaN(plain.quantity) && digits && !MEASURE.test(words) && !isUnitOfMeasure(words) && !/^[%$€£]/.test(words);
+  return isCount ? { quantity: Number(digits), hasUnit: true } : plain;
+}

@@ -1,0 +1,18 @@
+import { singular } from '../../text/fold';
+import { isAmong } from '../../vocabulary/lexicon';
+
+export const PIECES = String.raw`(?:pcs?|pieces|units?|ea|each|items?|left|total)\.?`;
+export const LENGTHS = String.raw`['"’”′″]|mm|cm|m|in|inch(?:es)?|ft|foot|feet|yards?|met(?:er|re)s?`;
+
+/** After a number, these make it a size: "12 inch ruler", "4 man tent". */
+export const MEASURE = new RegExp(
+  String.raw`^(?:${LENGTHS}|[mk]?g|[mc]?l|[kmgt]b|k|v|w|mah|oz|fl|lbs?|qt|gal|tsp|tbsp|wks?|dozen|` +
+    String.raw`(?:gram|kilo|pound|ounce|lit(?:er|re)|gallon|quart|pint|volt|watt|amp|degree|hour|day|week|month|year)s?|` +
+    String.raw`man|person|seater|season|speed|way|gang|port|pin|ply|tier|ring|hole|slice|piece|pack|cup|gauge)(?![\p{L}])`,
+  'iu',
+);
+
+export const isUnitOfMeasure = (unit: string): boolean =>
+  [unit, singular(unit)].some((each) => MEASURE.test(each)) && !isAmount(unit);
+
+export const isAmount = (word = '') => isAmong('amounts', singular(word.toLowerCase()));
