@@ -47,7 +47,7 @@ export const GRAMMAR = {
   possibleCommands: `
     check charge recharge wash clean clear clip cut call book lock close turn switch set take make put print pay empty
     refill fill feed prep start stop test rotate replace remove review send sync order pick leave keep use look go do
-    get try install update schedule`,
+    get try fix install update schedule`,
 
   /** What a question may ask for, which is then no word to find: "which box are the baubles in". */
   askedPlaces: 'room space place box bin tub crate bag basket container drawer shelf cupboard cabinet closet',

@@ -26,7 +26,6 @@ export interface Entry extends StatedFields {
   indent: number;
   rank: number;
   place?: PlacePath;
-  opensParagraph?: boolean;
   /** A heading that ends where the indentation beneath it does. */
   holdsOnlyIndented?: boolean;
   /** A heading such as "Tips", whose lines are no belongings. */

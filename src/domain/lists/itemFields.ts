@@ -11,7 +11,7 @@ const DASH = / (?:[-–—]|--) /;
 const LAST_BAR = / \| (?=[^|]*$)/;
 const COUNT_THEN_REMARK = /\(([x×]\d+|\d+[x×]|\d+ \p{L}+)[,;] ([^()]+)\)$/u;
 const REMARK_THEN_COUNT = /\(([^()]{1,100})[,;] ([x×]\d+|\d+[x×]|\d+ \p{L}+)\)$/u;
-const COUNT_IN_THE_MIDDLE = /(\((?:[x×]\d+|\d+[x×])\)|s [x×]\d{1,2}|s \(\d{1,2}\)),? (?=[\p{L}(]|(?<=\) )\d)/u;
+const COUNT_IN_THE_MIDDLE = /(\((?:[x×]\d+|\d+[x×])\)|s [x×]\d{1,2}),? (?=[\p{L}(]|(?<=\) )\d)/u;
 const ADDRESS_AT_END = /(?: [-–—@|]|[:,])? [(<]?(https?:\/\/[^\s()<>]+)[)>]?$/;
 
 /** A text as what stands before a mark and what follows it, without brackets that hold all of the latter. */

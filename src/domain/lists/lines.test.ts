@@ -99,10 +99,10 @@ it.each([
 ])('keeps %j whole', (line) => expect(read(line)).toEqual([[line, 1]]));
 
 it('takes a doubtful number for a count among lines that open with one', () => {
-  const lines = ['2 hats', '3 scarves', '1 coat', '4 mugs', '2 Zorbs', '4 man tent'];
+  const lines = ['2 hats', '3 scarves', '1 coat', '4 mugs', '2 Zorbs', '6 drawer dresser'];
   expect(read(lines.join('\n')).slice(-2)).toEqual([
     ['Zorbs', 2],
-    ['4 man tent', 1],
+    ['6 drawer dresser', 1],
   ]);
 });
 

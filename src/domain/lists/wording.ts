@@ -1,5 +1,4 @@
 import { fold, singular, wordsOf } from '../text/fold';
-import { thingCalled } from '../vocabulary/lexicon';
 import { type Part, splitIntoClauses } from '../vocabulary/parts';
 import { type Reading, readName } from '../vocabulary/readName';
 
@@ -41,9 +40,8 @@ export function splitEnumeration(text: string): string[] {
   const names = (text.match(onePart) ?? []).flatMap((part) => part.trim().replace(/^(?:and|&) |\.$/g, '') || []);
   const last = names.length > 1 ? (names.at(-1) ?? '') : '';
   const pair = last.split(/ (?:and|&) (?<! with .{0,40})(?![^(]{0,100}\))/);
-  // "Salt and pepper set" and "mac and cheese" are one thing each.
-  const areApart = () =>
-    pair.every(namesThing) && !thingCalled(last) && !!thingCalled(pair[1]?.replace(/^(?:an?|\d+) | \(.*/g, '') ?? '');
-  const isTwoThings = pair.length === 2 && (pair.every((name) => wordsIn(name).some(isPlural)) || areApart());
+  // "Salt and pepper set" and "leek and potato" are one thing each.
+  const isCounted = /^(?:an?|\d+) /.test(pair[1] ?? '') && pair.every(namesThing);
+  const isTwoThings = pair.length === 2 && (isCounted || pair.every((name) => wordsIn(name).some(isPlural)));
   return isTwoThings ? [...names.slice(0, -1), ...pair] : names;
 }

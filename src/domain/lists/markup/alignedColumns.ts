@@ -1,20 +1,18 @@
+import { NO_ROW } from '../tables/findTables';
 import { countUsualLabels } from '../tables/labels';
 
 const LONGEST_HEADER = 300;
 const RULE = /^[\s=+-]*$/;
 
-/** A row's cells: its words, each under the last label that starts before it. */
+const cellsOf = (raw: string) => [...raw.matchAll(/\S+(?: \S+){0,200}/g)];
+
+/** Where a row has fewer cells than labels, one that starts exactly under a label is that label's. */
 function cellsUnder(starts: readonly number[], raw: string): string[] {
-  const cells = starts.map(() => '');
-  const parted = raw.trim().split(/ {2,}/);
-  if (parted.length === starts.length) return parted;
-  for (const { 0: word, index } of raw.matchAll(/\S+/g)) {
-    cells[
-      Math.max(
-        0,
-        starts.findLastIndex((start) => start <= index + 1),
-      )
-    ] += ` ${word}`;
+  const written = cellsOf(raw);
+  if (written.length >= starts.length) return written.map(([text]) => text);
+  const cells: string[] = [];
+  for (const { 0: text, index } of written) {
+    cells[Math.max(cells.length, starts.indexOf(index))] = text;
   }
   return cells;
 }
@@ -26,9 +24,9 @@ export function withAlignedColumnsAsMarkdown(raws: readonly string[]): string[] 
     if (!raw.trim()) starts = [];
     const mayBeHeader = raw.length < LONGEST_HEADER && !raw.includes('|') && /\S {2}/.test(raw);
     if (mayBeHeader && countUsualLabels(raw.split(/ {2,}/)) > 1) {
-      starts = [...raw.matchAll(/\S+(?: \S+)*/g)].map(({ index }) => index);
+      starts = cellsOf(raw).map(({ index }) => index);
     }
     if (starts.length === 0) return raw;
-    return RULE.test(raw) ? '|' : `|${cellsUnder(starts, raw).join('|')}|`;
+    return RULE.test(raw) ? NO_ROW : `|${cellsUnder(starts, raw).join('|')}|`;
   });
 }

@@ -1,4 +1,4 @@
-import { holdsForMost, NEARLY_ALL } from '../wording';
+import { NEARLY_ALL } from '../wording';
 
 const SYMBOL = String.raw`[•‣⁃·∙・»\u2190-\u21ff\u2460-\u2473\u2500-\u27bf\ue000-\uf8ff\p{Extended_Pictographic}]`;
 const MARKERS = [
@@ -20,16 +20,26 @@ export const withoutBullets = (raw: string): string => raw.trim().replace(BULLET
 
 export const isBulleted = (raw: string): boolean => BULLETS.test(raw.trim());
 
+/** The lines that open with such a number, and whether each is one more than the last or one less than the next. */
+function findNumbers(raws: readonly string[], pattern: RegExp) {
+  const found = raws.flatMap((raw, at) => (pattern.test(raw) ? { at, number: Number(pattern.exec(raw)?.[1]) } : []));
+  return found.map(({ at, number }, nth) => ({
+    at,
+    isInOrder: number === nth + 1,
+    isInRun: found[nth - 1]?.number === number - 1 || found[nth + 1]?.number === number + 1,
+  }));
+}
+
 /** "(4) Candles" has a quantity, but (1), (2), (3) only number their lines. */
 export function withoutLineNumbers(raws: readonly string[]): readonly string[] {
-  const stepsUp = (pattern: RegExp) =>
-    raws
-      .flatMap((raw) => pattern.exec(raw)?.[1] ?? [])
-      .map((number, at, numbers) => Number(number) === Number(numbers[at - 1] ?? 0) + 1);
-  const [marked, bare] = [stepsUp(MARKED_NUMBER), stepsUp(BARE_NUMBER)];
-  if (marked.length > 2 && marked.every(Boolean)) return raws.map((raw) => raw.replace(MARKED_NUMBER, '- '));
-  const countsUp = bare.filter(Boolean).length >= FEWEST_BARE_LINE_NUMBERS && holdsForMost(bare, Boolean, NEARLY_ALL);
-  return countsUp ? raws.map((raw) => raw.replace(BARE_NUMBER, '- ')) : raws;
+  const marked = findNumbers(raws, MARKED_NUMBER);
+  if (marked.length > 2 && marked.every(({ isInOrder }) => isInOrder)) {
+    return raws.map((raw) => raw.replace(MARKED_NUMBER, '- '));
+  }
+  const bare = findNumbers(raws, BARE_NUMBER);
+  const inRun = new Set(bare.flatMap(({ at, isInRun }) => (isInRun ? at : [])));
+  const countsUp = inRun.size >= Math.max(FEWEST_BARE_LINE_NUMBERS, bare.length * NEARLY_ALL);
+  return countsUp ? raws.map((raw, at) => (inRun.has(at) ? raw.replace(BARE_NUMBER, '- ') : raw)) : raws;
 }
 
 /** "-20 sleeping bag" is for the cold, but beside "-tent" the hyphen in "-2 tarps" is a bullet. */
@@ -37,3 +47,9 @@ export const withHyphensSpaced = (raws: readonly string[]): readonly string[] =>
   raws.filter((raw) => /^\s*-[\p{L}\d]/u.test(raw)).length > 1
     ? raws.map((raw) => raw.replace(/^(\s*-)(?=\d)/, '$1 '))
     : raws;
+
+/** Copied from Word, a list loses its indents, and only its bullets show the levels. */
+export function withWordLevelsIndented(raws: readonly string[]): readonly string[] {
+  if (!raws.some((raw) => /^[•·\uf0b7]\t/.test(raw))) return raws;
+  return raws.map((raw) => raw.replace(/^o\t/, '  $&').replace(/^[§\uf0a7]\t/, '    $&'));
+}

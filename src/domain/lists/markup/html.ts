@@ -1,3 +1,5 @@
+import { NO_ROW } from '../tables/findTables';
+
 const HEADING = /^\s*<h([1-6])\b[^<>]*>/i;
 /** A link within the site is its menu. */
 const LIST_ITEM = /^\s*(?:<[uo]l\b[^<>]*>|<\/li>)?<li\b[^<>]*>(?!\s*<a (?![^<>]*"http))/i;
@@ -13,13 +15,13 @@ function withRowsAsMarkdown(raws: readonly string[]): string[] {
   let isInTable = false;
   lines.forEach((raw, start) => {
     isInTable &&= !/<\/table/i.test(raw);
-    if (!/^\s*<tr\b/i.test(raw)) return void (isInTable && /^\s*(?:<|$)/.test(raw) && (lines[start] = '|'));
+    if (!/^\s*<tr\b/i.test(raw)) return void (isInTable && /^\s*(?:<|$)/.test(raw) && (lines[start] = NO_ROW));
     const following = lines.slice(start, start + MOST_LINES_IN_ROW);
     const length = following.findIndex((line) => /<\/tr/i.test(line)) + 1 || 1;
     const row = following.slice(0, length).join('\n');
     // A row around whole lists only lays out the page.
     if (/\n\s*(?:[#*-]+ |<li)/.test(row) || !/<\/t[dh]>/i.test(row)) return void (isInTable = false);
-    lines.fill('|', start, start + length);
+    lines.fill(NO_ROW, start, start + length);
     lines[start] = `|${row.replace(/<\/t[dh]>(?:\s*<\/tr>)?/gi, '|')}`;
     isInTable = true;
   });

@@ -15,6 +15,15 @@ it.each([
   ],
   ['Org’s tags', '* Shed\n** Lead   :Cable:Old:\n** Saw', ['Shed: Lead [Cable, Old]', 'Shed: Saw']],
   ['text beneath a thing in Org', '* Shed\n** Saw\nneeds a blade\n** Oil', ['Shed: Saw {needs a blade}', 'Shed: Oil']],
+  [
+    'stars between boxes',
+    'Box 1:\n* Tin\n** Pins\nBox 2:\n* Atlas',
+    ['Storage/Box 1 › Tin: Pins', 'Storage/Box 2: Atlas'],
+  ],
+  ['stars that only mark a line', 'Shed\n- Saw\n** Vase\n- Oil', ['Shed: Saw', 'Shed: Vase', 'Shed: Oil']],
+  ['rooms between drawn lines', '---\nShed:\nSaw\n---\nAttic:\nFan', ['Shed: Saw', 'Attic: Fan']],
+  ['a date above a room’s line', 'Date: 3 May\nAttic: fan\n\n# Shed\nSaw', ['Attic: fan', 'Shed: Saw']],
+  ['Word’s levels', '•\tRed box\no\tLights\n•\tSaw', ['Storage/Red box: Lights', 'Storage: Saw']],
   ['a wiki’s bullets', '== Shed ==\n* Bin\n** [https://a.b Oil]\n* Saw', ['Shed/Bin: Oil', 'Shed: Saw']],
   ['a wiki’s headings', '== Camping ==\n=== Bag ===\n* Map', ['Storage/Bag: Map']],
   ['the same from the other end', '====== Shed ======\n===== Bag =====\n* Map', ['Shed/Bag: Map']],
@@ -57,5 +66,6 @@ it.each([
 it('takes bare numbers for the lines’ own only where many count up', () => {
   const numbered = (length) => Array.from({ length }, (_, at) => `${at + 1} hats`).join('\n');
   expect(savedAs(numbered(12)).at(-1)).toBe('Storage: hats');
+  expect(savedAs(`${numbered(9)}\n12 eggs`).at(-1)).toBe('Storage: eggs ×12');
   expect(savedAs(numbered(4)).at(-1)).toBe('Storage: hats ×4');
 });

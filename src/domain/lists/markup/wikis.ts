@@ -9,13 +9,16 @@ const LONGEST_HEADING = 200;
 
 /** Stars count the depth of a heading in Org, and of a bullet in a wiki or where there is nothing but stars. */
 function withStarsAsMarkdown(raws: readonly string[]): readonly string[] {
-  if (!raws.some((raw) => /^\*{2,6} [^*]+$/.test(raw) || ORG_SETTING.test(raw))) return raws;
+  const isNested = raws.some((raw) => /^\*{2,6} [^*]+$/.test(raw)) && raws.some((raw) => raw.startsWith('* '));
+  if (!isNested && !raws.some((raw) => ORG_SETTING.test(raw))) return raws;
+  // In Org, bare text belongs to the starred line above it.
+  const isOrg = /^(?:\* |#\+)/.test(raws.find(Boolean) ?? '');
   const others = raws.filter((raw) => /^\s*(?:[-+|]|\d+\.) /.test(raw));
   const areHeadings = others.length > raws.filter((raw) => STARS.test(raw)).length;
   let depth = 0;
   return raws.map((raw) => {
     const stars = STARS.exec(raw)?.[1]?.length;
-    depth = stars ?? (/^[^=]/.test(raw) ? depth : 0);
+    depth = stars ?? (isOrg && !raw.endsWith(':') && raw ? depth : 0);
     if (!stars) return areHeadings ? raw : '  '.repeat(depth) + raw;
     const text = raw.slice(stars).replace(ORG_TAGS, (_, tags: string) => ` [${tags.split(':').join(', ')}]`);
     return (areHeadings ? '#'.repeat(stars) : `${'  '.repeat(stars - 1)}*`) + text;
@@ -28,6 +31,7 @@ export function withWikiAsMarkdown(raws: readonly string[]): string[] {
   // DokuWiki gives its widest heading the most signs.
   const isReversed = (raws.map(headingIn).find(Boolean)?.[1]?.length ?? 0) > 4;
   return withStarsAsMarkdown(raws).map((raw) => {
+    if (!/[=#:[]/.test(raw)) return raw;
     const [, signs, title] = headingIn(raw) ?? [];
     if (signs) return `${'#'.repeat(isReversed ? 7 - signs.length : signs.length)} ${title}`;
     if (ORG_SETTING.test(raw)) return `> ${raw}`;

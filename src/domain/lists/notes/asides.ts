@@ -1,5 +1,5 @@
 import { thingCalled } from '../../vocabulary/lexicon';
-import { type Entry, isHeading } from '../entry';
+import { type Entry, isHeading, RANKS } from '../entry';
 
 const ABOUT_THE_LIST = [
   '(?:.* )?(?:tips|reminders|guidelines|thoughts|totals)',
@@ -17,17 +17,19 @@ const WANTED = [
   'wanted|wants|desires.*|would like .*|still need(?:ed)?|(?:next|future|planned) (?:upgrade|purchase)s?',
 ];
 const NOT_THERE = [
-  '(?:not in|out of) stock|(?:sold|donated|given away)(?:[ ,/].*)?|finished|used up|(?:previously|formerly) owned',
-  '(?:[a-z]+ )?(?:missing|absent)(?: items)?|(?:.* )?(?:no longer|got rid of).*',
-  ".*(?:not(?: to)?|n['’]t) (?:bring|have|own|tak(?:e|ing)).*",
+  '(?:not in|out of) stock|(?:sold|donated|given away)(?:[ ,/].*)?|used up|(?:previously|formerly) owned',
+  '(?:notably )?(?:missing|absent)(?: items)?|(?:.* )?(?:no longer (?:own|have)|got rid of).*',
+  ".*(?:not(?: to)?|n['’]t) (?:bring|have|own).*",
 ];
-const NOT_THINGS = ['(?:[a-z]+ )?(?:software|apps|subscriptions)|services'];
+/** On a web page. In a household's note, "Software:" is over discs. */
+const NOT_THINGS = /^(?:(?:[a-z]+ )?(?:software|apps|subscriptions)|services)$/i;
 
-const ASIDE = new RegExp(`^(?:${[ABOUT_THE_LIST, TASKS, WANTED, NOT_THERE, NOT_THINGS].flat().join('|')})$`, 'i');
+const ASIDE = new RegExp(`^(?:${[ABOUT_THE_LIST, TASKS, WANTED, NOT_THERE].flat().join('|')})$`, 'i');
 
 /** Whether the lines under a heading are no belongings. "Packing tips" is such a heading, and "Piping tips" is not. */
-export function headsAside(heading: string): boolean {
-  const [name = ''] = heading.slice(0, 100).split(/ [([]| [-–—] /);
+export function headsAside({ text, rank }: Pick<Entry, 'text' | 'rank'>): boolean {
+  const [name = ''] = text.slice(0, 100).split(/ [([]| [-–—] /);
+  if (rank < RANKS.prominent && NOT_THINGS.test(name)) return true;
   return ASIDE.test(name) && !(/ tips$/i.test(name) && thingCalled(name));
 }
 

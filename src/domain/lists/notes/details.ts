@@ -16,6 +16,15 @@ function readLabel({ text }: NoteLine) {
   return { label, value, meaning: label ? usualMeaningOf(label) : undefined };
 }
 
+/** The lines like "Item: Drill" that have another label beneath. */
+function findRecords(lines: readonly NoteLine[]): Set<NoteLine> {
+  const opensRecord = ({ text }: NoteLine, at: number) =>
+    /^(?:item|name) ?: /i.test(text) && /: /.test(lines[at + 1]?.text ?? '');
+  const records = lines.filter(opensRecord);
+  // A lone "Name:" is the owner's.
+  return new Set(records.length > 1 || /^item/i.test(records[0]?.text ?? '') ? records : []);
+}
+
 function placeGivenBy(spaces: readonly Space[], meaning: Meaning | undefined, value: string): PlacePath | undefined {
   const names = meaning === 'space' || meaning === 'place' ? spacePathOf(spaces, value) : [];
   if (names.length > 0) return { names, startsWith: 'space' };
@@ -38,12 +47,17 @@ function readDetail(
   const place = placeGivenBy(spaces, meaning, value);
   // Level with an item, "Room: Attic" heads the lines below instead.
   if (place && (isBeneath || namesNumberedContainer(above.text))) return { place };
+  if (meaning === 'container' && above.isRecord && isBeneath) {
+    const { names = [], startsWith = 'container' } = above.place ?? {};
+    return { place: { names: [...names, /^\d+$/.test(value) ? `${label} ${value}` : value], startsWith } };
+  }
   if (meaning === 'quantity') return { quantity: value };
   // Beside one usual label, any other that names no thing is a detail too.
   const isBesideUsual = above.details[0] ?? /detail|quantity/.test((next && readLabel(next).meaning) ?? '');
   const isFurther = isBesideUsual && label && !namesItems(meaning) && !mentionsThing(label);
   const isDetail =
-    meaning === 'detail' || (isBeneath && (meaning === 'memo' || isFurther || isRemarkOn(spaces, above, line, next)));
+    meaning === 'detail' ||
+    (isBeneath && (meaning === 'memo' || meaning === 'category' || isFurther || isRemarkOn(spaces, above, line, next)));
   return isDetail ? {} : undefined;
 }
 
@@ -53,16 +67,18 @@ export function withDetailsGathered(
   lines: readonly NoteLine[],
   prose: ReadonlySet<NoteLine>,
 ): DescribedLine[] {
-  const records = new Set(lines.filter(({ text }) => /^(?:item|name) ?: /i.test(text)));
+  const records = findRecords(lines);
+  const givesRoom = ({ text }: NoteLine) => /^(?:room|location): /i.test(text);
+  const roomsComeFirst = lines.findIndex(givesRoom) < lines.findIndex((line) => records.has(line));
   const gathered: DescribedLine[] = [];
   for (const [at, line] of lines.entries()) {
     const above = gathered.at(-1);
     const isDirectlyBelow = above && (above.details.at(-1) ?? above).line === lines[at - 1]?.line;
     const isSentenceOn = isDirectlyBelow && tellsOfThing(above, line, prose.has(line));
-    const detail = above && !prose.has(line) && readDetail(spaces, above, line, lines[at + 1]);
+    const headsRecords = roomsComeFirst && givesRoom(line);
+    const detail = above && !prose.has(line) && !headsRecords && readDetail(spaces, above, line, lines[at + 1]);
     if (above && (detail || isSentenceOn)) Object.assign(above, detail).details.push(line);
-    else if (records.size > 1 && records.has(line))
-      gathered.push({ ...line, text: readLabel(line).value, isRecord: true, details: [] });
+    else if (records.has(line)) gathered.push({ ...line, text: readLabel(line).value, isRecord: true, details: [] });
     else if (!prose.has(line)) gathered.push({ ...line, details: [] });
   }
   return gathered;

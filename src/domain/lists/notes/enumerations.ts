@@ -1,8 +1,10 @@
 import { LIMITS } from '../../records/limits';
 import type { Entry } from '../entry';
 import { splitRemark } from '../itemFields';
-import { namesNumberedContainer } from '../placeNames';
+import { isSurelyPlace, namesNumberedContainer } from '../placeNames';
+import { splitQuantity } from '../quantities/inLines';
 import {
+  endsInPlural,
   holdsForMost,
   mentionsThing,
   namesThing,
@@ -30,18 +32,22 @@ export const areSeparateThings = (names: readonly string[]): boolean =>
 /** A maker is no second thing: "Drill, Bosch, cordless". */
 const namesThingByNoun = (name: string) => namesThing(name) && !readOpening(name).head?.isBrand;
 
-const endsInPluralThing = (name: string) => namesThing(name) && /^\D.*[^s]s$/.test(splitRemark(name)[0]);
+/** Three names may be one turned round, or with its flavor: "Table, coffee, oak", "Soup, leek and potato". */
+function mayBeOneName(text: string, [first = '', ...others]: readonly string[]): boolean {
+  if (/, and /.test(text) || [first, ...others].some(splitQuantity)) return false;
+  return text.split(',').length < 3 || (!first.includes(' ') && !others.every(endsInPlural));
+}
 
 function countsOff(names: readonly string[], line: NoteLine, previous: NoteLine | undefined, note: Note): boolean {
-  if (names.some((name) => name.includes(': '))) return false;
-  // The second of two is more often the first one's sort: "Charger, laptop".
-  if (names.length < 3) return names.length > 1 && names.every(endsInPluralThing) && areSeparateThings(names);
+  if (names.length < 3 || names.some((name) => name.includes(': ')) || !areSeparateThings(names)) return false;
+  const above = previous?.text ?? '';
   // Nobody describes a thing without spaces after the commas.
-  if (!/[,;] /.test(line.text) || namesNumberedContainer(previous?.text ?? '')) return areSeparateThings(names);
+  if (!/[,;] /.test(line.text) || namesNumberedContainer(above)) return true;
+  const isRoomsLine = !line.bullet && isSurelyPlace(note.spaces, above);
+  if ((names.length > 3 || isRoomsLine) && holdsForMost(names, isThingName, NEARLY_ALL)) return true;
   const isShort = names.length === 3 && line.text.length <= LIMITS.itemName;
-  if (isShort && note.opensAsPlainList) return false;
-  if (names.every((name) => /^\p{L}+[^s]s$/u.test(name))) return true;
-  return areSeparateThings(names) && !holdsForMost(names.slice(1), (name) => !namesThingByNoun(name));
+  if (isShort && (note.opensAsPlainList || mayBeOneName(line.text, names))) return false;
+  return names.slice(1).filter(namesThingByNoun).length >= (names.length - 1) / 2;
 }
 
 /** Commas stay in a name, unless the line plainly counts off things. */

@@ -136,7 +136,7 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
 export function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { spaces }: Note): Entry {
   const standsOut = line.rank === RANKS.plain && isInCapitals(line.text) && !namesNumberedContainer(line.text);
   const rank = standsOut ? RANKS.prominent : line.rank;
-  const opensAside = headsAside(line.text);
+  const opensAside = headsAside(line);
   const role = opensAside || NAMELESS_HEADING.test(line.text) ? 'leftOut' : roleOfHeading(spaces, line.text);
   const endsContainer = opensAside || line.opensParagraph || rank < RANKS.prominent;
   return { ...line, rank, role, holdsOnlyIndented, opensAside, endsContainer };

@@ -1,9 +1,8 @@
 import { LIMITS } from '../../records/limits';
-import { isOfKind } from '../../vocabulary/readName';
 import { type Entry, RANKS } from '../entry';
 import { isSurelyPlace, mayBePlace, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
-import { holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
+import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
 import { headingEntry, isAboveIndented, NAMELESS_HEADING, type Note } from './headings';
 import type { NoteLine } from './noteLines';
@@ -15,9 +14,10 @@ const LABEL_AND_CONTENTS =
 
 /** "Belt: Mission belt, iron buckle" is one belt, where "Belts: black belt, tan belt" are two. */
 function describesLabel(label: string, [first = '', ...others]: readonly string[]): boolean {
-  const { thing } = readOpening(label);
-  const isSort = (name: string) => !!thing && isOfKind(readOpening(name), thing.name);
-  return isSort(first) && !others.some(isSort) && !thing?.isTheme && !wordsIn(label).some(isPlural);
+  const repeatsLabel = (name: string) => wordsIn(name).includes(wordsIn(label).at(-1) ?? '');
+  return (
+    repeatsLabel(first) && !others.some(repeatsLabel) && !readOpening(label).thing?.isTheme && !endsInPlural(label)
+  );
 }
 
 /** "Box 3: mugs, kettle" is a heading with its items, unlike "Fuses: 6" and "Scarf: wool, green". */

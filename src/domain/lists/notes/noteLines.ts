@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import { nameKey } from '../../text/plainText';
 import { RANKS } from '../entry';
-import { withHyphensSpaced, withoutBullets, withoutLineNumbers } from '../markup/bullets';
+import { withHyphensSpaced, withoutBullets, withoutLineNumbers, withWordLevelsIndented } from '../markup/bullets';
 import { lengthOfFrontMatter } from '../markup/frontMatter';
 import { isStruckOut, withoutMarkup, withSingleSpaces } from '../markup/inline';
 import { findLinkedThings, isOnlyLinks } from '../markup/links';
@@ -50,8 +50,10 @@ function readMarks(raw: string, isLinkedThing: boolean): Omit<NoteLine, 'line' |
   const unframed = isBold ? trimmed.replace(/^[-*_=[]+|[-*_=\]]{1,9}(?=:?$)/g, '') : trimmed;
   const body = withoutBullets(level ? trimmed.replace(HASHES, '').replace(HEADING_END, '') : unframed);
   const rank = level || (isBold ? RANKS.prominent : body === trimmed ? RANKS.plain : RANKS.bulleted);
-  // A number after a tab is a second cell, even where the other lines have none.
-  const text = withoutMarkup(body.replace(NAME_BEFORE_SENTENCE, '$1 - ').replace(/\t ?[x×]?(?=\d[\d.,]{0,9}$)/, ' ×'));
+  // A number after a tab or a wide gap is a second cell, even where the other lines have none.
+  const text = withoutMarkup(
+    body.replace(NAME_BEFORE_SENTENCE, '$1 - ').replace(/(?:\t ?| {3})[x×]?(?=\d[\d.,]{0,9}$)/, ' ×'),
+  );
   const indentation = raw.slice(0, raw.length - raw.trimStart().length);
   return {
     text: text.replace(/ ?[:：]$/, '') || withSingleSpaces(body),
@@ -94,7 +96,7 @@ export function readNoteLines(raws: readonly string[], firstLine: number): NoteL
   const lines: NoteLine[] = [];
   let opensParagraph = true;
   let isInHiddenHtml = false;
-  withHyphensSpaced(withoutLineNumbers(raws)).forEach((raw, at) => {
+  withHyphensSpaced(withoutLineNumbers(withWordLevelsIndented(raws))).forEach((raw, at) => {
     if (!raw.trim()) return void (opensParagraph = true);
     const previous = opensParagraph ? undefined : lines.at(-1);
     const line = { ...readMarks(raw, linkedThings.has(raw)), line: firstLine + at, opensParagraph };

@@ -224,9 +224,9 @@ it.each([
   ],
   ['things after one bullet', '- pans (2), grater, peeler', ['Storage: pans ×2', 'Storage: grater', 'Storage: peeler']],
   [
-    'two things, and a thing with its sort',
-    '- Pliers, tweezers\n- Charger, laptop',
-    ['Storage: Pliers', 'Storage: tweezers', 'Storage: Charger, laptop'],
+    'a thing with its sort',
+    '- Batteries, hearing aids\n- Charger, laptop',
+    ['Storage: Batteries, hearing aids', 'Storage: Charger, laptop'],
   ],
   ['a count of each', '- plates and mugs (6 of each)', ['Storage: plates ×6', 'Storage: mugs ×6']],
   [
@@ -277,7 +277,7 @@ it.each([
     ['Storage/Box 1: jug', 'Storage/Box 1: salt and pepper set'],
   ],
   ['a heading about the note', '## Overview\n- Saw\n## Shed\n- Oil', ['Storage: Saw', 'Shed: Oil']],
-  ['a stray line among bullets', `${'- Hat\n'.repeat(12)}\nHappy trails`, Array(12).fill('Storage: Hat')],
+  ['a stray line among bullets', `${'- Hat\n'.repeat(12)}\nBudget: about forty`, Array(12).fill('Storage: Hat')],
   [
     'bare rooms with other senses',
     'Hall\nMat\nLounge\nRug\nGarden\nHoe\nHalls',
@@ -296,6 +296,14 @@ it.each([
     ['Storage: Acme gin {Gin is a spirit.\nIt keeps well}'],
   ],
   ['a bold label above bullets', '**Bag: hats, maps**\n- Cap', ['Storage/Bag: hats, maps: Cap']],
+  [
+    'rooms above records',
+    'Room: Attic\nItem: Fan\nQty: 2\nRoom: Shed\nItem: Saw\nQty: 3',
+    ['Attic: Fan ×2 {Qty: 2}', 'Shed: Saw ×3 {Qty: 3}'],
+  ],
+  ['one record, with its box', 'Item: Saw\nRoom: Shed\nBox: 3', ['Shed/Box 3: Saw {Room: Shed\nBox: 3}']],
+  ['brands counted off', 'Shed\nTylenol, Advil, Tums', ['Shed: Tylenol', 'Shed: Advil', 'Shed: Tums']],
+  ['a thing among tasks', 'Bag:\nLock the door\nPrint tickets\nPassport', ['Storage/Bag: Passport']],
   ['a thing in brackets', '- Saw\n- (Drill)', ['Storage: Saw', 'Storage: (Drill)']],
   [
     'a thing above where it is',
@@ -307,7 +315,11 @@ it.each([
     '- Tent\n- download offline maps\n- Charge the phone\n- Check valve\n- Wash bag\n- Get Out',
     ['Tent', 'Check valve', 'Wash bag', 'Get Out'].map((name) => `Storage: ${name}`),
   ],
-  ['a section of tasks', 'Bag:\nTent\nLast:\ncharge devices\nwash hair\nprep food\nsleep', ['Storage/Bag: Tent']],
+  [
+    'a section of tasks',
+    'Bag:\nTent\nLast:\ncharge devices\nwash hair\nprep food\ncheck the weather',
+    ['Storage/Bag: Tent'],
+  ],
   [
     'what is no thing, or not there',
     '## Desk\n- Lamp\n## Apps\n- Maps\n## No longer owned\nOld ones:\n- Fan',
@@ -352,3 +364,15 @@ it('keeps a place that is too long for a name in the memo', () => {
     `Storage/The big blue box with the broken lid: Hat {Place: ${heading}}`,
   ]);
 });
+
+it.each([
+  ['open like tasks', ['Test leads', 'Switch plates', 'Lock washers', 'Cut off saw', 'Call the Midwife']],
+  ['have commas', ['Soup, leek and potato', 'Table, coffee, oak', 'Planes, Trains and Automobiles']],
+  ['have numbers', ['Three wick candles', 'Two hundred envelopes', 'Jeans (32) blue']],
+])('keeps the things that only %s', (_, names) =>
+  expect(savedAs(['Shed:', ...names].join('\n- '))).toEqual(names.map((name) => `Shed: ${name}`)),
+);
+
+it.each(['Finished', 'Clothes that no longer fit', 'Pieces missing', 'Software'])('keeps what is under %j', (heading) =>
+  expect(savedAs(`Tub:\nSaw\n${heading}:\nHat`).at(-1)).toBe(`Storage/${heading}: Hat`),
+);

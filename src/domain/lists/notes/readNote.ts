@@ -38,12 +38,8 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     const next = listed[at + 1] ?? (table.leadsTo ? TABLE : undefined);
     // A heading with nothing but details beneath it names a thing.
     const holdsNothing = !next || (next.rank <= line.rank && next.indent <= line.indent);
-    const mayBeThing =
-      details.length > 0 ||
-      (note.hasThingsAsHeadings &&
-        line.rank < RANKS.prominent &&
-        !hasSentenceWord(line.text) &&
-        !headsAside(line.text));
+    const isLikeOtherThings = note.hasThingsAsHeadings && line.rank < RANKS.prominent && !hasSentenceWord(line.text);
+    const mayBeThing = details.length > 0 || (isLikeOtherThings && !headsAside(line));
     const isThing = mayBeThing && holdsNothing && !isSurelyPlace(spaces, line.text);
     const heading =
       !isThing && isHeadingLine(line, previous, next, note) && headingEntry(line, isAboveIndented(line, next), note);

@@ -1,32 +1,30 @@
 import { isAmong } from '../../vocabulary/lexicon';
 import { type Entry, isHeading } from '../entry';
-import { holdsForMost, isThing, subjectOf, wordsIn } from '../wording';
+import { isThing, subjectOf, wordsIn } from '../wording';
 
-/** Only a verb has one of these after it. */
-const AFTER_VERB = /^(?:the|a|an|your|all|any|if|that|sure|off|out|everything)$/;
-const FEWEST_VERBS_IN_TASK_LIST = 3;
+/** Only a verb has these after it. */
+const AFTER_VERB = /^\S+ (?:(?:off|out|up) )?(?:the|an?|all|any|if|that|sure|everything) /;
+/** Capitals after the first word show a title: "Call the Midwife". */
+const LIKE_A_TASK = /^\p{L}+ \p{Ll}\S*(?: \P{Lu}|$)/u;
 
-/** A line's first word, unless it is part of a known name ("Wash bag"), a plural, or part of a title ("Get Out"). */
-function openingWordOf(text: string): string {
-  const [first = '', second] = wordsIn(text);
+/** A line's first word, if that may be a verb and is not part of a known name ("Wash bag"). */
+function verbOf(text: string): string | undefined {
+  const [first = ''] = wordsIn(text);
   const isListed = isAmong('commands', first) || isAmong('possibleCommands', first);
-  if (!isListed || !second || !/^\p{L}+ [^\p{Lu}(–—-]/u.test(text)) return '';
+  if (!isListed || !LIKE_A_TASK.test(text)) return undefined;
   const [opening] = subjectOf(text);
-  return opening && opening.key !== first && isThing(opening) ? '' : first;
+  return opening && opening.key !== first && isThing(opening) ? undefined : first;
 }
 
-function isSurelyTask(text: string): boolean {
-  const verb = openingWordOf(text);
-  return verb !== '' && (isAmong('commands', verb) || AFTER_VERB.test(wordsIn(text)[1] ?? ''));
-}
+const isSurelyTask = ({ text }: Entry) => isAmong('commands', verbOf(text) ?? '') || AFTER_VERB.test(text);
 
 function tasksAmong(section: readonly Entry[]): readonly Entry[] {
-  const verbs = section.map(({ text }) => openingWordOf(text));
-  const areAllTasks = new Set(verbs.filter(Boolean)).size >= FEWEST_VERBS_IN_TASK_LIST && holdsForMost(verbs, Boolean);
-  return areAllTasks ? section : section.filter(({ text }, at) => verbs[at] && isSurelyTask(text));
+  const possible = section.filter(({ text }) => verbOf(text));
+  const sure = possible.filter(isSurelyTask);
+  return sure.length > 0 && possible.length > section.length / 2 ? possible : sure;
 }
 
-/** Leaves out "Charge the phone", and every line under a heading where most are like it. */
+/** Leaves out "Charge the phone", and with it "Print tickets" under a heading where most lines are like them. */
 export function withTasksLeftOut(entries: readonly Entry[]): readonly Entry[] {
   const sections: Entry[][] = [[]];
   for (const entry of entries) {

@@ -1,9 +1,9 @@
 import type { Space } from '../../records/schemas';
-import { singular } from '../../text/fold';
 import { capitalized } from '../../text/plainText';
-import { isAmong, thingCalled } from '../../vocabulary/lexicon';
+import { thingCalled } from '../../vocabulary/lexicon';
 import { type Entry, isHeading, type PlacePath } from '../entry';
 import { namesContainer, namesHolder, namesNothingButSpace, namesSpace, saysWhere, spacePathOf } from '../placeNames';
+import { isAmount } from '../quantities/units';
 import { holdsForMost } from '../wording';
 
 const THING_AND_REST =
@@ -23,14 +23,14 @@ function pathFromRoom(spaces: readonly Space[], text: string): string[] {
 }
 
 /** "bag" and "2 tins" only say how much there is. */
-const isAmount = (text: string) => /^\d/.test(text) || isAmong('amounts', singular(text));
+const saysHowMuch = (text: string) => /^\d/.test(text) || isAmount(text);
 
 function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry {
   const [, text, said = ''] = THING_AND_REST.exec(entry.text) ?? [];
   if (!text || entry.role !== 'item' || entry.place || thingCalled(entry.text)) return entry;
   const where = said.replace(LEAD_IN, '');
   const path = pathFromRoom(spaces, where);
-  if (path.length === 0 && !saysWhere(said) && (isAmount(where) || !namesHolder(where))) return entry;
+  if (path.length === 0 && !saysWhere(said) && (saysHowMuch(where) || !namesHolder(where))) return entry;
   const place: PlacePath =
     path.length > 0
       ? { names: path.map(capitalized), startsWith: 'space' }

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import { hasDigit, isNumber } from '../../vocabulary/parts';
 import { isOfKind, onlyDescribes } from '../../vocabulary/readName';
-import { isPlural, isThing, mentionsThing, readOpening, subjectOf, wordsIn } from '../wording';
+import { endsInPlural, isPlural, isThing, mentionsThing, readOpening, subjectOf, wordsIn } from '../wording';
 import { isAmount, LENGTHS, MEASURE, PIECES } from './units';
 
 /** A name, and its quantity as written: "6", "2 pairs". */
@@ -25,7 +25,7 @@ function isModelNumber({ name, count }: CountedName, sign: 'x' | 'X'): boolean {
   const isLarge = Number(count) >= 100;
   if ((sign === 'x' && !isLarge) || !/[a-z]$/i.test(name)) return false;
   const reading = readOpening(name);
-  if (isPlural(wordsIn(name).at(-1)) && !subjectOf(name).at(-1)?.isBrand) return false;
+  if (endsInPlural(name) && !subjectOf(name).at(-1)?.isBrand) return false;
   if (!reading.thing || reading.parts.some(({ isBrand }) => isBrand)) return true;
   return isOfKind(reading, 'electronics') && (isLarge || count === '1');
 }
@@ -88,16 +88,17 @@ const OPENS_WITH_NUMBER_WORD = new RegExp(`^(${NUMBER_WORDS.join('|')}) (.+)$`, 
 /** "Two sleeping bags", unlike "Three Musketeers" and "Two way radios". */
 function splitNumberWord(text: string): CountedName | undefined {
   const [, word = '', name] = OPENS_WITH_NUMBER_WORD.exec(text) ?? [];
-  const counted = name && { name, count: `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 2}` };
-  return counted && /^\p{Ll}/u.test(name) && wordsIn(name).some(isPlural) && countsWhatFollows(counted)
-    ? counted
-    : undefined;
+  if (!name || !/^\p{Ll}/u.test(name)) return undefined;
+  const nouns = subjectOf(name).filter((part) => !onlyDescribes(part));
+  const counted = { name, count: `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 2}` };
+  const isOneThing = nouns.length === 1 && nouns.every(isThing) && wordsIn(name).some(isPlural);
+  return isOneThing && !isSizeOrModel(counted) ? counted : undefined;
 }
 
-/** Among lines that open with counts, any number that is no size is one: "2 Longsleeves". */
+/** Among lines that open with counts, a number before any plural is one: "2 Longsleeves". */
 export function splitLeadingNumber(text: string): CountedName | undefined {
   const [, count, name = ''] = /^([1-9]\d?) (\p{L}.*)$/u.exec(text) ?? [];
-  return count && !isSizeOrModel({ name, count }) ? { name, count } : undefined;
+  return count && endsInPlural(name) && !isSizeOrModel({ name, count }) ? { name, count } : undefined;
 }
 
 /** Takes a leading or trailing quantity off a line. Sizes, model names and whatever is unsure give nothing. */

@@ -84,7 +84,10 @@ export function hasOwnLabels([labels, ...rows]: readonly Cells[]): boolean {
 
 /** "Number" and "#" may only tell the rows apart, and "Storage" may be a disk's. */
 function isBeliedBy(label: string, values: Cells, at: number): boolean {
-  if (/^(?:#|number)$/i.test(label)) return new Set(values).size === values.length && (at === 0 || values.length > 5);
+  if (/^(?:#|number)$/i.test(label)) {
+    const areLikeCodes = at === 0 || holdsForMost(values, (value) => value.length > 2);
+    return areLikeCodes && new Set(values).size === values.length;
+  }
   return /^storage$/i.test(label) && holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
 }
 

@@ -15,6 +15,9 @@ export interface TableRow {
   isStruckOut?: boolean;
 }
 
+/** A line that keeps a Markdown table going and adds nothing to it. */
+export const NO_ROW = '|';
+
 const DELIMITERS = ['\t', ',', ';'];
 const MARKDOWN_RULE = /^(?=.*\|)(?=.*-)[\s|:+-]+$/;
 
@@ -108,7 +111,7 @@ export function findMarkdownTables(lines: readonly string[]): MarkdownTable[] {
     const table = tables.at(-1);
     if (table?.end !== at) return;
     table.end++;
-    if (line !== '|' && !MARKDOWN_RULE.test(line))
+    if (line !== NO_ROW && !MARKDOWN_RULE.test(line))
       table.rows.push({
         line: at + 1,
         cells: cellsOfMarkdownRow(line),

@@ -1,10 +1,13 @@
-import { holdsForMost, mentionsThing, namesThing } from '../wording';
+import { endsInPlural, holdsForMost, mentionsThing, namesThing } from '../wording';
 import type { Cells, Meaning } from './labels';
 
 const MAKER = /\b(?:brand|maker?|manufacturer|producer)$/i;
 const MODEL = /\bmodel(?: name)?$|^part (?:no\.?|number|#)$/i;
 const CODE = /\b(?:id|sku|code|path|url|link|image|photo)$/i;
 const COLOR = /^colou?r(?:way)?$/i;
+
+/** How much each sign speaks for a column's holding the names. */
+const SCORES = { noText: -2, otherMeaning: -1, varied: 0.5, knownThings: 1, variedUnderThing: 2 };
 
 const isWritten = (values: Cells = []) => holdsForMost(values, (value) => /\p{L}/u.test(value));
 
@@ -28,11 +31,12 @@ export function findNameColumns(
 
   const holdsThings = (at: number) => holdsForMost(samples[at] ?? [], mentionsThing);
   const scores = samples.map((values, at) => {
-    if (!isWritten(values) || !isFilled(values)) return -2;
-    if (meanings[at] || CODE.test(labels[at] ?? '')) return -1;
+    if (!isWritten(values) || !isFilled(values)) return SCORES.noText;
+    if (meanings[at] || CODE.test(labels[at] ?? '')) return SCORES.otherMeaning;
     // "Wine" is over the wines, where "Grapes" is over something that they have.
-    const isLabelledAsThing = namesThing(labels[at] ?? '') && !/s$/i.test(labels[at] ?? '');
-    return Number(holdsThings(at)) + Number(isToldApart(values)) * (isLabelledAsThing ? 2 : 0.5);
+    const isLabelledAsThing = namesThing(labels[at] ?? '') && !endsInPlural(labels[at] ?? '');
+    const forVariety = isLabelledAsThing ? SCORES.variedUnderThing : SCORES.varied;
+    return (holdsThings(at) ? SCORES.knownThings : 0) + (isToldApart(values) ? forVariety : 0);
   });
   const best = scores.indexOf(Math.max(...scores));
   if (holdsThings(best) && isToldApart(samples[best]) && (model < 0 || model > best)) return [best];

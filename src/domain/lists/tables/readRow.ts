@@ -7,6 +7,7 @@ import {
   isSurelyPlace,
   isTopicInCapitals,
   namesContainer,
+  namesHolder,
   namesSpace,
   namesTopic,
   roleOfHeading,
@@ -26,8 +27,6 @@ interface Table {
   hasSections: boolean;
   /** Whether most rows have more than a name, so that a name alone stands out. */
   saysMoreOfMost: boolean;
-  /** Whether its places are mostly rooms, so that an unknown one is a room too. */
-  placesAreSpaces: boolean;
 }
 
 const YES = /^(?:y|yes|true|1|x|[✓✔✅☑]\ufe0f?|seasonal)$/iu;
@@ -53,7 +52,7 @@ const placeNameIn = ({ label, value }: Cell) =>
     ? `${label.split(/(?<!^storage|^moving)[ #/]/i)[0]} ${value}`
     : withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
 
-function placeOf(cells: readonly Cell[], { spaces, columns, isExact, placesAreSpaces }: Table): PlacePath {
+function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
   const placeCells = (['space', 'place', 'container'] as const).flatMap((meaning) => cellsMeaning(cells, meaning));
   const written = placeCells.flatMap((cell) => (isExact ? cell.value : splitPath(spaces, placeNameIn(cell))));
   const names = isExact ? written : [...new Set(written)];
@@ -62,11 +61,10 @@ function placeOf(cells: readonly Cell[], { spaces, columns, isExact, placesAreSp
   if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpace(spaces, first))) {
     return { names, startsWith: 'space' };
   }
-  const mayBeSpace =
-    meaning === 'place' &&
-    (placesAreSpaces || names.length > 1) &&
-    !columns.some((column) => column.meaning === 'space');
-  return { names, startsWith: mayBeSpace && !namesContainer(first) ? 'either' : 'container' };
+  // "A3" and "Blue crate" are in a room, where "Lakeside" may be one.
+  const isSpot = namesContainer(first) || (names.length === 1 && (/\d/.test(first) || namesHolder(first)));
+  const mayBeSpace = meaning === 'place' && !isSpot && !columns.some((column) => column.meaning === 'space');
+  return { names, startsWith: mayBeSpace ? 'either' : 'container' };
 }
 
 function statedFieldsOf(cells: readonly Cell[], { columns, isExact }: Table): StatedFields {

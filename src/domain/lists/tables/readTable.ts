@@ -2,7 +2,7 @@ import { type Entry, plainEntry } from '../entry';
 import { isBulleted, withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
 import { readNote } from '../notes/readNote';
-import { namesHolder, namesNumberedContainer, namesTopic, roleOfHeading, spacePathOf } from '../placeNames';
+import { namesNumberedContainer, namesTopic, roleOfHeading } from '../placeNames';
 import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';
 import { holdsForMost } from '../wording';
 import {
@@ -29,7 +29,6 @@ const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
 const UNSET_IN_HOMEBOX = /^(?:false|0|0\.00?|000-000|0001-\d\d-\d\d.*)$/i;
 /** From the outside in: a new value in one ends what those after it carried down. */
 const CARRIED_DOWN = ['space', 'place', 'container', 'category'] as const;
-const SHARE_OF_KNOWN_ROOMS = 0.3;
 
 export const joinRead = (parts: readonly ReadEntries[]): ReadEntries => ({
   entries: parts.flatMap(({ entries }) => entries),
@@ -81,15 +80,8 @@ function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[]
   const values = isExact ? written : written.map((cells) => cells.map((cell, at) => (isUnset(cell, at) ? '' : cell)));
   const [opener = [], second = []] = values.slice(0, 2).map((cells) => cells.filter(Boolean));
   const hasSections = opener.length === 1 && second.length > 1 && opener.every(namesTopic);
-  const placeAt = columns.findIndex(({ meaning }) => meaning === 'place');
-  const places = [...new Set(values.flatMap((cells) => cells[placeAt] || []))].filter((place) => !namesHolder(place));
-  const placesAreSpaces = holdsForMost(
-    places,
-    (place) => spacePathOf(context.spaces, place).length > 0,
-    SHARE_OF_KNOWN_ROOMS,
-  );
   const saysMoreOfMost = holdsForMost(values, (cells) => cells.filter(Boolean).length > 1);
-  const table = { spaces: context.spaces, columns, isExact, hasSections, saysMoreOfMost, placesAreSpaces };
+  const table = { spaces: context.spaces, columns, isExact, hasSections, saysMoreOfMost };
   return { columns, entries: rows.flatMap((row, at) => readRow(row, values[at] ?? [], table)) };
 }
 

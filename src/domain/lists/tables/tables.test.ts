@@ -168,6 +168,12 @@ it.each([
     'Name,Notes\nChess,\nZORBO,\nLudo,',
     ['Storage: Chess', 'Storage: ZORBO', 'Storage: Ludo'],
   ],
+  ['ragged columns', 'Item  Room  Notes\nCordless drill  Shed', ['Shed: Cordless drill']],
+  [
+    'a number that is a set’s',
+    'Name,Number\nCastle,375\nShip,928',
+    ['Storage: Castle {Number: 375}', 'Storage: Ship {Number: 928}'],
+  ],
   ['things that have gone', 'Item,Status\nSaw,Sold\nHat,', ['Storage: Hat']],
   [
     'one list in columns',
