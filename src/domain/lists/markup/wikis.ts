@@ -14,7 +14,7 @@ function withStarsAsMarkdown(raws: readonly string[]): readonly string[] {
   // In Org, bare text belongs to the starred line above it.
   const isOrg = /^(?:\* |#\+)/.test(raws.find(Boolean) ?? '');
   const others = raws.filter((raw) => /^\s*(?:[-+|]|\d+\.) /.test(raw));
-  const areHeadings = others.length > raws.filter((raw) => STARS.test(raw)).length;
+  const areHeadings = isOrg && others.length > raws.filter((raw) => STARS.test(raw)).length;
   let depth = 0;
   return raws.map((raw) => {
     const stars = STARS.exec(raw)?.[1]?.length;

@@ -16,13 +16,11 @@ function readLabel({ text }: NoteLine) {
   return { label, value, meaning: label ? usualMeaningOf(label) : undefined };
 }
 
-/** The lines like "Item: Drill" that have another label beneath. */
+/** The lines like "Item: Drill". A lone "Name:" is the owner's. */
 function findRecords(lines: readonly NoteLine[]): Set<NoteLine> {
-  const opensRecord = ({ text }: NoteLine, at: number) =>
-    /^(?:item|name) ?: /i.test(text) && /: /.test(lines[at + 1]?.text ?? '');
-  const records = lines.filter(opensRecord);
-  // A lone "Name:" is the owner's.
-  return new Set(records.length > 1 || /^item/i.test(records[0]?.text ?? '') ? records : []);
+  const items = lines.filter(({ text }) => /^item ?: /i.test(text));
+  const names = lines.filter(({ text }) => /^name ?: /i.test(text));
+  return new Set(items.length === 0 && names.length > 1 ? names : items);
 }
 
 function placeGivenBy(spaces: readonly Space[], meaning: Meaning | undefined, value: string): PlacePath | undefined {

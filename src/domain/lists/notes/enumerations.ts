@@ -42,7 +42,7 @@ function countsOff(names: readonly string[], line: NoteLine, previous: NoteLine 
   if (names.length < 3 || names.some((name) => name.includes(': ')) || !areSeparateThings(names)) return false;
   const above = previous?.text ?? '';
   // Nobody describes a thing without spaces after the commas.
-  if (!/[,;] /.test(line.text) || namesNumberedContainer(above)) return true;
+  if (!/[,;] /.test(line.text) || (line.bullet && namesNumberedContainer(above))) return true;
   const isRoomsLine = !line.bullet && isSurelyPlace(note.spaces, above);
   if ((names.length > 3 || isRoomsLine) && holdsForMost(names, isThingName, NEARLY_ALL)) return true;
   const isShort = names.length === 3 && line.text.length <= LIMITS.itemName;

@@ -304,6 +304,12 @@ it.each([
   ['one record, with its box', 'Item: Saw\nRoom: Shed\nBox: 3', ['Shed/Box 3: Saw {Room: Shed\nBox: 3}']],
   ['brands counted off', 'Shed\nTylenol, Advil, Tums', ['Shed: Tylenol', 'Shed: Advil', 'Shed: Tums']],
   ['a thing among tasks', 'Bag:\nLock the door\nPrint tickets\nPassport', ['Storage/Bag: Passport']],
+  ['a title like a task', 'Books:\nLearn to crochet', ['Storage/Books: Learn to crochet']],
+  [
+    'a sentence that leads on from plain lines',
+    'Tub:\nSaw\nThese are what we keep out:\nPiano',
+    ['Storage/Tub: Saw', 'Storage: Piano'],
+  ],
   ['a thing in brackets', '- Saw\n- (Drill)', ['Storage: Saw', 'Storage: (Drill)']],
   [
     'a thing above where it is',

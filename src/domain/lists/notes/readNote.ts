@@ -17,9 +17,15 @@ const NO_TABLE = { isBeside: false, leadsTo: false };
 
 const leftOut = (line: NoteLine): Entry => ({ ...line, role: 'leftOut' });
 
+const isAmidPlainLines = (line: NoteLine, previous: NoteLine | undefined) =>
+  line.rank === RANKS.plain &&
+  previous?.rank === RANKS.plain &&
+  !previous.opensParagraph &&
+  !hasSentenceWord(previous.text);
+
 /** After a list, "Here is what we take in winter:" starts another, though it gives that one no name. */
 const leadsNextList = (line: NoteLine, previous: NoteLine | undefined) =>
-  line.endsInColon && line.opensParagraph && previous?.rank === RANKS.bulleted;
+  line.endsInColon && (line.opensParagraph ? previous?.rank === RANKS.bulleted : isAmidPlainLines(line, previous));
 
 /** Reads lines of a note, the first of which has the number `firstLine`. */
 export function readNote(spaces: readonly Space[], raws: readonly string[], firstLine = 1, table = NO_TABLE) {

@@ -6,6 +6,7 @@ import { isThing, subjectOf, wordsIn } from '../wording';
 const AFTER_VERB = /^\S+ (?:(?:off|out|up) )?(?:the|an?|all|any|if|that|sure|everything) /;
 /** Capitals after the first word show a title: "Call the Midwife". */
 const LIKE_A_TASK = /^\p{L}+ \p{Ll}\S*(?: \P{Lu}|$)/u;
+const HEADS_TITLES = /\b(?:book\w*|dvds|films|movies|cds|records|games|toys)\b/i;
 
 /** A line's first word, if that may be a verb and is not part of a known name ("Wash bag"). */
 function verbOf(text: string): string | undefined {
@@ -27,9 +28,12 @@ function tasksAmong(section: readonly Entry[]): readonly Entry[] {
 /** Leaves out "Charge the phone", and with it "Print tickets" under a heading where most lines are like them. */
 export function withTasksLeftOut(entries: readonly Entry[]): readonly Entry[] {
   const sections: Entry[][] = [[]];
+  let isAmongTitles = false;
   for (const entry of entries) {
-    if (isHeading(entry)) sections.push([]);
-    if (entry.role === 'item') sections.at(-1)?.push(entry);
+    if (isHeading(entry)) {
+      sections.push([]);
+      isAmongTitles = HEADS_TITLES.test(entry.text);
+    } else if (entry.role === 'item' && !isAmongTitles) sections.at(-1)?.push(entry);
   }
   const tasks = new Set(sections.flatMap(tasksAmong));
   return entries.map((entry) => (tasks.has(entry) ? { ...entry, role: 'leftOut' } : entry));
