@@ -4,6 +4,7 @@ const HEADING = /^\s*<h([1-6])\b[^<>]*>/i;
 /** A link within the site is its menu. */
 const LIST_ITEM = /^\s*(?:<[uo]l\b[^<>]*>|<\/li>)?<li\b[^<>]*>(?!\s*<a (?![^<>]*"http))/i;
 const ANCHOR = /<a [^<>]{0,300}?href="([^"()]{0,500})"[^<>]{0,300}>([^<>[\]]{1,300})<\/a>/gi;
+const BETWEEN_ROWS = /^(?:<\/?t(?:head|body|foot)>){0,2}$/i;
 const MOST_LINES_IN_ROW = 50;
 const DEEPEST_LIST = 10;
 
@@ -15,7 +16,8 @@ function withRowsAsMarkdown(raws: readonly string[]): string[] {
   let isInTable = false;
   lines.forEach((raw, start) => {
     isInTable &&= !/<\/table/i.test(raw);
-    if (!/^\s*<tr\b/i.test(raw)) return void (isInTable && /^\s*(?:<|$)/.test(raw) && (lines[start] = NO_ROW));
+    if (isInTable && BETWEEN_ROWS.test(raw.trim())) lines[start] = NO_ROW;
+    if (!/^\s*<tr\b/i.test(raw)) return;
     const following = lines.slice(start, start + MOST_LINES_IN_ROW);
     const length = following.findIndex((line) => /<\/tr/i.test(line)) + 1 || 1;
     const row = following.slice(0, length).join('\n');

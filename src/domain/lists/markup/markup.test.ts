@@ -24,6 +24,7 @@ it.each([
   ['rooms between drawn lines', '---\nShed:\nSaw\n---\nAttic:\nFan', ['Shed: Saw', 'Attic: Fan']],
   ['a date above a room’s line', 'Date: 3 May\nAttic: fan\n\n# Shed\nSaw', ['Attic: fan', 'Shed: Saw']],
   ['Word’s levels', '•\tRed box\no\tLights\n•\tSaw', ['Storage/Red box: Lights', 'Storage: Saw']],
+  ['brackets that are no link', 'Hat [red][wool]', ['Storage: Hat [red][wool]']],
   ['a wiki’s bullets', '== Shed ==\n* Bin\n** [https://a.b Oil]\n* Saw', ['Shed/Bin: Oil', 'Shed: Saw']],
   ['a wiki’s headings', '== Camping ==\n=== Bag ===\n* Map', ['Storage/Bag: Map']],
   ['the same from the other end', '====== Shed ======\n===== Bag =====\n* Map', ['Shed/Bag: Map']],

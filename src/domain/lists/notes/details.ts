@@ -1,7 +1,7 @@
 import type { Space } from '../../records/schemas';
 import { type Entry, type PlacePath, RANKS } from '../entry';
 import { namesHolder, namesNumberedContainer, spacePathOf } from '../placeNames';
-import { type Meaning, namesItems, usualMeaningOf } from '../tables/labels';
+import { namesItems, usualMeaningOf } from '../tables/labels';
 import { mentionsThing } from '../wording';
 import type { NoteLine } from './noteLines';
 import { isRemarkOn, type LineWithDetails, tellsOfThing } from './remarks';
@@ -23,10 +23,15 @@ function findRecords(lines: readonly NoteLine[]): Set<NoteLine> {
   return new Set(items.length === 0 && names.length > 1 ? names : items);
 }
 
-function placeGivenBy(spaces: readonly Space[], meaning: Meaning | undefined, value: string): PlacePath | undefined {
-  const names = meaning === 'space' || meaning === 'place' ? spacePathOf(spaces, value) : [];
-  if (names.length > 0) return { names, startsWith: 'space' };
-  return meaning === 'place' && namesHolder(value) ? { names: [value], startsWith: 'container' } : undefined;
+/** The place of the line above, with the room or the box that this one adds. */
+function placeGivenBy(spaces: readonly Space[], line: NoteLine, above: DescribedLine): PlacePath | undefined {
+  const { label, value, meaning } = readLabel(line);
+  const { names = [], startsWith = 'container' } = above.place ?? {};
+  const room = meaning === 'space' || meaning === 'place' ? spacePathOf(spaces, value) : [];
+  if (room.length > 0) return { names: startsWith === 'space' ? room : [...room, ...names], startsWith: 'space' };
+  const givesBox = meaning === 'place' ? namesHolder(value) : meaning === 'container' && above.isRecord;
+  const box = /^\d+$/.test(value) ? `${label} ${value}` : value;
+  return givesBox ? { names: [...names.slice(0, 2), box], startsWith } : undefined;
 }
 
 /** What a line says about the one above it, or undefined if it stands for itself. */
@@ -42,13 +47,9 @@ function readDetail(
     (!!line.bullet && !above.bullet) ||
     (!!above.isRecord && !!label && !line.opensParagraph);
   if (!isBeneath && line.opensParagraph && above.rank >= RANKS.plain) return undefined;
-  const place = placeGivenBy(spaces, meaning, value);
+  const place = placeGivenBy(spaces, line, above);
   // Level with an item, "Room: Attic" heads the lines below instead.
   if (place && (isBeneath || namesNumberedContainer(above.text))) return { place };
-  if (meaning === 'container' && above.isRecord && isBeneath) {
-    const { names = [], startsWith = 'container' } = above.place ?? {};
-    return { place: { names: [...names, /^\d+$/.test(value) ? `${label} ${value}` : value], startsWith } };
-  }
   if (meaning === 'quantity') return { quantity: value };
   // Beside one usual label, any other that names no thing is a detail too.
   const isBesideUsual = above.details[0] ?? /detail|quantity/.test((next && readLabel(next).meaning) ?? '');

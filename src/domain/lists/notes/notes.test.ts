@@ -310,6 +310,8 @@ it.each([
     'Tub:\nSaw\nThese are what we keep out:\nPiano',
     ['Storage/Tub: Saw', 'Storage: Piano'],
   ],
+  ['a record’s box before its room', 'Item: Saw\nBox: 3\nRoom: Shed', ['Shed/Box 3: Saw {Box: 3\nRoom: Shed}']],
+  ['things with full stops under a thing', '## Tent\nPegs.\nMallet.', ['Storage/Tent: Pegs.', 'Storage/Tent: Mallet.']],
   ['a thing in brackets', '- Saw\n- (Drill)', ['Storage: Saw', 'Storage: (Drill)']],
   [
     'a thing above where it is',

@@ -1,7 +1,7 @@
 import type { Space } from '../../records/schemas';
 import { RANKS } from '../entry';
 import { isSurelyPlace, namesContainer, namesOneThing, namesTopic, saysWhere } from '../placeNames';
-import { endsInPlural, mentionsThing, namesThing } from '../wording';
+import { endsInPlural, mentionsThing, namesThing, wordsIn } from '../wording';
 import { isAboveIndented } from './headings';
 import type { NoteLine } from './noteLines';
 import { readsAsRemark, SENTENCE_END } from './sentences';
@@ -30,7 +30,7 @@ export function isRemarkOn(spaces: readonly Space[], above: LineWithDetails, lin
 /** A sentence indented beneath a thing, or the first under a heading that names one: "In the top drawer." */
 export function tellsOfThing(above: LineWithDetails, line: NoteLine, isProse: boolean): boolean {
   if (above.rank > RANKS.prominent) return isProse && !above.endsInColon && isAboveIndented(above, line);
-  const isSentence = isProse || SENTENCE_END.test(line.text) || saysWhere(line.text);
+  const isSentence = isProse || (SENTENCE_END.test(line.text) && wordsIn(line.text).length > 3) || saysWhere(line.text);
   const isFirst = above.details.length === 0 && line.rank === RANKS.plain && !line.endsInColon;
   return (
     isFirst &&
