@@ -47,7 +47,7 @@ const REVIEWS: ((entries: readonly Entry[]) => readonly Entry[])[] = [
 
 function readNoteWithTables(written: readonly string[], context: TableContext): ReadEntries {
   refuseTooManyLines(written.filter((line) => line.trim()).length);
-  const lines = withAlignedColumnsAsMarkdown(withHtmlAsMarkdown(withWikiAsMarkdown(written)));
+  const lines = withAlignedColumnsAsMarkdown(context.spaces, withHtmlAsMarkdown(withWikiAsMarkdown(written)));
   const tables = findMarkdownTables(lines);
   const noteBefore = (nth: number) => {
     const start = tables[nth - 1]?.end ?? 0;

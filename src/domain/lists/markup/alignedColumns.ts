@@ -1,10 +1,15 @@
+import type { Space } from '../../records/schemas';
 import { NO_ROW } from '../tables/findTables';
 import { countUsualLabels } from '../tables/labels';
+import { isRowOfPlaces } from '../tables/layouts';
 
 const LONGEST_HEADER = 300;
 const RULE = /^[\s=+-]*$/;
 
 const cellsOf = (raw: string) => [...raw.matchAll(/\S+(?: \S+){0,200}/g)];
+
+const hasCellsAt = (starts: readonly number[], raw: string) =>
+  cellsOf(raw).filter(({ index }) => starts.includes(index)).length > 1;
 
 /** Where a row has fewer cells than labels, one that starts exactly under a label is that label's. */
 function cellsUnder(starts: readonly number[], raw: string): string[] {
@@ -17,13 +22,14 @@ function cellsUnder(starts: readonly number[], raw: string): string[] {
   return cells;
 }
 
-/** Rewrites columns that are lined up with spaces under usual labels as a Markdown table, line for line. */
-export function withAlignedColumnsAsMarkdown(raws: readonly string[]): string[] {
+/** Rewrites columns that are lined up with spaces under usual labels or rooms as a Markdown table, line for line. */
+export function withAlignedColumnsAsMarkdown(spaces: readonly Space[], raws: readonly string[]): string[] {
   let starts: number[] = [];
-  return raws.map((raw) => {
-    if (!raw.trim()) starts = [];
+  return raws.map((raw, at) => {
+    if (!raw.trim() && !hasCellsAt(starts, raws[at + 1] ?? '')) starts = [];
     const mayBeHeader = raw.length < LONGEST_HEADER && !raw.includes('|') && /\S {2}/.test(raw);
-    if (mayBeHeader && countUsualLabels(raw.split(/ {2,}/)) > 1) {
+    const labels = mayBeHeader ? raw.trim().split(/ {2,}/) : [];
+    if (countUsualLabels(labels) > 1 || (starts.length === 0 && isRowOfPlaces(spaces, labels))) {
       starts = cellsOf(raw).map(({ index }) => index);
     }
     if (starts.length === 0) return raw;

@@ -5,8 +5,9 @@ import { isBulleted } from '../markup/bullets';
 import { isStruckOut, withoutMarkup } from '../markup/inline';
 import { isOwnHeader } from '../sharing/spreadsheet';
 import { holdsForMost, mentionsThing } from '../wording';
-import { isGridOfThings, isRowOfPlaces, meaningOfValues, sampleColumns } from './columns';
+import { meaningOfValues, sampleColumns } from './columnValues';
 import { type Cells, countUsualLabels, findUsualHeader, OPENING_ROWS, usualMeaningOf } from './labels';
+import { hasRowPerPlace, isGridOfThings, isRowOfPlaces } from './layouts';
 
 export interface TableRow {
   line: number;
@@ -49,6 +50,7 @@ function looksLikeRows(spaces: readonly Space[], lines: readonly string[], delim
   if (delimiter === '\t') return holdsForMost(lines, (line) => !isBulleted(line) && /\S *\t/.test(line.trimEnd()));
   if (lines.some((line) => isBulleted(line) || /^#|^\s*<|^[^,;]*:(?: |$)/.test(line))) return false;
   const rows = lines.map((line) => cellsOfLine(line, delimiter));
+  if (hasRowPerPlace(spaces, rows)) return true;
   const width = rows.at(-1)?.length ?? 0;
   const fullRows = rows.filter(({ length }) => length === width);
   if (width < 2 || fullRows.length < Math.max(2, rows.length - 1)) return false;

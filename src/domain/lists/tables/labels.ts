@@ -22,18 +22,20 @@ export const MOST_COLUMNS = 80;
 export const OPENING_ROWS = 30;
 
 const THING = '(?:item|thing|object|product|article|asset|ingredient|artikel|gegenstand|objet|articulo|objeto)';
+const HOLDER = '(?:container|box|bin|tote|tub|crate|carton|shelf|rack|drawer|compartment|cabinet|cupboard|closet|bag)';
 const USUAL_LABELS = Object.entries({
   name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|part|component|title|what(?: is it)?`,
-  contents: `(?:box )?contents?|${THING}s|whats inside|inhalt|contenu|contenido`,
+  contents: `(?:box )?contents?|${THING}s|${THING} \\d+|what(?:s| is) in(?:side)?(?: it| the \\w+)?|inhalt|contenu|contenido`,
   space:
-    '(?:room|space|area|zone)(?: name| area| location)?|(?:location|destination|which) room|destination|raum|zimmer|habitacion',
+    '(?:room|space|area|zone)(?: name| area| locat(?:ion|ed))?|(?:location|destination|new|to) room|wh(?:ich|at) room.*|destination|raum|zimmer|habitacion',
   container:
-    '(?:storage |moving |parent |which |in )?(?:container|box|bin|tote|carton|shelf|drawer|cabinet|bag)(?: name| no| number| id| label| box| bin| shelf| drawer| container)?|' +
+    `(?:storage |moving |parent |which |in )?${HOLDER}(?: name| no| number| id| label| (?:or )?${HOLDER})?|` +
     'sub ?(?:location|folder)(?: level ?\\d)?|spot|position|(?:location|place) details?',
   place:
     '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
   quantity:
-    '(?:item |total |current |stock )?(?:quantity|qty|count)(?: owned| ordered| packed| left| available| remaining| on hand| in stock)?|amount|number|how many|pcs|(?:in )?stock|(?:no|number) of items|anzahl|menge|quantite|cantidad',
+    '(?:item |total |current |stock )?(?:quantity|qty|count)(?: owned| ordered| packed| left| available| remaining| on hand| in stock)?|' +
+    'amount|number|how many.*|pcs|(?:in )?stock|on hand|(?:no|number) of (?:items|pieces|units)|anzahl|menge|quantite|cantidad',
   category: '(?:item )?(?:category|categories)',
   seasonal: '(?:is )?seasonal',
   memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description|details?)',
@@ -64,7 +66,7 @@ export const namesItems = (meaning: Meaning | undefined) => meaning === 'name' |
 export const isNumeric = (cell: string): boolean => /^[-x×$€£]?[\d０-９][\d０-９.,]*$/.test(cell.trim());
 
 /** Labels that may just as well be a row's own place or thing. */
-const LIKE_A_VALUE = /^(?:storage |moving )?(?:box|bin|tote|carton|shelf|drawer|cabinet|bag|storage|stock|folder)$/i;
+const LIKE_A_VALUE = new RegExp(`^(?:storage |moving )?(?:(?!container)${HOLDER}|storage|stock|folder)$`, 'i');
 
 /** How many different things a row names by their usual labels. A row with a number in it is no header. */
 export function countUsualLabels(cells: Cells): number {

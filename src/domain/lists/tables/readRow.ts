@@ -17,7 +17,7 @@ import { isUnitOfMeasure } from '../quantities/units';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
-import { type Meaning, namesItems } from './labels';
+import { type Meaning, namesItems, usualMeaningOf } from './labels';
 
 interface Table {
   spaces: readonly Space[];
@@ -46,11 +46,13 @@ const cellsMeaning = (cells: readonly Cell[], meaning: Meaning) => cells.filter(
 export const textOfRow = ({ cells }: TableRow): string =>
   withSingleSpaces(cells.filter((cell) => cell.trim()).join(' · '));
 
-/** A 3 under "Box no." is "Box 3". */
-const placeNameIn = ({ label, value }: Cell) =>
-  /^#?\d+$/.test(value)
-    ? `${label.split(/(?<!^storage|^moving)[ #/]/i)[0]} ${value}`
-    : withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
+/** A 3 under "Box no.", or under no word for a place, is "Box 3". */
+function placeNameIn({ label, value }: Cell): string {
+  const [noun = ''] =
+    usualMeaningOf(label) && !/^number$/i.test(label) ? label.split(/(?<!^storage|^moving)[ #/]/i) : ['Box'];
+  if (/^#?\d+$/.test(value)) return `${noun} ${value}`;
+  return withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
+}
 
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
   const placeCells = (['space', 'place', 'container'] as const).flatMap((meaning) => cellsMeaning(cells, meaning));

@@ -5,17 +5,10 @@ import { readNote } from '../notes/readNote';
 import { namesNumberedContainer, namesTopic, roleOfHeading } from '../placeNames';
 import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';
 import { holdsForMost } from '../wording';
-import {
-  type Column,
-  hasOwnLabels,
-  hasTopicColumns,
-  isGridOfThings,
-  isRowOfPlaces,
-  readColumns,
-  type TableContext,
-} from './columns';
+import { type Column, readColumns, type TableContext } from './columns';
 import type { TableRow } from './findTables';
 import { type Cells, countUsualLabels, findUsualHeader, MOST_COLUMNS, namesItems, usualMeaningOf } from './labels';
+import { hasOwnLabels, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfPlaces } from './layouts';
 import { readRow, textOfRow } from './readRow';
 
 export interface ReadEntries {
@@ -24,6 +17,7 @@ export interface ReadEntries {
 }
 
 const NOTHING = /^(?:[-–—☐]|\[ ?\]|n\/a)$/i;
+const NO_PLACE = /^(?:none|unknown|unassigned|tb[cd]|\?+)$/i;
 const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
 /** Homebox fills every field that was never set. */
 const UNSET_IN_HOMEBOX = /^(?:false|0|0\.00?|000-000|0001-\d\d-\d\d.*)$/i;
@@ -74,6 +68,7 @@ function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[]
   const columns = readColumns(header?.cells, isExact ? [] : written, context);
   const isUnset = (cell: string, at: number) =>
     NOTHING.test(cell) ||
+    (/space|place|container/.test(columns[at]?.meaning ?? '') && NO_PLACE.test(cell)) ||
     (columns[at]?.meaning === 'detail' && header?.cells[at]?.startsWith('HB.') && UNSET_IN_HOMEBOX.test(cell));
   // Before "n/a" is cleared, since it says that there is none and not "as above".
   if (!isExact) fillFromAbove(written, columns);
@@ -85,15 +80,12 @@ function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[]
   return { columns, entries: rows.flatMap((row, at) => readRow(row, values[at] ?? [], table)) };
 }
 
-function readColumnsAsPlaces(header: TableRow, rows: readonly TableRow[], { spaces }: TableContext): Entry[] {
-  return header.cells
-    .slice(0, MOST_COLUMNS)
-    .map(withSingleSpaces)
-    .flatMap((place, at) => [
-      plainEntry(header.line, place, roleOfHeading(spaces, place)),
-      ...rows.flatMap(({ line, cells }) => (cells[at] ? plainEntry(line, withSingleSpaces(cells[at]), 'item') : [])),
-    ]);
-}
+/** A column or a row that opens with a place and goes on with its things. */
+const readPlaceWithThings = (cells: readonly { line: number; cell?: string }[], { spaces }: TableContext): Entry[] =>
+  cells.flatMap(({ line, cell = '' }, at) => {
+    const text = withSingleSpaces(cell);
+    return text ? plainEntry(line, text, at === 0 ? roleOfHeading(spaces, text) : 'item') : [];
+  });
 
 /** What stands above a header is its title, unless it is a note with bullets. */
 function readAboveHeader(rows: readonly TableRow[], { spaces }: TableContext): Entry[] {
@@ -116,13 +108,23 @@ function splitSideBySide(header: TableRow, rows: readonly TableRow[]): TableRow[
 
 /** Reads a table as people lay it out: under a title, in sections, and with its header again further down. */
 export function readTable(rows: readonly TableRow[], context: TableContext, hasHeader = false): ReadEntries {
-  const [first, ...rest] = rows;
+  const [first] = rows;
   const grid = rows.map(({ cells }) => cells);
   const isCaptionOfPicture = hasHeader && rows.length === 2 && first?.cells.join() === '';
   if (isCaptionOfPicture) return { columns: [], entries: readAboveHeader(rows, context) };
   const usualAt = findUsualHeader(hasHeader ? grid.slice(0, 1) : grid);
   if (first && usualAt < 0 && (isRowOfPlaces(context.spaces, first.cells) || hasTopicColumns(grid))) {
-    return { columns: [], entries: readColumnsAsPlaces(first, rest, context) };
+    const columnAt = (at: number) => rows.map(({ line, cells }) => ({ line, cell: cells[at] }));
+    const columns = first.cells.slice(0, MOST_COLUMNS).map((_, at) => columnAt(at));
+    return { columns: [], entries: columns.flatMap((column) => readPlaceWithThings(column, context)) };
+  }
+  if (usualAt < 0 && hasRowPerPlace(context.spaces, grid)) {
+    const read = ({ line, cells }: TableRow) =>
+      readPlaceWithThings(
+        cells.map((cell) => ({ line, cell })),
+        context,
+      );
+    return { columns: [], entries: rows.flatMap(read) };
   }
   if (usualAt < 0 && isGridOfThings(grid)) {
     const cellsOf = ({ line, cells }: TableRow) =>

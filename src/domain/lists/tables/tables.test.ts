@@ -185,6 +185,42 @@ it.each([
     'Item       Qty  Room\n---------  ---  ----\nHand saw     2  Shed\nFrying pan      Kitchen',
     ['Shed: Hand saw ×2', 'Kitchen: Frying pan'],
   ],
+  ['rooms under a label of their own', 'Item,Goes in\nSaw,Shed', ['Shed: Saw']],
+  ['rooms that only sort things', 'Item,Used for\nHoe,Garden', ['Storage: Hoe {Used for: Garden}']],
+  ['the room that a box leaves and enters', 'Item,From room,To room\nFan,Den,Attic', ['Attic: Fan {From room: Den}']],
+  ['a form’s questions', 'Item,Which room is it in?,How many are there?\nSaw,Annex,2', ['Annex: Saw ×2']],
+  ['counts in the thing’s own unit', 'Name,Bottles,Rack\nRioja,4,Left', ['Storage/Left: Rioja ×4']],
+  ['the pieces of a puzzle', 'Name,Room,Pieces\nAlps,Den,500', ['Den: Alps {Pieces: 500}']],
+  ['what is on hand', 'Item,On hand\nRice,3', ['Storage: Rice ×3']],
+  [
+    'numbers beside contents',
+    'No.,What’s in it\n4,"hats, maps"\nK2,pans',
+    ['Storage/Box 4: hats', 'Storage/Box 4: maps', 'Storage/K2: pans'],
+  ],
+  [
+    'box numbers with no header',
+    '1,Shed,Saw\n1,Shed,Oil\n2,Attic,Fan\n3,Attic,Rug',
+    ['Shed: Saw {Column 1: 1}', 'Shed: Oil {Column 1: 1}', 'Attic: Fan {Column 1: 2}', 'Attic: Rug {Column 1: 3}'],
+  ],
+  [
+    'a box and its contents with no header',
+    'Box 1\thats, maps\nBox 2\tpans',
+    ['Storage/Box 1: hats', 'Storage/Box 1: maps', 'Storage/Box 2: pans'],
+  ],
+  ['a column for each item', 'Box,Item 1,Item 2\n1,hats,maps', ['Storage/Box 1: hats', 'Storage/Box 1: maps']],
+  [
+    'a row for each room',
+    'Shed,saw,rake,mop\nAttic,fan,rug',
+    ['Shed: saw', 'Shed: rake', 'Shed: mop', 'Attic: fan', 'Attic: rug'],
+  ],
+  ['a place that is not known', 'Item,Room\nSaw,Shed\nRing,Unknown', ['Shed: Saw', 'Storage: Ring']],
+  [
+    'a label that ends in “name”',
+    'Wine type,Wine name,Notes\nRed wine,Unico,\nRed wine,Alion,',
+    ['Storage: Unico {Wine type: Red wine}', 'Storage: Alion {Wine type: Red wine}'],
+  ],
+  ['a gap among lined-up rows', 'Item  Room\nSaw   Shed\n\nFan   Attic', ['Shed: Saw', 'Attic: Fan']],
+  ['rooms lined up with spaces', 'Shed   Attic\nSaw    Fan\n       Rug', ['Shed: Saw', 'Attic: Fan', 'Attic: Rug']],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
 it('takes a category and a flag from their columns, and keeps the text of a category that the home lacks', () => {

@@ -1,0 +1,54 @@
+import type { Space } from '../../records/schemas';
+import {
+  isSurelyPlace,
+  namesContainer,
+  namesNothingButSpace,
+  namesNumberedContainer,
+  namesOneThing,
+  namesTopic,
+} from '../placeNames';
+import { holdsForMost, mentionsThing, namesThing, NEARLY_ALL } from '../wording';
+import { sampleColumns } from './columnValues';
+import { type Cells, isNumeric, MOST_COLUMNS, OPENING_ROWS } from './labels';
+
+/** A sheet with a column for each room or box, and its things beneath. */
+export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
+  const labels = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
+  const isPlace = (label: string) => namesNothingButSpace(spaces, label);
+  return labels.length > 1 && (labels.every(namesNumberedContainer) || holdsForMost(labels, isPlace));
+}
+
+/** A packing sheet with a column for each sort of thing or each bag. A column of categories or boxes is not one. */
+export function hasTopicColumns([labels = [], ...rows]: readonly Cells[]): boolean {
+  const isGroup = (cell = '') => namesTopic(cell) || namesContainer(cell);
+  const holdsThings = (values: Cells) => holdsForMost(values, (value) => mentionsThing(value) && !isGroup(value));
+  const columns = sampleColumns(rows).flatMap((values, at) => (values[0] ? { label: labels[at], values } : []));
+  return columns.length > 1 && holdsForMost(columns, ({ label, values }) => isGroup(label) && holdsThings(values));
+}
+
+/** One list, set in columns to save room. */
+export function isGridOfThings(rows: readonly Cells[]): boolean {
+  const columns = sampleColumns(rows).filter(({ length }) => length > 0);
+  const holdsThings = (values: Cells) => new Set(values).size === values.length && holdsForMost(values, namesOneThing);
+  return rows.length > 2 && columns.length > 2 && columns.every(holdsThings);
+}
+
+/** Words above a column of numbers are labels, in whatever language. */
+export function hasOwnLabels([labels, ...rows]: readonly Cells[]): boolean {
+  if (!labels || labels.some((cell) => /\d/.test(cell))) return false;
+  return sampleColumns(rows).some((values, at) => labels[at]?.trim() && values.length > 1 && values.every(isNumeric));
+}
+
+/** Each row is another room or box, with its things after it. Rows of one width could be a thing and its details. */
+export function hasRowPerPlace(spaces: readonly Space[], rows: readonly Cells[]): boolean {
+  const filled = rows.slice(0, OPENING_ROWS).map((cells) => cells.flatMap((cell) => cell.trim() || []));
+  const places = filled.map(([place = '']) => place);
+  const things = filled.flatMap((cells) => cells.slice(1, MOST_COLUMNS));
+  return (
+    new Set(filled.map(({ length }) => length)).size > 1 &&
+    filled.filter(({ length }) => length > 2).length > 1 &&
+    new Set(places).size === places.length &&
+    places.every((place) => isSurelyPlace(spaces, place)) &&
+    holdsForMost(things, namesThing, NEARLY_ALL)
+  );
+}
