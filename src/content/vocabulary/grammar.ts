@@ -21,6 +21,11 @@ export const GRAMMAR = {
     holder case box bag pouch tin tub bin crate chest drawer shelf tray rack stand caddy organizer organiser dispenser
     container basket cover lid head blade bit attachment cartridge filter pad`,
 
+  /** Stay in their room, so that "Kitchen drawer" says where it is and "Kitchen box" does not. */
+  fixtures: `
+    drawer shelf shelving cupboard cabinet closet wardrobe rack rafter pegboard workbench dresser sideboard bookcase
+    bookshelf nightstand desk freezer vanity`,
+
   /** Only count or hold what follows "of": "Box of candles", unlike "Photo of the house". */
   amounts: `
     box bag pack packet package set pair roll bottle jar tin can tub tube carton case crate bin basket bucket bundle
@@ -41,7 +46,7 @@ export const GRAMMAR = {
   /** Open a task, and hardly ever a name. */
   commands: `
     download upload ensure remember learn cancel unplug confirm notify inform verify avoid consider ask tell arrange
-    renew prepare manage familiarize know buy`,
+    renew prepare manage familiarize know buy please`,
 
   /** Open a task or a name: "Check the weather", "Check valve". */
   possibleCommands: `

@@ -25,6 +25,7 @@ export interface Entry extends StatedFields {
   role: Role;
   indent: number;
   rank: number;
+  bullet?: string;
   place?: PlacePath;
   /** A heading that ends where the indentation beneath it does. */
   holdsOnlyIndented?: boolean;

@@ -12,7 +12,7 @@ const LAST_BAR = / \| (?=[^|]*$)/;
 const COUNT_THEN_REMARK = /\(([x×]\d+|\d+[x×]|\d+ \p{L}+)[,;] ([^()]+)\)$/u;
 const REMARK_THEN_COUNT = /\(([^()]{1,100})[,;] ([x×]\d+|\d+[x×]|\d+ \p{L}+)\)$/u;
 const COUNT_IN_THE_MIDDLE = /(\((?:[x×]\d+|\d+[x×])\)|s [x×]\d{1,2}),? (?=[\p{L}(]|(?<=\) )\d)/u;
-const ADDRESS_AT_END = /(?: [-–—@|]|[:,])? [(<]?(https?:\/\/[^\s()<>]+)[)>]?$/;
+const ADDRESS_OR_PRICE_AT_END = /(?: [-–—@|]|[:,])? [(<]?(https?:\/\/[^\s()<>]+|~?[$€£]\d[\d,.]{0,9}(?: each)?)[)>]?$/;
 
 /** A text as what stands before a mark and what follows it, without brackets that hold all of the latter. */
 function splitAt(text: string, mark: RegExp): [string, string] {
@@ -37,10 +37,10 @@ export function splitOverflow(text: string, limit: number): [string, string] {
 
 /** A quantity may also stand before a remark: "Batteries x4 (for the clock)". A sentence is no part of a name. */
 function splitLine(text: string): { name: string; count?: string; remark?: string } {
-  const [tail, address] = (text.length <= LIMITS.memo && ADDRESS_AT_END.exec(text)) || [];
+  const [tail, addressOrPrice] = (text.length <= LIMITS.memo && ADDRESS_OR_PRICE_AT_END.exec(text)) || [];
   if (tail) {
     const line = splitLine(text.slice(0, -tail.length));
-    return { ...line, remark: [line.remark ?? [], address].flat().join('\n') };
+    return { ...line, remark: [line.remark ?? [], addressOrPrice].flat().join('\n') };
   }
   const whole = splitQuantity(text);
   if (whole) return whole;

@@ -4,7 +4,7 @@ import type { Space } from '../records/schemas';
 import { nameKey } from '../text/plainText';
 import { allKindsOf, isAmong, type Thing } from '../vocabulary/lexicon';
 import { hasDigit, type Part } from '../vocabulary/parts';
-import { isOfKind, sameThingKey } from '../vocabulary/readName';
+import { sameThingKey } from '../vocabulary/readName';
 import {
   endsInPlural,
   isInCapitals,
@@ -27,11 +27,14 @@ const HOLDING_KINDS = [
   'cubby',
   'locker',
   'safe',
+  'freezer',
   'under the sink',
 ];
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
+const WHICH_DRAWER =
+  /^(?:(?:top|bottom|middle|upper|lower|left|right|first|second|third|fourth|\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard)$/i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|items|stuff|things)$/gi;
 const LABEL_OR_ITEM_COUNT = /^(?:room|location|area): | \(\d+(?: items?)?\)$/gi;
@@ -40,25 +43,36 @@ const LABEL_OR_ITEM_COUNT = /^(?:room|location|area): | \(\d+(?: items?)?\)$/gi;
 const nounOf = (name: string) => subjectOf(name).findLast(({ key }) => key.length > 1 && !hasDigit(key));
 
 const holdsThings = ({ key, owner }: Part) =>
-  isAmong('holders', key) || (!!owner && [...allKindsOf(owner)].some(({ name }) => HOLDING_KINDS.includes(name)));
+  isAmong('holders', key) ||
+  isAmong('fixtures', key) ||
+  (!!owner && [...allKindsOf(owner)].some(({ name }) => HOLDING_KINDS.includes(name)));
 
 export function namesContainer(name: string): boolean {
   const noun = nounOf(name);
   return noun !== undefined && holdsThings(noun);
 }
 
+/** Also where the whole is a product of its own: "Tool chest", "Vacuum bag". So is a "Sleeping bag", which holds nothing. */
+export const endsInContainer = (name: string): boolean =>
+  /(?<!sleeping|tea|bean) (?:box|bin|tub|bag|chest)$/i.test(name);
+
 export const saysWhere = (text: string): boolean =>
   /^(?:in|inside|on|under|behind|above|below|by|next to) /i.test(text);
 
 /** Any part of a room that things are kept in. */
 export const namesHolder = (name: string): boolean =>
-  namesContainer(name) ||
-  saysWhere(name) ||
-  isOfKind(readOpening(name), 'freezer') ||
-  subjectOf(name).some(holdsThings);
+  namesContainer(name) || saysWhere(name) || subjectOf(name).some(holdsThings);
 
-export const namesNumberedContainer = (name: string): boolean =>
-  /^[\p{L} ]{2,30} #?(?:[A-Z]?\d{1,3}|[A-Z])(?:$| [-–—(])/u.test(name) && namesContainer(name);
+/** "Top drawer" and "Under the sink" are never things in a list. */
+export function namesSpot(name: string): boolean {
+  const [, holder] = /^(?:under(?:neath)?|behind|above|inside) (?:the )?(\p{L}+(?: \p{L}+)?)$/iu.exec(name) ?? [];
+  return holder ? /\bsink$/i.test(holder) || (namesContainer(holder) && /\bthe /i.test(name)) : WHICH_DRAWER.test(name);
+}
+
+export function namesNumberedContainer(name: string): boolean {
+  const [, noun] = /^([\p{L} ]{2,30}) #?(?:[A-Z]?\d{1,3}|[A-Z])(?:$| [-–—(])/u.exec(name) ?? [];
+  return !!noun && (namesContainer(name) || endsInContainer(noun));
+}
 
 /** The vocabulary's room for a name. A word of several senses ("Laundry") is one only when it stands alone. */
 function roomOf(name: string): Thing | undefined {
@@ -107,7 +121,7 @@ export function namesNothingButSpace(spaces: readonly Space[], name: string): bo
 export function namesTopic(name: string): boolean {
   const { thing, head, parts } = readOpening(name);
   if (/\d/.test(name) || parts.length > 3 || head?.isBrand) return false;
-  if (/^(?:misc\w*\.?|others?)$/i.test(name) || isAmong('collective', nounOf(name)?.key ?? '')) return true;
+  if (/^(?:misc\w*\.?|others?|valuables)$/i.test(name) || isAmong('collective', nounOf(name)?.key ?? '')) return true;
   if (!thing || thing.members.length < FEWEST_MEMBERS_OF_A_KIND) return false;
   return thing.isTheme || thing.kinds.length === 0 || endsInPlural(name);
 }
@@ -149,7 +163,7 @@ export function spacePathOf(spaces: readonly Space[], heading: string): string[]
 
 /** Whether a name is a place even with nothing to mark it as a heading. */
 export const isSurelyPlace = (spaces: readonly Space[], name: string): boolean =>
-  namesNumberedContainer(name) || namesNothingButSpace(spaces, name);
+  namesNumberedContainer(name) || namesSpot(name) || namesNothingButSpace(spaces, name);
 
 export const mayBePlace = (spaces: readonly Space[], name: string): boolean =>
   namesContainer(name) || spacePathOf(spaces, name).length > 0;

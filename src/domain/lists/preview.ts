@@ -9,6 +9,7 @@ import { nameKey } from '../text/plainText';
 import { findAlreadyThere } from './alreadyThere';
 import { createDrafts, type DefaultPlace, type FoundPlace } from './draftRecords';
 import { isHeading, type KeyedEntry, type PlacedEntry, type Role } from './entry';
+import { withImpliedRooms } from './impliedRooms';
 import { readItemFields } from './itemFields';
 import { placeEntries } from './placeEntries';
 import { readEntries } from './readEntries';
@@ -63,7 +64,7 @@ export interface Preview {
 
 function buildPreview(home: Snapshot, form: ListForm): Preview {
   const { entries, columns } = readEntries(form.text, { spaces: home.spaces, meanings: form.meanings });
-  const placed = placeEntries(home.spaces, entries, form.roles);
+  const placed = withImpliedRooms(home, form, placeEntries(home.spaces, entries, form.roles));
   const spaceNames = new Set(placed.flatMap(({ place }) => place.space ?? []));
   const { drafts, findPlace, findCategory } = createDrafts(home, form, spaceNames);
   const findPlaceOnce = memoizeByObject(findPlace);

@@ -33,8 +33,17 @@ export const NEARLY_ALL = 0.8;
 export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean, share = 0.5): boolean =>
   list.filter(test).length > list.length * share;
 
+/** "pens/clips/tape" has three, unlike "Hat/scarf/glove set", whose last word is for all of them. */
+function isPartedBySlashes(text: string): boolean {
+  const names = text.split('/', 100).flatMap((name) => name.trim() || []);
+  const sharesNoun =
+    names.every((name, at) => name.includes(' ') === (at === names.length - 1)) && !text.includes(' / ');
+  return names.length > 2 && !sharesNoun && !/[,;:]|\d ?\/|\bw\/|\([^)]{0,100}\//.test(text);
+}
+
 /** "mugs, plates (blue, white) and cups" has three: a comma in brackets, a number or a list with semicolons stays. */
 export function splitEnumeration(text: string): string[] {
+  if (isPartedBySlashes(text)) return text.split('/').flatMap((name) => name.trim() || []);
   const separators = text.replace(/\([^()]*\)/g, '').split('; ').length > 2 ? ';' : ',;、，';
   const onePart = new RegExp(String.raw`(?:\([^()]*\)|\[[^[\]]*\]|\d,\d{3}|, etc\b|[^${separators}])+`, 'g');
   const names = (text.match(onePart) ?? []).flatMap((part) => part.trim().replace(/^(?:and|&) |\.$/g, '') || []);

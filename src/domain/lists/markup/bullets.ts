@@ -16,6 +16,9 @@ const BARE_NUMBER = /^[ *#]{0,4}(\d{1,4}) /;
 /** So many quantities do not count up by chance. */
 const FEWEST_BARE_LINE_NUMBERS = 8;
 
+const BOLD_NAME_AND_DASH = /^\[?\*\*.{1,400}?\*\*(?:\]\([^()]*\))? \*{0,2}[-–—]\*{0,2} /;
+const FEWEST_BOLD_NAMES = 3;
+
 export const withoutBullets = (raw: string): string => raw.trim().replace(BULLETS, '');
 
 export const isBulleted = (raw: string): boolean => BULLETS.test(raw.trim());
@@ -52,4 +55,10 @@ export const withHyphensSpaced = (raws: readonly string[]): readonly string[] =>
 export function withWordLevelsIndented(raws: readonly string[]): readonly string[] {
   if (!raws.some((raw) => /^[•·\uf0b7]\t/.test(raw))) return raws;
   return raws.map((raw) => raw.replace(/^o\t/, '  $&').replace(/^[§\uf0a7]\t/, '    $&'));
+}
+
+/** Several paragraphs that open with a name in bold and a dash are a list, as if they had bullets. */
+export function withBoldNamesBulleted(raws: readonly string[]): readonly string[] {
+  if (raws.filter((raw) => BOLD_NAME_AND_DASH.test(raw)).length < FEWEST_BOLD_NAMES) return raws;
+  return raws.map((raw) => (BOLD_NAME_AND_DASH.test(raw) ? `- ${raw}` : raw));
 }

@@ -4,7 +4,7 @@ import { namesHolder, namesNumberedContainer, spacePathOf } from '../placeNames'
 import { namesItems, usualMeaningOf } from '../tables/labels';
 import { mentionsThing } from '../wording';
 import type { NoteLine } from './noteLines';
-import { isRemarkOn, type LineWithDetails, tellsOfThing } from './remarks';
+import { findDescriptions, isRemarkOn, type LineWithDetails, tellsOfThing } from './remarks';
 
 interface DescribedLine extends LineWithDetails, Pick<Entry, 'quantity' | 'place'> {
   /** Written as "Item: Drill", so that the labelled lines level with it are its own. */
@@ -67,13 +67,14 @@ export function withDetailsGathered(
   prose: ReadonlySet<NoteLine>,
 ): DescribedLine[] {
   const records = findRecords(lines);
+  const descriptions = findDescriptions(spaces, lines);
   const givesRoom = ({ text }: NoteLine) => /^(?:room|location): /i.test(text);
   const roomsComeFirst = lines.findIndex(givesRoom) < lines.findIndex((line) => records.has(line));
   const gathered: DescribedLine[] = [];
   for (const [at, line] of lines.entries()) {
     const above = gathered.at(-1);
     const isDirectlyBelow = above && (above.details.at(-1) ?? above).line === lines[at - 1]?.line;
-    const isSentenceOn = isDirectlyBelow && tellsOfThing(above, line, prose.has(line));
+    const isSentenceOn = isDirectlyBelow && (descriptions.has(line) || tellsOfThing(above, line, prose.has(line)));
     const headsRecords = roomsComeFirst && givesRoom(line);
     const detail = above && !prose.has(line) && !headsRecords && readDetail(spaces, above, line, lines[at + 1]);
     if (above && (detail || isSentenceOn)) Object.assign(above, detail).details.push(line);

@@ -35,18 +35,36 @@ const namesThingByNoun = (name: string) => namesThing(name) && !readOpening(name
 /** Three names may be one turned round, or with its flavor: "Table, coffee, oak", "Soup, leek and potato". */
 function mayBeOneName(text: string, [first = '', ...others]: readonly string[]): boolean {
   if (/, and /.test(text) || [first, ...others].some(splitQuantity)) return false;
-  return text.split(',').length < 3 || (!first.includes(' ') && !others.every(endsInPlural));
+  return text.split(',').length < 3 || (!first.includes(' ') && !others.some(endsInPlural));
+}
+
+/** Whether a line can be nothing but several things: "Baking trays, cake tins, rolling pin". */
+export function surelyCountsOff({ text }: NoteLine): boolean {
+  const names = text.includes(',') && text.length <= LIMITS.memo ? splitEnumeration(text) : [];
+  return (
+    names.length > 2 && !mayBeOneName(text, names) && holdsForMost(names, namesThingByNoun) && areSeparateThings(names)
+  );
+}
+
+/** Two names are more often a thing and its sort ("Charger, laptop"), unless one is counted or other lines list things. */
+function areTwoThings([first = '', second = '']: readonly string[], note: Note): boolean {
+  const isSetApart =
+    note.hasEnumerations ||
+    (!!splitQuantity(first) && !/^\d/.test(first)) ||
+    (!!splitQuantity(first) && !!splitQuantity(second));
+  return isSetApart && namesThing(first) && namesThingByNoun(second);
 }
 
 function countsOff(names: readonly string[], line: NoteLine, previous: NoteLine | undefined, note: Note): boolean {
-  if (names.length < 3 || names.some((name) => name.includes(': ')) || !areSeparateThings(names)) return false;
+  if (names.length < 2 || names.some((name) => name.includes(': ')) || !areSeparateThings(names)) return false;
+  if (names.length === 2) return areTwoThings(names, note);
   const above = previous?.text ?? '';
   // Nobody describes a thing without spaces after the commas.
   if (!/[,;] /.test(line.text) || (line.bullet && namesNumberedContainer(above))) return true;
   const isRoomsLine = !line.bullet && isSurelyPlace(note.spaces, above);
   if ((names.length > 3 || isRoomsLine) && holdsForMost(names, isThingName, NEARLY_ALL)) return true;
   const isShort = names.length === 3 && line.text.length <= LIMITS.itemName;
-  if (isShort && (note.opensAsPlainList || mayBeOneName(line.text, names))) return false;
+  if (isShort && !note.hasEnumerations && (note.opensAsPlainList || mayBeOneName(line.text, names))) return false;
   return names.slice(1).filter(namesThingByNoun).length >= (names.length - 1) / 2;
 }
 

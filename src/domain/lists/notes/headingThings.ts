@@ -19,7 +19,8 @@ function namesOwnedThing({ text, line, rank, indent, holdsOnlyIndented }: Entry,
   if (beneath.some((entry) => entry.line === line || isAnyOf(entry.text, thing.name))) return false;
   if (rank === RANKS.bulleted) return true;
   // A section is more often a subject or a holder ("Water", "Wash bag"), and a brand beneath it may be the thing itself.
-  if (isAnyOf(text, 'food', 'drinks') || /[&/,+]| and |(?:bag|box|case|kit|pouch|rack)\b/i.test(text)) return false;
+  if (isAnyOf(text, 'food', 'drinks') || /[&/,+]| and |(?:bag|box|case|chest|kit|pouch|rack)\b/i.test(text))
+    return false;
   if (wordsIn(text).some(isPlural) || subjectOf(text).at(-1)?.owner !== thing) return false;
   return beneath.slice(0, 1).some((first) => mentionsThing(first.text) && !readOpening(first.text).head?.isBrand);
 }

@@ -5,6 +5,7 @@ import { isOfKind } from '../../vocabulary/readName';
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import {
+  endsInContainer,
   isSurelyPlace,
   isTopicInCapitals,
   mayBePlace,
@@ -12,23 +13,26 @@ import {
   namesNothingButSpace,
   namesNumberedContainer,
   namesOneThing,
+  namesSpot,
   namesTopic,
   roleOfHeading,
   saysWhere,
   spacePathOf,
 } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
-import { holdsForMost, isInCapitals, readOpening } from '../wording';
+import { holdsForMost, isInCapitals, NEARLY_ALL, readOpening } from '../wording';
 import { headsAside } from './asides';
+import { surelyCountsOff } from './enumerations';
 import type { NoteLine } from './noteLines';
 
 /** It only announces the lines of the place above it. */
 export const NAMELESS_HEADING =
-  /^(?:the |full )?(?:contents?|items|list|intro(?:duction)?|overview|about|contributing)$/i;
+  /^(?:the |full )?(?:contents?|items|list|intro(?:duction)?|overview|about|contributing)$|^here(?:['’]s| is| are) |^(?:loose|unboxed|not (?:in )?(?:a )?box(?:e[sd])?)(?: items| things)?$/i;
 const FURNITURE_WITH_NO_INSIDE = ['sofa', 'chair', 'bed', 'dining table', 'coffee table'];
 /** A note that has headings shows one within this many lines. */
 const OPENING_LINES = 5;
 const MOST_EMPTY_SECTIONS = 4;
+const SHARE_OF_ENUMERATIONS = 0.15;
 
 /** How a note is laid out as a whole. */
 export interface Note {
@@ -40,6 +44,8 @@ export interface Note {
   hasLoneHeadings: boolean;
   /** Whether most lines are like "Dairy: milk, butter". */
   hasLabelledLists: boolean;
+  /** Whether its way is to list several things on a line. */
+  hasEnumerations: boolean;
   hasNumberedContainers: boolean;
   hasThingsAsHeadings: boolean;
   opensAsPlainList: boolean;
@@ -52,8 +58,11 @@ const mayHeadParagraph = (spaces: readonly Space[], text: string): boolean =>
 
 export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[]): Note {
   const openers = lines.filter(({ opensParagraph }, at) => opensParagraph && lines[at + 1]?.opensParagraph === false);
-  const isBare = ({ rank, endsInColon, text }: NoteLine) => rank === RANKS.plain && !endsInColon && !isInCapitals(text);
-  const mayHead = ({ text }: NoteLine) => mayHeadParagraph(spaces, text) || (openers.length > 1 && namesTopic(text));
+  const isAllInCapitals = holdsForMost(lines, ({ text }) => isInCapitals(text), NEARLY_ALL);
+  const isBare = ({ rank, endsInColon, text }: NoteLine) =>
+    rank === RANKS.plain && !endsInColon && (isAllInCapitals || !isInCapitals(text));
+  const mayHead = ({ text }: NoteLine) =>
+    mayHeadParagraph(spaces, text) || (openers.length > 1 && (namesTopic(text) || endsInContainer(text)));
   // Between Markdown headings, a blank line is only spacing.
   const isMarkdown = holdsForMost(openers, ({ rank }) => rank < RANKS.prominent);
   const emptyHeadings = lines.filter(({ rank }, at) => rank < RANKS.prominent && rank === lines[at + 1]?.rank);
@@ -64,7 +73,9 @@ export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[])
     spaces,
     hasLoneHeadings:
       openers.length > 1 && holdsForMost(openers, (line) => belowLoneLine.has(line) && isBare(line) && !mayHead(line)),
-    hasLabelledLists: lines.length > 1 && holdsForMost(lines, ({ text }) => /^[^:,]{1,40}: [^,]+,/.test(text)),
+    hasLabelledLists:
+      lines.length > 1 && holdsForMost(lines, ({ text }) => /^[^:,]{1,40}(?::| [-–—]) [^,]+,/.test(text)),
+    hasEnumerations: lines.filter(surelyCountsOff).length > Math.max(1, lines.length * SHARE_OF_ENUMERATIONS),
     hasThingsAsHeadings: emptyHeadings.filter(({ text }) => namesOneThing(text)).length > MOST_EMPTY_SECTIONS,
     hasParagraphs: !isMarkdown && lines.filter(({ opensParagraph }) => opensParagraph).length > 1,
     hasHeadedParagraphs: holdsForMost(openers, (line) => isBare(line) && mayHead(line)),
@@ -73,13 +84,24 @@ export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[])
   };
 }
 
+/** "Freezer" above "Top drawer" holds that drawer. */
+const isAboveItsShelves = (spaces: readonly Space[], line: NoteLine, next: NoteLine | undefined) =>
+  line.opensParagraph &&
+  line.rank === RANKS.plain &&
+  line.indent === next?.indent &&
+  /^(?:\S+ ){0,2}(?:drawer|shelf)\b/i.test(next.text) &&
+  isSurelyPlace(spaces, next.text.replace(/: .*/, '')) &&
+  !isSurelyPlace(spaces, line.text) &&
+  mayHeadParagraph(spaces, line.text);
+
 /** The number in "1. Kitchen" and the picture in "📦 Box 1" are no bullets of the list beneath them. */
 export const withMarkedPlacesRaised = (spaces: readonly Space[], lines: readonly NoteLine[]): NoteLine[] =>
   lines.map((line, at) => {
     const next = lines[at + 1];
     const hasOwnMark = line.bullet && line.bullet !== next?.bullet && line.indent === next?.indent;
     const standsOut = isInCapitals(line.text) && !isInCapitals(next?.text ?? '') && !!next?.bullet;
-    return hasOwnMark && (standsOut || isSurelyPlace(spaces, line.text)) ? { ...line, rank: RANKS.prominent } : line;
+    const isRaised = hasOwnMark ? standsOut || isSurelyPlace(spaces, line.text) : isAboveItsShelves(spaces, line, next);
+    return isRaised ? { ...line, rank: RANKS.prominent } : line;
   });
 
 /** One space more is a slip of the thumb, or the padding of a list's numbers, unless the bullet changes with it. */
@@ -95,6 +117,7 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   if (namesNothingButSpace(note.spaces, text)) return !isAmidThings;
   const [space, ...inside] = / [/>›] |^(?:room|location|area): /i.test(text) ? spacePathOf(note.spaces, text) : [];
   if (space && namesNothingButSpace(note.spaces, space) && inside.every(namesContainer)) return true;
+  if (namesSpot(text)) return !namesSpot(next.text);
   if (namesNumberedContainer(text)) {
     return (leadsParagraph || note.hasNumberedContainers) && !namesNumberedContainer(next.text);
   }

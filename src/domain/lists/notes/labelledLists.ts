@@ -1,6 +1,6 @@
 import { LIMITS } from '../../records/limits';
 import { type Entry, RANKS } from '../entry';
-import { isSurelyPlace, mayBePlace, namesTopic } from '../placeNames';
+import { isSurelyPlace, mayBePlace, namesHolder, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
@@ -39,7 +39,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
   const leadsLikeTheOthers =
     note.hasLabelledLists &&
     !describesLabel(label, names) &&
-    hasColon &&
+    (hasColon || !namesThing(label) || namesHolder(label)) &&
     names.filter(isThingName).length > 1 &&
     !names.some(isDescription);
   const surelyLeads = leadsLikeTheOthers || isSurelyPlace(note.spaces, label) || NAMELESS_HEADING.test(label);
@@ -56,7 +56,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
 /** In "Box 3: Books" above a list of its own, what follows the colon is part of the box's name. */
 export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { spaces }: Note): boolean {
   if (line.rank < RANKS.plain && next?.rank === RANKS.bulleted) return true;
-  if (!next || /: .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
+  if (!next || /(?::| [-–—]) .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
   if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;
   const startsAnew = next.endsInColon || isSurelyPlace(spaces, next.text);
   return !startsAnew && (next.rank === RANKS.bulleted || !next.opensParagraph);

@@ -1,7 +1,13 @@
 import { LIMITS } from '../../records/limits';
 import { nameKey } from '../../text/plainText';
 import { RANKS } from '../entry';
-import { withHyphensSpaced, withoutBullets, withoutLineNumbers, withWordLevelsIndented } from '../markup/bullets';
+import {
+  withBoldNamesBulleted,
+  withHyphensSpaced,
+  withoutBullets,
+  withoutLineNumbers,
+  withWordLevelsIndented,
+} from '../markup/bullets';
 import { lengthOfFrontMatter } from '../markup/frontMatter';
 import { isStruckOut, withoutMarkup, withSingleSpaces } from '../markup/inline';
 import { findLinkedThings, isOnlyLinks } from '../markup/links';
@@ -96,7 +102,7 @@ export function readNoteLines(raws: readonly string[], firstLine: number): NoteL
   const lines: NoteLine[] = [];
   let opensParagraph = true;
   let isInHiddenHtml = false;
-  withHyphensSpaced(withoutLineNumbers(withWordLevelsIndented(raws))).forEach((raw, at) => {
+  withBoldNamesBulleted(withHyphensSpaced(withoutLineNumbers(withWordLevelsIndented(raws)))).forEach((raw, at) => {
     if (!raw.trim()) return void (opensParagraph = true);
     const previous = opensParagraph ? undefined : lines.at(-1);
     const line = { ...readMarks(raw, linkedThings.has(raw)), line: firstLine + at, opensParagraph };

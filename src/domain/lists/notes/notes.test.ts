@@ -113,7 +113,7 @@ it.each([
   ['details', '1. Hat\n   - Quantity: 2\n   - Owner: me\n2. Mop', ['Storage: Hat ×2 {Owner: me}', 'Storage: Mop']],
   ['a heading with only details', '### Saw\n- Brand: X\n- Room: Shed', ['Shed: Saw {Brand: X\nRoom: Shed}']],
   ['a box’s label', 'Box 1\nRoom: Attic\nContents: hats, maps', ['Attic/Box 1: hats', 'Attic/Box 1: maps']],
-  ['a box and its room', 'Box 1 - Den - hats, maps', ['Storage/Box 1 - Den: hats', 'Storage/Box 1 - Den: maps']],
+  ['a box and its room', 'Box 1 - Den - hats, maps', ['Den/Box 1 - Den: hats', 'Den/Box 1 - Den: maps']],
   ['items after an aside', '## Notes\n- Pack light\n## Items\n- Tent', ['Storage: Tent']],
   ['things counted off', 'Attic\nfan, hats and maps\nRug,', ['Attic: fan', 'Attic: hats', 'Attic: maps', 'Attic: Rug']],
   ['the subheadings of an aside', '## Bag\n- Comb\n## Important notes\n### Weather\n- Hot days', ['Storage/Bag: Comb']],

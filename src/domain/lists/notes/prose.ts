@@ -1,7 +1,10 @@
 import { LIMITS } from '../../records/limits';
+import type { Space } from '../../records/schemas';
 import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
+import { mayBePlace } from '../placeNames';
 import { holdsForMost, mentionsThing, splitEnumeration, wordsIn } from '../wording';
+import { areSeparateThings } from './enumerations';
 import type { NoteLine } from './noteLines';
 import {
   hasSentenceWord,
@@ -15,6 +18,11 @@ import {
 const ABOUT_THE_LIST =
   /^\**(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
 const TALLY = /^(?:total (?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d/i;
+
+const GREETING = /^(?:(?:hi|hello|hey|dear)\b[^,]{0,25}[,!]$|(?:subject|from|to|sent): )/i;
+const SIGN_OFF =
+  /^(?:(?:best |kind |warm )?regards|best wishes|(?:many )?thanks|thank you|yours (?:sincerely|faithfully|truly)|sent from my .*)[\s,.!x]*$/i;
+const LINES_OF_SIGNATURE = 4;
 
 const IN_BRACKETS = /^\([^()]{3,}\)$/;
 const SPEAKS = /\b(?:I|we|you|it|is|are|here|this|these|following|follows)\b/i;
@@ -52,17 +60,39 @@ function isProse(
   return readsAsSentence(text, endsInColon, standsApart ? 1 : -Number(isListed));
 }
 
+/** "Kitchen - table, bowls, skillet." is a list, however long it is and however it ends. */
+function listsContents(spaces: readonly Space[], text: string): boolean {
+  const [label, contents] = splitRemark(text.slice(0, LIMITS.memo));
+  return (
+    contents.includes(',') &&
+    mayBePlace(spaces, label) &&
+    !hasSentenceWord(label) &&
+    areSeparateThings(splitEnumeration(contents))
+  );
+}
+
+/** How a message opens and closes, with the name beneath its last words. */
+function findGreetings(lines: readonly NoteLine[]): NoteLine[] {
+  const closing = lines.slice(-LINES_OF_SIGNATURE);
+  const signOff = closing.findIndex(({ text }) => SIGN_OFF.test(text));
+  return [
+    ...lines.slice(0, LINES_OF_SIGNATURE).filter(({ text }) => GREETING.test(text)),
+    ...(signOff < 0 ? [] : closing.slice(signOff).filter(({ text }) => !mentionsThing(text) || SIGN_OFF.test(text))),
+  ];
+}
+
 /** The lines that talk about the list instead of being part of it. */
-export function findProse(lines: readonly NoteLine[], isBesideTable: boolean): Set<NoteLine> {
+export function findProse(spaces: readonly Space[], lines: readonly NoteLine[], isBesideTable: boolean): Set<NoteLine> {
   const comments = lines.filter(
     (line, at) => isHashedSentence(line) && [lines[at - 1], lines[at + 1]].some(isHashedSentence),
   );
   const unheaded = lines.filter(
-    ({ isMarkup, rank, text }) => !isMarkup && (rank >= RANKS.plain || (SENTENCE_END.test(text) && isLong(text))),
+    ({ isMarkup, rank, text }) =>
+      !isMarkup && !listsContents(spaces, text) && (rank >= RANKS.plain || (SENTENCE_END.test(text) && isLong(text))),
   );
   const possibleThings = unheaded.filter(({ rank, text }) => rank === RANKS.bulleted || !isLong(text));
   const areThingsMarked = isBesideTable || holdsForMost(possibleThings, ({ rank }) => rank === RANKS.bulleted);
-  const prose = new Set([...comments, ...lines.filter(({ text }) => TALLY.test(text))]);
+  const prose = new Set([...comments, ...lines.filter(({ text }) => TALLY.test(text)), ...findGreetings(lines)]);
   const afterHeading = new Set(lines.filter((_, at) => (lines[at - 1]?.rank ?? 0) < RANKS.plain));
   unheaded.forEach((line, at) => {
     const previous = unheaded[at - 1];

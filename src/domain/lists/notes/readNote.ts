@@ -2,6 +2,8 @@ import type { Space } from '../../records/schemas';
 import { type Entry, RANKS } from '../entry';
 import { isSurelyPlace } from '../placeNames';
 import { headsAside } from './asides';
+import { withTrailingCountsMarked } from './bareCounts';
+import { withBoxLabelsMarked } from './boxLabels';
 import { withDetailsGathered } from './details';
 import { itemEntries } from './enumerations';
 import { headingEntry, isAboveIndented, isHeadingLine, surveyNote, withMarkedPlacesRaised } from './headings';
@@ -12,6 +14,9 @@ import { hasSentenceWord } from './sentences';
 
 /** A table stands to the line above it as a bulleted list does. */
 const [TABLE] = readNoteLines(['- row'], 1);
+
+/** What the lines around a line say about its marks. */
+const REWRITES = [withBoxLabelsMarked, withTrailingCountsMarked, withMarkedPlacesRaised];
 
 const NO_TABLE = { isBeside: false, leadsTo: false };
 
@@ -29,8 +34,11 @@ const leadsNextList = (line: NoteLine, previous: NoteLine | undefined) =>
 
 /** Reads lines of a note, the first of which has the number `firstLine`. */
 export function readNote(spaces: readonly Space[], raws: readonly string[], firstLine = 1, table = NO_TABLE) {
-  const lines = withMarkedPlacesRaised(spaces, readNoteLines(raws, firstLine));
-  const prose = findProse(lines, table.isBeside);
+  const lines = REWRITES.reduce<readonly NoteLine[]>(
+    (read, rewrite) => rewrite(spaces, read),
+    readNoteLines(raws, firstLine),
+  );
+  const prose = findProse(spaces, lines, table.isBeside);
   const listed = withDetailsGathered(
     spaces,
     lines.filter(({ isMarkup }) => !isMarkup),

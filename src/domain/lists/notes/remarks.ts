@@ -1,14 +1,18 @@
 import type { Space } from '../../records/schemas';
 import { RANKS } from '../entry';
-import { isSurelyPlace, namesContainer, namesOneThing, namesTopic, saysWhere } from '../placeNames';
-import { endsInPlural, mentionsThing, namesThing, wordsIn } from '../wording';
+import { splitRemark } from '../itemFields';
+import { isSurelyPlace, mayBePlace, namesContainer, namesOneThing, namesTopic, saysWhere } from '../placeNames';
+import { splitQuantity } from '../quantities/inLines';
+import { endsInPlural, holdsForMost, mentionsThing, namesThing, wordsIn } from '../wording';
 import { isAboveIndented } from './headings';
 import type { NoteLine } from './noteLines';
-import { readsAsRemark, SENTENCE_END } from './sentences';
+import { MOST_WORDS_IN_NAME, readsAsRemark, SENTENCE_END } from './sentences';
 
 export type LineWithDetails = NoteLine & { details: NoteLine[] };
 
-const PROCESSOR_OR_MEMORY = /^(?:[\d.]+ ?(?:GHz (?:Intel|AMD)|GB (?:\S+ )?RAM)|Intel Core|AMD Ryzen)\b/i;
+const PROCESSOR_OR_MEMORY = /^(?:[\d.]+ ?(?:GHz (?:Intel|AMD)|GB (?:\S+ )?RAM)|Intel (?:Core|i\d)|(?:AMD )?Ryzen)\b/i;
+const OPENS_WITH_FIGURE = /^[\d.]+(?:"|-| ?[a-z]{1,3}\b)/i;
+const MOST_LINES_OF_DESCRIPTION = 12;
 const STATEMENT = /^[^:–—]{1,60} (?<! - .{0,60})(?:is|are|was|were) /;
 const OTHER_INSIDES = /\d ?[MGT]B\b|graphics|nvidia|radeon/i;
 
@@ -24,6 +28,36 @@ export function isRemarkOn(spaces: readonly Space[], above: LineWithDetails, lin
   }
   return (
     readsAsRemark(line.text) || (namesOneThing(above.text) && !endsInPlural(above.text) && !mentionsThing(line.text))
+  );
+}
+
+function describes({ text }: NoteLine): boolean {
+  const isFigure = (OPENS_WITH_FIGURE.test(text) && !namesThing(text)) || /: \d/.test(text);
+  const isSpecification = isFigure || PROCESSOR_OR_MEMORY.test(text) || OTHER_INSIDES.test(text);
+  return (
+    readsAsRemark(text) ||
+    wordsIn(splitRemark(text)[0]).length > MOST_WORDS_IN_NAME ||
+    (isSpecification && !splitQuantity(text))
+  );
+}
+
+/** The bullets beneath a thing's own bullet, where most of them only describe it, or most other things have such. */
+export function findDescriptions(spaces: readonly Space[], lines: readonly NoteLine[]): Set<NoteLine> {
+  const groups = lines.flatMap((thing, at) => {
+    if (thing.rank !== RANKS.bulleted || thing.endsInColon || !isAboveIndented(thing, lines[at + 1])) return [];
+    const following = lines.slice(at + 1, at + 1 + MOST_LINES_OF_DESCRIPTION);
+    const end = following.findIndex((line) => !isAboveIndented(thing, line));
+    const beneath = following.slice(0, end < 0 ? undefined : end);
+    const mayBeThing = !mayBePlace(spaces, thing.text) && !namesTopic(thing.text);
+    const isDescribed =
+      mayBeThing && !endsInPlural(thing.text) && beneath.length > 1 && holdsForMost(beneath, describes);
+    return { beneath, mayBeThing, isDescribed };
+  });
+  const isTheLayout = groups.length > 2 && holdsForMost(groups, ({ isDescribed }) => isDescribed);
+  return new Set(
+    groups.flatMap(({ beneath, mayBeThing, isDescribed }) =>
+      isDescribed || (isTheLayout && mayBeThing && beneath.some(describes)) ? beneath : [],
+    ),
   );
 }
 

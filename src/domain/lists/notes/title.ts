@@ -1,19 +1,35 @@
 import { type Entry, isHeading, RANKS } from '../entry';
-import { namesContainer } from '../placeNames';
-import { holdsForMost, isPlural, mentionsThing, wordsIn } from '../wording';
+import { splitRemark } from '../itemFields';
+import { namesContainer, namesTopic } from '../placeNames';
+import { splitQuantity } from '../quantities/inLines';
+import { holdsForMost, isPlural, namesThing, wordsIn } from '../wording';
 
 const NAMES_A_LIST =
   /\b(?:inventory|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
 const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everything|all|stock|my|our|I|we)\b/i;
 
+const MOST_WORDS_IN_FIRST_THING = 3;
+
+/** "Toy rotation" and "Baby stuff for next time" are about things without being one. */
+function isAboutThings({ text, quantity }: Entry): boolean {
+  if (quantity || splitQuantity(text)) return false;
+  return (
+    !namesThing(text) ||
+    namesTopic(splitRemark(text)[0]) ||
+    wordsIn(splitRemark(text)[0]).length > MOST_WORDS_IN_FIRST_THING
+  );
+}
+
 function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   const [next] = rest;
-  if (!next || first.role === 'space' || first.place || first.rank === RANKS.bulleted) return false;
+  // A picture before the title is no bullet of the list.
+  const hasPicture = /[\ud83c-\ud83e]/.test(first.bullet ?? '') && next && isHeading(next);
+  if (!next || first.role === 'space' || first.place || (first.rank === RANKS.bulleted && !hasPicture)) return false;
   if (NAMES_A_LIST.test(first.text)) return true;
   // "Moving boxes" is about containers, where "Hall cupboard" is one.
   const isAboutContainers = namesContainer(first.text);
   if (isAboutContainers && !wordsIn(first.text).some(isPlural)) return false;
-  if (first.role === 'item') return isHeading(next) && (isAboutContainers || !mentionsThing(first.text));
+  if (first.role === 'item') return isHeading(next) && (isAboutContainers || isAboutThings(first));
   if (holdsForMost(rest, ({ place }) => !!place?.names[0]) && !rest.some(isHeading)) return true;
   const headings = rest.filter(isHeading);
   const hasPeer = headings.some(({ rank, indent }) => rank <= first.rank && indent <= first.indent);

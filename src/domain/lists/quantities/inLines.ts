@@ -51,6 +51,12 @@ function isCountOrAmount(counted: CountedName): boolean {
   return unit ? isAmount(unit) && !/^(?:pack|piece|sheet)$/i.test(unit) : true;
 }
 
+/** "Tuna 12 cans", unlike "Wine rack 12 bottles" and "Puzzle 500 pieces". */
+const isAmountOfName = (counted: CountedName) =>
+  isCountOrAmount(counted) &&
+  !/ (?:pieces|sheets)$/i.test(counted.count) &&
+  !/(?:\b(?:of|with|for|and|holds|set|rack|holder|cooler|fridge)|[&+])$/i.test(counted.name);
+
 /** "Jacket, black, 36" ends in a size. */
 const endsDescription = ({ name, count }: CountedName) =>
   name.includes(', ') && Number(count) > MOST_COUNTED_IN_SINGULAR && !wordsIn(name).some(isPlural);
@@ -79,6 +85,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
     trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}\\+?(?: \\p{L}+)?)`),
     (counted) => followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted),
   ],
+  [trailing(` (?<count>${SMALL_NUMBER} \\p{L}+s)`), isAmountOfName],
   [leading(`(?<count>${SMALL_NUMBER})(?:\\+| [-–—])? (?=\\p{L})`), countsWhatFollows],
 ];
 
@@ -95,10 +102,14 @@ function splitNumberWord(text: string): CountedName | undefined {
   return isOneThing && !isSizeOrModel(counted) ? counted : undefined;
 }
 
-/** Among lines that open with counts, a number before any plural is one: "2 Longsleeves". */
+/** Among lines that open with counts, a number before a plural or a plain word is one: "2 Longsleeves", "4 trout". */
 export function splitLeadingNumber(text: string): CountedName | undefined {
   const [, count, name = ''] = /^([1-9]\d?) (\p{L}.*)$/u.exec(text) ?? [];
-  return count && endsInPlural(name) && !isSizeOrModel({ name, count }) ? { name, count } : undefined;
+  return count &&
+    (endsInPlural(name) || (/^\p{Ll}+(?: \p{Ll}+)?$/u.test(name) && !/^(?:drawer|door|shelf|step)/.test(name))) &&
+    !isSizeOrModel({ name, count })
+    ? { name, count }
+    : undefined;
 }
 
 /** Takes a leading or trailing quantity off a line. Sizes, model names and whatever is unsure give nothing. */

@@ -1,7 +1,7 @@
 import { singular } from '../../text/fold';
 import { isAmong } from '../../vocabulary/lexicon';
 
-export const PIECES = String.raw`(?:pcs?|pieces|units?|ea|each|items?|left|total)\.?`;
+export const PIECES = String.raw`(?:pcs?|nos|pieces|units?|ea|each|items?|left|total)\.?`;
 export const LENGTHS = String.raw`['"’”′″]|mm|cm|m|in|inch(?:es)?|ft|foot|feet|yards?|met(?:er|re)s?`;
 
 /** After a number, these make it a size: "12 inch ruler", "4 man tent". */

@@ -1,4 +1,5 @@
 import type { Space } from '../../records/schemas';
+import { splitRemark } from '../itemFields';
 import {
   isSurelyPlace,
   namesContainer,
@@ -48,7 +49,7 @@ export function hasRowPerPlace(spaces: readonly Space[], rows: readonly Cells[])
     new Set(filled.map(({ length }) => length)).size > 1 &&
     filled.filter(({ length }) => length > 2).length > 1 &&
     new Set(places).size === places.length &&
-    places.every((place) => isSurelyPlace(spaces, place)) &&
+    places.every((place) => isSurelyPlace(spaces, place) && splitRemark(place)[0] === place) &&
     holdsForMost(things, namesThing, NEARLY_ALL)
   );
 }

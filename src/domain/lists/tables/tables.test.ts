@@ -213,6 +213,11 @@ it.each([
     'Shed,saw,rake,mop\nAttic,fan,rug',
     ['Shed: saw', 'Shed: rake', 'Shed: mop', 'Attic: fan', 'Attic: rug'],
   ],
+  [
+    'rooms before a dash, which are no rows',
+    'Shed - saw, rake, mop\nAttic - fan, rug, cot, tent',
+    ['Shed: saw', 'Shed: rake', 'Shed: mop', 'Attic: fan', 'Attic: rug', 'Attic: cot', 'Attic: tent'],
+  ],
   ['a place that is not known', 'Item,Room\nSaw,Shed\nRing,Unknown', ['Shed: Saw', 'Storage: Ring']],
   [
     'a label that ends in “name”',

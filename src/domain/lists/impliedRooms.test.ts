@@ -1,0 +1,35 @@
+import { expect, it } from 'vitest';
+
+import { homeAfter, previewOf, savedAs, STARTER_HOME } from '../../../tests/support/lists';
+import { itemsToAdd } from './preview';
+
+const idOf = (name) => STARTER_HOME.spaces.find((space) => space.name === name).id;
+
+it.each([
+  ['a fixture', 'Kitchen drawer 2:\nFoil', 'Kitchen/Kitchen drawer 2: Foil'],
+  ['a fixture in a sheet', 'Item,Location\nSaw,Garage rack', 'Garage/Garage rack: Saw'],
+  ['a chest that says where it is', 'Chest in the hall:\nHat', 'Entrance/Chest in the hall: Hat'],
+  ['a box’s label', 'Box 1 (garage)\n- Saw', 'Garage/Box 1 (garage): Saw'],
+  ['a title', 'What is in the loft\n\nTrunk:\nQuilt', 'Loft/Trunk: Quilt'],
+  ['a sheet’s title', 'Shed tool inventory,\nItem,Qty\nSaw,1', 'Shed: Saw'],
+  ['a title before a box’s label', 'What is in the loft\n\nBox 1 - Kitchen:\nPan', 'Loft/Box 1 - Kitchen: Pan'],
+])('takes the room from %s, unless a space is chosen', (_, text, saved) => {
+  expect(savedAs(text)).toEqual([saved]);
+  expect(savedAs(text, { spaceId: idOf('Living room') })).toEqual([saved.replace(/^\w+/, 'Living room')]);
+});
+
+it.each([
+  ['a box for a room’s things', 'Kitchen box:\nPan', 'Storage/Kitchen box: Pan'],
+  ['a box beneath a room', 'Attic:\nBox 1 - Kitchen:\nPan', 'Attic/Box 1 - Kitchen: Pan'],
+  ['a fixture beneath a room', 'Shed:\nKitchen cabinet:\nOil', 'Shed/Kitchen cabinet: Oil'],
+  ['a room’s own closet', 'Master bedroom:\nBedroom closet:\nHat', 'Master bedroom/Bedroom closet: Hat'],
+])('takes no room from %s', (_, text, saved) => expect(savedAs(text)).toEqual([saved]));
+
+it('ends a room at another room’s closet', () =>
+  expect(savedAs('Attic:\nCot\nNursery closet:\nBibs')).toEqual(['Attic: Cot', 'Nursery/Nursery closet: Bibs']));
+
+it('reuses a container that is in Storage already', () => {
+  const text = 'Kitchen drawer:\nFoil';
+  const home = homeAfter(text, { spaceId: idOf('Storage') });
+  expect(itemsToAdd(previewOf(text, {}, home))).toEqual([]);
+});

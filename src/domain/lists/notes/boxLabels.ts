@@ -1,0 +1,31 @@
+import type { Space } from '../../records/schemas';
+import { namesNothingButSpace, namesNumberedContainer } from '../placeNames';
+import { holdsForMost, splitEnumeration } from '../wording';
+import { areSeparateThings } from './enumerations';
+import type { NoteLine } from './noteLines';
+
+const NUMBER_AND_CONTENTS = /^(?:(\p{L}+ #?\d{1,3})|(#\d{1,3}))[.):]? (\p{L}.*)$/u;
+const BOX_ROOM_AND_CONTENTS = /^([^:]{1,20}): ([^,:]{1,30}?)(?::| [-–—]) (.+)$/;
+
+/** Rewrites "Box 1 hats, maps" and "#1 hats, maps" as "Box 1: hats, maps", where several lines are so. */
+function withColonsAfterNumbers(lines: readonly NoteLine[]): readonly NoteLine[] {
+  const rewritten = new Map(
+    lines.flatMap((line) => {
+      const [, box, number, contents = ''] = NUMBER_AND_CONTENTS.exec(line.text) ?? [];
+      const label = box ?? `Box ${number}`;
+      return contents && namesNumberedContainer(label) ? [[line, `${label}: ${contents}`] as const] : [];
+    }),
+  );
+  const listsContents =
+    rewritten.size > 1 &&
+    holdsForMost([...rewritten.keys()], ({ text }) => areSeparateThings(splitEnumeration(text).slice(1)));
+  return listsContents ? lines.map((line) => ({ ...line, text: rewritten.get(line) ?? line.text })) : lines;
+}
+
+/** Brings the ways of labelling a box to one, with a colon before its contents: "Box 1 - Kitchen: pans". */
+export const withBoxLabelsMarked = (spaces: readonly Space[], lines: readonly NoteLine[]): NoteLine[] =>
+  withColonsAfterNumbers(lines).map((line) => {
+    const [, box = '', room = '', contents] = BOX_ROOM_AND_CONTENTS.exec(line.text) ?? [];
+    const hasRoom = contents && namesNumberedContainer(box) && namesNothingButSpace(spaces, room);
+    return hasRoom ? { ...line, text: `${box} - ${room}: ${contents}` } : line;
+  });

@@ -1,0 +1,132 @@
+import { expect, it } from 'vitest';
+
+import { savedAs } from '../../../../tests/support/lists';
+
+const inPlace = (place, ...names) => names.map((name) => `${place}: ${name}`);
+
+it.each([
+  [
+    'bare parts of a room',
+    'Kitchen\nTop drawer\nTape\nUnder the sink\nBleach',
+    ['Kitchen/Top drawer: Tape', 'Kitchen/Under the sink: Bleach'],
+  ],
+  [
+    'titles that sound like places',
+    'Under the Dome\nBehind Her Eyes',
+    inPlace('Storage', 'Under the Dome', 'Behind Her Eyes'),
+  ],
+  [
+    'a freezer above its drawers',
+    'Freezer\nTop drawer:\nPeas\nBottom drawer:\nCod',
+    ['Storage/Freezer › Top drawer: Peas', 'Storage/Freezer › Bottom drawer: Cod'],
+  ],
+  [
+    'paragraphs all in capitals',
+    'RED TOOL CHEST\nMALLET\nSAW\n\nPEGBOARD\nRAKE',
+    [...inPlace('Storage/Red tool chest', 'MALLET', 'SAW'), 'Storage/Pegboard: RAKE'],
+  ],
+  [
+    'boxes with no colon',
+    'Box 1 hats, maps, pens\nBox 2 pans, lids',
+    [...inPlace('Storage/Box 1', 'hats', 'maps', 'pens'), ...inPlace('Storage/Box 2', 'pans', 'lids')],
+  ],
+  [
+    'boxes that are only numbered',
+    '#1 hats, maps\n#2 pans, mugs\n#3 atlas',
+    [
+      ...inPlace('Storage/Box #1', 'hats', 'maps'),
+      ...inPlace('Storage/Box #2', 'pans', 'mugs'),
+      'Storage/Box #3: atlas',
+    ],
+  ],
+  ['numbers that are sizes', '#2 pencils\n#10 envelopes', inPlace('Storage', '#2 pencils', '#10 envelopes')],
+  ['a room between a box and its things', 'Box 1: Den - hats, maps', inPlace('Den/Box 1 - Den', 'hats', 'maps')],
+  ['a numbered bag', 'Vacuum bag 1 - duvet, quilt', inPlace('Storage/Vacuum bag 1', 'duvet', 'quilt')],
+  [
+    'things that are in no box',
+    'trunk - boots, parka\n\nloose - fan, rug',
+    [...inPlace('Storage/trunk', 'boots', 'parka'), ...inPlace('Storage', 'fan', 'rug')],
+  ],
+  [
+    'a room’s things as a sentence',
+    'Attic – wing chair, piano, 2 end tables, mantel clock, old rug.',
+    inPlace('Attic', 'wing chair', 'piano', 'end tables ×2', 'mantel clock', 'old rug'),
+  ],
+  ['a room’s two things above a remark', 'Shed - rake, tent\nthank you!', inPlace('Shed', 'rake', 'tent')],
+  [
+    'a letter',
+    'Subject: Our move\n\nHello both,\n\nShed:\nSaw\n\nPlease ring before noon.\n\nBest regards\nThe tenants',
+    ['Shed: Saw'],
+  ],
+  [
+    'names that open like greetings',
+    'Hello Kitty mug\nThank you cards',
+    inPlace('Storage', 'Hello Kitty mug', 'Thank you cards'),
+  ],
+  ['a title that mentions things', 'Baby stuff for next time\n\nAttic\nCot', ['Attic: Cot']],
+  ['a title with a picture', '🏠 What we have\n\nAttic:\n* Cot', ['Attic: Cot']],
+  [
+    'a counted thing before the first heading',
+    '2 long red garden hoses\n\nAttic:\nCot',
+    ['Storage: long red garden hoses ×2', 'Attic: Cot'],
+  ],
+  ['a line that announces the list', 'Here’s my list\n1. Saw', ['Storage: Saw']],
+  [
+    'a bare count after each thing',
+    'Lounge\nSofa 1\nArmchairs 2\nMugs 8\nKettle 1\nLamps 3\nBedroom 2\nPillows 4',
+    [...inPlace('Living room', 'Sofa', 'Armchairs ×2', 'Mugs ×8', 'Kettle', 'Lamps ×3'), 'Bedroom 2: Pillows ×4'],
+  ],
+  [
+    'models that end in numbers',
+    'iPhone 12\nHalo 3\nPixel 7\nKindle 4\nMugs 6',
+    inPlace('Storage', 'iPhone 12', 'Halo 3', 'Pixel 7', 'Kindle 4', 'Mugs 6'),
+  ],
+  [
+    'a singular among counted lines',
+    '3 roasts\n2 chickens\n1 turkey\n4 backstrap\n6 drawer dresser',
+    inPlace('Storage', 'roasts ×3', 'chickens ×2', 'turkey', 'backstrap ×4', '6 drawer dresser'),
+  ],
+  [
+    'amounts after a name',
+    'Skis 2 pairs\nBuckets - 3 nos\nWine rack 12 bottles',
+    inPlace('Storage', 'Skis ×2 {Quantity: 2 pairs}', 'Buckets ×3', 'Wine rack 12 bottles'),
+  ],
+  [
+    'prices',
+    'Saw - $40\n2 x Mops (£5 each)\n$5 bills',
+    inPlace('Storage', 'Saw {$40}', 'Mops ×2 {£5 each}', '$5 bills'),
+  ],
+  ['two things, one counted', 'Towels (4), bath mat', inPlace('Storage', 'Towels ×4', 'bath mat')],
+  [
+    'two things among longer lines',
+    'Shed:\nrakes, hoes, spades\nmower, ladder\nsaws, files, clamps',
+    inPlace('Shed', 'rakes', 'hoes', 'spades', 'mower', 'ladder', 'saws', 'files', 'clamps'),
+  ],
+  [
+    'slashes',
+    '- pens/tape/glue\n- Hat/scarf/glove set\n- Washer/dryer',
+    inPlace('Storage', 'pens', 'tape', 'glue', 'Hat/scarf/glove set', 'Washer/dryer'),
+  ],
+  [
+    'sentences that say where things are',
+    'The deeds and my watch are in the desk in the study.\nIn the attic there is a cot and two lamps.\nThe shed has the mower.',
+    [...inPlace('Study/Desk', 'deeds', 'watch'), ...inPlace('Attic', 'cot', 'lamps ×2'), 'Shed: mower'],
+  ],
+  [
+    'a thing’s specifications',
+    '- Acme lathe\n  - Travel: 17 in\n  - Phase II QCTP\n  - Bought in 2019\n- Hat',
+    ['Storage: Acme lathe {Travel: 17 in\nPhase II QCTP\nBought in 2019}', 'Storage: Hat'],
+  ],
+  [
+    'advice in bullets',
+    '## Shed\n- Saw\n## Care\n- Blades should be oiled.\n- Gloves must fit.\n- Go slowly.',
+    ['Shed: Saw'],
+  ],
+])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it('reads paragraphs that open with a name in bold', () => {
+  const remark = 'Bought on a whim years ago, and we have used it on nearly every trip that we took since.';
+  const names = ['Acme Zorb', 'Reef sandals', 'Birddogs'];
+  const text = names.map((name) => `**${name}** - ${remark}`).join('\n\n');
+  expect(savedAs(text)).toEqual(names.map((name) => `Storage: ${name} {${remark}}`));
+});
