@@ -24,7 +24,7 @@ export const GRAMMAR = {
   /** Stay in their room, so that "Kitchen drawer" says where it is and "Kitchen box" does not. */
   fixtures: `
     drawer shelf shelving cupboard cabinet closet wardrobe rack rafter pegboard workbench dresser sideboard bookcase
-    bookshelf nightstand desk freezer vanity`,
+    bookshelf nightstand desk freezer vanity hutch`,
 
   /** Only count or hold what follows "of": "Box of candles", unlike "Photo of the house". */
   amounts: `
@@ -46,13 +46,13 @@ export const GRAMMAR = {
   /** Open a task, and hardly ever a name. */
   commands: `
     download upload ensure remember learn cancel unplug confirm notify inform verify avoid consider ask tell arrange
-    renew prepare manage familiarize know buy please`,
+    renew prepare manage familiarize know buy please need`,
 
   /** Open a task or a name: "Check the weather", "Check valve". */
   possibleCommands: `
     check charge recharge wash clean clear clip cut call book lock close turn switch set take make put print pay empty
     refill fill feed prep start stop test rotate replace remove review send sync order pick leave keep use look go do
-    get try fix install update schedule`,
+    get try fix install update schedule swap text`,
 
   /** What a question may ask for, which is then no word to find: "which box are the baubles in". */
   askedPlaces: 'room space place box bin tub crate bag basket container drawer shelf cupboard cabinet closet',

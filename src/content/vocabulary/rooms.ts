@@ -52,6 +52,7 @@ export const ROOMS: Topic = [
     workshop, shop?
     shed, garden shed, tool shed, outbuilding, outhouse
     barn
+    boathouse, boat shed
     garden, yard
     backyard, back garden; kinds: garden
     front yard, front garden; kinds: garden

@@ -11,6 +11,8 @@ it.each([
   ['a chest that says where it is', 'Chest in the hall:\nHat', 'Entrance/Chest in the hall: Hat'],
   ['a box’s label', 'Box 1 (garage)\n- Saw', 'Garage/Box 1 (garage): Saw'],
   ['a title', 'What is in the loft\n\nTrunk:\nQuilt', 'Loft/Trunk: Quilt'],
+  ['a title about bins', 'Basement bins\n\nBin 1: hats', 'Basement/Bin 1: hats'],
+  ['brackets', 'Pegboard (garage):\nSaw', 'Garage/Pegboard (garage): Saw'],
   ['a sheet’s title', 'Shed tool inventory,\nItem,Qty\nSaw,1', 'Shed: Saw'],
   ['a title before a box’s label', 'What is in the loft\n\nBox 1 - Kitchen:\nPan', 'Loft/Box 1 - Kitchen: Pan'],
 ])('takes the room from %s, unless a space is chosen', (_, text, saved) => {

@@ -34,7 +34,8 @@ const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
 const WHICH_DRAWER =
-  /^(?:(?:top|bottom|middle|upper|lower|left|right|first|second|third|fourth|\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard)$/i;
+  /^(?:(?:top|bottom|middle|upper|lower|left|right|first|second|third|fourth|\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard)$|^(?:junk drawer|(?:linen|airing|hall|coat|broom) (?:cupboard|closet))$/i;
+const BEFORE_LANDMARK = / (?:over|above|below|behind|near|beside|next to|opposite) /i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|items|stuff|things)$/gi;
 const LABEL_OR_ITEM_COUNT = /^(?:room|location|area): | \(\d+(?: items?)?\)$/gi;
@@ -48,7 +49,7 @@ const holdsThings = ({ key, owner }: Part) =>
   (!!owner && [...allKindsOf(owner)].some(({ name }) => HOLDING_KINDS.includes(name)));
 
 export function namesContainer(name: string): boolean {
-  const noun = nounOf(name);
+  const noun = nounOf(name.split(BEFORE_LANDMARK, 1)[0] ?? '');
   return noun !== undefined && holdsThings(noun);
 }
 
@@ -65,8 +66,16 @@ export const namesHolder = (name: string): boolean =>
 
 /** "Top drawer" and "Under the sink" are never things in a list. */
 export function namesSpot(name: string): boolean {
-  const [, holder] = /^(?:under(?:neath)?|behind|above|inside) (?:the )?(\p{L}+(?: \p{L}+)?)$/iu.exec(name) ?? [];
-  return holder ? /\bsink$/i.test(holder) || (namesContainer(holder) && /\bthe /i.test(name)) : WHICH_DRAWER.test(name);
+  const [, holder] =
+    /^(?:under(?:neath)?|behind|above|inside|(?:on )?(?:top|left|right) of) (?:the |my |our )?(\p{L}+(?: \p{L}+)?)$/iu.exec(
+      name,
+    ) ?? [];
+  if (!holder) return WHICH_DRAWER.test(name);
+  // Without "the", a bed or a desk may only say what sort of thing follows: "Under bed boxes".
+  return (
+    /\b(?:sink|stove|oven|fridge)$/i.test(holder) ||
+    (namesContainer(holder) && (!holder.includes(' ') || / (?:the|my|our) /i.test(name)))
+  );
 }
 
 export function namesNumberedContainer(name: string): boolean {
@@ -113,7 +122,8 @@ export function namesSpace(spaces: readonly Space[], name: string): boolean {
 
 /** Unlike "Fridge" and "Toilet", which may be things in a list. A "Lounge" is hardly ever a sofa. */
 export function namesNothingButSpace(spaces: readonly Space[], name: string): boolean {
-  const mayBeThing = (part: Part) => isThing(part) && (part.owner?.role !== 'room' || part.key === 'toilet');
+  const mayBeThing = (part: Part) =>
+    isThing(part) && part.key !== 'laundry' && (part.owner?.role !== 'room' || part.key === 'toilet');
   return !subjectOf(name).some(mayBeThing) && namesSpace(spaces, name);
 }
 

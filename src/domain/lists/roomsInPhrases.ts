@@ -7,7 +7,6 @@ import { wordsIn } from './wording';
 const MOST_WORDS_IN_ROOM = 3;
 const BEFORE_ROOM = / (?:in|of) (?:the |my |our )?|, /i;
 const IN_THE = /\bin (?:the|my|our) ([\p{L}'’ ]{3,40})/iu;
-const AFTER_BOX_NUMBER = / (?:[-–—] |\()([^()]+)\)?$/;
 
 /** The room that a text opens with, and the rest: "guest room closet". Empty if it opens with none. */
 function splitOpeningRoom(spaces: readonly Space[], text: string): string[] {
@@ -32,19 +31,29 @@ export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
   return namesContainer(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
 }
 
-/** "What is in the loft", "Games in my den". */
-const roomAfterIn = (spaces: readonly Space[], text: string) =>
-  splitOpeningRoom(spaces, IN_THE.exec(text)?.[1]?.trim() ?? '')[0];
+/** "What is in the loft", "Tool chest (garage)". */
+function roomSaidOutright(spaces: readonly Space[], text: string): string | undefined {
+  const [, inBrackets = ''] = / \(([^()]+)\)$/.exec(text) ?? [];
+  if (namesNothingButSpace(spaces, inBrackets)) return inBrackets;
+  return splitOpeningRoom(spaces, IN_THE.exec(text)?.[1]?.trim() ?? '')[0];
+}
 
+/** The room that a name opens with, if the rest bears it out. A "Storage shelf" may be in any room. */
+function roomBefore(spaces: readonly Space[], name: string, bearsOut: (stem: string) => boolean): string | undefined {
+  const [room = '', rest = ''] = splitOpeningRoom(spaces, name);
+  return !/^(?:storage|utility)$/i.test(room) && wordsIn(rest).map(singular).some(bearsOut) ? room : undefined;
+}
+
+const isFixture = (stem: string) => isAmong('fixtures', stem);
+
+/** "Basement bins" and "Shed tool list" say where things are. "Garden tools" and "Kitchen boxes" only say which. */
 export const roomOfTitle = (spaces: readonly Space[], title: string): string | undefined =>
-  roomAfterIn(spaces, title) ??
-  (/ (?:inventory|contents)$/i.test(title) ? splitOpeningRoom(spaces, title)[0] : undefined);
+  roomSaidOutright(spaces, title) ??
+  roomBefore(spaces, title, (stem) => isFixture(stem) || /^(?:inventory|content|list|bin|tote)$/.test(stem));
 
-/** "Kitchen drawer", "Chest in the hall" and "Box 1 (garage)", unlike "Storage shelf" and "Kitchen box". */
+/** "Kitchen drawer", "Chest in the hall" and "Box 1 - Garage", unlike "Kitchen box". */
 export function roomOfContainer(spaces: readonly Space[], name: string): string | undefined {
-  const label = namesNumberedContainer(name) && AFTER_BOX_NUMBER.exec(name)?.[1];
-  if (label) return namesNothingButSpace(spaces, label) ? label : undefined;
-  const [room, rest = ''] = splitOpeningRoom(spaces, name);
-  const isFixture = wordsIn(rest).some((word) => isAmong('fixtures', singular(word)));
-  return roomAfterIn(spaces, name) ?? (isFixture && !/^(?:storage|utility)$/i.test(room ?? '') ? room : undefined);
+  const [, label = ''] = (namesNumberedContainer(name) && / [-–—] (.+)$/.exec(name)) || [];
+  if (namesNothingButSpace(spaces, label)) return label;
+  return roomSaidOutright(spaces, name) ?? roomBefore(spaces, name, isFixture);
 }

@@ -12,7 +12,8 @@ const MARKERS = [
 const BULLETS = new RegExp(`^(?:(?:${MARKERS.join('|')})\\s*){1,8}`, 'u');
 
 const MARKED_NUMBER = /^\(?(\d+)(?:\)| [-–—]|:) /;
-const BARE_NUMBER = /^[ *#]{0,4}(\d{1,4}) /;
+/** Before several things, "#1" is the number of their box. */
+const BARE_NUMBER = /^(?!#\d.*,)[ *#]{0,4}(\d{1,4}) /;
 /** So many quantities do not count up by chance. */
 const FEWEST_BARE_LINE_NUMBERS = 8;
 

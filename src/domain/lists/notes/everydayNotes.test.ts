@@ -122,6 +122,37 @@ it.each([
     '## Shed\n- Saw\n## Care\n- Blades should be oiled.\n- Gloves must fit.\n- Go slowly.',
     ['Shed: Saw'],
   ],
+  [
+    'many boxes that are only numbered',
+    Array.from({ length: 9 }, (_, at) => `#${at + 1} hats, maps`).join('\n'),
+    Array.from({ length: 9 }, (_, at) => inPlace(`Storage/Box #${at + 1}`, 'hats', 'maps')).flat(),
+  ],
+  ['a spot by its landmark', 'Top of wardrobe - hats, maps', inPlace('Storage/Top of wardrobe', 'hats', 'maps')],
+  ['a cabinet by its landmark', 'Shed:\nCabinet over washer:\n- Oil', ['Shed/Cabinet over washer: Oil']],
+  [
+    'a bare laundry and cupboard',
+    'Shed\nSaw\nLaundry\nMop\nLinen cupboard\nQuilt',
+    ['Shed: Saw', 'Laundry: Mop', 'Laundry/Linen cupboard: Quilt'],
+  ],
+  ['loose things after a box', 'Box 1\n- Hat\nNot in boxes\n- Cot', ['Storage/Box 1: Hat', 'Storage: Cot']],
+  [
+    'a room’s first thing above boxes',
+    'Attic\n\nFloor lamp\nRug\n\nBlue tote\nHat\n\nRed tote\nMap',
+    ['Attic: Floor lamp', 'Attic: Rug', 'Attic/Blue tote: Hat', 'Attic/Red tote: Map'],
+  ],
+  ['a date beneath the title', 'Household inventory\nMarch 2026\n\nShed\nSaw', ['Shed: Saw']],
+  [
+    'one thing that says where it is',
+    'Study:\nInk\nPassports - top drawer\nChina (in the hutch)',
+    ['Study: Ink', 'Study/Top drawer: Passports', 'Study/Hutch: China'],
+  ],
+  ['reminders at the end', 'Shed:\nSaw\n\nCheck oil every June\nNeed new blades', ['Shed: Saw']],
+  [
+    'a last thing after a longer name',
+    'Box 1: pens, writing paper and glue',
+    inPlace('Storage/Box 1', 'pens', 'writing paper', 'glue'),
+  ],
+  ['pairs counted in words', 'Two pairs of wool socks', ['Storage: pairs of wool socks ×2']],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
 it('reads paragraphs that open with a name in bold', () => {

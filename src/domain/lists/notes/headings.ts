@@ -20,15 +20,20 @@ import {
   spacePathOf,
 } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
-import { holdsForMost, isInCapitals, NEARLY_ALL, readOpening } from '../wording';
+import { holdsForMost, isInCapitals, namesThing, NEARLY_ALL, readOpening } from '../wording';
 import { headsAside } from './asides';
 import { surelyCountsOff } from './enumerations';
 import type { NoteLine } from './noteLines';
 
 /** It only announces the lines of the place above it. */
-export const NAMELESS_HEADING =
-  /^(?:the |full )?(?:contents?|items|list|intro(?:duction)?|overview|about|contributing)$|^here(?:['’]s| is| are) |^(?:loose|unboxed|not (?:in )?(?:a )?box(?:e[sd])?)(?: items| things)?$/i;
-const FURNITURE_WITH_NO_INSIDE = ['sofa', 'chair', 'bed', 'dining table', 'coffee table'];
+const ANNOUNCES_LIST =
+  /^(?:the |full )?(?:contents?|items|list|intro(?:duction)?|overview|about|contributing)$|^here(?:['’]s| is| are) | (?:the following|as follows)$/i;
+const ANNOUNCES_LOOSE_THINGS = /^(?:loose|unboxed|not (?:in )?(?:a )?box(?:e[sd])?)(?: items| things)?$/i;
+
+export const isNamelessHeading = (text: string): boolean =>
+  ANNOUNCES_LIST.test(text) || ANNOUNCES_LOOSE_THINGS.test(text);
+
+const FURNITURE_WITH_NO_INSIDE = ['sofa', 'chair', 'bed', 'mattress', 'dining table', 'coffee table'];
 /** A note that has headings shows one within this many lines. */
 const OPENING_LINES = 5;
 const MOST_EMPTY_SECTIONS = 4;
@@ -91,7 +96,8 @@ const isAboveItsShelves = (spaces: readonly Space[], line: NoteLine, next: NoteL
   line.indent === next?.indent &&
   /^(?:\S+ ){0,2}(?:drawer|shelf)\b/i.test(next.text) &&
   isSurelyPlace(spaces, next.text.replace(/: .*/, '')) &&
-  !isSurelyPlace(spaces, line.text) &&
+  !/drawer$|shelf/i.test(line.text) &&
+  !namesNothingButSpace(spaces, line.text) &&
   mayHeadParagraph(spaces, line.text);
 
 /** The number in "1. Kitchen" and the picture in "📦 Box 1" are no bullets of the list beneath them. */
@@ -146,7 +152,14 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
   if (isAboveIndented(line, next)) return true;
   if (line.rank === RANKS.bulleted || isSentences(line.text)) return false;
   // The blank line beneath a heading opens no paragraph of its own.
-  const isUnderHeading = !!previous && previous.rank < RANKS.plain && previous.rank > 1;
+  const isFirstInRoom = () =>
+    namesNothingButSpace(note.spaces, previous?.text ?? '') &&
+    namesThing(line.text) &&
+    !mayHeadParagraph(note.spaces, line.text) &&
+    !namesTopic(line.text) &&
+    !endsInContainer(line.text);
+  const isUnderHeading =
+    !!previous && ((previous.rank < RANKS.plain && previous.rank > 1) || (line.opensParagraph && isFirstInRoom()));
   const followsPlainLine = !line.opensParagraph && previous?.rank === RANKS.plain;
   const leadsBullets = next.rank === RANKS.bulleted && (!followsPlainLine || namesContainer(line.text));
   return (
@@ -160,7 +173,8 @@ export function headingEntry(line: NoteLine, holdsOnlyIndented: boolean, { space
   const standsOut = line.rank === RANKS.plain && isInCapitals(line.text) && !namesNumberedContainer(line.text);
   const rank = standsOut ? RANKS.prominent : line.rank;
   const opensAside = headsAside(line);
-  const role = opensAside || NAMELESS_HEADING.test(line.text) ? 'leftOut' : roleOfHeading(spaces, line.text);
-  const endsContainer = opensAside || line.opensParagraph || rank < RANKS.prominent;
+  const role = opensAside || isNamelessHeading(line.text) ? 'leftOut' : roleOfHeading(spaces, line.text);
+  const endsContainer =
+    opensAside || ANNOUNCES_LOOSE_THINGS.test(line.text) || line.opensParagraph || rank < RANKS.prominent;
   return { ...line, rank, role, holdsOnlyIndented, opensAside, endsContainer };
 }

@@ -4,7 +4,7 @@ import { isSurelyPlace, mayBePlace, namesHolder, namesTopic } from '../placeName
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
-import { headingEntry, isAboveIndented, NAMELESS_HEADING, type Note } from './headings';
+import { headingEntry, isAboveIndented, isNamelessHeading, type Note } from './headings';
 import type { NoteLine } from './noteLines';
 import { isDescription } from './sentences';
 
@@ -42,7 +42,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
     (hasColon || !namesThing(label) || namesHolder(label)) &&
     names.filter(isThingName).length > 1 &&
     !names.some(isDescription);
-  const surelyLeads = leadsLikeTheOthers || isSurelyPlace(note.spaces, label) || NAMELESS_HEADING.test(label);
+  const surelyLeads = leadsLikeTheOthers || isSurelyPlace(note.spaces, label) || isNamelessHeading(label);
   const hasSemicolons = hasColon && contents.includes('; ') && names.length > 2 && holdsForMost(names, namesThing);
   if (!surelyLeads && !hasSemicolons && !(leadsList && areSeparateThings(names))) return undefined;
   // A topic sorts the things of the heading above it, where a box takes that heading's place.

@@ -6,6 +6,8 @@ import { holdsForMost, isPlural, namesThing, wordsIn } from '../wording';
 
 const NAMES_A_LIST =
   /\b(?:inventory|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
+const DATE =
+  /^(?:(?:\d\w{0,3} )?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.? (?:\d\d?,? )?\d{4}|\d{1,4}([-/.])\d\d?\1\d{2,4})$/i;
 const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everything|all|stock|my|our|I|we)\b/i;
 
 const MOST_WORDS_IN_FIRST_THING = 3;
@@ -42,7 +44,10 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
 export function withTitleLeftOut(entries: readonly Entry[]): readonly Entry[] {
   const [first, ...rest] = entries.filter(({ role }) => role !== 'leftOut');
   if (!first || !isTitle(first, rest)) return entries;
-  const subtitle =
-    rest[0]?.role === 'item' && NAMES_A_LIST.test(rest[0].text) && isTitle(rest[0], rest.slice(1)) && rest[0];
+  const [second] = rest;
+  const isSubtitle =
+    second?.role === 'item' &&
+    (DATE.test(second.text) || (NAMES_A_LIST.test(second.text) && isTitle(second, rest.slice(1))));
+  const subtitle = isSubtitle && second;
   return entries.map((entry) => (entry === first || entry === subtitle ? { ...entry, role: 'leftOut' } : entry));
 }

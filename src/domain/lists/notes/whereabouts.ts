@@ -2,10 +2,12 @@ import type { Space } from '../../records/schemas';
 import { capitalized } from '../../text/plainText';
 import { thingCalled } from '../../vocabulary/lexicon';
 import { type Entry, isHeading, type PlacePath } from '../entry';
-import { namesHolder, saysWhere } from '../placeNames';
+import { splitRemark } from '../itemFields';
+import { namesContainer, namesHolder, namesSpot, saysWhere } from '../placeNames';
 import { isAmount } from '../quantities/units';
 import { pathFromRoom } from '../roomsInPhrases';
 import { holdsForMost, mentionsThing, namesThing, splitEnumeration } from '../wording';
+import { hasSentenceWord } from './sentences';
 
 const THINGS_AND_PLACE =
   /^(?<things>.{1,120}?)(?: (?:[-–—=|@→]|[-=]>) |: |(?:,|(?: is| are)(?: kept| stored)?|) (?=(?:in|on|under|behind) (?:the|my|our) )| \((?=.*\)$))(?<said>.{1,80}?)[.)]?$/i;
@@ -48,13 +50,27 @@ function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry[] {
   return namesIn(things, isSentence).map((text) => ({ ...entry, role: 'item', text, place }));
 }
 
+/** "Passports - top drawer" and "China (in the hutch)" can be read no other way. */
+function saysItsSpot({ role, text }: Entry): boolean {
+  const [, remark] = splitRemark(text);
+  return (
+    role === 'item' &&
+    (namesSpot(remark) ||
+      (/^(?:in|on) the \p{L}+(?: \p{L}+){0,2}$/u.test(remark) && namesContainer(remark.replace(LEAD_IN, ''))))
+  );
+}
+
 /**
  * Reads a note of lines such as "Passports - desk drawer". Only where most lines are so and there are no headings,
  * since elsewhere "Towels (bathroom)" says which towels and not where they are.
  */
 export function withWhereabouts(spaces: readonly Space[], entries: readonly Entry[]): readonly Entry[] {
-  if (entries.some(isHeading)) return entries;
-  const placed = entries.flatMap((entry) => withPlaceOfItsOwn(spaces, entry));
+  const placed = entries.some(isHeading) ? [] : entries.flatMap((entry) => withPlaceOfItsOwn(spaces, entry));
   const items = placed.filter(({ role }) => role === 'item');
-  return items.length > 2 && holdsForMost(items, ({ place }) => place !== undefined) ? placed : entries;
+  if (items.length <= 2 || !holdsForMost(items, ({ place }) => place !== undefined)) {
+    return entries.flatMap((entry) => (saysItsSpot(entry) ? withPlaceOfItsOwn(spaces, entry) : entry));
+  }
+  const isRemark = ({ role, place, text }: Entry) =>
+    role === 'item' && !place && hasSentenceWord(text) && !namesThing(text);
+  return placed.map((entry) => (isRemark(entry) ? { ...entry, role: 'leftOut' } : entry));
 }

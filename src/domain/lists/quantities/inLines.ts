@@ -99,7 +99,7 @@ function splitNumberWord(text: string): CountedName | undefined {
   const nouns = subjectOf(name).filter((part) => !onlyDescribes(part));
   const counted = { name, count: `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 2}` };
   const isOneThing = nouns.length === 1 && nouns.every(isThing) && wordsIn(name).some(isPlural);
-  return isOneThing && !isSizeOrModel(counted) ? counted : undefined;
+  return (isOneThing || /^pairs of /.test(name)) && !isSizeOrModel(counted) ? counted : undefined;
 }
 
 /** Among lines that open with counts, a number before a plural or a plain word is one: "2 Longsleeves", "4 trout". */

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesNothingButSpace, namesNumberedContainer, spacePathOf } from '../placeNames';
+import { namesContainer, namesNothingButSpace, namesNumberedContainer, namesSpot, spacePathOf } from '../placeNames';
 import { readCount } from '../quantities/counts';
 import { isAmount } from '../quantities/units';
 import { holdsForMost, isPlural } from '../wording';
@@ -47,8 +47,11 @@ export function meaningBesideUsualLabels(
   const countsAmounts =
     /^(?:portions|units)$/i.test(label) || (isPlural(label) && isAmount(label) && !/piece|sheet/i.test(label));
   if (countsAmounts && lacks('quantity') && holdsForMost(values, isNumeric)) return 'quantity';
-  const mayBePlace = lacks('space', 'place') && !NO_WHEREABOUTS.test(label);
-  return mayBePlace && holdsForMost(values, (value) => namesNothingButSpace(spaces, value)) ? 'place' : undefined;
+  if (NO_WHEREABOUTS.test(label)) return undefined;
+  if (lacks('container') && holdsForMost(values, namesSpot)) return 'container';
+  return lacks('space', 'place') && holdsForMost(values, (value) => namesNothingButSpace(spaces, value))
+    ? 'place'
+    : undefined;
 }
 
 /** Where each row is another numbered box, the text beside it lists what the box holds. */

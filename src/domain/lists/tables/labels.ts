@@ -30,7 +30,7 @@ const USUAL_LABELS = Object.entries({
     '(?:room|space|area|zone)(?: name| area| locat(?:ion|ed))?|(?:location|destination|new|to) room|wh(?:ich|at) room.*|destination|raum|zimmer|habitacion',
   container:
     `(?:storage |moving |parent |which |in )?${HOLDER}(?: name| no| number| id| label| (?:or )?${HOLDER})?|` +
-    'sub ?(?:location|folder)(?: level ?\\d)?|spot|position|(?:location|place) details?',
+    'sub ?(?:location|folder)(?: level ?\\d)?|(?:\\w+ )?spot|position|(?:location|place) details?',
   place:
     '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
   quantity:

@@ -218,6 +218,7 @@ it.each([
     'Shed - saw, rake, mop\nAttic - fan, rug, cot, tent',
     ['Shed: saw', 'Shed: rake', 'Shed: mop', 'Attic: fan', 'Attic: rug', 'Attic: cot', 'Attic: tent'],
   ],
+  ['drawers under a label of their own', 'Item,Room,Find it\nPen,Den,Top drawer', ['Den/Top drawer: Pen']],
   ['a place that is not known', 'Item,Room\nSaw,Shed\nRing,Unknown', ['Shed: Saw', 'Storage: Ring']],
   [
     'a label that ends in “name”',
