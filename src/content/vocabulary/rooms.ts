@@ -38,7 +38,7 @@ export const ROOMS: Topic = [
     under the sink, under sink, sink cupboard, sink cabinet
     upstairs, upper floor, top floor
     downstairs, ground floor, lower floor
-    utility room, laundry room, utility, scullery, wash house, laundry?
+    utility room, laundry room, laundry area, utility, scullery, wash house, laundry?
     boiler room, furnace room, mechanical room, plant room
     storage, storeroom, box room, storage room, junk room, lumber room
     storage unit, self storage, lock-up, storage locker
@@ -52,6 +52,7 @@ export const ROOMS: Topic = [
     workshop, shop?
     shed, garden shed, tool shed, outbuilding, outhouse
     barn
+    woodshed, wood store
     boathouse, boat shed
     garden, yard
     backyard, back garden; kinds: garden

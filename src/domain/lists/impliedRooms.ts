@@ -3,12 +3,16 @@ import type { Snapshot } from '../records/snapshot';
 import { capitalized, nameKey } from '../text/plainText';
 import { isOfKind } from '../vocabulary/readName';
 import type { DefaultPlace } from './draftRecords';
-import type { NamedPlace, PlacedEntry } from './entry';
+import type { Entry, NamedPlace, PlacedEntry } from './entry';
 import { spaceCalled } from './placeNames';
 import { roomOfContainer, roomOfTitle } from './roomsInPhrases';
-import { readOpening } from './wording';
+import { namesThing, readOpening } from './wording';
 
 const LINES_OF_INTRODUCTION = 3;
+
+/** "The keys are in the hall" is only about the keys. */
+const isAboutWholeList = ({ role, text }: Entry) =>
+  role === 'leftOut' && !namesThing(/^(.*) (?:is|are) in /.exec(text)?.[1] ?? '');
 
 /** After "Attic", a "Nursery closet" that is written the same way is no part of the attic. */
 function isClosetElsewhere(
@@ -22,7 +26,7 @@ function isClosetElsewhere(
 
 /** Where neither the list's headings nor the user give a space, the room in a title or a container's name does. */
 export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]): PlacedEntry[] {
-  const introduction = placed.slice(0, LINES_OF_INTRODUCTION).filter(({ entry }) => entry.role === 'leftOut');
+  const introduction = placed.slice(0, LINES_OF_INTRODUCTION).filter(({ entry }) => isAboutWholeList(entry));
   const [roomOfList] = placed.some(({ place }) => place.space)
     ? []
     : introduction.flatMap(({ entry }) => roomOfTitle(home.spaces, entry.text) ?? []);

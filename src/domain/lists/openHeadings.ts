@@ -1,3 +1,4 @@
+import { namesContainer, namesHolder, namesNumberedContainer } from './containerNames';
 import {
   type Entry,
   isHeading,
@@ -8,7 +9,6 @@ import {
   RANKS,
   type Role,
 } from './entry';
-import { namesContainer, namesHolder, namesNumberedContainer } from './placeNames';
 
 interface OpenHeading extends PlacedEntry {
   depth: number;

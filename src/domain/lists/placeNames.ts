@@ -2,15 +2,17 @@ import { memoizeByObject } from '../memoize';
 import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { nameKey } from '../text/plainText';
-import { allKindsOf, isAmong, type Thing } from '../vocabulary/lexicon';
-import { hasDigit, type Part } from '../vocabulary/parts';
+import { isAmong, type Thing } from '../vocabulary/lexicon';
+import { type Part } from '../vocabulary/parts';
 import { sameThingKey } from '../vocabulary/readName';
+import { namesContainer, namesNumberedContainer, namesSpot } from './containerNames';
 import {
   endsInPlural,
   isInCapitals,
   isPlural,
   isThing,
   mentionsThing,
+  nounOf,
   readOpening,
   subjectOf,
   wordsIn,
@@ -18,70 +20,12 @@ import {
 
 const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
-const HOLDING_KINDS = [
-  'storage box',
-  'bags',
-  'furniture',
-  'drawer',
-  'shelf',
-  'cubby',
-  'locker',
-  'safe',
-  'freezer',
-  'under the sink',
-];
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
-const WHICH_DRAWER =
-  /^(?:(?:top|bottom|middle|upper|lower|left|right|first|second|third|fourth|\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard)$|^(?:junk drawer|(?:linen|airing|hall|coat|broom) (?:cupboard|closet))$/i;
-const BEFORE_LANDMARK = / (?:over|above|below|behind|near|beside|next to|opposite) /i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|items|stuff|things)$/gi;
 const LABEL_OR_ITEM_COUNT = /^(?:room|location|area): | \(\d+(?: items?)?\)$/gi;
-
-/** "Bedroom 2" is a bedroom, and "Box B" a box. */
-const nounOf = (name: string) => subjectOf(name).findLast(({ key }) => key.length > 1 && !hasDigit(key));
-
-const holdsThings = ({ key, owner }: Part) =>
-  isAmong('holders', key) ||
-  isAmong('fixtures', key) ||
-  (!!owner && [...allKindsOf(owner)].some(({ name }) => HOLDING_KINDS.includes(name)));
-
-export function namesContainer(name: string): boolean {
-  const noun = nounOf(name.split(BEFORE_LANDMARK, 1)[0] ?? '');
-  return noun !== undefined && holdsThings(noun);
-}
-
-/** Also where the whole is a product of its own: "Tool chest", "Vacuum bag". So is a "Sleeping bag", which holds nothing. */
-export const endsInContainer = (name: string): boolean =>
-  /(?<!sleeping|tea|bean) (?:box|bin|tub|bag|chest)$/i.test(name);
-
-export const saysWhere = (text: string): boolean =>
-  /^(?:in|inside|on|under|behind|above|below|by|next to) /i.test(text);
-
-/** Any part of a room that things are kept in. */
-export const namesHolder = (name: string): boolean =>
-  namesContainer(name) || saysWhere(name) || subjectOf(name).some(holdsThings);
-
-/** "Top drawer" and "Under the sink" are never things in a list. */
-export function namesSpot(name: string): boolean {
-  const [, holder] =
-    /^(?:under(?:neath)?|behind|above|inside|(?:on )?(?:top|left|right) of) (?:the |my |our )?(\p{L}+(?: \p{L}+)?)$/iu.exec(
-      name,
-    ) ?? [];
-  if (!holder) return WHICH_DRAWER.test(name);
-  // Without "the", a bed or a desk may only say what sort of thing follows: "Under bed boxes".
-  return (
-    /\b(?:sink|stove|oven|fridge)$/i.test(holder) ||
-    (namesContainer(holder) && (!holder.includes(' ') || / (?:the|my|our) /i.test(name)))
-  );
-}
-
-export function namesNumberedContainer(name: string): boolean {
-  const [, noun] = /^([\p{L} ]{2,30}) #?(?:[A-Z]?\d{1,3}|[A-Z])(?:$| [-–—(])/u.exec(name) ?? [];
-  return !!noun && (namesContainer(name) || endsInContainer(noun));
-}
 
 /** The vocabulary's room for a name. A word of several senses ("Laundry") is one only when it stands alone. */
 function roomOf(name: string): Thing | undefined {

@@ -1,12 +1,14 @@
+import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { singular } from '../text/fold';
 import { isAmong } from '../vocabulary/lexicon';
-import { namesContainer, namesNothingButSpace, namesNumberedContainer, spacePathOf } from './placeNames';
+import { endsInContainer, namesContainer, namesNumberedContainer } from './containerNames';
+import { namesNothingButSpace, spacePathOf } from './placeNames';
 import { wordsIn } from './wording';
 
 const MOST_WORDS_IN_ROOM = 3;
 const BEFORE_ROOM = / (?:in|of) (?:the |my |our )?|, /i;
-const IN_THE = /\bin (?:the|my|our) ([\p{L}'’ ]{3,40})/iu;
+const AFTER_LAST_IN = /^.*\bin (?:the |my |our )?([\p{L}'’ ]{3,40})/iu;
 
 /** The room that a text opens with, and the rest: "guest room closet". Empty if it opens with none. */
 function splitOpeningRoom(spaces: readonly Space[], text: string): string[] {
@@ -28,14 +30,14 @@ export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
   if (inside.length > 0 && namesNothingButSpace(spaces, room)) return [room, ...inside];
   const path = spacePathOf(spaces, text);
   if (path.length > 0) return path;
-  return namesContainer(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
+  return namesContainer(text) && !endsInContainer(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
 }
 
 /** "What is in the loft", "Tool chest (garage)". */
 function roomSaidOutright(spaces: readonly Space[], text: string): string | undefined {
   const [, inBrackets = ''] = / \(([^()]+)\)$/.exec(text) ?? [];
   if (namesNothingButSpace(spaces, inBrackets)) return inBrackets;
-  return splitOpeningRoom(spaces, IN_THE.exec(text)?.[1]?.trim() ?? '')[0];
+  return splitOpeningRoom(spaces, AFTER_LAST_IN.exec(text.slice(0, LIMITS.memo))?.[1]?.trim() ?? '')[0];
 }
 
 /** The room that a name opens with, if the rest bears it out. A "Storage shelf" may be in any room. */

@@ -1,5 +1,5 @@
 import { fold, singular, wordsOf } from '../text/fold';
-import { type Part, splitIntoClauses } from '../vocabulary/parts';
+import { hasDigit, type Part, splitIntoClauses } from '../vocabulary/parts';
 import { type Reading, readName } from '../vocabulary/readName';
 
 /** What a line is shows in its opening, and the vocabulary is made for names and not for paragraphs. */
@@ -11,6 +11,9 @@ export const readOpening = (text: string): Reading => readName(openingOf(text));
 
 /** The parts that say what a line is about, in the order written. */
 export const subjectOf = (text: string): Part[] => splitIntoClauses(fold(openingOf(text))).subject;
+
+/** "Bedroom 2" is a bedroom, and "Box B" a box. */
+export const nounOf = (name: string) => subjectOf(name).findLast(({ key }) => key.length > 1 && !hasDigit(key));
 
 export const isThing = ({ senses }: Part): boolean => senses.some(({ role }) => !role);
 

@@ -1,6 +1,7 @@
 import type { Space } from '../../records/schemas';
+import { namesNumberedContainer } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
-import { namesNothingButSpace, namesNumberedContainer } from '../placeNames';
+import { namesNothingButSpace } from '../placeNames';
 import { splitLeadingNumber, splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, namesThing } from '../wording';
 import type { NoteLine } from './noteLines';

@@ -1,6 +1,7 @@
 import type { Space } from '../../records/schemas';
+import { namesHolder, namesNumberedContainer } from '../containerNames';
 import { type Entry, type PlacePath, RANKS } from '../entry';
-import { namesHolder, namesNumberedContainer, spacePathOf } from '../placeNames';
+import { spacePathOf } from '../placeNames';
 import { namesItems, usualMeaningOf } from '../tables/labels';
 import { mentionsThing } from '../wording';
 import type { NoteLine } from './noteLines';

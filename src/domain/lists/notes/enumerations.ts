@@ -1,7 +1,9 @@
 import { LIMITS } from '../../records/limits';
+import type { Space } from '../../records/schemas';
+import { namesNumberedContainer } from '../containerNames';
 import type { Entry } from '../entry';
 import { splitRemark } from '../itemFields';
-import { isSurelyPlace, namesNumberedContainer } from '../placeNames';
+import { isSurelyPlace, mayBePlace } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import {
   endsInPlural,
@@ -13,9 +15,9 @@ import {
   splitEnumeration,
   wordsIn,
 } from '../wording';
-import type { Note } from './headings';
 import type { NoteLine } from './noteLines';
 import { hasSentenceWord, isDescription } from './sentences';
+import type { Note } from './survey';
 
 const COUNT_OF_EACH = / \((\d{1,3}) (?:of )?each\)$/;
 const REMARK_ON_ALL = / [-–—] (?=\p{Lu}\S* \S+ \S+ )/u;
@@ -28,6 +30,17 @@ export const isThingName = (name: string) =>
 export const areSeparateThings = (names: readonly string[]): boolean =>
   holdsForMost(names, isThingName) &&
   holdsForMost(names, (name) => !isDescription(name) && !hasSentenceWord(name), NEARLY_ALL);
+
+/** "Kitchen - table, bowls, skillet." is a list, however long it is and however it ends. */
+export function listsContents(spaces: readonly Space[], text: string): boolean {
+  const [label, contents] = splitRemark(text.slice(0, LIMITS.memo));
+  return (
+    contents.includes(',') &&
+    mayBePlace(spaces, label) &&
+    !hasSentenceWord(label) &&
+    areSeparateThings(splitEnumeration(contents))
+  );
+}
 
 /** A maker is no second thing: "Drill, Bosch, cordless". */
 const namesThingByNoun = (name: string) => namesThing(name) && !readOpening(name).head?.isBrand;
@@ -42,7 +55,9 @@ function mayBeOneName(text: string, [first = '', ...others]: readonly string[]):
 export function surelyCountsOff({ text }: NoteLine): boolean {
   const names = text.includes(',') && text.length <= LIMITS.memo ? splitEnumeration(text) : [];
   return (
-    names.length > 2 && !mayBeOneName(text, names) && holdsForMost(names, namesThingByNoun) && areSeparateThings(names)
+    (names.length > 3 || (names.length === 3 && !mayBeOneName(text, names))) &&
+    holdsForMost(names, namesThingByNoun) &&
+    areSeparateThings(names)
   );
 }
 

@@ -153,6 +153,33 @@ it.each([
     inPlace('Storage/Box 1', 'pens', 'writing paper', 'glue'),
   ],
   ['pairs counted in words', 'Two pairs of wool socks', ['Storage: pairs of wool socks ×2']],
+  ['a title that says what the list is for', 'Stuff to take to college\n- Fan', ['Storage: Fan']],
+  [
+    'a title above things that say where they are',
+    'Music gear\n\nAmp - attic\nCapo - deck box\nDrum - shed',
+    ['Attic: Amp', 'Storage/Deck box: Capo', 'Shed: Drum'],
+  ],
+  [
+    'bags with a remark',
+    'Bag 1 age 2\nBibs\n\nBag 2 age 4\nHat',
+    ['Storage/Bag 1 age 2: Bibs', 'Storage/Bag 2 age 4: Hat'],
+  ],
+  ['a bare closet', 'Shed\nSaw\nUpstairs closet\nQuilt', ['Shed: Saw', 'Upstairs/Upstairs closet: Quilt']],
+  ['a spot above an appliance', 'Kitchen:\nAbove the oven:\nWok', ['Kitchen/Above the oven: Wok']],
+  [
+    'one more bin among bins',
+    'Pink bin - dolls, hats\nBlue bin - pens, maps\nWhite bin - zorbs',
+    [
+      ...inPlace('Storage/Pink bin', 'dolls', 'hats'),
+      ...inPlace('Storage/Blue bin', 'pens', 'maps'),
+      'Storage/White bin: zorbs',
+    ],
+  ],
+  [
+    'rooms run together on one line',
+    'Shed - saw, rake. Attic - fan, rug.',
+    [...inPlace('Shed', 'saw', 'rake'), ...inPlace('Attic', 'fan', 'rug')],
+  ],
 ])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
 
 it('reads paragraphs that open with a name in bold', () => {

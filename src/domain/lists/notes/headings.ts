@@ -1,29 +1,24 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { thingCalled } from '../../vocabulary/lexicon';
-import { isOfKind } from '../../vocabulary/readName';
+import { endsInContainer, namesContainer, namesNumberedContainer, namesSpot } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import {
-  endsInContainer,
   isSurelyPlace,
   isTopicInCapitals,
   mayBePlace,
-  namesContainer,
   namesNothingButSpace,
-  namesNumberedContainer,
   namesOneThing,
-  namesSpot,
   namesTopic,
   roleOfHeading,
-  saysWhere,
   spacePathOf,
 } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
-import { holdsForMost, isInCapitals, namesThing, NEARLY_ALL, readOpening } from '../wording';
+import { isInCapitals, namesThing } from '../wording';
 import { headsAside } from './asides';
-import { surelyCountsOff } from './enumerations';
 import type { NoteLine } from './noteLines';
+import { mayHeadParagraph, type Note } from './survey';
 
 /** It only announces the lines of the place above it. */
 const ANNOUNCES_LIST =
@@ -32,62 +27,6 @@ const ANNOUNCES_LOOSE_THINGS = /^(?:loose|unboxed|not (?:in )?(?:a )?box(?:e[sd]
 
 export const isNamelessHeading = (text: string): boolean =>
   ANNOUNCES_LIST.test(text) || ANNOUNCES_LOOSE_THINGS.test(text);
-
-const FURNITURE_WITH_NO_INSIDE = ['sofa', 'chair', 'bed', 'mattress', 'dining table', 'coffee table'];
-/** A note that has headings shows one within this many lines. */
-const OPENING_LINES = 5;
-const MOST_EMPTY_SECTIONS = 4;
-const SHARE_OF_ENUMERATIONS = 0.15;
-
-/** How a note is laid out as a whole. */
-export interface Note {
-  spaces: readonly Space[];
-  hasParagraphs: boolean;
-  /** Whether most paragraphs open with a place or a topic, so that the others do too. */
-  hasHeadedParagraphs: boolean;
-  /** Whether most paragraphs have a lone line above them, which is then their heading. */
-  hasLoneHeadings: boolean;
-  /** Whether most lines are like "Dairy: milk, butter". */
-  hasLabelledLists: boolean;
-  /** Whether its way is to list several things on a line. */
-  hasEnumerations: boolean;
-  hasNumberedContainers: boolean;
-  hasThingsAsHeadings: boolean;
-  opensAsPlainList: boolean;
-}
-
-/** "Wardrobe" and "Under the bed" may head a paragraph, where "Bed" is just its first thing. */
-const mayHeadParagraph = (spaces: readonly Space[], text: string): boolean =>
-  mayBePlace(spaces, text) &&
-  (saysWhere(text) || !FURNITURE_WITH_NO_INSIDE.some((kind) => isOfKind(readOpening(text), kind)));
-
-export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[]): Note {
-  const openers = lines.filter(({ opensParagraph }, at) => opensParagraph && lines[at + 1]?.opensParagraph === false);
-  const isAllInCapitals = holdsForMost(lines, ({ text }) => isInCapitals(text), NEARLY_ALL);
-  const isBare = ({ rank, endsInColon, text }: NoteLine) =>
-    rank === RANKS.plain && !endsInColon && (isAllInCapitals || !isInCapitals(text));
-  const mayHead = ({ text }: NoteLine) =>
-    mayHeadParagraph(spaces, text) || (openers.length > 1 && (namesTopic(text) || endsInContainer(text)));
-  // Between Markdown headings, a blank line is only spacing.
-  const isMarkdown = holdsForMost(openers, ({ rank }) => rank < RANKS.prominent);
-  const emptyHeadings = lines.filter(({ rank }, at) => rank < RANKS.prominent && rank === lines[at + 1]?.rank);
-  const belowLoneLine = new Set(
-    lines.filter((_, at) => lines[at - 1]?.opensParagraph && lines[at - 1]?.rank === RANKS.plain),
-  );
-  return {
-    spaces,
-    hasLoneHeadings:
-      openers.length > 1 && holdsForMost(openers, (line) => belowLoneLine.has(line) && isBare(line) && !mayHead(line)),
-    hasLabelledLists:
-      lines.length > 1 && holdsForMost(lines, ({ text }) => /^[^:,]{1,40}(?::| [-–—]) [^,]+,/.test(text)),
-    hasEnumerations: lines.filter(surelyCountsOff).length > Math.max(1, lines.length * SHARE_OF_ENUMERATIONS),
-    hasThingsAsHeadings: emptyHeadings.filter(({ text }) => namesOneThing(text)).length > MOST_EMPTY_SECTIONS,
-    hasParagraphs: !isMarkdown && lines.filter(({ opensParagraph }) => opensParagraph).length > 1,
-    hasHeadedParagraphs: holdsForMost(openers, (line) => isBare(line) && mayHead(line)),
-    opensAsPlainList: lines.slice(0, OPENING_LINES).every((line) => isBare(line) && !isSurelyPlace(spaces, line.text)),
-    hasNumberedContainers: lines.filter(({ text }) => namesNumberedContainer(text)).length > 1,
-  };
-}
 
 /** "Freezer" above "Top drawer" holds that drawer. */
 const isAboveItsShelves = (spaces: readonly Space[], line: NoteLine, next: NoteLine | undefined) =>
@@ -135,6 +74,18 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
 }
 
+/** The blank line beneath a heading opens no paragraph of its own, nor does one between a bare room and a thing. */
+function isFirstUnderHeading(
+  { text, opensParagraph }: NoteLine,
+  previous: NoteLine | undefined,
+  { spaces }: Note,
+): boolean {
+  if (!previous || !opensParagraph) return false;
+  if (previous.rank < RANKS.plain && previous.rank > 1) return true;
+  const mayHead = mayHeadParagraph(spaces, text) || namesTopic(text) || endsInContainer(text);
+  return !mayHead && namesThing(text) && namesNothingButSpace(spaces, previous.text);
+}
+
 const isSentences = (text: string) => text.length > LIMITS.containerName && /\p{Ll}{2}\.(?: |$)/u.test(text);
 
 export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, next: NoteLine | undefined, note: Note) {
@@ -151,21 +102,12 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
     return false;
   if (isAboveIndented(line, next)) return true;
   if (line.rank === RANKS.bulleted || isSentences(line.text)) return false;
-  // The blank line beneath a heading opens no paragraph of its own.
-  const isFirstInRoom = () =>
-    namesNothingButSpace(note.spaces, previous?.text ?? '') &&
-    namesThing(line.text) &&
-    !mayHeadParagraph(note.spaces, line.text) &&
-    !namesTopic(line.text) &&
-    !endsInContainer(line.text);
-  const isUnderHeading =
-    !!previous && ((previous.rank < RANKS.plain && previous.rank > 1) || (line.opensParagraph && isFirstInRoom()));
   const followsPlainLine = !line.opensParagraph && previous?.rank === RANKS.plain;
   const leadsBullets = next.rank === RANKS.bulleted && (!followsPlainLine || namesContainer(line.text));
   return (
     leadsBullets ||
     line.rank < Math.min(RANKS.plain, next.rank) ||
-    readsAsHeading(isUnderHeading ? { ...line, opensParagraph: false } : line, next, note)
+    readsAsHeading(isFirstUnderHeading(line, previous, note) ? { ...line, opensParagraph: false } : line, next, note)
   );
 }
 

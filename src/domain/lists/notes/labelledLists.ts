@@ -1,12 +1,14 @@
 import { LIMITS } from '../../records/limits';
+import { namesHolder } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
-import { isSurelyPlace, mayBePlace, namesHolder, namesTopic } from '../placeNames';
+import { isSurelyPlace, mayBePlace, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
-import { headingEntry, isAboveIndented, isNamelessHeading, type Note } from './headings';
+import { headingEntry, isAboveIndented, isNamelessHeading } from './headings';
 import type { NoteLine } from './noteLines';
 import { isDescription } from './sentences';
+import type { Note } from './survey';
 
 /** "Box 3: mugs", "Box 3 - Kitchen - mugs, kettle" or "Box 3 - mugs". */
 const LABEL_AND_CONTENTS =
@@ -42,7 +44,9 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
     (hasColon || !namesThing(label) || namesHolder(label)) &&
     names.filter(isThingName).length > 1 &&
     !names.some(isDescription);
-  const surelyLeads = leadsLikeTheOthers || isSurelyPlace(note.spaces, label) || isNamelessHeading(label);
+  const isOneMoreContainer = note.hasLabelledContainers && canHold && !names.some(isDescription);
+  const surelyLeads =
+    leadsLikeTheOthers || isOneMoreContainer || isSurelyPlace(note.spaces, label) || isNamelessHeading(label);
   const hasSemicolons = hasColon && contents.includes('; ') && names.length > 2 && holdsForMost(names, namesThing);
   if (!surelyLeads && !hasSemicolons && !(leadsList && areSeparateThings(names))) return undefined;
   // A topic sorts the things of the heading above it, where a box takes that heading's place.

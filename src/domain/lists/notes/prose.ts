@@ -2,9 +2,8 @@ import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
-import { mayBePlace } from '../placeNames';
 import { holdsForMost, mentionsThing, splitEnumeration, wordsIn } from '../wording';
-import { areSeparateThings } from './enumerations';
+import { listsContents } from './enumerations';
 import type { NoteLine } from './noteLines';
 import {
   hasSentenceWord,
@@ -58,17 +57,6 @@ function isProse(
   const standsApart = rank === RANKS.plain && (!!proseAbove || areThingsMarked) && !endsInColon;
   const isListed = rank === RANKS.bulleted || !line.opensParagraph || isAlone;
   return readsAsSentence(text, endsInColon, standsApart ? 1 : -Number(isListed));
-}
-
-/** "Kitchen - table, bowls, skillet." is a list, however long it is and however it ends. */
-function listsContents(spaces: readonly Space[], text: string): boolean {
-  const [label, contents] = splitRemark(text.slice(0, LIMITS.memo));
-  return (
-    contents.includes(',') &&
-    mayBePlace(spaces, label) &&
-    !hasSentenceWord(label) &&
-    areSeparateThings(splitEnumeration(contents))
-  );
 }
 
 /** How a message opens and closes, with the name beneath its last words. */

@@ -6,11 +6,12 @@ import { withTrailingCountsMarked } from './bareCounts';
 import { withBoxLabelsMarked } from './boxLabels';
 import { withDetailsGathered } from './details';
 import { itemEntries } from './enumerations';
-import { headingEntry, isAboveIndented, isHeadingLine, surveyNote, withMarkedPlacesRaised } from './headings';
+import { headingEntry, isAboveIndented, isHeadingLine, withMarkedPlacesRaised } from './headings';
 import { isAllOneHeading, readHeadingWithItems } from './labelledLists';
 import { type NoteLine, readNoteLines } from './noteLines';
 import { findProse } from './prose';
 import { hasSentenceWord } from './sentences';
+import { surveyNote } from './survey';
 
 /** A table stands to the line above it as a bulleted list does. */
 const [TABLE] = readNoteLines(['- row'], 1);

@@ -1,7 +1,8 @@
 import type { Space } from '../../records/schemas';
+import { namesContainer, saysWhere } from '../containerNames';
 import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
-import { isSurelyPlace, mayBePlace, namesContainer, namesOneThing, namesTopic, saysWhere } from '../placeNames';
+import { isSurelyPlace, mayBePlace, namesOneThing, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, mentionsThing, namesThing, wordsIn } from '../wording';
 import { isAboveIndented } from './headings';

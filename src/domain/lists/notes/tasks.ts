@@ -5,7 +5,8 @@ import { isThing, subjectOf, wordsIn } from '../wording';
 import { SENTENCE_END } from './sentences';
 
 /** Only a verb has these after it. */
-const AFTER_VERB = /^\S+ (?:(?:off|out|up) )?(?:the|an?|all|any|if|that|sure|everything|me) | (?:every|tomorrow)\b/;
+const AFTER_VERB =
+  /^\S+ (?:(?:off|out|up) )?(?:the|an?|all|any|if|that|sure|everything|me) | (?:every|everything|tomorrow)\b/;
 /** Capitals after the first word show a title: "Call the Midwife". */
 const LIKE_A_TASK = /^\p{L}+ \p{Ll}\S*(?: \P{Lu}|$)/u;
 const SAYS_WHAT_HOLDS =

@@ -1,6 +1,7 @@
+import { namesContainer } from '../containerNames';
 import { type Entry, isHeading, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
-import { namesContainer, namesTopic } from '../placeNames';
+import { namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { holdsForMost, isPlural, namesThing, wordsIn } from '../wording';
 
@@ -13,7 +14,7 @@ const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everyth
 const MOST_WORDS_IN_FIRST_THING = 3;
 
 /** "Toy rotation" and "Baby stuff for next time" are about things without being one. */
-function isAboutThings({ text, quantity }: Entry): boolean {
+export function isAboutThings({ text, quantity }: Entry): boolean {
   if (quantity || splitQuantity(text)) return false;
   return (
     !namesThing(text) ||
@@ -35,8 +36,13 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   if (holdsForMost(rest, ({ place }) => !!place?.names[0]) && !rest.some(isHeading)) return true;
   const headings = rest.filter(isHeading);
   const hasPeer = headings.some(({ rank, indent }) => rank <= first.rank && indent <= first.indent);
+  const describesList =
+    namesTopic(first.text.split(/ (?:to|for) /, 1)[0] ?? '') && wordsIn(first.text).length > MOST_WORDS_IN_FIRST_THING;
   return (
-    !hasPeer && (isHeading(next) || (first.rank === 1 && (headings.length > 0 || NAMES_BELONGINGS.test(first.text))))
+    !hasPeer &&
+    (isHeading(next) ||
+      describesList ||
+      (first.rank === 1 && (headings.length > 0 || NAMES_BELONGINGS.test(first.text))))
   );
 }
 

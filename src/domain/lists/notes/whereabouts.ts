@@ -1,13 +1,14 @@
 import type { Space } from '../../records/schemas';
 import { capitalized } from '../../text/plainText';
 import { thingCalled } from '../../vocabulary/lexicon';
+import { namesContainer, namesHolder, namesSpot, saysWhere } from '../containerNames';
 import { type Entry, isHeading, type PlacePath } from '../entry';
 import { splitRemark } from '../itemFields';
-import { namesContainer, namesHolder, namesSpot, saysWhere } from '../placeNames';
 import { isAmount } from '../quantities/units';
 import { pathFromRoom } from '../roomsInPhrases';
 import { holdsForMost, mentionsThing, namesThing, splitEnumeration } from '../wording';
 import { hasSentenceWord } from './sentences';
+import { isAboutThings } from './title';
 
 const THINGS_AND_PLACE =
   /^(?<things>.{1,120}?)(?: (?:[-–—=|@→]|[-=]>) |: |(?:,|(?: is| are)(?: kept| stored)?|) (?=(?:in|on|under|behind) (?:the|my|our) )| \((?=.*\)$))(?<said>.{1,80}?)[.)]?$/i;
@@ -70,7 +71,10 @@ export function withWhereabouts(spaces: readonly Space[], entries: readonly Entr
   if (items.length <= 2 || !holdsForMost(items, ({ place }) => place !== undefined)) {
     return entries.flatMap((entry) => (saysItsSpot(entry) ? withPlaceOfItsOwn(spaces, entry) : entry));
   }
-  const isRemark = ({ role, place, text }: Entry) =>
-    role === 'item' && !place && hasSentenceWord(text) && !namesThing(text);
+  const isRemark = (entry: Entry) =>
+    entry.role === 'item' &&
+    !entry.place &&
+    (entry === items[0] || hasSentenceWord(entry.text)) &&
+    isAboutThings(entry);
   return placed.map((entry) => (isRemark(entry) ? { ...entry, role: 'leftOut' } : entry));
 }

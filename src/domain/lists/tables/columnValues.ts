@@ -1,6 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesNothingButSpace, namesNumberedContainer, namesSpot, spacePathOf } from '../placeNames';
+import { namesContainer, namesNumberedContainer, namesSpot } from '../containerNames';
+import { namesNothingButSpace, spacePathOf } from '../placeNames';
 import { readCount } from '../quantities/counts';
 import { isAmount } from '../quantities/units';
 import { holdsForMost, isPlural } from '../wording';
@@ -60,9 +61,9 @@ export const isBoxPerRow = (boxes: Cells = []): boolean =>
 
 /** "Number" and "#" may only tell the rows apart, and "Storage" may be a disk's. */
 export function isBeliedBy(label: string, values: Cells, at: number): boolean {
-  if (/^(?:#|number)$/i.test(label)) {
+  if (/^(?:#|number|no\.?)$/i.test(label)) {
     const areLikeCodes = at === 0 || holdsForMost(values, (value) => value.length > 2);
-    return areLikeCodes && new Set(values).size === values.length;
+    return areLikeCodes && (new Set(values).size === values.length || countsUp(values));
   }
   return /^storage$/i.test(label) && holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
 }

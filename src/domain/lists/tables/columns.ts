@@ -25,7 +25,9 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
   const samples = sampleColumns(rows, header?.length);
   const labels = samples.map((_, at) => labelOf(header?.[at] ?? ''));
   const labelled = labels.map((label, at) =>
-    isBeliedBy(label, samples[at] ?? [], at) ? undefined : usualMeaningOf(label === '#' ? 'Number' : label),
+    isBeliedBy(label, samples[at] ?? [], at)
+      ? undefined
+      : usualMeaningOf(/^(?:#|no\.?)$/i.test(label) ? 'Number' : label),
   );
   // A row with a quantity and no box is one thing, even under "Items": "Rice, brown".
   const hasThingPerRow = labelled.includes('quantity') && !labelled.includes('container');

@@ -1,13 +1,7 @@
 import type { Space } from '../../records/schemas';
+import { namesContainer, namesNumberedContainer } from '../containerNames';
 import { splitRemark } from '../itemFields';
-import {
-  isSurelyPlace,
-  namesContainer,
-  namesNothingButSpace,
-  namesNumberedContainer,
-  namesOneThing,
-  namesTopic,
-} from '../placeNames';
+import { isSurelyPlace, namesNothingButSpace, namesOneThing, namesTopic } from '../placeNames';
 import { holdsForMost, mentionsThing, namesThing, NEARLY_ALL } from '../wording';
 import { sampleColumns } from './columnValues';
 import { type Cells, isNumeric, MOST_COLUMNS, OPENING_ROWS } from './labels';

@@ -1,18 +1,10 @@
 import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
+import { namesContainer, namesHolder } from '../containerNames';
 import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
 import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
-import {
-  isSurelyPlace,
-  isTopicInCapitals,
-  namesContainer,
-  namesHolder,
-  namesSpace,
-  namesTopic,
-  roleOfHeading,
-  splitPath,
-} from '../placeNames';
+import { isSurelyPlace, isTopicInCapitals, namesSpace, namesTopic, roleOfHeading, splitPath } from '../placeNames';
 import { isUnitOfMeasure } from '../quantities/units';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';

@@ -1,8 +1,9 @@
+import { namesNumberedContainer } from '../containerNames';
 import { type Entry, plainEntry } from '../entry';
 import { isBulleted, withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
 import { readNote } from '../notes/readNote';
-import { namesNumberedContainer, namesTopic, roleOfHeading } from '../placeNames';
+import { namesTopic, roleOfHeading } from '../placeNames';
 import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';
 import { holdsForMost } from '../wording';
 import { type Column, readColumns, type TableContext } from './columns';

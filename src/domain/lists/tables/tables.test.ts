@@ -219,6 +219,7 @@ it.each([
     ['Shed: saw', 'Shed: rake', 'Shed: mop', 'Attic: fan', 'Attic: rug', 'Attic: cot', 'Attic: tent'],
   ],
   ['drawers under a label of their own', 'Item,Room,Find it\nPen,Den,Top drawer', ['Den/Top drawer: Pen']],
+  ['“No.” over quantities', 'Item,No.\nHat,3\nSaw,1', ['Storage: Hat ×3', 'Storage: Saw']],
   ['a place that is not known', 'Item,Room\nSaw,Shed\nRing,Unknown', ['Shed: Saw', 'Storage: Ring']],
   [
     'a label that ends in “name”',
