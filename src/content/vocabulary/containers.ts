@@ -24,7 +24,8 @@ export const CONTAINERS: Topic = [
     carton, box?
     trunk, footlocker?, steamer trunk, chest?
     chest, coffer, trunk?
-    toy box, toy chest, toy bin`,
+    toy box, toy chest, toy bin
+    deck box, patio box`,
   },
   {
     entries: `

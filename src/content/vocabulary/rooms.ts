@@ -52,7 +52,7 @@ export const ROOMS: Topic = [
     workshop, shop?
     shed, garden shed, tool shed, outbuilding, outhouse
     barn
-    woodshed, wood store
+    woodshed
     boathouse, boat shed
     garden, yard
     backyard, back garden; kinds: garden

@@ -14,8 +14,12 @@ const HOLDING_KINDS = [
   'freezer',
   'under the sink',
 ];
+const BOX = '(?:box|bin|bag|tub|tote|crate|chest)';
+/** Also where the whole is a product of its own: "Vacuum bag". */
+const ENDS_IN_BOX = new RegExp(`(?<!sleeping|tea|bean) ${BOX}$`, 'i');
+const BOX_AND_NUMBER = new RegExp(`^${BOX} #?\\d+ `, 'i');
 const WHICH_DRAWER =
-  /^(?:(?:top|bottom|middle|upper|lower|left|right|first|second|third|fourth|\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard)$|^(?:junk drawer|(?:linen|airing|hall|coat|broom) cupboard|(?!portable|water)\w+ (?:room )?closet)$/i;
+  /^(?:(?:top|bottom|middle|upper|lower|left|right|first|second|third|fourth|\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard)$|^(?:junk drawer|(?:linen|airing|hall|front|coat|broom|guest|master|(?:up|down)stairs|(?:\w+ ?)room) (?:cupboard|closet))$/i;
 const BEFORE_LANDMARK = / (?:over|above|below|behind|near|beside|next to|opposite) /i;
 
 const holdsThings = ({ key, owner }: Part) =>
@@ -27,10 +31,6 @@ export function namesContainer(name: string): boolean {
   const noun = nounOf(name.split(BEFORE_LANDMARK, 1)[0] ?? '');
   return noun !== undefined && holdsThings(noun);
 }
-
-/** Also where the whole is a product of its own: "Tool chest", "Vacuum bag". So is a "Sleeping bag", which holds nothing. */
-export const endsInContainer = (name: string): boolean =>
-  /(?<!sleeping|tea|bean) (?:box|bin|tub|bag|chest)$/i.test(name);
 
 export const saysWhere = (text: string): boolean =>
   /^(?:in|inside|on|under|behind|above|below|by|next to) /i.test(text);
@@ -55,5 +55,8 @@ export function namesSpot(name: string): boolean {
 
 export function namesNumberedContainer(name: string): boolean {
   const [, noun] = /^([\p{L} ]{2,30}) #?(?:[A-Z]?\d{1,3}|[A-Z])(?:$| [-–—(])/u.exec(name) ?? [];
-  return !!noun && (namesContainer(name) || endsInContainer(noun));
+  return !!noun && (namesContainer(name) || ENDS_IN_BOX.test(noun));
 }
+
+/** "Bag 2 age 4". */
+export const opensWithBoxNumber = (name: string): boolean => BOX_AND_NUMBER.test(name);

@@ -14,6 +14,7 @@ it.each([
   ['a title about bins', 'Basement bins\n\nBin 1: hats', 'Basement/Bin 1: hats'],
   ['brackets', 'Pegboard (garage):\nSaw', 'Garage/Pegboard (garage): Saw'],
   ['a heading with no article', 'Clear tub in garage:\nCups', 'Garage/Clear tub in garage: Cups'],
+  ['a fixture before the title', 'Basement bins\n\nHall closet:\nHat', 'Entrance/Hall closet: Hat'],
   ['a sheet’s title', 'Shed tool inventory,\nItem,Qty\nSaw,1', 'Shed: Saw'],
   ['a title before a box’s label', 'What is in the loft\n\nBox 1 - Kitchen:\nPan', 'Loft/Box 1 - Kitchen: Pan'],
 ])('takes the room from %s, unless a space is chosen', (_, text, saved) => {
@@ -24,6 +25,7 @@ it.each([
 it.each([
   ['a box for a room’s things', 'Kitchen box:\nPan', 'Storage/Kitchen box: Pan'],
   ['a remark on one thing', 'Note: the keys are in the hall\n\nTrunk:\nQuilt', 'Storage/Trunk: Quilt'],
+  ['a remark on papers', 'Note: copies are kept in the office\n\nTrunk:\nQuilt', 'Storage/Trunk: Quilt'],
   ['a box beneath a room', 'Attic:\nBox 1 - Kitchen:\nPan', 'Attic/Box 1 - Kitchen: Pan'],
   ['a fixture beneath a room', 'Shed:\nKitchen cabinet:\nOil', 'Shed/Kitchen cabinet: Oil'],
   ['a room’s own closet', 'Master bedroom:\nBedroom closet:\nHat', 'Master bedroom/Bedroom closet: Hat'],

@@ -12,7 +12,8 @@ const LAST_BAR = / \| (?=[^|]*$)/;
 const COUNT_THEN_REMARK = /\(([x×]\d+|\d+[x×]|\d+ \p{L}+)[,;] ([^()]+)\)$/u;
 const REMARK_THEN_COUNT = /\(([^()]{1,100})[,;] ([x×]\d+|\d+[x×]|\d+ \p{L}+)\)$/u;
 const COUNT_IN_THE_MIDDLE = /(\((?:[x×]\d+|\d+[x×])\)|s [x×]\d{1,2}),? (?=[\p{L}(]|(?<=\) )\d)/u;
-const ADDRESS_OR_PRICE_AT_END = /(?: [-–—@|]|[:,])? [(<]?(https?:\/\/[^\s()<>]+|~?[$€£]\d[\d,.]{0,9}(?: each)?)[)>]?$/;
+const ADDRESS_OR_PRICE_AT_END =
+  /(?: [-–—@|]|[:,])? [(<]?(https?:\/\/[^\s()<>]+|(?<=[-–—@|:,] |\()~?[$€£]\d[\d,.]{0,9}(?: each)?)[)>]?$/;
 
 /** A text as what stands before a mark and what follows it, without brackets that hold all of the latter. */
 function splitAt(text: string, mark: RegExp): [string, string] {

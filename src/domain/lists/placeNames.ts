@@ -18,7 +18,7 @@ import {
   wordsIn,
 } from './wording';
 
-const MOST_WORDS_IN_ROOM = 5;
+export const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;

@@ -115,13 +115,23 @@ it('gives any text a preview that saves as a valid home', () => {
 });
 
 // A step that is quadratic in a line's length would outlast the test's time limit on these.
-it.each([...' \t,|"*-([1a', '*a ', '[a](', '<a ', '12 ', 'a: ', 'a / ', '[[', '<tr>', ', a'])(
-  'comes to an end on a line of 1 MB of %j',
-  (piece) => {
-    const flood = piece.repeat(1_000_000 / piece.length);
-    for (const text of [flood, `# a${flood}b\nb`, `Item,Room\na${flood}b,b`]) expect(previewOf(text)).toBeDefined();
-  },
-);
+it.each([
+  ...' \t,|"*-([1a',
+  '*a ',
+  '[a](',
+  '<a ',
+  '12 ',
+  'a: ',
+  'a / ',
+  '[[',
+  '<tr>',
+  ', a',
+  ' and a',
+  'Shed - saw, rake. ',
+])('comes to an end on a line of 1 MB of %j', (piece) => {
+  const flood = piece.repeat(1_000_000 / piece.length);
+  for (const text of [flood, `# a${flood}b\nb`, `Item,Room\na${flood}b,b`]) expect(previewOf(text)).toBeDefined();
+});
 
 it.each([
   ['things.xlsx', 'PK', /workbook. Paste its cells here, or save it as CSV/],

@@ -1,18 +1,17 @@
 import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { singular } from '../text/fold';
-import { isAmong } from '../vocabulary/lexicon';
-import { endsInContainer, namesContainer, namesNumberedContainer } from './containerNames';
-import { namesNothingButSpace, spacePathOf } from './placeNames';
+import { isAmong, thingCalled } from '../vocabulary/lexicon';
+import { namesContainer, namesNumberedContainer } from './containerNames';
+import { MOST_WORDS_IN_ROOM, namesNothingButSpace, spacePathOf } from './placeNames';
 import { wordsIn } from './wording';
 
-const MOST_WORDS_IN_ROOM = 3;
 const BEFORE_ROOM = / (?:in|of) (?:the |my |our )?|, /i;
 const AFTER_LAST_IN = /^.*\bin (?:the |my |our )?([\p{L}'’ ]{3,40})/iu;
 
-/** The room that a text opens with, and the rest: "guest room closet". Empty if it opens with none. */
+/** The room that a text opens with, and the rest: "guest room closet". Empty if it opens with none, or may name two. */
 function splitOpeningRoom(spaces: readonly Space[], text: string): string[] {
-  const words = text.split(' ');
+  const words = / (?:and|&) /.test(text) ? [] : text.split(' ');
   const length = words
     .slice(0, MOST_WORDS_IN_ROOM)
     .findLastIndex(
@@ -30,7 +29,7 @@ export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
   if (inside.length > 0 && namesNothingButSpace(spaces, room)) return [room, ...inside];
   const path = spacePathOf(spaces, text);
   if (path.length > 0) return path;
-  return namesContainer(text) && !endsInContainer(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
+  return namesContainer(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
 }
 
 /** "What is in the loft", "Tool chest (garage)". */

@@ -36,12 +36,12 @@ export const NEARLY_ALL = 0.8;
 export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean, share = 0.5): boolean =>
   list.filter(test).length > list.length * share;
 
-/** "pens/clips/tape" has three, unlike "Hat/scarf/glove set", whose last word is for all of them. */
+/** "pens/clips/tape" has three, unlike "Printer/scanner/copier" and "Hat/scarf/glove sets". */
 function isPartedBySlashes(text: string): boolean {
   const names = text.split('/', 100).flatMap((name) => name.trim() || []);
-  const sharesNoun =
-    names.every((name, at) => name.includes(' ') === (at === names.length - 1)) && !text.includes(' / ');
-  return names.length > 2 && !sharesNoun && !/[,;:]|\d ?\/|\bw\/|\([^)]{0,100}\//.test(text);
+  if (names.length < 3 || /[,;:]|\d ?\/|\bw\/|\([^)]{0,100}\//.test(text)) return false;
+  const sharesNoun = names.every((name, at) => name.includes(' ') === (at === names.length - 1));
+  return text.includes(' / ') || (!sharesNoun && (names.length > 3 || names.some(endsInPlural)));
 }
 
 /** "mugs, plates (blue, white) and cups" has three: a comma in brackets, a number or a list with semicolons stays. */
@@ -53,7 +53,7 @@ export function splitEnumeration(text: string): string[] {
   const last = names.length > 1 ? (names.at(-1) ?? '') : '';
   const pair = last.split(/ (?:and|&) (?<! with .{0,40})(?![^(]{0,100}\))/);
   // "Salt and pepper set" and "leek and potato" are one thing each.
-  const standApart = (/^(?:an?|\d+) /.test(pair[1] ?? '') || pair[0]?.includes(' ')) && pair.every(namesThing);
-  const isTwoThings = pair.length === 2 && (standApart || pair.every((name) => wordsIn(name).some(isPlural)));
+  const isCounted = /^(?:an?|\d+) /.test(pair[1] ?? '') && pair.every(namesThing);
+  const isTwoThings = pair.length === 2 && (isCounted || pair.every((name) => wordsIn(name).some(isPlural)));
   return isTwoThings ? [...names.slice(0, -1), ...pair] : names;
 }

@@ -8,8 +8,10 @@ const RULE = /^[\s=+-]*$/;
 
 const cellsOf = (raw: string) => [...raw.matchAll(/\S+(?: \S+){0,200}/g)];
 
+const startsOf = (raw: string) => cellsOf(raw).map(({ index }) => index);
+
 const hasCellsAt = (starts: readonly number[], raw: string) =>
-  cellsOf(raw).filter(({ index }) => starts.includes(index)).length > 1;
+  starts.length > 0 && startsOf(raw).filter((start) => starts.includes(start)).length > 1;
 
 /** Where a row has fewer cells than labels, one that starts exactly under a label is that label's. */
 function cellsUnder(starts: readonly number[], raw: string): string[] {
@@ -29,8 +31,11 @@ export function withAlignedColumnsAsMarkdown(spaces: readonly Space[], raws: rea
     if (!raw.trim() && !hasCellsAt(starts, raws[at + 1] ?? '')) starts = [];
     const mayBeHeader = raw.length < LONGEST_HEADER && !raw.includes('|') && /\S {2}/.test(raw);
     const labels = mayBeHeader ? raw.trim().split(/ {2,}/) : [];
-    if (countUsualLabels(labels) > 1 || (starts.length === 0 && isRowOfPlaces(spaces, labels))) {
-      starts = cellsOf(raw).map(({ index }) => index);
+    if (
+      countUsualLabels(labels) > 1 ||
+      (starts.length === 0 && isRowOfPlaces(spaces, labels) && hasCellsAt(startsOf(raw), raws[at + 1] ?? ''))
+    ) {
+      starts = startsOf(raw);
     }
     if (starts.length === 0) return raw;
     return RULE.test(raw) ? NO_ROW : `|${cellsUnder(starts, raw).join('|')}|`;

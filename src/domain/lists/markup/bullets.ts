@@ -13,7 +13,7 @@ const BULLETS = new RegExp(`^(?:(?:${MARKERS.join('|')})\\s*){1,8}`, 'u');
 
 const MARKED_NUMBER = /^\(?(\d+)(?:\)| [-–—]|:) /;
 /** Before several things, "#1" is the number of their box. */
-const BARE_NUMBER = /^(?!#\d.*,)[ *#]{0,4}(\d{1,4}) /;
+const BARE_NUMBER = /^(?!#\d[^,]*,[^,]*,)[ *#]{0,4}(\d{1,4}) /;
 /** So many quantities do not count up by chance. */
 const FEWEST_BARE_LINE_NUMBERS = 8;
 
@@ -58,8 +58,11 @@ export function withWordLevelsIndented(raws: readonly string[]): readonly string
   return raws.map((raw) => raw.replace(/^o\t/, '  $&').replace(/^[§\uf0a7]\t/, '    $&'));
 }
 
-/** Several paragraphs that open with a name in bold and a dash are a list, as if they had bullets. */
+/** Several paragraphs that open with a name in bold, a dash and a sentence are a list, as if they had bullets. */
 export function withBoldNamesBulleted(raws: readonly string[]): readonly string[] {
-  if (raws.filter((raw) => BOLD_NAME_AND_DASH.test(raw)).length < FEWEST_BOLD_NAMES) return raws;
-  return raws.map((raw) => (BOLD_NAME_AND_DASH.test(raw) ? `- ${raw}` : raw));
+  const headsBullets = (at: number) => isBulleted(raws[at + 1] || (raws[at + 2] ?? ''));
+  const names = new Set(
+    raws.filter((raw, at) => BOLD_NAME_AND_DASH.test(raw) && !headsBullets(at) && /\p{Ll}[.!]/u.test(raw)),
+  );
+  return names.size < FEWEST_BOLD_NAMES ? raws : raws.map((raw) => (names.has(raw) ? `- ${raw}` : raw));
 }

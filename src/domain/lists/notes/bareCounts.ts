@@ -1,14 +1,16 @@
 import type { Space } from '../../records/schemas';
+import { isAmong } from '../../vocabulary/lexicon';
 import { namesNumberedContainer } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { namesNothingButSpace } from '../placeNames';
 import { splitLeadingNumber, splitQuantity } from '../quantities/inLines';
-import { endsInPlural, holdsForMost, namesThing } from '../wording';
+import { endsInPlural, namesThing } from '../wording';
 import type { NoteLine } from './noteLines';
 
 const FEWEST_COUNTED_LINES = 5;
 const ENDS_IN_NUMBER = /^(.*[\p{L})]) ([1-9]\d?)$/u;
-/** Past this, a number after "Boots" is more often their size. */
+/** Past the largest, or with none below the smallest, numbers after "Boots" are more often sizes. */
+const SMALLEST_SIZE = 5;
 const LARGEST_USUAL_COUNT = 24;
 
 /** In a list whose lines mostly open with a number, and most of those with a count, a doubtful number is a count too. */
@@ -25,25 +27,25 @@ export function withLeadingCounts(entries: readonly Entry[]): readonly Entry[] {
   });
 }
 
-/** "Mugs 8" and "Kettle 1" agree with their numbers, where "iPhone 12" and "Box 2" do not. */
-function endsInCount({ text }: NoteLine): boolean {
-  const [, name = '', count] = ENDS_IN_NUMBER.exec(text) ?? [];
-  return namesThing(name) && (count === '1' || (endsInPlural(name) && Number(count) <= LARGEST_USUAL_COUNT));
+/** A bare number that agrees with the name before it: "Mugs 8" and "Kettle 1", but not "iPhone 12" or "Box 1". */
+function readTrailingCount(spaces: readonly Space[], { text, rank, endsInColon, opensParagraph }: NoteLine) {
+  const [, name = '', digits] = ENDS_IN_NUMBER.exec(text) ?? [];
+  const count = Number(digits);
+  if (rank < RANKS.plain || endsInColon || !(count === 1 || (endsInPlural(name) && count <= LARGEST_USUAL_COUNT)))
+    return undefined;
+  const isNumberedPlace =
+    namesNothingButSpace(spaces, text) ||
+    (namesNumberedContainer(text) && (opensParagraph || isAmong('holders', name.toLowerCase())));
+  return isNumberedPlace || splitQuantity(text) ? undefined : { name, count };
 }
 
 /** Where most lines end in a bare count, marks it as one, before "Sofa 1" can be taken for a numbered place. */
 export function withTrailingCountsMarked(spaces: readonly Space[], lines: readonly NoteLine[]): readonly NoteLine[] {
-  const mayBeThing = ({ rank, text, endsInColon, opensParagraph }: NoteLine) =>
-    rank >= RANKS.plain &&
-    !endsInColon &&
-    !(opensParagraph && namesNumberedContainer(text)) &&
-    !namesNothingButSpace(spaces, text);
-  if (lines.filter(({ text }) => ENDS_IN_NUMBER.test(text)).length < FEWEST_COUNTED_LINES) return lines;
-  const things = new Set(lines.filter(mayBeThing));
-  if (!holdsForMost([...things], endsInCount)) return lines;
-  return lines.map((line) =>
-    things.has(line) && !splitQuantity(line.text)
-      ? { ...line, text: line.text.replace(ENDS_IN_NUMBER, '$1 ×$2') }
-      : line,
-  );
+  const counted = lines.map((line) => readTrailingCount(spaces, line));
+  const known = counted.flatMap((each) => (each && namesThing(each.name) ? each.count : []));
+  const areCounts =
+    known.length >= Math.max(FEWEST_COUNTED_LINES, lines.length / 2) && known.some((count) => count < SMALLEST_SIZE);
+  return areCounts
+    ? lines.map((line, at) => (counted[at] ? { ...line, text: `${counted[at].name} ×${counted[at].count}` } : line))
+    : lines;
 }

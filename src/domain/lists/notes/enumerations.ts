@@ -48,11 +48,12 @@ const namesThingByNoun = (name: string) => namesThing(name) && !readOpening(name
 /** Three names may be one turned round, or with its flavor: "Table, coffee, oak", "Soup, leek and potato". */
 function mayBeOneName(text: string, [first = '', ...others]: readonly string[]): boolean {
   if (/, and /.test(text) || [first, ...others].some(splitQuantity)) return false;
-  return text.split(',').length < 3 || (!first.includes(' ') && !others.some(endsInPlural));
+  const arePlurals = endsInPlural(first) ? others.some(endsInPlural) : others.every(endsInPlural);
+  return text.split(',').length < 3 || (!first.includes(' ') && !arePlurals);
 }
 
 /** Whether a line can be nothing but several things: "Baking trays, cake tins, rolling pin". */
-export function surelyCountsOff({ text }: NoteLine): boolean {
+export function surelyCountsOff({ text }: Pick<NoteLine, 'text'>): boolean {
   const names = text.includes(',') && text.length <= LIMITS.memo ? splitEnumeration(text) : [];
   return (
     (names.length > 3 || (names.length === 3 && !mayBeOneName(text, names))) &&
@@ -61,13 +62,11 @@ export function surelyCountsOff({ text }: NoteLine): boolean {
   );
 }
 
-/** Two names are more often a thing and its sort ("Charger, laptop"), unless one is counted or other lines list things. */
+/** Two names are more often a thing and its sort. One plain word after the comma always may be: "Soup, tomato". */
 function areTwoThings([first = '', second = '']: readonly string[], note: Note): boolean {
-  const isSetApart =
-    note.hasEnumerations ||
-    (!!splitQuantity(first) && !/^\d/.test(first)) ||
-    (!!splitQuantity(first) && !!splitQuantity(second));
-  return isSetApart && namesThing(first) && namesThingByNoun(second);
+  const isCounted = !!splitQuantity(first) && (!/^\d/.test(first) || !!splitQuantity(second));
+  const standsAlone = namesThingByNoun(second) && (second.includes(' ') || endsInPlural(second));
+  return (note.hasEnumerations || isCounted) && namesThing(first) && standsAlone;
 }
 
 function countsOff(names: readonly string[], line: NoteLine, previous: NoteLine | undefined, note: Note): boolean {

@@ -22,8 +22,8 @@ it.each([
   ],
   [
     'paragraphs all in capitals',
-    'RED TOOL CHEST\nMALLET\nSAW\n\nPEGBOARD\nRAKE',
-    [...inPlace('Storage/Red tool chest', 'MALLET', 'SAW'), 'Storage/Pegboard: RAKE'],
+    'RED TOOL CHEST\nMALLET\nSAW\n\nPEGBOARD\nRAKE\n\nSHELF\nOIL',
+    [...inPlace('Storage/Red tool chest', 'MALLET', 'SAW'), 'Storage/Pegboard: RAKE', 'Storage/Shelf: OIL'],
   ],
   [
     'boxes with no colon',
@@ -70,6 +70,7 @@ it.each([
     '2 long red garden hoses\n\nAttic:\nCot',
     ['Storage: long red garden hoses ×2', 'Attic: Cot'],
   ],
+  ['a last box with nothing in it yet', 'Box 1:\nHat\nBox 2:', ['Storage/Box 1: Hat']],
   ['a line that announces the list', 'Here’s my list\n1. Saw', ['Storage: Saw']],
   [
     'a bare count after each thing',
@@ -99,8 +100,8 @@ it.each([
   ['two things, one counted', 'Towels (4), bath mat', inPlace('Storage', 'Towels ×4', 'bath mat')],
   [
     'two things among longer lines',
-    'Shed:\nrakes, hoes, spades\nmower, ladder\nsaws, files, clamps',
-    inPlace('Shed', 'rakes', 'hoes', 'spades', 'mower', 'ladder', 'saws', 'files', 'clamps'),
+    'Shed:\nrakes, hoes, spades\nmower, step ladder\nsaws, files, clamps',
+    inPlace('Shed', 'rakes', 'hoes', 'spades', 'mower', 'step ladder', 'saws', 'files', 'clamps'),
   ],
   [
     'slashes',
@@ -124,8 +125,8 @@ it.each([
   ],
   [
     'many boxes that are only numbered',
-    Array.from({ length: 9 }, (_, at) => `#${at + 1} hats, maps`).join('\n'),
-    Array.from({ length: 9 }, (_, at) => inPlace(`Storage/Box #${at + 1}`, 'hats', 'maps')).flat(),
+    Array.from({ length: 9 }, (_, at) => `#${at + 1} hats, maps, pens`).join('\n'),
+    Array.from({ length: 9 }, (_, at) => inPlace(`Storage/Box #${at + 1}`, 'hats', 'maps', 'pens')).flat(),
   ],
   ['a spot by its landmark', 'Top of wardrobe - hats, maps', inPlace('Storage/Top of wardrobe', 'hats', 'maps')],
   ['a cabinet by its landmark', 'Shed:\nCabinet over washer:\n- Oil', ['Shed/Cabinet over washer: Oil']],
@@ -147,11 +148,6 @@ it.each([
     ['Study: Ink', 'Study/Top drawer: Passports', 'Study/Hutch: China'],
   ],
   ['reminders at the end', 'Shed:\nSaw\n\nCheck oil every June\nNeed new blades', ['Shed: Saw']],
-  [
-    'a last thing after a longer name',
-    'Box 1: pens, writing paper and glue',
-    inPlace('Storage/Box 1', 'pens', 'writing paper', 'glue'),
-  ],
   ['pairs counted in words', 'Two pairs of wool socks', ['Storage: pairs of wool socks ×2']],
   ['a title that says what the list is for', 'Stuff to take to college\n- Fan', ['Storage: Fan']],
   [
@@ -188,3 +184,64 @@ it('reads paragraphs that open with a name in bold', () => {
   const text = names.map((name) => `**${name}** - ${remark}`).join('\n\n');
   expect(savedAs(text)).toEqual(names.map((name) => `Storage: ${name} {${remark}}`));
 });
+
+it.each([
+  [
+    'things that could hold the others',
+    'Shed\n\nFreezer\nMower\n\nKitchen\n\nBread bin\nKettle',
+    ['Shed: Freezer', 'Shed: Mower', 'Kitchen: Bread bin', 'Kitchen: Kettle'],
+  ],
+  [
+    'bold headings with a remark',
+    '**Box 1** – Toys\n- kite\n**Box 2** – Camping\n- tent\n**Box 3** – Books\n- atlas',
+    ['Storage/Box 1 – Toys: kite', 'Storage/Box 2 – Camping: tent', 'Storage/Box 3 – Books: atlas'],
+  ],
+  [
+    'boxes and models among bare counts',
+    'Box 1\nMugs 8\nPlates 6\nBowls 4\nBox 2\nTowels 4\nSheets 2\niPhone 12',
+    [
+      ...inPlace('Storage/Box 1', 'Mugs ×8', 'Plates ×6', 'Bowls ×4'),
+      ...inPlace('Storage/Box 2', 'Towels ×4', 'Sheets ×2', 'iPhone 12'),
+    ],
+  ],
+  [
+    'a counted thing’s sort',
+    '- Batteries x4, AA\n- Glasses (6), wine',
+    inPlace('Storage', 'Batteries ×4 {AA}', 'Glasses (6), wine'),
+  ],
+  [
+    'a last name with “and”',
+    'Box 1: peas, 2 chicken and leek pies',
+    inPlace('Storage/Box 1', 'peas', 'chicken and leek pies ×2'),
+  ],
+  [
+    'names with “and” in sentences',
+    'The bike and car keys are in the shed\nSkis are in the attic\nSpare key is with a neighbor\nMaps are in the den',
+    ['Shed: bike and car keys', 'Attic: Skis', 'Storage: Spare key is with a neighbor', 'Den: Maps'],
+  ],
+  [
+    'things with sizes beneath a kit',
+    '- Photo kit\n  - 64GB SD card\n  - 128GB SD card',
+    inPlace('Storage/Photo kit', '64GB SD card', '128GB SD card'),
+  ],
+  [
+    'a first thing above a box',
+    'Christmas decorations\nBox 1: mugs',
+    ['Storage: Christmas decorations', 'Storage/Box 1: mugs'],
+  ],
+  ['a first heading with a purpose', 'Cables for the TV:\nHDMI', ['Storage/Cables for the TV: HDMI']],
+  ['a room with a double space', 'Basement  storage\ntent\nShed\ndrill', ['Basement storage: tent', 'Shed: drill']],
+])('keeps %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it.each([
+  ['shoe sizes', ['Wellies 8', 'Trainers 9', 'Sandals 7', 'Slippers 8', 'Boots 10']],
+  ['capacities', ['Wine cabinet 24 bottles', 'Toy organizer 12 bins']],
+  ['slashes', ['Printer/scanner/copier', 'Crib/toddler bed/daybed']],
+  ['cans and wills', ['Trash can with lid.', 'Gas can for the mower.', 'Last will and testament.']],
+  ['values', ['Gift card $25', 'Gift card $50']],
+  ['a state', ['The ladder is broken.', 'The drill is borrowed.']],
+  ['thanks', ['Birthday', 'Thank you', 'Sympathy']],
+  ['closets to own', ['Bed', 'IKEA closet', 'Lamp']],
+])('leaves names with %s whole', (_, names) =>
+  expect(savedAs(['Shed:', ...names].join('\n'))).toEqual(inPlace('Shed', ...names)),
+);

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { thingCalled } from '../../vocabulary/lexicon';
-import { endsInContainer, namesContainer, namesNumberedContainer, namesSpot } from '../containerNames';
+import { namesContainer, namesHolder, namesNumberedContainer, namesSpot } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import {
@@ -26,7 +26,7 @@ const ANNOUNCES_LIST =
 const ANNOUNCES_LOOSE_THINGS = /^(?:loose|unboxed|not (?:in )?(?:a )?box(?:e[sd])?)(?: items| things)?$/i;
 
 export const isNamelessHeading = (text: string): boolean =>
-  ANNOUNCES_LIST.test(text) || ANNOUNCES_LOOSE_THINGS.test(text);
+  (ANNOUNCES_LIST.test(text) && !namesHolder(text) && !/ in /.test(text)) || ANNOUNCES_LOOSE_THINGS.test(text);
 
 /** "Freezer" above "Top drawer" holds that drawer. */
 const isAboveItsShelves = (spaces: readonly Space[], line: NoteLine, next: NoteLine | undefined) =>
@@ -37,7 +37,7 @@ const isAboveItsShelves = (spaces: readonly Space[], line: NoteLine, next: NoteL
   isSurelyPlace(spaces, next.text.replace(/: .*/, '')) &&
   !/drawer$|shelf/i.test(line.text) &&
   !namesNothingButSpace(spaces, line.text) &&
-  mayHeadParagraph(spaces, line.text);
+  mayBePlace(spaces, line.text);
 
 /** The number in "1. Kitchen" and the picture in "📦 Box 1" are no bullets of the list beneath them. */
 export const withMarkedPlacesRaised = (spaces: readonly Space[], lines: readonly NoteLine[]): NoteLine[] =>
@@ -82,7 +82,7 @@ function isFirstUnderHeading(
 ): boolean {
   if (!previous || !opensParagraph) return false;
   if (previous.rank < RANKS.plain && previous.rank > 1) return true;
-  const mayHead = mayHeadParagraph(spaces, text) || namesTopic(text) || endsInContainer(text);
+  const mayHead = mayHeadParagraph(spaces, text) || namesTopic(text);
   return !mayHead && namesThing(text) && namesNothingButSpace(spaces, previous.text);
 }
 
@@ -90,7 +90,8 @@ const isSentences = (text: string) => text.length > LIMITS.containerName && /\p{
 
 export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, next: NoteLine | undefined, note: Note) {
   if (line.rank < RANKS.prominent) return true;
-  if (!next || splitRemark(line.text)[0].length > LIMITS.itemName) return false;
+  if (!next) return line.endsInColon && isSurelyPlace(note.spaces, line.text);
+  if (splitRemark(line.text)[0].length > LIMITS.itemName) return false;
   if (line.endsInColon) return true;
   if (line.rank === RANKS.bulleted && splitRemark(line.text)[0].length > LIMITS.containerName) return false;
   // "Tools (6)" may count the lines beneath it, but "Saw (x6)" counts saws.

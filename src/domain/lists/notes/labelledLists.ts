@@ -41,12 +41,12 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
   const leadsLikeTheOthers =
     note.hasLabelledLists &&
     !describesLabel(label, names) &&
-    (hasColon || !namesThing(label) || namesHolder(label)) &&
+    (hasColon || namesHolder(label)) &&
     names.filter(isThingName).length > 1 &&
     !names.some(isDescription);
-  const isOneMoreContainer = note.hasLabelledContainers && canHold && !names.some(isDescription);
+  const isOneMorePlace = note.hasLabelledPlaces && canHold && !names.some(isDescription);
   const surelyLeads =
-    leadsLikeTheOthers || isOneMoreContainer || isSurelyPlace(note.spaces, label) || isNamelessHeading(label);
+    leadsLikeTheOthers || isOneMorePlace || isSurelyPlace(note.spaces, label) || isNamelessHeading(label);
   const hasSemicolons = hasColon && contents.includes('; ') && names.length > 2 && holdsForMost(names, namesThing);
   if (!surelyLeads && !hasSemicolons && !(leadsList && areSeparateThings(names))) return undefined;
   // A topic sorts the things of the heading above it, where a box takes that heading's place.

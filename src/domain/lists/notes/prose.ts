@@ -18,10 +18,10 @@ const ABOUT_THE_LIST =
   /^\**(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
 const TALLY = /^(?:total (?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d/i;
 
-const GREETING = /^(?:(?:hi|hello|hey|dear)\b[^,]{0,25}[,!]$|(?:subject|from|to|sent): )/i;
+const GREETING = /^(?:(?:hi|hello|hey|dear)(?: [^,]{0,25})?[,!]$|subject: )/i;
 const SIGN_OFF =
   /^(?:(?:best |kind |warm )?regards|best wishes|(?:many )?thanks|thank you|yours (?:sincerely|faithfully|truly)|sent from my .*)[\s,.!x]*$/i;
-const LINES_OF_SIGNATURE = 4;
+const LINES_AROUND_A_MESSAGE = 4;
 
 const IN_BRACKETS = /^\([^()]{3,}\)$/;
 const SPEAKS = /\b(?:I|we|you|it|is|are|here|this|these|following|follows)\b/i;
@@ -61,10 +61,14 @@ function isProse(
 
 /** How a message opens and closes, with the name beneath its last words. */
 function findGreetings(lines: readonly NoteLine[]): NoteLine[] {
-  const closing = lines.slice(-LINES_OF_SIGNATURE);
-  const signOff = closing.findIndex(({ text }) => SIGN_OFF.test(text));
+  const closing = lines.slice(-LINES_AROUND_A_MESSAGE);
+  const signOff = closing.findIndex(
+    ({ text, opensParagraph }) => SIGN_OFF.test(text) && (opensParagraph || /[,.!]/.test(text)),
+  );
   return [
-    ...lines.slice(0, LINES_OF_SIGNATURE).filter(({ text }) => GREETING.test(text)),
+    ...lines
+      .slice(0, LINES_AROUND_A_MESSAGE)
+      .filter(({ text }) => GREETING.test(text) && (text.includes(':') || !mentionsThing(text))),
     ...(signOff < 0 ? [] : closing.slice(signOff).filter(({ text }) => !mentionsThing(text) || SIGN_OFF.test(text))),
   ];
 }

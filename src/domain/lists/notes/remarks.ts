@@ -4,7 +4,7 @@ import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isSurelyPlace, mayBePlace, namesOneThing, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
-import { endsInPlural, holdsForMost, mentionsThing, namesThing, wordsIn } from '../wording';
+import { endsInPlural, holdsForMost, mentionsThing, namesThing, readOpening, wordsIn } from '../wording';
 import { isAboveIndented } from './headings';
 import type { NoteLine } from './noteLines';
 import { MOST_WORDS_IN_NAME, readsAsRemark, SENTENCE_END } from './sentences';
@@ -12,7 +12,7 @@ import { MOST_WORDS_IN_NAME, readsAsRemark, SENTENCE_END } from './sentences';
 export type LineWithDetails = NoteLine & { details: NoteLine[] };
 
 const PROCESSOR_OR_MEMORY = /^(?:[\d.]+ ?(?:GHz (?:Intel|AMD)|GB (?:\S+ )?RAM)|Intel (?:Core|i\d)|(?:AMD )?Ryzen)\b/i;
-const OPENS_WITH_FIGURE = /^[\d.]+(?:"|-| ?[a-z]{1,3}\b)/i;
+const HAS_FIGURE = /^[\d.]+(?:"|-| ?[a-z]{1,3}\b)|: \d/i;
 const MOST_LINES_OF_DESCRIPTION = 12;
 const STATEMENT = /^[^:–—]{1,60} (?<! - .{0,60})(?:is|are|was|were) /;
 const OTHER_INSIDES = /\d ?[MGT]B\b|graphics|nvidia|radeon/i;
@@ -32,14 +32,15 @@ export function isRemarkOn(spaces: readonly Space[], above: LineWithDetails, lin
   );
 }
 
-function describes({ text }: NoteLine): boolean {
-  const isFigure = (OPENS_WITH_FIGURE.test(text) && !namesThing(text)) || /: \d/.test(text);
-  const isSpecification = isFigure || PROCESSOR_OR_MEMORY.test(text) || OTHER_INSIDES.test(text);
-  return (
-    readsAsRemark(text) ||
-    wordsIn(splitRemark(text)[0]).length > MOST_WORDS_IN_NAME ||
-    (isSpecification && !splitQuantity(text))
-  );
+/** "64GB SD card" is a thing of its own, unless it is listed among a computer's insides. */
+function describes({ text }: NoteLine, beside: readonly NoteLine[]): boolean {
+  const [lead] = splitRemark(text);
+  const isInside =
+    PROCESSOR_OR_MEMORY.test(text) ||
+    (OTHER_INSIDES.test(text) && beside.some((line) => PROCESSOR_OR_MEMORY.test(line.text)));
+  const isFigure =
+    HAS_FIGURE.test(text) && !splitQuantity(text) && (!mentionsThing(lead) || !!readOpening(lead).thing?.isTheme);
+  return isInside || isFigure || readsAsRemark(text) || wordsIn(lead).length > MOST_WORDS_IN_NAME;
 }
 
 /** The bullets beneath a thing's own bullet, where most of them only describe it, or most other things have such. */
@@ -49,15 +50,15 @@ export function findDescriptions(spaces: readonly Space[], lines: readonly NoteL
     const following = lines.slice(at + 1, at + 1 + MOST_LINES_OF_DESCRIPTION);
     const end = following.findIndex((line) => !isAboveIndented(thing, line));
     const beneath = following.slice(0, end < 0 ? undefined : end);
-    const mayBeThing = !mayBePlace(spaces, thing.text) && !namesTopic(thing.text);
-    const isDescribed =
-      mayBeThing && !endsInPlural(thing.text) && beneath.length > 1 && holdsForMost(beneath, describes);
-    return { beneath, mayBeThing, isDescribed };
+    const mayBeThing = thing.text.includes(' ') && !mayBePlace(spaces, thing.text) && !namesTopic(thing.text);
+    const describing = mayBeThing ? beneath.filter((line) => describes(line, beneath)).length : 0;
+    const isDescribed = !endsInPlural(thing.text) && describing > Math.max(1, beneath.length / 2);
+    return { beneath, describing, isDescribed };
   });
   const isTheLayout = groups.length > 2 && holdsForMost(groups, ({ isDescribed }) => isDescribed);
   return new Set(
-    groups.flatMap(({ beneath, mayBeThing, isDescribed }) =>
-      isDescribed || (isTheLayout && mayBeThing && beneath.some(describes)) ? beneath : [],
+    groups.flatMap(({ beneath, describing, isDescribed }) =>
+      isDescribed || (isTheLayout && describing > 0) ? beneath : [],
     ),
   );
 }

@@ -1,13 +1,13 @@
 import type { Space } from '../../records/schemas';
 import { isOfKind } from '../../vocabulary/readName';
-import { endsInContainer, namesNumberedContainer, saysWhere } from '../containerNames';
+import { namesNumberedContainer, opensWithBoxNumber, saysWhere } from '../containerNames';
 import { RANKS } from '../entry';
 import { isSurelyPlace, mayBePlace, namesOneThing, namesTopic } from '../placeNames';
 import { holdsForMost, isInCapitals, NEARLY_ALL, readOpening } from '../wording';
 import { listsContents, surelyCountsOff } from './enumerations';
 import type { NoteLine } from './noteLines';
 
-const FURNITURE_WITH_NO_INSIDE = ['sofa', 'chair', 'bed', 'mattress', 'dining table', 'coffee table'];
+const MORE_THING_THAN_PLACE = ['sofa', 'chair', 'bed', 'mattress', 'dining table', 'coffee table', 'freezer'];
 /** A note that has headings shows one within this many lines. */
 const OPENING_LINES = 5;
 const MOST_EMPTY_SECTIONS = 4;
@@ -25,8 +25,8 @@ export interface Note {
   hasLabelledLists: boolean;
   /** Whether its way is to list several things on a line. */
   hasEnumerations: boolean;
-  /** Whether several lines are like "Blue bin - hats, maps". */
-  hasLabelledContainers: boolean;
+  /** Whether several lines are like "Blue bin - hats, maps" or "Shed - saw, rake". */
+  hasLabelledPlaces: boolean;
   hasNumberedContainers: boolean;
   hasThingsAsHeadings: boolean;
   opensAsPlainList: boolean;
@@ -34,16 +34,15 @@ export interface Note {
 
 /** "Wardrobe" and "Under the bed" may head a paragraph, where "Bed" is just its first thing. */
 export const mayHeadParagraph = (spaces: readonly Space[], text: string): boolean =>
-  (mayBePlace(spaces, text) || /^(?:box|bin|bag|tub|tote|crate) #?\d+ /i.test(text)) &&
-  (saysWhere(text) || !FURNITURE_WITH_NO_INSIDE.some((kind) => isOfKind(readOpening(text), kind)));
+  (mayBePlace(spaces, text) || opensWithBoxNumber(text)) &&
+  (saysWhere(text) || !MORE_THING_THAN_PLACE.some((kind) => isOfKind(readOpening(text), kind)));
 
 export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[]): Note {
   const openers = lines.filter(({ opensParagraph }, at) => opensParagraph && lines[at + 1]?.opensParagraph === false);
   const isAllInCapitals = holdsForMost(lines, ({ text }) => isInCapitals(text), NEARLY_ALL);
   const isBare = ({ rank, endsInColon, text }: NoteLine) =>
     rank === RANKS.plain && !endsInColon && (isAllInCapitals || !isInCapitals(text));
-  const mayHead = ({ text }: NoteLine) =>
-    mayHeadParagraph(spaces, text) || (openers.length > 1 && (namesTopic(text) || endsInContainer(text)));
+  const mayHead = ({ text }: NoteLine) => mayHeadParagraph(spaces, text) || (openers.length > 1 && namesTopic(text));
   // Between Markdown headings, a blank line is only spacing.
   const isMarkdown = holdsForMost(openers, ({ rank }) => rank < RANKS.prominent);
   const emptyHeadings = lines.filter(({ rank }, at) => rank < RANKS.prominent && rank === lines[at + 1]?.rank);
@@ -56,7 +55,7 @@ export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[])
       openers.length > 1 && holdsForMost(openers, (line) => belowLoneLine.has(line) && isBare(line) && !mayHead(line)),
     hasLabelledLists:
       lines.length > 1 && holdsForMost(lines, ({ text }) => /^[^:,]{1,40}(?::| [-–—]) [^,]+,/.test(text)),
-    hasLabelledContainers: lines.filter(({ text }) => listsContents(spaces, text)).length > 1,
+    hasLabelledPlaces: lines.filter(({ text }) => listsContents(spaces, text)).length > 1,
     hasEnumerations: lines.filter(surelyCountsOff).length > Math.max(1, lines.length * SHARE_OF_ENUMERATIONS),
     hasThingsAsHeadings: emptyHeadings.filter(({ text }) => namesOneThing(text)).length > MOST_EMPTY_SECTIONS,
     hasParagraphs: !isMarkdown && lines.filter(({ opensParagraph }) => opensParagraph).length > 1,

@@ -1,16 +1,16 @@
 import { isAmong } from '../../vocabulary/lexicon';
 import { type Entry, isHeading } from '../entry';
 import { splitRemark } from '../itemFields';
-import { isThing, subjectOf, wordsIn } from '../wording';
+import { isThing, namesThing, subjectOf, wordsIn } from '../wording';
 import { SENTENCE_END } from './sentences';
 
-/** Only a verb has these after it. */
+/** Only a verb has these right after it, and only a task says when. */
 const AFTER_VERB =
-  /^\S+ (?:(?:off|out|up) )?(?:the|an?|all|any|if|that|sure|everything|me) | (?:every|everything|tomorrow)\b/;
+  /^\S+ (?:(?:off|out|up) )?(?:the|an?|all|any|if|that|sure|everything|me) |(?<!for) (?:every|tomorrow)\b/;
 /** Capitals after the first word show a title: "Call the Midwife". */
 const LIKE_A_TASK = /^\p{L}+ \p{Ll}\S*(?: \P{Lu}|$)/u;
 const SAYS_WHAT_HOLDS =
-  /(?<!that|which|\bit) (?:(?:is|are) (?!(?:\w+ )?(?:in|on|under|behind|at|by) )|(?:can|should|must|may|will) (?!of|opener))|^(?:do not|don['’]t|never|always) /i;
+  /(?<!that|which|\bit) (?:should|must|cannot|(?:is|are) (?:not|best|\w+ (?:when|if|for))) |^(?:do not|don['’]t|never|always) /i;
 const HEADS_TITLES = /\b(?:book\w*|dvds|films|movies|cds|records|games|toys)\b/i;
 
 /** A line's first word, if that may be a verb and is not part of a known name ("Wash bag"). */
@@ -29,7 +29,8 @@ const isAdvice = ({ text }: Entry) => SENTENCE_END.test(text) && SAYS_WHAT_HOLDS
 
 function tasksAmong(section: readonly Entry[]): readonly Entry[] {
   const advice = section.filter(isAdvice);
-  if (advice.length > Math.max(1, section.length / 2)) return section.filter(({ text }) => SENTENCE_END.test(text));
+  if (advice.length > Math.max(1, section.length / 2))
+    return section.filter((entry) => isAdvice(entry) || (SENTENCE_END.test(entry.text) && !namesThing(entry.text)));
   const possible = section.filter(({ text }) => verbOf(text));
   const sure = possible.filter(isSurelyTask);
   return sure.length > 0 && possible.length > section.length / 2 ? possible : sure;

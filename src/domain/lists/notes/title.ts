@@ -3,45 +3,44 @@ import { type Entry, isHeading, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
-import { holdsForMost, isPlural, namesThing, wordsIn } from '../wording';
+import { holdsForMost, isPlural, mentionsThing, namesThing, wordsIn } from '../wording';
 
 const NAMES_A_LIST =
   /\b(?:inventory|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
+const SAYS_WHAT_IT_IS_FOR = /\b(?:stuff|things) (?:to|for) (?!the )\S+ \S/i;
 const DATE =
   /^(?:(?:\d\w{0,3} )?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.? (?:\d\d?,? )?\d{4}|\d{1,4}([-/.])\d\d?\1\d{2,4})$/i;
 const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everything|all|stock|my|our|I|we)\b/i;
 
 const MOST_WORDS_IN_FIRST_THING = 3;
 
-/** "Toy rotation" and "Baby stuff for next time" are about things without being one. */
-export function isAboutThings({ text, quantity }: Entry): boolean {
-  if (quantity || splitQuantity(text)) return false;
+/** Above a blank line, "Toy rotation" and "Baby stuff for next time" are about things without being one. */
+export function standsAboveList({ text, line, quantity }: Entry, next: Entry | undefined): boolean {
+  const [lead] = splitRemark(text);
+  if (quantity || splitQuantity(text) || next?.line === line + 1) return false;
   return (
-    !namesThing(text) ||
-    namesTopic(splitRemark(text)[0]) ||
-    wordsIn(splitRemark(text)[0]).length > MOST_WORDS_IN_FIRST_THING
+    !namesThing(text) || namesTopic(lead) || (wordsIn(lead).length > MOST_WORDS_IN_FIRST_THING && !/\d/.test(lead))
   );
 }
 
 function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   const [next] = rest;
   // A picture before the title is no bullet of the list.
-  const hasPicture = /[\ud83c-\ud83e]/.test(first.bullet ?? '') && next && isHeading(next);
+  const hasPicture = /[\ud83c-\ud83e]/.test(first.bullet ?? '') && first.role === 'item' && next && isHeading(next);
   if (!next || first.role === 'space' || first.place || (first.rank === RANKS.bulleted && !hasPicture)) return false;
   if (NAMES_A_LIST.test(first.text)) return true;
   // "Moving boxes" is about containers, where "Hall cupboard" is one.
   const isAboutContainers = namesContainer(first.text);
   if (isAboutContainers && !wordsIn(first.text).some(isPlural)) return false;
-  if (first.role === 'item') return isHeading(next) && (isAboutContainers || isAboutThings(first));
+  if (first.role === 'item')
+    return isHeading(next) && (isAboutContainers || !mentionsThing(first.text) || standsAboveList(first, next));
   if (holdsForMost(rest, ({ place }) => !!place?.names[0]) && !rest.some(isHeading)) return true;
   const headings = rest.filter(isHeading);
   const hasPeer = headings.some(({ rank, indent }) => rank <= first.rank && indent <= first.indent);
-  const describesList =
-    namesTopic(first.text.split(/ (?:to|for) /, 1)[0] ?? '') && wordsIn(first.text).length > MOST_WORDS_IN_FIRST_THING;
   return (
     !hasPeer &&
     (isHeading(next) ||
-      describesList ||
+      SAYS_WHAT_IT_IS_FOR.test(first.text) ||
       (first.rank === 1 && (headings.length > 0 || NAMES_BELONGINGS.test(first.text))))
   );
 }

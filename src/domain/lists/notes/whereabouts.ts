@@ -1,3 +1,4 @@
+import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { capitalized } from '../../text/plainText';
 import { thingCalled } from '../../vocabulary/lexicon';
@@ -7,8 +8,9 @@ import { splitRemark } from '../itemFields';
 import { isAmount } from '../quantities/units';
 import { pathFromRoom } from '../roomsInPhrases';
 import { holdsForMost, mentionsThing, namesThing, splitEnumeration } from '../wording';
-import { hasSentenceWord } from './sentences';
-import { isAboutThings } from './title';
+import { surelyCountsOff } from './enumerations';
+import { readsAsSentence } from './sentences';
+import { standsAboveList } from './title';
 
 const THINGS_AND_PLACE =
   /^(?<things>.{1,120}?)(?: (?:[-–—=|@→]|[-=]>) |: |(?:,|(?: is| are)(?: kept| stored)?|) (?=(?:in|on|under|behind) (?:the|my|our) )| \((?=.*\)$))(?<said>.{1,80}?)[.)]?$/i;
@@ -16,6 +18,7 @@ const PLACE_AND_THINGS =
   /^(?<said>(?:in|on|the) [^,]{1,60}?),? (?:there is|there are|we have|we keep|has|holds) (?<things>.{1,300}?)\.?$/i;
 const SAYS_IT_IN_WORDS =
   / (?:(?:is|are)(?: kept| stored)? (?:in|on|under|behind)|there is|there are|we have|we keep|has|holds) | and .* (?:in|on|under|behind) the /i;
+const AND_BETWEEN_THINGS = /(?<=[^s]s|,.*) and | and (?=(?:the|an?|my|our|your|two|three|\d+) )/g;
 const ARTICLE = /^(?:the|an?|my|our|your) /i;
 const LEAD_IN = /^(?:(?:in|on|at) )?(?:(?:the|my|our) )?/i;
 
@@ -26,17 +29,15 @@ function splitThingsFromPlace(text: string): { things?: string; said?: string } 
   return (PLACE_AND_THINGS.exec(text) ?? THINGS_AND_PLACE.exec(text))?.groups ?? {};
 }
 
-/** "The deeds and my watch" are two things, where "Salt and pepper set" is one. */
+/** "The deeds and my watch" are two things, where "salt and pepper grinders" are one. */
 function namesIn(things: string, isSentence: boolean): string[] {
-  const names = splitEnumeration(isSentence ? things.replaceAll(' and ', ', ') : things);
-  const written =
-    names.length > 1 && names.every(namesThing) && !thingCalled(things) && (isSentence || names.length > 2)
-      ? names
-      : [things];
-  return isSentence ? written.map((name) => name.replace(ARTICLE, '')) : written;
+  const names = splitEnumeration(isSentence ? things.replace(AND_BETWEEN_THINGS, ', ') : things);
+  const areSeveral = isSentence ? names.every(namesThing) && !thingCalled(things) : surelyCountsOff({ text: things });
+  return (areSeveral ? names : [things]).map((name) => (isSentence ? name.replace(ARTICLE, '') : name));
 }
 
 function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry[] {
+  if (entry.text.length > LIMITS.memo) return [entry];
   const { things, said = '' } = splitThingsFromPlace(entry.text);
   const isSentence = SAYS_IT_IN_WORDS.test(entry.text);
   const mayNameThings = entry.role === 'item' || (isSentence && mentionsThing(things ?? ''));
@@ -53,9 +54,11 @@ function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry[] {
 
 /** "Passports - top drawer" and "China (in the hutch)" can be read no other way. */
 function saysItsSpot({ role, text }: Entry): boolean {
-  const [, remark] = splitRemark(text);
+  const [name, remark] = splitRemark(text);
   return (
     role === 'item' &&
+    remark !== '' &&
+    !namesContainer(name) &&
     (namesSpot(remark) ||
       (/^(?:in|on) the \p{L}+(?: \p{L}+){0,2}$/u.test(remark) && namesContainer(remark.replace(LEAD_IN, ''))))
   );
@@ -74,7 +77,6 @@ export function withWhereabouts(spaces: readonly Space[], entries: readonly Entr
   const isRemark = (entry: Entry) =>
     entry.role === 'item' &&
     !entry.place &&
-    (entry === items[0] || hasSentenceWord(entry.text)) &&
-    isAboutThings(entry);
+    (entry === items[0] ? standsAboveList(entry, items[1]) : readsAsSentence(entry.text, false, 1));
   return placed.map((entry) => (isRemark(entry) ? { ...entry, role: 'leftOut' } : entry));
 }

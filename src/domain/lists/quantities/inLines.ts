@@ -1,4 +1,5 @@
 import { LIMITS } from '../../records/limits';
+import { isAmong } from '../../vocabulary/lexicon';
 import { hasDigit, isNumber } from '../../vocabulary/parts';
 import { isOfKind, onlyDescribes } from '../../vocabulary/readName';
 import { endsInPlural, isPlural, isThing, mentionsThing, readOpening, subjectOf, wordsIn } from '../wording';
@@ -55,7 +56,8 @@ function isCountOrAmount(counted: CountedName): boolean {
 const isAmountOfName = (counted: CountedName) =>
   isCountOrAmount(counted) &&
   !/ (?:pieces|sheets)$/i.test(counted.count) &&
-  !/(?:\b(?:of|with|for|and|holds|set|rack|holder|cooler|fridge)|[&+])$/i.test(counted.name);
+  !/(?:\b(?:of|with|for|and|holds|set|carousel|cooler|fridge)|[&+])$/i.test(counted.name) &&
+  !(['holders', 'fixtures'] as const).some((list) => isAmong(list, wordsIn(counted.name).at(-1) ?? ''));
 
 /** "Jacket, black, 36" ends in a size. */
 const endsDescription = ({ name, count }: CountedName) =>
@@ -102,14 +104,11 @@ function splitNumberWord(text: string): CountedName | undefined {
   return (isOneThing || /^pairs of /.test(name)) && !isSizeOrModel(counted) ? counted : undefined;
 }
 
-/** Among lines that open with counts, a number before a plural or a plain word is one: "2 Longsleeves", "4 trout". */
+/** Among lines that open with counts, a number before a plural, a food or one plain word is one: "2 Longsleeves", "4 trout". */
 export function splitLeadingNumber(text: string): CountedName | undefined {
   const [, count, name = ''] = /^([1-9]\d?) (\p{L}.*)$/u.exec(text) ?? [];
-  return count &&
-    (endsInPlural(name) || (/^\p{Ll}+(?: \p{Ll}+)?$/u.test(name) && !/^(?:drawer|door|shelf|step)/.test(name))) &&
-    !isSizeOrModel({ name, count })
-    ? { name, count }
-    : undefined;
+  const isCountable = endsInPlural(name) || /^\p{Ll}+$/u.test(name) || isOfKind(readOpening(name), 'food');
+  return count && isCountable && !isSizeOrModel({ name, count }) ? { name, count } : undefined;
 }
 
 /** Takes a leading or trailing quantity off a line. Sizes, model names and whatever is unsure give nothing. */

@@ -1,15 +1,27 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { namesContainer, namesNumberedContainer, namesSpot } from '../containerNames';
+import { areSeparateThings } from '../notes/enumerations';
 import { namesNothingButSpace, spacePathOf } from '../placeNames';
 import { readCount } from '../quantities/counts';
 import { isAmount } from '../quantities/units';
-import { holdsForMost, isPlural } from '../wording';
-import { type Cells, isNumeric, type Meaning, MOST_COLUMNS, OPENING_ROWS } from './labels';
+import { holdsForMost, isPlural, splitEnumeration } from '../wording';
+import {
+  type Cells,
+  isNumeric,
+  type Meaning,
+  MOST_COLUMNS,
+  NUMBER_LABEL,
+  OPENING_ROWS,
+  usualMeaningOf,
+} from './labels';
 
 /** Under these, a room says what a thing is for or where it was, and not where it is. */
-const NO_WHEREABOUTS = /type|kind|group|class|categ|use|\bfor\b|from|old|dep(?:t|artment)|bought|shop|store\b/i;
-const NUMBERS_THE_ROWS = /^(?:no\.?|nr\.?|number|#|id|label|code|ref\.?)$/i;
+const NO_WHEREABOUTS =
+  /type|kind|group|tag|purpose|collection|class|categ|use|\bfor\b|from|old|dep(?:t|artment)|bought|shop|store\b/i;
+const SHARE_IN_ORDER = 0.7;
+const CODE_LABEL = /^(?:id|label|code|ref\.?)$/i;
+const YES_OR_NO = /^(?:y|n|yes|no|true|false)$/i;
 
 /** The filled cells of each column, from the first rows. */
 export function sampleColumns(rows: readonly Cells[], fewest = 0): string[][] {
@@ -18,15 +30,22 @@ export function sampleColumns(rows: readonly Cells[], fewest = 0): string[][] {
   return Array.from({ length }, (_, at) => sample.flatMap((cells) => cells[at]?.trim() || []));
 }
 
-/** Numbers that start at 1 and rise by steps of one tell rows or boxes apart, and count nothing. */
-const countsUp = (values: Cells) =>
-  Number(values.at(-1)) > 2 &&
-  values.every((value, row) => [0, 1].includes(Number(value) - Number(values[row - 1] ?? 0)));
+const stepsOf = (values: Cells) => values.map((value, row) => Number(value) - Number(values[row - 1] ?? 0));
+
+/** 1, 2, 3, even if they start again further down. */
+const numbersRows = (values: Cells) =>
+  values.length > 2 && holdsForMost(stepsOf(values), (step) => step === 1, SHARE_IN_ORDER);
+
+/** 1, 1, 2, 3, 3. */
+const numbersGroups = (values: Cells) =>
+  Number(values.at(-1)) > 2 && stepsOf(values).every((step) => step === 0 || step === 1);
 
 /** What a column holds where no label is a usual one. */
 export function meaningOfValues(spaces: readonly Space[], samples: readonly Cells[], at: number): Meaning | undefined {
   const values = samples[at] ?? [];
-  if (at === 0 && countsUp(values)) return 'detail';
+  // With only a name beside them, numbers that repeat are more likely counts.
+  if (at === 0 && numbersGroups(values) && (samples.length > 2 || new Set(values).size === values.length))
+    return 'detail';
   const isCount = (value: string) =>
     readCount(value).quantity <= LIMITS.quantity || (samples.length === 2 && isNumeric(value));
   if (holdsForMost(values, isCount)) return 'quantity';
@@ -34,16 +53,19 @@ export function meaningOfValues(spaces: readonly Space[], samples: readonly Cell
   return holdsForMost(values, namesContainer) ? 'container' : undefined;
 }
 
-/** What a column with a label of its own holds, if the `usual` ones lack that. "Skeins" count yarn, "Blades" no fans. */
+/** What a column with a label of its own holds, if the usual ones lack that. "Skeins" count yarn, "Blades" no fans. */
 export function meaningBesideUsualLabels(
   spaces: readonly Space[],
-  label: string,
+  labels: Cells,
   values: Cells,
-  usual: readonly (Meaning | undefined)[],
+  at: number,
 ): Meaning | undefined {
-  const lacks = (...meanings: Meaning[]) => !meanings.some((meaning) => usual.includes(meaning));
+  const label = labels[at] ?? '';
+  const lacks = (...meanings: Meaning[]) =>
+    !labels.some((other) => meanings.some((meaning) => meaning === usualMeaningOf(other)));
+  const listsContents = labels.some((other) => /^(?:box )?content|^what/i.test(other));
   const numbersBoxes =
-    NUMBERS_THE_ROWS.test(label) && usual.includes('contents') && lacks('container', 'name', 'quantity');
+    (NUMBER_LABEL.test(label) || CODE_LABEL.test(label)) && listsContents && lacks('container', 'name');
   if (numbersBoxes || holdsForMost(values, namesNumberedContainer)) return 'container';
   const countsAmounts =
     /^(?:portions|units)$/i.test(label) || (isPlural(label) && isAmount(label) && !/piece|sheet/i.test(label));
@@ -55,15 +77,26 @@ export function meaningBesideUsualLabels(
     : undefined;
 }
 
-/** Where each row is another numbered box, the text beside it lists what the box holds. */
-export const isBoxPerRow = (boxes: Cells = []): boolean =>
-  boxes.length > 1 && new Set(boxes).size === boxes.length && boxes.every(namesNumberedContainer);
+/** Where each row is another numbered box, the texts beside them may list what they hold, unlike "Lamp, brass". */
+export const listsContentsOfBoxes = (texts: Cells = [], boxes: Cells = []): boolean =>
+  new Set(boxes).size === Math.max(2, boxes.length) &&
+  boxes.every(namesNumberedContainer) &&
+  texts.map(splitEnumeration).every((names) => names.length === 1 || areSeparateThings(names));
 
-/** "Number" and "#" may only tell the rows apart, and "Storage" may be a disk's. */
-export function isBeliedBy(label: string, values: Cells, at: number): boolean {
-  if (/^(?:#|number|no\.?)$/i.test(label)) {
+/** "Number" may only tell the rows apart, "Storage" may be a disk's, and "On hand" may be a question. */
+export function isBeliedBy(labels: Cells, values: Cells, at: number): boolean {
+  const label = labels[at] ?? '';
+  const meaning = NUMBER_LABEL.test(label) ? 'quantity' : usualMeaningOf(label);
+  const isPlainQuantity = (text: string) => /^(?:qty|quantity)\.?$/i.test(text);
+  if (meaning === 'quantity' && !isPlainQuantity(label) && labels.some(isPlainQuantity)) return true;
+  if (NUMBER_LABEL.test(label)) {
     const areLikeCodes = at === 0 || holdsForMost(values, (value) => value.length > 2);
-    return areLikeCodes && (new Set(values).size === values.length || countsUp(values));
+    return (
+      numbersRows(values) ||
+      (at === 0 && numbersGroups(values)) ||
+      (areLikeCodes && new Set(values).size === values.length)
+    );
   }
-  return /^storage$/i.test(label) && holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
+  if (/^storage$/i.test(label)) return holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
+  return (meaning === 'quantity' || meaning === 'container') && holdsForMost(values, (value) => YES_OR_NO.test(value));
 }

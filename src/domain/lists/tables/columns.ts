@@ -1,8 +1,14 @@
 import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
 import { holdsForMost } from '../wording';
-import { isBeliedBy, isBoxPerRow, meaningBesideUsualLabels, meaningOfValues, sampleColumns } from './columnValues';
-import { type Cells, isNumeric, labelOf, type Meaning, namesItems, usualMeaningOf } from './labels';
+import {
+  isBeliedBy,
+  listsContentsOfBoxes,
+  meaningBesideUsualLabels,
+  meaningOfValues,
+  sampleColumns,
+} from './columnValues';
+import { type Cells, isNumeric, labelOf, type Meaning, namesItems, NUMBER_LABEL, usualMeaningOf } from './labels';
 import { findNameColumns } from './nameColumns';
 
 export interface Column {
@@ -25,15 +31,17 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
   const samples = sampleColumns(rows, header?.length);
   const labels = samples.map((_, at) => labelOf(header?.[at] ?? ''));
   const labelled = labels.map((label, at) =>
-    isBeliedBy(label, samples[at] ?? [], at)
+    isBeliedBy(labels, samples[at] ?? [], at)
       ? undefined
-      : usualMeaningOf(/^(?:#|no\.?)$/i.test(label) ? 'Number' : label),
+      : NUMBER_LABEL.test(label)
+        ? 'quantity'
+        : usualMeaningOf(label),
   );
   // A row with a quantity and no box is one thing, even under "Items": "Rice, brown".
   const hasThingPerRow = labelled.includes('quantity') && !labelled.includes('container');
   const meaningOfUnlabelled = (at: number) =>
     labelled.some(Boolean)
-      ? meaningBesideUsualLabels(context.spaces, labels[at] ?? '', samples[at] ?? [], labelled)
+      ? meaningBesideUsualLabels(context.spaces, labels, samples[at] ?? [], at)
       : meaningOfValues(context.spaces, samples, at);
   const meanings = labelled
     .map((meaning, at) => meaning ?? meaningOfUnlabelled(at))
@@ -44,8 +52,9 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
     .map((meaning, _, all) => (meaning === 'contents' && all.includes('name') ? undefined : meaning))
     .map((meaning) => (meaning === 'contents' && hasThingPerRow ? 'name' : meaning));
   if (!meanings.some(namesItems)) {
-    const isRowPerBox = !meanings.includes('quantity') && isBoxPerRow(samples[meanings.indexOf('container')]);
-    for (const at of findNameColumns(labels, meanings, samples)) meanings[at] = isRowPerBox ? 'contents' : 'name';
+    const boxes = meanings.includes('quantity') ? [] : samples[meanings.indexOf('container')];
+    for (const at of findNameColumns(labels, meanings, samples))
+      meanings[at] = listsContentsOfBoxes(samples[at], boxes) ? 'contents' : 'name';
   }
 
   const columns = labels.map((written, at) => {

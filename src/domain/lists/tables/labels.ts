@@ -21,6 +21,9 @@ export const MOST_COLUMNS = 80;
 /** What a table is like is judged by this many rows at its top. */
 export const OPENING_ROWS = 30;
 
+/** Over quantities, or over numbers that only tell rows or boxes apart. */
+export const NUMBER_LABEL = /^(?:#|number|n[or]\.?)$/i;
+
 const THING = '(?:item|thing|object|product|article|asset|ingredient|artikel|gegenstand|objet|articulo|objeto)';
 const HOLDER = '(?:container|box|bin|tote|tub|crate|carton|shelf|rack|drawer|compartment|cabinet|cupboard|closet|bag)';
 const USUAL_LABELS = Object.entries({
@@ -35,7 +38,7 @@ const USUAL_LABELS = Object.entries({
     '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
   quantity:
     '(?:item |total |current |stock )?(?:quantity|qty|count)(?: owned| ordered| packed| left| available| remaining| on hand| in stock)?|' +
-    'amount|number|how many.*|pcs|(?:in )?stock|on hand|(?:no|number) of (?:items|pieces|units)|anzahl|menge|quantite|cantidad',
+    'amount|number|how many(?! years| months| days).*|pcs|(?:in )?stock|on hand|(?:no|number) of (?:items|pieces|units)|anzahl|menge|quantite|cantidad',
   category: '(?:item )?(?:category|categories)',
   seasonal: '(?:is )?seasonal',
   memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description|details?)',
@@ -74,7 +77,10 @@ export function countUsualLabels(cells: Cells): number {
   const labels = filled.length < 2 || filled.some(isNumeric) ? [] : filled.filter(usualMeaningOf);
   const meanings = new Set(labels.map(usualMeaningOf).filter((meaning) => meaning !== 'detail'));
   // "Brand" and "Price" show a header only together, and only where no other label does.
-  return labels.every((label) => LIKE_A_VALUE.test(label)) ? 0 : meanings.size || Number(labels.length > 1);
+  const mayBeRow = labels.every(
+    (label) => LIKE_A_VALUE.test(label) || (labels.length === 1 && /^\w+ \d+$/.test(label)),
+  );
+  return mayBeRow ? 0 : meanings.size || Number(labels.length > 1);
 }
 
 /** The index of the row with the most usual labels, or -1. A form above it may have a "Name:" of its own. */

@@ -44,6 +44,7 @@ export function hasRowPerPlace(spaces: readonly Space[], rows: readonly Cells[])
     filled.filter(({ length }) => length > 2).length > 1 &&
     new Set(places).size === places.length &&
     places.every((place) => isSurelyPlace(spaces, place) && splitRemark(place)[0] === place) &&
+    !holdsForMost(filled, ([, second = '']) => namesContainer(second)) &&
     holdsForMost(things, namesThing, NEARLY_ALL)
   );
 }

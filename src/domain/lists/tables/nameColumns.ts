@@ -4,7 +4,6 @@ import type { Cells, Meaning } from './labels';
 const MAKER = /\b(?:brand|maker?|manufacturer|producer)$/i;
 const MODEL = /\bmodel(?: name)?$|^part (?:no\.?|number|#)$/i;
 const CODE = /\b(?:id|sku|code|path|url|link|image|photo)$/i;
-const NAME_OF_SOMETHING = /^(?!.*(?:owner|user|first|last|store|shop|brand|file)).* name$/i;
 const COLOR = /^colou?r(?:way)?$/i;
 
 /** How much each sign speaks for a column's holding the names. */
@@ -35,8 +34,8 @@ export function findNameColumns(
     if (!isWritten(values) || !isFilled(values)) return SCORES.noText;
     if (meanings[at] || CODE.test(labels[at] ?? '')) return SCORES.otherMeaning;
     // "Wine" is over the wines, where "Grapes" is over something that they have.
-    const label = labels[at] ?? '';
-    const isLabelledAsThing = NAME_OF_SOMETHING.test(label) || (namesThing(label) && !endsInPlural(label));
+    const label = (labels[at] ?? '').replace(/ name$/i, '');
+    const isLabelledAsThing = namesThing(label) && !endsInPlural(label) && !/ type$/i.test(label);
     const forVariety = isLabelledAsThing ? SCORES.variedUnderThing : SCORES.varied;
     return (holdsThings(at) ? SCORES.knownThings : 0) + (isToldApart(values) ? forVariety : 0);
   });

@@ -9,7 +9,7 @@ import { isUnitOfMeasure } from '../quantities/units';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
-import { type Meaning, namesItems, usualMeaningOf } from './labels';
+import { type Meaning, namesItems, NUMBER_LABEL, usualMeaningOf } from './labels';
 
 interface Table {
   spaces: readonly Space[];
@@ -41,7 +41,7 @@ export const textOfRow = ({ cells }: TableRow): string =>
 /** A 3 under "Box no.", or under no word for a place, is "Box 3". */
 function placeNameIn({ label, value }: Cell): string {
   const [noun = ''] =
-    usualMeaningOf(label) && !/^number$/i.test(label) ? label.split(/(?<!^storage|^moving)[ #/]/i) : ['Box'];
+    usualMeaningOf(label) && !NUMBER_LABEL.test(label) ? label.split(/(?<!^storage|^moving)[ #/]/i) : ['Box'];
   if (/^#?\d+$/.test(value)) return `${noun} ${value}`;
   return withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
 }

@@ -220,6 +220,25 @@ it.each([
   ],
   ['drawers under a label of their own', 'Item,Room,Find it\nPen,Den,Top drawer', ['Den/Top drawer: Pen']],
   ['“No.” over quantities', 'Item,No.\nHat,3\nSaw,1', ['Storage: Hat ×3', 'Storage: Saw']],
+  ['a number beside the quantity', 'Room,No.,Item,Qty\nShed,4,Mugs,8', ['Shed: Mugs ×8 {No.: 4}']],
+  [
+    'numbering that starts again',
+    'No.,Item\n1,Saw\n2,Oil\n1,Pan\n2,Pot',
+    ['Storage: Saw {No.: 1}', 'Storage: Oil {No.: 2}', 'Storage: Pan {No.: 1}', 'Storage: Pot {No.: 2}'],
+  ],
+  ['numbers beside items', '#,Items,Room\n1,Saw,Shed', ['Shed: Saw {#: 1}']],
+  ['questions under usual labels', 'Item,On hand,Closet\nRice,Yes,No', ['Storage: Rice {On hand: Yes\nCloset: No}']],
+  [
+    'one described thing in each box',
+    'Box,Description\nBox 1,"Lamp, green"\nBox 2,Mirror',
+    ['Storage/Box 1: Lamp, green', 'Storage/Box 2: Mirror'],
+  ],
+  [
+    'sorted quantities',
+    '1\tSofa\n2\tRugs\n2\tMops\n3\tMugs',
+    ['Storage: Sofa', 'Storage: Rugs ×2', 'Storage: Mops ×2', 'Storage: Mugs ×3'],
+  ],
+  ['numbered items with no header', 'Item 1,Drill\nItem 2,Saw', ['Storage: Drill {Item 1}', 'Storage: Saw {Item 2}']],
   ['a place that is not known', 'Item,Room\nSaw,Shed\nRing,Unknown', ['Shed: Saw', 'Storage: Ring']],
   [
     'a label that ends in “name”',
