@@ -39,3 +39,11 @@ it('reuses a container that is in Storage already', () => {
   const home = homeAfter(text, { spaceId: idOf('Storage') });
   expect(itemsToAdd(previewOf(text, {}, home))).toEqual([]);
 });
+
+it('does not take a titled room’s box for one of that name in Storage', () => {
+  const home = homeAfter('Box 1:\nFoil');
+  expect(savedAs('What is in the loft\n\nBox 1:\nQuilt', {}, home)).toEqual([
+    'Storage/Box 1: Foil',
+    'Loft/Box 1: Quilt',
+  ]);
+});

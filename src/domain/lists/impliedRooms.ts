@@ -47,11 +47,11 @@ export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: r
 
   const withRoom = memoizeByObject((place: NamedPlace): NamedPlace => {
     const [container = ''] = place.containers;
-    const room = roomOf(container);
-    const isOpen = !place.space && !chosen.spaceId && !inFallback.has(nameKey(container));
+    const room = inFallback.has(nameKey(container)) ? '' : roomOf(container);
+    const needsSpace = !place.space && !chosen.spaceId;
     // A box's label may only say where it came from.
     const likeliest = namesNumberedContainer(container) ? (roomOfList ?? room) : room || roomOfList;
-    const implied = isOpen ? likeliest : room && isClosetElsewhere(place, room) && room;
+    const implied = needsSpace ? likeliest : room && isClosetElsewhere(place, room) && room;
     return implied ? { ...place, space: capitalized(implied), spaceHeading: undefined } : place;
   });
   return placed.map(({ entry, place }) => ({ entry, place: entry.isExact ? place : withRoom(place) }));

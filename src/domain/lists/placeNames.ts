@@ -24,8 +24,9 @@ const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
-const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|items|stuff|things)$/gi;
-const LABEL_OR_ITEM_COUNT = /^(?:room|location|area): | \(\d+(?: items?)?\)$/gi;
+const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|stock|items|stuff|things)$/gi;
+const LABEL_OR_ITEM_COUNT =
+  /^(?:(?:room|location|area):|(?:inventory|contents)(?::| [-–—]| of)) | \(\d+(?: items?)?\)$/gi;
 
 /** The vocabulary's room for a name. A word of several senses ("Laundry") is one only when it stands alone. */
 function roomOf(name: string): Thing | undefined {

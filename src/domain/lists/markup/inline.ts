@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities/lib/decode.js';
 
-export const LINK = /(!?)\[([^[\]]{0,300})\](?:\([^()]*(?:\([^()]*\)[^()]*)?\)|\[\d{0,4}\])/g;
+export const LINK = /(!?)\[([^[\]]{0,300})\](?:\([^()]*(?:\([^()]*\)[^()]*)?\)|\[(?:\d{0,4}|\w{1,30}-[\w-]{1,60})\])/g;
 export const ADDRESS = /\b(?:https?:\/\/|www\.)[^\s<>]*[^\s<>.,;)]/g;
 
 const PICTURE = /!\[[^[\]]{0,300}\]\([^()]*\)|!\[\[[^[\]]{0,300}\]\]/g;

@@ -71,6 +71,17 @@ it.each([
     ['Storage: long red garden hoses ×2', 'Attic: Cot'],
   ],
   ['a last box with nothing in it yet', 'Box 1:\nHat\nBox 2:', ['Storage/Box 1: Hat']],
+  [
+    'a room after the word “inventory”',
+    '# Inventory: Kitchen\n- Pan\n# Pantry stock\n- Rice',
+    ['Kitchen: Pan', 'Pantry: Rice'],
+  ],
+  ['links by reference', '- [Red tent][shop-1] x2', ['Storage: Red tent ×2']],
+  [
+    'a paragraph beneath a bullet',
+    '* Acme phone\n\n    Smallest phone on sale.',
+    ['Storage: Acme phone {Smallest phone on sale.}'],
+  ],
   ['a line that announces the list', 'Here’s my list\n1. Saw', ['Storage: Saw']],
   [
     'a bare count after each thing',
@@ -228,6 +239,11 @@ it.each([
     'a first thing above a box',
     'Christmas decorations\nBox 1: mugs',
     ['Storage: Christmas decorations', 'Storage/Box 1: mugs'],
+  ],
+  [
+    'long names beneath a kit',
+    '- Travel set\n  - USB C plug to Micro B socket adapter\n  - USB C plug to Mini B socket adapter',
+    inPlace('Storage/Travel set', 'USB C plug to Micro B socket adapter', 'USB C plug to Mini B socket adapter'),
   ],
   ['a first heading with a purpose', 'Cables for the TV:\nHDMI', ['Storage/Cables for the TV: HDMI']],
   ['a room with a double space', 'Basement  storage\ntent\nShed\ndrill', ['Basement storage: tent', 'Shed: drill']],

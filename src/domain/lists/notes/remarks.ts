@@ -40,7 +40,12 @@ function describes({ text }: NoteLine, beside: readonly NoteLine[]): boolean {
     (OTHER_INSIDES.test(text) && beside.some((line) => PROCESSOR_OR_MEMORY.test(line.text)));
   const isFigure =
     HAS_FIGURE.test(text) && !splitQuantity(text) && (!mentionsThing(lead) || !!readOpening(lead).thing?.isTheme);
-  return isInside || isFigure || readsAsRemark(text) || wordsIn(lead).length > MOST_WORDS_IN_NAME;
+  return (
+    isInside ||
+    isFigure ||
+    readsAsRemark(text) ||
+    (wordsIn(lead).length > MOST_WORDS_IN_NAME && /,| (?:with|for|and) /.test(lead))
+  );
 }
 
 /** The bullets beneath a thing's own bullet, where most of them only describe it, or most other things have such. */
@@ -65,8 +70,12 @@ export function findDescriptions(spaces: readonly Space[], lines: readonly NoteL
 
 /** A sentence indented beneath a thing, or the first under a heading that names one: "In the top drawer." */
 export function tellsOfThing(above: LineWithDetails, line: NoteLine, isProse: boolean): boolean {
-  if (above.rank > RANKS.prominent) return isProse && !above.endsInColon && isAboveIndented(above, line);
-  const isSentence = isProse || (SENTENCE_END.test(line.text) && wordsIn(line.text).length > 3) || saysWhere(line.text);
+  const isWholeSentence = SENTENCE_END.test(line.text) && wordsIn(line.text).length > 3;
+  if (above.rank > RANKS.prominent) {
+    const continuesBullet = isWholeSentence && !!above.bullet && !line.bullet;
+    return (isProse || continuesBullet) && !above.endsInColon && isAboveIndented(above, line);
+  }
+  const isSentence = isProse || isWholeSentence || saysWhere(line.text);
   const isFirst = above.details.length === 0 && line.rank === RANKS.plain && !line.endsInColon;
   return (
     isFirst &&

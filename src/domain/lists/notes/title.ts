@@ -13,6 +13,7 @@ const DATE =
 const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everything|all|stock|my|our|I|we)\b/i;
 
 const MOST_WORDS_IN_FIRST_THING = 3;
+const SHARE_OF_PLACED_ROWS = 0.25;
 
 /** Above a blank line, "Toy rotation" and "Baby stuff for next time" are about things without being one. */
 export function standsAboveList({ text, line, quantity }: Entry, next: Entry | undefined): boolean {
@@ -34,7 +35,7 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   if (isAboutContainers && !wordsIn(first.text).some(isPlural)) return false;
   if (first.role === 'item')
     return isHeading(next) && (isAboutContainers || !mentionsThing(first.text) || standsAboveList(first, next));
-  if (holdsForMost(rest, ({ place }) => !!place?.names[0]) && !rest.some(isHeading)) return true;
+  if (holdsForMost(rest, ({ place }) => !!place?.names[0], SHARE_OF_PLACED_ROWS) && !rest.some(isHeading)) return true;
   const headings = rest.filter(isHeading);
   const hasPeer = headings.some(({ rank, indent }) => rank <= first.rank && indent <= first.indent);
   return (

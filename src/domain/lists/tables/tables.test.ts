@@ -239,6 +239,11 @@ it.each([
     ['Storage: Sofa', 'Storage: Rugs ×2', 'Storage: Mops ×2', 'Storage: Mugs ×3'],
   ],
   ['numbered items with no header', 'Item 1,Drill\nItem 2,Saw', ['Storage: Drill {Item 1}', 'Storage: Saw {Item 2}']],
+  [
+    'a title above a few places',
+    '## Gear\n| Item | Location |\n|-|-|\n| Oar | Shed |\n| Hat | |',
+    ['Shed: Oar', 'Storage: Hat'],
+  ],
   ['a place that is not known', 'Item,Room\nSaw,Shed\nRing,Unknown', ['Shed: Saw', 'Storage: Ring']],
   [
     'a label that ends in “name”',
