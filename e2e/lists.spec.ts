@@ -45,6 +45,19 @@ test('a whole note takes one paste and three taps, and one Undo takes it back', 
   await expect.poll(() => stored(page)).toEqual({ version: 1, ...STARTER_HOME });
 });
 
+test('from Home, boxes go to the rooms on their labels, until a space is chosen for them', async ({ app, page }) => {
+  await app.open(STARTER_HOME);
+  await app.tap('Add several');
+  await paste(app, 'Packed so far\n\nBox 1 (kitchen) - mugs, pans\nBox 2 (garage) - saw, drill');
+  await expect(app.byId('preview-summary')).toHaveText('4 items · 2 spaces · 2 containers');
+  await app.tap('Choose a space', /^Living room/);
+  await expect(app.byId('preview-summary')).toHaveText('4 items · 1 space · 2 containers');
+  await app.tap('Save');
+  await expect
+    .poll(async () => (await savedItems(page)).map(({ space }) => space))
+    .toEqual(Array(4).fill('Living room'));
+});
+
 test('corrections outlast an edit, a restart and a failed write', async ({ app, page }) => {
   await openAddSeveral(app);
   await app.field('Items').fill('Saw\nOdds\nOil\nhttps://example.com');

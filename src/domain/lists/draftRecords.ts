@@ -17,6 +17,8 @@ import { isInCapitals, readOpening } from './wording';
 /** Where the items go that the list gives no place. With no such space in the home, it is the one called `spaceName`. */
 export type DefaultPlace = Place & { spaceName: string };
 
+export const NO_CHOSEN_PLACE: DefaultPlace = { spaceId: '', containerId: null, spaceName: 'Storage' };
+
 export const problemWithSpaceName = (name: string): string | undefined =>
   SCHEMAS.spaces.shape.name.safeParse(nameKey(name) && name).error?.issues[0]?.message;
 

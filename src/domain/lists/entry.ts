@@ -48,6 +48,8 @@ export interface KeyedEntry extends Entry {
 export interface NamedPlace {
   space?: string;
   spaceHeading?: KeyedEntry;
+  /** The space is a guess from a title or a container's name, and gives way to one that the user chooses. */
+  isSpaceImplied?: boolean;
   containers: readonly string[];
   containerHeadings: readonly KeyedEntry[];
   isExact?: boolean;

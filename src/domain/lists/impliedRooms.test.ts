@@ -47,3 +47,6 @@ it('does not take a titled room’s box for one of that name in Storage', () => 
     'Loft/Box 1: Quilt',
   ]);
 });
+
+it('takes a first space that the user has named as chosen', () =>
+  expect(savedAs('Kitchen drawer:\nFoil', { spaceName: 'Cabin' })).toEqual(['Cabin/Kitchen drawer: Foil']));

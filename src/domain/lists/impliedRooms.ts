@@ -4,7 +4,7 @@ import type { Snapshot } from '../records/snapshot';
 import { capitalized, nameKey } from '../text/plainText';
 import { isOfKind } from '../vocabulary/readName';
 import { namesNumberedContainer } from './containerNames';
-import type { DefaultPlace } from './draftRecords';
+import { type DefaultPlace, NO_CHOSEN_PLACE } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
 import { spaceCalled } from './placeNames';
 import { roomOfContainer, roomOfTitle } from './roomsInPhrases';
@@ -38,6 +38,7 @@ function isClosetElsewhere(
 
 /** Where neither the list's headings nor the user give a space, the room in a title or a container's name does. */
 export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]): PlacedEntry[] {
+  const isChosen = !!chosen.spaceId || chosen.spaceName !== NO_CHOSEN_PLACE.spaceName;
   const roomOfList = roomOfWholeList(home.spaces, placed);
   const roomOf = memoizeByString((container) => roomOfContainer(home.spaces, container) ?? '');
   const fallback = spaceCalled(home.spaces, chosen.spaceName);
@@ -48,11 +49,13 @@ export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: r
   const withRoom = memoizeByObject((place: NamedPlace): NamedPlace => {
     const [container = ''] = place.containers;
     const room = inFallback.has(nameKey(container)) ? '' : roomOf(container);
-    const needsSpace = !place.space && !chosen.spaceId;
+    const needsSpace = !place.space && !isChosen;
     // A box's label may only say where it came from.
     const likeliest = namesNumberedContainer(container) ? (roomOfList ?? room) : room || roomOfList;
     const implied = needsSpace ? likeliest : room && isClosetElsewhere(place, room) && room;
-    return implied ? { ...place, space: capitalized(implied), spaceHeading: undefined } : place;
+    return implied
+      ? { ...place, space: capitalized(implied), spaceHeading: undefined, isSpaceImplied: needsSpace }
+      : place;
   });
   return placed.map(({ entry, place }) => ({ entry, place: entry.isExact ? place : withRoom(place) }));
 }

@@ -7,7 +7,7 @@ import type { NewList } from '../rules/lists';
 import { suggestCategory } from '../suggest/category';
 import { nameKey } from '../text/plainText';
 import { findAlreadyThere } from './alreadyThere';
-import { createDrafts, type DefaultPlace, type FoundPlace } from './draftRecords';
+import { createDrafts, type DefaultPlace, type FoundPlace, NO_CHOSEN_PLACE } from './draftRecords';
 import { isHeading, type KeyedEntry, type PlacedEntry, type Role } from './entry';
 import { withImpliedRooms } from './impliedRooms';
 import { readItemFields } from './itemFields';
@@ -27,9 +27,7 @@ export interface ListForm extends DefaultPlace {
 
 export const BLANK_LIST_FORM: ListForm = {
   text: '',
-  spaceId: '',
-  containerId: null,
-  spaceName: 'Storage',
+  ...NO_CHOSEN_PLACE,
   roles: {},
   categoryIds: {},
   addedAgain: {},

@@ -7,10 +7,11 @@ import { placeName } from '../../../domain/rules/items';
 import { useHome } from '../../../store/home';
 import type { ListEditor } from '../hooks/useListForm';
 
-/** Shows and changes where the items go that the list gives no space. It hides when there are none of those. */
+/** Shows and changes where the items go that the list gives no space, or only implies one. It hides when there are none of those. */
 export function DefaultPlaceChip({ editor: { values, preview, change } }: { editor: ListEditor }) {
   const home = useHome((snapshot) => snapshot);
-  if (preview.placements.length > 0 && preview.placements.every(({ place }) => place.space)) return null;
+  const isAllPlaced = preview.placements.length > 0 && preview.placements.every(({ place }) => place.space);
+  if (isAllPlaced && !preview.placements.some(({ place }) => place.isSpaceImplied)) return null;
 
   const title = 'Items with no place go to';
 
@@ -34,7 +35,7 @@ export function DefaultPlaceChip({ editor: { values, preview, change } }: { edit
 
   return (
     <Chip
-      label={`Into ${placeName(home, values) || values.spaceName}`}
+      label={isAllPlaced ? 'Choose a space' : `Into ${placeName(home, values) || values.spaceName}`}
       icon="map-marker-outline"
       onPress={home.spaces.length > 0 ? choosePlace : nameFirstSpace}
     />
