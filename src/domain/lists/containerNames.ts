@@ -1,5 +1,5 @@
 import { allKindsOf, isAmong } from '../vocabulary/lexicon';
-import { type Part } from '../vocabulary/parts';
+import type { Part } from '../vocabulary/parts';
 import { nounOf, subjectOf } from './wording';
 
 const HOLDING_KINDS = [
@@ -22,10 +22,10 @@ const WHICH_DRAWER =
   /^(?:(?:top|bottom|middle|upper|lower|left|right|first|second|third|fourth|\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard)$|^(?:junk drawer|(?:linen|airing|hall|front|coat|broom|guest|master|(?:up|down)stairs|(?:\w+ ?)room) (?:cupboard|closet))$/i;
 const BEFORE_LANDMARK = / (?:over|above|below|behind|near|beside|next to|opposite) /i;
 
+export const isWordForHolder = (stem: string): boolean => isAmong('holders', stem) || isAmong('fixtures', stem);
+
 const holdsThings = ({ key, owner }: Part) =>
-  isAmong('holders', key) ||
-  isAmong('fixtures', key) ||
-  (!!owner && [...allKindsOf(owner)].some(({ name }) => HOLDING_KINDS.includes(name)));
+  isWordForHolder(key) || (!!owner && [...allKindsOf(owner)].some(({ name }) => HOLDING_KINDS.includes(name)));
 
 export function namesContainer(name: string): boolean {
   const noun = nounOf(name.split(BEFORE_LANDMARK, 1)[0] ?? '');

@@ -17,44 +17,49 @@ const ABOUT_SOMETHING_ELSE = /(?<!what|all|everything|this|these|stuff|things) (
 
 /** The room in a title or an opening sentence, if no other line that is left out speaks of another. */
 function roomOfWholeList(spaces: readonly Space[], placed: readonly PlacedEntry[]): string | undefined {
+  if (placed.some(({ place }) => place.space)) return undefined;
   const rooms = placed.map(({ entry: { role, text } }) =>
     role === 'leftOut' && !ABOUT_SOMETHING_ELSE.test(text) ? roomOfTitle(spaces, text) : undefined,
   );
-  const isOnlyRoom =
-    new Set(rooms.flatMap((room) => (room ? nameKey(room) : []))).size === 1 &&
-    !placed.some(({ place }) => place.space);
+  const isOnlyRoom = new Set(rooms.flatMap((room) => (room ? nameKey(room) : []))).size === 1;
   return isOnlyRoom ? rooms.slice(0, LINES_OF_INTRODUCTION).find(Boolean) : undefined;
 }
 
 /** After "Attic", a "Nursery closet" that is written the same way is no part of the attic. */
-function isClosetElsewhere(
-  { space = '', spaceHeading, containerHeadings: [closet] }: NamedPlace,
-  room: string,
-): boolean {
-  const isLevel = closet && closet.rank === spaceHeading?.rank && closet.indent === spaceHeading.indent;
-  const isSameRoom = nameKey(space).includes(nameKey(room)) || isOfKind(readOpening(space), room.toLowerCase());
-  return !!isLevel && /\bcloset\b/i.test(closet.text) && !isSameRoom;
-}
+const isClosetLevelWithSpace = ({ spaceHeading, containerHeadings: [closet] }: NamedPlace): boolean =>
+  !!closet &&
+  closet.rank === spaceHeading?.rank &&
+  closet.indent === spaceHeading.indent &&
+  /\bcloset\b/i.test(closet.text);
+
+const isSameRoom = (space: string, room: string): boolean =>
+  nameKey(space).includes(nameKey(room)) || isOfKind(readOpening(space), room.toLowerCase());
 
 /** Where neither the list's headings nor the user give a space, the room in a title or a container's name does. */
 export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]): PlacedEntry[] {
   const isChosen = !!chosen.spaceId || chosen.spaceName !== NO_CHOSEN_PLACE.spaceName;
-  const roomOfList = roomOfWholeList(home.spaces, placed);
-  const roomOf = memoizeByString((container) => roomOfContainer(home.spaces, container) ?? '');
+  const roomOfList = isChosen ? undefined : roomOfWholeList(home.spaces, placed);
   const fallback = spaceCalled(home.spaces, chosen.spaceName);
   const inFallback = new Set(
     home.containers.flatMap(({ spaceId, name }) => (spaceId === fallback?.id ? nameKey(name) : [])),
   );
+  const roomOf = (container: string) =>
+    inFallback.has(nameKey(container)) ? undefined : roomOfContainer(home.spaces, container);
+  // A box's label may only say where it came from.
+  const likeliestRoomOf = memoizeByString(
+    (container) =>
+      (namesNumberedContainer(container) ? (roomOfList ?? roomOf(container)) : (roomOf(container) ?? roomOfList)) ?? '',
+  );
 
   const withRoom = memoizeByObject((place: NamedPlace): NamedPlace => {
     const [container = ''] = place.containers;
-    const room = inFallback.has(nameKey(container)) ? '' : roomOf(container);
-    const needsSpace = !place.space && !isChosen;
-    // A box's label may only say where it came from.
-    const likeliest = namesNumberedContainer(container) ? (roomOfList ?? room) : room || roomOfList;
-    const implied = needsSpace ? likeliest : room && isClosetElsewhere(place, room) && room;
-    return implied
-      ? { ...place, space: capitalized(implied), spaceHeading: undefined, isSpaceImplied: needsSpace }
+    if (!place.space && !isChosen) {
+      const room = likeliestRoomOf(container);
+      return room ? { ...place, space: capitalized(room), isSpaceImplied: true } : place;
+    }
+    const room = isClosetLevelWithSpace(place) && roomOf(container);
+    return room && !isSameRoom(place.space ?? '', room)
+      ? { ...place, space: capitalized(room), spaceHeading: undefined }
       : place;
   });
   return placed.map(({ entry, place }) => ({ entry, place: entry.isExact ? place : withRoom(place) }));

@@ -3,7 +3,7 @@ import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { nameKey } from '../text/plainText';
 import { isAmong, type Thing } from '../vocabulary/lexicon';
-import { type Part } from '../vocabulary/parts';
+import type { Part } from '../vocabulary/parts';
 import { sameThingKey } from '../vocabulary/readName';
 import { namesContainer, namesNumberedContainer, namesSpot } from './containerNames';
 import {

@@ -54,6 +54,7 @@ export function withTitleLeftOut(entries: readonly Entry[]): readonly Entry[] {
   const isSubtitle =
     second?.role === 'item' &&
     (DATE.test(second.text) || (NAMES_A_LIST.test(second.text) && isTitle(second, rest.slice(1))));
-  const subtitle = isSubtitle && second;
-  return entries.map((entry) => (entry === first || entry === subtitle ? { ...entry, role: 'leftOut' } : entry));
+  return entries.map((entry) =>
+    entry === first || (isSubtitle && entry === second) ? { ...entry, role: 'leftOut' } : entry,
+  );
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
-import { isAmong } from '../../vocabulary/lexicon';
 import { hasDigit, isNumber } from '../../vocabulary/parts';
 import { isOfKind, onlyDescribes } from '../../vocabulary/readName';
+import { isWordForHolder } from '../containerNames';
 import { endsInPlural, isPlural, isThing, mentionsThing, readOpening, subjectOf, wordsIn } from '../wording';
 import { isAmount, LENGTHS, MEASURE, PIECES } from './units';
 
@@ -57,7 +57,7 @@ const isAmountOfName = (counted: CountedName) =>
   isCountOrAmount(counted) &&
   !/ (?:pieces|sheets)$/i.test(counted.count) &&
   !/(?:\b(?:of|with|for|and|holds|set|carousel|cooler|fridge)|[&+])$/i.test(counted.name) &&
-  !(['holders', 'fixtures'] as const).some((list) => isAmong(list, wordsIn(counted.name).at(-1) ?? ''));
+  !isWordForHolder(wordsIn(counted.name).at(-1) ?? '');
 
 /** "Jacket, black, 36" ends in a size. */
 const endsDescription = ({ name, count }: CountedName) =>

@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../../memoize';
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { namesContainer, namesNumberedContainer, namesSpot } from '../containerNames';
@@ -53,6 +54,8 @@ export function meaningOfValues(spaces: readonly Space[], samples: readonly Cell
   return holdsForMost(values, namesContainer) ? 'container' : undefined;
 }
 
+const usualMeaningsIn = memoizeByObject((labels: Cells) => new Set(labels.map(usualMeaningOf)));
+
 /** What a column with a label of its own holds, if the usual ones lack that. "Skeins" count yarn, "Blades" no fans. */
 export function meaningBesideUsualLabels(
   spaces: readonly Space[],
@@ -61,8 +64,7 @@ export function meaningBesideUsualLabels(
   at: number,
 ): Meaning | undefined {
   const label = labels[at] ?? '';
-  const lacks = (...meanings: Meaning[]) =>
-    !labels.some((other) => meanings.some((meaning) => meaning === usualMeaningOf(other)));
+  const lacks = (...meanings: Meaning[]) => !meanings.some((meaning) => usualMeaningsIn(labels).has(meaning));
   const listsContents = labels.some((other) => /^(?:box )?content|^what/i.test(other));
   const numbersBoxes =
     (NUMBER_LABEL.test(label) || CODE_LABEL.test(label)) && listsContents && lacks('container', 'name');
@@ -84,9 +86,8 @@ export const listsContentsOfBoxes = (texts: Cells = [], boxes: Cells = []): bool
   texts.map(splitEnumeration).every((names) => names.length === 1 || areSeparateThings(names));
 
 /** "Number" may only tell the rows apart, "Storage" may be a disk's, and "On hand" may be a question. */
-export function isBeliedBy(labels: Cells, values: Cells, at: number): boolean {
+function isBelied(meaning: Meaning, labels: Cells, values: Cells, at: number): boolean {
   const label = labels[at] ?? '';
-  const meaning = NUMBER_LABEL.test(label) ? 'quantity' : usualMeaningOf(label);
   const isPlainQuantity = (text: string) => /^(?:qty|quantity)\.?$/i.test(text);
   if (meaning === 'quantity' && !isPlainQuantity(label) && labels.some(isPlainQuantity)) return true;
   if (NUMBER_LABEL.test(label)) {
@@ -99,4 +100,11 @@ export function isBeliedBy(labels: Cells, values: Cells, at: number): boolean {
   }
   if (/^storage$/i.test(label)) return holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
   return (meaning === 'quantity' || meaning === 'container') && holdsForMost(values, (value) => YES_OR_NO.test(value));
+}
+
+/** What a column's label says that it holds, unless its values or the other labels belie that. */
+export function meaningOfLabel(labels: Cells, values: Cells, at: number): Meaning | undefined {
+  const label = labels[at] ?? '';
+  const meaning = NUMBER_LABEL.test(label) ? 'quantity' : usualMeaningOf(label);
+  return meaning && !isBelied(meaning, labels, values, at) ? meaning : undefined;
 }

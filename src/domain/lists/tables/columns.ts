@@ -2,13 +2,13 @@ import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
 import { holdsForMost } from '../wording';
 import {
-  isBeliedBy,
   listsContentsOfBoxes,
   meaningBesideUsualLabels,
+  meaningOfLabel,
   meaningOfValues,
   sampleColumns,
 } from './columnValues';
-import { type Cells, isNumeric, labelOf, type Meaning, namesItems, NUMBER_LABEL, usualMeaningOf } from './labels';
+import { type Cells, isNumeric, labelOf, type Meaning, namesItems } from './labels';
 import { findNameColumns } from './nameColumns';
 
 export interface Column {
@@ -30,13 +30,7 @@ const HELD_ONCE: readonly (Meaning | undefined)[] = ['name', 'space', 'quantity'
 export function readColumns(header: Cells | undefined, rows: readonly Cells[], context: TableContext): Column[] {
   const samples = sampleColumns(rows, header?.length);
   const labels = samples.map((_, at) => labelOf(header?.[at] ?? ''));
-  const labelled = labels.map((label, at) =>
-    isBeliedBy(labels, samples[at] ?? [], at)
-      ? undefined
-      : NUMBER_LABEL.test(label)
-        ? 'quantity'
-        : usualMeaningOf(label),
-  );
+  const labelled = samples.map((values, at) => meaningOfLabel(labels, values, at));
   // A row with a quantity and no box is one thing, even under "Items": "Rice, brown".
   const hasThingPerRow = labelled.includes('quantity') && !labelled.includes('container');
   const meaningOfUnlabelled = (at: number) =>

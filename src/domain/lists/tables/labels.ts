@@ -76,10 +76,10 @@ export function countUsualLabels(cells: Cells): number {
   const filled = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
   const labels = filled.length < 2 || filled.some(isNumeric) ? [] : filled.filter(usualMeaningOf);
   const meanings = new Set(labels.map(usualMeaningOf).filter((meaning) => meaning !== 'detail'));
-  // "Brand" and "Price" show a header only together, and only where no other label does.
   const mayBeRow = labels.every(
     (label) => LIKE_A_VALUE.test(label) || (labels.length === 1 && /^\w+ \d+$/.test(label)),
   );
+  // "Brand" and "Price" show a header only together, and only where no other label does.
   return mayBeRow ? 0 : meanings.size || Number(labels.length > 1);
 }
 

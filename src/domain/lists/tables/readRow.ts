@@ -40,10 +40,9 @@ export const textOfRow = ({ cells }: TableRow): string =>
 
 /** A 3 under "Box no.", or under no word for a place, is "Box 3". */
 function placeNameIn({ label, value }: Cell): string {
-  const [noun = ''] =
-    usualMeaningOf(label) && !NUMBER_LABEL.test(label) ? label.split(/(?<!^storage|^moving)[ #/]/i) : ['Box'];
-  if (/^#?\d+$/.test(value)) return `${noun} ${value}`;
-  return withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
+  if (!/^#?\d+$/.test(value)) return withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
+  const namesPlace = usualMeaningOf(label) && !NUMBER_LABEL.test(label);
+  return `${namesPlace ? label.split(/(?<!^storage|^moving)[ #/]/i)[0] : 'Box'} ${value}`;
 }
 
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
