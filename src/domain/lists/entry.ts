@@ -32,6 +32,8 @@ export interface Entry extends StatedFields {
   /** A heading such as "Tips", whose lines are no belongings. */
   opensAside?: boolean;
   endsContainer?: boolean;
+  /** Left out only for reading as a sentence, which may yet say where a thing is. */
+  isProse?: boolean;
   /** An item such as "Laptop", whose line also heads the things that go with it. */
   isAlsoHeading?: boolean;
   /** Written by this app, so nothing about it is guessed. */

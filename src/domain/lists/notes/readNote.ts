@@ -65,7 +65,13 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     return itemEntries(line, previous, note).map((item) => ({ ...item, memo }));
   });
   const unlisted = lines.flatMap((line, at) =>
-    listedLines.has(line.line) ? [] : { ...leftOut(line), endsContainer: leadsNextList(line, lines[at - 1]) },
+    listedLines.has(line.line)
+      ? []
+      : {
+          ...leftOut(line),
+          endsContainer: leadsNextList(line, lines[at - 1]),
+          isProse: prose.has(line) && line.rank >= RANKS.plain,
+        },
   );
   return [...entries, ...unlisted].sort((a, b) => a.line - b.line);
 }

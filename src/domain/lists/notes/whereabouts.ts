@@ -40,7 +40,7 @@ function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry[] {
   if (entry.text.length > LIMITS.memo) return [entry];
   const { things, said = '' } = splitThingsFromPlace(entry.text);
   const isSentence = SAYS_IT_IN_WORDS.test(entry.text);
-  const mayNameThings = entry.role === 'item' || (isSentence && mentionsThing(things ?? ''));
+  const mayNameThings = entry.role === 'item' || (entry.isProse && isSentence && mentionsThing(things ?? ''));
   if (!things || !mayNameThings || entry.place || thingCalled(entry.text)) return [entry];
   const where = said.replace(LEAD_IN, '');
   const path = pathFromRoom(spaces, where);
