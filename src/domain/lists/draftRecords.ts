@@ -14,10 +14,12 @@ import { splitOverflow } from './itemFields';
 import { spaceCalled, spaceMeantBy } from './placeNames';
 import { isInCapitals, readOpening } from './wording';
 
-/** Where the items go that the list gives no place. With no such space in the home, it is the one called `spaceName`. */
+/** Where the items go that the list gives no place. In a home with no spaces, the user may type a `spaceName`. */
 export type DefaultPlace = Place & { spaceName: string };
 
-export const NO_CHOSEN_PLACE: DefaultPlace = { spaceId: '', containerId: null, spaceName: 'Storage' };
+export const NO_CHOSEN_PLACE: DefaultPlace = { spaceId: '', containerId: null, spaceName: '' };
+
+export const defaultSpaceName = ({ spaceName }: DefaultPlace): string => spaceName || 'Storage';
 
 export const problemWithSpaceName = (name: string): string | undefined =>
   SCHEMAS.spaces.shape.name.safeParse(nameKey(name) && name).error?.issues[0]?.message;
@@ -84,7 +86,7 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedS
     const hasSpace = nameKey(spaceName) !== '';
     const space = hasSpace
       ? findSpace(spaceName, named.isExact)
-      : (byId(home.spaces).get(defaultPlace.spaceId) ?? findSpace(defaultPlace.spaceName, true));
+      : (byId(home.spaces).get(defaultPlace.spaceId) ?? findSpace(defaultSpaceName(defaultPlace), true));
     if (nameKey(containerName)) return { space, container: findContainer(space.id, containerName), fullName };
     return { space, container: byId(home.containers).get((!hasSpace && defaultPlace.containerId) || ''), fullName };
   }

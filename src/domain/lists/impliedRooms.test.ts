@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { homeAfter, previewOf, savedAs, STARTER_HOME } from '../../../tests/support/lists';
+import { NEW_HOME } from '../records/snapshot';
 import { itemsToAdd } from './preview';
 
 const idOf = (name) => STARTER_HOME.spaces.find((space) => space.name === name).id;
@@ -48,5 +49,6 @@ it('does not take a titled room’s box for one of that name in Storage', () => 
   ]);
 });
 
-it('takes a first space that the user has named as chosen', () =>
-  expect(savedAs('Kitchen drawer:\nFoil', { spaceName: 'Cabin' })).toEqual(['Cabin/Kitchen drawer: Foil']));
+it.each(['Cabin', 'Storage'])('takes a first space that the user has named %s as chosen', (spaceName) =>
+  expect(savedAs('Kitchen drawer:\nFoil', { spaceName }, NEW_HOME)).toEqual([`${spaceName}/Kitchen drawer: Foil`]),
+);

@@ -4,7 +4,7 @@ import type { Snapshot } from '../records/snapshot';
 import { capitalized, nameKey } from '../text/plainText';
 import { isOfKind } from '../vocabulary/readName';
 import { namesNumberedContainer } from './containerNames';
-import { type DefaultPlace, NO_CHOSEN_PLACE } from './draftRecords';
+import { type DefaultPlace, defaultSpaceName } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
 import { spaceCalled } from './placeNames';
 import { roomOfContainer, roomOfTitle } from './roomsInPhrases';
@@ -37,9 +37,9 @@ const isSameRoom = (space: string, room: string): boolean =>
 
 /** Where neither the list's headings nor the user give a space, the room in a title or a container's name does. */
 export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]): PlacedEntry[] {
-  const isChosen = !!chosen.spaceId || chosen.spaceName !== NO_CHOSEN_PLACE.spaceName;
+  const isChosen = !!(chosen.spaceId || chosen.spaceName);
   const roomOfList = isChosen ? undefined : roomOfWholeList(home.spaces, placed);
-  const fallback = spaceCalled(home.spaces, chosen.spaceName);
+  const fallback = spaceCalled(home.spaces, defaultSpaceName(chosen));
   const inFallback = new Set(
     home.containers.flatMap(({ spaceId, name }) => (spaceId === fallback?.id ? nameKey(name) : [])),
   );

@@ -1,7 +1,7 @@
 import { Chip } from '../../../components/kit/Chip';
 import { askPlace } from '../../../components/moving/PlaceSheet';
 import { promptText } from '../../../components/sheets/promptText';
-import { problemWithSpaceName } from '../../../domain/lists/draftRecords';
+import { defaultSpaceName, problemWithSpaceName } from '../../../domain/lists/draftRecords';
 import { LIMITS } from '../../../domain/records/limits';
 import { placeName } from '../../../domain/rules/items';
 import { useHome } from '../../../store/home';
@@ -24,7 +24,7 @@ export function DefaultPlaceChip({ editor: { values, preview, change } }: { edit
     promptText({
       title,
       label: 'Space',
-      initial: values.spaceName,
+      initial: defaultSpaceName(values),
       limit: LIMITS.spaceName,
       async save(name) {
         const problem = problemWithSpaceName(name);
@@ -35,7 +35,7 @@ export function DefaultPlaceChip({ editor: { values, preview, change } }: { edit
 
   return (
     <Chip
-      label={isAllPlaced ? 'Choose a space' : `Into ${placeName(home, values) || values.spaceName}`}
+      label={isAllPlaced ? 'Choose a space' : `Into ${placeName(home, values) || defaultSpaceName(values)}`}
       icon="map-marker-outline"
       onPress={home.spaces.length > 0 ? choosePlace : nameFirstSpace}
     />
