@@ -9,6 +9,7 @@ const REMARK = / [([]| (?:[-–—]|--) |[:;] |(?<=\p{L}{4})\. /u;
 const SENTENCE = /^(?:(?:\S+ ){3}|\p{Lu}\S* ).*[.!?]$/u;
 const DASH = / (?:[-–—]|--) /;
 const LAST_BAR = / \| (?=[^|]*$)/;
+const BAR_BEFORE_FIGURES = / \| (?=[^|]{0,200}\| )(?=.{0,200}\d)/;
 const COUNT_THEN_REMARK = /\(([x×]\d+|\d+[x×]|\d+ \p{L}+)[,;] ([^()]+)\)$/u;
 const REMARK_THEN_COUNT = /\(([^()]{1,100})[,;] ([x×]\d+|\d+[x×]|\d+ \p{L}+)\)$/u;
 const COUNT_IN_THE_MIDDLE = /(\((?:[x×]\d+|\d+[x×])\)|s [x×]\d{1,2}),? (?=[\p{L}(]|(?<=\) )\d)/u;
@@ -44,7 +45,7 @@ function splitLine(text: string): { name: string; count?: string; remark?: strin
     return { ...line, remark: [line.remark ?? [], addressOrPrice].flat().join('\n') };
   }
   const whole = splitQuantity(text);
-  if (whole) return whole;
+  if (whole && !whole.name.includes(' | ')) return whole;
   // "Chops (3 bags, boneless)" is read as "Chops (3 bags) - boneless". In "Jeans (32, blue)" nothing says that it is a count.
   const unbracketed = text
     .replace(COUNT_THEN_REMARK, '($1) - $2')
@@ -59,6 +60,8 @@ function splitLine(text: string): { name: string; count?: string; remark?: strin
     const counted = remark && splitQuantity(lead);
     if (counted) return { ...counted, remark };
   }
+  const [cell, otherCells] = splitAt(text, BAR_BEFORE_FIGURES);
+  if (otherCells) return { name: cell, ...splitQuantity(cell), remark: otherCells };
   const [name, remark] = splitRemark(text);
   return SENTENCE.test(remark) ? { name, remark } : { name: text };
 }

@@ -52,6 +52,13 @@ it.each([
   ['3) Tape', 'Tape', 1],
   ['1.Tape', 'Tape', 1],
   ['\ufeff\u00a0Tape', 'Tape', 1],
+  ['Six crystal glasses', 'crystal glasses', 6],
+  ['TWO WING CHAIRS', 'WING CHAIRS', 2],
+  ['4 ea. chairs', 'chairs', 4],
+  ['Qty 4 - Chairs', 'Chairs', 4],
+  ['Chairs.....4', 'Chairs', 4],
+  ['Chairs *4', 'Chairs', 4],
+  ['CR2032 X4', 'CR2032', 4],
 ])('reads %j', (line, name, quantity) => expect(read(line)).toEqual([[name, quantity]]));
 
 it.each([
@@ -94,6 +101,10 @@ it.each([
   'Kitchen',
   'TOOLS',
   '#10 envelopes',
+  'Insta360 X4',
+  'Two prong adapters',
+  'About 2 kg flour',
+  'Rope (approx 20 m)',
   '=1+1',
   '손톱깎이',
 ])('keeps %j whole', (line) => expect(read(line)).toEqual([[line, 1]]));
@@ -126,6 +137,10 @@ it.each([
   ['Fuses x2 - https://example.com/a', 'Fuses ×2 {https://example.com/a}'],
   ['Bandages (2x) or wraps', 'Bandages ×2 {or wraps}'],
   ['Socks x3 for hiking', 'Socks ×3 {for hiking}'],
+  ['~30 books', 'books ×30 {Quantity: ~30}'],
+  ['Records (approx. 80)', 'Records ×80 {Quantity: approx. 80}'],
+  ['Sofa | $900 | 2021', 'Sofa {$900 | 2021}'],
+  ['Monitors (2) | $600 | 2021', 'Monitors ×2 {$600 | 2021}'],
   ['Dates | 2 | use soon', 'Dates ×2 {use soon}'],
   ['Batteries x4 (for the clock)', 'Batteries ×4 {for the clock}'],
   [

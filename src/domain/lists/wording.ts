@@ -31,6 +31,8 @@ export const endsInPlural = (text: string): boolean => isPlural(wordsIn(text).at
 
 export const isInCapitals = (text: string): boolean => /\p{Lu}{2}/u.test(text) && !/^[^(]*\p{Ll}/u.test(text);
 
+export const NUMBER_WORDS = 'two three four five six seven eight nine ten eleven twelve'.split(' ');
+
 export const NEARLY_ALL = 0.8;
 
 export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean, share = 0.5): boolean =>

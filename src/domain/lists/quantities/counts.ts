@@ -1,4 +1,4 @@
-import { isAmount, isUnitOfMeasure, MEASURE, PIECES } from './units';
+import { ABOUT, isAmount, isUnitOfMeasure, MEASURE, PIECES } from './units';
 
 const WRITTEN_COUNT = new RegExp(`^[x×]? ?(\\d+)(?:[.,]00?)? ?(?:[x×]|${PIECES}|(\\p{L}+))?$`, 'iu');
 
@@ -8,7 +8,7 @@ export function readCount(written: string): { quantity: number; hasUnit: boolean
   return { quantity: !unit || isAmount(unit) ? Number(digits) : NaN, hasUnit: unit !== undefined };
 }
 
-const COUNT_WITH_WORDS = /^(?:[~≈]|about|approx\.?)? ?(\d{1,4})\+?(?: (\D*))?$/i;
+const COUNT_WITH_WORDS = new RegExp(String.raw`^${ABOUT}? ?(\d{1,4})\+?(?: (\D*))?$`, 'i');
 
 /** Where the text is known to be a quantity, other words may stand around the number: "~20", "10 tops". */
 export function readStatedCount(written: string): ReturnType<typeof readCount> {

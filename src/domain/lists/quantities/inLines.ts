@@ -2,8 +2,19 @@ import { LIMITS } from '../../records/limits';
 import { hasDigit, isNumber } from '../../vocabulary/parts';
 import { isOfKind, onlyDescribes } from '../../vocabulary/readName';
 import { isWordForHolder } from '../containerNames';
-import { endsInPlural, isPlural, isThing, mentionsThing, readOpening, subjectOf, wordsIn } from '../wording';
-import { isAmount, LENGTHS, MEASURE, PIECES } from './units';
+import {
+  endsInPlural,
+  isInCapitals,
+  isPlural,
+  isThing,
+  mentionsThing,
+  namesThing,
+  NUMBER_WORDS,
+  readOpening,
+  subjectOf,
+  wordsIn,
+} from '../wording';
+import { ABOUT, isAmount, LENGTHS, MEASURE, PIECES } from './units';
 
 /** A name, and its quantity as written: "6", "2 pairs". */
 interface CountedName {
@@ -24,9 +35,11 @@ const followsNoSize = ({ name }: CountedName) => !ENDS_IN_SIZE.test(name);
 /** "ThinkPad x220" and "Laptop X1", unlike "Screws x200" and "Tape X2". */
 function isModelNumber({ name, count }: CountedName, sign: 'x' | 'X'): boolean {
   const isLarge = Number(count) >= 100;
-  if ((sign === 'x' && !isLarge) || !/[a-z]$/i.test(name)) return false;
+  if (sign === 'x' && !isLarge) return false;
   const reading = readOpening(name);
-  if (endsInPlural(name) && !subjectOf(name).at(-1)?.isBrand) return false;
+  const endsInBrand = !!subjectOf(name).at(-1)?.isBrand;
+  if (!/[a-z]$/i.test(name)) return endsInBrand && isOfKind(reading, 'electronics');
+  if (endsInPlural(name) && !endsInBrand) return false;
   if (!reading.thing || reading.parts.some(({ isBrand }) => isBrand)) return true;
   return isOfKind(reading, 'electronics') && (isLarge || count === '1');
 }
@@ -67,13 +80,19 @@ const leading = (pattern: string) => new RegExp(`^${pattern}(?<name>\\S.*)$`, 'i
 const trailing = (pattern: string, flags = 'iu') => new RegExp(`^(?<name>.*?\\S)${pattern}$`, flags);
 const BREAK = '(?: [-–—=|]|[:,])';
 
+const isRoughCount = ({ name, count }: CountedName) =>
+  isCountOrAmount({ name, count: count.replace(/^\D+/, '') }) && endsInPlural(name);
+
 /** The first pattern that fits, and whose test holds, gives the quantity. */
 const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [leading(`(?<count>${NUMBER})[x×] (?!\\d{1,2} )`)],
   [leading(`(?<count>${NUMBER})(?: x | ?× ?)(?![\\d.,/]+ ?(?:${LENGTHS}|x\\d*)?(?: |$))`)],
   [leading(`[x×](?<count>\\d{1,2}) `), countsWhatFollows],
   [leading(`[([][x×]?(?<count>${SMALL_NUMBER})[x×]?[)\\]] ?`)],
-  [leading(`(?<count>${NUMBER}) ?pcs\\.? (?:of )?`)],
+  [leading(`(?<count>${NUMBER}) ?(?:pcs\\.?|ea\\.?|nos?\\.) (?:of )?`)],
+  [leading(`qty[.:]? ?(?<count>${NUMBER})${BREAK}? (?=\\p{L})`)],
+  [leading(`(?<count>${ABOUT} ?${SMALL_NUMBER}) (?=\\p{L})`), ({ name }) => !MEASURE.test(name) && !/\d/.test(name)],
+  [trailing(`(?:${BREAK} | \\()(?<count>${ABOUT} ?${SMALL_NUMBER}(?: \\p{L}+)?)\\)?`), isRoughCount],
   [trailing(`${BREAK}? \\(?(?:qty|quantity)[.:]? ?(?<count>${NUMBER})\\)?`)],
   [trailing(`${BREAK}? \\(?(?<count>${NUMBER}) ?${PIECES}\\)?`), ({ name }) => !isOfKind(readOpening(name), 'puzzles')],
   [trailing(` ?[([][x×] ?(?<count>${NUMBER})[)\\]]`)],
@@ -82,7 +101,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [trailing(`${BREAK}? ×(?<count>${NUMBER})`)],
   [trailing(`${BREAK}? [xｘ](?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'x')],
   [trailing(`${BREAK}? X(?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'X')],
-  [trailing(`${BREAK}?(?: [x*] | ?× ?)(?<count>${NUMBER})`), followsNoSize],
+  [trailing(`${BREAK}?(?: x | \\* ?| ?× ?| ?[.…]{3,40} ?)(?<count>${NUMBER})`), followsNoSize],
   [
     trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}\\+?(?: \\p{L}+)?)`),
     (counted) => followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted),
@@ -91,17 +110,15 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [leading(`(?<count>${SMALL_NUMBER})(?:\\+| [-–—])? (?=\\p{L})`), countsWhatFollows],
 ];
 
-const NUMBER_WORDS = 'two three four five six seven eight nine ten eleven twelve'.split(' ');
 const OPENS_WITH_NUMBER_WORD = new RegExp(`^(${NUMBER_WORDS.join('|')}) (.+)$`, 'i');
 
 /** "Two sleeping bags", unlike "Three Musketeers" and "Two way radios". */
 function splitNumberWord(text: string): CountedName | undefined {
   const [, word = '', name] = OPENS_WITH_NUMBER_WORD.exec(text) ?? [];
-  if (!name || !/^\p{Ll}/u.test(name)) return undefined;
-  const nouns = subjectOf(name).filter((part) => !onlyDescribes(part));
+  if (!name || !(/^\p{Ll}/u.test(name) || isInCapitals(text))) return undefined;
   const counted = { name, count: `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 2}` };
-  const isOneThing = nouns.length === 1 && nouns.every(isThing) && wordsIn(name).some(isPlural);
-  return (isOneThing || /^pairs of /.test(name)) && !isSizeOrModel(counted) ? counted : undefined;
+  const areThings = (namesThing(name) && wordsIn(name).some(isPlural)) || /^pairs of /i.test(name);
+  return areThings && !isSizeOrModel(counted) ? counted : undefined;
 }
 
 /** Among lines that open with counts, a number before a plural, a food or one plain word is one: "2 Longsleeves", "4 trout". */
