@@ -6,7 +6,8 @@ export const ROOMS: Topic = [
     role: 'room',
     entries: `
     living room, lounge, sitting room, front room, lounge room, family room, parlor, parlour, drawing room, TV room,
-      den?
+      sala, den?
+    snug
     dining room, dining area, dinette, breakfast room, breakfast nook, nook?
     kitchen, kitchenette, galley
     pantry, larder, food cupboard
@@ -16,7 +17,7 @@ export const ROOMS: Topic = [
     kids' room, children's room, kids' bedroom, children's bedroom; kinds: bedroom
     nursery, baby's room; kinds: bedroom
     playroom, toy room
-    game room, rec room, recreation room, rumpus room, bonus room, man cave
+    game room, rec room, recreation room, rumpus room, rumpus, bonus room, man cave
     media room, home theater, home theatre, home cinema
     study, office, home office, workroom, den?
     library, reading room
@@ -33,6 +34,7 @@ export const ROOMS: Topic = [
     corridor, passage, passageway, hallway?, hall?
     mudroom, boot room, cloakroom
     landing, upstairs hall
+    mezzanine
     stairs, staircase, stairway, stairwell, steps?
     under the stairs, understairs, understairs cupboard, cupboard under the stairs, cupboard under stairs
     under the sink, under sink, sink cupboard, sink cabinet
@@ -40,8 +42,9 @@ export const ROOMS: Topic = [
     downstairs, ground floor, lower floor
     utility room, laundry room, laundry area, utility, scullery, wash house, laundry?
     boiler room, furnace room, mechanical room, plant room
-    storage, storeroom, box room, storage room, junk room, lumber room
-    storage unit, self storage, lock-up, storage locker
+    storage, storeroom, box room, storage room, junk room, lumber room, bodega
+    storage unit, self storage, lock-up, storage locker, storage cage
+    storm shelter, bomb shelter, household shelter
     attic, loft, roof space, garret, eaves
     basement, cellar
     crawl space, under the house, subfloor
@@ -52,6 +55,8 @@ export const ROOMS: Topic = [
     workshop, shop?
     shed, garden shed, tool shed, outbuilding, outhouse
     barn
+    woolshed
+    lean-to
     woodshed
     boathouse, boat shed
     garden, yard
@@ -65,6 +70,8 @@ export const ROOMS: Topic = [
     conservatory, sunroom, solarium, orangery, garden room, sun porch
     greenhouse, glasshouse, hothouse
     summerhouse, pavilion
+    pool house
+    bunkhouse, bunkie, sleepout
     annex, annexe, granny flat, in-law suite, guest house, extension?
     camper, caravan, RV, motorhome, campervan, travel trailer, recreational vehicle
     apartment, flat?, condo, condominium`,

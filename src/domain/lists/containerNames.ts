@@ -1,6 +1,6 @@
 import { allKindsOf, isAmong } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
-import { nounOf, subjectOf } from './wording';
+import { namesThing, nounOf, NUMBER_WORDS, subjectOf } from './wording';
 
 const HOLDING_KINDS = [
   'storage box',
@@ -15,11 +15,18 @@ const HOLDING_KINDS = [
   'under the sink',
 ];
 const BOX = '(?:box|bin|bag|tub|tote|crate|chest)';
-/** Also where the whole is a product of its own: "Vacuum bag". */
-const ENDS_IN_BOX = new RegExp(`(?<!sleeping|tea|bean) ${BOX}$`, 'i');
-const BOX_AND_NUMBER = new RegExp(`^${BOX} #?\\d+ `, 'i');
-const WHICH_DRAWER =
-  /^(?:(?:top|bottom|middle|upper|lower|left|right|first|second|third|fourth|\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard)$|^(?:junk drawer|(?:linen|airing|hall|front|coat|broom|guest|master|(?:up|down)stairs|(?:\w+ ?)room) (?:cupboard|closet))$/i;
+const ENDS_IN_BOX = new RegExp(`(?:^|(?<!sleeping|tea|bean) )${BOX}$`, 'i');
+const BOX_AND_NUMBER = new RegExp(`^(?:${BOX}|shelf|drawer) #?\\d+(?:[ ,/]|$)`, 'i');
+const NUMBER_IN_WORDS = new RegExp(`^${BOX} (?:one|${NUMBER_WORDS.join('|')})$`, 'i');
+const SIDE = '(?:top|bottom|middle|upper|lower|left|right)';
+const POSITION = new RegExp(`^(?:(?:${SIDE}|front|back)[ -]?){1,2}(?: side| corner)?$|^(?:floor|door)$`, 'i');
+const WHICH_DRAWER = new RegExp(
+  `^(?:(?:${SIDE}|first|second|third|fourth|\\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard)$|^junk drawer$|` +
+    '^(?:linen|airing|hall|front|coat|broom|guest|master|office|(?:up|down)stairs|(?:\\w+ ?)room) (?:cupboard|closet)$',
+  'i',
+);
+const BESIDE_A_LANDMARK =
+  /^(?:under(?:neath)?|behind|above|inside|(?:on )?(?:top|left|right) of) (the |my |our )?(\p{L}+(?: \p{L}+)?)$/iu;
 const BEFORE_LANDMARK = / (?:over|above|below|behind|near|beside|next to|opposite) /i;
 
 export const isWordForHolder = (stem: string): boolean => isAmong('holders', stem) || isAmong('fixtures', stem);
@@ -27,10 +34,19 @@ export const isWordForHolder = (stem: string): boolean => isAmong('holders', ste
 const holdsThings = ({ key, owner }: Part) =>
   isWordForHolder(key) || (!!owner && [...allKindsOf(owner)].some(({ name }) => HOLDING_KINDS.includes(name)));
 
+/** "Cupboard over the sink" is a cupboard. */
+export const holderNounOf = (name: string) => nounOf(name.split(BEFORE_LANDMARK, 1)[0] ?? '');
+
 export function namesContainer(name: string): boolean {
-  const noun = nounOf(name.split(BEFORE_LANDMARK, 1)[0] ?? '');
+  const noun = holderNounOf(name);
   return noun !== undefined && holdsThings(noun);
 }
+
+/** Also where the whole is a product of its own, which a list may only count among its things: "Lunch box". */
+export const mayBeContainer = (name: string): boolean => namesContainer(name) || ENDS_IN_BOX.test(name);
+
+/** "Top" and "Back left" say which part of the place above them. */
+export const namesPosition = (name: string): boolean => POSITION.test(name);
 
 export const saysWhere = (text: string): boolean =>
   /^(?:in|inside|on|under|behind|above|below|by|next to) /i.test(text);
@@ -41,22 +57,18 @@ export const namesHolder = (name: string): boolean =>
 
 /** "Top drawer" and "Under the sink" are never things in a list. */
 export function namesSpot(name: string): boolean {
-  const [, holder] =
-    /^(?:under(?:neath)?|behind|above|inside|(?:on )?(?:top|left|right) of) (?:the |my |our )?(\p{L}+(?: \p{L}+)?)$/iu.exec(
-      name,
-    ) ?? [];
+  const [, article, holder] = BESIDE_A_LANDMARK.exec(name) ?? [];
   if (!holder) return WHICH_DRAWER.test(name);
-  // Without "the", a bed or a desk may only say what sort of thing follows: "Under bed boxes".
-  return (
-    /\b(?:sink|stove|oven|fridge)$/i.test(holder) ||
-    (namesContainer(holder) && (!holder.includes(' ') || / (?:the|my|our) /i.test(name)))
-  );
+  if (/\b(?:sink|stove|oven|fridge)$/i.test(holder)) return true;
+  // Without "the", a bed or a desk may only say what sort of thing follows: "Under bed boxes". Capitals show a title.
+  if (!article) return namesContainer(holder) && !holder.includes(' ');
+  return namesContainer(holder) || (/^\p{Ll}/u.test(holder) && namesThing(holder));
 }
 
 export function namesNumberedContainer(name: string): boolean {
-  const [, noun] = /^([\p{L} ]{2,30}) #?(?:[A-Z]?\d{1,3}|[A-Z])(?:$| [-–—(])/u.exec(name) ?? [];
-  return !!noun && (namesContainer(name) || ENDS_IN_BOX.test(noun));
+  const [, noun] = /^([\p{L} ]{2,30}) #?(?:[A-Z]?\d{1,3}(?: of \d+|\/\d+)?|[A-Z])(?:$| [-–—(])/u.exec(name) ?? [];
+  return noun ? namesContainer(name) || ENDS_IN_BOX.test(noun) : NUMBER_IN_WORDS.test(name);
 }
 
-/** "Bag 2 age 4". */
+/** "Shelf 2" and "Bag 2 age 4". */
 export const opensWithBoxNumber = (name: string): boolean => BOX_AND_NUMBER.test(name);

@@ -25,12 +25,12 @@ function roomOfWholeList(spaces: readonly Space[], placed: readonly PlacedEntry[
   return isOnlyRoom ? rooms.slice(0, LINES_OF_INTRODUCTION).find(Boolean) : undefined;
 }
 
-/** After "Attic", a "Nursery closet" that is written the same way is no part of the attic. */
-const isClosetLevelWithSpace = ({ spaceHeading, containerHeadings: [closet] }: NamedPlace): boolean =>
-  !!closet &&
-  closet.rank === spaceHeading?.rank &&
-  closet.indent === spaceHeading.indent &&
-  /\bcloset\b/i.test(closet.text);
+/** After "Attic", a "Nursery closet" or "Games in the den" that is written the same way is no part of the attic. */
+const mayNameAnotherRoom = ({ spaceHeading, containerHeadings: [heading] }: NamedPlace): boolean =>
+  !!heading &&
+  heading.rank === spaceHeading?.rank &&
+  heading.indent === spaceHeading.indent &&
+  /\bcloset\b| in (?:the|my|our) /i.test(heading.text);
 
 const isSameRoom = (space: string, room: string): boolean =>
   nameKey(space).includes(nameKey(room)) || isOfKind(readOpening(space), room.toLowerCase());
@@ -57,7 +57,7 @@ export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: r
       const room = likeliestRoomOf(container);
       return room ? { ...place, space: capitalized(room), isSpaceImplied: true } : place;
     }
-    const room = isClosetLevelWithSpace(place) && roomOf(container);
+    const room = mayNameAnotherRoom(place) && roomOf(container);
     return room && !isSameRoom(place.space ?? '', room)
       ? { ...place, space: capitalized(room), spaceHeading: undefined }
       : place;

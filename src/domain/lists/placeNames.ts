@@ -1,11 +1,11 @@
 import { memoizeByObject } from '../memoize';
 import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
-import { nameKey } from '../text/plainText';
+import { capitalized, nameKey } from '../text/plainText';
 import { isAmong, type Thing } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
 import { sameThingKey } from '../vocabulary/readName';
-import { namesContainer, namesNumberedContainer, namesSpot } from './containerNames';
+import { namesContainer, namesNumberedContainer, namesPosition, namesSpot } from './containerNames';
 import {
   endsInPlural,
   isInCapitals,
@@ -24,7 +24,12 @@ const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
-const AROUND_A_PLACE = /^(?:in )?(?:the|my|our) | (?:inventory|(?:check)?list|contents|stock|items|stuff|things)$/gi;
+const LIKE_A_ROOM =
+  /^(?:in )?(?:the |my |our )?(?:\S+ )?(?:car|van|truck|boat|trailer|bath|cabin|cottage|house)$|^(?:outside|outdoors|store)$|^at (?:\S+ )?\S+['’]s?(?: house| place)?$/i;
+const BEFORE_A_PLACE =
+  /^(?:(?:(?:things|stuff|items|everything|stored|kept|always) )?in |(?:from |for )?(?=the |my |our ))(?:the |my |our )?/i;
+const AFTER_A_PLACE =
+  / (?:inventory|(?:check)?list|contents|stock|items|stuff|things|again|\(?cont(?:inued|['’]?d)?\.?\)?)$/i;
 const LABEL_OR_ITEM_COUNT =
   /^(?:(?:room|location|area):|(?:inventory|contents)(?::| [-–—]| of)) | \(\d+(?: items?)?\)$/gi;
 
@@ -72,6 +77,9 @@ export function namesNothingButSpace(spaces: readonly Space[], name: string): bo
   return !subjectOf(name).some(mayBeThing) && namesSpace(spaces, name);
 }
 
+/** As large as a room, though a list may also own it or file things under it: "Dad's car", "Outside", "At Mum's". */
+export const mayBeRoom = (name: string): boolean => LIKE_A_ROOM.test(name);
+
 /** A whole sort of things, such as people head a list with: "Clothes", "Baby stuff", but not "Cheese". */
 export function namesTopic(name: string): boolean {
   const { thing, head, parts } = readOpening(name);
@@ -96,6 +104,13 @@ export function splitPath(spaces: readonly Space[], text: string): string[] {
   const splitAt = (separator: RegExp | string) =>
     text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
   if (text.length > LIMITS.memo || text.includes('://') || spaceCalled(spaces, text)) return [text];
+  const [, room = '', spot = ''] = /^([^()]+) \(([^()]+)\)$/.exec(text) ?? [];
+  if (
+    (namesContainer(spot) || namesPosition(spot)) &&
+    namesNothingButSpace(spaces, room) &&
+    !LOOSE_SEPARATOR.test(room)
+  )
+    return [room, spot];
   if (PATH_SEPARATOR.test(text) || !LOOSE_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
   // After another mark, commas only list what is there: "Pantry: oils, sauces".
   const names = splitAt(LOOSE_SEPARATOR.exec(text)?.[0] ?? LOOSE_SEPARATOR);
@@ -110,7 +125,8 @@ export function splitPath(spaces: readonly Space[], text: string): string[] {
 export function spacePathOf(spaces: readonly Space[], heading: string): string[] {
   if (spaceCalled(spaces, heading)) return [heading];
   const [first = '', ...containers] = splitPath(spaces, heading.replace(LABEL_OR_ITEM_COUNT, ''));
-  const space = [first.replace(AROUND_A_PLACE, ''), first].find(
+  const bare = BEFORE_A_PLACE.test(first) ? capitalized(first.replace(BEFORE_A_PLACE, '')) : first;
+  const space = [bare.replace(AFTER_A_PLACE, ''), first].find(
     (name) => nameKey(name) !== 'room' && namesSpace(spaces, name),
   );
   return space ? [space, ...containers] : [];
@@ -121,7 +137,7 @@ export const isSurelyPlace = (spaces: readonly Space[], name: string): boolean =
   namesNumberedContainer(name) || namesSpot(name) || namesNothingButSpace(spaces, name);
 
 export const mayBePlace = (spaces: readonly Space[], name: string): boolean =>
-  namesContainer(name) || spacePathOf(spaces, name).length > 0;
+  namesContainer(name) || namesPosition(name) || spacePathOf(spaces, name).length > 0;
 
 export const roleOfHeading = (spaces: readonly Space[], heading: string) =>
   spacePathOf(spaces, heading).length > 0 ? 'space' : 'container';

@@ -8,6 +8,7 @@ import { withSoleAsideKept } from './notes/asides';
 import { withLeadingCounts } from './notes/bareCounts';
 import { withThingsOfHeadings } from './notes/headingThings';
 import { readNote } from './notes/readNote';
+import { withRoomsAmongRooms } from './notes/roomsAmongRooms';
 import { withStrayLinesLeftOut } from './notes/strayLines';
 import { withTasksLeftOut } from './notes/tasks';
 import { withTitleLeftOut } from './notes/title';
@@ -42,6 +43,7 @@ const REVIEWS: ((entries: readonly Entry[]) => readonly Entry[])[] = [
   withTasksLeftOut,
   withStrayLinesLeftOut,
   withLeadingCounts,
+  withRoomsAmongRooms,
   withThingsOfHeadings,
 ];
 

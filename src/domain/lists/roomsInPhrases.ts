@@ -2,11 +2,13 @@ import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { singular } from '../text/fold';
 import { isAmong, thingCalled } from '../vocabulary/lexicon';
-import { namesContainer, namesNumberedContainer } from './containerNames';
+import { mayBeContainer } from './containerNames';
 import { MOST_WORDS_IN_ROOM, namesNothingButSpace, spacePathOf } from './placeNames';
 import { wordsIn } from './wording';
 
 const BEFORE_ROOM = / (?:in|of) (?:the |my |our )?|, /i;
+const MARK_ON_LABEL = / [-–—] |[(),/]|(?<=^\p{L}+ #?\d+) /u;
+const MOST_NOTES_ON_LABEL = 6;
 const AFTER_LAST_IN = /^.*\bin (?:the |my |our )?([\p{L}'’ ]{3,40})/iu;
 
 /** The room that a text opens with, and the rest: "guest room closet". Empty if it opens with none, or may name two. */
@@ -29,15 +31,26 @@ export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
   if (inside.length > 0 && namesNothingButSpace(spaces, room)) return [room, ...inside];
   const path = spacePathOf(spaces, text);
   if (path.length > 0) return path;
-  return namesContainer(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
+  return mayBeContainer(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
+}
+
+const isFixture = (stem: string) => isAmong('fixtures', stem);
+
+/** The one room on a label: "Tools (garage)", "Box 2 - Kitchen - heavy", "Suitcase, spare room wardrobe". */
+function roomOnLabel(spaces: readonly Space[], label: string): string | undefined {
+  const [name = '', ...notes] = label.split(MARK_ON_LABEL, MOST_NOTES_ON_LABEL);
+  const isOnlyBracketed = /^[^,/]* \([^()]+\)$/.test(label);
+  const rooms = (mayBeContainer(name) || isOnlyBracketed ? notes : []).flatMap((note) => {
+    const [room, rest = ''] = splitOpeningRoom(spaces, note.trim());
+    return room && (!rest || wordsIn(rest).map(singular).some(isFixture)) ? room : [];
+  });
+  return rooms.length === 1 ? rooms[0] : undefined;
 }
 
 /** "What is in the loft", "Tool chest (garage)". */
-function roomSaidOutright(spaces: readonly Space[], text: string): string | undefined {
-  const [, inBrackets = ''] = / \(([^()]+)\)$/.exec(text) ?? [];
-  if (namesNothingButSpace(spaces, inBrackets)) return inBrackets;
-  return splitOpeningRoom(spaces, AFTER_LAST_IN.exec(text.slice(0, LIMITS.memo))?.[1]?.trim() ?? '')[0];
-}
+const roomSaidOutright = (spaces: readonly Space[], text: string): string | undefined =>
+  roomOnLabel(spaces, text.slice(0, LIMITS.memo)) ??
+  splitOpeningRoom(spaces, AFTER_LAST_IN.exec(text.slice(0, LIMITS.memo))?.[1]?.trim() ?? '')[0];
 
 /** The room that a name opens with, if the rest bears it out. A "Storage shelf" may be in any room. */
 function roomBefore(spaces: readonly Space[], name: string, bearsOut: (stem: string) => boolean): string | undefined {
@@ -45,16 +58,15 @@ function roomBefore(spaces: readonly Space[], name: string, bearsOut: (stem: str
   return !/^(?:storage|utility)$/i.test(room) && wordsIn(rest).map(singular).some(bearsOut) ? room : undefined;
 }
 
-const isFixture = (stem: string) => isAmong('fixtures', stem);
-
 /** "Basement bins" and "Shed tool list" say where things are. "Garden tools" and "Kitchen boxes" only say which. */
 export const roomOfTitle = (spaces: readonly Space[], title: string): string | undefined =>
   roomSaidOutright(spaces, title) ??
-  roomBefore(spaces, title, (stem) => isFixture(stem) || /^(?:inventory|content|list|bin|tote)$/.test(stem));
+  roomBefore(
+    spaces,
+    title,
+    (stem) => isFixture(stem) || /^(?:inventory|content|list|bin|tote|clean(?:out|up)|clearout)$/.test(stem),
+  );
 
 /** "Kitchen drawer", "Chest in the hall" and "Box 1 - Garage", unlike "Kitchen box". */
-export function roomOfContainer(spaces: readonly Space[], name: string): string | undefined {
-  const [, label = ''] = (namesNumberedContainer(name) && / [-–—] (.+)$/.exec(name)) || [];
-  if (namesNothingButSpace(spaces, label)) return label;
-  return roomSaidOutright(spaces, name) ?? roomBefore(spaces, name, isFixture);
-}
+export const roomOfContainer = (spaces: readonly Space[], name: string): string | undefined =>
+  roomSaidOutright(spaces, name) ?? roomBefore(spaces, name, isFixture);

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { thingCalled } from '../../vocabulary/lexicon';
-import { namesContainer, namesHolder, namesNumberedContainer, namesSpot } from '../containerNames';
+import { namesContainer, namesHolder, namesNumberedContainer, namesSpot, opensWithBoxNumber } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import {
@@ -64,8 +64,10 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   if (space && namesNothingButSpace(note.spaces, space) && inside.every(namesContainer)) return true;
   if (namesSpot(text)) return !namesSpot(next.text);
   if (namesNumberedContainer(text)) {
-    return (leadsParagraph || note.hasNumberedContainers) && !namesNumberedContainer(next.text);
+    const isSure = leadsParagraph || note.hasNumberedContainers || (opensWithBoxNumber(text) && !note.opensAsPlainList);
+    return isSure && !namesNumberedContainer(next.text);
   }
+  if (note.hasNumberedContainers && opensWithBoxNumber(text)) return !opensWithBoxNumber(next.text);
   if (note.hasLoneHeadings && opensParagraph && next.opensParagraph) return !(thingCalled(text) && namesOneThing(text));
   const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   const isSetApart = leadsParagraph && note.hasParagraphs;

@@ -1,10 +1,19 @@
 import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
-import { namesContainer, namesHolder } from '../containerNames';
+import { namesContainer, namesHolder, namesPosition } from '../containerNames';
 import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
 import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
-import { isSurelyPlace, isTopicInCapitals, namesSpace, namesTopic, roleOfHeading, splitPath } from '../placeNames';
+import {
+  isSurelyPlace,
+  isTopicInCapitals,
+  mayBeRoom,
+  namesOneThing,
+  namesSpace,
+  namesTopic,
+  roleOfHeading,
+  splitPath,
+} from '../placeNames';
 import { isUnitOfMeasure } from '../quantities/units';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
@@ -45,6 +54,10 @@ function placeNameIn({ label, value }: Cell): string {
   return `${namesPlace ? label.split(/(?<!^storage|^moving)[ #/]/i)[0] : 'Box'} ${value}`;
 }
 
+/** "A3", "Blue bowl" and "Top left" are in a room, where "Lakeside" and "Dad's car" may be one. */
+const isTooSmallForRoom = (name: string) =>
+  /\d/.test(name) || (!mayBeRoom(name) && (namesHolder(name) || namesPosition(name) || namesOneThing(name)));
+
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
   const placeCells = (['space', 'place', 'container'] as const).flatMap((meaning) => cellsMeaning(cells, meaning));
   const written = placeCells.flatMap((cell) => (isExact ? cell.value : splitPath(spaces, placeNameIn(cell))));
@@ -54,8 +67,7 @@ function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): P
   if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpace(spaces, first))) {
     return { names, startsWith: 'space' };
   }
-  // "A3" and "Blue crate" are in a room, where "Lakeside" may be one.
-  const isSpot = namesContainer(first) || (names.length === 1 && (/\d/.test(first) || namesHolder(first)));
+  const isSpot = namesContainer(first) || (names.length === 1 && isTooSmallForRoom(first));
   const mayBeSpace = meaning === 'place' && !isSpot && !columns.some((column) => column.meaning === 'space');
   return { names, startsWith: mayBeSpace ? 'either' : 'container' };
 }

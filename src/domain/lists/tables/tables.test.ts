@@ -280,3 +280,12 @@ it('lets the user say what a column means', () => {
   const meanings = { [kind.key]: 'name', [price.key]: 'leftOut' };
   expect(savedAs(text, { meanings })).toEqual(['Storage: Bookcase {Name: LOMMARP}']);
 });
+
+it.each(['Tool bag', 'Jewelry box', 'Blue bowl', 'Rolling cart', 'Top left'])(
+  'takes the location %j for a container',
+  (place) => expect(savedAs(`Item,Location\nKeys,${place}`)).toEqual([`Storage/${place}: Keys`]),
+);
+
+it.each(["Dad's car", 'Boat', 'Upstairs bath', 'Lakeside'])('takes the location %j for a space', (place) =>
+  expect(savedAs(`Item,Location\nKeys,${place}`)).toEqual([`${place}: Keys`]),
+);

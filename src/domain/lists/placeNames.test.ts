@@ -1,0 +1,41 @@
+import { expect, it } from 'vitest';
+
+import { savedAs } from '../../../tests/support/lists';
+
+it.each([
+  ['Things in the garage', 'Garage'],
+  ['Stored in basement', 'Basement'],
+  ['From the nursery', 'Nursery'],
+  ['Garage (continued)', 'Garage'],
+  ['Garage cont’d', 'Garage'],
+  ['Attic (back left)', 'Attic/back left'],
+  ['Garage (top shelf)', 'Garage/top shelf'],
+  ['Bedroom 2 (Tom)', 'Bedroom 2 (Tom)'],
+  ['Games in the den', 'Den/Games in the den'],
+  ['Snug', 'Snug'],
+  ['Car', 'Car'],
+  ['In the boat', 'Boat'],
+  ['At Mum’s', 'At Mum’s'],
+  ['Car parts', 'Shed/Car parts'],
+])('reads %j, level with a room, as %s', (heading, place) =>
+  expect(savedAs(`Shed:\nRake\n${heading}:\nRope`)).toEqual(['Shed: Rake', `${place}: Rope`]),
+);
+
+it('leaves a car that is inside a room there', () =>
+  expect(savedAs('## Garage\n### Car\n- Jack')).toEqual(['Garage/Car: Jack']));
+
+it.each(['Box five', 'Box 1 of 3', 'Above the microwave'])('knows the bare line %j for a place', (heading) =>
+  expect(savedAs(`Shed\nBox 9\nRake\n${heading}\nRope`)).toEqual(['Shed/Box 9: Rake', `Shed/${heading}: Rope`]),
+);
+
+it.each([
+  ['Box 2 - Kitchen (fragile!)', 'Kitchen'],
+  ['Box 3 – Garage – heavy', 'Garage'],
+  ['Box 4 (large, garage)', 'Garage'],
+  ['Camping box (garage, top shelf)', 'Garage'],
+  ['Suitcase - guest room wardrobe', 'Guest room'],
+  ['Box 5 (kitchen, garage)', 'Storage'],
+  ['Box 6 - garden tools', 'Storage'],
+])('takes only the room from the label %j', (label, room) =>
+  expect(savedAs(`${label}:\nRope`)).toEqual([`${room}/${label}: Rope`]),
+);
