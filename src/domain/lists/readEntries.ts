@@ -16,6 +16,7 @@ import { withWhereabouts } from './notes/whereabouts';
 import { findOutlineTitle, readOutlineLine } from './sharing/outline';
 import type { TableContext } from './tables/columns';
 import { findDelimiter, findMarkdownTables, parseSheet } from './tables/findTables';
+import { withRoomsOutOfHeaders } from './tables/layouts';
 import { joinRead, type ReadEntries, readTable } from './tables/readTable';
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
@@ -90,7 +91,7 @@ function readByKind(text: string, context: TableContext): ReadEntries {
   if (!delimiter) return titleAt < 0 ? readNoteWithTables(lines, context) : readOutline(lines, titleAt, context);
   const rows = parseSheet(text.replace(/\r\n?/g, '\n'), delimiter);
   refuseTooManyLines(rows.length - 1);
-  return readTable(rows, context);
+  return readTable(withRoomsOutOfHeaders(context.spaces, rows), context);
 }
 
 /** Reads a note, a sheet or a shared outline, or refuses one that is too long. */

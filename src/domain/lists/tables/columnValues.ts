@@ -1,12 +1,12 @@
 import { memoizeByObject } from '../../memoize';
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesNumberedContainer, namesSpot } from '../containerNames';
+import { namesContainer, namesHolder, namesNumberedContainer, namesSpot } from '../containerNames';
 import { areSeparateThings } from '../notes/enumerations';
-import { namesNothingButSpace, spacePathOf } from '../placeNames';
+import { mayBePlace, namesNothingButSpace, spacePathOf } from '../placeNames';
 import { readCount } from '../quantities/counts';
 import { isAmount } from '../quantities/units';
-import { holdsForMost, isPlural, splitEnumeration } from '../wording';
+import { holdsForMost, isPlural, mentionsThing, splitEnumeration } from '../wording';
 import {
   type Cells,
   isNumeric,
@@ -21,6 +21,7 @@ import {
 const NO_WHEREABOUTS =
   /type|kind|group|tag|purpose|collection|class|categ|use|\bfor\b|from|old|dep(?:t|artment)|bought|shop|store\b/i;
 const SHARE_IN_ORDER = 0.7;
+const SHARE_OF_KNOWN_PLACES = 0.25;
 const CODE_LABEL = /^(?:id|label|code|ref\.?)$/i;
 const YES_OR_NO = /^(?:y|n|yes|no|true|false)$/i;
 
@@ -82,10 +83,10 @@ export function meaningBesideUsualLabels(
 /** Where each row is another numbered box, the texts beside them may list what they hold, unlike "Lamp, brass". */
 export const listsContentsOfBoxes = (texts: Cells = [], boxes: Cells = []): boolean =>
   new Set(boxes).size === Math.max(2, boxes.length) &&
-  boxes.every(namesNumberedContainer) &&
+  boxes.every((box) => isNumeric(box) || namesNumberedContainer(box)) &&
   texts.map(splitEnumeration).every((names) => names.length === 1 || areSeparateThings(names));
 
-/** "Number" may only tell the rows apart, "Storage" may be a disk's, and "On hand" may be a question. */
+/** "Number" may only tell the rows apart, "Name" may be the owner's, "Storage" a disk's, and "On hand" may be a question. */
 function isBelied(meaning: Meaning, labels: Cells, values: Cells, at: number): boolean {
   const label = labels[at] ?? '';
   const isPlainQuantity = (text: string) => /^(?:qty|quantity)\.?$/i.test(text);
@@ -98,9 +99,19 @@ function isBelied(meaning: Meaning, labels: Cells, values: Cells, at: number): b
       (areLikeCodes && new Set(values).size === values.length)
     );
   }
+  if (/^name$/i.test(label) && labels.some((other) => /^item$/i.test(other)))
+    return !holdsForMost(values, mentionsThing) && new Set(values).size < values.length;
   if (/^storage$/i.test(label)) return holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
   return (meaning === 'quantity' || meaning === 'container') && holdsForMost(values, (value) => YES_OR_NO.test(value));
 }
+
+/** Beside a "Location", a "Where" that holds no places says where things came from. */
+export const holdsPlaces = (spaces: readonly Space[], values: Cells): boolean =>
+  holdsForMost(
+    values,
+    (value) => /\d/.test(value) || mayBePlace(spaces, value) || namesHolder(value),
+    SHARE_OF_KNOWN_PLACES,
+  );
 
 /** What a column's label says that it holds, unless its values or the other labels belie that. */
 export function meaningOfLabel(labels: Cells, values: Cells, at: number): Meaning | undefined {

@@ -2,6 +2,7 @@ import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
 import { holdsForMost } from '../wording';
 import {
+  holdsPlaces,
   listsContentsOfBoxes,
   meaningBesideUsualLabels,
   meaningOfLabel,
@@ -37,12 +38,17 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
     labelled.some(Boolean)
       ? meaningBesideUsualLabels(context.spaces, labels, samples[at] ?? [], at)
       : meaningOfValues(context.spaces, samples, at);
+  const isWhereFrom = (at: number) =>
+    /^where$/i.test(labels[at] ?? '') && !holdsPlaces(context.spaces, samples[at] ?? []);
   const meanings = labelled
     .map((meaning, at) => meaning ?? meaningOfUnlabelled(at))
     // "Item #" numbers the rows, and an "Amount" of $40 is a price.
     .map((meaning, at) => (namesItems(meaning) && holdsForMost(samples[at] ?? [], isNumeric) ? undefined : meaning))
     .map((meaning, at) => (meaning === 'quantity' && /[$€£]/.test(samples[at]?.[0] ?? '') ? undefined : meaning))
     .map((meaning, at, all) => (HELD_ONCE.includes(meaning) && all.indexOf(meaning) < at ? undefined : meaning))
+    .map((meaning, at, all) =>
+      meaning === 'place' && all.indexOf(meaning) < at && isWhereFrom(at) ? undefined : meaning,
+    )
     .map((meaning, _, all) => (meaning === 'contents' && all.includes('name') ? undefined : meaning))
     .map((meaning) => (meaning === 'contents' && hasThingPerRow ? 'name' : meaning));
   if (!meanings.some(namesItems)) {

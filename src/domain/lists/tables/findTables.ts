@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { isBulleted } from '../markup/bullets';
 import { isStruckOut, withoutMarkup } from '../markup/inline';
@@ -33,10 +34,17 @@ function cellsOfLine(line: string, delimiter: string): string[] {
   return (errors.length === 0 && data[0]) || line.split(delimiter);
 }
 
-/** The filled rows of a sheet. A stray quotation mark would swallow the rows after it, so then each line is one row. */
+/** Each line by itself, but for the lines of a cell whose quotation marks are in order. */
+function splitIntoRows(text: string, delimiter: string): string[] {
+  const quotedCell = new RegExp(`(?<=^|${delimiter})"(?:[^"]|""){0,${LIMITS.memo}}"(?=${delimiter}|$)`, 'gm');
+  const rows = text.replace(quotedCell, (cell) => cell.replaceAll('\n', '\0')).split('\n');
+  return rows.map((row) => row.replaceAll('\0', '\n'));
+}
+
+/** The filled rows of a sheet. A stray quotation mark would swallow the rows after it, so then each is parsed alone. */
 export function parseSheet(text: string, delimiter: string): TableRow[] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  const rows = errors.length === 0 ? data : text.split('\n').map((line) => cellsOfLine(line, delimiter));
+  const rows = errors.length === 0 ? data : splitIntoRows(text, delimiter).map((row) => cellsOfLine(row, delimiter));
   let nextLine = 1;
   return rows.flatMap((cells, at) => {
     const line = nextLine;
@@ -70,7 +78,10 @@ export function findDelimiter(spaces: readonly Space[], lines: readonly string[]
     if (labels === 0) return Number(isRowOfPlaces(spaces, rows[0] ?? []) && rows[1]?.length === rows[0]?.length);
     // One usual label may be chance: "Notes, chemistry". With no rows to bear it out, the line itself has to.
     const others = rows[at]?.filter((cell) => !usualMeaningOf(cell)) ?? [];
-    if (rows.length === 1 && !holdsForMost(others, (cell) => /^ /.test(cell) || mentionsThing(cell))) return labels;
+    const mayBeName =
+      others.length === (rows[at]?.length ?? 0) - 1 &&
+      holdsForMost(others, (cell) => /^ /.test(cell) || mentionsThing(cell));
+    if (rows.length === 1 && !mayBeName) return labels;
     return labels > 1 ? labels : Number(holdsForMost(rows.slice(at + 1), ({ length }) => length === rows[at]?.length));
   });
   const best = Math.max(...scores);

@@ -27,7 +27,7 @@ export const NUMBER_LABEL = /^(?:#|number|n[or]\.?)$/i;
 const THING = '(?:item|thing|object|product|article|asset|ingredient|artikel|gegenstand|objet|articulo|objeto)';
 const HOLDER = '(?:container|box|bin|tote|tub|crate|carton|shelf|rack|drawer|compartment|cabinet|cupboard|closet|bag)';
 const USUAL_LABELS = Object.entries({
-  name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|part|component|title|what(?: is it)?`,
+  name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|part|particulars|component|title|what(?: is it)?`,
   contents: `(?:box )?contents?|${THING}s|${THING} \\d+|what(?:s| is) in(?:side)?(?: it| the \\w+)?|inhalt|contenu|contenido`,
   space:
     '(?:room|space|area|zone)(?: name| area| locat(?:ion|ed))?|(?:location|destination|new|to) room|wh(?:ich|at) room.*|destination|raum|zimmer|habitacion',
@@ -35,16 +35,16 @@ const USUAL_LABELS = Object.entries({
     `(?:storage |moving |parent |which |in )?${HOLDER}(?: name| no| number| id| label| (?:or )?${HOLDER})?|` +
     'sub ?(?:location|folder)(?: level ?\\d)?|(?:\\w+ )?spot|position|(?:location|place) details?',
   place:
-    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
+    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+| \\d)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:which )?freezer|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
   quantity:
     '(?:item |total |current |stock )?(?:quantity|qty|count)(?: owned| ordered| packed| left| available| remaining| on hand| in stock)?|' +
-    'amount|number|how many(?! years| months| days).*|pcs|(?:in )?stock|on hand|(?:no|number) of (?:items|pieces|units)|anzahl|menge|quantite|cantidad',
+    'amount|amt|nos|number|how many(?! years| months| days).*|pcs|(?:in )?stock|on hand|(?:no|number) of (?:items|pieces|units)|anzahl|menge|quantite|cantidad',
   category: '(?:item )?(?:category|categories)',
   seasonal: '(?:is )?seasonal',
   memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description|details?)',
   detail:
     'brand|maker?|manufacturer|(?:model|serial)(?: no| number)?|s ?n|(?:purchase |estimated )?(?:price|cost|value)|' +
-    'purchased|purchase date|bought|warranty|condition|colou?r|size|weight|packed|link|url|tags',
+    'purchased|purchase date|date (?:in|added|frozen|packed|purchased)|expiry|expires|use by|best before|bought|warranty|condition|colou?r|size|weight|packed|link|url|tags',
 }).map(([meaning, pattern]) => ({ meaning: meaning as Meaning, pattern: new RegExp(`^(?:${pattern})$`) }));
 
 /** Homebox writes "HB.serial_number" and "HB.field.Colour". */
@@ -68,17 +68,22 @@ export const namesItems = (meaning: Meaning | undefined) => meaning === 'name' |
 
 export const isNumeric = (cell: string): boolean => /^[-x×$€£]?[\d０-９][\d０-９.,]*$/.test(cell.trim());
 
-/** Labels that may just as well be a row's own place or thing. */
-const LIKE_A_VALUE = new RegExp(`^(?:storage |moving )?(?:(?!container)${HOLDER}|storage|stock|folder)$`, 'i');
+export const isNumberAmongLabels = (cell: string): boolean => /^(?:0|(?:19|20)\d\d)$/.test(cell.trim());
 
-/** How many different things a row names by their usual labels. A row with a number in it is no header. */
+/** Labels that may just as well be a row's own place or thing. */
+const LIKE_A_VALUE = new RegExp(`^(?:storage |moving )?(?:(?!container)${HOLDER}|storage|stock|folder|freezer)$`, 'i');
+
+/** How many different things a row names by their usual labels. A row with a count or a price in it is no header. */
 export function countUsualLabels(cells: Cells): number {
   const filled = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
-  const labels = filled.length < 2 || filled.some(isNumeric) ? [] : filled.filter(usualMeaningOf);
+  const labels = filled.length < 2 ? [] : filled.filter(usualMeaningOf);
+  const numbers = filled.filter(isNumeric);
+  if (numbers.length > 0 && !(labels.length > 1 && numbers.every(isNumberAmongLabels))) return 0;
   const meanings = new Set(labels.map(usualMeaningOf).filter((meaning) => meaning !== 'detail'));
-  const mayBeRow = labels.every(
-    (label) => LIKE_A_VALUE.test(label) || (labels.length === 1 && /^\w+ \d+$/.test(label)),
-  );
+  const asksQuestion = filled.some((cell) => /\p{L}\?$/u.test(cell));
+  const mayBeRow =
+    !asksQuestion &&
+    labels.every((label) => LIKE_A_VALUE.test(label) || (labels.length === 1 && /^\w+ \d+$/.test(label)));
   // "Brand" and "Price" show a header only together, and only where no other label does.
   return mayBeRow ? 0 : meanings.size || Number(labels.length > 1);
 }

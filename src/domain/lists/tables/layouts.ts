@@ -4,7 +4,17 @@ import { splitRemark } from '../itemFields';
 import { isSurelyPlace, namesNothingButSpace, namesOneThing, namesTopic } from '../placeNames';
 import { holdsForMost, mentionsThing, namesThing, NEARLY_ALL } from '../wording';
 import { sampleColumns } from './columnValues';
-import { type Cells, isNumeric, MOST_COLUMNS, OPENING_ROWS } from './labels';
+import type { TableRow } from './findTables';
+import {
+  type Cells,
+  findUsualHeader,
+  isNumberAmongLabels,
+  isNumeric,
+  MOST_COLUMNS,
+  namesItems,
+  OPENING_ROWS,
+  usualMeaningOf,
+} from './labels';
 
 /** A sheet with a column for each room or box, and its things beneath. */
 export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
@@ -28,10 +38,12 @@ export function isGridOfThings(rows: readonly Cells[]): boolean {
   return rows.length > 2 && columns.length > 2 && columns.every(holdsThings);
 }
 
-/** Words above a column of numbers are labels, in whatever language. */
+/** Words above a column of numbers are labels, in whatever language. A year or a stray 0 may stand among them. */
 export function hasOwnLabels([labels, ...rows]: readonly Cells[]): boolean {
-  if (!labels || labels.some((cell) => /\d/.test(cell))) return false;
-  return sampleColumns(rows).some((values, at) => labels[at]?.trim() && values.length > 1 && values.every(isNumeric));
+  if (!labels || labels.some((cell) => /\d/.test(cell) && !isNumberAmongLabels(cell))) return false;
+  return sampleColumns(rows).some(
+    (values, at) => /\p{L}/u.test(labels[at] ?? '') && values.length > 1 && values.every(isNumeric),
+  );
 }
 
 /** Each row is another room or box, with its things after it. Rows of one width could be a thing and its details. */
@@ -47,4 +59,20 @@ export function hasRowPerPlace(spaces: readonly Space[], rows: readonly Cells[])
     !holdsForMost(filled, ([, second = '']) => namesContainer(second)) &&
     holdsForMost(things, namesThing, NEARLY_ALL)
   );
+}
+
+/** "Kitchen, Qty, Value" is a heading and a header in one, and is given as two rows. */
+export function withRoomsOutOfHeaders(spaces: readonly Space[], rows: readonly TableRow[]): readonly TableRow[] {
+  const labels = rows[findUsualHeader(rows.map(({ cells }) => cells))]?.cells.slice(1) ?? [];
+  if (labels.length === 0 || labels.map(usualMeaningOf).some(namesItems)) return rows;
+  return rows.flatMap((row) => {
+    const [room = '', ...others] = row.cells;
+    const isBoth = others.join() === labels.join() && !usualMeaningOf(room) && namesNothingButSpace(spaces, room);
+    return isBoth
+      ? [
+          { ...row, cells: [room] },
+          { ...row, cells: ['Item', ...labels] },
+        ]
+      : row;
+  });
 }

@@ -1,5 +1,5 @@
 import type { Space } from '../../records/schemas';
-import { nameKey } from '../../text/plainText';
+import { capitalized, nameKey } from '../../text/plainText';
 import { namesContainer, namesHolder, namesPosition } from '../containerNames';
 import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
 import { withoutBullets } from '../markup/bullets';
@@ -51,7 +51,7 @@ export const textOfRow = ({ cells }: TableRow): string =>
 function placeNameIn({ label, value }: Cell): string {
   if (!/^#?\d+$/.test(value)) return withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
   const namesPlace = usualMeaningOf(label) && !NUMBER_LABEL.test(label);
-  return `${namesPlace ? label.split(/(?<!^storage|^moving)[ #/]/i)[0] : 'Box'} ${value}`;
+  return `${namesPlace ? capitalized(label.replace(/^(?:which|in) /i, '').split(/(?<!^storage|^moving)[ #/]/i)[0] ?? '') : 'Box'} ${value}`;
 }
 
 /** "A3", "Blue bowl" and "Top left" are in a room, where "Lakeside" and "Dad's car" may be one. */

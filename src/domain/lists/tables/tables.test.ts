@@ -289,3 +289,32 @@ it.each(['Tool bag', 'Jewelry box', 'Blue bowl', 'Rolling cart', 'Top left'])(
 it.each(["Dad's car", 'Boat', 'Upstairs bath', 'Lakeside'])('takes the location %j for a space', (place) =>
   expect(savedAs(`Item,Location\nKeys,${place}`)).toEqual([`${place}: Keys`]),
 );
+
+it.each([
+  ['rooms in its headers', 'Shed,Qty\nSaw,2\nAttic,Qty\nFan,1', ['Shed: Saw ×2', 'Attic: Fan']],
+  ['years among its labels', 'Item,Room,2023\nSaw,Shed,y', ['Shed: Saw {2023: y}']],
+  [
+    'a question among its labels',
+    'Game,Shelf,Complete?\nUno,Top shelf,Yes',
+    ['Storage/Top shelf: Uno {Complete: Yes}'],
+  ],
+  ['a form’s questions', 'Item,Which box?\nSaw,4', ['Storage/Box 4: Saw']],
+  ['numbered locations', 'Item,Location 1,Location 2\nSaw,Shed,Rack', ['Shed/Rack: Saw']],
+  [
+    'a freezer and its drawers',
+    'Food,Drawer,Freezer,Nos\nPeas,Top,Big freezer,2',
+    ['Storage/Big freezer › Top: Peas ×2'],
+  ],
+  ['where things came from', 'Title,Location,Where\nDune,Attic,a gift', ['Attic: Dune {Where: a gift}']],
+  ['owners under Name', 'Name,Item\nMum,Skis\nMum,Hat', ['Storage: Skis {Name: Mum}', 'Storage: Hat {Name: Mum}']],
+  [
+    'box numbers beside descriptions',
+    'Box,Description\n1,"Plates, bowls"\n2,Books',
+    ['Storage/Box 1: Plates', 'Storage/Box 1: bowls', 'Storage/Box 2: Books'],
+  ],
+  [
+    'a cell of two lines beside a stray quotation mark',
+    'Item\tNotes\n"Big" saw\t\nAxe\t"blunt\nheavy"',
+    ['Storage: "Big" saw', 'Storage: Axe {blunt\nheavy}'],
+  ],
+])('reads a sheet with %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
