@@ -6,7 +6,7 @@ import { mayBeContainer } from './containerNames';
 import { MOST_WORDS_IN_ROOM, namesNothingButSpace, spacePathOf } from './placeNames';
 import { wordsIn } from './wording';
 
-const BEFORE_ROOM = / (?:in|of) (?:the |my |our )?|, /i;
+const BETWEEN_PLACES = / (?:in|of) (?:the |my |our )?| on the | (?=under the )|, /i;
 const MARK_ON_LABEL = / [-–—] |[(),/]|(?<=^\p{L}+ #?\d+) /u;
 const MOST_NOTES_ON_LABEL = 6;
 const AFTER_LAST_IN = /^.*\bin (?:the |my |our )?([\p{L}'’ ]{3,40})/iu;
@@ -27,9 +27,12 @@ function splitOpeningRoom(spaces: readonly Space[], text: string): string[] {
 
 /** The room and what is in it: "garage, top shelf", "top drawer in the study" or "kitchen drawer". Empty if no room. */
 export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
-  const [room = '', ...inside] = text.split(BEFORE_ROOM).reverse();
-  if (inside.length > 0 && namesNothingButSpace(spaces, room)) return [room, ...inside];
-  const path = spacePathOf(spaces, text);
+  const names = text.split(BETWEEN_PLACES);
+  const [lastFirst, firstFirst] = [[...names].reverse(), names].map((path) =>
+    path.length > 1 && namesNothingButSpace(spaces, path[0] ?? '') ? path : undefined,
+  );
+  const path =
+    lastFirst ?? (names.slice(1).every(mayBeContainer) ? firstFirst : undefined) ?? spacePathOf(spaces, text);
   if (path.length > 0) return path;
   return mayBeContainer(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
 }
@@ -64,7 +67,7 @@ export const roomOfTitle = (spaces: readonly Space[], title: string): string | u
   roomBefore(
     spaces,
     title,
-    (stem) => isFixture(stem) || /^(?:inventory|content|list|bin|tote|clean(?:out|up)|clearout)$/.test(stem),
+    (stem) => isFixture(stem) || /^(?:inventory|content|list|bin|tub|tote|clean(?:out|up)|clearout)$/.test(stem),
   );
 
 /** "Kitchen drawer", "Chest in the hall" and "Box 1 - Garage", unlike "Kitchen box". */

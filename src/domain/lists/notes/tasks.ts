@@ -1,5 +1,5 @@
 import { isAmong } from '../../vocabulary/lexicon';
-import { type Entry, isHeading } from '../entry';
+import { type Entry, splitAtHeadings, withLeftOut } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isThing, namesThing, subjectOf, wordsIn } from '../wording';
 import { SENTENCE_END } from './sentences';
@@ -38,14 +38,8 @@ function tasksAmong(section: readonly Entry[]): readonly Entry[] {
 
 /** Leaves out "Charge the phone", and with it "Print tickets" under a heading where most lines are like them. */
 export function withTasksLeftOut(entries: readonly Entry[]): readonly Entry[] {
-  const sections: Entry[][] = [[]];
-  let isAmongTitles = false;
-  for (const entry of entries) {
-    if (isHeading(entry)) {
-      sections.push([]);
-      isAmongTitles = HEADS_TITLES.test(entry.text);
-    } else if (entry.role === 'item' && !isAmongTitles) sections.at(-1)?.push(entry);
-  }
-  const tasks = new Set(sections.flatMap(tasksAmong));
-  return entries.map((entry) => (tasks.has(entry) ? { ...entry, role: 'leftOut' } : entry));
+  const tasks = splitAtHeadings(entries).flatMap(({ heading, lines }) =>
+    HEADS_TITLES.test(heading?.text ?? '') ? [] : tasksAmong(lines.filter(({ role }) => role === 'item')),
+  );
+  return withLeftOut(entries, tasks);
 }

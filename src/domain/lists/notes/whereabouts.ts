@@ -1,82 +1,47 @@
-import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
-import { capitalized } from '../../text/plainText';
-import { thingCalled } from '../../vocabulary/lexicon';
-import { namesContainer, namesHolder, namesSpot, saysWhere } from '../containerNames';
-import { type Entry, isHeading, type PlacePath } from '../entry';
+import { namesContainer, namesHolder, namesSpot } from '../containerNames';
+import { type Entry, type Section, splitAtHeadings, withLeftOut } from '../entry';
 import { splitRemark } from '../itemFields';
-import { isAmount } from '../quantities/units';
-import { pathFromRoom } from '../roomsInPhrases';
-import { holdsForMost, mentionsThing, namesThing, splitEnumeration } from '../wording';
-import { surelyCountsOff } from './enumerations';
+import { holdsForMost } from '../wording';
 import { readsAsSentence } from './sentences';
+import { withPlaceOfItsOwn } from './thingsAndPlace';
 import { standsAboveList } from './title';
 
-const THINGS_AND_PLACE =
-  /^(?<things>.{1,120}?)(?: (?:[-–—=|@→]|[-=]>) |: |(?:,|(?: is| are)(?: kept| stored)?|) (?=(?:in|on|under|behind) (?:the|my|our) )| \((?=.*\)$))(?<said>.{1,80}?)[.)]?$/i;
-const PLACE_AND_THINGS =
-  /^(?<said>(?:in|on|the) [^,]{1,60}?),? (?:there is|there are|we have|we keep|has|holds) (?<things>.{1,300}?)\.?$/i;
-const SAYS_IT_IN_WORDS =
-  / (?:(?:is|are)(?: kept| stored)? (?:in|on|under|behind)|there is|there are|we have|we keep|has|holds) | and .* (?:in|on|under|behind) the /i;
-const AND_BETWEEN_THINGS = /(?<=[^s]s|,.*) and | and (?=(?:the|an?|my|our|your|two|three|\d+) )/g;
-const ARTICLE = /^(?:the|an?|my|our|your) /i;
-const LEAD_IN = /^(?:(?:in|on|at) )?(?:(?:the|my|our) )?/i;
+const FEWEST_PLACED_LINES = 3;
+const SAYS_WHERE_IT_IS =
+  /(?<!that|which) (?:is|are) (?:in|on|under|behind) (?:the|my|our) \p{Ll}+(?: \p{Ll}+){0,2}\.?$/u;
 
-/** "bag" and "2 tins" only say how much there is. */
-const saysHowMuch = (text: string) => /^\d/.test(text) || isAmount(text);
-
-function splitThingsFromPlace(text: string): { things?: string; said?: string } {
-  return (PLACE_AND_THINGS.exec(text) ?? THINGS_AND_PLACE.exec(text))?.groups ?? {};
-}
-
-/** "The deeds and my watch" are two things, where "salt and pepper grinders" are one. */
-function namesIn(things: string, isSentence: boolean): string[] {
-  const names = splitEnumeration(isSentence ? things.replace(AND_BETWEEN_THINGS, ', ') : things);
-  const areSeveral = isSentence ? names.every(namesThing) && !thingCalled(things) : surelyCountsOff({ text: things });
-  return (areSeveral ? names : [things]).map((name) => (isSentence ? name.replace(ARTICLE, '') : name));
-}
-
-function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry[] {
-  if (entry.text.length > LIMITS.memo) return [entry];
-  const { things, said = '' } = splitThingsFromPlace(entry.text);
-  const isSentence = SAYS_IT_IN_WORDS.test(entry.text);
-  const mayNameThings = entry.role === 'item' || (entry.isProse && isSentence && mentionsThing(things ?? ''));
-  if (!things || !mayNameThings || entry.place || thingCalled(entry.text)) return [entry];
-  const where = said.replace(LEAD_IN, '');
-  const path = pathFromRoom(spaces, where);
-  if (path.length === 0 && !saysWhere(said) && (saysHowMuch(where) || !namesHolder(where))) return [entry];
-  const place: PlacePath =
-    path.length > 0
-      ? { names: path.map(capitalized), startsWith: 'space' }
-      : { names: [capitalized(where)], startsWith: 'container' };
-  return namesIn(things, isSentence).map((text) => ({ ...entry, role: 'item', text, place }));
-}
-
-/** "Passports - top drawer" and "China (in the hutch)" can be read no other way. */
+/** "Passports - top drawer", "China (in the hutch)" and "The will is in the safe" can be read no other way. */
 function saysItsSpot({ role, text }: Entry): boolean {
+  if (role !== 'item') return false;
   const [name, remark] = splitRemark(text);
-  return (
-    role === 'item' &&
-    remark !== '' &&
-    !namesContainer(name) &&
-    (namesSpot(remark) ||
-      (/^(?:in|on) the \p{L}+(?: \p{L}+){0,2}$/u.test(remark) && namesContainer(remark.replace(LEAD_IN, ''))))
-  );
+  if (!remark) return SAYS_WHERE_IT_IS.test(name);
+  const [, holder = ''] = /^(?:in|on) the (\p{L}+(?: \p{L}+){0,2})$/u.exec(remark) ?? [];
+  return !namesContainer(name) && (namesSpot(remark) || namesContainer(holder));
 }
 
-/**
- * Reads a note of lines such as "Passports - desk drawer". Only where most lines are so and there are no headings,
- * since elsewhere "Towels (bathroom)" says which towels and not where they are.
- */
-export function withWhereabouts(spaces: readonly Space[], entries: readonly Entry[]): readonly Entry[] {
-  const placed = entries.some(isHeading) ? [] : entries.flatMap((entry) => withPlaceOfItsOwn(spaces, entry));
+/** In a box, "Towels (bathroom)" says which towels and not where they are. In a room, only a container is a place. */
+function mayGivePlace(heading: Entry | undefined, { place, role }: Entry, written: Entry): boolean {
+  if (!heading) return true;
+  if (written.role !== role || (heading.role === 'container' && namesHolder(heading.text))) return false;
+  return heading.role !== 'space' || place?.startsWith === 'container';
+}
+
+function readSection(spaces: readonly Space[], { heading, lines }: Section): readonly Entry[] {
+  const placed = lines.flatMap((entry) => {
+    const read = withPlaceOfItsOwn(spaces, entry);
+    return read.every((each) => mayGivePlace(heading, each, entry)) ? read : entry;
+  });
   const items = placed.filter(({ role }) => role === 'item');
-  if (items.length <= 2 || !holdsForMost(items, ({ place }) => place !== undefined)) {
-    return entries.flatMap((entry) => (saysItsSpot(entry) ? withPlaceOfItsOwn(spaces, entry) : entry));
+  const isTheWay = items.length >= FEWEST_PLACED_LINES && holdsForMost(items, ({ place }) => place !== undefined);
+  if (!isTheWay || lines.some(({ role, place }) => role === 'item' && place)) {
+    return lines.flatMap((entry) => (saysItsSpot(entry) ? withPlaceOfItsOwn(spaces, entry) : entry));
   }
   const isRemark = (entry: Entry) =>
-    entry.role === 'item' &&
-    !entry.place &&
-    (entry === items[0] ? standsAboveList(entry, items[1]) : readsAsSentence(entry.text, false, 1));
-  return placed.map((entry) => (isRemark(entry) ? { ...entry, role: 'leftOut' } : entry));
+    !entry.place && (entry === items[0] ? standsAboveList(entry, items[1]) : readsAsSentence(entry.text, false, 1));
+  return heading ? placed : withLeftOut(placed, items.filter(isRemark));
 }
+
+/** Reads lines such as "Passports - desk drawer", where most of those up to the next heading are so. */
+export const withWhereabouts = (spaces: readonly Space[], entries: readonly Entry[]): readonly Entry[] =>
+  splitAtHeadings(entries).flatMap((section) => [section.heading ?? [], readSection(spaces, section)].flat());

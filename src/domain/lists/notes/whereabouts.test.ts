@@ -1,0 +1,45 @@
+import { expect, it } from 'vitest';
+
+import { savedAs } from '../../../../tests/support/lists';
+
+it.each([
+  ['keys in hall drawer', ['Entrance/Drawer: keys']],
+  ['rope under kitchen sink', ['Storage/Under kitchen sink: rope']],
+  ['Ring - jewellery box', ['Storage/Jewellery box: Ring']],
+  ['The teapot is also in the sideboard.', ['Storage/Sideboard: teapot']],
+  ['My will is in the study in the filing cabinet.', ['Study/Filing cabinet: will']],
+  ['Jars in the garage on the top shelf', ['Garage/Top shelf: Jars']],
+  ['Under our bed is a tent and a duvet.', ['Storage/Under our bed: tent', 'Storage/Under our bed: duvet']],
+  ['tuna in oil', ['Storage: tuna in oil']],
+])('reads %j among lines that say where things are', (line, saved) =>
+  expect(savedAs(`Skis are in the attic\nMaps are in the den\nPens are in the den\n${line}`).slice(3)).toEqual(saved),
+);
+
+it.each([
+  [
+    'a room',
+    'Kitchen:\nFoil - cupboard\nVase - sideboard\nTape - blue bin\nTowels (bathroom)',
+    ['Kitchen/Cupboard: Foil', 'Kitchen/Sideboard: Vase', 'Kitchen/Blue bin: Tape', 'Kitchen: Towels (bathroom)'],
+  ],
+  [
+    'a topic',
+    'Papers:\nDeeds - study\nPassports - safe\nWill - attic',
+    ['Study: Deeds', 'Storage/Papers › Safe: Passports', 'Attic: Will'],
+  ],
+  [
+    'a box, where they only say which things',
+    'Box 1:\nTowels (bathroom)\nPans (kitchen)\nLamp (study)',
+    ['Storage/Box 1: Towels (bathroom)', 'Storage/Box 1: Pans (kitchen)', 'Storage/Box 1: Lamp (study)'],
+  ],
+  ['a room, as a lone sentence', 'Attic:\n- Deeds are in the safe.\n- Tent', ['Attic/Safe: Deeds', 'Attic: Tent']],
+])('reads places after names under %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it.each(['~~The tent is in the shed~~', '<!-- The tent is in the shed -->', '> The tent is in the shed'])(
+  'leaves %j out of a note that says where things are',
+  (line) =>
+    expect(savedAs(`Skis are in the attic\n${line}\nMaps are in the den\nKeys are in the hall`)).toEqual([
+      'Attic: Skis',
+      'Den: Maps',
+      'Entrance: Keys',
+    ]),
+);
