@@ -21,7 +21,7 @@ const NUMBER_IN_WORDS = new RegExp(`^${BOX} (?:one|${NUMBER_WORDS.join('|')})$`,
 const SIDE = '(?:top|bottom|middle|upper|lower|left|right)';
 const POSITION = new RegExp(`^(?:(?:${SIDE}|front|back)[ -]?){1,2}(?: side| corner)?$|^(?:floor|door)$`, 'i');
 const WHICH_DRAWER = new RegExp(
-  `^(?:(?:${SIDE}|first|second|third|fourth|\\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard)$|^junk drawer$|` +
+  `^(?:(?:${SIDE}|first|second|third|fourth|\\d(?:st|nd|rd|th))[ -]){1,2}(?:drawer|shelf|cupboard|basket)$|^junk drawer$|` +
     '^(?:linen|airing|hall|front|coat|broom|guest|master|office|(?:up|down)stairs|(?:\\w+ ?)room) (?:cupboard|closet)$',
   'i',
 );

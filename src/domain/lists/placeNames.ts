@@ -2,12 +2,13 @@ import { memoizeByObject } from '../memoize';
 import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
-import { isAmong, type Thing } from '../vocabulary/lexicon';
+import { isAmong, type Thing, thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
-import { sameThingKey } from '../vocabulary/readName';
+import { isSortOf, sameThingKey } from '../vocabulary/readName';
 import { namesContainer, namesNumberedContainer, namesPosition, namesSpot } from './containerNames';
 import {
   endsInPlural,
+  holdsForMost,
   isInCapitals,
   isPlural,
   isThing,
@@ -19,6 +20,7 @@ import {
 } from './wording';
 
 export const MOST_WORDS_IN_ROOM = 5;
+const SHARE_OF_SORTS = 0.4;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
@@ -89,6 +91,13 @@ export function namesTopic(name: string): boolean {
   return thing.isTheme || thing.kinds.length === 0 || endsInPlural(name);
 }
 
+/** "Beef" above "ground beef" and "ribeye" only says what they are. */
+export function namesKindOf(name: string, lines: readonly { text: string }[]): boolean {
+  const kind = thingCalled(name);
+  const isSort = ({ text }: { text: string }) => readOpening(text).parts.some(({ owner }) => isSortOf(owner, kind));
+  return !!kind && holdsForMost(lines, isSort, SHARE_OF_SORTS);
+}
+
 export const namesOneThing = (name: string) => mentionsThing(name) && !namesContainer(name) && !namesTopic(name);
 
 /** "TOOLS" and "GRANDPA" are over a list, where "USB" and "HDMI CABLE" are in one. */
@@ -130,6 +139,12 @@ export function spacePathOf(spaces: readonly Space[], heading: string): string[]
     (name) => nameKey(name) !== 'room' && namesSpace(spaces, name),
   );
   return space ? [space, ...containers] : [];
+}
+
+/** "Garage / Shelf 2", unlike "Fridge / freezer magnets". */
+export function isPathFromRoom(spaces: readonly Space[], name: string): boolean {
+  const [space = '', ...inside] = / [/>›] |^(?:room|location|area): /i.test(name) ? spacePathOf(spaces, name) : [];
+  return namesNothingButSpace(spaces, space) && inside.every(namesContainer);
 }
 
 /** Whether a name is a place even with nothing to mark it as a heading. */

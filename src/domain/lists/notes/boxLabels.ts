@@ -1,11 +1,14 @@
 import type { Space } from '../../records/schemas';
-import { namesNumberedContainer } from '../containerNames';
-import { namesNothingButSpace } from '../placeNames';
+import { namesContainer, namesNumberedContainer } from '../containerNames';
+import { splitRemark } from '../itemFields';
+import { isSurelyPlace, namesNothingButSpace } from '../placeNames';
 import { holdsForMost, splitEnumeration } from '../wording';
 import { areSeparateThings, listsContents } from './enumerations';
 import type { NoteLine } from './noteLines';
 
-const NUMBER_AND_CONTENTS = /^(?:(\p{L}+ #?\d{1,3})|(#\d{1,3}))[.):]? (\p{L}.*)$/u;
+const NUMBER_AND_CONTENTS = /^(?:(\p{L}+ #?\d{1,3})|(#\d{1,3}))[.):]? (\p{L}.*|(?<=^#\d+ )\d.*)$/u;
+const STEP_OF_PATH = / (?:[-–—/>›→]|->) /;
+const MOST_STEPS_OF_PATH = 5;
 const BEFORE_NEXT_LABEL = /[.;] (?=[^.,;:]{1,30}(?::| [-–—]) )/;
 const LONGEST_RUN_ON_LINE = 5000;
 const BOX_ROOM_AND_CONTENTS = /^([^:]{1,20}): ([^,:]{1,30}?)(?::| [-–—]) (.+)$/;
@@ -32,10 +35,34 @@ function splitRunOnLine(spaces: readonly Space[], line: NoteLine): NoteLine[] {
   return areLists ? texts.map((text) => ({ ...line, text })) : [line];
 }
 
-/** Brings the ways of labelling a box to one, with a colon before its contents: "Box 1 - Kitchen: pans". */
-export const withBoxLabelsMarked = (spaces: readonly Space[], lines: readonly NoteLine[]): NoteLine[] =>
-  withColonsAfterNumbers(lines.flatMap((line) => splitRunOnLine(spaces, line))).map((line) => {
-    const [, box = '', room = '', contents] = BOX_ROOM_AND_CONTENTS.exec(line.text) ?? [];
-    const hasRoom = contents && namesNumberedContainer(box) && namesNothingButSpace(spaces, room);
-    return hasRoom ? { ...line, text: `${box} - ${room}: ${contents}` } : line;
+/** Rewrites "Garage / Shelf 2 / drill" as "Garage / Shelf 2: drill", where most lines are such paths. */
+function withColonsAfterPaths(spaces: readonly Space[], lines: readonly NoteLine[]): readonly NoteLine[] {
+  const rewritten = lines.map((line) => {
+    const names = line.text.split(STEP_OF_PATH, MOST_STEPS_OF_PATH + 1);
+    const [room = '', ...inside] = names.slice(0, -1);
+    const things = names.at(-1) ?? '';
+    const isPath =
+      names.length <= MOST_STEPS_OF_PATH && namesNothingButSpace(spaces, room) && inside.every(namesContainer);
+    return isPath && !isSurelyPlace(spaces, things)
+      ? { ...line, text: `${[room, ...inside].join(' / ')}: ${things}` }
+      : undefined;
   });
+  const paths = rewritten.filter((line) => line !== undefined);
+  const areThings =
+    paths.length > Math.max(1, lines.length / 2) &&
+    !holdsForMost(paths, ({ text }) => namesContainer(splitRemark(text)[1]));
+  return areThings ? lines.map((line, at) => rewritten[at] ?? line) : lines;
+}
+
+/** Rewrites "Box 1: Kitchen - pans" as "Box 1 - Kitchen: pans". */
+function withRoomInLabel(spaces: readonly Space[], line: NoteLine): NoteLine {
+  const [, box = '', room = '', contents] = BOX_ROOM_AND_CONTENTS.exec(line.text) ?? [];
+  const hasRoom = contents && namesNumberedContainer(box) && namesNothingButSpace(spaces, room);
+  return hasRoom ? { ...line, text: `${box} - ${room}: ${contents}` } : line;
+}
+
+/** Brings the ways of labelling a box to one, with a colon before its contents. */
+export function withBoxLabelsMarked(spaces: readonly Space[], lines: readonly NoteLine[]): NoteLine[] {
+  const single = withColonsAfterPaths(spaces, lines).flatMap((line) => splitRunOnLine(spaces, line));
+  return withColonsAfterNumbers(single).map((line) => withRoomInLabel(spaces, line));
+}

@@ -1,10 +1,10 @@
 import { LIMITS } from '../../records/limits';
-import type { Space } from '../../records/schemas';
 import { thingCalled } from '../../vocabulary/lexicon';
 import { namesContainer, namesHolder, namesNumberedContainer, namesSpot, opensWithBoxNumber } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import {
+  isPathFromRoom,
   isSurelyPlace,
   isTopicInCapitals,
   mayBePlace,
@@ -12,7 +12,6 @@ import {
   namesOneThing,
   namesTopic,
   roleOfHeading,
-  spacePathOf,
 } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { isInCapitals, namesThing } from '../wording';
@@ -23,31 +22,11 @@ import { mayHeadParagraph, type Note } from './survey';
 /** It only announces the lines of the place above it. */
 const ANNOUNCES_LIST =
   /^(?:the |full )?(?:contents?|items|list|intro(?:duction)?|overview|about|contributing)$|^here(?:['’]s| is| are) | (?:the following|as follows)$/i;
-const ANNOUNCES_LOOSE_THINGS = /^(?:loose|unboxed|not (?:in )?(?:a )?box(?:e[sd])?)(?: items| things)?$/i;
+const ANNOUNCES_LOOSE_THINGS =
+  /^(?:loose|unboxed|not (?:in )?(?:a )?(?:box(?:ed)?|bin|tub|tote|bag)(?:e?s)?)(?: items| things)?$/i;
 
 export const isNamelessHeading = (text: string): boolean =>
   (ANNOUNCES_LIST.test(text) && !namesHolder(text) && !/ in /.test(text)) || ANNOUNCES_LOOSE_THINGS.test(text);
-
-/** "Freezer" above "Top drawer" holds that drawer. */
-const isAboveItsShelves = (spaces: readonly Space[], line: NoteLine, next: NoteLine | undefined) =>
-  line.opensParagraph &&
-  line.rank === RANKS.plain &&
-  line.indent === next?.indent &&
-  /^(?:\S+ ){0,2}(?:drawer|shelf)\b/i.test(next.text) &&
-  isSurelyPlace(spaces, next.text.replace(/: .*/, '')) &&
-  !/drawer$|shelf/i.test(line.text) &&
-  !namesNothingButSpace(spaces, line.text) &&
-  mayBePlace(spaces, line.text);
-
-/** The number in "1. Kitchen" and the picture in "📦 Box 1" are no bullets of the list beneath them. */
-export const withMarkedPlacesRaised = (spaces: readonly Space[], lines: readonly NoteLine[]): NoteLine[] =>
-  lines.map((line, at) => {
-    const next = lines[at + 1];
-    const hasOwnMark = line.bullet && line.bullet !== next?.bullet && line.indent === next?.indent;
-    const standsOut = isInCapitals(line.text) && !isInCapitals(next?.text ?? '') && !!next?.bullet;
-    const isRaised = hasOwnMark ? standsOut || isSurelyPlace(spaces, line.text) : isAboveItsShelves(spaces, line, next);
-    return isRaised ? { ...line, rank: RANKS.prominent } : line;
-  });
 
 /** One space more is a slip of the thumb, or the padding of a list's numbers, unless the bullet changes with it. */
 export const isAboveIndented = (line: NoteLine, next: NoteLine | undefined): boolean =>
@@ -55,13 +34,13 @@ export const isAboveIndented = (line: NoteLine, next: NoteLine | undefined): boo
   (next?.indent ?? 0) > line.indent + (line.bullet && line.bullet !== next?.bullet ? 0 : 1);
 
 /** Whether a line with no mark of a heading is one, by its words and by the line after it. */
-function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note: Note): boolean {
+function readsAsHeading(line: NoteLine, next: NoteLine, note: Note): boolean {
+  const { text, opensParagraph } = line;
   const leadsParagraph = opensParagraph && !next.opensParagraph;
   // In the midst of a plain list, "Total Gym" and "IKEA KALLAX" are two more things.
   const isAmidThings = note.opensAsPlainList && !opensParagraph && /^(?!.*room).* /i.test(text) && !namesTopic(text);
   if (namesNothingButSpace(note.spaces, text)) return !isAmidThings;
-  const [space, ...inside] = / [/>›] |^(?:room|location|area): /i.test(text) ? spacePathOf(note.spaces, text) : [];
-  if (space && namesNothingButSpace(note.spaces, space) && inside.every(namesContainer)) return true;
+  if (isPathFromRoom(note.spaces, text)) return true;
   if (namesSpot(text)) return !namesSpot(next.text);
   if (namesNumberedContainer(text)) {
     const isSure = leadsParagraph || note.hasNumberedContainers || (opensWithBoxNumber(text) && !note.opensAsPlainList);
@@ -72,7 +51,8 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   const isSetApart = leadsParagraph && note.hasParagraphs;
   if (isSetApart && note.hasLoneHeadings) return false;
-  if (isSetApart) return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text);
+  if (isSetApart)
+    return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text) || headsAside(line);
   return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
 }
 
@@ -80,10 +60,10 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
 function isFirstUnderHeading(
   { text, opensParagraph }: NoteLine,
   previous: NoteLine | undefined,
-  { spaces }: Note,
+  { spaces, hasHeadedParagraphs }: Note,
 ): boolean {
   if (!previous || !opensParagraph) return false;
-  if (previous.rank < RANKS.plain && previous.rank > 1) return true;
+  if (previous.rank < RANKS.plain && previous.rank > 1) return previous.rank < RANKS.prominent || !hasHeadedParagraphs;
   const mayHead = mayHeadParagraph(spaces, text) || namesTopic(text);
   return !mayHead && namesThing(text) && namesNothingButSpace(spaces, previous.text);
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import { namesHolder } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
-import { isSurelyPlace, mayBePlace, namesTopic } from '../placeNames';
+import { isPathFromRoom, isSurelyPlace, mayBePlace, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
@@ -12,7 +12,7 @@ import type { Note } from './survey';
 
 /** "Box 3: mugs", "Box 3 - Kitchen - mugs, kettle" or "Box 3 - mugs". */
 const LABEL_AND_CONTENTS =
-  /^(.{1,60}?) ?(?:: |：)(.+)$|^(.{1,20}\d [-–—] [^,\d]{1,30}) [-–—] (\D.*,.+)$|^(.{1,60}?) [-–—=] (.+)$/;
+  /^(.{1,60}?) ?(?:: |：)(.+)$|^(.{1,20}\d [-–—] [^,\d]{1,30}) [-–—] (\D.*,.+)$|^(.{1,60}?) (?:[-–—=→]|[-=]>) (.+)$/;
 
 /** "Belt: Mission belt, iron buckle" is one belt, where "Belts: black belt, tan belt" are two. */
 function describesLabel(label: string, [first = '', ...others]: readonly string[]): boolean {
@@ -46,7 +46,11 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
     !names.some(isDescription);
   const isOneMorePlace = note.hasLabelledPlaces && canHold && !names.some(isDescription);
   const surelyLeads =
-    leadsLikeTheOthers || isOneMorePlace || isSurelyPlace(note.spaces, label) || isNamelessHeading(label);
+    leadsLikeTheOthers ||
+    isOneMorePlace ||
+    isSurelyPlace(note.spaces, label) ||
+    isPathFromRoom(note.spaces, label) ||
+    isNamelessHeading(label);
   const hasSemicolons = hasColon && contents.includes('; ') && names.length > 2 && holdsForMost(names, namesThing);
   if (!surelyLeads && !hasSemicolons && !(leadsList && areSeparateThings(names))) return undefined;
   // A topic sorts the things of the heading above it, where a box takes that heading's place.
@@ -62,6 +66,7 @@ export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { sp
   if (line.rank < RANKS.plain && next?.rank === RANKS.bulleted) return true;
   if (!next || /(?::| [-–—]) .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
   if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;
-  const startsAnew = next.endsInColon || isSurelyPlace(spaces, next.text);
+  const [nextLabel = ''] = next.text.split(': ', 1);
+  const startsAnew = next.endsInColon || isSurelyPlace(spaces, nextLabel) || isPathFromRoom(spaces, nextLabel);
   return !startsAnew && (next.rank === RANKS.bulleted || !next.opensParagraph);
 }

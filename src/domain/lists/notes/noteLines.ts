@@ -1,16 +1,12 @@
 import { LIMITS } from '../../records/limits';
 import { nameKey } from '../../text/plainText';
 import { RANKS } from '../entry';
-import {
-  withBoldNamesBulleted,
-  withHyphensSpaced,
-  withoutBullets,
-  withoutLineNumbers,
-  withWordLevelsIndented,
-} from '../markup/bullets';
+import { withBoldNamesBulleted, withHyphensSpaced, withoutBullets } from '../markup/bullets';
 import { lengthOfFrontMatter } from '../markup/frontMatter';
 import { isStruckOut, withoutMarkup, withSingleSpaces } from '../markup/inline';
+import { withOutlineNumbersIndented, withWordLevelsIndented } from '../markup/levels';
 import { findLinkedThings, isOnlyLinks } from '../markup/links';
+import { withBoxesNumbered, withoutLineLetters, withoutLineNumbers } from '../markup/numbering';
 import { holdsForMost } from '../wording';
 
 /** A line of a note, with what its marks said about it. */
@@ -27,6 +23,17 @@ export interface NoteLine {
   isMarkup: boolean;
 }
 
+/** Marks that only the whole note shows to be a list's. */
+const TO_PLAIN_BULLETS = [
+  withWordLevelsIndented,
+  withOutlineNumbersIndented,
+  withBoxesNumbered,
+  withoutLineNumbers,
+  withoutLineLetters,
+  withHyphensSpaced,
+  withBoldNamesBulleted,
+];
+
 const TAB_WIDTH = 4;
 /** An editor breaks lines at about this length or more. */
 const WRAPPED_LENGTH = 65;
@@ -37,7 +44,7 @@ const BULLET_OF_HEADING = /^[-*] (?=#{1,6} )/;
 const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
 /** Closing hashes, or an anchor. */
 const HEADING_END = / #{1,6}$|#{2,6}$| \{#[^{}]*\}$/;
-const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
+const BOLD_LINE = /^(\*{2,5}|__|={2,6}|~(?= ))[^*_=~]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
 const ITALIC_NOTE = /^([*_])(?:[^\s*_]+ ){4,}[^\s*_]+\1$/;
 /** HTML, a quotation, a template's or LaTeX's code, an outliner's property, or what a footnote's mark means. */
 const NO_TEXT_OF_THE_LIST = /^(?:<[a-z/!]|> |\{[{%:]|\\[a-z]{3}|[\w-]+:: |\*+ ?= |\[\^?[\w-]+\]: )/i;
@@ -47,22 +54,27 @@ const UNDERLINE = /^([=~^*_-])\1{2,}\s*$/;
 /** A name in bold or as a link, with a sentence hard upon it. */
 const NAME_BEFORE_SENTENCE =
   /^(\*\*[^*]{1,80}[^*:]\*\*|\[[^[\]]{1,80}\]\([^()]*\))[.,]? (?=\p{Lu}\p{Ll}* (?:\p{Ll}\S* ){3})/u;
+/** "Bin 2- hats", unlike "two- and three-pin plugs". */
+const HYPHEN_AS_DASH = /(?<=[\p{L}\d)])- (?!and |or |to )/u;
 const LINE_BREAK_AT_END = /(?:<br ?\/?>|[\\)*]| {2})$/;
 
 function readMarks(raw: string, isLinkedThing: boolean): Omit<NoteLine, 'line' | 'opensParagraph'> {
   const trimmed = raw.trim().replace(CHAT_STAMP, '').replace(BULLET_OF_HEADING, '');
   const level = HASHES.exec(trimmed)?.[0].trim().length ?? 0;
   const isBold = BOLD_LINE.test(trimmed);
-  const unframed = isBold ? trimmed.replace(/^[-*_=[]+|[-*_=\]]{1,9}(?=:?$)/g, '') : trimmed;
+  const unframed = isBold ? trimmed.replace(/^[-*_=~[]+|[-*_=~\]]{1,9}(?=:?$)/g, '') : trimmed;
   const body = withoutBullets(level ? trimmed.replace(HASHES, '').replace(HEADING_END, '') : unframed);
   const rank = level || (isBold ? RANKS.prominent : body === trimmed ? RANKS.plain : RANKS.bulleted);
   // A number after a tab or a wide gap is a second cell, even where the other lines have none.
   const text = withoutMarkup(
-    body.replace(NAME_BEFORE_SENTENCE, '$1 - ').replace(/(?:\t ?| {3})[x×]?(?=\d[\d.,]{0,9}$)/, ' ×'),
+    body
+      .replace(NAME_BEFORE_SENTENCE, '$1 - ')
+      .replace(HYPHEN_AS_DASH, ' - ')
+      .replace(/(?:\t ?| {3})[x×]?(?=\d[\d.,]{0,9}$)/, ' ×'),
   );
   const indentation = raw.slice(0, raw.length - raw.trimStart().length);
   return {
-    text: text.replace(/ ?[:：]$/, '') || withSingleSpaces(body),
+    text: text.replace(/ ?[:：]$| [-–—]$/, '') || withSingleSpaces(body),
     indent: level ? 0 : indentation.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length,
     rank,
     bullet: rank === RANKS.bulleted ? trimmed.charAt(0).replace(/\d/, '1') : '',
@@ -102,7 +114,7 @@ export function readNoteLines(raws: readonly string[], firstLine: number): NoteL
   const lines: NoteLine[] = [];
   let opensParagraph = true;
   let isInHiddenHtml = false;
-  withBoldNamesBulleted(withHyphensSpaced(withoutLineNumbers(withWordLevelsIndented(raws)))).forEach((raw, at) => {
+  TO_PLAIN_BULLETS.reduce((written, rewrite) => rewrite(written), raws).forEach((raw, at) => {
     if (!raw.trim()) return void (opensParagraph = true);
     const previous = opensParagraph ? undefined : lines.at(-1);
     const line = { ...readMarks(raw, linkedThings.has(raw)), line: firstLine + at, opensParagraph };

@@ -15,14 +15,16 @@ import {
 } from './sentences';
 
 const ABOUT_THE_LIST =
-  /^\**(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
-const TALLY = /^(?:total (?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d/i;
+  /^\**(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,20}): |(?:see|as of) |(?:all|everything)(?: is| kept)? in the |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
+const TALLY = /^(?:total (?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d|^total [$€£R][\d ,.]+$/i;
 
 const GREETING = /^(?:(?:hi|hello|hey|dear)(?: [^,]{0,25})?[,!]$|subject: )/i;
 const SIGN_OFF =
-  /^(?:(?:best |kind |warm )?regards|best wishes|(?:many )?thanks|thank you|yours (?:sincerely|faithfully|truly)|sent from my .*)[\s,.!x]*$/i;
+  /^(?:(?:best |kind |warm )?regards|best wishes|(?:many )?thanks|thank you|yours (?:sincerely|faithfully|truly)|(?:speak|talk) soon|cheers|(?:lots of )?love(?:, \S+)?|sent from my .*)[\s,.!x]*$/i;
 const LINES_AROUND_A_MESSAGE = 4;
 
+/** "The water is off", unlike "The deeds are in the safe" and "Coat that is too small". */
+const STATES_A_FACT = /(?<!that|which|\bit) (?:is|are) (?!(?:\w+ )?(?:in|inside|on|under|behind|at|by|with) )/;
 const IN_BRACKETS = /^\([^()]{3,}\)$/;
 const SPEAKS = /\b(?:I|we|you|it|is|are|here|this|these|following|follows)\b/i;
 
@@ -73,6 +75,18 @@ function findGreetings(lines: readonly NoteLine[]): NoteLine[] {
   ];
 }
 
+/** Set apart below a list, "truck is booked for nine" needs no full stop to be a sentence. */
+function findAfterword(lines: readonly NoteLine[]): NoteLine[] {
+  const [above, last] = lines.slice(-2);
+  const isSetApart = above?.opensParagraph === false && last?.opensParagraph && last.rank === RANKS.plain;
+  const [lead] = splitRemark(last?.text ?? '');
+  const isSaid =
+    wordsIn(lead).length > 3 &&
+    /^\S+ \p{Ll}/u.test(lead) &&
+    (/!$|^\S+ the /.test(lead) || (hasSentenceWord(lead) && !opensWithThing(lead)));
+  return isSetApart && (isSaid || STATES_A_FACT.test(lead)) ? [last] : [];
+}
+
 /** The lines that talk about the list instead of being part of it. */
 export function findProse(spaces: readonly Space[], lines: readonly NoteLine[], isBesideTable: boolean): Set<NoteLine> {
   const comments = lines.filter(
@@ -84,7 +98,12 @@ export function findProse(spaces: readonly Space[], lines: readonly NoteLine[], 
   );
   const possibleThings = unheaded.filter(({ rank, text }) => rank === RANKS.bulleted || !isLong(text));
   const areThingsMarked = isBesideTable || holdsForMost(possibleThings, ({ rank }) => rank === RANKS.bulleted);
-  const prose = new Set([...comments, ...lines.filter(({ text }) => TALLY.test(text)), ...findGreetings(lines)]);
+  const prose = new Set([
+    ...comments,
+    ...lines.filter(({ text }) => TALLY.test(text)),
+    ...findGreetings(lines),
+    ...findAfterword(lines),
+  ]);
   const afterHeading = new Set(lines.filter((_, at) => (lines[at - 1]?.rank ?? 0) < RANKS.plain));
   unheaded.forEach((line, at) => {
     const previous = unheaded[at - 1];

@@ -3,13 +3,15 @@ import { type Entry, RANKS } from '../entry';
 import { isSurelyPlace } from '../placeNames';
 import { headsAside } from './asides';
 import { withTrailingCountsMarked } from './bareCounts';
+import { withBareFixturesMarked } from './bareFixtures';
 import { withBoxLabelsMarked } from './boxLabels';
 import { withDetailsGathered } from './details';
 import { itemEntries } from './enumerations';
-import { headingEntry, isAboveIndented, isHeadingLine, withMarkedPlacesRaised } from './headings';
+import { headingEntry, isAboveIndented, isHeadingLine } from './headings';
 import { isAllOneHeading, readHeadingWithItems } from './labelledLists';
 import { type NoteLine, readNoteLines } from './noteLines';
 import { findProse } from './prose';
+import { withPlacesRaised } from './raisedPlaces';
 import { hasSentenceWord } from './sentences';
 import { surveyNote } from './survey';
 
@@ -17,7 +19,7 @@ import { surveyNote } from './survey';
 const [TABLE] = readNoteLines(['- row'], 1);
 
 /** What the lines around a line say about its marks. */
-const REWRITES = [withBoxLabelsMarked, withTrailingCountsMarked, withMarkedPlacesRaised];
+const REWRITES = [withBoxLabelsMarked, withTrailingCountsMarked, withPlacesRaised, withBareFixturesMarked];
 
 const NO_TABLE = { isBeside: false, leadsTo: false };
 
@@ -54,7 +56,7 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     // A heading with nothing but details beneath it names a thing.
     const holdsNothing = !next || (next.rank <= line.rank && next.indent <= line.indent);
     const isLikeOtherThings = note.hasThingsAsHeadings && line.rank < RANKS.prominent && !hasSentenceWord(line.text);
-    const mayBeThing = details.length > 0 || (isLikeOtherThings && !headsAside(line));
+    const mayBeThing = (details.length > 0 || isLikeOtherThings) && !headsAside(line);
     const isThing = mayBeThing && holdsNothing && !isSurelyPlace(spaces, line.text);
     const heading =
       !isThing && isHeadingLine(line, previous, next, note) && headingEntry(line, isAboveIndented(line, next), note);

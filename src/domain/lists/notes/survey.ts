@@ -2,7 +2,7 @@ import type { Space } from '../../records/schemas';
 import { isOfKind } from '../../vocabulary/readName';
 import { namesNumberedContainer, opensWithBoxNumber, saysWhere } from '../containerNames';
 import { RANKS } from '../entry';
-import { isSurelyPlace, mayBePlace, namesOneThing, namesTopic } from '../placeNames';
+import { isSurelyPlace, mayBePlace, namesKindOf, namesOneThing, namesTopic } from '../placeNames';
 import { holdsForMost, isInCapitals, NEARLY_ALL, readOpening } from '../wording';
 import { listsContents, surelyCountsOff } from './enumerations';
 import type { NoteLine } from './noteLines';
@@ -37,12 +37,21 @@ export const mayHeadParagraph = (spaces: readonly Space[], text: string): boolea
   (mayBePlace(spaces, text) || opensWithBoxNumber(text)) &&
   (saysWhere(text) || !MORE_THING_THAN_PLACE.some((kind) => isOfKind(readOpening(text), kind)));
 
+function isAboveItsSorts({ text }: NoteLine, following: readonly NoteLine[]): boolean {
+  const end = following.findIndex(({ opensParagraph }) => opensParagraph);
+  return namesKindOf(text, following.slice(0, end < 0 ? undefined : end));
+}
+
 export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[]): Note {
   const openers = lines.filter(({ opensParagraph }, at) => opensParagraph && lines[at + 1]?.opensParagraph === false);
   const isAllInCapitals = holdsForMost(lines, ({ text }) => isInCapitals(text), NEARLY_ALL);
   const isBare = ({ rank, endsInColon, text }: NoteLine) =>
     rank === RANKS.plain && !endsInColon && (isAllInCapitals || !isInCapitals(text));
-  const mayHead = ({ text }: NoteLine) => mayHeadParagraph(spaces, text) || (openers.length > 1 && namesTopic(text));
+  const aboveTheirSorts = new Set(
+    lines.filter((line, at) => line.opensParagraph && isAboveItsSorts(line, lines.slice(at + 1, at + OPENING_LINES))),
+  );
+  const mayHead = (line: NoteLine) =>
+    mayHeadParagraph(spaces, line.text) || (openers.length > 1 && (namesTopic(line.text) || aboveTheirSorts.has(line)));
   // Between Markdown headings, a blank line is only spacing.
   const isMarkdown = holdsForMost(openers, ({ rank }) => rank < RANKS.prominent);
   const emptyHeadings = lines.filter(({ rank }, at) => rank < RANKS.prominent && rank === lines[at + 1]?.rank);

@@ -1,0 +1,116 @@
+import { describe, expect, it } from 'vitest';
+
+import { savedAs } from '../../../../tests/support/lists';
+
+const OUTLINE = ['Kitchen/Drawer: Spoons', 'Kitchen/Drawer: Forks', 'Garage: Mower'];
+
+it.each([
+  ['decimal numbers', '1. Kitchen\n1.1 Drawer\n1.1.1 Spoons\n1.1.2 Forks\n2 Garage\n2.1 Mower'],
+  ['Word’s numbers and letters', '1.\tKitchen\na.\tDrawer\ni.\tSpoons\nii.\tForks\n2.\tGarage\na.\tMower'],
+  ['capital letters', 'A. Kitchen\n  1. Drawer\n    i) Spoons\n    ii) Forks\nB. Garage\n  1. Mower'],
+  ['framed rooms', '*** Kitchen ***\nDrawer:\nSpoons\nForks\n~ Garage ~\nMower'],
+  ['dashes after rooms', 'Kitchen -\nDrawer:\nSpoons\nForks\nGarage -\nMower'],
+  ['a bare drawer', 'Kitchen\nDrawer\nSpoons\nForks\nGarage\nMower'],
+  ['a path before each thing', 'Kitchen / Drawer / Spoons\nKitchen / Drawer / Forks\nGarage / Mower'],
+  ['arrows before each thing', 'Kitchen -> Drawer -> Spoons, Forks\nGarage -> Mower'],
+  ['an arrow after a label', 'KITCHEN\nDrawer -> Spoons, Forks\nGARAGE\nMower'],
+  ['a hyphen hard on a label', 'KITCHEN\nDrawer- Spoons, Forks\nGARAGE\nMower'],
+])('reads an outline with %s', (_, text) => expect(savedAs(text)).toEqual(OUTLINE));
+
+it.each([
+  [
+    'a checklist whose rooms have boxes too',
+    'Move\n☐ Kitchen\n☐ Kettle\n☐ Box 2\n☐ Mugs\n☑ Garage\n☐ Saw',
+    ['Kitchen: Kettle', 'Kitchen/Box 2: Mugs', 'Garage: Saw'],
+  ],
+  [
+    'fixtures among bare lines',
+    'Garage\nWorkbench\ndrill\nclamps\nPegboard\nsaw\naxe',
+    ['Garage/Workbench: drill', 'Garage/Workbench: clamps', 'Garage/Pegboard: saw', 'Garage/Pegboard: axe'],
+  ],
+  [
+    'paragraphs that open with their kind',
+    'Freezer\n\nBeef\nground beef\n\nChicken\nchicken thighs',
+    ['Storage/Freezer › Beef: ground beef', 'Storage/Freezer › Chicken: chicken thighs'],
+  ],
+  [
+    'positions as labels',
+    'Shelf 1\nTop - paint, brushes\nBottom - tiles, grout',
+    ['Top: paint', 'Top: brushes', 'Bottom: tiles', 'Bottom: grout'].map((each) => `Storage/Shelf 1 › ${each}`),
+  ],
+  [
+    'a closet above its labelled shelves',
+    'Linen closet\nTop shelf - towels, sheets\nFloor - mop, bucket',
+    ['Top shelf: towels', 'Top shelf: sheets', 'Floor: mop', 'Floor: bucket'].map(
+      (each) => `Storage/Linen closet › ${each}`,
+    ),
+  ],
+  [
+    'numbered lines under a title about boxes',
+    'Attic tubs\n\n4. hats, maps\n5. pans, mugs',
+    ['Attic/Tub 4: hats', 'Attic/Tub 4: maps', 'Attic/Tub 5: pans', 'Attic/Tub 5: mugs'],
+  ],
+  [
+    'boxes with words after their numbers',
+    'Box 1\nhats\nBox 2\nmaps\nBox 3 Books\natlas',
+    ['Storage/Box 1: hats', 'Storage/Box 2: maps', 'Storage/Box 3 Books: atlas'],
+  ],
+  [
+    'pictures before rooms and one other place',
+    '🍳 Kitchen\nWok\n\n🚗 Garage\nSaw\n\n📦 Keepsakes\nMedals',
+    ['Kitchen: Wok', 'Garage: Saw', 'Garage/Keepsakes: Medals'],
+  ],
+  [
+    'bare counts after some foods',
+    'Flour\nBlack beans 6\nTuna 5\nSalt\nCorn 4\nSpaghetti 3\nOats\nPeaches 2',
+    ['Flour', 'Black beans ×6', 'Tuna ×5', 'Salt', 'Corn ×4', 'Spaghetti ×3', 'Oats', 'Peaches ×2'].map(
+      (name) => `Storage: ${name}`,
+    ),
+  ],
+])('reads %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it.each([
+  ['sizes that look like an outline', ['1.5 litre jug', '2.5 mm cable', '3.5 inch floppy disks']],
+  ['initials', ['A. A. Milne books', 'C. S. Lewis books']],
+  ['a cupboard among furniture', ['Bed', 'Cupboard', 'Lamp', 'Mirror']],
+  ['a bench and a freezer among tools', ['Workbench', 'Drill', 'Saw', 'Freezer', 'Bike', 'Mower']],
+  ['numbers that tell things apart', ['Books 1', 'Books 2', 'Books 3', 'Toys 1', 'Toys 2', 'Clothes 1']],
+  ['a hyphen that waits for its noun', ['two- and three-pin plugs']],
+])('keeps %s whole', (_, names) =>
+  expect(savedAs(['Shed', ...names].join('\n'))).toEqual(names.map((name) => `Shed: ${name}`)),
+);
+
+describe('around a list', () => {
+  const LIST = 'Kitchen:\nKettle\nToaster';
+  const SAVED = ['Kitchen: Kettle', 'Kitchen: Toaster'];
+
+  it.each([
+    'Household contents for insurance\nThe whole family\nPolicy no: 4471',
+    'Subject: our things\nFrom: the landlord\nTo: the tenants',
+    'Tuesday, May 14, 2024\n7:42 PM',
+    'To do\nCall plumber\nFix gate',
+  ])('leaves out %j above it', (text) => expect(savedAs(`${text}\n\n${LIST}`)).toEqual(SAVED));
+
+  it.each([
+    'truck is booked for nine',
+    'Ring the council about the mattress',
+    'Speak soon\nMum',
+    'Signed (tenant): ________',
+    'Total estimated value: $12,880',
+    'CONTACTS\nVet: 555-0142',
+    'Want:\nBlender',
+    'Took to charity: stroller, scooter',
+  ])('leaves out %j below it', (text) => expect(savedAs(`${LIST}\n\n${text}`)).toEqual(SAVED));
+
+  it.each(['Music gear\n\nUkulele\nBanjo', 'Things for college\n\nUkulele\nBanjo'])('finds the title of %j', (text) =>
+    expect(savedAs(text)).toEqual(['Storage: Ukulele', 'Storage: Banjo']),
+  );
+
+  it('finds a title that only names the kind of the lines beneath it', () => {
+    const names = ['Hammer', 'Saw', 'Pliers', 'Drill', 'Chisel', 'Wrench'];
+    expect(savedAs(['Tools', ...names].join('\n'))).toEqual(names.map((name) => `Storage: ${name}`));
+  });
+
+  it('keeps things that stand above the first heading', () =>
+    expect(savedAs(`Inventory\nLadder\nZorb\n\n${LIST}`)).toEqual(['Storage: Ladder', 'Storage: Zorb', ...SAVED]));
+});
