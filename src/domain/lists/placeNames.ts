@@ -32,6 +32,7 @@ const BEFORE_A_PLACE =
   /^(?:(?:(?:things|stuff|items|everything|stored|kept|always) )?in |(?:from |for )?(?=the |my |our ))(?:the |my |our )?/i;
 const AFTER_A_PLACE =
   / (?:inventory|(?:check)?list|contents|stock|items|stuff|things|again|\(?cont(?:inued|['’]?d)?\.?\)?)$/i;
+export const LABELLED_AS_ROOM = /^(?:room|location|area): [^,]+$/i;
 const LABEL_OR_ITEM_COUNT =
   /^(?:(?:room|location|area):|(?:inventory|contents)(?::| [-–—]| of)) | \(\d+(?: items?)?\)$/gi;
 
@@ -143,7 +144,7 @@ export function spacePathOf(spaces: readonly Space[], heading: string): string[]
 
 /** "Garage / Shelf 2", unlike "Fridge / freezer magnets". */
 export function isPathFromRoom(spaces: readonly Space[], name: string): boolean {
-  const [space = '', ...inside] = / [/>›] |^(?:room|location|area): /i.test(name) ? spacePathOf(spaces, name) : [];
+  const [space = '', ...inside] = / [/>›] /.test(name) || LABELLED_AS_ROOM.test(name) ? spacePathOf(spaces, name) : [];
   return namesNothingButSpace(spaces, space) && inside.every(namesContainer);
 }
 

@@ -38,6 +38,8 @@ export const NEARLY_ALL = 0.8;
 export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean, share = 0.5): boolean =>
   list.filter(test).length > list.length * share;
 
+const SIGN_BETWEEN_NAMES = / [+|·•] /;
+
 /** "pens/clips/tape" has three, unlike "Printer/scanner/copier" and "Hat/scarf/glove sets". */
 function isPartedBySlashes(text: string): boolean {
   const names = text.split('/', 100).flatMap((name) => name.trim() || []);
@@ -49,6 +51,8 @@ function isPartedBySlashes(text: string): boolean {
 /** "mugs, plates (blue, white) and cups" has three: a comma in brackets, a number or a list with semicolons stays. */
 export function splitEnumeration(text: string): string[] {
   if (isPartedBySlashes(text)) return text.split('/').flatMap((name) => name.trim() || []);
+  const [sign = ''] = SIGN_BETWEEN_NAMES.exec(text) ?? [];
+  if (sign && text.split(sign).length > 2 && !/[,;(]/.test(text)) return text.split(sign);
   const separators = text.replace(/\([^()]*\)/g, '').split('; ').length > 2 ? ';' : ',;、，';
   const onePart = new RegExp(String.raw`(?:\([^()]*\)|\[[^[\]]*\]|\d,\d{3}|, etc\b|[^${separators}])+`, 'g');
   const names = (text.match(onePart) ?? []).flatMap((part) => part.trim().replace(/^(?:and|&) |\.$/g, '') || []);

@@ -7,6 +7,8 @@ import { areSeparateThings, listsContents } from './enumerations';
 import type { NoteLine } from './noteLines';
 
 const NUMBER_AND_CONTENTS = /^(?:(\p{L}+ #?\d{1,3})|(#\d{1,3}))[.):]? (\p{L}.*|(?<=^#\d+ )\d.*)$/u;
+const NUMBER_AS_FIELD = /^(\p{L}+)(?: no\.?| number| ?#)?: (#?\d{1,3})$/u;
+const MOST_FIELDS_OF_BOX = 4;
 const STEP_OF_PATH = / (?:[-–—/>›→]|->) /;
 const MOST_STEPS_OF_PATH = 5;
 const BEFORE_NEXT_LABEL = /[.;] (?=[^.,;:]{1,30}(?::| [-–—]) )/;
@@ -61,8 +63,17 @@ function withRoomInLabel(spaces: readonly Space[], line: NoteLine): NoteLine {
   return hasRoom ? { ...line, text: `${box} - ${room}: ${contents}` } : line;
 }
 
+/** Rewrites "Box: 3" as "Box 3", where the box's contents follow and so 3 is no count. */
+const withNumberInLabel = (line: NoteLine, following: readonly NoteLine[]): NoteLine => {
+  const label = line.text.replace(NUMBER_AS_FIELD, '$1 $2');
+  const hasContents = label !== line.text && following.some(({ text }) => /^(?:contents|items)(?::|$)/i.test(text));
+  return hasContents && namesNumberedContainer(label) ? { ...line, text: label } : line;
+};
+
 /** Brings the ways of labelling a box to one, with a colon before its contents. */
 export function withBoxLabelsMarked(spaces: readonly Space[], lines: readonly NoteLine[]): NoteLine[] {
   const single = withColonsAfterPaths(spaces, lines).flatMap((line) => splitRunOnLine(spaces, line));
-  return withColonsAfterNumbers(single).map((line) => withRoomInLabel(spaces, line));
+  return withColonsAfterNumbers(single).map((line, at, all) =>
+    withRoomInLabel(spaces, withNumberInLabel(line, all.slice(at + 1, at + 1 + MOST_FIELDS_OF_BOX))),
+  );
 }

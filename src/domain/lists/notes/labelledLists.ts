@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import { namesHolder } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
-import { isPathFromRoom, isSurelyPlace, mayBePlace, namesTopic } from '../placeNames';
+import { isPathFromRoom, isSurelyPlace, LABELLED_AS_ROOM, mayBePlace, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
@@ -63,6 +63,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
 
 /** In "Box 3: Books" above a list of its own, what follows the colon is part of the box's name. */
 export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { spaces }: Note): boolean {
+  if (LABELLED_AS_ROOM.test(line.text)) return true;
   if (line.rank < RANKS.plain && next?.rank === RANKS.bulleted) return true;
   if (!next || /(?::| [-–—]) .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
   if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;

@@ -45,6 +45,12 @@ it.each([
       (each) => `Storage/Linen closet › ${each}`,
     ),
   ],
+  ['a labelled room above a box', 'Room: Shed\nBox 3\nsaw', ['Shed/Box 3: saw']],
+  [
+    'a form for each box',
+    'Box: 3\nRoom: Kitchen\nFragile: yes\nContents: plates, bowls\n\nBox: 4\nRoom: Shed\nContents: saw',
+    ['Kitchen/Box 3: plates', 'Kitchen/Box 3: bowls', 'Shed/Box 4: saw'],
+  ],
   [
     'numbered lines under a title about boxes',
     'Attic tubs\n\n4. hats, maps\n5. pans, mugs',

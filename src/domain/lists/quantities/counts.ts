@@ -1,3 +1,4 @@
+import { NUMBER_WORDS } from '../wording';
 import { ABOUT, isAmount, isUnitOfMeasure, MEASURE, PIECES } from './units';
 
 const WRITTEN_COUNT = new RegExp(`^[x×]? ?(\\d+)(?:[.,]00?)? ?(?:[x×]|${PIECES}|(\\p{L}+))?$`, 'iu');
@@ -10,8 +11,10 @@ export function readCount(written: string): { quantity: number; hasUnit: boolean
 
 const COUNT_WITH_WORDS = new RegExp(String.raw`^${ABOUT}? ?(\d{1,4})\+?(?: (\D*))?$`, 'i');
 
-/** Where the text is known to be a quantity, other words may stand around the number: "~20", "10 tops". */
+/** Where the text is known to be a quantity, it may be a word or have words around it: "two", "~20", "10 tops". */
 export function readStatedCount(written: string): ReturnType<typeof readCount> {
+  const inWords = ['one', ...NUMBER_WORDS].indexOf(written.toLowerCase()) + 1;
+  if (inWords) return { quantity: inWords, hasUnit: false };
   const plain = readCount(written);
   const [, digits, words = ''] = COUNT_WITH_WORDS.exec(written) ?? [];
   const isCount =

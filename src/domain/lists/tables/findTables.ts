@@ -98,7 +98,7 @@ const cellsOfMarkdownRow = (line: string) =>
     .split(/(?<!\\)\|/)
     .map((cell) =>
       cell
-        .split(/<br ?\/?>/)
+        .split(/<br ?\/?>|<\/li>\s*(?=<li>)/)
         .map(withoutMarkup)
         .join('\n'),
     );

@@ -44,7 +44,7 @@ const USUAL_LABELS = Object.entries({
   memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description|details?)',
   detail:
     'brand|maker?|manufacturer|(?:model|serial)(?: no| number)?|s ?n|(?:purchase |estimated )?(?:price|cost|value)|' +
-    'purchased|purchase date|date (?:in|added|frozen|packed|purchased)|expiry|expires|use by|best before|bought|warranty|condition|colou?r|size|weight|packed|link|url|tags',
+    'purchased|purchase date|date (?:in|added|frozen|packed|purchased)|expiry|expires|use by|best before|bought|warranty|condition|colou?r|size|weight|packed|fragile|link|url|tags',
 }).map(([meaning, pattern]) => ({ meaning: meaning as Meaning, pattern: new RegExp(`^(?:${pattern})$`) }));
 
 /** Homebox writes "HB.serial_number" and "HB.field.Colour". */
@@ -77,7 +77,8 @@ const LIKE_A_VALUE = new RegExp(`^(?:storage |moving )?(?:(?!container)${HOLDER}
 export function countUsualLabels(cells: Cells): number {
   const filled = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
   const labels = filled.length < 2 ? [] : filled.filter(usualMeaningOf);
-  const numbers = filled.filter(isNumeric);
+  // A copied sheet may bring its row numbers along.
+  const numbers = filled.slice(labels.length === filled.length - 1 && labels.length > 2 ? 1 : 0).filter(isNumeric);
   if (numbers.length > 0 && !(labels.length > 1 && numbers.every(isNumberAmongLabels))) return 0;
   const meanings = new Set(labels.map(usualMeaningOf).filter((meaning) => meaning !== 'detail'));
   const asksQuestion = filled.some((cell) => /\p{L}\?$/u.test(cell));

@@ -35,6 +35,8 @@ const NO = /^(?:n|no|false|0)$/i;
 const TOTAL =
   /^(?:(?:grand|sub|estimated)[ -]?|(.{1,30}) (?:sub)?)?(?:totals?|summe)(?: (?:value|cost|items|weight|for .+))?:?$/i;
 
+const TEMPLATE_EXAMPLE = /^\(?(?:e\.g\.?,?|example:|ex:) |\(example\)$/i;
+
 /** Sortly lists its folders among its items. */
 const NO_BELONGING =
   /^(?:entry type: folder|(?:have|own|owned): (?:n|no|false)|stat(?:us|e): (?:to buy|sold|donated|given away|disposed|wish ?list|wanted))$/i;
@@ -125,7 +127,9 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
 
   if (first && !table.isExact) {
     const isNoBelonging =
-      written.isStruckOut || cells.some(({ label, value }) => NO_BELONGING.test(`${label}: ${value}`));
+      written.isStruckOut ||
+      TEMPLATE_EXAMPLE.test(names[0] ?? '') ||
+      cells.some(({ label, value }) => NO_BELONGING.test(`${label}: ${value}`));
     if (isNoBelonging || [first, ...cellsMeaning(cells, 'name')].some(isTotal)) {
       return [plainEntry(line, textOfRow(written), 'leftOut')];
     }

@@ -292,6 +292,19 @@ it.each(["Dad's car", 'Boat', 'Upstairs bath', 'Lakeside'])('takes the location 
 
 it.each([
   ['rooms in its headers', 'Shed,Qty\nSaw,2\nAttic,Qty\nFan,1', ['Shed: Saw ×2', 'Attic: Fan']],
+  ['its row numbers', ',A,B,C\n1,Item,Room,Qty\n2,Saw,Shed,3', ['Shed: Saw ×3 {1: 2}']],
+  ['a template’s examples', 'Item,Room\n(e.g. TV),(e.g. Den)\nExample: Sofa,Den\nSaw,Shed', ['Shed: Saw']],
+  ['a quantity in words', 'Item,Qty\nTape,Two', ['Storage: Tape ×2']],
+  [
+    'signs between a box’s contents',
+    'Box,Contents\n1,2x plates + 3 bowls + kettle',
+    ['Storage/Box 1: plates ×2', 'Storage/Box 1: bowls ×3', 'Storage/Box 1: kettle'],
+  ],
+  [
+    'an HTML list in a cell',
+    '| Box | Contents |\n|-|-|\n| 1 | <ul><li>plates</li><li>bowls</li></ul> |',
+    ['Storage/Box 1: plates', 'Storage/Box 1: bowls'],
+  ],
   ['years among its labels', 'Item,Room,2023\nSaw,Shed,y', ['Shed: Saw {2023: y}']],
   [
     'a question among its labels',
