@@ -30,7 +30,7 @@ export const GRAMMAR = {
   amounts: `
     box bag pack packet package set pair roll bottle jar tin can tub tube carton case crate bin basket bucket bundle
     bunch stack pile ream sheet pad book ball spool reel skein bar stick piece pot sack loaf lot couple assortment
-    string canteen collection container portion serving`,
+    string canteen collection container portion`,
 
   /** Start a remark on where a thing is, what it is for or what came with it. */
   prepositions: 'with from by at under in on for of to',

@@ -8,7 +8,7 @@ export const ROOMS: Topic = [
     living room, lounge, sitting room, front room, lounge room, family room, parlor, parlour, drawing room, TV room,
       sala, den?
     snug
-    dining room, dining area, dinette, breakfast room, breakfast nook, nook?, dining?
+    dining room, dining area, dinette, breakfast room, breakfast nook, nook?
     kitchen, kitchenette, galley
     pantry, larder, food cupboard
     bedroom, bedchamber

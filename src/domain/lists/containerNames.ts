@@ -1,6 +1,6 @@
-import { allKindsOf, isAmong } from '../vocabulary/lexicon';
+import { allKindsOf, isAmong, thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
-import { namesThing, nounOf, NUMBER_WORDS, subjectOf } from './wording';
+import { nounOf, NUMBER_WORDS, subjectOf } from './wording';
 
 const HOLDING_KINDS = [
   'storage box',
@@ -29,13 +29,17 @@ const BESIDE_A_LANDMARK =
   /^(?:under(?:neath)?|behind|above|inside|(?:on )?(?:top|left|right) of) (the |my |our )?(\p{L}+(?: \p{L}+)?)$/iu;
 const BEFORE_LANDMARK = / (?:over|above|below|behind|near|beside|next to|opposite) /i;
 
-export const isWordForHolder = (stem: string): boolean => isAmong('holders', stem) || isAmong('fixtures', stem);
+export const isWordForFixture = (stem = ''): boolean => isAmong('fixtures', stem);
+
+export const isWordForHolder = (stem: string): boolean => isAmong('holders', stem) || isWordForFixture(stem);
 
 const holdsThings = ({ key, owner }: Part) =>
   isWordForHolder(key) || (!!owner && [...allKindsOf(owner)].some(({ name }) => HOLDING_KINDS.includes(name)));
 
 /** "Cupboard over the sink" is a cupboard. */
-export const holderNounOf = (name: string) => nounOf(name.split(BEFORE_LANDMARK, 1)[0] ?? '');
+const holderNounOf = (name: string) => nounOf(name.split(BEFORE_LANDMARK, 1)[0] ?? '');
+
+export const namesFixture = (name: string): boolean => isWordForFixture(holderNounOf(name)?.key);
 
 export function namesContainer(name: string): boolean {
   const noun = holderNounOf(name);
@@ -62,7 +66,7 @@ export function namesSpot(name: string): boolean {
   if (/\b(?:sink|stove|oven|fridge)$/i.test(holder)) return true;
   // Without "the", a bed or a desk may only say what sort of thing follows: "Under bed boxes". Capitals show a title.
   if (!article) return namesContainer(holder) && !holder.includes(' ');
-  return namesContainer(holder) || (/^\p{Ll}/u.test(holder) && namesThing(holder));
+  return namesContainer(holder) || (/^\p{Ll}+$/u.test(holder) && !!thingCalled(holder));
 }
 
 export function namesNumberedContainer(name: string): boolean {

@@ -72,25 +72,7 @@ export const plainEntry = (line: number, text: string, role: Role): Entry => ({
 
 export const isHeading = ({ role }: Pick<Entry, 'role'>): boolean => role === 'space' || role === 'container';
 
-/** Whether its bullet is an emoji, which starts with half a surrogate pair. */
-export const hasPicture = ({ bullet = '' }: Pick<Entry, 'bullet'>): boolean => /[\ud83c-\ud83e]/.test(bullet);
-
 export function withLeftOut(entries: readonly Entry[], chosen: readonly Entry[]): Entry[] {
   const leftOut = new Set(chosen);
   return entries.map((entry) => (leftOut.has(entry) ? { ...entry, role: 'leftOut' } : entry));
-}
-
-export interface Section {
-  heading?: Entry;
-  lines: Entry[];
-}
-
-/** The lines above the first heading, and then each heading with those up to the next. */
-export function splitAtHeadings(entries: readonly Entry[]): Section[] {
-  const sections: Section[] = [{ lines: [] }];
-  for (const entry of entries) {
-    if (isHeading(entry)) sections.push({ heading: entry, lines: [] });
-    else sections.at(-1)?.lines.push(entry);
-  }
-  return sections;
 }

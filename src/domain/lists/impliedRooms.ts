@@ -2,14 +2,13 @@ import { memoizeByObject, memoizeByString } from '../memoize';
 import type { Space } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import { capitalized, nameKey } from '../text/plainText';
-import { isAmong } from '../vocabulary/lexicon';
 import { isOfKind } from '../vocabulary/readName';
 import { namesNumberedContainer } from './containerNames';
 import { type DefaultPlace, defaultSpaceName } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
 import { spaceCalled } from './placeNames';
 import { roomOfContainer, roomOfTitle } from './roomsInPhrases';
-import { nounOf, readOpening } from './wording';
+import { readOpening } from './wording';
 
 const LINES_OF_INTRODUCTION = 3;
 
@@ -26,18 +25,12 @@ function roomOfWholeList(spaces: readonly Space[], placed: readonly PlacedEntry[
   return isOnlyRoom ? rooms.slice(0, LINES_OF_INTRODUCTION).find(Boolean) : undefined;
 }
 
-/**
- * After the attic's things, a "Nursery closet" or "Games in the den" that is written the same way is no part of the
- * attic. A box's label may only say where it came from, and the first heading in a room is in that room.
- */
+/** After "Attic", a "Nursery closet" or "Games in the den" that is written the same way is no part of the attic. */
 const mayNameAnotherRoom = ({ spaceHeading, containerHeadings: [heading] }: NamedPlace): boolean =>
   !!heading &&
   heading.rank === spaceHeading?.rank &&
   heading.indent === spaceHeading.indent &&
-  (/\bcloset\b| in (?:the|my|our) /i.test(heading.text) ||
-    (heading.line > spaceHeading.line + 2 &&
-      isAmong('fixtures', nounOf(heading.text)?.key ?? '') &&
-      !/[,(]| [-–—] /.test(heading.text)));
+  /\bcloset\b|^bathroom cabinet$| in (?:the|my|our) /i.test(heading.text);
 
 const isSameRoom = (space: string, room: string): boolean =>
   nameKey(space).includes(nameKey(room)) || isOfKind(readOpening(space), room.toLowerCase());

@@ -45,7 +45,7 @@ function splitLine(text: string): { name: string; count?: string; remark?: strin
     return { ...line, remark: [line.remark ?? [], addressOrPrice].flat().join('\n') };
   }
   const whole = splitQuantity(text);
-  if (whole && !whole.name.includes(' | ')) return whole;
+  if (whole) return whole;
   // "Chops (3 bags, boneless)" is read as "Chops (3 bags) - boneless". In "Jeans (32, blue)" nothing says that it is a count.
   const unbracketed = text
     .replace(COUNT_THEN_REMARK, '($1) - $2')

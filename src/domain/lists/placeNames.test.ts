@@ -16,10 +16,19 @@ it.each([
   ['Car', 'Car'],
   ['In the boat', 'Boat'],
   ['At Mum’s', 'At Mum’s'],
+  ['Bedroom (front)', 'Bedroom (front)'],
+  ['Garden shelf', 'Shed/Garden shelf'],
   ['Car parts', 'Shed/Car parts'],
 ])('reads %j, level with a room, as %s', (heading, place) =>
   expect(savedAs(`Shed:\nRake\n${heading}:\nRope`)).toEqual(['Shed: Rake', `${place}: Rope`]),
 );
+
+it('leaves a car among a room’s containers there', () =>
+  expect(savedAs('Garage:\nRake\nCar:\nJack\nWorkbench:\nDrill')).toEqual([
+    'Garage: Rake',
+    'Garage/Car: Jack',
+    'Garage/Workbench: Drill',
+  ]));
 
 it('leaves a car that is inside a room there', () =>
   expect(savedAs('## Garage\n### Car\n- Jack')).toEqual(['Garage/Car: Jack']));

@@ -13,6 +13,7 @@ import {
   isPlural,
   isThing,
   mentionsThing,
+  NEARLY_ALL,
   nounOf,
   readOpening,
   subjectOf,
@@ -20,14 +21,13 @@ import {
 } from './wording';
 
 export const MOST_WORDS_IN_ROOM = 5;
-const SHARE_OF_SORTS = 0.4;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const LIKE_A_ROOM =
-  /^(?:in )?(?:the |my |our )?(?:\S+ )?(?:car|van|truck|boat|trailer|bath|cabin|cottage|house)$|^(?:outside|outdoors|store)$|^at (?:\S+ )?\S+['’]s?(?: house| place)?$/i;
+  /^(?:in )?(?:the |my |our |\S+['’]s )?(?:car|van|truck|boat|trailer)$|^(?:outside|store|dining)$|\b(?:cabin|cottage|chalet)$|^(?:(?:up|down)stairs|upper|lower|hall|kids['’]?) bath$|^(?:at )?(?:\S+ )?\S+['’]s (?:house|place)$|^at (?:\S+ )?\S+['’]s$/i;
 const BEFORE_A_PLACE =
   /^(?:(?:(?:things|stuff|items|everything|stored|kept|always) )?in |(?:from |for )?(?=the |my |our ))(?:the |my |our )?/i;
 const AFTER_A_PLACE =
@@ -95,8 +95,9 @@ export function namesTopic(name: string): boolean {
 /** "Beef" above "ground beef" and "ribeye" only says what they are. */
 export function namesKindOf(name: string, lines: readonly { text: string }[]): boolean {
   const kind = thingCalled(name);
+  const known = kind ? lines.filter(({ text }) => mentionsThing(text)) : [];
   const isSort = ({ text }: { text: string }) => readOpening(text).parts.some(({ owner }) => isSortOf(owner, kind));
-  return !!kind && holdsForMost(lines, isSort, SHARE_OF_SORTS);
+  return known.length > 1 && holdsForMost(known, isSort, NEARLY_ALL);
 }
 
 export const namesOneThing = (name: string) => mentionsThing(name) && !namesContainer(name) && !namesTopic(name);
@@ -114,9 +115,9 @@ export function splitPath(spaces: readonly Space[], text: string): string[] {
   const splitAt = (separator: RegExp | string) =>
     text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
   if (text.length > LIMITS.memo || text.includes('://') || spaceCalled(spaces, text)) return [text];
-  const [, room = '', spot = ''] = /^([^()]+) \(([^()]+)\)$/.exec(text) ?? [];
+  const [, room = '', spot = ''] = /^([^()]+) \((\p{L}[^()]+)\)$/u.exec(text) ?? [];
   if (
-    (namesContainer(spot) || namesPosition(spot)) &&
+    (namesContainer(spot) || (namesPosition(spot) && spot.includes(' '))) &&
     namesNothingButSpace(spaces, room) &&
     !LOOSE_SEPARATOR.test(room)
   )
@@ -142,9 +143,10 @@ export function spacePathOf(spaces: readonly Space[], heading: string): string[]
   return space ? [space, ...containers] : [];
 }
 
-/** "Garage / Shelf 2", unlike "Fridge / freezer magnets". */
-export function isPathFromRoom(spaces: readonly Space[], name: string): boolean {
-  const [space = '', ...inside] = / [/>›] /.test(name) || LABELLED_AS_ROOM.test(name) ? spacePathOf(spaces, name) : [];
+/** "Garage" and "Garage / Shelf 2", unlike "Fridge / freezer magnets". */
+export function namesRoomOrPath(spaces: readonly Space[], name: string): boolean {
+  const [space = '', ...inside] =
+    / [/>›] /.test(name) || LABELLED_AS_ROOM.test(name) ? spacePathOf(spaces, name) : [name];
   return namesNothingButSpace(spaces, space) && inside.every(namesContainer);
 }
 
@@ -153,7 +155,7 @@ export const isSurelyPlace = (spaces: readonly Space[], name: string): boolean =
   namesNumberedContainer(name) || namesSpot(name) || namesNothingButSpace(spaces, name);
 
 export const mayBePlace = (spaces: readonly Space[], name: string): boolean =>
-  namesContainer(name) || namesPosition(name) || spacePathOf(spaces, name).length > 0;
+  namesContainer(name) || spacePathOf(spaces, name).length > 0;
 
 export const roleOfHeading = (spaces: readonly Space[], heading: string) =>
   spacePathOf(spaces, heading).length > 0 ? 'space' : 'container';

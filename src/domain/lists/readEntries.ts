@@ -10,7 +10,7 @@ import { withThingsOfHeadings } from './notes/headingThings';
 import { withLetterheadLeftOut } from './notes/letterhead';
 import { readNote } from './notes/readNote';
 import { withRoomsAmongRooms } from './notes/roomsAmongRooms';
-import { withDatesLeftOut, withStrayLinesLeftOut } from './notes/strayLines';
+import { withStrayLinesLeftOut } from './notes/strayLines';
 import { withTasksLeftOut } from './notes/tasks';
 import { withTitleLeftOut } from './notes/title';
 import { withWhereabouts } from './notes/whereabouts';
@@ -40,7 +40,6 @@ export const withLineReplaced = (text: string, line: number, replacement: string
 
 /** What only shows in the note as a whole, in the order in which it is looked for. */
 const REVIEWS: ((entries: readonly Entry[]) => readonly Entry[])[] = [
-  withDatesLeftOut,
   withTitleLeftOut,
   withLetterheadLeftOut,
   withSoleAsideKept,

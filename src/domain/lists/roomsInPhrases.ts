@@ -2,7 +2,7 @@ import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { singular } from '../text/fold';
 import { isAmong, thingCalled } from '../vocabulary/lexicon';
-import { mayBeContainer } from './containerNames';
+import { isWordForFixture, mayBeContainer } from './containerNames';
 import { MOST_WORDS_IN_ROOM, namesNothingButSpace, spacePathOf } from './placeNames';
 import { wordsIn } from './wording';
 
@@ -37,15 +37,13 @@ export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
   return mayBeContainer(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
 }
 
-const isFixture = (stem: string) => isAmong('fixtures', stem);
-
 /** The one room on a label: "Tools (garage)", "Box 2 - Kitchen - heavy", "Suitcase, spare room wardrobe". */
 function roomOnLabel(spaces: readonly Space[], label: string): string | undefined {
   const [name = '', ...notes] = label.split(MARK_ON_LABEL, MOST_NOTES_ON_LABEL);
   const isOnlyBracketed = /^[^,/]* \([^()]+\)$/.test(label);
   const rooms = (mayBeContainer(name) || isOnlyBracketed ? notes : []).flatMap((note) => {
     const [room, rest = ''] = splitOpeningRoom(spaces, note.trim());
-    return room && (!rest || wordsIn(rest).map(singular).some(isFixture)) ? room : [];
+    return room && (!rest || wordsIn(rest).map(singular).some(isWordForFixture)) ? room : [];
   });
   return rooms.length === 1 ? rooms[0] : undefined;
 }
@@ -67,9 +65,9 @@ export const roomOfTitle = (spaces: readonly Space[], title: string): string | u
   roomBefore(
     spaces,
     title,
-    (stem) => isFixture(stem) || /^(?:inventory|content|list|bin|tub|tote|clean(?:out|up)|clearout)$/.test(stem),
+    (stem) => isWordForFixture(stem) || /^(?:inventory|content|list|bin|tub|tote|clean(?:out|up)|clearout)$/.test(stem),
   );
 
 /** "Kitchen drawer", "Chest in the hall" and "Box 1 - Garage", unlike "Kitchen box". */
 export const roomOfContainer = (spaces: readonly Space[], name: string): string | undefined =>
-  roomSaidOutright(spaces, name) ?? roomBefore(spaces, name, isFixture);
+  roomSaidOutright(spaces, name) ?? roomBefore(spaces, name, isWordForFixture);

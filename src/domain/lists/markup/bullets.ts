@@ -30,3 +30,6 @@ export function withBoldNamesBulleted(raws: readonly string[]): readonly string[
   );
   return names.size < FEWEST_BOLD_NAMES ? raws : raws.map((raw) => (names.has(raw) ? `- ${raw}` : raw));
 }
+
+/** Whether a bullet's first character opens an emoji, which takes two. */
+export const isPicture = (bullet = ''): boolean => /[\ud83c-\ud83e]/.test(bullet);

@@ -1,5 +1,6 @@
+import { LIMITS } from '../../records/limits';
 import { capitalized } from '../../text/plainText';
-import { holdsForMost, NEARLY_ALL } from '../wording';
+import { holdsForMost, namesThing, NEARLY_ALL, splitEnumeration } from '../wording';
 
 const MARKED_NUMBER = /^\(?(\d+)(?:\)| [-–—]|:) /;
 /** Before several things, "#1" is the number of their box. */
@@ -43,7 +44,14 @@ export function withoutLineLetters(raws: readonly string[]): readonly string[] {
 /** Under a title such as "Attic tubs", "1. hats, maps" is what the first tub holds. */
 export function withBoxesNumbered(raws: readonly string[]): readonly string[] {
   const [title = '', ...lines] = raws.filter((raw) => raw.trim());
-  const [, box] = (!LIST_NUMBER.test(title) && TITLE_ABOUT_BOXES.exec(title)) || [];
-  if (!box || !holdsForMost(lines, (line) => LIST_NUMBER.test(line) && line.includes(', '))) return raws;
+  const [, box] = (!LIST_NUMBER.test(title) && !/\bnot\b/i.test(title) && TITLE_ABOUT_BOXES.exec(title)) || [];
+  if (
+    !box ||
+    !holdsForMost(
+      lines,
+      (line) => LIST_NUMBER.test(line) && splitEnumeration(line.slice(0, LIMITS.memo)).filter(namesThing).length > 1,
+    )
+  )
+    return raws;
   return raws.map((raw) => raw.replace(LIST_NUMBER, `${capitalized(box.toLowerCase())} $1: `));
 }

@@ -5,7 +5,7 @@ const ABOUT_THE_LIST = [
   '(?:.* )?(?:tips|reminders|guidelines|thoughts|totals)',
   '(?:(?:important|general|other|additional|final|packing|.* (?:&|and)) )?notes?(?: to self)?',
   'links|references|resources|sources|table of contents|see also|further reading|related(?: .*)?|last updated',
-  '(?:emergency )?contacts|(?:phone|emergency) numbers|summary|cross.?references|ideas(?: for .*)?',
+  '(?:emergency|useful) contacts|(?:phone|emergency) numbers|cross.?references',
   'legend|layout|(?:dis)?advantages|pros|cons|conclusions?|change ?log|lessons learned|goals|rules|questions|how to .*',
 ];
 const TASKS = [
@@ -15,16 +15,16 @@ const TASKS = [
 ];
 const WANTED = [
   '(?:.* )?(?:to (?:buy|order|purchase|restock|acquire)|(?:shopping|wish) ?list|worth (?:getting|buying))',
-  'want(?:ed|s)?|desires.*|would like .*|still need(?:ed)?|need(?:ed)? (?:from|to get).*|to get|(?:next|future|planned) (?:upgrade|purchase)s?',
+  'want(?:ed|s)?|desires.*|would like .*|still need(?:ed)?|(?:need )?to get|(?:next|future|planned) (?:upgrade|purchase)s?',
 ];
 const NOT_THERE = [
   'not (?:yet )?(?:bought|purchased)(?: yet)?|(?:not in|out of) stock|(?:sold|donated|given away)(?:[ ,/].*)?|(?:took|taken) to (?:goodwill|charity|the (?:tip|dump|charity shop))|used up|(?:previously|formerly) owned',
   '(?:notably )?(?:missing|absent)(?: items)?|(?:.* )?(?:no longer (?:own|have)|got rid of).*',
   ".*(?:not(?: to)?|n['’]t) (?:bring|have|own).*",
 ];
-/** On a web page. In a household's note, "Software:" is over discs. */
+/** On a web page. In a household's note, "Software:" is over discs, and "Current notes:" over papers. */
 const NOT_THINGS =
-  /^(?:(?:[a-z]+ )?(?:software|apps|subscriptions)|services|(?:current|usage|operating) notes|.* rules)$/i;
+  /^(?:(?:[a-z]+ )?(?:software|apps|subscriptions)|services|(?:current|usage|operating) notes|house rules|summary|ideas(?: for .*)?)$/i;
 
 const ASIDE = new RegExp(`^(?:${[ABOUT_THE_LIST, TASKS, WANTED, NOT_THERE].flat().join('|')})$`, 'i');
 

@@ -14,6 +14,7 @@ const ENDS_IN_NUMBER = /^(.*[\p{L})]) ([1-9]\d?)$/u;
 /** Past the largest, or with none below the smallest, numbers after "Boots" are more often sizes. */
 const SMALLEST_SIZE = 5;
 const LARGEST_USUAL_COUNT = 24;
+const SMALLEST_GROWN_SHOE = 7;
 
 /** In a list whose lines mostly open with a number, and most of those with a count, a doubtful number is a count too. */
 export function withLeadingCounts(entries: readonly Entry[]): readonly Entry[] {
@@ -36,7 +37,7 @@ function readTrailingCount(spaces: readonly Space[], { text, rank, endsInColon, 
   if (!digits || rank < RANKS.plain || endsInColon || count > LARGEST_USUAL_COUNT) return undefined;
   const reading = readOpening(name);
   const agrees = count === 1 || endsInPlural(name) || isOfKind(reading, 'food');
-  const isSize = count >= SMALLEST_SIZE && isOfKind(reading, 'shoes');
+  const isSize = count >= SMALLEST_GROWN_SHOE && isOfKind(reading, 'shoes');
   const isNumberedPlace =
     namesNothingButSpace(spaces, text) ||
     (namesNumberedContainer(text) && (opensParagraph || isAmong('holders', name.toLowerCase())));
@@ -47,9 +48,9 @@ function readTrailingCount(spaces: readonly Space[], { text, rank, endsInColon, 
 export function withTrailingCountsMarked(spaces: readonly Space[], lines: readonly NoteLine[]): readonly NoteLine[] {
   const read = lines.map((line) => readTrailingCount(spaces, line));
   // "Photos 1" and "Photos 2" are told apart by their numbers.
-  const counted = read.map((each, at) =>
-    each && each.name !== read[at - 1]?.name && each.name !== read[at + 1]?.name ? each : undefined,
-  );
+  const isInRun = (at: number, step: number) =>
+    read[at + step]?.name === read[at]?.name && read[at + step]?.count === (read[at]?.count ?? 0) + step;
+  const counted = read.map((each, at) => (isInRun(at, -1) || isInRun(at, 1) ? undefined : each));
   const known = counted.flatMap((each) => (each && namesThing(each.name) ? each.count : []));
   const areCounts =
     known.length >= Math.max(FEWEST_COUNTED_LINES, lines.length * SHARE_OF_COUNTED_LINES) &&

@@ -1,9 +1,8 @@
 import type { Space } from '../../records/schemas';
 import { namesContainer, namesNumberedContainer } from '../containerNames';
-import { splitRemark } from '../itemFields';
-import { isSurelyPlace, namesNothingButSpace } from '../placeNames';
+import { isSurelyPlace, namesNothingButSpace, namesRoomOrPath } from '../placeNames';
 import { holdsForMost, splitEnumeration } from '../wording';
-import { areSeparateThings, listsContents } from './enumerations';
+import { areSeparateThings, listsContents, namesThingByNoun } from './enumerations';
 import type { NoteLine } from './noteLines';
 
 const NUMBER_AND_CONTENTS = /^(?:(\p{L}+ #?\d{1,3})|(#\d{1,3}))[.):]? (\p{L}.*|(?<=^#\d+ )\d.*)$/u;
@@ -37,23 +36,17 @@ function splitRunOnLine(spaces: readonly Space[], line: NoteLine): NoteLine[] {
   return areLists ? texts.map((text) => ({ ...line, text })) : [line];
 }
 
-/** Rewrites "Garage / Shelf 2 / drill" as "Garage / Shelf 2: drill", where most lines are such paths. */
+/** Rewrites "Garage / Shelf 2 / drill" as "Garage / Shelf 2: drill", where most lines are paths that end in things. */
 function withColonsAfterPaths(spaces: readonly Space[], lines: readonly NoteLine[]): readonly NoteLine[] {
-  const rewritten = lines.map((line) => {
-    const names = line.text.split(STEP_OF_PATH, MOST_STEPS_OF_PATH + 1);
-    const [room = '', ...inside] = names.slice(0, -1);
-    const things = names.at(-1) ?? '';
-    const isPath =
-      names.length <= MOST_STEPS_OF_PATH && namesNothingButSpace(spaces, room) && inside.every(namesContainer);
-    return isPath && !isSurelyPlace(spaces, things)
-      ? { ...line, text: `${[room, ...inside].join(' / ')}: ${things}` }
-      : undefined;
+  const read = lines.map(({ text }) => {
+    const names = text.split(STEP_OF_PATH, MOST_STEPS_OF_PATH + 1);
+    const [path, things = ''] = [names.slice(0, -1).join(' / '), names.at(-1)];
+    const mayBePath = names.length <= MOST_STEPS_OF_PATH && !text.includes(': ') && !isSurelyPlace(spaces, things);
+    return mayBePath && namesRoomOrPath(spaces, path) ? { path, things } : undefined;
   });
-  const paths = rewritten.filter((line) => line !== undefined);
-  const areThings =
-    paths.length > Math.max(1, lines.length / 2) &&
-    !holdsForMost(paths, ({ text }) => namesContainer(splitRemark(text)[1]));
-  return areThings ? lines.map((line, at) => rewritten[at] ?? line) : lines;
+  const endingInThings = read.filter((each) => each && namesThingByNoun(each.things) && !namesContainer(each.things));
+  if (endingInThings.length <= Math.max(1, lines.length / 2)) return lines;
+  return lines.map((line, at) => (read[at] ? { ...line, text: `${read[at].path}: ${read[at].things}` } : line));
 }
 
 /** Rewrites "Box 1: Kitchen - pans" as "Box 1 - Kitchen: pans". */

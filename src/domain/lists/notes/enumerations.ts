@@ -1,6 +1,6 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
-import { namesNumberedContainer } from '../containerNames';
+import { namesNumberedContainer, namesPosition } from '../containerNames';
 import type { Entry } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isSurelyPlace, mayBePlace } from '../placeNames';
@@ -36,14 +36,14 @@ export function listsContents(spaces: readonly Space[], text: string): boolean {
   const [label, contents] = splitRemark(text.slice(0, LIMITS.memo));
   return (
     contents.includes(',') &&
-    mayBePlace(spaces, label) &&
+    (mayBePlace(spaces, label) || namesPosition(label)) &&
     !hasSentenceWord(label) &&
     areSeparateThings(splitEnumeration(contents))
   );
 }
 
 /** A maker is no second thing: "Drill, Bosch, cordless". */
-const namesThingByNoun = (name: string) => namesThing(name) && !readOpening(name).head?.isBrand;
+export const namesThingByNoun = (name: string) => namesThing(name) && !readOpening(name).head?.isBrand;
 
 /** Three names may be one turned round, or with its flavor: "Table, coffee, oak", "Soup, leek and potato". */
 function mayBeOneName(text: string, [first = '', ...others]: readonly string[]): boolean {

@@ -4,12 +4,12 @@ import { namesContainer, namesHolder, namesNumberedContainer, namesSpot, opensWi
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import {
-  isPathFromRoom,
   isSurelyPlace,
   isTopicInCapitals,
   mayBePlace,
   namesNothingButSpace,
   namesOneThing,
+  namesRoomOrPath,
   namesTopic,
   roleOfHeading,
 } from '../placeNames';
@@ -40,19 +40,22 @@ function readsAsHeading(line: NoteLine, next: NoteLine, note: Note): boolean {
   // In the midst of a plain list, "Total Gym" and "IKEA KALLAX" are two more things.
   const isAmidThings = note.opensAsPlainList && !opensParagraph && /^(?!.*room).* /i.test(text) && !namesTopic(text);
   if (namesNothingButSpace(note.spaces, text)) return !isAmidThings;
-  if (isPathFromRoom(note.spaces, text)) return true;
+  if (namesRoomOrPath(note.spaces, text)) return true;
   if (namesSpot(text)) return !namesSpot(next.text);
   if (namesNumberedContainer(text)) {
     const isSure = leadsParagraph || note.hasNumberedContainers || (opensWithBoxNumber(text) && !note.opensAsPlainList);
     return isSure && !namesNumberedContainer(next.text);
   }
-  if (note.hasNumberedContainers && opensWithBoxNumber(text)) return !opensWithBoxNumber(next.text);
+  if (note.hasNumberedContainers && opensWithBoxNumber(text) && !/\d \p{Ll}/u.test(text))
+    return !opensWithBoxNumber(next.text);
   if (note.hasLoneHeadings && opensParagraph && next.opensParagraph) return !(thingCalled(text) && namesOneThing(text));
   const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   const isSetApart = leadsParagraph && note.hasParagraphs;
   if (isSetApart && note.hasLoneHeadings) return false;
   if (isSetApart)
-    return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text) || headsAside(line);
+    return (
+      standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text) || /^to(?: buy|.?do)$/i.test(text)
+    );
   return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
 }
 

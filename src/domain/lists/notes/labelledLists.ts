@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
-import { namesHolder } from '../containerNames';
+import { namesHolder, namesPosition } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
-import { isPathFromRoom, isSurelyPlace, LABELLED_AS_ROOM, mayBePlace, namesTopic } from '../placeNames';
+import { isSurelyPlace, LABELLED_AS_ROOM, mayBePlace, namesRoomOrPath, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
@@ -26,9 +26,14 @@ function describesLabel(label: string, [first = '', ...others]: readonly string[
 export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | undefined {
   const [label, contents] = LABEL_AND_CONTENTS.exec(line.text)?.slice(1).filter(Boolean) ?? [];
   if (!label || !contents || splitQuantity(label) || splitQuantity(line.text)?.name === label) return undefined;
+  // "Box 1 -> Attic" says where the box is.
+  if (/^ (?:→|[-=]>) /.test(line.text.slice(label.length)) && isSurelyPlace(note.spaces, contents)) return undefined;
   const names = splitEnumeration(contents);
   const hasColon = /[:：]/.test(line.text.charAt(label.length));
-  const canHold = mayBePlace(note.spaces, label) || (names.length > 1 && / kit$/i.test(label));
+  const canHold =
+    mayBePlace(note.spaces, label) ||
+    (names.length > 1 && / kit$/i.test(label)) ||
+    (namesPosition(label) && (names.length > 1 || note.hasLabelledPlaces));
   const { thing } = readOpening(label);
   const isTopic =
     !thing ||
@@ -49,7 +54,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
     leadsLikeTheOthers ||
     isOneMorePlace ||
     isSurelyPlace(note.spaces, label) ||
-    isPathFromRoom(note.spaces, label) ||
+    namesRoomOrPath(note.spaces, label) ||
     isNamelessHeading(label);
   const hasSemicolons = hasColon && contents.includes('; ') && names.length > 2 && holdsForMost(names, namesThing);
   if (!surelyLeads && !hasSemicolons && !(leadsList && areSeparateThings(names))) return undefined;
@@ -68,6 +73,6 @@ export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { sp
   if (!next || /(?::| [-–—]) .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
   if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;
   const [nextLabel = ''] = next.text.split(': ', 1);
-  const startsAnew = next.endsInColon || isSurelyPlace(spaces, nextLabel) || isPathFromRoom(spaces, nextLabel);
+  const startsAnew = next.endsInColon || isSurelyPlace(spaces, nextLabel) || namesRoomOrPath(spaces, nextLabel);
   return !startsAnew && (next.rank === RANKS.bulleted || !next.opensParagraph);
 }

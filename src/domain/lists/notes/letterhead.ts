@@ -1,23 +1,25 @@
-import { type Entry, isHeading, RANKS, withLeftOut } from '../entry';
-import { splitQuantity } from '../quantities/inLines';
-import { namesThing } from '../wording';
-import { NAMES_A_LIST } from './title';
+import { type Entry, RANKS, withLeftOut } from '../entry';
 
-const MOST_LINES = 5;
-const FIELD = /^[^:]{1,25}: /;
-const REFERENCE = /^(?:date\b.{0,20}|.{1,20} (?:no\.?|number|ref)): /i;
+const MOST_LINES = 8;
+const MONTH = String.raw`(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.?`;
+const DAY = String.raw`\d\d?(?:st|nd|rd|th)?(?: ?[-–] ?\d\d?)?`;
+const DATE = new RegExp(
+  String.raw`^(?:(?:${DAY} )?${MONTH} (?:${DAY},? )?\d{4}|${MONTH} ${DAY}|\d{1,4}([-/.])\d\d?\1\d{2,4})$`,
+  'i',
+);
+const FIELD_OF_LETTERHEAD =
+  /^(?:from|to|cc|owner|address|property|customer|insured|tenant|landlord|date of .{1,20}|(?:policy|job|claim) (?:no\.?|number|ref)): /i;
+const NEVER_A_THING =
+  /^(?:mon|tues|wednes|thurs|fri|satur|sun)day,? .{0,20}\d,? .{0,10}\d{4}$|^\d\d?:\d\d ?[ap]m$|^sign(?:ed|ature)(?: \(.{1,20}\))?:/i;
 
-const isAboutList = ({ role, text }: Entry) => role === 'leftOut' || NAMES_A_LIST.test(text) || FIELD.test(text);
-
-const isSurelyThing = ({ rank, place, text }: Entry) =>
-  !REFERENCE.test(text) &&
-  (rank !== RANKS.plain || !!place || !!splitQuantity(text) || (namesThing(text) && !NAMES_A_LIST.test(text)));
-
-/** Leaves out a first paragraph above the headings that only says whose list it is and what for: "Policy no: 4471". */
+/** Leaves out what only says whose list it is and when: "Policy no: 4471", a date under the title, a place to sign. */
 export function withLetterheadLeftOut(entries: readonly Entry[]): readonly Entry[] {
-  const above = entries.slice(0, Math.max(0, entries.findIndex(isHeading)));
-  const paragraph = above.filter(({ line }, at) => line === (above[0]?.line ?? 0) + at);
-  const items = paragraph.filter(({ role }) => role === 'item');
-  const isLetterhead = items.length <= MOST_LINES && paragraph.some(isAboutList) && !items.some(isSurelyThing);
-  return isLetterhead ? withLeftOut(entries, items) : entries;
+  const isLetterhead = ({ role, rank, place, text }: Entry, at: number) =>
+    role === 'item' &&
+    rank === RANKS.plain &&
+    !place &&
+    (NEVER_A_THING.test(text) ||
+      (at < MOST_LINES && FIELD_OF_LETTERHEAD.test(text)) ||
+      (at < MOST_LINES && entries[at - 1]?.role === 'leftOut' && DATE.test(text)));
+  return withLeftOut(entries, entries.filter(isLetterhead));
 }

@@ -23,8 +23,8 @@ export interface NoteLine {
   isMarkup: boolean;
 }
 
-/** Marks that only the whole note shows to be a list's. */
-const TO_PLAIN_BULLETS = [
+/** Marks whose sense only the whole note shows. */
+const REWRITES_OF_MARKS = [
   withWordLevelsIndented,
   withOutlineNumbersIndented,
   withBoxesNumbered,
@@ -44,7 +44,7 @@ const BULLET_OF_HEADING = /^[-*] (?=#{1,6} )/;
 const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
 /** Closing hashes, or an anchor. */
 const HEADING_END = / #{1,6}$|#{2,6}$| \{#[^{}]*\}$/;
-const BOLD_LINE = /^(\*{2,5}|__|={2,6}|~(?= ))[^*_=~]+\1:?$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
+const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^(~|\*{3,5}) [^~*]+ \2$|^-{2,9}[^-]+-{2,9}$|^\[[^\]]{2,}\]$/;
 const ITALIC_NOTE = /^([*_])(?:[^\s*_]+ ){4,}[^\s*_]+\1$/;
 /** HTML, a quotation, a template's or LaTeX's code, an outliner's property, or what a footnote's mark means. */
 const NO_TEXT_OF_THE_LIST = /^(?:<[a-z/!]|> |\{[{%:]|\\[a-z]{3}|[\w-]+:: |\*+ ?= |\[\^?[\w-]+\]: )/i;
@@ -54,8 +54,8 @@ const UNDERLINE = /^([=~^*_-])\1{2,}\s*$/;
 /** A name in bold or as a link, with a sentence hard upon it. */
 const NAME_BEFORE_SENTENCE =
   /^(\*\*[^*]{1,80}[^*:]\*\*|\[[^[\]]{1,80}\]\([^()]*\))[.,]? (?=\p{Lu}\p{Ll}* (?:\p{Ll}\S* ){3})/u;
-/** "Bin 2- hats", unlike "two- and three-pin plugs". */
-const HYPHEN_AS_DASH = /(?<=[\p{L}\d)])- (?!and |or |to )/u;
+/** "Bin 2- hats, maps", unlike "two- and three-pin plugs". */
+const HYPHEN_AS_DASH = /(?<=\p{L}|\p{L} #?\d{1,3}\)?)- (?!and |or |to )(?=[^,]{1,60},)/u;
 const LINE_BREAK_AT_END = /(?:<br ?\/?>|[\\)*]| {2})$/;
 
 function readMarks(raw: string, isLinkedThing: boolean): Omit<NoteLine, 'line' | 'opensParagraph'> {
@@ -114,7 +114,7 @@ export function readNoteLines(raws: readonly string[], firstLine: number): NoteL
   const lines: NoteLine[] = [];
   let opensParagraph = true;
   let isInHiddenHtml = false;
-  TO_PLAIN_BULLETS.reduce((written, rewrite) => rewrite(written), raws).forEach((raw, at) => {
+  REWRITES_OF_MARKS.reduce((written, rewrite) => rewrite(written), raws).forEach((raw, at) => {
     if (!raw.trim()) return void (opensParagraph = true);
     const previous = opensParagraph ? undefined : lines.at(-1);
     const line = { ...readMarks(raw, linkedThings.has(raw)), line: firstLine + at, opensParagraph };

@@ -15,12 +15,14 @@ import {
 } from './sentences';
 
 const ABOUT_THE_LIST =
-  /^\**(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,20}): |(?:see|as of) |(?:all|everything)(?: is| kept)? in the |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
-const TALLY = /^(?:total (?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d|^total [$€£R][\d ,.]+$/i;
+  /^\**(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
+const SAYS_WHERE_ALL_IS = /^(?:[Aa]ll|[Ee]verything)(?: is| kept)? in the \p{Ll}/u;
+const TALLY =
+  /^(?:total (?:estimated )?(?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d|^total [$€£R][\d ,.]+$/i;
 
 const GREETING = /^(?:(?:hi|hello|hey|dear)(?: [^,]{0,25})?[,!]$|subject: )/i;
 const SIGN_OFF =
-  /^(?:(?:best |kind |warm )?regards|best wishes|(?:many )?thanks|thank you|yours (?:sincerely|faithfully|truly)|(?:speak|talk) soon|cheers|(?:lots of )?love(?:, \S+)?|sent from my .*)[\s,.!x]*$/i;
+  /^(?:(?:best |kind |warm )?regards|best wishes|(?:many )?thanks|thank you|yours (?:sincerely|faithfully|truly)|(?:speak|talk) soon|cheers|(?:lots of )?love(?:,? (?:m[ou]m|dad))?|sent from my .*)[\s,.!x]*$/i;
 const LINES_AROUND_A_MESSAGE = 4;
 
 /** "The water is off", unlike "The deeds are in the safe" and "Coat that is too small". */
@@ -48,7 +50,7 @@ function isProse(
   isAlone: boolean,
 ): boolean {
   const { text, rank, endsInColon } = line;
-  if (ABOUT_THE_LIST.test(text)) return true;
+  if (ABOUT_THE_LIST.test(text) || SAYS_WHERE_ALL_IS.test(text)) return true;
   if (IN_BRACKETS.test(text)) return rank !== RANKS.bulleted || !mentionsThing(text);
   const [lead] = splitRemark(text);
   if (endsInColon && !SPEAKS.test(lead) && lead.length <= LIMITS.itemName) return false;
@@ -80,11 +82,9 @@ function findAfterword(lines: readonly NoteLine[]): NoteLine[] {
   const [above, last] = lines.slice(-2);
   const isSetApart = above?.opensParagraph === false && last?.opensParagraph && last.rank === RANKS.plain;
   const [lead] = splitRemark(last?.text ?? '');
-  const isSaid =
-    wordsIn(lead).length > 3 &&
-    /^\S+ \p{Ll}/u.test(lead) &&
-    (/!$|^\S+ the /.test(lead) || (hasSentenceWord(lead) && !opensWithThing(lead)));
-  return isSetApart && (isSaid || STATES_A_FACT.test(lead)) ? [last] : [];
+  return isSetApart && STATES_A_FACT.test(lead) && /^\S+(?: [\p{Ll}\d][^\s,]*){4,}$/u.test(lead.slice(0, LIMITS.memo))
+    ? [last]
+    : [];
 }
 
 /** The lines that talk about the list instead of being part of it. */

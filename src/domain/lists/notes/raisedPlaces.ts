@@ -1,7 +1,8 @@
 import type { Space } from '../../records/schemas';
 import { namesContainer, namesPosition } from '../containerNames';
-import { hasPicture, RANKS } from '../entry';
+import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
+import { isPicture } from '../markup/bullets';
 import { isSurelyPlace, isTopicInCapitals, mayBePlace, namesNothingButSpace } from '../placeNames';
 import { endsInPlural, isInCapitals } from '../wording';
 import type { NoteLine } from './noteLines';
@@ -15,13 +16,8 @@ function isAboveItsParts(spaces: readonly Space[], line: NoteLine, next: NoteLin
     /^(?:\S+ ){0,2}(?:drawer|shelf|basket)\b/i.test(part) &&
     isSurelyPlace(spaces, part) &&
     !/(?:drawer|basket)$|shelf/i.test(line.text);
-  const isSide = namesPosition(part) && (!!contents || next.endsInColon) && !splitRemark(line.text)[1];
-  return (
-    (isShelf || isSide) &&
-    !namesNothingButSpace(spaces, line.text) &&
-    mayBePlace(spaces, line.text) &&
-    !namesPosition(line.text)
-  );
+  const isSide = namesPosition(part) && (contents.includes(',') || next.endsInColon) && !splitRemark(line.text)[1];
+  return (isShelf || isSide) && !namesNothingButSpace(spaces, line.text) && mayBePlace(spaces, line.text);
 }
 
 /** Alone above a note's first paragraph, "Freezer" holds all of it. "Moving boxes" is only its title. */
@@ -43,7 +39,7 @@ function findPlacesWithOwnMarks(spaces: readonly Space[], lines: readonly NoteLi
     return hasOwnMark ? { line, next, isPlace: standsOut(line, next) || isSurelyPlace(spaces, line.text) } : [];
   });
   const opensWithPicture = ({ line, next }: (typeof marked)[number]) =>
-    line.opensParagraph && !next.opensParagraph && hasPicture(line);
+    line.opensParagraph && !next.opensParagraph && isPicture(line.bullet);
   const picturesMarkPlaces = marked.filter((each) => each.isPlace && opensWithPicture(each)).length > 1;
   return marked.flatMap((each) => (each.isPlace || (picturesMarkPlaces && opensWithPicture(each)) ? each.line : []));
 }
@@ -54,9 +50,15 @@ function findPlacesInChecklist(spaces: readonly Space[], lines: readonly NoteLin
   if (listed.some(({ bullet, indent }) => !bullet || indent !== listed[0]?.indent)) return [];
   const places = listed.filter(({ text }, at) => {
     const next = listed[at + 1]?.text;
-    return next && (isSurelyPlace(spaces, text) || (isTopicInCapitals(text) && !isInCapitals(next)));
+    return (
+      next && !text.includes(',') && (isSurelyPlace(spaces, text) || (isTopicInCapitals(text) && !isInCapitals(next)))
+    );
   });
-  return places[0] === listed[0] && places.length <= listed.length / 2 ? places : [];
+  return places[0] === listed[0] &&
+    places.some(({ text }) => isSurelyPlace(spaces, text)) &&
+    places.length <= listed.length / 2
+    ? places
+    : [];
 }
 
 /** Ranks the places that nothing marks as headings above the lines beneath them. */

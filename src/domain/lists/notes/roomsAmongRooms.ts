@@ -1,14 +1,25 @@
-import { capitalized } from '../../text/plainText';
-import type { Entry } from '../entry';
+import { capitalized, nameKey } from '../../text/plainText';
+import { type Entry, isHeading } from '../entry';
 import { mayBeRoom } from '../placeNames';
 
 const levelOf = ({ rank, indent }: Entry) => `${rank}/${indent}`;
 
-/** Written as the note's rooms are, "Car" is one more of them, and not a container in the room before it. */
+/** Where the other headings of its level are all rooms, "Car" is one more, unless it opens a room or stands twice. */
 export function withRoomsAmongRooms(entries: readonly Entry[]): readonly Entry[] {
-  const levelsOfRooms = new Set(entries.filter(({ role }) => role === 'space').map(levelOf));
+  const possible = new Set(
+    entries.filter(
+      ({ role, text }, at) => role === 'container' && entries[at - 1]?.role !== 'space' && mayBeRoom(text),
+    ),
+  );
+  const others = entries.filter((entry) => !possible.has(entry));
+  const otherNames = new Set(possible.size > 0 ? others.map(({ text }) => nameKey(text)) : []);
+  const isLevelOfRooms = new Map<string, boolean>();
+  for (const heading of others.filter(isHeading)) {
+    isLevelOfRooms.set(levelOf(heading), heading.role === 'space' && isLevelOfRooms.get(levelOf(heading)) !== false);
+  }
   return entries.map((entry) => {
-    if (entry.role !== 'container' || !levelsOfRooms.has(levelOf(entry)) || !mayBeRoom(entry.text)) return entry;
+    if (!possible.has(entry) || !isLevelOfRooms.get(levelOf(entry)) || otherNames.has(nameKey(entry.text)))
+      return entry;
     const name = capitalized(entry.text.replace(/^(?:in )?(?:the )?/i, ''));
     return { ...entry, role: 'space', place: { names: [name], startsWith: 'space' } };
   });

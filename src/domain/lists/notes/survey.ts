@@ -10,6 +10,7 @@ import type { NoteLine } from './noteLines';
 const MORE_THING_THAN_PLACE = ['sofa', 'chair', 'bed', 'mattress', 'dining table', 'coffee table', 'freezer'];
 /** A note that has headings shows one within this many lines. */
 const OPENING_LINES = 5;
+const LINES_THAT_SHOW_A_KIND = 4;
 const MOST_EMPTY_SECTIONS = 4;
 const SHARE_OF_ENUMERATIONS = 0.15;
 
@@ -48,7 +49,9 @@ export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[])
   const isBare = ({ rank, endsInColon, text }: NoteLine) =>
     rank === RANKS.plain && !endsInColon && (isAllInCapitals || !isInCapitals(text));
   const aboveTheirSorts = new Set(
-    lines.filter((line, at) => line.opensParagraph && isAboveItsSorts(line, lines.slice(at + 1, at + OPENING_LINES))),
+    lines.filter(
+      (line, at) => line.opensParagraph && isAboveItsSorts(line, lines.slice(at + 1, at + 1 + LINES_THAT_SHOW_A_KIND)),
+    ),
   );
   const mayHead = (line: NoteLine) =>
     mayHeadParagraph(spaces, line.text) || (openers.length > 1 && (namesTopic(line.text) || aboveTheirSorts.has(line)));

@@ -1,7 +1,8 @@
 import { isAmong } from '../../vocabulary/lexicon';
-import { type Entry, splitAtHeadings, withLeftOut } from '../entry';
+import { type Entry, withLeftOut } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isThing, namesThing, subjectOf, wordsIn } from '../wording';
+import { splitAtHeadings } from './sections';
 import { SENTENCE_END } from './sentences';
 
 /** Only a verb has these right after it, and only a task says when. */

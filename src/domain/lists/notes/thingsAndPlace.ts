@@ -29,10 +29,13 @@ const AND_BETWEEN_THINGS = /(?<=[^s]s|,.*) and | and (?=(?:the|an?|my|our|your|t
 const ARTICLE = /^(?:the|an?|my|our|your) /i;
 const LEAD_IN = /^(?:(?:in|on|at) )?(?:(?:the|my|our) )?/i;
 
-/** "bag" and "2 tins" only say how much there is. */
-const saysHowMuch = (text: string) => /^\d/.test(text) || isAmount(text);
+/** "bag", "half box" and "2 tins" only say how much there is. */
+const saysHowMuch = (text: string) => /^\d/.test(text) || isAmount(text.replace(/^(?:half|full|no|original) /i, ''));
 
-const mayHold = (text: string) => namesHolder(text) || mayBeContainer(text) || / (?:folder|boot|bowl|jar)$/i.test(text);
+/** "in the blue jug", unlike "in good condition" and "by Austen". */
+const pointsToSpot = (text: string) => saysWhere(text) && / (?:the|my|our|your|an?) /i.test(text);
+
+const mayHold = (text: string) => namesHolder(text) || mayBeContainer(text) || / (?:folder|boot|bowl)$/i.test(text);
 
 const splitThingsFromPlace = (text: string): { things?: string; said?: string } =>
   FORMS.find((form) => form.test(text))?.exec(text)?.groups ?? {};
@@ -50,10 +53,10 @@ export function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry
   const { things, said = '' } = splitThingsFromPlace(entry.text);
   const isSentence = SAYS_IT_IN_WORDS.test(entry.text);
   const mayNameThings = entry.role === 'item' || (entry.isProse && isSentence && mentionsThing(things ?? ''));
-  if (!things || !mayNameThings || entry.place || thingCalled(entry.text)) return [entry];
+  if (!things || !/\p{L}/u.test(things) || !mayNameThings || entry.place || thingCalled(entry.text)) return [entry];
   const where = said.replace(LEAD_IN, '');
   const path = pathFromRoom(spaces, where);
-  if (path.length === 0 && !saysWhere(said) && (saysHowMuch(where) || !mayHold(where))) return [entry];
+  if (path.length === 0 && !pointsToSpot(said) && (saysHowMuch(where) || !mayHold(where))) return [entry];
   const place: PlacePath =
     path.length > 0
       ? { names: path.map(capitalized), startsWith: 'space' }

@@ -1,11 +1,12 @@
 import { namesContainer } from '../containerNames';
-import { type Entry, hasPicture, isHeading, RANKS, withLeftOut } from '../entry';
+import { type Entry, isHeading, RANKS, withLeftOut } from '../entry';
 import { splitRemark } from '../itemFields';
+import { isPicture } from '../markup/bullets';
 import { namesKindOf, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { holdsForMost, isPlural, mentionsThing, namesThing, wordsIn } from '../wording';
 
-export const NAMES_A_LIST =
+const NAMES_A_LIST =
   /\b(?:inventory|household contents|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
 const SAYS_WHAT_IT_IS_FOR = /\b(?:stuff|things) (?:to|for) (?!the )\S+ \S/i;
 const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everything|all|stock|my|our|I|we)\b/i;
@@ -27,13 +28,17 @@ export function standsAboveList({ text, line, quantity }: Entry, next: Entry | u
 function namesSubjectOfList({ text, line }: Entry, rest: readonly Entry[]): boolean {
   const [next = 0, afterNext] = rest.slice(0, 2).map((entry) => entry.line);
   if (next > line + 1 && afterNext === next + 1 && namesTopic(text.split(' for ')[0] ?? '')) return true;
-  return rest.length >= FEWEST_SORTS_UNDER_TITLE && namesKindOf(text, rest.slice(0, 2 * FEWEST_SORTS_UNDER_TITLE));
+  return (
+    rest.length >= FEWEST_SORTS_UNDER_TITLE &&
+    namesTopic(text) &&
+    namesKindOf(text, rest.slice(0, 2 * FEWEST_SORTS_UNDER_TITLE))
+  );
 }
 
 function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   const [next] = rest;
   // A picture before the title is no bullet of the list.
-  const isPictured = hasPicture(first) && first.role === 'item' && next && isHeading(next);
+  const isPictured = isPicture(first.bullet) && first.role === 'item' && next && isHeading(next);
   if (!next || first.role === 'space' || first.place || (first.rank === RANKS.bulleted && !isPictured)) return false;
   if (NAMES_A_LIST.test(first.text)) return true;
   // "Moving boxes" is about containers, where "Hall cupboard" is one.

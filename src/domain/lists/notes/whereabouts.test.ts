@@ -18,13 +18,13 @@ it.each([
 it.each([
   [
     'a room',
-    'Kitchen:\nFoil - cupboard\nVase - sideboard\nTape - blue bin\nTowels (bathroom)',
-    ['Kitchen/Cupboard: Foil', 'Kitchen/Sideboard: Vase', 'Kitchen/Blue bin: Tape', 'Kitchen: Towels (bathroom)'],
+    'Kitchen:\nFoil - cupboard\nVase - sideboard\nTape - bin 2\nTowels (bathroom)',
+    ['Kitchen/Cupboard: Foil', 'Kitchen/Sideboard: Vase', 'Kitchen/Bin 2: Tape', 'Kitchen: Towels (bathroom)'],
   ],
   [
     'a topic',
-    'Papers:\nDeeds - study\nPassports - safe\nWill - attic',
-    ['Study: Deeds', 'Storage/Papers › Safe: Passports', 'Attic: Will'],
+    'Papers:\nDeeds - desk\nPassports - safe\nWill - desk',
+    ['Storage/Papers › Desk: Deeds', 'Storage/Papers › Safe: Passports', 'Storage/Papers › Desk: Will'],
   ],
   [
     'a box, where they only say which things',
@@ -42,4 +42,12 @@ it.each(['~~The tent is in the shed~~', '<!-- The tent is in the shed -->', '> T
       'Den: Maps',
       'Entrance: Keys',
     ]),
+);
+
+it.each([
+  [['Dune - by Herbert', 'Emma - by Austen', 'Beloved - by Morrison']],
+  [['Rice - large jar', 'Flour - half bag', 'Oats - big box']],
+  [['White - kitchen', 'Grey - bedroom', 'Blue - bathroom']],
+])('takes no place from the remarks in %j under a heading', (names) =>
+  expect(savedAs(`Shed:\nSpares:\n${names.join('\n')}`)).toEqual(names.map((name) => `Shed/Spares: ${name}`)),
 );

@@ -4,11 +4,9 @@ import { isOfKind, onlyDescribes } from '../../vocabulary/readName';
 import { isWordForHolder } from '../containerNames';
 import {
   endsInPlural,
-  isInCapitals,
   isPlural,
   isThing,
   mentionsThing,
-  namesThing,
   NUMBER_WORDS,
   readOpening,
   subjectOf,
@@ -89,7 +87,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [leading(`(?<count>${NUMBER})(?: x | ?× ?)(?![\\d.,/]+ ?(?:${LENGTHS}|x\\d*)?(?: |$))`)],
   [leading(`[x×](?<count>\\d{1,2}) `), countsWhatFollows],
   [leading(`[([][x×]?(?<count>${SMALL_NUMBER})[x×]?[)\\]] ?`)],
-  [leading(`(?<count>${NUMBER}) ?(?:pcs\\.?|ea\\.?|nos?\\.) (?:of )?`)],
+  [leading(`(?<count>${NUMBER}) ?(?:pcs\\.?|ea\\.|nos?\\.(?! \\d)) (?:of )?`)],
   [leading(`qty[.:]? ?(?<count>${NUMBER})${BREAK}? (?=\\p{L})`)],
   [leading(`(?<count>${ABOUT} ?${SMALL_NUMBER}) (?=\\p{L})`), ({ name }) => !MEASURE.test(name) && !/\d/.test(name)],
   [trailing(`(?:${BREAK} | \\()(?<count>${ABOUT} ?${SMALL_NUMBER}(?: \\p{L}+)?)\\)?`), isRoughCount],
@@ -101,7 +99,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [trailing(`${BREAK}? ×(?<count>${NUMBER})`)],
   [trailing(`${BREAK}? [xｘ](?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'x')],
   [trailing(`${BREAK}? X(?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'X')],
-  [trailing(`${BREAK}?(?: x | \\* ?| ?× ?| ?[.…]{3,40} ?)(?<count>${NUMBER})`), followsNoSize],
+  [trailing(`${BREAK}?(?: x | \\* ?| ?× ?|(?<=s) ?[.…]{3,40} ?(?=\\d\\d?$))(?<count>${NUMBER})`), followsNoSize],
   [
     trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}\\+?(?: \\p{L}+)?)`),
     (counted) => followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted),
@@ -115,10 +113,11 @@ const OPENS_WITH_NUMBER_WORD = new RegExp(`^(${NUMBER_WORDS.join('|')}) (.+)$`, 
 /** "Two sleeping bags", unlike "Three Musketeers" and "Two way radios". */
 function splitNumberWord(text: string): CountedName | undefined {
   const [, word = '', name] = OPENS_WITH_NUMBER_WORD.exec(text) ?? [];
-  if (!name || !(/^\p{Ll}/u.test(name) || isInCapitals(text))) return undefined;
+  if (!name || !/^\p{Ll}/u.test(name)) return undefined;
+  const nouns = subjectOf(name).filter((part) => !onlyDescribes(part));
   const counted = { name, count: `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 2}` };
-  const areThings = (namesThing(name) && wordsIn(name).some(isPlural)) || /^pairs of /i.test(name);
-  return areThings && !isSizeOrModel(counted) ? counted : undefined;
+  const isOneThing = nouns.length === 1 && nouns.every(isThing) && wordsIn(name).some(isPlural);
+  return (isOneThing || /^pairs of /.test(name)) && !isSizeOrModel(counted) ? counted : undefined;
 }
 
 /** Among lines that open with counts, a number before a plural, a food or one plain word is one: "2 Longsleeves", "4 trout". */

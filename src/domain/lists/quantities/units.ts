@@ -7,7 +7,7 @@ export const LENGTHS = String.raw`['"’”′″]|mm|cm|m|in|inch(?:es)?|ft|foo
 
 /** After a number, these make it a size: "12 inch ruler", "4 man tent". */
 export const MEASURE = new RegExp(
-  String.raw`^(?:${LENGTHS}|[mk]?g|[mc]?l|[kmgt]b|k|v|w|mah|oz|fl|lbs?|qt|gal|tsp|tbsp|wks?|dozen|hundred|thousand|` +
+  String.raw`^(?:${LENGTHS}|[mk]?g|[mc]?l|[kmgt]b|k|v|w|mah|oz|fl|lbs?|qt|gal|tsp|tbsp|wks?|dozen|` +
     String.raw`(?:gram|kilo|pound|ounce|lit(?:er|re)|gallon|quart|pint|volt|watt|amp|degree|hour|day|week|month|year)s?|` +
     String.raw`man|person|seater|season|speed|way|gang|port|pin|ply|tier|ring|hole|slice|piece|pack|cup|gauge|wick|prong)(?![\p{L}])`,
   'iu',

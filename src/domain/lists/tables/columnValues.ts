@@ -1,7 +1,7 @@
 import { memoizeByObject } from '../../memoize';
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesHolder, namesNumberedContainer, namesSpot } from '../containerNames';
+import { namesContainer, namesHolder, namesNumberedContainer, namesPosition, namesSpot } from '../containerNames';
 import { areSeparateThings } from '../notes/enumerations';
 import { mayBePlace, namesNothingButSpace, spacePathOf } from '../placeNames';
 import { readCount } from '../quantities/counts';
@@ -101,6 +101,8 @@ function isBelied(meaning: Meaning, labels: Cells, values: Cells, at: number): b
   }
   if (/^name$/i.test(label) && labels.some((other) => /^item$/i.test(other)))
     return !holdsForMost(values, mentionsThing) && new Set(values).size < values.length;
+  if (/^freezer$/i.test(label))
+    return !holdsForMost(values, (value) => /\p{L}{4}/u.test(value) && !YES_OR_NO.test(value));
   if (/^storage$/i.test(label)) return holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
   return (meaning === 'quantity' || meaning === 'container') && holdsForMost(values, (value) => YES_OR_NO.test(value));
 }
@@ -109,7 +111,11 @@ function isBelied(meaning: Meaning, labels: Cells, values: Cells, at: number): b
 export const holdsPlaces = (spaces: readonly Space[], values: Cells): boolean =>
   holdsForMost(
     values,
-    (value) => /\d/.test(value) || mayBePlace(spaces, value) || namesHolder(value),
+    (value) =>
+      /\d|\b(?:wall|corner|ceiling|side)\b/i.test(value) ||
+      namesPosition(value) ||
+      mayBePlace(spaces, value) ||
+      namesHolder(value),
     SHARE_OF_KNOWN_PLACES,
   );
 

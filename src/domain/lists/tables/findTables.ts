@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 
-import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { isBulleted } from '../markup/bullets';
 import { isStruckOut, withoutMarkup } from '../markup/inline';
@@ -20,6 +19,7 @@ export interface TableRow {
 /** A line that keeps a Markdown table going and adds nothing to it. */
 export const NO_ROW = '|';
 
+const LONGEST_QUOTED_CELL = 2000;
 const DELIMITERS = ['\t', ',', ';'];
 const MARKDOWN_RULE = /^(?=.*\|)(?=.*-)[\s|:+-]+$/;
 
@@ -36,7 +36,7 @@ function cellsOfLine(line: string, delimiter: string): string[] {
 
 /** Each line by itself, but for the lines of a cell whose quotation marks are in order. */
 function splitIntoRows(text: string, delimiter: string): string[] {
-  const quotedCell = new RegExp(`(?<=^|${delimiter})"(?:[^"]|""){0,${LIMITS.memo}}"(?=${delimiter}|$)`, 'gm');
+  const quotedCell = new RegExp(`(?<=^|${delimiter})"(?:[^"]|""){0,${LONGEST_QUOTED_CELL}}"(?=${delimiter}|$)`, 'gm');
   const rows = text.replace(quotedCell, (cell) => cell.replaceAll('\n', '\0')).split('\n');
   return rows.map((row) => row.replaceAll('\0', '\n'));
 }

@@ -18,6 +18,7 @@ export type Cells = readonly string[];
 
 /** Cells past this many go to the memo. */
 export const MOST_COLUMNS = 80;
+const LONGEST_LABEL = 100;
 /** What a table is like is judged by this many rows at its top. */
 export const OPENING_ROWS = 30;
 
@@ -51,13 +52,14 @@ const USUAL_LABELS = Object.entries({
 export const labelOf = (cell: string) =>
   cell
     .trim()
+    .slice(0, LONGEST_LABEL)
     .replace(/^HB\.(?:field\.)?(.)/, (_, initial: string) => initial.toUpperCase())
     .replaceAll('_', ' ')
     .replace(/[?:]$/, '');
 
 export function usualMeaningOf(cell: string): Meaning | undefined {
   const words = wordsIn(
-    labelOf(cell.slice(0, 100))
+    labelOf(cell)
       .replace(/\(.*/, '')
       .replace(/(?<=[a-z])(?=[A-Z][a-z])/g, ' '),
   );
@@ -81,7 +83,7 @@ export function countUsualLabels(cells: Cells): number {
   const numbers = filled.slice(labels.length === filled.length - 1 && labels.length > 2 ? 1 : 0).filter(isNumeric);
   if (numbers.length > 0 && !(labels.length > 1 && numbers.every(isNumberAmongLabels))) return 0;
   const meanings = new Set(labels.map(usualMeaningOf).filter((meaning) => meaning !== 'detail'));
-  const asksQuestion = filled.some((cell) => /\p{L}\?$/u.test(cell));
+  const asksQuestion = filled.slice(1).some((cell) => /^\p{Lu}.*\p{L}\?$/u.test(cell)) && !labels.includes('Storage');
   const mayBeRow =
     !asksQuestion &&
     labels.every((label) => LIKE_A_VALUE.test(label) || (labels.length === 1 && /^\w+ \d+$/.test(label)));

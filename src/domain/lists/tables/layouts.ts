@@ -67,7 +67,11 @@ export function withRoomsOutOfHeaders(spaces: readonly Space[], rows: readonly T
   if (labels.length === 0 || labels.map(usualMeaningOf).some(namesItems)) return rows;
   return rows.flatMap((row) => {
     const [room = '', ...others] = row.cells;
-    const isBoth = others.join() === labels.join() && !usualMeaningOf(room) && namesNothingButSpace(spaces, room);
+    const isBoth =
+      others.length === labels.length &&
+      others.every((cell, at) => cell === labels[at]) &&
+      !usualMeaningOf(room) &&
+      namesNothingButSpace(spaces, room);
     return isBoth
       ? [
           { ...row, cells: [room] },

@@ -305,6 +305,7 @@ it.each([
     '| Box | Contents |\n|-|-|\n| 1 | <ul><li>plates</li><li>bowls</li></ul> |',
     ['Storage/Box 1: plates', 'Storage/Box 1: bowls'],
   ],
+  ['a freezer that is a question', 'Item,Freezer\nPeas,Yes', ['Storage: Peas {Freezer: Yes}']],
   ['years among its labels', 'Item,Room,2023\nSaw,Shed,y', ['Shed: Saw {2023: y}']],
   [
     'a question among its labels',
