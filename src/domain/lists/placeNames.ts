@@ -51,8 +51,10 @@ const spacesByMeaning = memoizeByObject(
   (spaces: readonly Space[]) => new Map(spaces.map((space) => [sameThingKey(space.name), space])),
 );
 
-export const spaceCalled = (spaces: readonly Space[], name: string) =>
-  spacesByName(spaces).get(nameKey(name)) ?? spacesByName(spaces).get(nameKey(name.normalize('NFKC')));
+export function spaceCalled(spaces: readonly Space[], name: string): Space | undefined {
+  if (name.length > LIMITS.memo) return undefined;
+  return spacesByName(spaces).get(nameKey(name)) ?? spacesByName(spaces).get(nameKey(name.normalize('NFKC')));
+}
 
 /** The space that this is another name for: Living room, for "Lounge". */
 export const spaceMeantBy = (spaces: readonly Space[], name: string) => spacesByMeaning(spaces).get(sameThingKey(name));
