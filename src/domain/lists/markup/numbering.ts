@@ -41,17 +41,13 @@ export function withoutLineLetters(raws: readonly string[]): readonly string[] {
   return isList ? raws.map((raw) => raw.replace(CAPITAL_LETTER, '$1- ')) : raws;
 }
 
+const numbersSeveralThings = (raw: string) =>
+  LIST_NUMBER.test(raw) && splitEnumeration(raw.slice(0, LIMITS.memo)).filter(namesThing).length > 1;
+
 /** Under a title such as "Attic tubs", "1. hats, maps" is what the first tub holds. */
 export function withBoxesNumbered(raws: readonly string[]): readonly string[] {
   const [title = '', ...lines] = raws.filter((raw) => raw.trim());
   const [, box] = (!LIST_NUMBER.test(title) && !/\bnot\b/i.test(title) && TITLE_ABOUT_BOXES.exec(title)) || [];
-  if (
-    !box ||
-    !holdsForMost(
-      lines,
-      (line) => LIST_NUMBER.test(line) && splitEnumeration(line.slice(0, LIMITS.memo)).filter(namesThing).length > 1,
-    )
-  )
-    return raws;
+  if (!box || !holdsForMost(lines, numbersSeveralThings)) return raws;
   return raws.map((raw) => raw.replace(LIST_NUMBER, `${capitalized(box.toLowerCase())} $1: `));
 }

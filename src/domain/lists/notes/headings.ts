@@ -25,6 +25,8 @@ const ANNOUNCES_LIST =
 const ANNOUNCES_LOOSE_THINGS =
   /^(?:loose|unboxed|not (?:in )?(?:a )?(?:box(?:ed)?|bin|tub|tote|bag)(?:e?s)?)(?: items| things)?$/i;
 
+const ANNOUNCES_TASKS = /^to(?: buy|.?do)$/i;
+
 export const isNamelessHeading = (text: string): boolean =>
   (ANNOUNCES_LIST.test(text) && !namesHolder(text) && !/ in /.test(text)) || ANNOUNCES_LOOSE_THINGS.test(text);
 
@@ -34,8 +36,7 @@ export const isAboveIndented = (line: NoteLine, next: NoteLine | undefined): boo
   (next?.indent ?? 0) > line.indent + (line.bullet && line.bullet !== next?.bullet ? 0 : 1);
 
 /** Whether a line with no mark of a heading is one, by its words and by the line after it. */
-function readsAsHeading(line: NoteLine, next: NoteLine, note: Note): boolean {
-  const { text, opensParagraph } = line;
+function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note: Note): boolean {
   const leadsParagraph = opensParagraph && !next.opensParagraph;
   // In the midst of a plain list, "Total Gym" and "IKEA KALLAX" are two more things.
   const isAmidThings = note.opensAsPlainList && !opensParagraph && /^(?!.*room).* /i.test(text) && !namesTopic(text);
@@ -53,9 +54,7 @@ function readsAsHeading(line: NoteLine, next: NoteLine, note: Note): boolean {
   const isSetApart = leadsParagraph && note.hasParagraphs;
   if (isSetApart && note.hasLoneHeadings) return false;
   if (isSetApart)
-    return (
-      standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text) || /^to(?: buy|.?do)$/i.test(text)
-    );
+    return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text) || ANNOUNCES_TASKS.test(text);
   return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
 }
 

@@ -135,6 +135,11 @@ describe('around a list', () => {
     expect(savedAs(['Tools', ...names].join('\n'))).toEqual(names.map((name) => `Storage: ${name}`));
   });
 
+  it('tells a date under the title from a thing that starts like a month', () => {
+    expect(savedAs('Inventory\nSeptember 2024\nKettle')).toEqual(['Storage: Kettle']);
+    expect(savedAs('Inventory\nMarkers 12\nKettle')).toEqual(['Storage: Markers 12', 'Storage: Kettle']);
+  });
+
   it('keeps things that stand above the first heading', () =>
     expect(savedAs(`Inventory\nLadder\nZorb\n\n${LIST}`)).toEqual(['Storage: Ladder', 'Storage: Zorb', ...SAVED]));
 });

@@ -27,6 +27,8 @@ const LINES_AROUND_A_MESSAGE = 4;
 
 /** "The water is off", unlike "The deeds are in the safe" and "Coat that is too small". */
 const STATES_A_FACT = /(?<!that|which|\bit) (?:is|are) (?!(?:\w+ )?(?:in|inside|on|under|behind|at|by|with) )/;
+/** Five or more, with no comma and no capitals of a title. */
+const PLAIN_WORDS = /^\S+(?: [\p{Ll}\d][^\s,]*){4,}$/u;
 const IN_BRACKETS = /^\([^()]{3,}\)$/;
 const SPEAKS = /\b(?:I|we|you|it|is|are|here|this|these|following|follows)\b/i;
 
@@ -82,9 +84,7 @@ function findAfterword(lines: readonly NoteLine[]): NoteLine[] {
   const [above, last] = lines.slice(-2);
   const isSetApart = above?.opensParagraph === false && last?.opensParagraph && last.rank === RANKS.plain;
   const [lead] = splitRemark(last?.text ?? '');
-  return isSetApart && STATES_A_FACT.test(lead) && /^\S+(?: [\p{Ll}\d][^\s,]*){4,}$/u.test(lead.slice(0, LIMITS.memo))
-    ? [last]
-    : [];
+  return isSetApart && PLAIN_WORDS.test(lead.slice(0, LIMITS.memo)) && STATES_A_FACT.test(lead) ? [last] : [];
 }
 
 /** The lines that talk about the list instead of being part of it. */

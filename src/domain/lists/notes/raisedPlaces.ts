@@ -54,11 +54,8 @@ function findPlacesInChecklist(spaces: readonly Space[], lines: readonly NoteLin
       next && !text.includes(',') && (isSurelyPlace(spaces, text) || (isTopicInCapitals(text) && !isInCapitals(next)))
     );
   });
-  return places[0] === listed[0] &&
-    places.some(({ text }) => isSurelyPlace(spaces, text)) &&
-    places.length <= listed.length / 2
-    ? places
-    : [];
+  const headThings = places[0] === listed[0] && places.length <= listed.length / 2;
+  return headThings && places.some(({ text }) => isSurelyPlace(spaces, text)) ? places : [];
 }
 
 /** Ranks the places that nothing marks as headings above the lines beneath them. */

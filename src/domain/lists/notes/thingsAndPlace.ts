@@ -2,11 +2,12 @@ import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { capitalized } from '../../text/plainText';
 import { thingCalled } from '../../vocabulary/lexicon';
+import { isOfKind } from '../../vocabulary/readName';
 import { mayBeContainer, namesHolder, saysWhere } from '../containerNames';
 import type { Entry, PlacePath } from '../entry';
 import { isAmount } from '../quantities/units';
 import { pathFromRoom } from '../roomsInPhrases';
-import { mentionsThing, namesThing, splitEnumeration } from '../wording';
+import { mentionsThing, namesThing, readOpening, splitEnumeration } from '../wording';
 import { surelyCountsOff } from './enumerations';
 
 const IN = '(?:in|on|under|behind)';
@@ -32,10 +33,14 @@ const LEAD_IN = /^(?:(?:in|on|at) )?(?:(?:the|my|our) )?/i;
 /** "bag", "half box" and "2 tins" only say how much there is. */
 const saysHowMuch = (text: string) => /^\d/.test(text) || isAmount(text.replace(/^(?:half|full|no|original) /i, ''));
 
-/** "in the blue jug", unlike "in good condition" and "by Austen". */
-const pointsToSpot = (text: string) => saysWhere(text) && / (?:the|my|our|your|an?) /i.test(text);
-
-const mayHold = (text: string) => namesHolder(text) || mayBeContainer(text) || / (?:folder|boot|bowl)$/i.test(text);
+/** "desk", "in the blue jug" and "on hook", unlike "in good condition", "in oil" and "by Austen". */
+function pointsToSpot(said: string, where: string): boolean {
+  if (/^by \p{Lu}/u.test(said)) return false;
+  if (!saysHowMuch(where) && (namesHolder(where) || mayBeContainer(where) || / (?:folder|boot|bowl)$/i.test(where)))
+    return true;
+  const isObject = namesThing(where) && !isOfKind(readOpening(where), 'food');
+  return saysWhere(said) && (isObject || / (?:the|my|our|your|an?) /i.test(said));
+}
 
 const splitThingsFromPlace = (text: string): { things?: string; said?: string } =>
   FORMS.find((form) => form.test(text))?.exec(text)?.groups ?? {};
@@ -56,7 +61,7 @@ export function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry
   if (!things || !/\p{L}/u.test(things) || !mayNameThings || entry.place || thingCalled(entry.text)) return [entry];
   const where = said.replace(LEAD_IN, '');
   const path = pathFromRoom(spaces, where);
-  if (path.length === 0 && !pointsToSpot(said) && (saysHowMuch(where) || !mayHold(where))) return [entry];
+  if (path.length === 0 && !pointsToSpot(said, where)) return [entry];
   const place: PlacePath =
     path.length > 0
       ? { names: path.map(capitalized), startsWith: 'space' }

@@ -10,6 +10,8 @@ it.each([
   ['My will is in the study in the filing cabinet.', ['Study/Filing cabinet: will']],
   ['Jars in the garage on the top shelf', ['Garage/Top shelf: Jars']],
   ['Under our bed is a tent and a duvet.', ['Storage/Under our bed: tent', 'Storage/Under our bed: duvet']],
+  ['Keys - on hook', ['Storage/Hook: Keys']],
+  ['Emma - by Austen', ['Storage: Emma - by Austen']],
   ['tuna in oil', ['Storage: tuna in oil']],
 ])('reads %j among lines that say where things are', (line, saved) =>
   expect(savedAs(`Skis are in the attic\nMaps are in the den\nPens are in the den\n${line}`).slice(3)).toEqual(saved),
