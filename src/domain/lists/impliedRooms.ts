@@ -25,12 +25,19 @@ function roomOfWholeList(spaces: readonly Space[], placed: readonly PlacedEntry[
   return isOnlyRoom ? rooms.slice(0, LINES_OF_INTRODUCTION).find(Boolean) : undefined;
 }
 
-/** After "Attic", a "Nursery closet" or "Games in the den" that is written the same way is no part of the attic. */
-const mayNameAnotherRoom = ({ spaceHeading, containerHeadings: [heading] }: NamedPlace): boolean =>
-  !!heading &&
-  heading.rank === spaceHeading?.rank &&
-  heading.indent === spaceHeading.indent &&
-  /\bcloset\b|^bathroom cabinet$| in (?:the|my|our) /i.test(heading.text);
+/** These may say what a shelf is for, wherever it is. */
+const ROOM_AS_PURPOSE = /^(?:garden|laundry|pantry|gym|office|utility)\b/i;
+
+/**
+ * After "Attic", a "Nursery closet" or "Games in the den" that is written the same way is no part of the attic, nor is a
+ * "Kitchen drawer" that opens a paragraph of its own.
+ */
+function mayNameAnotherRoom({ spaceHeading, containerHeadings: [heading] }: NamedPlace): boolean {
+  if (!heading || heading.rank !== spaceHeading?.rank || heading.indent !== spaceHeading.indent) return false;
+  const { text, endsContainer: opensParagraph } = heading;
+  const mayOpenWithRoom = /^[\p{L} ]+$/u.test(text) && !ROOM_AS_PURPOSE.test(text);
+  return /\bcloset\b| in (?:the|my|our) /i.test(text) || (!!opensParagraph && mayOpenWithRoom);
+}
 
 const isSameRoom = (space: string, room: string): boolean =>
   nameKey(space).includes(nameKey(room)) || isOfKind(readOpening(space), room.toLowerCase());

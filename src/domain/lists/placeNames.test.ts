@@ -48,3 +48,12 @@ it.each([
 ])('takes only the room from the label %j', (label, room) =>
   expect(savedAs(`${label}:\nRope`)).toEqual([`${room}/${label}: Rope`]),
 );
+
+it.each([
+  ['Kitchen drawer', 'Kitchen'],
+  ['Bathroom cabinet', 'Bathroom'],
+  ['Kitchen box', 'Shed'],
+  ['Garden shelf', 'Shed'],
+])('puts a paragraph headed %j after the shed’s in %s', (heading, space) =>
+  expect(savedAs(`Shed\nRake\nSaw\n\n${heading}\nTape`).at(-1)).toBe(`${space}/${heading}: Tape`),
+);

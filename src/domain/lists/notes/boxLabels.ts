@@ -5,7 +5,7 @@ import { holdsForMost, splitEnumeration } from '../wording';
 import { areSeparateThings, listsContents, namesThingByNoun } from './enumerations';
 import type { NoteLine } from './noteLines';
 
-const NUMBER_AND_CONTENTS = /^(?:(\p{L}+ #?\d{1,3})|(#\d{1,3}))[.):]? (\p{L}.*|(?<=^#\d+ )\d.*)$/u;
+const NUMBER_AND_CONTENTS = /^(?:(\p{L}+ #?\d{1,3})|(#\d{1,3})(?: [-–—])?)[.):]? (\p{L}.*|(?<=^#\d+ )\d.*)$/u;
 const NUMBER_AS_FIELD = /^(\p{L}+)(?: no\.?| number| ?#)?: (#?\d{1,3})$/u;
 const MOST_FIELDS_OF_BOX = 4;
 const STEP_OF_PATH = / (?:[-–—/>›→]|->) /;

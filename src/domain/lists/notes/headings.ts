@@ -21,7 +21,7 @@ import { mayHeadParagraph, type Note } from './survey';
 
 /** It only announces the lines of the place above it. */
 const ANNOUNCES_LIST =
-  /^(?:the |full )?(?:contents?|items|list|intro(?:duction)?|overview|about|contributing)$|^here(?:['’]s| is| are) | (?:the following|as follows)$/i;
+  /^(?:the |full )?(?:contents?|contains|items|list|intro(?:duction)?|overview|about|contributing)$|^here(?:['’]s| is| are) | (?:the following|as follows)$/i;
 const ANNOUNCES_LOOSE_THINGS =
   /^(?:loose|unboxed|not (?:in )?(?:a )?(?:box(?:ed)?|bin|tub|tote|bag)(?:e?s)?)(?: items| things)?$/i;
 

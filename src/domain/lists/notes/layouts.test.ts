@@ -47,6 +47,13 @@ it.each([
       (each) => `Storage/Linen closet › ${each}`,
     ),
   ],
+  [
+    'a dash after each box’s number',
+    '#1 - tent, tarp\n#2 - pans, mugs',
+    ['Storage/Box #1: tent', 'Storage/Box #1: tarp', 'Storage/Box #2: pans', 'Storage/Box #2: mugs'],
+  ],
+  ['what a box contains', '**Blue box**\n- Contains: saw, rake', ['Storage/Blue box: saw', 'Storage/Blue box: rake']],
+  ['a date and time under a room', 'Shed\nJanuary 6, 2025\n10:15 AM\nRake', ['Shed: Rake']],
   ['a labelled room above a box', 'Room: Shed\nBox 3\nsaw', ['Shed/Box 3: saw']],
   [
     'a form for each box',
@@ -126,9 +133,11 @@ describe('around a list', () => {
     'Took to charity: stroller, scooter',
   ])('leaves out %j below it', (text) => expect(savedAs(`${LIST}\n\n${text}`)).toEqual(SAVED));
 
-  it.each(['Music gear\n\nUkulele\nBanjo', 'Things for college\n\nUkulele\nBanjo'])('finds the title of %j', (text) =>
-    expect(savedAs(text)).toEqual(['Storage: Ukulele', 'Storage: Banjo']),
-  );
+  it.each([
+    'Music gear\n\nUkulele\nBanjo',
+    'Things for college\n\nUkulele\nBanjo',
+    'Strings I own\n- Ukulele\n- Banjo',
+  ])('finds the title of %j', (text) => expect(savedAs(text)).toEqual(['Storage: Ukulele', 'Storage: Banjo']));
 
   it('finds a title that only names the kind of the lines beneath it', () => {
     const names = ['Hammer', 'Saw', 'Pliers', 'Drill', 'Chisel', 'Wrench'];

@@ -20,6 +20,8 @@ export function withLetterheadLeftOut(entries: readonly Entry[]): readonly Entry
     !place &&
     (NEVER_A_THING.test(text) ||
       (at < MOST_LINES && FIELD_OF_LETTERHEAD.test(text)) ||
-      (at < MOST_LINES && entries[at - 1]?.role === 'leftOut' && DATE.test(text)));
+      (at < MOST_LINES &&
+        (entries[at - 1]?.role === 'leftOut' || NEVER_A_THING.test(entries[at + 1]?.text ?? '')) &&
+        DATE.test(text)));
   return withLeftOut(entries, entries.filter(isLetterhead));
 }

@@ -8,7 +8,7 @@ import { holdsForMost, isPlural, mentionsThing, namesThing, wordsIn } from '../w
 
 const NAMES_A_LIST =
   /\b(?:inventory|household contents|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
-const SAYS_WHAT_IT_IS_FOR = /\b(?:stuff|things) (?:to|for) (?!the )\S+ \S/i;
+const SAYS_WHAT_IS_LISTED = /\b(?:stuff|things) (?:to|for) (?!the )\S+ \S|\b(?:I|we) (?:have|own)$/i;
 const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everything|all|stock|my|our|I|we)\b/i;
 
 const FEWEST_SORTS_UNDER_TITLE = 6;
@@ -55,7 +55,7 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   return (
     !hasPeer &&
     (isHeading(next) ||
-      SAYS_WHAT_IT_IS_FOR.test(first.text) ||
+      SAYS_WHAT_IS_LISTED.test(first.text) ||
       (first.rank === 1 && (headings.length > 0 || NAMES_BELONGINGS.test(first.text))))
   );
 }

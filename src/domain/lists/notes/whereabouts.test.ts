@@ -53,3 +53,10 @@ it.each([
 ])('takes no place from the remarks in %j under a heading', (names) =>
   expect(savedAs(`Shed:\nSpares:\n${names.join('\n')}`)).toEqual(names.map((name) => `Shed/Spares: ${name}`)),
 );
+
+it('takes the only heading above lines that name their rooms for a title', () =>
+  expect(savedAs('# Finding things\n- Deeds → Study → Desk\n- Tent → Garage\n- Skis → Loft')).toEqual([
+    'Study/Desk: Deeds',
+    'Garage: Tent',
+    'Loft: Skis',
+  ]));

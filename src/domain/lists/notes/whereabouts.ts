@@ -1,6 +1,6 @@
 import type { Space } from '../../records/schemas';
 import { namesContainer, namesFixture, namesHolder, namesNumberedContainer, namesSpot } from '../containerNames';
-import { type Entry, withLeftOut } from '../entry';
+import { type Entry, isHeading, withLeftOut } from '../entry';
 import { splitRemark } from '../itemFields';
 import { holdsForMost } from '../wording';
 import { namesThingByNoun } from './enumerations';
@@ -48,6 +48,19 @@ function readSection(spaces: readonly Space[], { heading, lines }: Section): rea
   return heading ? withSpots(spaces, placed) : withLeftOut(placed, items.filter(isRemark));
 }
 
+/** Above lines that name their own rooms, a note's only "# Heading" is its title. */
+function withSoleTitleLeftOut(spaces: readonly Space[], entries: readonly Entry[]): readonly Entry[] {
+  const [title, ...others] = entries.filter(isHeading);
+  if (title?.role !== 'container' || title.rank !== 1 || others.length > 0 || namesHolder(title.text)) return entries;
+  const items = entries.filter(({ role }) => role === 'item');
+  const namesRoom = (item: Entry) => !item.place && withPlaceOfItsOwn(spaces, item)[0]?.place?.startsWith === 'space';
+  return items.length >= FEWEST_PLACED_LINES && holdsForMost(items, namesRoom)
+    ? withLeftOut(entries, [title])
+    : entries;
+}
+
 /** Reads lines such as "Passports - desk drawer", where most of those up to the next heading are so. */
-export const withWhereabouts = (spaces: readonly Space[], entries: readonly Entry[]): readonly Entry[] =>
-  splitAtHeadings(entries).flatMap((section) => [section.heading ?? [], readSection(spaces, section)].flat());
+export function withWhereabouts(spaces: readonly Space[], entries: readonly Entry[]): readonly Entry[] {
+  const sections = splitAtHeadings(withSoleTitleLeftOut(spaces, entries));
+  return sections.flatMap((section) => [section.heading ?? [], readSection(spaces, section)].flat());
+}

@@ -53,7 +53,8 @@ export const textOfRow = ({ cells }: TableRow): string =>
 function placeNameIn({ label, value }: Cell): string {
   if (!/^#?\d+$/.test(value)) return withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
   const namesPlace = usualMeaningOf(label) && !NUMBER_LABEL.test(label);
-  return `${namesPlace ? capitalized(label.replace(/^(?:which|in) /i, '').split(/(?<!^storage|^moving)[ #/]/i)[0] ?? '') : 'Box'} ${value}`;
+  const [holder = ''] = label.replace(/^(?:which|in) /i, '').split(/(?<!^storage|^moving)[ #/]/i);
+  return `${namesPlace ? capitalized(holder) : 'Box'} ${value}`;
 }
 
 /** "A3", "Blue bowl" and "Top left" are in a room, where "Lakeside" and "Dad's car" may be one. */
