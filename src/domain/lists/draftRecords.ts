@@ -11,7 +11,7 @@ import type { ListedSpace } from '../rules/lists';
 import { lengthOf, nameKey } from '../text/plainText';
 import type { NamedPlace } from './entry';
 import { splitOverflow } from './itemFields';
-import { spaceCalled, spaceMeantBy } from './placeNames';
+import { spaceCalled, spacesMeantBy } from './placeNames';
 import { isInCapitals, readOpening } from './wording';
 
 /** Where the items go that the list gives no place. In a home with no spaces, the user may type a `spaceName`. */
@@ -65,8 +65,8 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedS
 
   const findSpace = (name: string, isExact = false) =>
     getOrCreate(spaces, nameKey(name), (key) => {
-      const meant = isExact ? undefined : spaceMeantBy(home.spaces, name);
-      const existing = spaceCalled(home.spaces, name) ?? (takenSpaces.has(meant) ? undefined : meant);
+      const meant = isExact ? [] : spacesMeantBy(home.spaces, name);
+      const existing = spaceCalled(home.spaces, name) ?? meant.find((space) => !takenSpaces.has(space));
       takenSpaces.add(existing);
       return existing ?? drafted(drafts.spaces, { id: `space/${key}`, name, icon: guessSpaceIcon(name) });
     });

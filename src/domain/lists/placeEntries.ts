@@ -1,4 +1,5 @@
 import type { Space } from '../records/schemas';
+import { nameKey } from '../text/plainText';
 import { type Entry, isHeading, type PlacedEntry, RANKS, type Role } from './entry';
 import { NOWHERE, trackHeadings } from './openHeadings';
 import { spacePathOf, splitPath } from './placeNames';
@@ -11,6 +12,16 @@ function namesOfSpaceHeading(spaces: readonly Space[], guessed: Entry): readonly
   return names.length > 0 ? names : splitPath(spaces, guessed.text);
 }
 
+/** A location that is a space in one row is that space in all, as it will be when the list is pasted again. */
+function withSpacesAgreed(placed: readonly PlacedEntry[]): PlacedEntry[] {
+  const spaceNames = new Set(placed.flatMap(({ place }) => (place.space ? nameKey(place.space) : [])));
+  return placed.map(({ entry, place }) => {
+    const [space = '', ...containers] = entry.place?.startsWith === 'either' ? entry.place.names : [];
+    const isElsewhere = space !== place.space && spaceNames.has(nameKey(space));
+    return { entry, place: isElsewhere ? { ...NOWHERE, space, containers } : place };
+  });
+}
+
 /** Gives each entry its role, which is the user's where they have chosen one, and the place that it is under. */
 export function placeEntries(
   spaces: readonly Space[],
@@ -20,7 +31,7 @@ export function placeEntries(
   const timesSeen = new Map<string, number>();
   const headings = trackHeadings(entries);
 
-  return entries.map((guessed, at) => {
+  const placed = entries.map((guessed, at) => {
     const text = guessed.text.slice(0, LONGEST_KEY);
     const nth = (timesSeen.get(text) ?? 0) + 1;
     timesSeen.set(text, nth);
@@ -38,4 +49,5 @@ export function placeEntries(
     if (headings.isInsideAside() && !roles[key]) entry.role = 'leftOut';
     return { entry, place };
   });
+  return withSpacesAgreed(placed);
 }

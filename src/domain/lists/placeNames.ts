@@ -1,5 +1,6 @@
 import { memoizeByObject } from '../memoize';
 import { LIMITS } from '../records/limits';
+import { groupBy } from '../records/recordLists';
 import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
 import { isAmong, type Thing, thingCalled } from '../vocabulary/lexicon';
@@ -47,8 +48,8 @@ const spacesByName = memoizeByObject(
   (spaces: readonly Space[]) => new Map(spaces.map((space) => [nameKey(space.name), space])),
 );
 
-const spacesByMeaning = memoizeByObject(
-  (spaces: readonly Space[]) => new Map(spaces.map((space) => [sameThingKey(space.name), space])),
+const spacesByMeaning = memoizeByObject((spaces: readonly Space[]) =>
+  groupBy(spaces, ({ name }) => sameThingKey(name)),
 );
 
 export function spaceCalled(spaces: readonly Space[], name: string): Space | undefined {
@@ -56,8 +57,9 @@ export function spaceCalled(spaces: readonly Space[], name: string): Space | und
   return spacesByName(spaces).get(nameKey(name)) ?? spacesByName(spaces).get(nameKey(name.normalize('NFKC')));
 }
 
-/** The space that this is another name for: Living room, for "Lounge". */
-export const spaceMeantBy = (spaces: readonly Space[], name: string) => spacesByMeaning(spaces).get(sameThingKey(name));
+/** The spaces that this is another name for: Living room, for "Lounge". */
+export const spacesMeantBy = (spaces: readonly Space[], name: string): readonly Space[] =>
+  spacesByMeaning(spaces).get(sameThingKey(name)) ?? [];
 
 /** "Utilities" and "Food storage" are sorts of things, where "Attic storage" is a place. */
 function isSubjectLikeRoom(name: string): boolean {
@@ -70,7 +72,7 @@ export function namesSpace(spaces: readonly Space[], name: string): boolean {
   const words = wordsIn(name.split(' (', 1)[0] ?? '');
   // "Tools & utilities" lists things, though it ends in a word for a room.
   if (words.length > MOST_WORDS_IN_ROOM || (isPlural(words.at(-1)) && mentionsThing(name))) return false;
-  if (spaceMeantBy(spaces, words.join(' '))) return true;
+  if (spacesMeantBy(spaces, words.join(' ')).length > 0) return true;
   if (isSubjectLikeRoom(name)) return false;
   return (nounOf(name)?.key === 'room' || roomOf(name) !== undefined) && !namesContainer(name);
 }

@@ -8,6 +8,7 @@ import { fromJson, toJson } from '../document/format';
 import { NEW_HOME } from '../records/snapshot';
 import { revert } from '../rules/undo';
 import { textOfListFile } from './listFile';
+import { itemsToAdd } from './preview';
 import { rowsOf, summaryOf } from './previewRows';
 
 const keyOf = (text, line) =>
@@ -140,4 +141,16 @@ it.each([
   ['things.md', ' \n', /is empty/],
 ])('says why it cannot take %s', (name, content, cause) => {
   expect(() => textOfListFile(name, Buffer.from(content))).toThrow(cause);
+});
+
+it.each([
+  ['two names for one of the home’s spaces', 'Entry:\nMat\nHallway:\nLamp'],
+  [
+    'a location both outside a room’s section and in it',
+    '| Item | Location |\n|-|-|\n| Oar | Lakeside |\n\n## Kitchen\n\n| Item | Location |\n|-|-|\n| Pan | Lakeside |',
+  ],
+])('adds nothing when a list with %s is pasted again', (_, text) => {
+  const home = homeAfter(text);
+  expect(home.items).toHaveLength(2);
+  expect(itemsToAdd(previewOf(text, {}, home))).toEqual([]);
 });
