@@ -5,7 +5,7 @@ import type { Entry } from './entry';
 import { readStatedCount } from './quantities/counts';
 import { splitQuantity } from './quantities/inLines';
 
-const REMARK = / [([]| (?:[-–—]|--) |[:;] |(?<=\p{L}{4})\. /u;
+const REMARK = / [([]| (?:[-–—]|--) |[:;] |\. (?<=\p{L}{4}\. )/u;
 const SENTENCE = /^(?:(?:\S+ ){3}|\p{Lu}\S* ).*[.!?]$/u;
 const DASH = / (?:[-–—]|--) /;
 const LAST_BAR = / \| (?=[^|]*$)/;

@@ -26,7 +26,7 @@ function findRunsBeneathPlaces(spaces: readonly Space[], lines: readonly NoteLin
   const runs: NoteLine[][] = [];
   let run: NoteLine[] | undefined;
   for (const line of lines) {
-    if (isSurelyPlace(spaces, line.text)) runs.push((run = []));
+    if (line.rank !== RANKS.bulleted && isSurelyPlace(spaces, line.text)) runs.push((run = []));
     else if (isBare(line) && (!line.opensParagraph || run?.length === 0)) run?.push(line);
     else run = undefined;
   }

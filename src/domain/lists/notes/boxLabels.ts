@@ -40,6 +40,7 @@ function splitRunOnLine(spaces: readonly Space[], line: NoteLine): NoteLine[] {
 function withColonsAfterPaths(spaces: readonly Space[], lines: readonly NoteLine[]): readonly NoteLine[] {
   const read = lines.map(({ text }) => {
     const names = text.split(STEP_OF_PATH, MOST_STEPS_OF_PATH + 1);
+    if (names.length < 2) return undefined;
     const [path, things = ''] = [names.slice(0, -1).join(' / '), names.at(-1)];
     const mayBePath = names.length <= MOST_STEPS_OF_PATH && !text.includes(': ') && !isSurelyPlace(spaces, things);
     return mayBePath && namesRoomOrPath(spaces, path) ? { path, things } : undefined;

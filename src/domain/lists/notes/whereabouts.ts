@@ -27,7 +27,8 @@ const withSpots = (spaces: readonly Space[], entries: readonly Entry[]) =>
 
 /** Under a heading, "Towels (bathroom)" and "Rice - large jar" say which. Only a fixture or a numbered box says where. */
 function isSpotUnder(heading: Entry, { text, place }: Entry): boolean {
-  const [name = ''] = place?.startsWith === 'container' ? place.names : [];
+  const [name] = place?.startsWith === 'container' ? place.names : [];
+  if (!name) return false;
   const isSpot = namesFixture(name) || namesNumberedContainer(name) || namesSpot(name) || /\bsafe$/i.test(name);
   const fitsInside = namesThingByNoun(text) && !namesContainer(text);
   return isSpot && fitsInside && (heading.role === 'space' || !namesHolder(heading.text));
