@@ -58,6 +58,18 @@ test('from Home, boxes go to the rooms on their labels, until a space is chosen 
     .toEqual(Array(4).fill('Living room'));
 });
 
+test('in the empty app, a first space called Storage takes the boxes too', async ({ app, page }) => {
+  await app.open();
+  await app.tap('Add several');
+  await paste(app, 'Box 1 (kitchen) - mugs, pans\nBox 2 (garage) - saw, drill');
+  await app.tap('Choose a space');
+  await expect(app.field('Space')).toHaveValue('Storage');
+  await app.field('Space').press('Enter');
+  await expect(app.byId('preview-summary')).toHaveText('4 items · 1 space · 2 containers');
+  await app.tap('Save');
+  await expect.poll(async () => (await savedItems(page)).map(({ space }) => space)).toEqual(Array(4).fill('Storage'));
+});
+
 test('corrections outlast an edit, a restart and a failed write', async ({ app, page }) => {
   await openAddSeveral(app);
   await app.field('Items').fill('Saw\nOdds\nOil\nhttps://example.com');
