@@ -114,18 +114,21 @@ export function isTopicInCapitals(name: string): boolean {
   return namesContainer(name) || !!thing.role || (!head?.isBrand && thing.members.length >= FEWEST_MEMBERS_OF_A_KIND);
 }
 
+/** "Garage (top shelf)" and "Attic (back left)", unlike "Bedroom (front)". */
+function splitBracketedSpot(spaces: readonly Space[], text: string): string[] | undefined {
+  const [, room, spot] = /^([^()]+) \((\p{L}[^()]+)\)$/u.exec(text) ?? [];
+  if (!room || !spot || LOOSE_SEPARATOR.test(room)) return undefined;
+  const isSpot = namesContainer(spot) || (namesPosition(spot) && spot.includes(' '));
+  return isSpot && namesNothingButSpace(spaces, room) ? [room, spot] : undefined;
+}
+
 /** A bare slash, dash or comma makes a path only after a space: "Garage/Shelf", but not "Hats/gloves". */
 export function splitPath(spaces: readonly Space[], text: string): string[] {
   const splitAt = (separator: RegExp | string) =>
     text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
   if (text.length > LIMITS.memo || text.includes('://') || spaceCalled(spaces, text)) return [text];
-  const [, room = '', spot = ''] = /^([^()]+) \((\p{L}[^()]+)\)$/u.exec(text) ?? [];
-  if (
-    (namesContainer(spot) || (namesPosition(spot) && spot.includes(' '))) &&
-    namesNothingButSpace(spaces, room) &&
-    !LOOSE_SEPARATOR.test(room)
-  )
-    return [room, spot];
+  const roomAndSpot = splitBracketedSpot(spaces, text);
+  if (roomAndSpot) return roomAndSpot;
   if (PATH_SEPARATOR.test(text) || !LOOSE_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
   // After another mark, commas only list what is there: "Pantry: oils, sauces".
   const names = splitAt(LOOSE_SEPARATOR.exec(text)?.[0] ?? LOOSE_SEPARATOR);
@@ -147,11 +150,10 @@ export function spacePathOf(spaces: readonly Space[], heading: string): string[]
   return space ? [space, ...containers] : [];
 }
 
-/** "Garage" and "Garage / Shelf 2", unlike "Fridge / freezer magnets". */
-export function namesRoomOrPath(spaces: readonly Space[], name: string): boolean {
-  const [space = '', ...inside] =
-    / [/>›] /.test(name) || LABELLED_AS_ROOM.test(name) ? spacePathOf(spaces, name) : [name];
-  return namesNothingButSpace(spaces, space) && inside.every(namesContainer);
+/** "Garage / Shelf 2" and "Room: Garage", unlike "Fridge / freezer magnets". */
+export function namesPath(spaces: readonly Space[], name: string): boolean {
+  const [space, ...inside] = / [/>›] /.test(name) || LABELLED_AS_ROOM.test(name) ? spacePathOf(spaces, name) : [];
+  return !!space && namesNothingButSpace(spaces, space) && inside.every(namesContainer);
 }
 
 /** Whether a name is a place even with nothing to mark it as a heading. */

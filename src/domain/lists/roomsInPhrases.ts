@@ -28,11 +28,11 @@ function splitOpeningRoom(spaces: readonly Space[], text: string): string[] {
 /** The room and what is in it: "garage, top shelf", "top drawer in the study" or "kitchen drawer". Empty if no room. */
 export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
   const names = text.split(BETWEEN_PLACES);
-  const [lastFirst, firstFirst] = [[...names].reverse(), names].map((path) =>
-    path.length > 1 && namesNothingButSpace(spaces, path[0] ?? '') ? path : undefined,
-  );
-  const path =
-    lastFirst ?? (names.slice(1).every(mayBeContainer) ? firstFirst : undefined) ?? spacePathOf(spaces, text);
+  const opensWithRoom = ([room = '', ...inside]: string[]) => inside.length > 0 && namesNothingButSpace(spaces, room);
+  const fromOutside = [...names].reverse();
+  if (opensWithRoom(fromOutside)) return fromOutside;
+  if (opensWithRoom(names) && names.slice(1).every(mayBeContainer)) return names;
+  const path = spacePathOf(spaces, text);
   if (path.length > 0) return path;
   return mayBeContainer(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
 }

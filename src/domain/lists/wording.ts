@@ -31,12 +31,20 @@ export const endsInPlural = (text: string): boolean => isPlural(wordsIn(text).at
 
 export const isInCapitals = (text: string): boolean => /\p{Lu}{2}/u.test(text) && !/^[^(]*\p{Ll}/u.test(text);
 
-export const NUMBER_WORDS = 'two three four five six seven eight nine ten eleven twelve'.split(' ');
+export const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+/** 2 for "Two", and 0 for any other word. */
+export const numberOfWord = (word: string): number => NUMBER_WORDS.indexOf(word.toLowerCase()) + 1;
 
 export const NEARLY_ALL = 0.8;
 
 export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean, share = 0.5): boolean =>
   list.filter(test).length > list.length * share;
+
+export function takeUntil<T>(list: readonly T[], ends: (each: T) => boolean): readonly T[] {
+  const end = list.findIndex(ends);
+  return end < 0 ? list : list.slice(0, end);
+}
 
 const SIGN_BETWEEN_NAMES = / [+|·•] /;
 

@@ -6,14 +6,12 @@ import { splitRemark } from '../itemFields';
 import { isSurelyPlace } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { holdsForMost, readOpening } from '../wording';
-import type { NoteLine } from './noteLines';
+import { isBare, type NoteLine } from './noteLines';
 
 /** A part of the house, which people seldom count among their belongings, unlike a "Corner cupboard". */
 const BUILT_IN = /^(?:cupboard|closet)(?: |$)|\bdrawer(?: |$)/i;
 const ON_THE_WALL = /\b(?:shelf|shelves|pegboard)\b/i;
 const FEWEST_THINGS_IN_EACH = 2;
-
-const isBare = ({ rank, endsInColon }: NoteLine) => rank === RANKS.plain && !endsInColon;
 
 const isFixture = ({ text }: NoteLine) => namesFixture(text) && !splitQuantity(text) && !splitRemark(text)[1];
 

@@ -1,6 +1,6 @@
 import type { Space } from '../../records/schemas';
 import { namesContainer, namesNumberedContainer } from '../containerNames';
-import { isSurelyPlace, namesNothingButSpace, namesRoomOrPath } from '../placeNames';
+import { isSurelyPlace, namesNothingButSpace, namesPath } from '../placeNames';
 import { holdsForMost, splitEnumeration } from '../wording';
 import { areSeparateThings, listsContents, namesThingByNoun } from './enumerations';
 import type { NoteLine } from './noteLines';
@@ -43,7 +43,8 @@ function withColonsAfterPaths(spaces: readonly Space[], lines: readonly NoteLine
     if (names.length < 2) return undefined;
     const [path, things = ''] = [names.slice(0, -1).join(' / '), names.at(-1)];
     const mayBePath = names.length <= MOST_STEPS_OF_PATH && !text.includes(': ') && !isSurelyPlace(spaces, things);
-    return mayBePath && namesRoomOrPath(spaces, path) ? { path, things } : undefined;
+    const namesPlace = names.length === 2 ? namesNothingButSpace : namesPath;
+    return mayBePath && namesPlace(spaces, path) ? { path, things } : undefined;
   });
   const endingInThings = read.filter((each) => each && namesThingByNoun(each.things) && !namesContainer(each.things));
   if (endingInThings.length <= Math.max(1, lines.length / 2)) return lines;

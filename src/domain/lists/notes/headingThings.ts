@@ -2,7 +2,7 @@ import { isOfKind } from '../../vocabulary/readName';
 import { namesHolder, namesSpot } from '../containerNames';
 import { type Entry, isHeading, RANKS } from '../entry';
 import { namesOneThing } from '../placeNames';
-import { isPlural, mentionsThing, readOpening, subjectOf, wordsIn } from '../wording';
+import { isPlural, mentionsThing, readOpening, subjectOf, takeUntil, wordsIn } from '../wording';
 
 const MOST_SORTS_OF_ONE_THING = 8;
 const LINES_THAT_SHOW_THE_SENSE = 10;
@@ -16,8 +16,8 @@ function namesOwnedThing({ text, line, rank, indent, holdsOnlyIndented }: Entry,
   if (!thing || thing.isTheme || thing.members.length > MOST_SORTS_OF_ONE_THING || !namesOneThing(text)) return false;
   if (isAnyOf(text, 'freezer', 'refrigerator') || namesHolder(text) || namesSpot(text) || /^(?:for|per) /i.test(text))
     return false;
-  const end = following.findIndex((entry) => (holdsOnlyIndented ? entry.indent <= indent : isHeading(entry)));
-  const beneath = following.slice(0, end < 0 ? undefined : end).filter(({ role }) => role !== 'leftOut');
+  const section = takeUntil(following, (entry) => (holdsOnlyIndented ? entry.indent <= indent : isHeading(entry)));
+  const beneath = section.filter(({ role }) => role !== 'leftOut');
   if (beneath.some((entry) => entry.line === line || isAnyOf(entry.text, thing.name))) return false;
   if (rank === RANKS.bulleted) return true;
   // A section is more often a subject or a holder ("Water", "Wash bag"), and a brand beneath it may be the thing itself.

@@ -9,7 +9,7 @@ import {
   mayBePlace,
   namesNothingButSpace,
   namesOneThing,
-  namesRoomOrPath,
+  namesPath,
   namesTopic,
   roleOfHeading,
 } from '../placeNames';
@@ -41,7 +41,7 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   // In the midst of a plain list, "Total Gym" and "IKEA KALLAX" are two more things.
   const isAmidThings = note.opensAsPlainList && !opensParagraph && /^(?!.*room).* /i.test(text) && !namesTopic(text);
   if (namesNothingButSpace(note.spaces, text)) return !isAmidThings;
-  if (/[/>›:]/.test(text) && namesRoomOrPath(note.spaces, text)) return true;
+  if (namesPath(note.spaces, text)) return true;
   if (namesSpot(text)) return !namesSpot(next.text);
   if (namesNumberedContainer(text)) {
     const isSure = leadsParagraph || note.hasNumberedContainers || (opensWithBoxNumber(text) && !note.opensAsPlainList);

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import { namesHolder, namesPosition } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
-import { isSurelyPlace, LABELLED_AS_ROOM, mayBePlace, namesRoomOrPath, namesTopic } from '../placeNames';
+import { isSurelyPlace, LABELLED_AS_ROOM, mayBePlace, namesPath, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
@@ -54,7 +54,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
     leadsLikeTheOthers ||
     isOneMorePlace ||
     isSurelyPlace(note.spaces, label) ||
-    namesRoomOrPath(note.spaces, label) ||
+    namesPath(note.spaces, label) ||
     isNamelessHeading(label);
   const hasSemicolons = hasColon && contents.includes('; ') && names.length > 2 && holdsForMost(names, namesThing);
   if (!surelyLeads && !hasSemicolons && !(leadsList && areSeparateThings(names))) return undefined;
@@ -73,6 +73,6 @@ export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { sp
   if (!next || /(?::| [-–—]) .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
   if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;
   const [nextLabel = ''] = next.text.split(': ', 1);
-  const startsAnew = next.endsInColon || isSurelyPlace(spaces, nextLabel) || namesRoomOrPath(spaces, nextLabel);
+  const startsAnew = next.endsInColon || isSurelyPlace(spaces, nextLabel) || namesPath(spaces, nextLabel);
   return !startsAnew && (next.rank === RANKS.bulleted || !next.opensParagraph);
 }

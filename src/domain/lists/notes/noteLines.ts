@@ -23,6 +23,9 @@ export interface NoteLine {
   isMarkup: boolean;
 }
 
+/** With no bullet, and no mark of a heading. */
+export const isBare = ({ rank, endsInColon }: NoteLine): boolean => rank === RANKS.plain && !endsInColon;
+
 /** Marks whose sense only the whole note shows. */
 const REWRITES_OF_MARKS = [
   withWordLevelsIndented,

@@ -4,9 +4,9 @@ import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isSurelyPlace, mayBePlace, namesOneThing, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
-import { endsInPlural, holdsForMost, mentionsThing, namesThing, readOpening, wordsIn } from '../wording';
+import { endsInPlural, holdsForMost, mentionsThing, namesThing, readOpening, takeUntil, wordsIn } from '../wording';
 import { isAboveIndented } from './headings';
-import type { NoteLine } from './noteLines';
+import { isBare, type NoteLine } from './noteLines';
 import { MOST_WORDS_IN_NAME, readsAsRemark, SENTENCE_END } from './sentences';
 
 export type LineWithDetails = NoteLine & { details: NoteLine[] };
@@ -53,8 +53,7 @@ export function findDescriptions(spaces: readonly Space[], lines: readonly NoteL
   const groups = lines.flatMap((thing, at) => {
     if (thing.rank !== RANKS.bulleted || thing.endsInColon || !isAboveIndented(thing, lines[at + 1])) return [];
     const following = lines.slice(at + 1, at + 1 + MOST_LINES_OF_DESCRIPTION);
-    const end = following.findIndex((line) => !isAboveIndented(thing, line));
-    const beneath = following.slice(0, end < 0 ? undefined : end);
+    const beneath = takeUntil(following, (line) => !isAboveIndented(thing, line));
     const mayBeThing = thing.text.includes(' ') && !mayBePlace(spaces, thing.text) && !namesTopic(thing.text);
     const describing = mayBeThing ? beneath.filter((line) => describes(line, beneath)).length : 0;
     const isDescribed = !endsInPlural(thing.text) && describing > Math.max(1, beneath.length / 2);
@@ -76,7 +75,7 @@ export function tellsOfThing(above: LineWithDetails, line: NoteLine, isProse: bo
     return (isProse || continuesBullet) && !above.endsInColon && isAboveIndented(above, line);
   }
   const isSentence = isProse || isWholeSentence || saysWhere(line.text);
-  const isFirst = above.details.length === 0 && line.rank === RANKS.plain && !line.endsInColon;
+  const isFirst = above.details.length === 0 && isBare(line);
   return (
     isFirst &&
     isSentence &&

@@ -11,8 +11,9 @@ export function withRoomsAmongRooms(entries: readonly Entry[]): readonly Entry[]
       ({ role, text }, at) => role === 'container' && entries[at - 1]?.role !== 'space' && mayBeRoom(text),
     ),
   );
+  if (possible.size === 0) return entries;
   const others = entries.filter((entry) => !possible.has(entry));
-  const otherNames = new Set(possible.size > 0 ? others.map(({ text }) => nameKey(text)) : []);
+  const otherNames = new Set(others.map(({ text }) => nameKey(text)));
   const isLevelOfRooms = new Map<string, boolean>();
   for (const heading of others.filter(isHeading)) {
     isLevelOfRooms.set(levelOf(heading), heading.role === 'space' && isLevelOfRooms.get(levelOf(heading)) !== false);

@@ -3,9 +3,9 @@ import { isOfKind } from '../../vocabulary/readName';
 import { namesNumberedContainer, opensWithBoxNumber, saysWhere } from '../containerNames';
 import { RANKS } from '../entry';
 import { isSurelyPlace, mayBePlace, namesKindOf, namesOneThing, namesTopic } from '../placeNames';
-import { holdsForMost, isInCapitals, NEARLY_ALL, readOpening } from '../wording';
+import { holdsForMost, isInCapitals, NEARLY_ALL, readOpening, takeUntil } from '../wording';
 import { listsContents, surelyCountsOff } from './enumerations';
-import type { NoteLine } from './noteLines';
+import { isBare, type NoteLine } from './noteLines';
 
 const MORE_THING_THAN_PLACE = ['sofa', 'chair', 'bed', 'mattress', 'dining table', 'coffee table', 'freezer'];
 /** A note that has headings shows one within this many lines. */
@@ -38,16 +38,16 @@ export const mayHeadParagraph = (spaces: readonly Space[], text: string): boolea
   (mayBePlace(spaces, text) || opensWithBoxNumber(text)) &&
   (saysWhere(text) || !MORE_THING_THAN_PLACE.some((kind) => isOfKind(readOpening(text), kind)));
 
-function isAboveItsSorts({ text }: NoteLine, following: readonly NoteLine[]): boolean {
-  const end = following.findIndex(({ opensParagraph }) => opensParagraph);
-  return namesKindOf(text, following.slice(0, end < 0 ? undefined : end));
-}
+const isAboveItsSorts = ({ text }: NoteLine, following: readonly NoteLine[]): boolean =>
+  namesKindOf(
+    text,
+    takeUntil(following, ({ opensParagraph }) => opensParagraph),
+  );
 
 export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[]): Note {
   const openers = lines.filter(({ opensParagraph }, at) => opensParagraph && lines[at + 1]?.opensParagraph === false);
   const isAllInCapitals = holdsForMost(lines, ({ text }) => isInCapitals(text), NEARLY_ALL);
-  const isBare = ({ rank, endsInColon, text }: NoteLine) =>
-    rank === RANKS.plain && !endsInColon && (isAllInCapitals || !isInCapitals(text));
+  const isUnmarked = (line: NoteLine) => isBare(line) && (isAllInCapitals || !isInCapitals(line.text));
   const aboveTheirSorts = new Set(
     lines.filter(
       (line, at) => line.opensParagraph && isAboveItsSorts(line, lines.slice(at + 1, at + 1 + LINES_THAT_SHOW_A_KIND)),
@@ -64,15 +64,18 @@ export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[])
   return {
     spaces,
     hasLoneHeadings:
-      openers.length > 1 && holdsForMost(openers, (line) => belowLoneLine.has(line) && isBare(line) && !mayHead(line)),
+      openers.length > 1 &&
+      holdsForMost(openers, (line) => belowLoneLine.has(line) && isUnmarked(line) && !mayHead(line)),
     hasLabelledLists:
       lines.length > 1 && holdsForMost(lines, ({ text }) => /^[^:,]{1,40}(?::| [-–—]) [^,]+,/.test(text)),
     hasLabelledPlaces: lines.filter(({ text }) => listsContents(spaces, text)).length > 1,
     hasEnumerations: lines.filter(surelyCountsOff).length > Math.max(1, lines.length * SHARE_OF_ENUMERATIONS),
     hasThingsAsHeadings: emptyHeadings.filter(({ text }) => namesOneThing(text)).length > MOST_EMPTY_SECTIONS,
     hasParagraphs: !isMarkdown && lines.filter(({ opensParagraph }) => opensParagraph).length > 1,
-    hasHeadedParagraphs: holdsForMost(openers, (line) => isBare(line) && mayHead(line)),
-    opensAsPlainList: lines.slice(0, OPENING_LINES).every((line) => isBare(line) && !isSurelyPlace(spaces, line.text)),
+    hasHeadedParagraphs: holdsForMost(openers, (line) => isUnmarked(line) && mayHead(line)),
+    opensAsPlainList: lines
+      .slice(0, OPENING_LINES)
+      .every((line) => isUnmarked(line) && !isSurelyPlace(spaces, line.text)),
     hasNumberedContainers: lines.filter(({ text }) => namesNumberedContainer(text)).length > 1,
   };
 }

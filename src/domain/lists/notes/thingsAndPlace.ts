@@ -42,8 +42,13 @@ function pointsToSpot(said: string, where: string): boolean {
   return saysWhere(said) && (isObject || / (?:the|my|our|your|an?) /i.test(said));
 }
 
-const splitThingsFromPlace = (text: string): { things?: string; said?: string } =>
-  FORMS.find((form) => form.test(text))?.exec(text)?.groups ?? {};
+function splitThingsFromPlace(text: string): { things?: string; said?: string } {
+  for (const form of FORMS) {
+    const groups = form.exec(text)?.groups;
+    if (groups) return groups;
+  }
+  return {};
+}
 
 /** "The deeds and my watch" are two things, where "salt and pepper grinders" are one. */
 function namesIn(things: string, isSentence: boolean): string[] {
@@ -54,11 +59,11 @@ function namesIn(things: string, isSentence: boolean): string[] {
 
 /** The things in a line with the place that it gives them, or else the line as it is. */
 export function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry[] {
-  if (entry.text.length > LIMITS.memo) return [entry];
+  if (entry.place || entry.text.length > LIMITS.memo || (entry.role !== 'item' && !entry.isProse)) return [entry];
   const { things, said = '' } = splitThingsFromPlace(entry.text);
+  if (!things || !/\p{L}/u.test(things) || thingCalled(entry.text)) return [entry];
   const isSentence = SAYS_IT_IN_WORDS.test(entry.text);
-  const mayNameThings = entry.role === 'item' || (entry.isProse && isSentence && mentionsThing(things ?? ''));
-  if (!things || !/\p{L}/u.test(things) || !mayNameThings || entry.place || thingCalled(entry.text)) return [entry];
+  if (entry.role !== 'item' && !(isSentence && mentionsThing(things))) return [entry];
   const where = said.replace(LEAD_IN, '');
   const path = pathFromRoom(spaces, where);
   if (path.length === 0 && !pointsToSpot(said, where)) return [entry];

@@ -35,15 +35,14 @@ function isSpotUnder(heading: Entry, { text, place }: Entry): boolean {
 }
 
 function readSection(spaces: readonly Space[], { heading, lines }: Section): readonly Entry[] {
+  if (lines.some(({ role, place }) => role === 'item' && place)) return withSpots(spaces, lines);
   const placed = lines.flatMap((entry) => {
     const read = withPlaceOfItsOwn(spaces, entry);
     return !heading || (entry.role === 'item' && read.every((each) => isSpotUnder(heading, each))) ? read : entry;
   });
   const items = placed.filter(({ role }) => role === 'item');
   const isTheWay = items.length >= FEWEST_PLACED_LINES && holdsForMost(items, ({ place }) => place !== undefined);
-  if (!isTheWay || lines.some(({ role, place }) => role === 'item' && place)) {
-    return withSpots(spaces, lines);
-  }
+  if (!isTheWay) return withSpots(spaces, lines);
   const isRemark = (entry: Entry) =>
     !entry.place && (entry === items[0] ? standsAboveList(entry, items[1]) : readsAsSentence(entry.text, false, 1));
   return heading ? withSpots(spaces, placed) : withLeftOut(placed, items.filter(isRemark));

@@ -1,4 +1,4 @@
-import { NUMBER_WORDS } from '../wording';
+import { numberOfWord } from '../wording';
 import { ABOUT, isAmount, isUnitOfMeasure, MEASURE, PIECES } from './units';
 
 const WRITTEN_COUNT = new RegExp(`^[x×]? ?(\\d+)(?:[.,]00?)? ?(?:[x×]|${PIECES}|(\\p{L}+))?$`, 'iu');
@@ -13,7 +13,7 @@ const COUNT_WITH_WORDS = new RegExp(String.raw`^${ABOUT}? ?(\d{1,4})\+?(?: (\D*)
 
 /** Where the text is known to be a quantity, it may be a word or have words around it: "two", "~20", "10 tops". */
 export function readStatedCount(written: string): ReturnType<typeof readCount> {
-  const inWords = ['one', ...NUMBER_WORDS].indexOf(written.toLowerCase()) + 1;
+  const inWords = numberOfWord(written);
   if (inWords) return { quantity: inWords, hasUnit: false };
   const plain = readCount(written);
   const [, digits, words = ''] = COUNT_WITH_WORDS.exec(written) ?? [];

@@ -8,6 +8,7 @@ import {
   isThing,
   mentionsThing,
   NUMBER_WORDS,
+  numberOfWord,
   readOpening,
   subjectOf,
   wordsIn,
@@ -108,14 +109,14 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [leading(`(?<count>${SMALL_NUMBER})(?:\\+| [-–—])? (?=\\p{L})`), countsWhatFollows],
 ];
 
-const OPENS_WITH_NUMBER_WORD = new RegExp(`^(${NUMBER_WORDS.join('|')}) (.+)$`, 'i');
+const OPENS_WITH_NUMBER_WORD = new RegExp(`^(${NUMBER_WORDS.slice(1).join('|')}) (.+)$`, 'i');
 
 /** "Two sleeping bags", unlike "Three Musketeers" and "Two way radios". */
 function splitNumberWord(text: string): CountedName | undefined {
   const [, word = '', name] = OPENS_WITH_NUMBER_WORD.exec(text) ?? [];
   if (!name || !/^\p{Ll}/u.test(name)) return undefined;
   const nouns = subjectOf(name).filter((part) => !onlyDescribes(part));
-  const counted = { name, count: `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 2}` };
+  const counted = { name, count: `${numberOfWord(word)}` };
   const isOneThing = nouns.length === 1 && nouns.every(isThing) && wordsIn(name).some(isPlural);
   return (isOneThing || /^pairs of /.test(name)) && !isSizeOrModel(counted) ? counted : undefined;
 }

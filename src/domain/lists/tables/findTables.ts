@@ -66,6 +66,12 @@ function looksLikeRows(spaces: readonly Space[], lines: readonly string[], delim
   return !isTyped || sampleColumns(fullRows).some((_, at, samples) => at > 0 && meaningOfValues(spaces, samples, at));
 }
 
+/** One usual label may be chance: "Notes, chemistry". With no rows to bear it out, the line itself has to. */
+function mayBeOneName(cells: Cells): boolean {
+  const others = cells.filter((cell) => !usualMeaningOf(cell));
+  return others.length === cells.length - 1 && holdsForMost(others, (cell) => /^ /.test(cell) || mentionsThing(cell));
+}
+
 /** What parts the cells, if the text is a sheet and not a note. */
 export function findDelimiter(spaces: readonly Space[], lines: readonly string[]): string | undefined {
   const opening = lines.filter((line) => /[^\s,;]/.test(line)).slice(0, OPENING_ROWS);
@@ -76,12 +82,7 @@ export function findDelimiter(spaces: readonly Space[], lines: readonly string[]
     const at = findUsualHeader(rows);
     const labels = countUsualLabels(rows[at] ?? []);
     if (labels === 0) return Number(isRowOfPlaces(spaces, rows[0] ?? []) && rows[1]?.length === rows[0]?.length);
-    // One usual label may be chance: "Notes, chemistry". With no rows to bear it out, the line itself has to.
-    const others = rows[at]?.filter((cell) => !usualMeaningOf(cell)) ?? [];
-    const mayBeName =
-      others.length === (rows[at]?.length ?? 0) - 1 &&
-      holdsForMost(others, (cell) => /^ /.test(cell) || mentionsThing(cell));
-    if (rows.length === 1 && !mayBeName) return labels;
+    if (rows.length === 1 && !mayBeOneName(rows[0] ?? [])) return labels;
     return labels > 1 ? labels : Number(holdsForMost(rows.slice(at + 1), ({ length }) => length === rows[at]?.length));
   });
   const best = Math.max(...scores);

@@ -70,6 +70,9 @@ export const namesItems = (meaning: Meaning | undefined) => meaning === 'name' |
 
 export const isNumeric = (cell: string): boolean => /^[-x×$€£]?[\d０-９][\d０-９.,]*$/.test(cell.trim());
 
+export const filledCellsOf = (cells: Cells): string[] =>
+  cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
+
 export const isNumberAmongLabels = (cell: string): boolean => /^(?:0|(?:19|20)\d\d)$/.test(cell.trim());
 
 /** Labels that may just as well be a row's own place or thing. */
@@ -77,7 +80,7 @@ const LIKE_A_VALUE = new RegExp(`^(?:storage |moving )?(?:(?!container)${HOLDER}
 
 /** How many different things a row names by their usual labels. A row with a count or a price in it is no header. */
 export function countUsualLabels(cells: Cells): number {
-  const filled = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
+  const filled = filledCellsOf(cells);
   const labels = filled.length < 2 ? [] : filled.filter(usualMeaningOf);
   // A copied sheet may bring its row numbers along.
   const numbers = filled.slice(labels.length === filled.length - 1 && labels.length > 2 ? 1 : 0).filter(isNumeric);

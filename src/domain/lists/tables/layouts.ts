@@ -7,6 +7,7 @@ import { sampleColumns } from './columnValues';
 import type { TableRow } from './findTables';
 import {
   type Cells,
+  filledCellsOf,
   findUsualHeader,
   isNumberAmongLabels,
   isNumeric,
@@ -18,7 +19,7 @@ import {
 
 /** A sheet with a column for each room or box, and its things beneath. */
 export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
-  const labels = cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
+  const labels = filledCellsOf(cells);
   const isPlace = (label: string) => namesNothingButSpace(spaces, label);
   return labels.length > 1 && (labels.every(namesNumberedContainer) || holdsForMost(labels, isPlace));
 }
