@@ -14,6 +14,7 @@ import { findProse } from './prose';
 import { withPlacesRaised } from './raisedPlaces';
 import { hasSentenceWord } from './sentences';
 import { surveyNote } from './survey';
+import { placeOfRemark } from './thingsAndPlace';
 
 /** A table stands to the line above it as a bulleted list does. */
 const [TABLE] = readNoteLines(['- row'], 1);
@@ -64,7 +65,8 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     const headed = withItems ?? (heading && [heading]);
     if (headed) return [...headed, ...details.map(leftOut)];
     const memo = details.flatMap(({ text }) => (text === `Quantity: ${line.quantity}` ? [] : text)).join('\n');
-    return itemEntries(line, previous, note).map((item) => ({ ...item, memo }));
+    const place = line.place ?? (details.length === 1 ? placeOfRemark(spaces, memo) : undefined);
+    return itemEntries(line, previous, note).map((item) => ({ ...item, memo, place }));
   });
   const unlisted = lines.flatMap((line, at) =>
     listedLines.has(line.line)

@@ -1,10 +1,11 @@
 import type { Space } from '../../records/schemas';
-import { namesContainer, saysWhere } from '../containerNames';
+import { namesContainer, namesSpot, saysWhere } from '../containerNames';
 import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isSurelyPlace, mayBePlace, namesOneThing, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, mentionsThing, namesThing, readOpening, takeUntil, wordsIn } from '../wording';
+import { surelyCountsOff } from './enumerations';
 import { isAboveIndented } from './headings';
 import { isBare, type NoteLine } from './noteLines';
 import { MOST_WORDS_IN_NAME, readsAsRemark, SENTENCE_END } from './sentences';
@@ -27,8 +28,11 @@ export function isRemarkOn(spaces: readonly Space[], above: LineWithDetails, lin
   if (next && isAboveIndented(above, next)) {
     return readsAsRemark(line.text) && (readsAsRemark(next.text) || /: /.test(next.text));
   }
+  const isItsSpot = namesSpot(line.text) && namesOneThing(above.text) && !(next && isAboveIndented(line, next));
   return (
-    readsAsRemark(line.text) || (namesOneThing(above.text) && !endsInPlural(above.text) && !mentionsThing(line.text))
+    isItsSpot ||
+    readsAsRemark(line.text) ||
+    (namesOneThing(above.text) && !endsInPlural(above.text) && !mentionsThing(line.text))
   );
 }
 
@@ -79,8 +83,7 @@ export function tellsOfThing(above: LineWithDetails, line: NoteLine, isProse: bo
   return (
     isFirst &&
     isSentence &&
-    namesThing(above.text) &&
-    !namesTopic(above.text) &&
+    ((namesThing(above.text) && !namesTopic(above.text)) || (saysWhere(line.text) && surelyCountsOff(above))) &&
     (isProse || !namesContainer(above.text) || saysWhere(line.text))
   );
 }

@@ -60,3 +60,38 @@ it('takes the only heading above lines that name their rooms for a title', () =>
     'Garage: Tent',
     'Loft: Skis',
   ]));
+
+it.each([
+  ['The passports live in the desk drawer', 'Storage/Desk drawer: passports'],
+  ['Spare keys are hidden under the flower pot', 'Storage/Under the flower pot: Spare keys'],
+  ['I put the tent in the loft', 'Loft: tent'],
+  ['We keep the batteries in the kitchen drawer.', 'Kitchen/Drawer: batteries'],
+  ['Moved the fan to the basement', 'Basement: fan'],
+  ['Fairy lights can be found in the attic', 'Attic: Fairy lights'],
+  ['The drill goes on the top shelf in the garage', 'Garage/Top shelf: drill'],
+  ['Drone is in a red backpack in the garage', 'Garage/Red backpack: Drone'],
+  ['Sled stored in the shed', 'Shed: Sled'],
+  ['Wrapping paper kept under the bed', 'Storage/Under the bed: Wrapping paper'],
+  ['The fuses are inside the meter box', 'Storage/Meter box: fuses'],
+  ['Ladder is next to the freezer', 'Storage/Next to the freezer: Ladder'],
+  ['Suitcases are on top of the wardrobe', 'Storage/Top of the wardrobe: Suitcases'],
+  ['Board games are down in the basement', 'Basement: Board games'],
+  ['Collar stays in the top drawer', 'Storage/Top drawer: Collar stays'],
+  ['Pokemon Go in the top drawer', 'Storage/Top drawer: Pokemon Go'],
+])('keeps the verb of %j out of the name', (line, saved) =>
+  expect(savedAs(`Skis are in the attic\nMaps are in the den\nPens are in the den\n${line}`).slice(3)).toEqual([saved]),
+);
+
+it.each([
+  ['Passports\n  In the top drawer', ['Storage/Top drawer: Passports {In the top drawer}']],
+  ['Tent\n  Garage, top shelf', ['Garage/Top shelf: Tent {Garage, top shelf}']],
+  ['- Passports\n  - top drawer', ['Storage/Top drawer: Passports {top drawer}']],
+  ['**Iron**\nIn the chest in the guest room.', ['Guest room/Chest: Iron {In the chest in the guest room.}']],
+  [
+    '## Kitchen\n### Dishes, cups, glasses\nIn the hutch.',
+    ['Dishes', 'cups', 'glasses'].map((name) => `Kitchen/Hutch: ${name} {In the hutch.}`),
+  ],
+  ['Camera\n  in the original box', ['Storage: Camera {in the original box}']],
+  ['Camera\n  in a leather case', ['Storage: Camera {in a leather case}']],
+  ['Lamp\n  for the bedroom', ['Storage: Lamp {for the bedroom}']],
+])('puts a thing where the one remark beneath it says: %j', (text, saved) => expect(savedAs(text)).toEqual(saved));

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { namesContainer, namesFixture, namesHolder, namesNumberedContainer, namesSpot } from '../containerNames';
 import { type Entry, isHeading, withLeftOut } from '../entry';
@@ -8,16 +9,19 @@ import { type Section, splitAtHeadings } from './sections';
 import { readsAsSentence } from './sentences';
 import { withPlaceOfItsOwn } from './thingsAndPlace';
 import { standsAboveList } from './title';
+import { splitThingsFromWhere } from './whereSentences';
 
 const FEWEST_PLACED_LINES = 3;
-const SAYS_WHERE_IT_IS =
-  /(?<!that|which) (?:is|are) (?:in|on|under|behind) (?:the|my|our) (\p{Ll}+(?: \p{Ll}+){0,2})\.?$/u;
+const IN_THE_SPOT = /^(?:in|on|under|behind) (?:the|my|our) (\p{Ll}+(?: \p{Ll}+){0,2})$/u;
 
 /** "Passports - top drawer", "China (in the hutch)" and "The will is in the safe" can be read no other way. */
 function saysItsSpot({ role, text }: Entry): boolean {
   if (role !== 'item') return false;
   const [name, remark] = splitRemark(text);
-  if (!remark) return namesContainer(SAYS_WHERE_IT_IS.exec(name)?.[1] ?? '');
+  if (!remark) {
+    const { said = '', isSentence } = (name.length <= LIMITS.memo && splitThingsFromWhere(name)) || {};
+    return !!isSentence && namesContainer(IN_THE_SPOT.exec(said)?.[1] ?? '');
+  }
   const [, holder = ''] = /^(?:in|on) the (\p{L}+(?: \p{L}+){0,2})$/u.exec(remark) ?? [];
   return !namesContainer(name) && (namesSpot(remark) || namesContainer(holder));
 }
