@@ -2,6 +2,7 @@ import { nameKey } from '../text/plainText';
 import { type Entry, plainEntry } from './entry';
 import { refuseTooManyBytes, refuseTooManyLines } from './listSize';
 import { withAlignedColumnsAsMarkdown } from './markup/alignedColumns';
+import { withDrawnTablesAsMarkdown } from './markup/drawnTables';
 import { withHtmlAsMarkdown } from './markup/html';
 import { withWikiAsMarkdown } from './markup/wikis';
 import { withSoleAsideKept } from './notes/asides';
@@ -38,6 +39,12 @@ export const withLineReplaced = (text: string, line: number, replacement: string
     .map((raw, at) => (at + 1 === line ? replacement : raw))
     .join('\n');
 
+const AS_MARKDOWN: ((raws: readonly string[]) => readonly string[])[] = [
+  withWikiAsMarkdown,
+  withHtmlAsMarkdown,
+  withDrawnTablesAsMarkdown,
+];
+
 /** What only shows in the note as a whole, in the order in which it is looked for. */
 const REVIEWS: ((entries: readonly Entry[]) => readonly Entry[])[] = [
   withTitleLeftOut,
@@ -52,7 +59,10 @@ const REVIEWS: ((entries: readonly Entry[]) => readonly Entry[])[] = [
 
 function readNoteWithTables(written: readonly string[], context: TableContext): ReadEntries {
   refuseTooManyLines(written.filter((line) => line.trim()).length);
-  const lines = withAlignedColumnsAsMarkdown(context.spaces, withHtmlAsMarkdown(withWikiAsMarkdown(written)));
+  const lines = withAlignedColumnsAsMarkdown(
+    context.spaces,
+    AS_MARKDOWN.reduce((raws, rewrite) => rewrite(raws), written),
+  );
   const tables = findMarkdownTables(lines);
   const noteBefore = (nth: number) => {
     const start = tables[nth - 1]?.end ?? 0;

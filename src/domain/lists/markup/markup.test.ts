@@ -70,3 +70,16 @@ it('takes bare numbers for the lines’ own only where many count up', () => {
   expect(savedAs(`${numbered(9)}\n12 eggs`).at(-1)).toBe('Storage: eggs ×12');
   expect(savedAs(numbered(4)).at(-1)).toBe('Storage: hats ×4');
 });
+
+it.each([
+  ['line characters', '┌─────┬─────┐\n│ Item │ Box │\n├─────┼─────┤\n│ Saw │ 1 │\n│ Axe │ 2 │\n└─────┴─────┘'],
+  [
+    'plus signs',
+    '+-----+-----+\n| Item | Box |\n+=====+=====+\n| Saw | 1 |\n+-----+-----+\n| Axe | 2 |\n+-----+-----+',
+  ],
+])('reads a table that is framed with %s', (_, text) =>
+  expect(savedAs(text)).toEqual(['Storage/Box 1: Saw', 'Storage/Box 2: Axe']),
+);
+
+it('keeps two initials that only happen to run from A', () =>
+  expect(savedAs('A. Smith\nB. Jones')).toEqual(['Storage: A. Smith', 'Storage: B. Jones']));

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../records/limits';
 import { capitalized } from '../../text/plainText';
-import { holdsForMost, namesThing, NEARLY_ALL, splitEnumeration } from '../wording';
+import { holdsForMost, namesThing, NEARLY_ALL, splitEnumeration, subjectOf } from '../wording';
 
 const MARKED_NUMBER = /^\(?(\d+)(?:\)| [-–—]|:) /;
 /** Before several things, "#1" is the number of their box. */
@@ -36,8 +36,17 @@ export function withoutLineNumbers(raws: readonly string[]): readonly string[] {
 /** An initial is no list's letter, unless the letters run from A. */
 export function withoutLineLetters(raws: readonly string[]): readonly string[] {
   const letters = raws.flatMap((raw) => CAPITAL_LETTER.exec(raw)?.[2] ?? []).join('');
+  const isMoreThanInitials =
+    letters.length > 2 ||
+    raws.some(
+      (raw) =>
+        CAPITAL_LETTER.test(raw) &&
+        subjectOf(raw.replace(CAPITAL_LETTER, '')).some(({ senses, isBrand }) => senses.length > 0 && !isBrand),
+    );
   const isList =
-    letters.startsWith('AB') && [...letters].every((letter, at) => letter === 'A' || letter > (letters[at - 1] ?? ''));
+    isMoreThanInitials &&
+    letters.startsWith('AB') &&
+    [...letters].every((letter, at) => letter === 'A' || letter > (letters[at - 1] ?? ''));
   return isList ? raws.map((raw) => raw.replace(CAPITAL_LETTER, '$1- ')) : raws;
 }
 
