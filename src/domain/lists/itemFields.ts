@@ -7,6 +7,7 @@ import { splitQuantity } from './quantities/inLines';
 
 const REMARK = / [([]| (?:[-–—]|--) |[:;] |\. (?<=\p{L}{4}\. )/u;
 const SENTENCE = /^(?:(?:\S+ ){3}|\p{Lu}\S* ).*[.!?]$/u;
+const FULL_STOP = /(?<=^[^.:;(–—]{1,60}(?:\p{Ll}{3}s|\d))(?<! - .*)\.$/u;
 const DASH = / (?:[-–—]|--) /;
 const LAST_BAR = / \| (?=[^|]*$)/;
 const BAR_BEFORE_FIGURES = / \| (?=[^|]{0,200}\| )(?=.{0,200}\d)/;
@@ -44,7 +45,7 @@ function splitLine(text: string): { name: string; count?: string; remark?: strin
     const line = splitLine(text.slice(0, -tail.length));
     return { ...line, remark: [line.remark ?? [], addressOrPrice].flat().join('\n') };
   }
-  const whole = splitQuantity(text);
+  const whole = splitQuantity(text.replace(FULL_STOP, ''));
   if (whole) return whole;
   // "Chops (3 bags, boneless)" is read as "Chops (3 bags) - boneless". In "Jeans (32, blue)" nothing says that it is a count.
   const unbracketed = text

@@ -58,6 +58,9 @@ it.each([
   ['Chairs.....4', 'Chairs', 4],
   ['Chairs *4', 'Chairs', 4],
   ['CR2032 X4', 'CR2032', 4],
+  ['Two tins of paint', 'tins of paint', 2],
+  ['Three bicycles.', 'bicycles', 3],
+  ['Mugs x6.', 'Mugs', 6],
 ])('reads %j', (line, name, quantity) => expect(read(line)).toEqual([[name, quantity]]));
 
 it.each([

@@ -28,7 +28,7 @@ const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const LIKE_A_ROOM =
-  /^(?:in )?(?:the |my |our |\S+['’]s )?(?:car|van|truck|boat|trailer)$|^(?:outside|store|dining)$|\b(?:cabin|cottage|chalet)$|^(?:(?:up|down)stairs|upper|lower|hall|kids['’]?) bath$|^(?:at )?(?:\S+ )?\S+['’]s (?:house|place)$|^at (?:\S+ )?\S+['’]s$/i;
+  /^(?:in )?(?:the |my |our |\S+['’]s )?(?:car|van|truck|boat|trailer)$|^(?:outside|store|dining)$|\b(?:cabin|cottage|chalet|farmhouse)$|^(?:gazebo|pergola|sauna|stables?)$|^(?:(?:up|down)stairs|upper|lower|hall|kids['’]?) bath$|^(?:at )?(?:\S+ )?\S+['’]s (?:house|place)$|^at (?:\S+ )?\S+['’]s$/i;
 const BEFORE_A_PLACE =
   /^(?:(?:(?:things|stuff|items|everything|stored|kept|always) )?in |(?:from |for )?(?=the |my |our ))(?:the |my |our )?/i;
 const AFTER_A_PLACE =

@@ -9,13 +9,15 @@ export function readCount(written: string): { quantity: number; hasUnit: boolean
   return { quantity: !unit || isAmount(unit) ? Number(digits) : NaN, hasUnit: unit !== undefined };
 }
 
+/** How a spreadsheet may write 12: "1.2E+01". */
+const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d\d$/;
 const COUNT_WITH_WORDS = new RegExp(String.raw`^${ABOUT}? ?(\d{1,4})\+?(?: (\D*))?$`, 'i');
 
 /** Where the text is known to be a quantity, it may be a word or have words around it: "two", "~20", "10 tops". */
 export function readStatedCount(written: string): ReturnType<typeof readCount> {
   const inWords = numberOfWord(written);
   if (inWords) return { quantity: inWords, hasUnit: false };
-  const plain = readCount(written);
+  const plain = readCount(SCIENTIFIC.test(written) ? String(Number(written.replace(',', '.'))) : written);
   const [, digits, words = ''] = COUNT_WITH_WORDS.exec(written) ?? [];
   const isCount =
     Number.isNaN(plain.quantity) && digits && !MEASURE.test(words) && !isUnitOfMeasure(words) && !/^[%$€£]/.test(words);

@@ -111,14 +111,15 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
 
 const OPENS_WITH_NUMBER_WORD = new RegExp(`^(${NUMBER_WORDS.slice(1).join('|')}) (.+)$`, 'i');
 
-/** "Two sleeping bags", unlike "Three Musketeers" and "Two way radios". */
+/** "Two sleeping bags" and "Two tins of paint", unlike "Three Musketeers" and "Two way radios". */
 function splitNumberWord(text: string): CountedName | undefined {
   const [, word = '', name] = OPENS_WITH_NUMBER_WORD.exec(text) ?? [];
   if (!name || !/^\p{Ll}/u.test(name)) return undefined;
   const nouns = subjectOf(name).filter((part) => !onlyDescribes(part));
   const counted = { name, count: `${numberOfWord(word)}` };
   const isOneThing = nouns.length === 1 && nouns.every(isThing) && wordsIn(name).some(isPlural);
-  return (isOneThing || /^pairs of /.test(name)) && !isSizeOrModel(counted) ? counted : undefined;
+  const [, amount] = /^(\p{L}+s) of /u.exec(name) ?? [];
+  return (isOneThing || isAmount(amount)) && !isSizeOrModel(counted) ? counted : undefined;
 }
 
 /** Among lines that open with counts, a number before a plural, a food or one plain word is one: "2 Longsleeves", "4 trout". */

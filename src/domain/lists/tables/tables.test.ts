@@ -313,6 +313,8 @@ it.each([
     ['Storage/Top shelf: Uno {Complete: Yes}'],
   ],
   ['a form’s questions', 'Item,Which box?\nSaw,4', ['Storage/Box 4: Saw']],
+  ['a count in scientific notation', 'Item,Qty\nMugs,1.2E+01', ['Storage: Mugs ×12']],
+  ['a gazebo and a stoep', 'Item,Location\nGrill,Gazebo\nBench,Stoep', ['Gazebo: Grill', 'Veranda: Bench']],
   ['numbered locations', 'Item,Location 1,Location 2\nSaw,Shed,Rack', ['Shed/Rack: Saw']],
   [
     'a freezer and its drawers',
