@@ -70,6 +70,8 @@ export const namesItems = (meaning: Meaning | undefined) => meaning === 'name' |
 
 export const isNumeric = (cell: string): boolean => /^[-x×$€£]?[\d０-９][\d０-９.,]*$/.test(cell.trim());
 
+export const isTick = (cell: string): boolean => /^(?:y|yes|true|1|x|[✓✔✅☑]\ufe0f?)$/iu.test(cell);
+
 export const filledCellsOf = (cells: Cells): string[] =>
   cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
 

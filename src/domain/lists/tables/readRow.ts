@@ -18,7 +18,7 @@ import { isUnitOfMeasure } from '../quantities/units';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
-import { type Meaning, namesItems, NUMBER_LABEL, usualMeaningOf } from './labels';
+import { isTick, type Meaning, namesItems, NUMBER_LABEL, usualMeaningOf } from './labels';
 
 interface Table {
   spaces: readonly Space[];
@@ -30,7 +30,6 @@ interface Table {
   saysMoreOfMost: boolean;
 }
 
-const YES = /^(?:y|yes|true|1|x|[✓✔✅☑]\ufe0f?|seasonal)$/iu;
 const NO = /^(?:n|no|false|0)$/i;
 const TOTAL =
   /^(?:(?:grand|sub|estimated)[ -]?|(.{1,30}) (?:sub)?)?(?:totals?|summe)(?: (?:value|cost|items|weight|for .+))?:?$/i;
@@ -83,7 +82,8 @@ function statedFieldsOf(cells: readonly Cell[], { columns, isExact }: Table): St
   const unit = !hasWeight && cells.find(({ label, value }) => /^units?$/i.test(label) && isUnitOfMeasure(value));
   const quantity = unit && valueOf('quantity') ? `${valueOf('quantity')} ${unit.value}` : valueOf('quantity');
   const isDetail = ({ meaning }: Cell) =>
-    meaning === 'detail' || (meaning === 'seasonal' && !YES.test(season) && !NO.test(season));
+    meaning === 'detail' ||
+    (meaning === 'seasonal' && !isTick(season) && !/^seasonal$/i.test(season) && !NO.test(season));
   return {
     quantity: quantity || (isExact ? '' : undefined),
     category: valueOf('category'),

@@ -11,6 +11,7 @@ import type { TableRow } from './findTables';
 import { type Cells, countUsualLabels, findUsualHeader, MOST_COLUMNS, namesItems, usualMeaningOf } from './labels';
 import { hasOwnLabels, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfPlaces } from './layouts';
 import { readRow, textOfRow } from './readRow';
+import { withRoomColumnsAsRows } from './roomColumns';
 
 export interface ReadEntries {
   entries: readonly Entry[];
@@ -108,7 +109,8 @@ function splitSideBySide(header: TableRow, rows: readonly TableRow[]): TableRow[
 }
 
 /** Reads a table as people lay it out: under a title, in sections, and with its header again further down. */
-export function readTable(rows: readonly TableRow[], context: TableContext, hasHeader = false): ReadEntries {
+export function readTable(written: readonly TableRow[], context: TableContext, hasHeader = false): ReadEntries {
+  const rows = withRoomColumnsAsRows(context.spaces, written);
   const [first] = rows;
   const grid = rows.map(({ cells }) => cells);
   const isCaptionOfPicture = hasHeader && rows.length === 2 && first?.cells.join() === '';
