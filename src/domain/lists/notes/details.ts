@@ -4,8 +4,9 @@ import { type Entry, type PlacePath, RANKS } from '../entry';
 import { spacePathOf } from '../placeNames';
 import { namesItems, usualMeaningOf } from '../tables/labels';
 import { mentionsThing } from '../wording';
+import { findDescriptions } from './descriptions';
 import type { NoteLine } from './noteLines';
-import { findDescriptions, isRemarkOn, type LineWithDetails, tellsOfThing } from './remarks';
+import { isRemarkOn, type LineWithDetails, tellsOfThing } from './remarks';
 
 interface DescribedLine extends LineWithDetails, Pick<Entry, 'quantity' | 'place'> {
   /** Written as "Item: Drill", so that the labelled lines level with it are its own. */

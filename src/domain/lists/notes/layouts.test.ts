@@ -152,3 +152,39 @@ describe('around a list', () => {
   it('keeps things that stand above the first heading', () =>
     expect(savedAs(`Inventory\nLadder\nZorb\n\n${LIST}`)).toEqual(['Storage: Ladder', 'Storage: Zorb', ...SAVED]));
 });
+
+it.each([
+  ['wishes after a sentence', 'I would like to buy these at some point:\n- Router'],
+  ['what is still needed', 'Things I still need:\n- Router'],
+  ['what was thrown out', '## Thrown out\n- Router'],
+  ['a legend’s section', '## Legend for this list\n- Bold - in use'],
+  ['short forms spelled out', '- SLR = single lens reflex\n- VF = viewfinder'],
+  ['what a sign means', '★ = fragile'],
+])('leaves out %s', (_, aside) =>
+  expect(savedAs(`## Shed\n- Saw\n\n${aside}\n\n## Attic\n- Fan`)).toEqual(['Shed: Saw', 'Attic: Fan']),
+);
+
+it.each(['These are what we need to pack:', 'This is what I want to get rid of:'])(
+  'keeps the things after %j',
+  (lead) => expect(savedAs(`## Shed\n- Saw\n\n${lead}\n- Rake`)).toEqual(['Shed: Saw', 'Shed: Rake']),
+);
+
+it.each([
+  [
+    '## Lawn mower\n- Installed: 2020\n- Last serviced: May',
+    ['Storage: Lawn mower {Installed: 2020\nLast serviced: May}'],
+  ],
+  [
+    '## Computer\n- Monitor: Dell\n- Keyboard: Keychron',
+    ['Storage/Computer: Monitor: Dell', 'Storage/Computer: Keyboard: Keychron'],
+  ],
+])('tells labels that describe a thing from those that list others: %j', (text, saved) =>
+  expect(savedAs(text)).toEqual(saved),
+);
+
+it('takes a cash drawer for a thing', () =>
+  expect(savedAs('Office\nCash drawer\nStapler\nPens')).toEqual([
+    'Office: Cash drawer',
+    'Office: Stapler',
+    'Office: Pens',
+  ]));

@@ -4,6 +4,7 @@ import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { holdsForMost, mentionsThing, splitEnumeration, wordsIn } from '../wording';
 import { listsContents } from './enumerations';
+import { findLegend } from './legends';
 import type { NoteLine } from './noteLines';
 import {
   hasSentenceWord,
@@ -101,6 +102,7 @@ export function findProse(spaces: readonly Space[], lines: readonly NoteLine[], 
   const prose = new Set([
     ...comments,
     ...lines.filter(({ text }) => TALLY.test(text)),
+    ...findLegend(spaces, lines),
     ...findGreetings(lines),
     ...findAfterword(lines),
   ]);
