@@ -14,7 +14,9 @@ const HOLDING_KINDS = [
   'freezer',
   'under the sink',
 ];
-const BOX = '(?:box|bin|bag|tub|tote|crate|chest)';
+/** What people pack things in and number, as a pattern. */
+export const PACKING_BOX = '(?:box|bin|tub|tote|crate|carton)';
+const BOX = `(?:${PACKING_BOX}|bag|chest)`;
 const ENDS_IN_BOX = new RegExp(`(?:^|(?<!sleeping|tea|bean) )${BOX}$`, 'i');
 const BOX_AND_NUMBER = new RegExp(`^(?:${BOX}|shelf|drawer) #?\\d+(?:[ ,/]|$)`, 'i');
 const NUMBER_IN_WORDS = new RegExp(`^${BOX} (?:${NUMBER_WORDS.join('|')})$`, 'i');
@@ -47,7 +49,7 @@ export function namesContainer(name: string): boolean {
 }
 
 /** Also where the whole is a product of its own, which a list may only count among its things: "Lunch box". */
-export const mayBeContainer = (name: string): boolean => namesContainer(name) || ENDS_IN_BOX.test(name);
+export const namesContainerOrAnyBox = (name: string): boolean => namesContainer(name) || ENDS_IN_BOX.test(name);
 
 /** "Top" and "Back left" say which part of the place above them. */
 export const namesPosition = (name: string): boolean => POSITION.test(name);
@@ -55,8 +57,8 @@ export const namesPosition = (name: string): boolean => POSITION.test(name);
 export const saysWhere = (text: string): boolean =>
   /^(?:in|inside|on|under|behind|above|below|by|next to) /i.test(text);
 
-/** Any part of a room that things are kept in. */
-export const namesHolder = (name: string): boolean =>
+/** Any part of a room that things are kept in, even where another word is the main one: "Shelf contents", "By the door". */
+export const mentionsContainerOrSpot = (name: string): boolean =>
   namesContainer(name) || saysWhere(name) || subjectOf(name).some(holdsThings);
 
 /** "Top drawer" and "Under the sink" are never things in a list. */

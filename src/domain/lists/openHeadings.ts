@@ -1,4 +1,4 @@
-import { namesContainer, namesHolder, namesNumberedContainer } from './containerNames';
+import { mentionsContainerOrSpot, namesContainer, namesNumberedContainer } from './containerNames';
 import {
   type Entry,
   isHeading,
@@ -75,7 +75,7 @@ export function trackHeadings(entries: readonly Entry[]) {
     const at = open.findIndex(({ entry }) => entry.role === 'space' && entry.rank === rank && entry.indent === indent);
     const room = open[at]?.entry;
     const showsLevels = room && (rank < RANKS.prominent || room.holdsOnlyIndented);
-    if (showsLevels && !roomsAbovePeers.has(room) && !namesHolder(text)) open.length = at;
+    if (showsLevels && !roomsAbovePeers.has(room) && !mentionsContainerOrSpot(text)) open.length = at;
   }
 
   /** An aside takes in what its level or indent puts beneath it, unless it is the note's title. */

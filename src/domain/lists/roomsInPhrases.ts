@@ -2,7 +2,7 @@ import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { singular } from '../text/fold';
 import { isAmong, thingCalled } from '../vocabulary/lexicon';
-import { isWordForFixture, mayBeContainer } from './containerNames';
+import { isWordForFixture, namesContainerOrAnyBox } from './containerNames';
 import { MOST_WORDS_IN_ROOM, namesNothingButSpace, spacePathOf } from './placeNames';
 import { wordsIn } from './wording';
 
@@ -31,17 +31,17 @@ export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
   const opensWithRoom = ([room = '', ...inside]: string[]) => inside.length > 0 && namesNothingButSpace(spaces, room);
   const fromOutside = [...names].reverse();
   if (opensWithRoom(fromOutside)) return fromOutside;
-  if (opensWithRoom(names) && names.slice(1).every(mayBeContainer)) return names;
+  if (opensWithRoom(names) && names.slice(1).every(namesContainerOrAnyBox)) return names;
   const path = spacePathOf(spaces, text);
   if (path.length > 0) return path;
-  return mayBeContainer(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
+  return namesContainerOrAnyBox(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
 }
 
 /** The one room on a label: "Tools (garage)", "Box 2 - Kitchen - heavy", "Suitcase, spare room wardrobe". */
 function roomOnLabel(spaces: readonly Space[], label: string): string | undefined {
   const [name = '', ...notes] = label.split(MARK_ON_LABEL, MOST_NOTES_ON_LABEL);
   const isOnlyBracketed = /^[^,/]* \([^()]+\)$/.test(label);
-  const rooms = (mayBeContainer(name) || isOnlyBracketed ? notes : []).flatMap((note) => {
+  const rooms = (namesContainerOrAnyBox(name) || isOnlyBracketed ? notes : []).flatMap((note) => {
     const [room, rest = ''] = splitOpeningRoom(spaces, note.trim());
     return room && (!rest || wordsIn(rest).map(singular).some(isWordForFixture)) ? room : [];
   });

@@ -1,11 +1,12 @@
 import { LIMITS } from '../../records/limits';
 import { capitalized } from '../../text/plainText';
+import { PACKING_BOX } from '../containerNames';
 import { holdsForMost, namesThing, NEARLY_ALL, splitEnumeration, subjectOf } from '../wording';
 
 const MARKED_NUMBER = /^\(?(\d+)(?:\)| [-–—]|:) /;
 /** Before several things, "#1" is the number of their box. */
 const BARE_NUMBER = /^(?!#\d[^,]*,[^,]*,)[ *#]{0,4}(\d{1,4}) /;
-const TITLE_ABOUT_BOXES = /\b(box(?=es\b)|(?:bin|tub|tote|crate|carton)(?=s\b))/i;
+const TITLE_ABOUT_BOXES = new RegExp(String.raw`\b(${PACKING_BOX})(?:(?<=x)e)?s\b`, 'i');
 const LIST_NUMBER = /^(\d{1,3})[.)] /;
 const CAPITAL_LETTER = /^(\s*)([A-H])\. /;
 /** So many quantities do not count up by chance. */

@@ -1,5 +1,5 @@
 import type { Space } from '../../records/schemas';
-import { namesHolder, namesNumberedContainer } from '../containerNames';
+import { mentionsContainerOrSpot, namesNumberedContainer } from '../containerNames';
 import { type Entry, type PlacePath, RANKS } from '../entry';
 import { spacePathOf } from '../placeNames';
 import { namesItems, usualMeaningOf } from '../tables/labels';
@@ -31,7 +31,7 @@ function placeGivenBy(spaces: readonly Space[], line: NoteLine, above: Described
   const { names = [], startsWith = 'container' } = above.place ?? {};
   const room = meaning === 'space' || meaning === 'place' ? spacePathOf(spaces, value) : [];
   if (room.length > 0) return { names: startsWith === 'space' ? room : [...room, ...names], startsWith: 'space' };
-  const givesBox = meaning === 'place' ? namesHolder(value) : meaning === 'container' && above.isRecord;
+  const givesBox = meaning === 'place' ? mentionsContainerOrSpot(value) : meaning === 'container' && above.isRecord;
   const box = /^\d+$/.test(value) ? `${label} ${value}` : value;
   return givesBox ? { names: [...names.slice(0, 2), box], startsWith } : undefined;
 }

@@ -1,5 +1,5 @@
 import { isOfKind } from '../../vocabulary/readName';
-import { namesHolder, namesSpot } from '../containerNames';
+import { mentionsContainerOrSpot, namesSpot } from '../containerNames';
 import { type Entry, isHeading, RANKS } from '../entry';
 import { namesOneThing } from '../placeNames';
 import { isPlural, mentionsThing, readOpening, subjectOf, takeUntil, wordsIn } from '../wording';
@@ -14,7 +14,12 @@ function namesOwnedThing({ text, line, rank, indent, holdsOnlyIndented }: Entry,
   if (rank < RANKS.prominent) return false;
   const { thing } = readOpening(text);
   if (!thing || thing.isTheme || thing.members.length > MOST_SORTS_OF_ONE_THING || !namesOneThing(text)) return false;
-  if (isAnyOf(text, 'freezer', 'refrigerator') || namesHolder(text) || namesSpot(text) || /^(?:for|per) /i.test(text))
+  if (
+    isAnyOf(text, 'freezer', 'refrigerator') ||
+    mentionsContainerOrSpot(text) ||
+    namesSpot(text) ||
+    /^(?:for|per) /i.test(text)
+  )
     return false;
   const section = takeUntil(following, (entry) => (holdsOnlyIndented ? entry.indent <= indent : isHeading(entry)));
   const beneath = section.filter(({ role }) => role !== 'leftOut');

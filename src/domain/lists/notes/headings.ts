@@ -1,6 +1,13 @@
 import { LIMITS } from '../../records/limits';
 import { thingCalled } from '../../vocabulary/lexicon';
-import { namesContainer, namesHolder, namesNumberedContainer, namesSpot, opensWithBoxNumber } from '../containerNames';
+import {
+  mentionsContainerOrSpot,
+  namesContainer,
+  namesNumberedContainer,
+  namesSpot,
+  opensWithBoxNumber,
+  PACKING_BOX,
+} from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import {
@@ -22,13 +29,16 @@ import { mayHeadParagraph, type Note } from './survey';
 /** It only announces the lines of the place above it. */
 const ANNOUNCES_LIST =
   /^(?:the |full )?(?:contents?|contains|items|list|intro(?:duction)?|overview|about|contributing)$|^here(?:['’]s| is| are) | (?:the following|as follows)$/i;
-const ANNOUNCES_LOOSE_THINGS =
-  /^(?:loose|unboxed|not (?:in )?(?:a )?(?:box(?:ed)?|bin|tub|tote|bag)(?:e?s)?)(?: items| things)?$/i;
+const ANNOUNCES_LOOSE_THINGS = new RegExp(
+  `^(?:loose|unboxed|not (?:in )?(?:a )?(?:${PACKING_BOX}|boxed|bag)(?:e?s)?)(?: items| things)?$`,
+  'i',
+);
 
 const ANNOUNCES_TASKS = /^to(?: buy|.?do)$/i;
 
 export const isNamelessHeading = (text: string): boolean =>
-  (ANNOUNCES_LIST.test(text) && !namesHolder(text) && !/ in /.test(text)) || ANNOUNCES_LOOSE_THINGS.test(text);
+  (ANNOUNCES_LIST.test(text) && !mentionsContainerOrSpot(text) && !/ in /.test(text)) ||
+  ANNOUNCES_LOOSE_THINGS.test(text);
 
 /** One space more is a slip of the thumb, or the padding of a list's numbers, unless the bullet changes with it. */
 export const isAboveIndented = (line: NoteLine, next: NoteLine | undefined): boolean =>

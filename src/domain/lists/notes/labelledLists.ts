@@ -1,5 +1,5 @@
 import { LIMITS } from '../../records/limits';
-import { namesHolder, namesPosition } from '../containerNames';
+import { mentionsContainerOrSpot, namesPosition } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { isSurelyPlace, LABELLED_AS_ROOM, mayBePlace, namesPath, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
@@ -46,7 +46,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
   const leadsLikeTheOthers =
     note.hasLabelledLists &&
     !describesLabel(label, names) &&
-    (hasColon || namesHolder(label)) &&
+    (hasColon || mentionsContainerOrSpot(label)) &&
     names.filter(isThingName).length > 1 &&
     !names.some(isDescription);
   const isOneMorePlace = note.hasLabelledPlaces && canHold && !names.some(isDescription);

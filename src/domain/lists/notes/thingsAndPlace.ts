@@ -3,7 +3,7 @@ import type { Space } from '../../records/schemas';
 import { capitalized } from '../../text/plainText';
 import { thingCalled } from '../../vocabulary/lexicon';
 import { isOfKind } from '../../vocabulary/readName';
-import { mayBeContainer, namesHolder, saysWhere } from '../containerNames';
+import { mentionsContainerOrSpot, namesContainerOrAnyBox, saysWhere } from '../containerNames';
 import type { Entry, PlacePath } from '../entry';
 import { isSurelyPlace } from '../placeNames';
 import { isAmount } from '../quantities/units';
@@ -22,7 +22,10 @@ const saysHowMuch = (text: string) => /^\d/.test(text) || isAmount(text.replace(
 /** "desk", "in the blue jug" and "on hook", unlike "in good condition", "in oil" and "by Austen". */
 function pointsToSpot(said: string, where: string): boolean {
   if (/^by \p{Lu}/u.test(said)) return false;
-  if (!saysHowMuch(where) && (namesHolder(where) || mayBeContainer(where) || / (?:folder|boot|bowl)$/i.test(where)))
+  if (
+    !saysHowMuch(where) &&
+    (mentionsContainerOrSpot(where) || namesContainerOrAnyBox(where) || / (?:folder|boot|bowl)$/i.test(where))
+  )
     return true;
   const isObject = namesThing(where) && !isOfKind(readOpening(where), 'food');
   return saysWhere(said) && (isObject || / (?:the|my|our|your|an?) /i.test(said));
@@ -43,7 +46,7 @@ export function placeOfRemark(spaces: readonly Space[], remark: string): PlacePa
   const isSaidInWords = saysWhere(said) && / (?:the|my|our) /.test(said) && !saysHowMuch(where);
   const [outermost = ''] = said.split(', ', 1);
   const isPlace = isSaidInWords
-    ? namesHolder(where) || pathFromRoom(spaces, where).length > 0
+    ? mentionsContainerOrSpot(where) || pathFromRoom(spaces, where).length > 0
     : !/^(?:for|from) /i.test(said) && isSurelyPlace(spaces, outermost);
   return isPlace ? readPlace(spaces, said) : undefined;
 }

@@ -1,6 +1,12 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesFixture, namesHolder, namesNumberedContainer, namesSpot } from '../containerNames';
+import {
+  mentionsContainerOrSpot,
+  namesContainer,
+  namesFixture,
+  namesNumberedContainer,
+  namesSpot,
+} from '../containerNames';
 import { type Entry, isHeading, withLeftOut } from '../entry';
 import { splitRemark } from '../itemFields';
 import { holdsForMost } from '../wording';
@@ -35,7 +41,7 @@ function isSpotUnder(heading: Entry, { text, place }: Entry): boolean {
   if (!name) return false;
   const isSpot = namesFixture(name) || namesNumberedContainer(name) || namesSpot(name) || /\bsafe$/i.test(name);
   const fitsInside = namesThingByNoun(text) && !namesContainer(text);
-  return isSpot && fitsInside && (heading.role === 'space' || !namesHolder(heading.text));
+  return isSpot && fitsInside && (heading.role === 'space' || !mentionsContainerOrSpot(heading.text));
 }
 
 function readSection(spaces: readonly Space[], { heading, lines }: Section): readonly Entry[] {
@@ -55,7 +61,8 @@ function readSection(spaces: readonly Space[], { heading, lines }: Section): rea
 /** Above lines that name their own rooms, a note's only "# Heading" is its title. */
 function withSoleTitleLeftOut(spaces: readonly Space[], entries: readonly Entry[]): readonly Entry[] {
   const [title, ...others] = entries.filter(isHeading);
-  if (title?.role !== 'container' || title.rank !== 1 || others.length > 0 || namesHolder(title.text)) return entries;
+  if (title?.role !== 'container' || title.rank !== 1 || others.length > 0 || mentionsContainerOrSpot(title.text))
+    return entries;
   const items = entries.filter(({ role }) => role === 'item');
   const namesRoom = (item: Entry) => !item.place && withPlaceOfItsOwn(spaces, item)[0]?.place?.startsWith === 'space';
   return items.length >= FEWEST_PLACED_LINES && holdsForMost(items, namesRoom)

@@ -1,7 +1,13 @@
 import { memoizeByObject } from '../../memoize';
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesHolder, namesNumberedContainer, namesPosition, namesSpot } from '../containerNames';
+import {
+  mentionsContainerOrSpot,
+  namesContainer,
+  namesNumberedContainer,
+  namesPosition,
+  namesSpot,
+} from '../containerNames';
 import { areSeparateThings } from '../notes/enumerations';
 import { mayBePlace, namesNothingButSpace, spacePathOf } from '../placeNames';
 import { readCount } from '../quantities/counts';
@@ -115,7 +121,7 @@ export const holdsPlaces = (spaces: readonly Space[], values: Cells): boolean =>
       /\d|\b(?:wall|corner|ceiling|side)\b/i.test(value) ||
       namesPosition(value) ||
       mayBePlace(spaces, value) ||
-      namesHolder(value),
+      mentionsContainerOrSpot(value),
     SHARE_OF_KNOWN_PLACES,
   );
 

@@ -1,3 +1,4 @@
+import { PACKING_BOX } from '../containerNames';
 import { wordsIn } from '../wording';
 
 /** A `place` is a space or a container, cell by cell. A `detail` goes to the memo under its column's label. */
@@ -26,7 +27,7 @@ export const OPENING_ROWS = 30;
 export const NUMBER_LABEL = /^(?:#|number|n[or]\.?)$/i;
 
 const THING = '(?:item|thing|object|product|article|asset|ingredient|artikel|gegenstand|objet|articulo|objeto)';
-const HOLDER = '(?:container|box|bin|tote|tub|crate|carton|shelf|rack|drawer|compartment|cabinet|cupboard|closet|bag)';
+const HOLDER = `(?:container|${PACKING_BOX}|shelf|rack|drawer|compartment|cabinet|cupboard|closet|bag)`;
 const USUAL_LABELS = Object.entries({
   name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|part|particulars|component|title|what(?: is it)?`,
   contents: `(?:box )?contents?|${THING}s|${THING} \\d+|what(?:s| is) in(?:side)?(?: it| the \\w+)?|inhalt|contenu|contenido`,

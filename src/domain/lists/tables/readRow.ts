@@ -1,6 +1,6 @@
 import type { Space } from '../../records/schemas';
 import { capitalized, nameKey } from '../../text/plainText';
-import { namesContainer, namesHolder, namesPosition } from '../containerNames';
+import { mentionsContainerOrSpot, namesContainer, namesPosition } from '../containerNames';
 import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
 import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
@@ -58,7 +58,8 @@ function placeNameIn({ label, value }: Cell): string {
 
 /** "A3", "Blue bowl" and "Top left" are in a room, where "Lakeside" and "Dad's car" may be one. */
 const isTooSmallForRoom = (name: string) =>
-  /\d/.test(name) || (!mayBeRoom(name) && (namesHolder(name) || namesPosition(name) || namesOneThing(name)));
+  /\d/.test(name) ||
+  (!mayBeRoom(name) && (mentionsContainerOrSpot(name) || namesPosition(name) || namesOneThing(name)));
 
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
   const placeCells = (['space', 'place', 'container'] as const).flatMap((meaning) => cellsMeaning(cells, meaning));
