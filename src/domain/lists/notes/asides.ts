@@ -9,7 +9,7 @@ const ABOUT_THE_LIST = [
   'legend(?: .*)?|key to .*|abbreviations|glossary|bibliography|backlinks|footnotes|layout|(?:dis)?advantages|pros|cons|conclusions?|change ?log|lessons learned|goals|rules|questions|how to .*',
 ];
 const TASKS = [
-  '(?:.* )?to.?dos?(?: list|: .*)?|tasks|meal plan|chores|errands|next steps|pre-?departure|(?:travel|trip) prep',
+  '(?:.* )?to.?dos?(?: list|: .*| (?:before|by|this|next) .*)?|tasks|meal plan|chores|errands|next steps|pre-?departure|(?:travel|trip) prep',
   '(?:prep |(?:things )?to do )?before (?:leaving|departure|(?:you|we|I) (?:go|leave))',
   '(?:the |[1-9] )?(?:month|week|day|night)s? before',
 ];

@@ -6,6 +6,7 @@ import { areSeparateThings, listsContents, namesThingByNoun } from './enumeratio
 import type { NoteLine } from './noteLines';
 
 const NUMBER_AND_CONTENTS = /^(?:(\p{L}+ #?\d{1,3})|(#\d{1,3})(?: [-–—])?)[.):]? (\p{L}.*|(?<=^#\d+ )\d.*)$/u;
+const BOX_VERB_AND_CONTENTS = /^(\p{L}{1,20} #?\d{1,3}) (?:has|holds|contains) (?!an? |no )(.{1,1000})$/u;
 const NUMBER_AS_FIELD = /^(\p{L}+)(?: no\.?| number| ?#)?: (#?\d{1,3})$/u;
 const MOST_FIELDS_OF_BOX = 4;
 const STEP_OF_PATH = / (?:[-–—/>›→]|->) /;
@@ -58,6 +59,14 @@ function withRoomInLabel(spaces: readonly Space[], line: NoteLine): NoteLine {
   return hasRoom ? { ...line, text: `${box} - ${room}: ${contents}` } : line;
 }
 
+/** Rewrites "Box 1 holds towels" as "Box 1: towels". "Box 1 has water damage" lists nothing. */
+function withColonForVerb(line: NoteLine): NoteLine {
+  const [, box = '', contents = ''] = BOX_VERB_AND_CONTENTS.exec(line.text) ?? [];
+  const listsThings =
+    contents && namesNumberedContainer(box) && holdsForMost(splitEnumeration(contents), namesThingByNoun);
+  return listsThings ? { ...line, text: `${box}: ${contents}` } : line;
+}
+
 /** Rewrites "Box: 3" as "Box 3", where the box's contents follow and so 3 is no count. */
 const withNumberInLabel = (line: NoteLine, following: readonly NoteLine[]): NoteLine => {
   const label = line.text.replace(NUMBER_AS_FIELD, '$1 $2');
@@ -67,7 +76,9 @@ const withNumberInLabel = (line: NoteLine, following: readonly NoteLine[]): Note
 
 /** Brings the ways of labelling a box to one, with a colon before its contents. */
 export function withBoxLabelsMarked(spaces: readonly Space[], lines: readonly NoteLine[]): NoteLine[] {
-  const single = withColonsAfterPaths(spaces, lines).flatMap((line) => splitRunOnLine(spaces, line));
+  const single = withColonsAfterPaths(spaces, lines.map(withColonForVerb)).flatMap((line) =>
+    splitRunOnLine(spaces, line),
+  );
   return withColonsAfterNumbers(single).map((line, at, all) =>
     withRoomInLabel(spaces, withNumberInLabel(line, all.slice(at + 1, at + 1 + MOST_FIELDS_OF_BOX))),
   );

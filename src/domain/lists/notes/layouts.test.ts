@@ -156,6 +156,7 @@ describe('around a list', () => {
 it.each([
   ['wishes after a sentence', 'I would like to buy these at some point:\n- Router'],
   ['what is still needed', 'Things I still need:\n- Router'],
+  ['tasks with a date', 'To do before June:\n- Router'],
   ['what was thrown out', '## Thrown out\n- Router'],
   ['a legend’s section', '## Legend for this list\n- Bold - in use'],
   ['short forms spelled out', '- SLR = single lens reflex\n- VF = viewfinder'],

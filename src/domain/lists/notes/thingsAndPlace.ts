@@ -9,7 +9,7 @@ import { isSurelyPlace } from '../placeNames';
 import { isAmount } from '../quantities/units';
 import { pathFromRoom } from '../roomsInPhrases';
 import { mentionsThing, namesThing, readOpening, splitEnumeration } from '../wording';
-import { surelyCountsOff } from './enumerations';
+import { areSeparateThings, surelyCountsOff } from './enumerations';
 import { splitThingsFromWhere } from './whereSentences';
 
 const AND_BETWEEN_THINGS = /(?<=[^s]s|,.*) and | and (?=(?:the|an?|my|our|your|two|three|\d+) )/g;
@@ -54,7 +54,8 @@ export function placeOfRemark(spaces: readonly Space[], remark: string): PlacePa
 /** "The deeds and my watch" are two things, where "salt and pepper grinders" are one. */
 function namesIn(things: string, isSentence: boolean): string[] {
   const names = splitEnumeration(isSentence ? things.replace(AND_BETWEEN_THINGS, ', ') : things);
-  const areSeveral = isSentence ? names.every(namesThing) && !thingCalled(things) : surelyCountsOff({ text: things });
+  const areAllThings = names.every(namesThing) || (names.length > 2 && areSeparateThings(names));
+  const areSeveral = isSentence ? areAllThings && !thingCalled(things) : surelyCountsOff({ text: things });
   return (areSeveral ? names : [things]).map((name) => (isSentence ? name.replace(ARTICLE, '') : name));
 }
 

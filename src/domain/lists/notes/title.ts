@@ -15,6 +15,8 @@ const FEWEST_SORTS_UNDER_TITLE = 6;
 const MOST_WORDS_IN_FIRST_THING = 3;
 const SHARE_OF_PLACED_ROWS = 0.25;
 
+export const namesList = (text: string): boolean => NAMES_A_LIST.test(text);
+
 /** Above a blank line, "Toy rotation" and "Baby stuff for next time" are about things without being one. */
 export function standsAboveList({ text, line, quantity }: Entry, next: Entry | undefined): boolean {
   const [lead] = splitRemark(text);
@@ -40,7 +42,7 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   // A picture before the title is no bullet of the list.
   const isPictured = isPicture(first.bullet) && first.role === 'item' && next && isHeading(next);
   if (!next || first.role === 'space' || first.place || (first.rank === RANKS.bulleted && !isPictured)) return false;
-  if (NAMES_A_LIST.test(first.text)) return true;
+  if (namesList(first.text)) return true;
   // "Moving boxes" is about containers, where "Hall cupboard" is one.
   const isAboutContainers = namesContainer(first.text);
   if (isAboutContainers && !wordsIn(first.text).some(isPlural)) return false;
@@ -63,7 +65,7 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
 function findTitle(entries: readonly Entry[]): readonly Entry[] {
   const [first, second, ...rest] = entries.filter(({ role }) => role !== 'leftOut');
   if (!first || !second || !isTitle(first, [second, ...rest])) return [];
-  return second.role === 'item' && NAMES_A_LIST.test(second.text) && isTitle(second, rest) ? [first, second] : [first];
+  return second.role === 'item' && namesList(second.text) && isTitle(second, rest) ? [first, second] : [first];
 }
 
 /** Leaves out the first line if it names the whole list and not a place in it. */

@@ -7,7 +7,7 @@ const IS = `(?<!that|which) (?:is|are)(?: (?:all|also|always|now|probably|still|
 const LIVES = '(?<!that|which) (?:lives|goes|hangs|sits|belongs|can be found)|(?<=s) (?:live|go|hang|sit|belong)';
 const VERB = `(?:${IS}|${LIVES})(?: (?:up|down|out|over|back))?`;
 const PUT = `(?:I|we)(?:['’]ve| have| always| usually)? (?:put|keep|left|store|hid|packed|moved|${KEPT})`;
-const HAS = '(?:there is|there are|we have|we keep|has|holds)';
+const HAS = "(?:there is|there are|there['’]s|we have|we keep|(?:now |also )?(?:has|holds|contains))";
 const THINGS = '(?<things>.{1,120}?)';
 const SAID = '(?<said>.{1,80}?)';
 

@@ -95,3 +95,13 @@ it.each([
   ['Camera\n  in a leather case', ['Storage: Camera {in a leather case}']],
   ['Lamp\n  for the bedroom', ['Storage: Lamp {for the bedroom}']],
 ])('puts a thing where the one remark beneath it says: %j', (text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it.each([
+  ['Box 1 has towels, sheets and pillows', ['towels', 'sheets', 'pillows'].map((name) => `Storage/Box 1: ${name}`)],
+  ['Bin 2 contains mugs', ['Storage/Bin 2: mugs']],
+  ['Box 3 has a broken lid', ['Storage: Box 3 has a broken lid']],
+  [
+    'Skis are in the attic\nMaps are in the den\nThe shed now has 2 coolers, the tent, rakes and a zorb',
+    ['Attic: Skis', 'Den: Maps', 'Shed: coolers ×2', 'Shed: tent', 'Shed: rakes', 'Shed: zorb'],
+  ],
+])('reads what a place is said to hold: %j', (text, saved) => expect(savedAs(text)).toEqual(saved));

@@ -3,12 +3,21 @@ import { type Entry, plainEntry } from '../entry';
 import { isBulleted, withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
 import { readNote } from '../notes/readNote';
+import { namesList } from '../notes/title';
 import { namesTopic, roleOfHeading } from '../placeNames';
 import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';
 import { holdsForMost } from '../wording';
 import { type Column, readColumns, type TableContext } from './columns';
 import type { TableRow } from './findTables';
-import { type Cells, countUsualLabels, findUsualHeader, MOST_COLUMNS, namesItems, usualMeaningOf } from './labels';
+import {
+  type Cells,
+  countUsualLabels,
+  filledCellsOf,
+  findUsualHeader,
+  MOST_COLUMNS,
+  namesItems,
+  usualMeaningOf,
+} from './labels';
 import { hasOwnLabels, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfPlaces } from './layouts';
 import { readRow, textOfRow } from './readRow';
 import { withRoomColumnsAsRows } from './roomColumns';
@@ -98,6 +107,17 @@ function readAboveHeader(rows: readonly TableRow[], { spaces }: TableContext): E
   return rows.map((row) => plainEntry(row.line, textOfRow(row), 'leftOut'));
 }
 
+function readWithoutHeader(rows: readonly TableRow[], context: TableContext): ReadEntries {
+  const [first, ...others] = rows;
+  const hasTitle = first && filledCellsOf(first.cells).length === 1 && namesList(textOfRow(first));
+  return hasTitle
+    ? joinRead([
+        { entries: readAboveHeader([first], context), columns: [] },
+        readUnderHeader(undefined, others, context),
+      ])
+    : readUnderHeader(undefined, rows, context);
+}
+
 /** Tables set next to each other to fill a page, known by a header that starts over: Item, Qty, Item, Qty. */
 function splitSideBySide(header: TableRow, rows: readonly TableRow[]): TableRow[][] {
   const labels = header.cells.slice(0, MOST_COLUMNS);
@@ -136,7 +156,7 @@ export function readTable(written: readonly TableRow[], context: TableContext, h
   }
   const headerAt = usualAt < 0 && (hasHeader || hasOwnLabels(grid)) ? 0 : usualAt;
   const header = rows[headerAt];
-  if (!header) return readUnderHeader(undefined, rows, context);
+  if (!header) return readWithoutHeader(rows, context);
   const sideBySide = splitSideBySide(header, rows);
   if (sideBySide.length > 1) return joinRead(sideBySide.map((table) => readTable(table, context, hasHeader)));
 

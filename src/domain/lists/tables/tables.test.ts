@@ -315,6 +315,11 @@ it.each([
   ['a form’s questions', 'Item,Which box?\nSaw,4', ['Storage/Box 4: Saw']],
   ['a count in scientific notation', 'Item,Qty\nMugs,1.2E+01', ['Storage: Mugs ×12']],
   ['a gazebo and a stoep', 'Item,Location\nGrill,Gazebo\nBench,Stoep', ['Gazebo: Grill', 'Veranda: Bench']],
+  [
+    'a title and no header',
+    'Garage inventory\nSaw\t2\nAxe\t1\nFile\t4',
+    ['Garage: Saw ×2', 'Garage: Axe', 'Garage: File ×4'],
+  ],
   ['numbered locations', 'Item,Location 1,Location 2\nSaw,Shed,Rack', ['Shed/Rack: Saw']],
   [
     'a freezer and its drawers',
