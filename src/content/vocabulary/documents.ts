@@ -106,7 +106,7 @@ export const DOCUMENTS: Topic = [
     gift cards, gift vouchers, gift certificates, vouchers, gift tokens, gift certs, store credit; kinds: money
     coupons, vouchers?; kinds: money
     piggy bank, money box, coin bank, coin jar; kinds: money
-    cash box, petty cash tin, cash drawer, money box?; kinds: money
+    cash box, petty cash tin, money box?; kinds: money
     bullion, gold bars, gold coins`,
   },
 ];

@@ -16,12 +16,12 @@ export const ROOMS: Topic = [
     guest room, spare room, guest bedroom, spare bedroom, guest suite; kinds: bedroom
     kids' room, children's room, kids' bedroom, children's bedroom; kinds: bedroom
     nursery, baby's room; kinds: bedroom
-    playroom, toy room, play area
+    playroom, toy room
     game room, rec room, recreation room, rumpus room, rumpus, bonus room, man cave
     media room, home theater, home theatre, home cinema
     study, office, home office, workroom, den?
     library, reading room
-    craft room, sewing room, hobby room, studio, atelier
+    craft room, sewing room, hobby room, studio
     home gym, gym, exercise room, workout room
     bathroom, washroom, shower room, wet room, restroom?
     en suite, en suite bathroom, master bathroom, master bath, primary bathroom, primary bath; kinds: bathroom
@@ -37,13 +37,12 @@ export const ROOMS: Topic = [
     mezzanine
     atrium
     breezeway
-    dorm, dorm room, dormitory
     stairs, staircase, stairway, stairwell, steps?
     under the stairs, understairs, understairs cupboard, cupboard under the stairs, cupboard under stairs
     under the sink, under sink, sink cupboard, sink cabinet
     upstairs, upper floor, top floor
     downstairs, ground floor, lower floor
-    utility room, laundry room, laundry area, utility, utility area, scullery, wash house, laundry?
+    utility room, laundry room, laundry area, utility, scullery, wash house, laundry?
     boiler room, furnace room, mechanical room, plant room
     storage, storeroom, stockroom, box room, storage room, junk room, lumber room, bodega
     storage unit, self storage, lock-up, storage locker, storage cage
@@ -70,7 +69,7 @@ export const ROOMS: Topic = [
     veranda, porch, verandah, stoop, stoep, lanai
     balcony, loggia
     patio, terrace, courtyard
-    rooftop, roof terrace
+    roof terrace
     deck, decking, sundeck
     conservatory, sunroom, solarium, orangery, garden room, sun porch
     greenhouse, glasshouse, hothouse

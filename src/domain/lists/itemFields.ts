@@ -7,6 +7,7 @@ import { splitQuantity } from './quantities/inLines';
 
 const REMARK = / [([]| (?:[-–—]|--) |[:;] |\. (?<=\p{L}{4}\. )/u;
 const SENTENCE = /^(?:(?:\S+ ){3}|\p{Lu}\S* ).*[.!?]$/u;
+/** After a plural or a number, in a short line with no remark, it ends no sentence or abbreviation: "3 bicycles." */
 const FULL_STOP = /(?<=^[^.:;(–—]{1,60}(?:\p{Ll}{3}s|\d))(?<! - .*)\.$/u;
 const DASH = / (?:[-–—]|--) /;
 const LAST_BAR = / \| (?=[^|]*$)/;

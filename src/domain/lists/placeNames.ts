@@ -73,7 +73,8 @@ export function namesSpace(spaces: readonly Space[], name: string): boolean {
   // "Tools & utilities" lists things, though it ends in a word for a room.
   if (words.length > MOST_WORDS_IN_ROOM || (isPlural(words.at(-1)) && mentionsThing(name))) return false;
   if (spacesMeantBy(spaces, words.join(' ')).length > 0) return true;
-  if (isSubjectLikeRoom(name)) return false;
+  // In "3 yards of fabric", the yard is a length.
+  if (isSubjectLikeRoom(name) || /\byards? of /i.test(name)) return false;
   return (nounOf(name)?.key === 'room' || roomOf(name) !== undefined) && !namesContainer(name);
 }
 

@@ -1,12 +1,12 @@
 import { LIMITS } from '../../records/limits';
 import { capitalized } from '../../text/plainText';
 import { PACKING_BOX } from '../containerNames';
-import { holdsForMost, namesThing, NEARLY_ALL, splitEnumeration, subjectOf } from '../wording';
+import { holdsForMost, namesThing, NEARLY_ALL, splitEnumeration } from '../wording';
 
 const MARKED_NUMBER = /^\(?(\d+)(?:\)| [-–—]|:) /;
 /** Before several things, "#1" is the number of their box. */
 const BARE_NUMBER = /^(?!#\d[^,]*,[^,]*,)[ *#]{0,4}(\d{1,4}) /;
-const TITLE_ABOUT_BOXES = new RegExp(String.raw`\b(${PACKING_BOX})(?:(?<=x)e)?s\b`, 'i');
+const TITLE_ABOUT_BOXES = new RegExp(String.raw`\b(${PACKING_BOX})e?s\b`, 'i');
 const LIST_NUMBER = /^(\d{1,3})[.)] /;
 const CAPITAL_LETTER = /^(\s*)([A-H])\. /;
 /** So many quantities do not count up by chance. */
@@ -37,17 +37,8 @@ export function withoutLineNumbers(raws: readonly string[]): readonly string[] {
 /** An initial is no list's letter, unless the letters run from A. */
 export function withoutLineLetters(raws: readonly string[]): readonly string[] {
   const letters = raws.flatMap((raw) => CAPITAL_LETTER.exec(raw)?.[2] ?? []).join('');
-  const isMoreThanInitials =
-    letters.length > 2 ||
-    raws.some(
-      (raw) =>
-        CAPITAL_LETTER.test(raw) &&
-        subjectOf(raw.replace(CAPITAL_LETTER, '')).some(({ senses, isBrand }) => senses.length > 0 && !isBrand),
-    );
   const isList =
-    isMoreThanInitials &&
-    letters.startsWith('AB') &&
-    [...letters].every((letter, at) => letter === 'A' || letter > (letters[at - 1] ?? ''));
+    letters.startsWith('AB') && [...letters].every((letter, at) => letter === 'A' || letter > (letters[at - 1] ?? ''));
   return isList ? raws.map((raw) => raw.replace(CAPITAL_LETTER, '$1- ')) : raws;
 }
 

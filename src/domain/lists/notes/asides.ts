@@ -6,7 +6,7 @@ const ABOUT_THE_LIST = [
   '(?:(?:important|general|other|additional|final|packing|.* (?:&|and)) )?notes?(?: to self)?',
   'links|references|resources|sources|table of contents|see also|further reading|related(?: .*)?|last updated',
   '(?:emergency|useful) contacts|(?:phone|emergency) numbers|cross.?references',
-  'legend(?: .*)?|key to .*|abbreviations|glossary|bibliography|backlinks|footnotes|layout|(?:dis)?advantages|pros|cons|conclusions?|change ?log|lessons learned|goals|rules|questions|how to .*',
+  'legend(?: for .*(?:list|table))?|abbreviations|glossary|bibliography|backlinks|footnotes|layout|(?:dis)?advantages|pros|cons|conclusions?|change ?log|lessons learned|goals|rules|questions|how to .*',
 ];
 const TASKS = [
   '(?:.* )?to.?dos?(?: list|: .*| (?:before|by|this|next) .*)?|tasks|meal plan|chores|errands|next steps|pre-?departure|(?:travel|trip) prep',
@@ -26,18 +26,12 @@ const NOT_THERE = [
 const NOT_THINGS =
   /^(?:(?:[a-z]+ )?(?:software|apps|subscriptions)|services|(?:current|usage|operating) notes|house rules|summary|ideas(?: for .*)?)$/i;
 
-/** A sentence above a list of what is not owned yet. "What you will need" is above one to pack. */
-const LEADS_WISHES =
-  /\b(?:I|we)(?:['’]d| would)?(?: (?:also|really|may|might))? (?:still need(?: to (?:buy|get))?$|(?:still )?(?:want|like|need|plan|hope|have) to (?:buy|order|purchase|acquire)\b|(?:want|like|plan|hope) to (?:get|add)(?! rid| out| done| to| from| back)\b)/i;
-
-export const leadsWishes = (text: string): boolean => LEADS_WISHES.test(text.slice(-200));
-
 const ASIDE = new RegExp(`^(?:${[ABOUT_THE_LIST, TASKS, WANTED, NOT_THERE].flat().join('|')})$`, 'i');
 
 /** Whether the lines under a heading are no belongings. "Packing tips" is such a heading, and "Piping tips" is not. */
 export function headsAside({ text, rank }: Pick<Entry, 'text' | 'rank'>): boolean {
   const [name = ''] = text.slice(0, 100).split(/ [([]| [-–—] /);
-  if ((rank < RANKS.prominent && NOT_THINGS.test(name)) || leadsWishes(name)) return true;
+  if (rank < RANKS.prominent && NOT_THINGS.test(name)) return true;
   return ASIDE.test(name) && !(/ tips$/i.test(name) && thingCalled(name));
 }
 

@@ -5,6 +5,7 @@ import { splitRemark } from '../itemFields';
 import { mayBePlace, namesOneThing, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, mentionsThing, namesThing, readOpening, takeUntil, wordsIn } from '../wording';
+import { surelyCountsOff } from './enumerations';
 import { isAboveIndented } from './headings';
 import { type NoteLine } from './noteLines';
 import { MOST_WORDS_IN_NAME, readsAsRemark } from './sentences';
@@ -49,24 +50,37 @@ function findDescribingBullets(spaces: readonly Space[], lines: readonly NoteLin
   );
 }
 
-/** Beneath "## Lawn mower", lines such as "Engine: Honda" and "Last serviced: May", where most labels name no thing. */
+/** "## Lawn mower", unlike "## Tools" and the note's title. */
+export const isHeadingOfOneThing = ({ rank, text }: NoteLine): boolean =>
+  rank > 1 &&
+  rank <= RANKS.prominent &&
+  namesThing(text) &&
+  namesOneThing(text) &&
+  !endsInPlural(text) &&
+  !readOpening(text).thing?.isTheme;
+
+/** Beneath "## Lawn mower", lines such as "Installed: 2020" and "Last serviced: May", where most name no other thing. */
 function findSpecifications(spaces: readonly Space[], lines: readonly NoteLine[]): NoteLine[] {
   return lines.flatMap((thing, at) => {
-    const isHeading = thing.rank > 1 && thing.rank <= RANKS.prominent;
-    if (!isHeading || !LABELLED.test(lines[at + 1]?.text ?? '')) return [];
-    const isOneThing = namesThing(thing.text) && namesOneThing(thing.text) && !endsInPlural(thing.text);
-    if (!isOneThing || mayBePlace(spaces, thing.text) || readOpening(thing.text).thing?.isTheme) return [];
+    if (!LABELLED.test(lines[at + 1]?.text ?? '') || !isHeadingOfOneThing(thing) || mayBePlace(spaces, thing.text))
+      return [];
     const following = lines.slice(at + 1, at + 2 + MOST_LINES_OF_DESCRIPTION);
     const beneath = takeUntil(following, ({ rank }) => rank <= RANKS.prominent);
     const isSpecification = ({ text }: NoteLine) => {
       const [, label] = LABELLED.exec(text) ?? [];
       return (
-        !!label && !mentionsThing(label) && !mayBePlace(spaces, label) && !namesPosition(label) && !splitQuantity(text)
+        !!label &&
+        !mentionsThing(label) &&
+        !mentionsThing(text.slice(label.length + 2)) &&
+        !mayBePlace(spaces, label) &&
+        !namesPosition(label) &&
+        !splitQuantity(text)
       );
     };
     const areAllLabelled =
-      beneath.length <= MOST_LINES_OF_DESCRIPTION && beneath.every(({ text }) => LABELLED.test(text));
-    return areAllLabelled && holdsForMost(beneath, isSpecification) ? beneath : [];
+      beneath.length <= MOST_LINES_OF_DESCRIPTION &&
+      beneath.every((line) => LABELLED.test(line.text) && !surelyCountsOff(line));
+    return areAllLabelled && beneath.length > 1 && holdsForMost(beneath, isSpecification) ? beneath : [];
   });
 }
 

@@ -4,7 +4,7 @@ import { type Entry, type PlacePath, RANKS } from '../entry';
 import { spacePathOf } from '../placeNames';
 import { namesItems, usualMeaningOf } from '../tables/labels';
 import { mentionsThing } from '../wording';
-import { findDescriptions } from './descriptions';
+import { findDescriptions, isHeadingOfOneThing } from './descriptions';
 import type { NoteLine } from './noteLines';
 import { isRemarkOn, type LineWithDetails, tellsOfThing } from './remarks';
 
@@ -47,7 +47,8 @@ function readDetail(
   const isBeneath =
     line.indent > above.indent ||
     (!!line.bullet && !above.bullet) ||
-    (!!above.isRecord && !!label && !line.opensParagraph);
+    (!!above.isRecord && !!label && !line.opensParagraph) ||
+    (!!meaning && isHeadingOfOneThing(above));
   if (!isBeneath && line.opensParagraph && above.rank >= RANKS.plain) return undefined;
   const place = placeGivenBy(spaces, line, above);
   // Level with an item, "Room: Attic" heads the lines below instead.

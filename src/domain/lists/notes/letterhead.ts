@@ -1,7 +1,7 @@
 import { type Entry, RANKS, withLeftOut } from '../entry';
 
 const MOST_LINES = 8;
-const MONTH = String.raw`(?:(?:jan|feb)(?:r?uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|(?:sept?|oct|nov|dec)(?:ember|ober)?)\.?`;
+export const MONTH = String.raw`(?:(?:jan|feb)(?:r?uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|(?:sept?|oct|nov|dec)(?:ember|ober)?)\.?`;
 const DAY = String.raw`\d\d?(?:st|nd|rd|th)?(?: ?[-–] ?\d\d?)?`;
 const DATE = new RegExp(
   String.raw`^(?:(?:${DAY} )?${MONTH} (?:${DAY},? )?\d{4}|${MONTH} ${DAY}|\d{1,4}([-/.])\d\d?\1\d{2,4})$`,

@@ -14,6 +14,7 @@ import {
   readsAsSentence,
   SENTENCE_END,
 } from './sentences';
+import { findWishes } from './wishes';
 
 const ABOUT_THE_LIST =
   /^\**(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|page \d+ of \d+$)/i;
@@ -103,6 +104,7 @@ export function findProse(spaces: readonly Space[], lines: readonly NoteLine[], 
     ...comments,
     ...lines.filter(({ text }) => TALLY.test(text)),
     ...findLegend(spaces, lines),
+    ...findWishes(lines),
     ...findGreetings(lines),
     ...findAfterword(lines),
   ]);

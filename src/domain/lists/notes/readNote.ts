@@ -1,7 +1,7 @@
 import type { Space } from '../../records/schemas';
 import { type Entry, RANKS } from '../entry';
 import { isSurelyPlace } from '../placeNames';
-import { headsAside, leadsWishes } from './asides';
+import { headsAside } from './asides';
 import { withTrailingCountsMarked } from './bareCounts';
 import { withBareFixturesMarked } from './bareFixtures';
 import { withBoxLabelsMarked } from './boxLabels';
@@ -14,7 +14,6 @@ import { findProse } from './prose';
 import { withPlacesRaised } from './raisedPlaces';
 import { hasSentenceWord } from './sentences';
 import { surveyNote } from './survey';
-import { placeOfRemark } from './thingsAndPlace';
 
 /** A table stands to the line above it as a bulleted list does. */
 const [TABLE] = readNoteLines(['- row'], 1);
@@ -65,19 +64,16 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     const headed = withItems ?? (heading && [heading]);
     if (headed) return [...headed, ...details.map(leftOut)];
     const memo = details.flatMap(({ text }) => (text === `Quantity: ${line.quantity}` ? [] : text)).join('\n');
-    const place = line.place ?? (details.length === 1 ? placeOfRemark(spaces, memo) : undefined);
-    return itemEntries(line, previous, note).map((item) => ({ ...item, memo, place }));
+    return itemEntries(line, previous, note).map((item) => ({ ...item, memo }));
   });
-  const unlisted = lines.flatMap((line, at) => {
-    if (listedLines.has(line.line)) return [];
-    const opensAside =
-      prose.has(line) && line.endsInColon && lines[at + 1]?.rank === RANKS.bulleted && leadsWishes(line.text);
-    return {
-      ...leftOut(line),
-      opensAside,
-      endsContainer: opensAside || leadsNextList(line, lines[at - 1]),
-      isProse: prose.has(line) && line.rank >= RANKS.plain,
-    };
-  });
+  const unlisted = lines.flatMap((line, at) =>
+    listedLines.has(line.line)
+      ? []
+      : {
+          ...leftOut(line),
+          endsContainer: leadsNextList(line, lines[at - 1]),
+          isProse: prose.has(line) && line.rank >= RANKS.plain,
+        },
+  );
   return [...entries, ...unlisted].sort((a, b) => a.line - b.line);
 }

@@ -1,5 +1,5 @@
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesSpot, saysWhere } from '../containerNames';
+import { namesContainer, saysWhere } from '../containerNames';
 import { RANKS } from '../entry';
 import { isSurelyPlace, namesOneThing, namesTopic } from '../placeNames';
 import { endsInPlural, mentionsThing, namesThing, wordsIn } from '../wording';
@@ -23,11 +23,8 @@ export function isRemarkOn(spaces: readonly Space[], above: LineWithDetails, lin
   if (next && isAboveIndented(above, next)) {
     return readsAsRemark(line.text) && (readsAsRemark(next.text) || /: /.test(next.text));
   }
-  const isItsSpot = namesSpot(line.text) && namesOneThing(above.text) && !(next && isAboveIndented(line, next));
   return (
-    isItsSpot ||
-    readsAsRemark(line.text) ||
-    (namesOneThing(above.text) && !endsInPlural(above.text) && !mentionsThing(line.text))
+    readsAsRemark(line.text) || (namesOneThing(above.text) && !endsInPlural(above.text) && !mentionsThing(line.text))
   );
 }
 
@@ -43,7 +40,8 @@ export function tellsOfThing(above: LineWithDetails, line: NoteLine, isProse: bo
   return (
     isFirst &&
     isSentence &&
-    ((namesThing(above.text) && !namesTopic(above.text)) || (saysWhere(line.text) && surelyCountsOff(above))) &&
+    ((namesThing(above.text) && !namesTopic(above.text)) ||
+      (saysWhere(line.text) && SENTENCE_END.test(line.text) && surelyCountsOff(above))) &&
     (isProse || !namesContainer(above.text) || saysWhere(line.text))
   );
 }

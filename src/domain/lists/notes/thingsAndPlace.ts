@@ -3,18 +3,32 @@ import type { Space } from '../../records/schemas';
 import { capitalized } from '../../text/plainText';
 import { thingCalled } from '../../vocabulary/lexicon';
 import { isOfKind } from '../../vocabulary/readName';
-import { mentionsContainerOrSpot, namesContainerOrAnyBox, saysWhere } from '../containerNames';
+import {
+  mentionsContainerOrSpot,
+  namesContainer,
+  namesContainerOrAnyBox,
+  namesSpot,
+  saysWhere,
+} from '../containerNames';
 import type { Entry, PlacePath } from '../entry';
 import { isSurelyPlace } from '../placeNames';
 import { isAmount } from '../quantities/units';
 import { pathFromRoom } from '../roomsInPhrases';
 import { mentionsThing, namesThing, readOpening, splitEnumeration } from '../wording';
 import { areSeparateThings, surelyCountsOff } from './enumerations';
-import { splitThingsFromWhere } from './whereSentences';
+import { MONTH } from './letterhead';
+import { hasSentenceWord } from './sentences';
+import { splitThingsFromWhere, type ThingsAndWhere } from './whereSentences';
 
 const AND_BETWEEN_THINGS = /(?<=[^s]s|,.*) and | and (?=(?:the|an?|my|our|your|two|three|\d+) )/g;
+const NO_NAME = /^(?:it|they|them|this|these|those|the rest|everything(?: else)?)$/i;
 const ARTICLE = /^(?:the|an?|my|our|your) /i;
-const LEAD_IN = /^(?:(?:in|inside|on|at) )?(?:(?:the|my|our|(?<= )an?) )?/i;
+const LEAD_IN = /^(?:(?:in|on|at|inside(?= (?:the|my|our) )) )?(?:(?:the|my|our) )?/i;
+/** What may follow a place without being part of it: "in the safe now", "to the loft in March". */
+const AFTERTHOUGHT = new RegExp(
+  String.raw`,? (?=(?:(?:for )?now|again|today|yesterday|last (?:week|month|year)|in (?:${MONTH}|\d{4})|I think)$|(?:but|because|until|since) )`,
+  'i',
+);
 
 /** "bag", "half box" and "2 tins" only say how much there is. */
 const saysHowMuch = (text: string) => /^\d/.test(text) || isAmount(text.replace(/^(?:half|full|no|original) /i, ''));
@@ -39,16 +53,17 @@ function readPlace(spaces: readonly Space[], said: string): PlacePath | undefine
   return pointsToSpot(said, where) ? { names: [capitalized(where)], startsWith: 'container' } : undefined;
 }
 
-/** The place in a remark beneath a thing: "In the top drawer.", unlike "in the original box" and "in a leather case". */
-export function placeOfRemark(spaces: readonly Space[], remark: string): PlacePath | undefined {
-  const [said = ''] = remark.slice(0, LIMITS.memo).split(/\.(?: |$)/, 1);
-  const where = said.replace(LEAD_IN, '');
-  const isSaidInWords = saysWhere(said) && / (?:the|my|our) /.test(said) && !saysHowMuch(where);
-  const [outermost = ''] = said.split(', ', 1);
-  const isPlace = isSaidInWords
-    ? mentionsContainerOrSpot(where) || pathFromRoom(spaces, where).length > 0
-    : !/^(?:for|from) /i.test(said) && isSurelyPlace(spaces, outermost);
-  return isPlace ? readPlace(spaces, said) : undefined;
+/** The place that a remark beneath a thing opens with: "In the top drawer, at the back", but not "in the original box". */
+function placeOfRemark(spaces: readonly Space[], remark: string): PlacePath | undefined {
+  const [clause = ''] = remark.slice(0, LIMITS.memo).split(/\.(?: |$)| \(|\n/, 1);
+  const [said = ''] = clause.split(AFTERTHOUGHT, 1);
+  const [opening = '', ...others] = said.split(', ');
+  const where = opening.replace(LEAD_IN, '');
+  const isPlace = saysWhere(opening)
+    ? / (?:the|my|our) /.test(opening) && !saysHowMuch(where) && !hasSentenceWord(where)
+    : !/^(?:for|from) /i.test(opening) && isSurelyPlace(spaces, opening);
+  const place = isPlace ? readPlace(spaces, others.every(namesContainerOrAnyBox) ? said : opening) : undefined;
+  return place?.startsWith === 'space' || namesContainer(where) || namesSpot(opening) ? place : undefined;
 }
 
 /** "The deeds and my watch" are two things, where "salt and pepper grinders" are one. */
@@ -59,13 +74,21 @@ function namesIn(things: string, isSentence: boolean): string[] {
   return (areSeveral ? names : [things]).map((name) => (isSentence ? name.replace(ARTICLE, '') : name));
 }
 
-/** The things in a line with the place that it gives them, or else the line as it is. */
+function readSplit(spaces: readonly Space[], entry: Entry, { things, said, isSentence }: ThingsAndWhere): Entry[] {
+  if (!/\p{L}/u.test(things) || (entry.role !== 'item' && !(isSentence && mentionsThing(things)))) return [];
+  const [where = '', ...afterthoughts] = said.split(AFTERTHOUGHT);
+  const place = readPlace(spaces, where);
+  const memo = [afterthoughts.join(' '), entry.memo].filter(Boolean).join('\n');
+  return place ? namesIn(things, isSentence).map((text) => ({ ...entry, role: 'item', text, place, memo })) : [];
+}
+
+/** The things in a line with the place that it, or a remark beneath it, gives them. Or else the line as it is. */
 export function withPlaceOfItsOwn(spaces: readonly Space[], entry: Entry): Entry[] {
   if (entry.place || entry.text.length > LIMITS.memo || (entry.role !== 'item' && !entry.isProse)) return [entry];
-  const { things = '', said = '', isSentence = false } = splitThingsFromWhere(entry.text) ?? {};
-  if (!/\p{L}/u.test(things) || thingCalled(entry.text)) return [entry];
-  if (entry.role !== 'item' && !(isSentence && mentionsThing(things))) return [entry];
-  const place = readPlace(spaces, said);
-  if (!place) return [entry];
-  return namesIn(things, isSentence).map((text) => ({ ...entry, role: 'item', text, place }));
+  const placeBeneath = entry.memo && placeOfRemark(spaces, entry.memo);
+  if (placeBeneath) return [{ ...entry, place: placeBeneath }];
+  const splits = splitThingsFromWhere(entry.text);
+  if (splits.length === 0 || thingCalled(entry.text) || splits.some(({ things }) => NO_NAME.test(things)))
+    return [entry];
+  return splits.map((split) => readSplit(spaces, entry, split)).find(({ length }) => length > 0) ?? [entry];
 }

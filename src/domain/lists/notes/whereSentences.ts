@@ -1,35 +1,39 @@
-const POSITION = '(?:in|inside|on|under|underneath|behind)';
+const WITHIN = '(?:in|inside|on|under|underneath|behind)';
 /** Without a verb, these are as often part of a name: "Stand by Me". */
-const NEARBY = '(?:above|below|beside|next to|by|at)';
+const NEARBY = '(?:above|below|beside|next to|by|on top of|at the (?:back|bottom|front|top) of)';
 const ARTICLE = '(?:the|my|our)';
 const KEPT = '(?:kept|stored|located|hidden|stashed)';
 const IS = `(?<!that|which) (?:is|are)(?: (?:all|also|always|now|probably|still|usually))?(?: (?:${KEPT}|packed|hanging|sitting))?`;
-const LIVES = '(?<!that|which) (?:lives|goes|hangs|sits|belongs|can be found)|(?<=s) (?:live|go|hang|sit|belong)';
+const LIVES = '(?<!that|which) (?:lives|goes|hangs|sits|belongs|can be found)|(?<=s|they) (?:live|go|hang|sit|belong)';
 const VERB = `(?:${IS}|${LIVES})(?: (?:up|down|out|over|back))?`;
 const PUT = `(?:I|we)(?:['’]ve| have| always| usually)? (?:put|keep|left|store|hid|packed|moved|${KEPT})`;
 const HAS = "(?:there is|there are|there['’]s|we have|we keep|(?:now |also )?(?:has|holds|contains))";
 const THINGS = '(?<things>.{1,120}?)';
 const SAID = '(?<said>.{1,80}?)';
 
+/** With no remark or second clause after it. */
+const SAID_TO_THE_END = String.raw`(?!.* (?:[-–—]|is|are|(?<!next )to|into) )${SAID}\.?`;
+const OF_IT = `(?:(?:${PUT} (?:it|them)|(?:it|they)${VERB}|${KEPT}) (?=${WITHIN} ))?`;
+
 const toPattern = (form: string) => new RegExp(`^${form}$`, 'iu');
 
 const SENTENCES = [
   // "The attic has the crib", "Under our bed is the tent"
-  String.raw`(?:(?:ok,? )?so )?(?<said>(?:${POSITION}|the) [^,]{1,60}?),? (?:${HAS}|(?<=^${POSITION} .*)(?:is|are)) (?<things>.{1,300}?)\.?`,
+  String.raw`(?:(?:ok,? )?so )?(?<said>(?:${WITHIN}|the) [^,]{1,60}?),? (?:${HAS}|(?<=^${WITHIN} .*)(?:is|are)) (?<things>.{1,300}?)\.?`,
   // "We keep the fuses in the hall", "Moved the fan to the loft"
-  String.raw`(?:${PUT}|moved) ${THINGS} (?:(?<=moved .*)(?:in)?to |(?=${POSITION} ))${SAID}\.?`,
+  String.raw`(?!.* (?:is|are) )(?:${PUT}|moved) ${THINGS} (?:(?<=moved .*)(?:in)?to |(?=${WITHIN} ))${SAID_TO_THE_END}`,
   // "The keys live in the desk", "The ladder is next to the freezer"
-  String.raw`(?<things>[^:(–—|=]{1,120}?)(?<! - .*)${VERB} (?=(?:${POSITION}|${NEARBY}|on top of) (?:${ARTICLE}|an?) )${SAID}\.?`,
+  String.raw`(?<things>[^:(–—|=]{1,120}?)(?<! -| - .*)${VERB} (?:in an? |(?=(?:${WITHIN}|${NEARBY}) ${ARTICLE} ))${SAID_TO_THE_END}`,
 ].map(toPattern);
 
 const PHRASES = [
   // "Keys - desk", "Keys kept in the desk", "Keys (desk)"
-  String.raw`${THINGS}(?: (?:[-–—=|@→]|[-=]>) |: |(?:,|,? ${KEPT}| also)? (?=${POSITION} ${ARTICLE} )| \((?=.*\)$))${SAID}[.)]?`,
+  String.raw`${THINGS}(?: (?:[-–—=|@→]|[-=]>) |: |(?:,|${IS}|,? ${KEPT}| also)? (?=${WITHIN} ${ARTICLE} )| \((?=.*\)$))${OF_IT}${SAID}[.)]?`,
   // "keys in desk"
   String.raw`${THINGS}(?:${IS}|,? ${KEPT})? (?:in |on |(?=under ))${SAID}\.?`,
 ].map(toPattern);
 
-const PHRASE_IN_WORDS = new RegExp(`${IS} ${POSITION} | and .* ${POSITION} the `, 'i');
+const PHRASE_IN_WORDS = new RegExp(`${IS} ${WITHIN} | and .* ${WITHIN} the `, 'i');
 
 export interface ThingsAndWhere {
   things: string;
@@ -38,11 +42,16 @@ export interface ThingsAndWhere {
   isSentence: boolean;
 }
 
-/** Parts a line by its wording alone. Whether what is said is a place is for the caller to judge. */
-export function splitThingsFromWhere(text: string): ThingsAndWhere | undefined {
-  for (const form of [...SENTENCES, ...PHRASES]) {
+function splitByFirstOf(forms: readonly RegExp[], text: string) {
+  for (const form of forms) {
     const { things, said } = form.exec(text)?.groups ?? {};
-    if (things && said) return { things, said, isSentence: SENTENCES.includes(form) || PHRASE_IN_WORDS.test(text) };
+    if (things && said) return [{ things, said }];
   }
-  return undefined;
+  return [];
 }
+
+/** A line parted by its wording alone, as a sentence and as a phrase. Whether either gives a place is left to judge. */
+export const splitThingsFromWhere = (text: string): ThingsAndWhere[] => [
+  ...splitByFirstOf(SENTENCES, text).map((split) => ({ ...split, isSentence: true })),
+  ...splitByFirstOf(PHRASES, text).map((split) => ({ ...split, isSentence: PHRASE_IN_WORDS.test(text) })),
+];

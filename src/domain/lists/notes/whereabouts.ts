@@ -21,12 +21,13 @@ const FEWEST_PLACED_LINES = 3;
 const IN_THE_SPOT = /^(?:in|on|under|behind) (?:the|my|our) (\p{Ll}+(?: \p{Ll}+){0,2})$/u;
 
 /** "Passports - top drawer", "China (in the hutch)" and "The will is in the safe" can be read no other way. */
-function saysItsSpot({ role, text }: Entry): boolean {
+function saysItsSpot({ role, text, memo = '' }: Entry): boolean {
   if (role !== 'item') return false;
+  if (!namesContainer(text) && namesSpot(memo.replace(/^in the |\.$/gi, ''))) return true;
   const [name, remark] = splitRemark(text);
   if (!remark) {
-    const { said = '', isSentence } = (name.length <= LIMITS.memo && splitThingsFromWhere(name)) || {};
-    return !!isSentence && namesContainer(IN_THE_SPOT.exec(said)?.[1] ?? '');
+    const splits = name.length > LIMITS.memo ? [] : splitThingsFromWhere(name);
+    return splits.some(({ said, isSentence }) => isSentence && namesContainer(IN_THE_SPOT.exec(said)?.[1] ?? ''));
   }
   const [, holder = ''] = /^(?:in|on) the (\p{L}+(?: \p{L}+){0,2})$/u.exec(remark) ?? [];
   return !namesContainer(name) && (namesSpot(remark) || namesContainer(holder));
@@ -54,7 +55,9 @@ function readSection(spaces: readonly Space[], { heading, lines }: Section): rea
   const isTheWay = items.length >= FEWEST_PLACED_LINES && holdsForMost(items, ({ place }) => place !== undefined);
   if (!isTheWay) return withSpots(spaces, lines);
   const isRemark = (entry: Entry) =>
-    !entry.place && (entry === items[0] ? standsAboveList(entry, items[1]) : readsAsSentence(entry.text, false, 1));
+    !entry.place &&
+    !entry.memo &&
+    (entry === items[0] ? standsAboveList(entry, items[1]) : readsAsSentence(entry.text, false, 1));
   return heading ? withSpots(spaces, placed) : withLeftOut(placed, items.filter(isRemark));
 }
 

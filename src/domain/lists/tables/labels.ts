@@ -73,6 +73,8 @@ export const isNumeric = (cell: string): boolean => /^[-x×$€£]?[\d０-９][\
 
 export const isTick = (cell: string): boolean => /^(?:y|yes|true|1|x|[✓✔✅☑]\ufe0f?)$/iu.test(cell);
 
+export const isNo = (cell: string): boolean => /^(?:n|no|false|0)$/i.test(cell);
+
 export const filledCellsOf = (cells: Cells): string[] =>
   cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);
 

@@ -18,7 +18,7 @@ import { isUnitOfMeasure } from '../quantities/units';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
-import { isTick, type Meaning, namesItems, NUMBER_LABEL, usualMeaningOf } from './labels';
+import { isNo, isTick, type Meaning, namesItems, NUMBER_LABEL, usualMeaningOf } from './labels';
 
 interface Table {
   spaces: readonly Space[];
@@ -30,7 +30,6 @@ interface Table {
   saysMoreOfMost: boolean;
 }
 
-const NO = /^(?:n|no|false|0)$/i;
 const TOTAL =
   /^(?:(?:grand|sub|estimated)[ -]?|(.{1,30}) (?:sub)?)?(?:totals?|summe)(?: (?:value|cost|items|weight|for .+))?:?$/i;
 
@@ -83,12 +82,11 @@ function statedFieldsOf(cells: readonly Cell[], { columns, isExact }: Table): St
   const unit = !hasWeight && cells.find(({ label, value }) => /^units?$/i.test(label) && isUnitOfMeasure(value));
   const quantity = unit && valueOf('quantity') ? `${valueOf('quantity')} ${unit.value}` : valueOf('quantity');
   const isDetail = ({ meaning }: Cell) =>
-    meaning === 'detail' ||
-    (meaning === 'seasonal' && !isTick(season) && !/^seasonal$/i.test(season) && !NO.test(season));
+    meaning === 'detail' || (meaning === 'seasonal' && !isTick(season) && !/^seasonal$/i.test(season) && !isNo(season));
   return {
     quantity: quantity || (isExact ? '' : undefined),
     category: valueOf('category'),
-    seasonal: season ? !NO.test(season) : undefined,
+    seasonal: season ? !isNo(season) : undefined,
     memo: [
       ...cellsMeaning(cells, 'memo').map(({ value }) => value),
       ...cells.filter(isDetail).map(({ label, value }) => `${label}: ${value}`),

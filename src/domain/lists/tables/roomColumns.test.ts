@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { savedAs } from '../../../../tests/support/lists';
+import { previewOf, savedAs } from '../../../../tests/support/lists';
 
 it.each([
   [
@@ -18,5 +18,11 @@ it.each([
   expect(savedAs(text)).toEqual(saved),
 );
 
-it('keeps other values under rooms in the memo', () =>
-  expect(savedAs('Item,Kitchen,Garage\nPaint,white,grey')).toEqual(['Storage: Paint {Kitchen: white\nGarage: grey}']));
+it.each([
+  ['other values', 'Item,Kitchen,Garage\nPaint,white,grey', ['Storage: Paint {Kitchen: white\nGarage: grey}']],
+  ['a quantity of its own', 'Item,Qty,Box 1,Box 2\nPlates,8,x,', ['Storage: Plates ×8 {Box 1: x}']],
+  ['a location of its own', 'Item,Location,Kitchen,Bathroom\nBleach,Garage,x,', ['Garage: Bleach {Kitchen: x}']],
+])('keeps the marks in the memo where a sheet has %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it('refuses marks that come to more items than a list may have', () =>
+  expect(previewOf(`Item,Kitchen,Garage\n${'Fan,x,x\n'.repeat(2501)}`).refusal).toMatch(/5,000/));

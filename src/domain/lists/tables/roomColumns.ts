@@ -1,51 +1,65 @@
 import type { Space } from '../../records/schemas';
+import { refuseTooManyLines } from '../listSize';
 import { isSurelyPlace } from '../placeNames';
 import { holdsForMost, NEARLY_ALL } from '../wording';
 import type { TableRow } from './findTables';
-import { type Cells, isTick, MOST_COLUMNS, namesItems, OPENING_ROWS, usualMeaningOf } from './labels';
+import {
+  type Cells,
+  filledCellsOf,
+  isNo,
+  isTick,
+  MOST_COLUMNS,
+  namesItems,
+  OPENING_ROWS,
+  usualMeaningOf,
+} from './labels';
 
-const MOST_ROWS_ABOVE_HEADER = 5;
-const NONE = /^(?:0|[-–—]|no?|false|n\/a)?$/i;
+/** A blank would mean "as above". */
+const NO_PLACE = 'n/a';
 
-const isMark = (cell: string) => isTick(cell) || /^\d{1,2}$/.test(cell);
+const isUnmarked = (cell: string) => isNo(cell) || /^(?:[-–—]|n\/a)?$/i.test(cell);
 
-/** The columns that are labelled with a room or a numbered box, and hold ticks or counts. */
+const isMark = (cell: string) => isTick(cell) || /^\d{1,3}$/.test(cell);
+
+/** The columns that are labelled with a room or a numbered box and hold ticks or counts, if no other gives either. */
 function findMarkedColumns(spaces: readonly Space[], header: Cells, rows: readonly TableRow[]): number[] {
-  const [first = ''] = header;
-  if (first.trim() && !header.some((label) => namesItems(usualMeaningOf(label)))) return [];
-  const places = header
-    .slice(0, MOST_COLUMNS)
-    .flatMap((label, at) => (at > 0 && isSurelyPlace(spaces, label.trim()) ? at : []));
-  const values = rows
-    .slice(0, OPENING_ROWS)
-    .flatMap(({ cells }) => places.map((at) => cells[at]?.trim() ?? ''))
-    .filter((cell) => !NONE.test(cell));
-  return places.length > 1 && holdsForMost(values, isMark, NEARLY_ALL) ? places : [];
+  const labels = header.slice(0, MOST_COLUMNS).map((label) => label.trim());
+  const places = labels.flatMap((label, at) => (at > 0 && isSurelyPlace(spaces, label) ? at : []));
+  const meanings = labels.filter((_, at) => !places.includes(at)).map(usualMeaningOf);
+  const isLayout =
+    places.length > 1 &&
+    (!labels[0] || meanings.some(namesItems)) &&
+    !meanings.some((meaning) => /space|place|container|quantity/.test(meaning ?? ''));
+  if (!isLayout) return [];
+  const marks = rows.map(({ cells }) =>
+    places.flatMap((at) => cells[at]?.trim() ?? []).filter((cell) => !isUnmarked(cell)),
+  );
+  const hasAnotherHeader = marks.some((cells) => cells.length > 1 && !cells.some(isMark));
+  return !hasAnotherHeader && holdsForMost(marks.slice(0, OPENING_ROWS).flat(), isMark, NEARLY_ALL) ? places : [];
 }
 
-/** A sheet with a row for each thing and a tick or a count under each room is given as a row for each such mark. */
+/** A sheet with a tick or a count under each room is rewritten with the usual labels, and a row for each such mark. */
 export function withRoomColumnsAsRows(spaces: readonly Space[], rows: readonly TableRow[]): readonly TableRow[] {
-  const candidates = rows
-    .slice(0, MOST_ROWS_ABOVE_HEADER + 1)
-    .map(({ cells }, at) => findMarkedColumns(spaces, cells, rows.slice(at + 1, at + 1 + OPENING_ROWS)));
-  const headerAt = candidates.findIndex(({ length }) => length > 0);
-  const [header, places = []] = [rows[headerAt], candidates[headerAt]];
-  if (!header) return rows;
+  const headerAt = rows.findIndex(({ cells }) => filledCellsOf(cells).length > 1);
+  const [header, body] = [rows[headerAt], rows.slice(headerAt + 1)];
+  const places = header ? findMarkedColumns(spaces, header.cells, body) : [];
+  if (!header || places.length === 0) return rows;
   const otherCellsOf = ({ cells }: TableRow) => cells.filter((_, at) => !places.includes(at));
+  const marked = body.flatMap((row) => {
+    const marks = places
+      .map((at) => ({ row, place: header.cells[at] ?? '', mark: row.cells[at]?.trim() ?? '' }))
+      .filter(({ mark }) => !isUnmarked(mark));
+    return marks.length > 0 ? marks : { row, place: NO_PLACE, mark: '' };
+  });
+  refuseTooManyLines(marked.length);
   const [firstLabel = '', ...labels] = otherCellsOf(header);
-  const rowsOfMarks = (row: TableRow): TableRow[] => {
-    const marks = places.flatMap((at) => {
-      const mark = row.cells[at]?.trim() ?? '';
-      return NONE.test(mark) ? [] : [[header.cells[at] ?? '', isTick(mark) ? '' : mark]];
-    });
-    return (marks.length > 0 ? marks : [['n/a', '']]).map((mark) => ({
-      ...row,
-      cells: [...mark, ...otherCellsOf(row)],
-    }));
-  };
+  const hasCounts = marked.some(({ mark }) => mark && !isTick(mark));
   return [
     ...rows.slice(0, headerAt),
-    { ...header, cells: ['Location', 'Quantity', firstLabel.trim() || 'Item', ...labels] },
-    ...rows.slice(headerAt + 1).flatMap(rowsOfMarks),
+    { ...header, cells: ['Location', ...(hasCounts ? ['Quantity'] : []), firstLabel.trim() || 'Item', ...labels] },
+    ...marked.map(({ row, place, mark }) => ({
+      ...row,
+      cells: [place, ...(hasCounts ? [isTick(mark) ? '' : mark] : []), ...otherCellsOf(row)],
+    })),
   ];
 }
