@@ -15,10 +15,10 @@ const TASKS = [
 ];
 const WANTED = [
   '(?:.* )?(?:to (?:buy|order|purchase|restock|acquire)|(?:shopping|wish) ?list|worth (?:getting|buying))',
-  'want(?:ed|s)?|desires.*|would like .*|still need(?:ed)?|(?:need )?to get|(?:next|future|planned) (?:upgrade|purchase)s?',
+  'want(?:ed|s)?|desires.*|would like .*|still need(?:ed)?|(?:need )?to get|(?:next|future|planned) (?:upgrade|purchase)s?|planned(?: / .*)?',
 ];
 const NOT_THERE = [
-  'not (?:yet )?(?:bought|purchased)(?: yet)?|(?:not in|out of) stock|(?:sold|donated|given away)(?:[ ,/].*)?|(?:took|taken) to (?:goodwill|charity|the (?:tip|dump|charity shop))|used up|thrown (?:out|away)|disposed(?: of)?|discarded|(?:previously|formerly) owned',
+  'not (?:yet )?(?:bought|purchased)(?: yet)?|(?:not in|out of) stock|(?:sold|donated|given away)(?:[ ,/].*)?|(?:took|taken) to (?:goodwill|charity|the (?:tip|dump|charity shop))|used up|thrown (?:out|away)|disposed(?: of)?|discarded|tossed|(?:previously|formerly) owned',
   '(?:notably )?(?:missing|absent)(?: items)?|(?:.* )?(?:no longer (?:own|have)|got rid of).*',
   ".*(?:not(?: to)?|n['’]t) (?:bring|have|own).*",
 ];

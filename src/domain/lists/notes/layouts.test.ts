@@ -157,6 +157,7 @@ it.each([
   ['wishes after a sentence', 'I would like to buy these at some point:\n- Router'],
   ['what is still needed', 'Things I still need:\n- Router'],
   ['tasks with a date', 'To do before June:\n- Router'],
+  ['what is only planned', '## Planned\n- Router'],
   ['what was thrown out', '## Thrown out\n- Router'],
   ['a legend’s section', '## Legend for this list\n- Bold - in use'],
   ['short forms spelled out', '- RF = rangefinder\n- VF = viewfinder'],
