@@ -2,13 +2,12 @@ import { memoizeByObject, memoizeByString } from '../memoize';
 import type { Space } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import { capitalized, nameKey } from '../text/plainText';
-import { isOfKind } from '../vocabulary/readName';
 import { namesNumberedContainer } from './containerNames';
 import { type DefaultPlace, defaultSpaceName } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
 import { spaceCalled } from './placeNames';
 import { roomOfContainer, roomOfTitle } from './roomsInPhrases';
-import { readOpening } from './wording';
+import { namesAnyKind } from './wording';
 
 const LINES_OF_INTRODUCTION = 3;
 
@@ -40,7 +39,7 @@ function mayNameAnotherRoom({ spaceHeading, containerHeadings: [heading] }: Name
 }
 
 const isSameRoom = (space: string, room: string): boolean =>
-  nameKey(space).includes(nameKey(room)) || isOfKind(readOpening(space), room.toLowerCase());
+  nameKey(space).includes(nameKey(room)) || namesAnyKind(space, room.toLowerCase());
 
 /** Where neither the list's headings nor the user give a space, the room in a title or a container's name does. */
 export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]): PlacedEntry[] {

@@ -1,6 +1,6 @@
 import { fold, singular, wordsOf } from '../text/fold';
 import { hasDigit, type Part, splitIntoClauses } from '../vocabulary/parts';
-import { type Reading, readName } from '../vocabulary/readName';
+import { isOfKind, type Reading, readName } from '../vocabulary/readName';
 
 /** What a line is shows in its opening, and the vocabulary is made for names and not for paragraphs. */
 const openingOf = (text: string) => text.slice(0, 100);
@@ -24,6 +24,11 @@ export function namesThing(text: string): boolean {
   const { head } = readOpening(text);
   return head !== undefined && isThing(head) && !head.owner?.role;
 }
+
+export const namesAnyKind = (text: string, ...kinds: readonly string[]): boolean => {
+  const reading = readOpening(text);
+  return kinds.some((kind) => isOfKind(reading, kind));
+};
 
 export const isPlural = (word = ''): boolean => singular(word) !== word;
 

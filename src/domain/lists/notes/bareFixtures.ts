@@ -1,11 +1,10 @@
 import type { Space } from '../../records/schemas';
-import { isOfKind } from '../../vocabulary/readName';
 import { namesFixture } from '../containerNames';
 import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isSurelyPlace } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
-import { holdsForMost, readOpening } from '../wording';
+import { holdsForMost, namesAnyKind } from '../wording';
 import { isBare, type NoteLine } from './noteLines';
 
 /** A part of the house, which people seldom count among their belongings, unlike a "Corner cupboard". */
@@ -15,7 +14,7 @@ const FEWEST_THINGS_IN_EACH = 2;
 
 const isFixture = ({ text }: NoteLine) => namesFixture(text) && !splitQuantity(text) && !splitRemark(text)[1];
 
-const isLooseFurniture = (line: NoteLine) => !isFixture(line) && isOfKind(readOpening(line.text), 'furniture');
+const isLooseFurniture = (line: NoteLine) => !isFixture(line) && namesAnyKind(line.text, 'furniture');
 
 const isCapitalized = ({ text }: NoteLine) => /^\p{Lu}/u.test(text);
 

@@ -7,7 +7,7 @@ import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, mentionsThing, namesThing, readOpening, takeUntil, wordsIn } from '../wording';
 import { surelyCountsOff } from './enumerations';
 import { isAboveIndented } from './headings';
-import { type NoteLine } from './noteLines';
+import type { NoteLine } from './noteLines';
 import { MOST_WORDS_IN_NAME, readsAsRemark } from './sentences';
 
 export const PROCESSOR_OR_MEMORY =

@@ -1,13 +1,10 @@
-import { isOfKind } from '../../vocabulary/readName';
 import { mentionsContainerOrSpot, namesSpot } from '../containerNames';
 import { type Entry, isHeading, RANKS } from '../entry';
 import { namesOneThing } from '../placeNames';
-import { isPlural, mentionsThing, readOpening, subjectOf, takeUntil, wordsIn } from '../wording';
+import { isPlural, mentionsThing, namesAnyKind, readOpening, subjectOf, takeUntil, wordsIn } from '../wording';
 
 const MOST_SORTS_OF_ONE_THING = 8;
 const LINES_THAT_SHOW_THE_SENSE = 10;
-
-const isAnyOf = (name: string, ...kinds: string[]) => kinds.some((kind) => isOfKind(readOpening(name), kind));
 
 /** "Laptop" above its charger is owned too, where "Laptop" above a MacBook, "Bedding" and "Per tent" only sort. */
 function namesOwnedThing({ text, line, rank, indent, holdsOnlyIndented }: Entry, following: readonly Entry[]): boolean {
@@ -15,7 +12,7 @@ function namesOwnedThing({ text, line, rank, indent, holdsOnlyIndented }: Entry,
   const { thing } = readOpening(text);
   if (!thing || thing.isTheme || thing.members.length > MOST_SORTS_OF_ONE_THING || !namesOneThing(text)) return false;
   if (
-    isAnyOf(text, 'freezer', 'refrigerator') ||
+    namesAnyKind(text, 'freezer', 'refrigerator') ||
     mentionsContainerOrSpot(text) ||
     namesSpot(text) ||
     /^(?:for|per) /i.test(text)
@@ -23,10 +20,10 @@ function namesOwnedThing({ text, line, rank, indent, holdsOnlyIndented }: Entry,
     return false;
   const section = takeUntil(following, (entry) => (holdsOnlyIndented ? entry.indent <= indent : isHeading(entry)));
   const beneath = section.filter(({ role }) => role !== 'leftOut');
-  if (beneath.some((entry) => entry.line === line || isAnyOf(entry.text, thing.name))) return false;
+  if (beneath.some((entry) => entry.line === line || namesAnyKind(entry.text, thing.name))) return false;
   if (rank === RANKS.bulleted) return true;
   // A section is more often a subject or a holder ("Water", "Wash bag"), and a brand beneath it may be the thing itself.
-  if (isAnyOf(text, 'food', 'drinks') || /[&/,+]| and |(?:bag|box|case|chest|kit|pouch|rack)\b/i.test(text))
+  if (namesAnyKind(text, 'food', 'drinks') || /[&/,+]| and |(?:bag|box|case|chest|kit|pouch|rack)\b/i.test(text))
     return false;
   if (wordsIn(text).some(isPlural) || subjectOf(text).at(-1)?.owner !== thing) return false;
   return beneath.slice(0, 1).some((first) => mentionsThing(first.text) && !readOpening(first.text).head?.isBrand);

@@ -14,14 +14,12 @@ const NEVER_A_THING =
 
 /** Leaves out what only says whose list it is and when: "Policy no: 4471", a date under the title, a place to sign. */
 export function withLetterheadLeftOut(entries: readonly Entry[]): readonly Entry[] {
+  const isDateOfList = (text: string, at: number) =>
+    (entries[at - 1]?.role === 'leftOut' || NEVER_A_THING.test(entries[at + 1]?.text ?? '')) && DATE.test(text);
   const isLetterhead = ({ role, rank, place, text }: Entry, at: number) =>
     role === 'item' &&
     rank === RANKS.plain &&
     !place &&
-    (NEVER_A_THING.test(text) ||
-      (at < MOST_LINES && FIELD_OF_LETTERHEAD.test(text)) ||
-      (at < MOST_LINES &&
-        (entries[at - 1]?.role === 'leftOut' || NEVER_A_THING.test(entries[at + 1]?.text ?? '')) &&
-        DATE.test(text)));
+    (NEVER_A_THING.test(text) || (at < MOST_LINES && (FIELD_OF_LETTERHEAD.test(text) || isDateOfList(text, at))));
   return withLeftOut(entries, entries.filter(isLetterhead));
 }

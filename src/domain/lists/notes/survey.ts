@@ -1,9 +1,8 @@
 import type { Space } from '../../records/schemas';
-import { isOfKind } from '../../vocabulary/readName';
 import { namesNumberedContainer, opensWithBoxNumber, saysWhere } from '../containerNames';
 import { RANKS } from '../entry';
 import { isSurelyPlace, mayBePlace, namesKindOf, namesOneThing, namesTopic } from '../placeNames';
-import { holdsForMost, isInCapitals, NEARLY_ALL, readOpening, takeUntil } from '../wording';
+import { holdsForMost, isInCapitals, namesAnyKind, NEARLY_ALL, takeUntil } from '../wording';
 import { listsContents, surelyCountsOff } from './enumerations';
 import { isBare, type NoteLine } from './noteLines';
 
@@ -36,7 +35,7 @@ export interface Note {
 /** "Wardrobe" and "Under the bed" may head a paragraph, where "Bed" is just its first thing. */
 export const mayHeadParagraph = (spaces: readonly Space[], text: string): boolean =>
   (mayBePlace(spaces, text) || opensWithBoxNumber(text)) &&
-  (saysWhere(text) || !MORE_THING_THAN_PLACE.some((kind) => isOfKind(readOpening(text), kind)));
+  (saysWhere(text) || !namesAnyKind(text, ...MORE_THING_THAN_PLACE));
 
 const isAboveItsSorts = ({ text }: NoteLine, following: readonly NoteLine[]): boolean =>
   namesKindOf(

@@ -2,7 +2,6 @@ import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { capitalized } from '../../text/plainText';
 import { thingCalled } from '../../vocabulary/lexicon';
-import { isOfKind } from '../../vocabulary/readName';
 import {
   mentionsContainerOrSpot,
   namesContainer,
@@ -14,7 +13,7 @@ import type { Entry, PlacePath } from '../entry';
 import { isSurelyPlace } from '../placeNames';
 import { isAmount } from '../quantities/units';
 import { pathFromRoom } from '../roomsInPhrases';
-import { mentionsThing, namesThing, readOpening, splitEnumeration } from '../wording';
+import { mentionsThing, namesAnyKind, namesThing, splitEnumeration } from '../wording';
 import { areSeparateThings, surelyCountsOff } from './enumerations';
 import { MONTH } from './letterhead';
 import { hasSentenceWord } from './sentences';
@@ -41,7 +40,7 @@ function pointsToSpot(said: string, where: string): boolean {
     (mentionsContainerOrSpot(where) || namesContainerOrAnyBox(where) || / (?:folder|boot|bowl)$/i.test(where))
   )
     return true;
-  const isObject = namesThing(where) && !isOfKind(readOpening(where), 'food');
+  const isObject = namesThing(where) && !namesAnyKind(where, 'food');
   return saysWhere(said) && (isObject || / (?:the|my|our|your|an?) /i.test(said));
 }
 

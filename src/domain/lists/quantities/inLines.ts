@@ -7,6 +7,7 @@ import {
   isPlural,
   isThing,
   mentionsThing,
+  namesAnyKind,
   NUMBER_WORDS,
   numberOfWord,
   readOpening,
@@ -93,7 +94,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [leading(`(?<count>${ABOUT} ?${SMALL_NUMBER}) (?=\\p{L})`), ({ name }) => !MEASURE.test(name) && !/\d/.test(name)],
   [trailing(`(?:${BREAK} | \\()(?<count>${ABOUT} ?${SMALL_NUMBER}(?: \\p{L}+)?)\\)?`), isRoughCount],
   [trailing(`${BREAK}? \\(?(?:qty|quantity)[.:]? ?(?<count>${NUMBER})\\)?`)],
-  [trailing(`${BREAK}? \\(?(?<count>${NUMBER}) ?${PIECES}\\)?`), ({ name }) => !isOfKind(readOpening(name), 'puzzles')],
+  [trailing(`${BREAK}? \\(?(?<count>${NUMBER}) ?${PIECES}\\)?`), ({ name }) => !namesAnyKind(name, 'puzzles')],
   [trailing(` ?[([][x×] ?(?<count>${NUMBER})[)\\]]`)],
   [trailing(`${BREAK}? [(-]?(?<count>${NUMBER}) ?[x×]\\)?`, 'u')],
   [trailing(` ?[([](?<count>${SMALL_NUMBER}(?: \\p{L}+)?)[)\\]]`), isCountOrAmount],
@@ -125,7 +126,7 @@ function splitNumberWord(text: string): CountedName | undefined {
 /** Among lines that open with counts, a number before a plural, a food or one plain word is one: "2 Longsleeves", "4 trout". */
 export function splitLeadingNumber(text: string): CountedName | undefined {
   const [, count, name = ''] = /^([1-9]\d?) (\p{L}.*)$/u.exec(text) ?? [];
-  const isCountable = endsInPlural(name) || /^\p{Ll}+$/u.test(name) || isOfKind(readOpening(name), 'food');
+  const isCountable = endsInPlural(name) || /^\p{Ll}+$/u.test(name) || namesAnyKind(name, 'food');
   return count && isCountable && !isSizeOrModel({ name, count }) ? { name, count } : undefined;
 }
 

@@ -69,6 +69,11 @@ export function usualMeaningOf(cell: string): Meaning | undefined {
 
 export const namesItems = (meaning: Meaning | undefined) => meaning === 'name' || meaning === 'contents';
 
+/** From the outside in. */
+export const PLACE_MEANINGS = ['space', 'place', 'container'] as const;
+
+export const givesPlace = (meaning: Meaning | undefined) => PLACE_MEANINGS.some((each) => each === meaning);
+
 export const isNumeric = (cell: string): boolean => /^[-x×$€£]?[\d０-９][\d０-９.,]*$/.test(cell.trim());
 
 export const isTick = (cell: string): boolean => /^(?:y|yes|true|1|x|[✓✔✅☑]\ufe0f?)$/iu.test(cell);

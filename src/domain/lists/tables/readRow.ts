@@ -18,7 +18,7 @@ import { isUnitOfMeasure } from '../quantities/units';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
-import { isNo, isTick, type Meaning, namesItems, NUMBER_LABEL, usualMeaningOf } from './labels';
+import { isNo, isTick, type Meaning, namesItems, NUMBER_LABEL, PLACE_MEANINGS, usualMeaningOf } from './labels';
 
 interface Table {
   spaces: readonly Space[];
@@ -61,7 +61,7 @@ const isTooSmallForRoom = (name: string) =>
   (!mayBeRoom(name) && (mentionsContainerOrSpot(name) || namesPosition(name) || namesOneThing(name)));
 
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
-  const placeCells = (['space', 'place', 'container'] as const).flatMap((meaning) => cellsMeaning(cells, meaning));
+  const placeCells = PLACE_MEANINGS.flatMap((meaning) => cellsMeaning(cells, meaning));
   const written = placeCells.flatMap((cell) => (isExact ? cell.value : splitPath(spaces, placeNameIn(cell))));
   const names = isExact ? written : [...new Set(written)];
   const [meaning, first = ''] = [placeCells[0]?.meaning, names[0]];

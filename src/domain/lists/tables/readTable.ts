@@ -14,8 +14,10 @@ import {
   countUsualLabels,
   filledCellsOf,
   findUsualHeader,
+  givesPlace,
   MOST_COLUMNS,
   namesItems,
+  PLACE_MEANINGS,
   usualMeaningOf,
 } from './labels';
 import { hasOwnLabels, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfPlaces } from './layouts';
@@ -33,7 +35,7 @@ const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
 /** Homebox fills every field that was never set. */
 const UNSET_IN_HOMEBOX = /^(?:false|0|0\.00?|000-000|0001-\d\d-\d\d.*)$/i;
 /** From the outside in: a new value in one ends what those after it carried down. */
-const CARRIED_DOWN = ['space', 'place', 'container', 'category'] as const;
+const CARRIED_DOWN = [...PLACE_MEANINGS, 'category'] as const;
 
 export const joinRead = (parts: readonly ReadEntries[]): ReadEntries => ({
   entries: parts.flatMap(({ entries }) => entries),
@@ -79,7 +81,7 @@ function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[]
   const columns = readColumns(header?.cells, isExact ? [] : written, context);
   const isUnset = (cell: string, at: number) =>
     NOTHING.test(cell) ||
-    (/space|place|container/.test(columns[at]?.meaning ?? '') && NO_PLACE.test(cell)) ||
+    (givesPlace(columns[at]?.meaning) && NO_PLACE.test(cell)) ||
     (columns[at]?.meaning === 'detail' && header?.cells[at]?.startsWith('HB.') && UNSET_IN_HOMEBOX.test(cell));
   // Before "n/a" is cleared, since it says that there is none and not "as above".
   if (!isExact) fillFromAbove(written, columns);

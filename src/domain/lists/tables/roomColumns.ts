@@ -6,6 +6,7 @@ import type { TableRow } from './findTables';
 import {
   type Cells,
   filledCellsOf,
+  givesPlace,
   isNo,
   isTick,
   MOST_COLUMNS,
@@ -15,11 +16,14 @@ import {
 } from './labels';
 
 /** A blank would mean "as above". */
-const NO_PLACE = 'n/a';
+const UNPLACED = 'n/a';
 
 const isUnmarked = (cell: string) => isNo(cell) || /^(?:[-–—]|n\/a)?$/i.test(cell);
 
 const isMark = (cell: string) => isTick(cell) || /^\d{1,3}$/.test(cell);
+
+const marksIn = ({ cells }: TableRow, columns: readonly number[]) =>
+  columns.map((at) => ({ at, mark: cells[at]?.trim() ?? '' })).filter(({ mark }) => !isUnmarked(mark));
 
 /** The columns that are labelled with a room or a numbered box and hold ticks or counts, if no other gives either. */
 function findMarkedColumns(spaces: readonly Space[], header: Cells, rows: readonly TableRow[]): number[] {
@@ -29,11 +33,9 @@ function findMarkedColumns(spaces: readonly Space[], header: Cells, rows: readon
   const isLayout =
     places.length > 1 &&
     (!labels[0] || meanings.some(namesItems)) &&
-    !meanings.some((meaning) => /space|place|container|quantity/.test(meaning ?? ''));
+    !meanings.some((meaning) => givesPlace(meaning) || meaning === 'quantity');
   if (!isLayout) return [];
-  const marks = rows.map(({ cells }) =>
-    places.flatMap((at) => cells[at]?.trim() ?? []).filter((cell) => !isUnmarked(cell)),
-  );
+  const marks = rows.map((row) => marksIn(row, places).map(({ mark }) => mark));
   const hasAnotherHeader = marks.some((cells) => cells.length > 1 && !cells.some(isMark));
   return !hasAnotherHeader && holdsForMost(marks.slice(0, OPENING_ROWS).flat(), isMark, NEARLY_ALL) ? places : [];
 }
@@ -46,10 +48,8 @@ export function withRoomColumnsAsRows(spaces: readonly Space[], rows: readonly T
   if (!header || places.length === 0) return rows;
   const otherCellsOf = ({ cells }: TableRow) => cells.filter((_, at) => !places.includes(at));
   const marked = body.flatMap((row) => {
-    const marks = places
-      .map((at) => ({ row, place: header.cells[at] ?? '', mark: row.cells[at]?.trim() ?? '' }))
-      .filter(({ mark }) => !isUnmarked(mark));
-    return marks.length > 0 ? marks : { row, place: NO_PLACE, mark: '' };
+    const marks = marksIn(row, places).map(({ at, mark }) => ({ row, place: header.cells[at] ?? '', mark }));
+    return marks.length > 0 ? marks : { row, place: UNPLACED, mark: '' };
   });
   refuseTooManyLines(marked.length);
   const [firstLabel = '', ...labels] = otherCellsOf(header);
