@@ -18,6 +18,7 @@ import {
   MOST_COLUMNS,
   namesItems,
   PLACE_MEANINGS,
+  saysNothing,
   usualMeaningOf,
 } from './labels';
 import { hasOwnLabels, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfPlaces } from './layouts';
@@ -29,7 +30,6 @@ export interface ReadEntries {
   columns: readonly Column[];
 }
 
-const NOTHING = /^(?:[-–—☐]|\[ ?\]|n\/a)$/i;
 const NO_PLACE = /^(?:none|unknown|unassigned|tb[cd]|\?+)$/i;
 const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
 /** Homebox fills every field that was never set. */
@@ -80,7 +80,7 @@ function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[]
   const written = rows.map(({ cells }) => cells.map((cell) => withoutFormulaGuard(isExact ? cell : cell.trim())));
   const columns = readColumns(header?.cells, isExact ? [] : written, context);
   const isUnset = (cell: string, at: number) =>
-    NOTHING.test(cell) ||
+    saysNothing(cell) ||
     (givesPlace(columns[at]?.meaning) && NO_PLACE.test(cell)) ||
     (columns[at]?.meaning === 'detail' && header?.cells[at]?.startsWith('HB.') && UNSET_IN_HOMEBOX.test(cell));
   // Before "n/a" is cleared, since it says that there is none and not "as above".

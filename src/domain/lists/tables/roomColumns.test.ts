@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { previewOf, savedAs } from '../../../../tests/support/lists';
+import { homeAfter, itemsOf, previewOf, savedAs } from '../../../../tests/support/lists';
 
 it.each([
   [
@@ -23,6 +23,21 @@ it.each([
   ['a quantity of its own', 'Item,Qty,Box 1,Box 2\nPlates,8,x,', ['Storage: Plates ×8 {Box 1: x}']],
   ['a location of its own', 'Item,Location,Kitchen,Bathroom\nBleach,Garage,x,', ['Garage: Bleach {Kitchen: x}']],
 ])('keeps the marks in the memo where a sheet has %s', (_, text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it.each([
+  ['☑', '☐'],
+  ['☒', '☐'],
+  ['[x]', '[ ]'],
+  ['✓', '✗'],
+  ['✅', '❌'],
+  ['✔️', '⬜'],
+])('reads %s as yes and %s as no, under a room and under Seasonal', (yes, no) => {
+  expect(savedAs(`Item,Kitchen,Garage\nRug,${no},${yes}\nFan,${yes},${no}`)).toEqual(['Garage: Rug', 'Kitchen: Fan']);
+  expect(itemsOf(homeAfter(`Item,Seasonal\nRug,${yes}\nLamp,${no}`))).toMatchObject([
+    { seasonal: true, memo: '' },
+    { seasonal: false, memo: '' },
+  ]);
+});
 
 it('refuses marks that come to more items than a list may have', () =>
   expect(previewOf(`Item,Kitchen,Garage\n${'Fan,x,x\n'.repeat(2501)}`).refusal).toMatch(/5,000/));

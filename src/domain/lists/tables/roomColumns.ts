@@ -12,13 +12,14 @@ import {
   MOST_COLUMNS,
   namesItems,
   OPENING_ROWS,
+  saysNothing,
   usualMeaningOf,
 } from './labels';
 
 /** A blank would mean "as above". */
 const UNPLACED = 'n/a';
 
-const isUnmarked = (cell: string) => isNo(cell) || /^(?:[-–—]|n\/a)?$/i.test(cell);
+const isUnmarked = (cell: string) => !cell || isNo(cell) || saysNothing(cell);
 
 const isMark = (cell: string) => isTick(cell) || /^\d{1,3}$/.test(cell);
 
