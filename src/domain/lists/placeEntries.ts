@@ -2,7 +2,7 @@ import type { Space } from '../records/schemas';
 import { nameKey } from '../text/plainText';
 import { type Entry, isHeading, type PlacedEntry, RANKS, type Role } from './entry';
 import { NOWHERE, trackHeadings } from './openHeadings';
-import { spacePathOf, splitPath } from './placeNames';
+import { spacePathOf, splitPath } from './placePaths';
 
 const LONGEST_KEY = 100;
 

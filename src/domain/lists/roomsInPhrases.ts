@@ -3,7 +3,8 @@ import type { Space } from '../records/schemas';
 import { singular } from '../text/fold';
 import { isAmong, thingCalled } from '../vocabulary/lexicon';
 import { isWordForFixture, namesContainerOrAnyBox } from './containerNames';
-import { MOST_WORDS_IN_ROOM, namesNothingButSpace, spacePathOf } from './placeNames';
+import { MOST_WORDS_IN_ROOM, namesNothingButSpace } from './placeNames';
+import { spacePathOf } from './placePaths';
 import { wordsIn } from './wording';
 
 const BETWEEN_PLACES = / (?:in|of) (?:the |my |our )?| on the | (?=under the )|, /i;

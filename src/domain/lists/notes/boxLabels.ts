@@ -1,6 +1,7 @@
 import type { Space } from '../../records/schemas';
 import { namesContainer, namesNumberedContainer } from '../containerNames';
-import { isSurelyPlace, namesNothingButSpace, namesPath } from '../placeNames';
+import { isSurelyPlace, namesNothingButSpace } from '../placeNames';
+import { namesPath } from '../placePaths';
 import { holdsForMost, splitEnumeration } from '../wording';
 import { areSeparateThings, listsContents, namesThingByNoun } from './enumerations';
 import type { NoteLine } from './noteLines';

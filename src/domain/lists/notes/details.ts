@@ -1,7 +1,7 @@
 import type { Space } from '../../records/schemas';
 import { mentionsContainerOrSpot, namesNumberedContainer } from '../containerNames';
 import { type Entry, type PlacePath, RANKS } from '../entry';
-import { spacePathOf } from '../placeNames';
+import { spacePathOf } from '../placePaths';
 import { namesItems, usualMeaningOf } from '../tables/labels';
 import { mentionsThing } from '../wording';
 import { findDescriptions, isHeadingOfOneThing } from './descriptions';

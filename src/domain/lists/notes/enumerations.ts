@@ -3,7 +3,8 @@ import type { Space } from '../../records/schemas';
 import { namesNumberedContainer, namesPosition } from '../containerNames';
 import type { Entry } from '../entry';
 import { splitRemark } from '../itemFields';
-import { isSurelyPlace, mayBePlace } from '../placeNames';
+import { isSurelyPlace } from '../placeNames';
+import { mayBePlace } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
 import {
   endsInPlural,

@@ -10,16 +10,8 @@ import {
 } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
-import {
-  isSurelyPlace,
-  isTopicInCapitals,
-  mayBePlace,
-  namesNothingButSpace,
-  namesOneThing,
-  namesPath,
-  namesTopic,
-  roleOfHeading,
-} from '../placeNames';
+import { isSurelyPlace, isTopicInCapitals, namesNothingButSpace, namesOneThing, namesTopic } from '../placeNames';
+import { mayBePlace, namesPath, roleOfHeading } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
 import { isInCapitals, namesThing } from '../wording';
 import { headsAside } from './asides';

@@ -1,7 +1,8 @@
 import { LIMITS } from '../../records/limits';
 import { mentionsContainerOrSpot, namesPosition } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
-import { isSurelyPlace, LABELLED_AS_ROOM, mayBePlace, namesPath, namesTopic } from '../placeNames';
+import { isSurelyPlace, namesTopic } from '../placeNames';
+import { LABELLED_AS_ROOM, mayBePlace, namesPath } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';

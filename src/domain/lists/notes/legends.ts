@@ -1,5 +1,5 @@
 import type { Space } from '../../records/schemas';
-import { mayBePlace } from '../placeNames';
+import { mayBePlace } from '../placePaths';
 import { mentionsThing } from '../wording';
 import type { NoteLine } from './noteLines';
 

@@ -1,7 +1,8 @@
 import type { Space } from '../../records/schemas';
 import { namesNumberedContainer, opensWithBoxNumber, saysWhere } from '../containerNames';
 import { RANKS } from '../entry';
-import { isSurelyPlace, mayBePlace, namesKindOf, namesOneThing, namesTopic } from '../placeNames';
+import { isSurelyPlace, namesKindOf, namesOneThing, namesTopic } from '../placeNames';
+import { mayBePlace } from '../placePaths';
 import { holdsForMost, isInCapitals, namesAnyKind, NEARLY_ALL, takeUntil } from '../wording';
 import { listsContents, surelyCountsOff } from './enumerations';
 import { isBare, type NoteLine } from './noteLines';

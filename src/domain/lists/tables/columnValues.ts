@@ -9,7 +9,8 @@ import {
   namesSpot,
 } from '../containerNames';
 import { areSeparateThings } from '../notes/enumerations';
-import { mayBePlace, namesNothingButSpace, spacePathOf } from '../placeNames';
+import { namesNothingButSpace } from '../placeNames';
+import { mayBePlace, spacePathOf } from '../placePaths';
 import { readCount } from '../quantities/counts';
 import { isAmount } from '../quantities/units';
 import { holdsForMost, isPlural, mentionsThing, splitEnumeration } from '../wording';

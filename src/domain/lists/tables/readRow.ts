@@ -4,16 +4,8 @@ import { mentionsContainerOrSpot, namesContainer, namesPosition } from '../conta
 import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
 import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
-import {
-  isSurelyPlace,
-  isTopicInCapitals,
-  mayBeRoom,
-  namesOneThing,
-  namesSpace,
-  namesTopic,
-  roleOfHeading,
-  splitPath,
-} from '../placeNames';
+import { isSurelyPlace, isTopicInCapitals, mayBeRoom, namesOneThing, namesSpace, namesTopic } from '../placeNames';
+import { roleOfHeading, splitPath } from '../placePaths';
 import { isUnitOfMeasure } from '../quantities/units';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';

@@ -1,0 +1,66 @@
+import { LIMITS } from '../records/limits';
+import type { Space } from '../records/schemas';
+import { capitalized, nameKey } from '../text/plainText';
+import { sameThingKey } from '../vocabulary/readName';
+import { namesContainer, namesPosition } from './containerNames';
+import { namesNothingButSpace, namesSpace, spaceCalled } from './placeNames';
+
+const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
+const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
+const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
+const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
+const BEFORE_A_PLACE =
+  /^(?:(?:(?:things|stuff|items|everything|stored|kept|always) )?in |(?:from |for )?(?=the |my |our ))(?:the |my |our )?/i;
+const AFTER_A_PLACE =
+  / (?:inventory|(?:check)?list|contents|stock|items|stuff|things|again|\(?cont(?:inued|['’]?d)?\.?\)?)$/i;
+export const LABELLED_AS_ROOM = /^(?:room|location|area): [^,]+$/i;
+const LABEL_OR_ITEM_COUNT =
+  /^(?:(?:room|location|area):|(?:inventory|contents)(?::| [-–—]| of)) | \(\d+(?: items?)?\)$/gi;
+
+/** "Garage (top shelf)" and "Attic (back left)", unlike "Bedroom (front)". */
+function splitBracketedSpot(spaces: readonly Space[], text: string): string[] | undefined {
+  const [, room, spot] = /^([^()]+) \((\p{L}[^()]+)\)$/u.exec(text) ?? [];
+  if (!room || !spot || LOOSE_SEPARATOR.test(room)) return undefined;
+  const isSpot = namesContainer(spot) || (namesPosition(spot) && spot.includes(' '));
+  return isSpot && namesNothingButSpace(spaces, room) ? [room, spot] : undefined;
+}
+
+/** A bare slash, dash or comma makes a path only after a space: "Garage/Shelf", but not "Hats/gloves". */
+export function splitPath(spaces: readonly Space[], text: string): string[] {
+  const splitAt = (separator: RegExp | string) =>
+    text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
+  if (text.length > LIMITS.memo || text.includes('://') || spaceCalled(spaces, text)) return [text];
+  const roomAndSpot = splitBracketedSpot(spaces, text);
+  if (roomAndSpot) return roomAndSpot;
+  if (PATH_SEPARATOR.test(text) || !LOOSE_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
+  // After another mark, commas only list what is there: "Pantry: oils, sauces".
+  const names = splitAt(LOOSE_SEPARATOR.exec(text)?.[0] ?? LOOSE_SEPARATOR);
+  const [first = '', second = '', ...inside] = names;
+  if (FLOOR.test(first) && namesSpace(spaces, second)) return [`${first} ${second}`, ...inside];
+  if (!namesSpace(spaces, first) || WHICH_ROOM.test(second)) return [text];
+  // "Hall/Lobby" only names one room twice.
+  return sameThingKey(first) === sameThingKey(second) ? [first, ...inside] : names;
+}
+
+/** The space that a heading names, then any containers: "Kitchen inventory", "Garage / Shelf". Empty if none. */
+export function spacePathOf(spaces: readonly Space[], heading: string): string[] {
+  if (spaceCalled(spaces, heading)) return [heading];
+  const [first = '', ...containers] = splitPath(spaces, heading.replace(LABEL_OR_ITEM_COUNT, ''));
+  const bare = BEFORE_A_PLACE.test(first) ? capitalized(first.replace(BEFORE_A_PLACE, '')) : first;
+  const space = [bare.replace(AFTER_A_PLACE, ''), first].find(
+    (name) => nameKey(name) !== 'room' && namesSpace(spaces, name),
+  );
+  return space ? [space, ...containers] : [];
+}
+
+/** "Garage / Shelf 2" and "Room: Garage", unlike "Fridge / freezer magnets". */
+export function namesPath(spaces: readonly Space[], name: string): boolean {
+  const [space, ...inside] = / [/>›] /.test(name) || LABELLED_AS_ROOM.test(name) ? spacePathOf(spaces, name) : [];
+  return !!space && namesNothingButSpace(spaces, space) && inside.every(namesContainer);
+}
+
+export const mayBePlace = (spaces: readonly Space[], name: string): boolean =>
+  namesContainer(name) || spacePathOf(spaces, name).length > 0;
+
+export const roleOfHeading = (spaces: readonly Space[], heading: string) =>
+  spacePathOf(spaces, heading).length > 0 ? 'space' : 'container';
