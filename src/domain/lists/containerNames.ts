@@ -29,7 +29,16 @@ const WHICH_DRAWER = new RegExp(
 );
 const BESIDE_A_LANDMARK =
   /^(?:under(?:neath)?|behind|above|inside|(?:on )?(?:top|left|right) of) (the |my |our )?(\p{L}+(?: \p{L}+)?)$/iu;
-const BEFORE_LANDMARK = / (?:over|above|below|behind|near|beside|next to|opposite) /i;
+/** What says where something is by a landmark, as a pattern. */
+export const NEAR = '(?:over|above|below|behind|near|beside|next to|opposite)';
+const BEFORE_LANDMARK = new RegExp(` ${NEAR} `, 'i');
+/** A "top floor" is a storey. */
+const PART_OF_ROOM = new RegExp(
+  `^(?:(?:${SIDE}|front|back|rear|far|north|south|east|west)[ -]){0,2}` +
+    '(?:wall|side|end|corner|door|window(?: ?sill)?|counter(?:top)?)$|' +
+    '^(?:left|right|floor|ceiling|stairs|worktop|island|mantel(?:piece)?)$',
+  'i',
+);
 
 export const isWordForFixture = (stem = ''): boolean => isAmong('fixtures', stem);
 
@@ -53,6 +62,9 @@ export const namesContainerOrAnyBox = (name: string): boolean => namesContainer(
 
 /** "Top" and "Back left" say which part of the place above them. */
 export const namesPosition = (name: string): boolean => POSITION.test(name);
+
+/** After a room's name, these say where in it: "back wall", "floor". */
+export const namesPartOfRoom = (name: string): boolean => PART_OF_ROOM.test(name);
 
 export const saysWhere = (text: string): boolean =>
   /^(?:in|inside|on|under|behind|above|below|by|next to) /i.test(text);

@@ -2,11 +2,16 @@ import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
 import { sameThingKey } from '../vocabulary/readName';
-import { namesContainer, namesPosition } from './containerNames';
+import { namesContainer, namesPartOfRoom, namesPosition, NEAR } from './containerNames';
 import { namesNothingButSpace, namesSpace, spaceCalled } from './placeNames';
+import { namesThing } from './wording';
 
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
+const ROOM_AND_LANDMARK = new RegExp(
+  `^(?<room>.+?) (?:(?<relation>${NEAR}|by|under(?:neath)?|on top of)|in|on) (?:the |my |our )?(?<landmark>.+)$`,
+  'i',
+);
 const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const BEFORE_A_PLACE =
@@ -25,6 +30,15 @@ function splitBracketedSpot(spaces: readonly Space[], text: string): string[] | 
   return isSpot && namesNothingButSpace(spaces, room) ? [room, spot] : undefined;
 }
 
+/** "Garage by the door" and "Office on the desk", unlike "Attic over the garage" and "Bedroom on the left". */
+function splitAtLandmark(spaces: readonly Space[], text: string): string[] | undefined {
+  const { room, relation, landmark } = ROOM_AND_LANDMARK.exec(text)?.groups ?? {};
+  if (!room || !landmark || /^room$/i.test(room) || !namesNothingButSpace(spaces, room)) return undefined;
+  if (/room$/i.test(room) && /(?:left|right|side|end)$/i.test(landmark)) return undefined;
+  const isInside = namesPartOfRoom(landmark) || namesContainer(landmark) || (!!relation && namesThing(landmark));
+  return isInside ? [room, capitalized(relation ? text.slice(room.length + 1) : landmark)] : undefined;
+}
+
 /** A bare slash, dash or comma makes a path only after a space: "Garage/Shelf", but not "Hats/gloves". */
 export function splitPath(spaces: readonly Space[], text: string): string[] {
   const splitAt = (separator: RegExp | string) =>
@@ -32,7 +46,8 @@ export function splitPath(spaces: readonly Space[], text: string): string[] {
   if (text.length > LIMITS.memo || text.includes('://') || spaceCalled(spaces, text)) return [text];
   const roomAndSpot = splitBracketedSpot(spaces, text);
   if (roomAndSpot) return roomAndSpot;
-  if (PATH_SEPARATOR.test(text) || !LOOSE_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
+  if (PATH_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
+  if (!LOOSE_SEPARATOR.test(text)) return splitAtLandmark(spaces, text) ?? splitAt(PATH_SEPARATOR);
   // After another mark, commas only list what is there: "Pantry: oils, sauces".
   const names = splitAt(LOOSE_SEPARATOR.exec(text)?.[0] ?? LOOSE_SEPARATOR);
   const [first = '', second = '', ...inside] = names;

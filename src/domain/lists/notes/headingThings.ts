@@ -1,4 +1,4 @@
-import { mentionsContainerOrSpot, namesSpot } from '../containerNames';
+import { mentionsContainerOrSpot, namesPartOfRoom, namesSpot } from '../containerNames';
 import { type Entry, isHeading, RANKS } from '../entry';
 import { namesOneThing } from '../placeNames';
 import { isPlural, mentionsThing, namesAnyKind, readOpening, subjectOf, takeUntil, wordsIn } from '../wording';
@@ -15,6 +15,7 @@ function namesOwnedThing({ text, line, rank, indent, holdsOnlyIndented }: Entry,
     namesAnyKind(text, 'freezer', 'refrigerator') ||
     mentionsContainerOrSpot(text) ||
     namesSpot(text) ||
+    namesPartOfRoom(wordsIn(text).at(-1) ?? '') ||
     /^(?:for|per) /i.test(text)
   )
     return false;

@@ -9,7 +9,8 @@ const VERB = `(?:${IS}|${LIVES})(?: (?:up|down|out|over|back))?`;
 const PUT = `(?:I|we)(?:['’]ve| have| always| usually)? (?:put|keep|left|store|hid|packed|moved|${KEPT})`;
 const HAS = "(?:there is|there are|there['’]s|we have|we keep|(?:now |also )?(?:has|holds|contains))";
 const THINGS = '(?<things>.{1,120}?)';
-const SAID = '(?<said>.{1,80}?)';
+/** A bracket that opens in it closes in it. */
+const SAID = String.raw`(?<said>(?:[^(]|\([^()]{1,40}\)){1,80}?)`;
 
 /** With no remark or second clause after it. */
 const SAID_TO_THE_END = String.raw`(?!.* (?:[-–—]|is|are|(?<!next )to|into) )${SAID}\.?`;
@@ -23,7 +24,7 @@ const SENTENCES = [
   // "We keep the fuses in the hall", "Moved the fan to the loft"
   String.raw`(?!.* (?:is|are) )(?:${PUT}|moved) ${THINGS} (?:(?<=moved .*)(?:in)?to |(?=${WITHIN} ))${SAID_TO_THE_END}`,
   // "The keys live in the desk", "The ladder is next to the freezer"
-  String.raw`(?<things>[^:(–—|=]{1,120}?)(?<! -| - .*)${VERB} (?:in an? |(?=(?:${WITHIN}|${NEARBY}) ${ARTICLE} ))${SAID_TO_THE_END}`,
+  String.raw`(?<things>[^:(–—|=]{1,120}?)(?<! -| - .*)(?:, (?:it|they))?${VERB} (?:in an? |(?=(?:${WITHIN}|${NEARBY}) ${ARTICLE} ))${SAID_TO_THE_END}`,
 ].map(toPattern);
 
 const PHRASES = [

@@ -4,7 +4,7 @@ import { savedAs } from '../../../../tests/support/lists';
 
 it.each([
   ['keys in hall drawer', ['Entrance/Drawer: keys']],
-  ['rope under kitchen sink', ['Storage/Under kitchen sink: rope']],
+  ['rope under kitchen sink', ['Kitchen/Under kitchen sink: rope']],
   ['Ring - jewellery box', ['Storage/Jewellery box: Ring']],
   ['The teapot is also in the sideboard.', ['Storage/Sideboard: teapot']],
   ['My will is in the study in the filing cabinet.', ['Study/Filing cabinet: will']],
@@ -70,6 +70,7 @@ it.each([
   ['Fairy lights can be found in the attic', 'Attic: Fairy lights'],
   ['The drill goes on the top shelf in the garage', 'Garage/Top shelf: drill'],
   ['Drone is in a red backpack in the garage', 'Garage/Red backpack: Drone'],
+  ['Spare bulbs, they are in the attic', 'Attic: Spare bulbs'],
   ['Sled stored in the shed', 'Shed: Sled'],
   ['Wrapping paper kept under the bed', 'Storage/Under the bed: Wrapping paper'],
   ['The fuses are inside the meter box', 'Storage/Meter box: fuses'],

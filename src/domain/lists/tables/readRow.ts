@@ -1,12 +1,21 @@
 import type { Space } from '../../records/schemas';
 import { capitalized, nameKey } from '../../text/plainText';
-import { mentionsContainerOrSpot, namesContainer, namesPosition } from '../containerNames';
+import { mentionsContainerOrSpot, namesContainer, namesPartOfRoom, namesPosition } from '../containerNames';
 import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
 import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
-import { isSurelyPlace, isTopicInCapitals, mayBeRoom, namesOneThing, namesSpace, namesTopic } from '../placeNames';
+import {
+  isSurelyPlace,
+  isTopicInCapitals,
+  mayBeRoom,
+  namesOneThing,
+  namesSpace,
+  namesTopic,
+  spaceCalled,
+} from '../placeNames';
 import { roleOfHeading, splitPath } from '../placePaths';
 import { isUnitOfMeasure } from '../quantities/units';
+import { roomOfContainer } from '../roomsInPhrases';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
@@ -48,20 +57,31 @@ function placeNameIn({ label, value }: Cell): string {
 }
 
 /** "A3", "Blue bowl" and "Top left" are in a room, where "Lakeside" and "Dad's car" may be one. */
-const isTooSmallForRoom = (name: string) =>
+const isTooSmallForRoom = (spaces: readonly Space[], name: string) =>
   /\d/.test(name) ||
-  (!mayBeRoom(name) && (mentionsContainerOrSpot(name) || namesPosition(name) || namesOneThing(name)));
+  (!mayBeRoom(name) &&
+    (mentionsContainerOrSpot(name) ||
+      namesPosition(name) ||
+      namesPartOfRoom(name) ||
+      namesOneThing(name) ||
+      !!roomOfContainer(spaces, name)));
+
+/** "In the garage" is the garage, where "In use" and "In the top drawer" stay as written. */
+function withoutInBeforeRoom(spaces: readonly Space[], name: string): string {
+  const [, room] = /^in (?:the |our )?(.+)/i.exec(name) ?? [];
+  return room && !spaceCalled(spaces, name) && (namesSpace(spaces, room) || mayBeRoom(room)) ? capitalized(room) : name;
+}
 
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
   const placeCells = PLACE_MEANINGS.flatMap((meaning) => cellsMeaning(cells, meaning));
   const written = placeCells.flatMap((cell) => (isExact ? cell.value : splitPath(spaces, placeNameIn(cell))));
-  const names = isExact ? written : [...new Set(written)];
+  const names = isExact ? written : [...new Set(written.map((name) => withoutInBeforeRoom(spaces, name)))];
   const [meaning, first = ''] = [placeCells[0]?.meaning, names[0]];
   const isPath = names.length > placeCells.length;
   if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpace(spaces, first))) {
     return { names, startsWith: 'space' };
   }
-  const isSpot = namesContainer(first) || (names.length === 1 && isTooSmallForRoom(first));
+  const isSpot = namesContainer(first) || (names.length === 1 && isTooSmallForRoom(spaces, first));
   const mayBeSpace = meaning === 'place' && !isSpot && !columns.some((column) => column.meaning === 'space');
   return { names, startsWith: mayBeSpace ? 'either' : 'container' };
 }
