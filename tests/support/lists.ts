@@ -1,4 +1,5 @@
 import { BLANK_LIST_FORM, listToSave, previewList } from '../../src/domain/lists/preview';
+import { rowsOf } from '../../src/domain/lists/previewRows';
 import { findById } from '../../src/domain/records/recordLists';
 import { NEW_HOME } from '../../src/domain/records/snapshot';
 import { addList } from '../../src/domain/rules/lists';
@@ -9,6 +10,12 @@ export const STARTER_HOME = apply(NEW_HOME, addStarterSpaces);
 
 export const previewOf = (text, form = {}, home = STARTER_HOME) =>
   previewList(home, { ...BLANK_LIST_FORM, text, ...form });
+
+/** The key of the last line in the preview that has this text. */
+export const keyOf = (text, line, form = {}) =>
+  rowsOf(previewOf(text, form))
+    .flatMap((row) => row.headings ?? row.entry ?? row.item?.entry ?? [])
+    .findLast((entry) => entry.text === line).key;
 
 export const homeAfter = (text, form = {}, home = STARTER_HOME) =>
   apply(home, addList(listToSave(previewOf(text, form, home))));

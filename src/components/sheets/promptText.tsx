@@ -11,6 +11,8 @@ interface Prompt {
   initial?: string;
   placeholder?: string;
   limit: number;
+  wraps?: boolean;
+  selectTextOnFocus?: boolean;
   /** Something worth knowing about the text so far, which does not keep it from being saved. */
   remarkOn?(text: string): string | undefined;
   save(text: string): Promise<Outcome>;
@@ -31,10 +33,10 @@ function PromptSheet({
   return (
     <FormSheet title={title} dirty={dirty} onSave={onSave}>
       <TextField
+        selectTextOnFocus
         {...field}
         label={label}
         autoFocus
-        selectTextOnFocus
         value={values.text}
         error={errors.name ?? errors.text}
         onChangeText={(text) => change({ text })}

@@ -42,7 +42,7 @@ export interface Entry extends StatedFields {
 }
 
 export interface KeyedEntry extends Entry {
-  /** Its text and how many had that text before, which edits to other lines leave alone. */
+  /** Its text, and how many had that text before. */
   key: string;
 }
 

@@ -1,10 +1,8 @@
 import type { Space } from '../records/schemas';
 import { nameKey } from '../text/plainText';
-import { type Entry, isHeading, type PlacedEntry, RANKS, type Role } from './entry';
+import { type Entry, isHeading, type KeyedEntry, type PlacedEntry, RANKS, type Role } from './entry';
 import { NOWHERE, trackHeadings } from './openHeadings';
 import { spacePathOf, splitPath } from './placePaths';
-
-const LONGEST_KEY = 100;
 
 function namesOfSpaceHeading(spaces: readonly Space[], guessed: Entry): readonly string[] {
   if (guessed.role === 'space' && guessed.place) return guessed.place.names;
@@ -25,19 +23,15 @@ function withSpacesAgreed(placed: readonly PlacedEntry[]): PlacedEntry[] {
 /** Gives each entry its role, which is the user's where they have chosen one, and the place that it is under. */
 export function placeEntries(
   spaces: readonly Space[],
-  entries: readonly Entry[],
+  entries: readonly KeyedEntry[],
   roles: Partial<Record<string, Role>>,
 ): PlacedEntry[] {
-  const timesSeen = new Map<string, number>();
   const headings = trackHeadings(entries);
 
   const placed = entries.map((guessed, at) => {
-    const text = guessed.text.slice(0, LONGEST_KEY);
-    const nth = (timesSeen.get(text) ?? 0) + 1;
-    timesSeen.set(text, nth);
-    const key = `${nth}/${text}`;
+    const { key } = guessed;
     const sortsBox = guessed.role === 'space' && guessed.holdsOnlyIndented && headings.isInsideBox(guessed);
-    const entry = { ...guessed, key, role: roles[key] ?? (sortsBox ? 'container' : guessed.role) };
+    const entry = { ...guessed, role: roles[key] ?? (sortsBox ? 'container' : guessed.role) };
     if (sortsBox) entry.rank = RANKS.bulleted;
 
     if (entry.role === 'container') return headings.openContainer(entry, isHeading(guessed) ? entry.place : undefined);

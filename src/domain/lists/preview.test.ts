@@ -3,18 +3,13 @@ import { expect, it } from 'vitest';
 
 import CASES from '../../../tests/fixtures/lists.json';
 import { apply, homeOf } from '../../../tests/support/homes';
-import { homeAfter, itemsOf, previewOf, savedAs, STARTER_HOME } from '../../../tests/support/lists';
+import { homeAfter, itemsOf, keyOf, previewOf, savedAs, STARTER_HOME } from '../../../tests/support/lists';
 import { fromJson, toJson } from '../document/format';
 import { NEW_HOME } from '../records/snapshot';
 import { revert } from '../rules/undo';
 import { textOfListFile } from './listFile';
 import { itemsToAdd } from './preview';
 import { rowsOf, summaryOf } from './previewRows';
-
-const keyOf = (text, line) =>
-  rowsOf(previewOf(text))
-    .flatMap((row) => row.headings ?? row.entry ?? row.item?.entry ?? [])
-    .find((entry) => entry.text === line).key;
 
 it('groups items under their places, marks the new ones and counts them', () => {
   const preview = previewOf('My list\nKitchen:\nDrawer: forks, spoons\nPan\nGarage:\nSaw');

@@ -7,32 +7,21 @@ import type { NewList } from '../rules/lists';
 import { suggestCategory } from '../suggest/category';
 import { nameKey } from '../text/plainText';
 import { findAlreadyThere } from './alreadyThere';
+import { type Corrections, NO_CORRECTIONS, withKeys } from './corrections';
 import { createDrafts, type DefaultPlace, type FoundPlace, NO_CHOSEN_PLACE } from './draftRecords';
-import { isHeading, type KeyedEntry, type PlacedEntry, type Role } from './entry';
+import { isHeading, type KeyedEntry, type PlacedEntry } from './entry';
 import { withImpliedRooms } from './impliedRooms';
 import { readItemFields } from './itemFields';
 import { placeEntries } from './placeEntries';
 import { readEntries } from './readEntries';
 import type { Column } from './tables/columns';
-import type { Meaning } from './tables/labels';
 
-/** What Add several holds: the text, and the user's corrections by the key of a line or a column. */
-export interface ListForm extends DefaultPlace {
+/** What Add several holds. */
+export interface ListForm extends DefaultPlace, Corrections {
   text: string;
-  roles: Partial<Record<string, Role>>;
-  categoryIds: Partial<Record<string, string | null>>;
-  addedAgain: Partial<Record<string, boolean>>;
-  meanings: Partial<Record<string, Meaning>>;
 }
 
-export const BLANK_LIST_FORM: ListForm = {
-  text: '',
-  ...NO_CHOSEN_PLACE,
-  roles: {},
-  categoryIds: {},
-  addedAgain: {},
-  meanings: {},
-};
+export const BLANK_LIST_FORM: ListForm = { text: '', ...NO_CHOSEN_PLACE, ...NO_CORRECTIONS };
 
 /** An undefined category follows the suggestion, and an undefined flag follows the category. */
 type Undecided = 'categoryId' | 'seasonal';
@@ -62,7 +51,7 @@ export interface Preview {
 
 function buildPreview(home: Snapshot, form: ListForm): Preview {
   const { entries, columns } = readEntries(form.text, { spaces: home.spaces, meanings: form.meanings });
-  const placed = withImpliedRooms(home, form, placeEntries(home.spaces, entries, form.roles));
+  const placed = withImpliedRooms(home, form, placeEntries(home.spaces, withKeys(entries), form.roles));
   const spaceNames = new Set(placed.flatMap(({ place }) => place.space ?? []));
   const { drafts, findPlace, findCategory } = createDrafts(home, form, spaceNames);
   const findPlaceOnce = memoizeByObject(findPlace);

@@ -46,7 +46,7 @@ export const NEARLY_ALL = 0.8;
 export const holdsForMost = <T>(list: readonly T[], test: (each: T) => boolean, share = 0.5): boolean =>
   list.filter(test).length > list.length * share;
 
-export function takeUntil<T>(list: readonly T[], ends: (each: T) => boolean): readonly T[] {
+export function takeUntil<T>(list: readonly T[], ends: (each: T, at: number) => boolean): readonly T[] {
   const end = list.findIndex(ends);
   return end < 0 ? list : list.slice(0, end);
 }

@@ -15,18 +15,18 @@ const confirmReplace = () =>
   confirm({ title: 'Replace this list?', message: 'The file takes the place of the text here.', yes: 'Replace' });
 
 export function ListInput({ editor }: { editor: ListEditor }) {
-  const { values, error, change } = editor;
+  const { values, error, editText, startAnotherList } = editor;
   const [fileProblem, setFileProblem] = useState<string>();
 
   function changeText(text: string) {
     setFileProblem(undefined);
-    change({ text });
+    editText(text);
   }
 
   async function chooseFile() {
     const { text, problem } = await chooseListFile();
     setFileProblem(problem);
-    if (text && (!values.text.trim() || (await confirmReplace()))) changeText(text);
+    if (text && (!values.text.trim() || (await confirmReplace()))) startAnotherList(text);
   }
 
   return (

@@ -31,12 +31,17 @@ export function PreviewSummary({ editor, concerns, concern, onChooseConcern }: P
   const { preview } = editor;
   const summary = useMemo(() => summaryOf(preview), [preview]);
   const newPlaces = preview.drafts.spaces.length + preview.drafts.containers.length;
+  const leftOutColumns = preview.columns.filter(({ meaning }) => meaning === 'leftOut').length;
   return (
     <View style={styles.summary}>
       <Text variant="label" testID="preview-summary" aria-live="polite">
         {summary}
       </Text>
-      <Text variant="detail">{newPlaces > 0 && `${counted(newPlaces, 'new place')}. `}Tap a line to change it.</Text>
+      <Text variant="detail">
+        {newPlaces > 0 && `${counted(newPlaces, 'new place')}. `}
+        {leftOutColumns > 0 && `${counted(leftOutColumns, 'column')} left out. `}
+        Tap a line to change it.
+      </Text>
       <View style={shapes.wrap}>
         {CONCERNS.filter(({ key }) => concerns[key].length > 0).map(({ key, ...chip }) => (
           <Chip

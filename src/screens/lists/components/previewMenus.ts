@@ -6,7 +6,7 @@ import type { PreviewItem } from '../../../domain/lists/preview';
 import type { PreviewRow } from '../../../domain/lists/previewRows';
 import { linesOf, withLineReplaced } from '../../../domain/lists/readEntries';
 import { LIMITS } from '../../../domain/records/limits';
-import { cutTo, quoted } from '../../../domain/text/plainText';
+import { cutTo, lengthOf, quoted } from '../../../domain/text/plainText';
 import type { ListEditor } from '../hooks/useListForm';
 
 const MOST_HEADINGS_OFFERED = 20;
@@ -18,21 +18,24 @@ const ROLES = [
   { becomes: 'leftOut', title: 'Leave it out', icon: 'eye-off-outline' },
 ] as const;
 
-const titleOf = ({ line, text }: KeyedEntry) => `Line ${line}: ${cutTo(text, LIMITS.itemName)}`;
+const titleOf = ({ line, text }: KeyedEntry) =>
+  `Line ${line}: ${cutTo(text, LIMITS.itemName)}${lengthOf(text) > LIMITS.itemName ? '…' : ''}`;
 
 async function changeCategory({ values, change }: ListEditor, { entry, fields }: PreviewItem): Promise<void> {
   const choice = await askCategory(`Category for ${quoted(fields.name)}`);
   if (choice) change({ categoryIds: { ...values.categoryIds, [entry.key]: choice.categoryId } });
 }
 
-const editLine = ({ values, change }: ListEditor, { line }: KeyedEntry) =>
+const editLine = ({ values, editText }: ListEditor, { line }: KeyedEntry) =>
   promptText({
     title: 'Edit the line',
     label: `Line ${line}`,
     initial: linesOf(values.text)[line - 1],
     limit: Infinity,
+    wraps: true,
+    selectTextOnFocus: false,
     async save(replacement) {
-      change({ text: withLineReplaced(values.text, line, replacement) });
+      editText(withLineReplaced(values.text, line, replacement));
       return { ok: true };
     },
   });

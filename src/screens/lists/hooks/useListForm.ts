@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useLeaveGuard } from '../../../components/layout/useLeaveGuard';
 import {
@@ -18,21 +18,7 @@ import { addList } from '../../../store/actions/lists';
 import { leaveUncategorized } from '../../../store/deviceNotes';
 import { currentHome, type Outcome, useHome } from '../../../store/home';
 import { spotlight } from '../../../store/spotlight';
-
-/** A longer text is read when typing pauses, and not at every key. */
-const LONGEST_READ_AT_ONCE = 1000;
-const PAUSE_MS = 400;
-
-function useTextToRead(text: string): string {
-  const [settled, setSettled] = useState(text);
-  if (text !== settled && text.length <= LONGEST_READ_AT_ONCE) setSettled(text);
-  useEffect(() => {
-    const isPasted = Math.abs(text.length - settled.length) > LONGEST_READ_AT_ONCE;
-    const timer = setTimeout(() => setSettled(text), isPasted ? 0 : PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text, settled]);
-  return settled;
-}
+import { useTextToRead } from './useTextToRead';
 
 /** Points the new items out, and notes those for which the user chose no category. They are the last in the home. */
 function followUp(added: readonly PreviewItem[]): void {
@@ -51,7 +37,7 @@ export function useListForm(chosenPlace: Place | undefined) {
   const [homeBeforeSave, setHomeBeforeSave] = useState<Snapshot>();
   const home = useHome((snapshot) => homeBeforeSave ?? snapshot);
 
-  const text = useTextToRead(form.values.text);
+  const { textToRead: text, correctionsFor, editText, startAnotherList } = useTextToRead(form.values, form.change);
   const { spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings } = form.values;
   const preview = useMemo(
     () => previewList(home, { text, spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings }),
@@ -59,7 +45,7 @@ export function useListForm(chosenPlace: Place | undefined) {
   );
 
   async function saveList(values: ListForm): Promise<Outcome> {
-    const latest = values.text === text ? preview : previewList(home, values);
+    const latest = values.text === text ? preview : previewList(home, { ...values, ...correctionsFor(values.text) });
     const problem = problemOf(latest);
     if (problem) return { ok: false, errors: { text: problem } };
     const list = listToSave(latest);
@@ -74,6 +60,8 @@ export function useListForm(chosenPlace: Place | undefined) {
     preview,
     values: form.values,
     change: form.change,
+    editText,
+    startAnotherList,
     error: form.errors.text ?? preview.refusal,
     save: () => form.submit(({ to }) => saveList(to), leave),
   };
