@@ -261,3 +261,14 @@ it.each([
 ])('leaves names with %s whole', (_, names) =>
   expect(savedAs(['Shed:', ...names].join('\n'))).toEqual(inPlace('Shed', ...names)),
 );
+
+it.each(['Toolbox', 'Jewellery box', 'Cooler', 'Shoebox', 'Pencil case'])(
+  'lists what is in %j among plain lines',
+  (label) =>
+    expect(savedAs(`Garage:\nRake\n${label}: hammer, pliers\nBike`)).toEqual([
+      'Garage: Rake',
+      `Garage/${label}: hammer`,
+      `Garage/${label}: pliers`,
+      'Garage: Bike',
+    ]),
+);

@@ -15,6 +15,9 @@ import type { Note } from './survey';
 const LABEL_AND_CONTENTS =
   /^(.{1,60}?) ?(?:: |：)(.+)$|^(.{1,20}\d [-–—] [^,\d]{1,30}) [-–—] (\D.*,.+)$|^(.{1,60}?) (?:[-–—=→]|[-=]>) (.+)$/;
 
+/** Things in their own right, until several others are listed in them. */
+const OTHER_HOLDER = / kit$|^(?:\S+ ){0,2}(?:(?:\p{L}{3,8})?box|(?<!sleeping )bag|cooler|pencil case)$/iu;
+
 /** "Belt: Mission belt, iron buckle" is one belt, where "Belts: black belt, tan belt" are two. */
 function describesLabel(label: string, [first = '', ...others]: readonly string[]): boolean {
   const repeatsLabel = (name: string) => wordsIn(name).includes(wordsIn(label).at(-1) ?? '');
@@ -33,7 +36,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
   const hasColon = /[:：]/.test(line.text.charAt(label.length));
   const canHold =
     mayBePlace(note.spaces, label) ||
-    (names.length > 1 && / kit$/i.test(label)) ||
+    (names.length > 1 && (hasColon ? OTHER_HOLDER : / kit$/i).test(label)) ||
     (namesPosition(label) && (names.length > 1 || note.hasLabelledPlaces));
   const { thing } = readOpening(label);
   const isTopic =
