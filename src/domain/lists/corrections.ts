@@ -1,15 +1,20 @@
-import type { Entry, KeyedEntry, Role } from './entry';
+import { nameKey } from '../text/plainText';
+import { type Entry, isHeading, type KeyedEntry, type Role } from './entry';
+import { splitRemark } from './itemFields';
 import type { Meaning } from './tables/labels';
+import { splitEnumeration } from './wording';
 
-/** What the user has changed in the preview, by the key of a line or a column. */
+/** What the user has changed in the preview, by the key of a line or a column, or the name of a place. */
 export interface Corrections {
   roles: Partial<Record<string, Role>>;
   categoryIds: Partial<Record<string, string | null>>;
   addedAgain: Partial<Record<string, boolean>>;
   meanings: Partial<Record<string, Meaning>>;
+  /** For the places that stand in a cell or after a name, and so have no line of their own. */
+  placeRoles: Partial<Record<string, 'space' | 'container'>>;
 }
 
-export const NO_CORRECTIONS: Corrections = { roles: {}, categoryIds: {}, addedAgain: {}, meanings: {} };
+export const NO_CORRECTIONS: Corrections = { roles: {}, categoryIds: {}, addedAgain: {}, meanings: {}, placeRoles: {} };
 
 const LONGEST_KEY = 100;
 
@@ -20,5 +25,42 @@ export function withKeys(entries: readonly Entry[]): KeyedEntry[] {
     const nth = (timesSeen.get(text) ?? 0) + 1;
     timesSeen.set(text, nth);
     return { ...entry, key: `${nth}/${text}` };
+  });
+}
+
+/** The key of one of the things that a line lists, where only the user's making it a place has parted it. */
+export const KEY_OF_PART = /^part \d+ of /;
+
+/** "Junk: string, keys", made a place, is a heading with its items. */
+function withContentsParted(entry: KeyedEntry): KeyedEntry[] {
+  const [label, contents] = splitRemark(entry.text);
+  const names = entry.place ? [] : splitEnumeration(contents);
+  if (names.length < 2) return [entry];
+  const { line, indent, rank, key } = entry;
+  return [
+    { ...entry, text: label, holdsOnlyIndented: true },
+    ...names.map((text, at): KeyedEntry => ({
+      line,
+      text,
+      role: 'item',
+      indent: indent + 1,
+      rank,
+      key: `part ${at} of ${key}`,
+    })),
+  ];
+}
+
+/** Names of places are the user's text, and may be "constructor". */
+export const keyOfPlace = (name: string): string => `place ${nameKey(name)}`;
+
+/** The entries with their keys, as the corrections part them and place them. */
+export function withCorrectedShapes(entries: readonly Entry[], { roles, placeRoles }: Corrections): KeyedEntry[] {
+  return withKeys(entries).flatMap((entry) => {
+    if (isHeading(entry)) return entry;
+    const role = roles[entry.key] ?? entry.role;
+    const [outermost] = entry.place?.names ?? [];
+    if (!entry.place || outermost === undefined) return isHeading({ role }) ? withContentsParted(entry) : entry;
+    const names = role === 'container' ? [...entry.place.names, entry.text] : entry.place.names;
+    return { ...entry, place: { names, startsWith: placeRoles[keyOfPlace(outermost)] ?? entry.place.startsWith } };
   });
 }

@@ -34,7 +34,11 @@ export function placeEntries(
     const entry = { ...guessed, role: roles[key] ?? (sortsBox ? 'container' : guessed.role) };
     if (sortsBox) entry.rank = RANKS.bulleted;
 
-    if (entry.role === 'container') return headings.openContainer(entry, isHeading(guessed) ? entry.place : undefined);
+    // A row with a place of its own heads no others.
+    const standsAlone = !isHeading(guessed) && !!entry.place?.names[0];
+    if (entry.role === 'container' && standsAlone) return { entry, place: headings.placeOfItem(entry) };
+    if (entry.role === 'container')
+      return headings.openContainer(entry, guessed.role === 'container' ? entry.place : undefined);
     if (entry.role === 'space') return headings.openSpace(entry, namesOfSpaceHeading(spaces, guessed), entries[at + 1]);
     const wasHeading = isHeading(guessed) || entry.endsContainer;
     if (entry.role === 'leftOut') return wasHeading ? headings.openNameless(entry) : { entry, place: NOWHERE };

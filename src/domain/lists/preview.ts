@@ -6,8 +6,8 @@ import type { ItemFields } from '../rules/items';
 import type { NewList } from '../rules/lists';
 import { suggestCategory } from '../suggest/category';
 import { nameKey } from '../text/plainText';
-import { findAlreadyThere } from './alreadyThere';
-import { type Corrections, NO_CORRECTIONS, withKeys } from './corrections';
+import { findAlreadyThere, warningOfDifference } from './alreadyThere';
+import { type Corrections, NO_CORRECTIONS, withCorrectedShapes } from './corrections';
 import { createDrafts, type DefaultPlace, type FoundPlace, NO_CHOSEN_PLACE } from './draftRecords';
 import { isHeading, type KeyedEntry, type PlacedEntry } from './entry';
 import { withImpliedRooms } from './impliedRooms';
@@ -51,7 +51,11 @@ export interface Preview {
 
 function buildPreview(home: Snapshot, form: ListForm): Preview {
   const { entries, columns } = readEntries(form.text, { spaces: home.spaces, meanings: form.meanings });
-  const placed = withImpliedRooms(home, form, placeEntries(home.spaces, withKeys(entries), form.roles));
+  const placed = withImpliedRooms(
+    home,
+    form,
+    placeEntries(home.spaces, withCorrectedShapes(entries, form), form.roles),
+  );
   const spaceNames = new Set(placed.flatMap(({ place }) => place.space ?? []));
   const { drafts, findPlace, findCategory } = createDrafts(home, form, spaceNames);
   const findPlaceOnce = memoizeByObject(findPlace);
@@ -78,9 +82,12 @@ function buildPreview(home: Snapshot, form: ListForm): Preview {
     home.items,
     items.map(({ fields }) => fields),
   );
-  for (const item of items.filter(({ fields }) => alreadyThere.has(fields))) {
+  for (const item of items) {
+    const stored = alreadyThere.get(item.fields);
+    if (!stored) continue;
     item.isAlreadyThere = true;
     item.willBeAdded = !!form.addedAgain[item.entry.key];
+    if (!item.willBeAdded) item.warning = warningOfDifference(item.fields, stored);
   }
   const used = new Set(
     placements.flatMap(({ entry, place }) => [entry, place.spaceHeading, ...place.containerHeadings]),
@@ -121,7 +128,8 @@ export const listToSave = (preview: Preview): NewList => ({
 });
 
 /** Why a list cannot be saved, if it cannot. */
-export function problemOf({ refusal, placements, leftOut }: Preview): string | undefined {
+export function problemOf({ refusal, placements, leftOut, columns }: Preview): string | undefined {
   if (refusal || placements.length > 0) return refusal;
-  return leftOut.length > 0 ? 'Every line is left out. Tap one to make it an item.' : 'Type at least one item';
+  if (leftOut.length > 0) return 'Every line is left out. Tap one to make it an item.';
+  return columns.length > 0 ? 'This sheet has a header and no rows.' : 'Type at least one item';
 }

@@ -11,6 +11,10 @@ export interface PlaceRow {
   itemCount: number;
   /** The lines that named it. */
   headings: readonly KeyedEntry[];
+  /** Its name as the list's cells write it, if they gave it and it is inside no other that they name. */
+  nameInCells: string | undefined;
+  /** A line that was made this place and said more than a place can hold. */
+  unkept: Pick<KeyedEntry, 'line' | 'warning'> | undefined;
 }
 
 type RowContent =
@@ -22,6 +26,20 @@ const distinct = <T>(list: readonly T[]) => [...new Set(list)];
 
 const itemRowsOf = (placements: readonly Placement[]) =>
   placements.flatMap(({ item }): PreviewRow | [] => (item ? { kind: 'item', id: item.entry.key, item } : []));
+
+function nameInCellOf(kind: PlaceRow['kind'], { entry, place }: Placement): string | undefined {
+  const [name] = entry.role === 'item' && !entry.isExact ? (entry.place?.names ?? []) : [];
+  const isSpace = name === place.space && !place.isSpaceImplied;
+  return isSpace === (kind === 'space') ? name : undefined;
+}
+
+function unkeptOf({ line, role, quantity = '1', memo }: KeyedEntry) {
+  const lost = [quantity !== '1' && quantity && 'quantity', memo && 'memo'].filter(Boolean);
+  return lost.length > 0 ? { line, warning: `A ${role} cannot keep this line’s ${lost.join(' or ')}.` } : [];
+}
+
+const hasWarning = (row: PreviewRow) =>
+  row.kind === 'item' ? row.item.warning : row.kind === 'leftOut' ? row.entry.warning : 'unkept' in row && row.unkept;
 
 /** Each space with its loose items and then its containers, in the order of the list, and last what is left out. */
 export function rowsOf({ placements, leftOut, drafts }: Preview): PreviewRow[] {
@@ -38,6 +56,8 @@ export function rowsOf({ placements, leftOut, drafts }: Preview): PreviewRow[] {
       isNew: newPlaces.has(record),
       itemCount: itemsToAdd({ placements: inside }).length,
       headings: distinct(headings),
+      nameInCells: inside.map((placement) => nameInCellOf(kind, placement)).find(Boolean),
+      unkept: inside.flatMap(({ entry, item }) => (!item && entry.role === kind ? unkeptOf(entry) : []))[0],
     };
   }
 
@@ -61,7 +81,7 @@ export function rowsOf({ placements, leftOut, drafts }: Preview): PreviewRow[] {
 
 /** The rows that may want a second look, so that none has to be hunted for in a long list. */
 export const rowsByConcern = (rows: readonly PreviewRow[]) => ({
-  toCheck: rows.filter((row) => (row.kind === 'item' ? row.item.warning : row.kind === 'leftOut' && row.entry.warning)),
+  toCheck: rows.filter(hasWarning),
   leftOut: rows.filter(({ kind }) => kind === 'leftOut'),
   alreadyThere: rows.filter((row) => row.kind === 'item' && row.item.isAlreadyThere),
 });
@@ -75,3 +95,7 @@ export function summaryOf({ placements }: Preview): string {
     counted(containers.length, 'container'),
   ].join(' · ');
 }
+
+/** With its memo, which often shows why: "Chairs · Status: Sold". */
+export const leftOutTextOf = ({ text, memo, warning }: KeyedEntry): string =>
+  [text, ...(memo && !warning ? memo.split('\n') : [])].join(' · ');

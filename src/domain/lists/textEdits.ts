@@ -1,7 +1,7 @@
 import { groupBy } from '../records/recordLists';
 import { Refusal } from '../records/refusal';
 import type { Space } from '../records/schemas';
-import { type Corrections, NO_CORRECTIONS, withKeys } from './corrections';
+import { type Corrections, KEY_OF_PART, NO_CORRECTIONS, withKeys } from './corrections';
 import type { KeyedEntry } from './entry';
 import { linesOf, readEntries } from './readEntries';
 import { takeUntil } from './wording';
@@ -49,7 +49,13 @@ export function correctionsAfterEdit(
   try {
     const newKeys = findNewKeys(entriesOf(before), entriesOf(after));
     const moved = <T>(byKey: Partial<Record<string, T>>) =>
-      Object.fromEntries([...newKeys].flatMap(([key, newKey]) => (key in byKey ? [[newKey, byKey[key]]] : [])));
+      Object.fromEntries(
+        Object.entries(byKey).flatMap(([key, value]) => {
+          const [part = ''] = KEY_OF_PART.exec(key) ?? [];
+          const newKey = newKeys.get(key.slice(part.length));
+          return newKey ? [[part + newKey, value]] : [];
+        }),
+      );
     return { roles: moved(roles), categoryIds: moved(categoryIds), addedAgain: moved(addedAgain) };
   } catch (error) {
     // A text that is too long for now has no lines to follow.

@@ -123,6 +123,12 @@ function isTotal({ value }: Cell): boolean {
   return total !== undefined && !subjectOf(totalOf ?? '').some(({ isBrand }) => isBrand);
 }
 
+const isNoBelonging = ({ isStruckOut }: TableRow, cells: readonly Cell[], [name = '']: readonly string[]) =>
+  isStruckOut ||
+  TEMPLATE_EXAMPLE.test(name) ||
+  cells.some(({ label, value }) => NO_BELONGING.test(`${label}: ${value}`)) ||
+  [...cells.slice(0, 1), ...cellsMeaning(cells, 'name')].some(isTotal);
+
 /** `written` is the row as it stands in the sheet, and `values` its cells tidied and filled in from above. */
 export function readRow(written: TableRow, values: readonly string[], table: Table): Entry[] {
   const { line } = written;
@@ -137,25 +143,20 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
     ...cellsMeaning(cells, 'contents').flatMap(({ value }) => splitEnumeration(value.replaceAll('\n', ';'))),
   ].filter(nameKey);
 
-  if (first && !table.isExact) {
-    const isNoBelonging =
-      written.isStruckOut ||
-      TEMPLATE_EXAMPLE.test(names[0] ?? '') ||
-      cells.some(({ label, value }) => NO_BELONGING.test(`${label}: ${value}`));
-    if (isNoBelonging || [first, ...cellsMeaning(cells, 'name')].some(isTotal)) {
-      return [plainEntry(line, textOfRow(written), 'leftOut')];
-    }
-    if (cells.length === 1 && table.columns.length > 1 && isSection(first, written, table)) {
-      const heading = placeNameIn(first).replace(/:$/, '');
-      return [plainEntry(line, heading, first.meaning === 'space' ? 'space' : roleOfHeading(table.spaces, heading))];
-    }
+  const isLeftOut = !table.isExact && isNoBelonging(written, cells, names);
+  const isAlone = first && cells.length === 1 && table.columns.length > 1;
+  if (isAlone && !table.isExact && !isLeftOut && isSection(first, written, table)) {
+    const heading = placeNameIn(first).replace(/:$/, '');
+    return [plainEntry(line, heading, first.meaning === 'space' ? 'space' : roleOfHeading(table.spaces, heading))];
   }
   const fields = { ...statedFieldsOf(cells, table), place: placeOf(cells, table), isExact: table.isExact };
   if (names.length === 0) {
-    return [{ ...plainEntry(line, textOfRow(written), 'leftOut'), ...fields, warning: 'This row has no name.' }];
+    const row = plainEntry(line, textOfRow(written), 'leftOut');
+    return [isLeftOut ? row : { ...row, ...fields, warning: 'This row has no name.' }];
   }
+  const role = isLeftOut ? 'leftOut' : 'item';
   return names.map((name) => ({
-    ...plainEntry(line, table.isExact ? name : withSingleSpaces(withoutBullets(name) || name), 'item'),
+    ...plainEntry(line, table.isExact ? name : withSingleSpaces(withoutBullets(name) || name), role),
     ...fields,
   }));
 }

@@ -7,7 +7,7 @@ import { Text } from '../../../components/kit/Text';
 import { Touchable } from '../../../components/kit/Touchable';
 import type { KeyedEntry } from '../../../domain/lists/entry';
 import { decideFields, type PreviewItem } from '../../../domain/lists/preview';
-import type { PlaceRow, PreviewRow } from '../../../domain/lists/previewRows';
+import { leftOutTextOf, type PlaceRow, type PreviewRow } from '../../../domain/lists/previewRows';
 import { findById } from '../../../domain/records/recordLists';
 import type { Snapshot } from '../../../domain/records/snapshot';
 import { counted } from '../../../domain/text/plainText';
@@ -44,9 +44,10 @@ const PlaceContent = memo(function PlaceContent({ row: { kind, name, icon, isNew
 const ItemContent = memo(function ItemContent({ item, draftHome }: { item: PreviewItem; draftHome: Snapshot }) {
   const fields = decideFields(draftHome, item);
   const category = findById(draftHome.categories, fields.categoryId);
+  const memoLines = fields.memo.split('\n');
   const details = item.willBeAdded
-    ? [item.isAlreadyThere && 'Added again', category?.name, ...fields.memo.split('\n')]
-    : ['Already there, not added again'];
+    ? [item.isAlreadyThere && 'Added again', category?.name, ...memoLines]
+    : ['Already there, not added again', ...(item.warning ? memoLines : [])];
   return (
     <>
       <View style={shapes.fill}>
@@ -77,7 +78,7 @@ export function PreviewLine({ row, draftHome, onPress }: Props) {
       return (
         <Touchable testID="left-out-row" onPress={onPress} style={[shapes.card, styles.line, styles.notAdded]}>
           <Text variant="detail" numberOfLines={2}>
-            {row.entry.text}
+            {leftOutTextOf(row.entry)}
           </Text>
           <Warning line={row.entry.line} warning={row.entry.warning} />
         </Touchable>
@@ -93,11 +94,14 @@ export function PreviewLine({ row, draftHome, onPress }: Props) {
         </Touchable>
       );
     default: {
-      // A place that comes from a table's cells has no line of its own to change.
-      const Frame = row.headings.length > 0 ? Touchable : View;
+      // The chosen place has nothing in the list to change.
+      const Frame = row.headings.length > 0 || row.nameInCells ? Touchable : View;
       return (
-        <Frame testID="preview-place" onPress={onPress} style={[shapes.row, styles.place, styles[row.kind]]}>
-          <PlaceContent row={row} />
+        <Frame testID="preview-place" onPress={onPress} style={[styles.place, styles[row.kind]]}>
+          <View style={shapes.row}>
+            <PlaceContent row={row} />
+          </View>
+          {row.unkept && <Warning {...row.unkept} />}
         </Frame>
       );
     }
@@ -107,7 +111,7 @@ export function PreviewLine({ row, draftHome, onPress }: Props) {
 const styles = StyleSheet.create({
   line: { justifyContent: 'center', paddingVertical: 6 },
   notAdded: { backgroundColor: colors.page, borderStyle: 'dashed' },
-  place: { minHeight: TOUCH, marginBottom: -spacing.sm },
+  place: { justifyContent: 'center', minHeight: TOUCH, marginBottom: -spacing.sm },
   space: { marginTop: spacing.xs },
   container: { paddingLeft: 6 },
   placeName: { flexShrink: 1 },

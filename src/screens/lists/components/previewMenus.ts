@@ -1,9 +1,10 @@
 import { askCategory } from '../../../components/categories/askCategory';
 import { showMenu } from '../../../components/sheets/dialogs';
 import { promptText } from '../../../components/sheets/promptText';
+import { keyOfPlace } from '../../../domain/lists/corrections';
 import type { KeyedEntry, Role } from '../../../domain/lists/entry';
 import type { PreviewItem } from '../../../domain/lists/preview';
-import type { PreviewRow } from '../../../domain/lists/previewRows';
+import type { PlaceRow, PreviewRow } from '../../../domain/lists/previewRows';
 import { linesOf, withLineReplaced } from '../../../domain/lists/readEntries';
 import { LIMITS } from '../../../domain/records/limits';
 import { cutTo, lengthOf, quoted } from '../../../domain/text/plainText';
@@ -18,8 +19,9 @@ const ROLES = [
   { becomes: 'leftOut', title: 'Leave it out', icon: 'eye-off-outline' },
 ] as const;
 
-const titleOf = ({ line, text }: KeyedEntry) =>
-  `Line ${line}: ${cutTo(text, LIMITS.itemName)}${lengthOf(text) > LIMITS.itemName ? '…' : ''}`;
+const shortened = (text: string) => (lengthOf(text) > LIMITS.itemName ? `${cutTo(text, LIMITS.itemName)}…` : text);
+
+const titleOf = ({ line, text }: KeyedEntry) => `Line ${line}: ${shortened(text)}`;
 
 async function changeCategory({ values, change }: ListEditor, { entry, fields }: PreviewItem): Promise<void> {
   const choice = await askCategory(`Category for ${quoted(fields.name)}`);
@@ -48,7 +50,7 @@ function showLineMenu(editor: ListEditor, entry: KeyedEntry, shownAs: Role, item
       icon: 'content-duplicate',
       run: () => change({ addedAgain: { ...values.addedAgain, [entry.key]: !item.willBeAdded } }),
     },
-    !!item && { title: 'Change category', icon: 'tag-outline', run: () => changeCategory(editor, item) },
+    !!item?.willBeAdded && { title: 'Change category', icon: 'tag-outline', run: () => changeCategory(editor, item) },
     ...ROLES.filter(({ becomes }) => becomes !== shownAs).map(({ becomes, ...choice }) => ({
       ...choice,
       run: () => change({ roles: { ...values.roles, [entry.key]: becomes } }),
@@ -57,10 +59,18 @@ function showLineMenu(editor: ListEditor, entry: KeyedEntry, shownAs: Role, item
   ]);
 }
 
+function showPlaceMenu({ values, change }: ListEditor, shownAs: PlaceRow['kind'], name: string): void {
+  const becomes = shownAs === 'space' ? 'container' : 'space';
+  const run = () => change({ placeRoles: { ...values.placeRoles, [keyOfPlace(name)]: becomes } });
+  const choices = ROLES.filter((role) => role.becomes === becomes).map(({ title, icon }) => ({ title, icon, run }));
+  showMenu(shortened(name), choices, 'This changes every line that names it.');
+}
+
 export function showRowMenu(editor: ListEditor, row: PreviewRow): void {
   if (row.kind === 'leftOutTitle') return;
   if (row.kind === 'item') return showLineMenu(editor, row.item.entry, 'item', row.item);
   if (row.kind === 'leftOut') return showLineMenu(editor, row.entry, 'leftOut');
+  if (row.nameInCells && row.headings.length === 0) return showPlaceMenu(editor, row.kind, row.nameInCells);
   const lines = row.headings.slice(0, MOST_HEADINGS_OFFERED).map((heading) => ({
     title: titleOf(heading),
     icon: 'text' as const,

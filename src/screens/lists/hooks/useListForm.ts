@@ -38,10 +38,21 @@ export function useListForm(chosenPlace: Place | undefined) {
   const home = useHome((snapshot) => homeBeforeSave ?? snapshot);
 
   const { textToRead: text, correctionsFor, editText, startAnotherList } = useTextToRead(form.values, form.change);
-  const { spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings } = form.values;
+  const { spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings, placeRoles } = form.values;
   const preview = useMemo(
-    () => previewList(home, { text, spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings }),
-    [home, text, spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings],
+    () =>
+      previewList(home, {
+        text,
+        spaceId,
+        containerId,
+        spaceName,
+        roles,
+        categoryIds,
+        addedAgain,
+        meanings,
+        placeRoles,
+      }),
+    [home, text, spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings, placeRoles],
   );
 
   async function saveList(values: ListForm): Promise<Outcome> {
