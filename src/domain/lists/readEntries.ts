@@ -3,6 +3,7 @@ import { type Entry, plainEntry } from './entry';
 import { refuseTooManyBytes, refuseTooManyLines } from './listSize';
 import { withAlignedColumnsAsMarkdown } from './markup/alignedColumns';
 import { withDrawnTablesAsMarkdown } from './markup/drawnTables';
+import { withHiddenTextKept } from './markup/hiddenText';
 import { withHtmlAsMarkdown } from './markup/html';
 import { withWikiAsMarkdown } from './markup/wikis';
 import { withSoleAsideKept } from './notes/asides';
@@ -76,13 +77,8 @@ function readNoteWithTables(written: readonly string[], context: TableContext): 
     ...tables.flatMap(({ rows, hasHeader }, nth) => [noteBefore(nth), readTable(rows, context, hasHeader)]),
     noteBefore(tables.length),
   ]);
-  return {
-    entries: withWhereabouts(
-      context.spaces,
-      REVIEWS.reduce((read, review) => review(read), entries),
-    ),
-    columns,
-  };
+  const reviewed = REVIEWS.reduce((read, review) => review(read), entries);
+  return { entries: withHiddenTextKept(written, withWhereabouts(context.spaces, reviewed)), columns };
 }
 
 function readOutline(lines: readonly string[], titleAt: number, { spaces }: TableContext): ReadEntries {

@@ -7,11 +7,11 @@ it.each([
   ['an ampersand that is no entity', 'Cut&copy folder', ['Storage: Cut&copy folder']],
   ['a wiki’s link', '- [[tools/saw|Hand saw]]', ['Storage: Hand saw']],
   ['a link by reference and a footnote', '- [Saw][1]\n- Hat[^2]', ['Storage: Saw', 'Storage: Hat']],
-  ['a picture in a link', '- [![](a.jpg)](https://example.com) Saw', ['Storage: Saw']],
+  ['a picture in a link', '- [![](a.jpg)](https://example.com) Saw', ['Storage: Saw {https://example.com}']],
   [
     'Org’s headings',
     '#+TITLE: Ours\n* Shed\n- Saw\n** Bin\n- Oil\n- [[https://a.b][Wax]]',
-    ['Shed: Saw', 'Shed/Bin: Oil', 'Shed/Bin: Wax'],
+    ['Shed: Saw', 'Shed/Bin: Oil', 'Shed/Bin: Wax {https://a.b}'],
   ],
   ['Org’s tags', '* Shed\n** Lead   :Cable:Old:\n** Saw', ['Shed: Lead [Cable, Old]', 'Shed: Saw']],
   ['text beneath a thing in Org', '* Shed\n** Saw\nneeds a blade\n** Oil', ['Shed: Saw {needs a blade}', 'Shed: Oil']],
@@ -25,7 +25,7 @@ it.each([
   ['a date above a room’s line', 'Date: 3 May\nAttic: fan\n\n# Shed\nSaw', ['Attic: fan', 'Shed: Saw']],
   ['Word’s levels', '•\tRed box\no\tLights\n•\tSaw', ['Storage/Red box: Lights', 'Storage: Saw']],
   ['brackets that are no link', 'Hat [red][wool]', ['Storage: Hat [red][wool]']],
-  ['a wiki’s bullets', '== Shed ==\n* Bin\n** [https://a.b Oil]\n* Saw', ['Shed/Bin: Oil', 'Shed: Saw']],
+  ['a wiki’s bullets', '== Shed ==\n* Bin\n** [https://a.b Oil]\n* Saw', ['Shed/Bin: Oil {https://a.b}', 'Shed: Saw']],
   ['a wiki’s headings', '== Camping ==\n=== Bag ===\n* Map', ['Storage/Bag: Map']],
   ['the same from the other end', '====== Shed ======\n===== Bag =====\n* Map', ['Shed/Bag: Map']],
   ['other underlines', 'Shed\n----\n\nOdds\n~~~~\nSaw', ['Shed/Odds: Saw']],
@@ -37,7 +37,7 @@ it.each([
   [
     'nested HTML lists',
     '<ul>\n<li>Bin\n<ul>\n<li><a href="https://a.b">Oil</a></li>\n</ul>\n<li class="a">CO<sub>2</sub> meter</li>',
-    ['Storage/Bin: Oil', 'Storage: CO2 meter'],
+    ['Storage/Bin: Oil {https://a.b}', 'Storage: CO2 meter'],
   ],
   [
     'a sentence upon a bold name',
@@ -51,7 +51,7 @@ it.each([
   [
     'a list of links',
     ['OM-1', 'OM-2', 'Tripod', 'Home page'].map((name) => `[${name}](https://a.b)`).join('\n'),
-    ['Storage: OM-1', 'Storage: OM-2', 'Storage: Tripod'],
+    ['OM-1', 'OM-2', 'Tripod'].map((name) => `Storage: ${name} {https://a.b}`),
   ],
   ['a heading with a link in it', 'Tub (with [this](https://a.b)):\n- Jack', ['Storage/Tub (with this): Jack']],
   ['front matter that opens with a comment', '---\n# draft: true\ncover: false\n---\n- Saw', ['Storage: Saw']],
