@@ -9,6 +9,7 @@ import {
   RANKS,
   type Role,
 } from './entry';
+import { namesAnyKind } from './wording';
 
 interface OpenHeading extends PlacedEntry {
   depth: number;
@@ -20,6 +21,15 @@ const DEEPEST_NESTING = 6;
 /** A space reaches over the headings of its own rank: after "Kitchen:", "Drawer:" is in the kitchen. */
 function depthOf({ indent, rank }: Entry, role: Role): number {
   return indent * (RANKS.bulleted + 1) + (role === 'space' ? Math.min(rank, RANKS.prominent) - 0.5 : rank);
+}
+
+/** Levels and indents show that one room is inside another. Capitals show it only of a pantry or a fridge. */
+function standsInside(room: Entry, { text, rank, indent, holdsOnlyIndented }: Entry): boolean {
+  const isFoodStore = namesAnyKind(text, 'pantry', 'refrigerator');
+  if (room.rank < rank && (rank < RANKS.prominent || isFoodStore)) return true;
+  if (!holdsOnlyIndented) return false;
+  if (room.holdsOnlyIndented) return room.indent < indent;
+  return (room.rank < rank && rank === RANKS.bulleted) || (isFoodStore && /kitchen/i.test(room.text));
 }
 
 function follow(from: NamedPlace, path: PlacePath | undefined, entry: KeyedEntry): NamedPlace {
@@ -87,12 +97,20 @@ export function trackHeadings(entries: readonly Entry[]) {
     return aside === innermost || !!aside.holdsOnlyIndented || (aside.rank < RANKS.prominent && !isTitle);
   }
 
+  const roomAround = (heading: Entry) =>
+    open.findLast(({ entry }) => entry.role === 'space' && standsInside(entry, heading))?.entry;
+
+  /** The garage's fridge is not the kitchen's. */
+  function isSecondFridge(entry: Entry): boolean {
+    const room = namesAnyKind(entry.text, 'refrigerator') && roomAround(entry);
+    return !!room && !/kitchen|pantry/i.test(room.text);
+  }
+
   function openSpace(entry: KeyedEntry, names: readonly string[], next: Entry | undefined): PlacedEntry {
     const isAbovePeer = next?.role === 'container' && next.rank === entry.rank && next.indent === entry.indent;
     if (isAbovePeer) roomsAbovePeers.add(entry);
-    // "### Pantry" under "## Kitchen" leaves the next "###" to the kitchen.
-    const isSubheading = open.some((outer) => outer.entry.role === 'space' && outer.entry.rank < entry.rank);
-    if (isSubheading && entry.rank < RANKS.prominent) {
+    // A pantry inside the kitchen leaves the next heading of its level to the kitchen.
+    if (roomAround(entry) && (entry.rank < RANKS.prominent || !isAbovePeer)) {
       return openHeading(entry, 'space', names, depthOf(entry, 'container'));
     }
     openHeading(entry, 'space', names.slice(0, 1));
@@ -118,5 +136,5 @@ export function trackHeadings(entries: readonly Entry[]) {
     return follow(outer, entry.place, entry);
   }
 
-  return { openSpace, openContainer, openNameless, placeOfItem, isInsideBox, isInsideAside };
+  return { openSpace, openContainer, openNameless, placeOfItem, isInsideBox, isSecondFridge, isInsideAside };
 }

@@ -31,7 +31,8 @@ export function placeEntries(
   const placed = entries.map((guessed, at) => {
     const { key } = guessed;
     const sortsBox = guessed.role === 'space' && guessed.holdsOnlyIndented && headings.isInsideBox(guessed);
-    const entry = { ...guessed, role: roles[key] ?? (sortsBox ? 'container' : guessed.role) };
+    const isNoRoom = sortsBox || (guessed.role === 'space' && headings.isSecondFridge(guessed));
+    const entry = { ...guessed, role: roles[key] ?? (isNoRoom ? 'container' : guessed.role) };
     if (sortsBox) entry.rank = RANKS.bulleted;
 
     // A row with a place of its own heads no others.

@@ -57,3 +57,21 @@ it.each([
 ])('puts a paragraph headed %j after the shed’s in %s', (heading, space) =>
   expect(savedAs(`Shed\nRake\nSaw\n\n${heading}\nTape`).at(-1)).toBe(`${space}/${heading}: Tape`),
 );
+
+it.each([
+  ['indents', 'Kitchen\n  Pantry\n    Rice\n  Top drawer\n    Forks\n  Kettle'],
+  ['colons', 'Kitchen:\nPantry: Rice\nTop drawer: Forks\nKettle'],
+  ['nested bullets', '- Kitchen\n  - Pantry\n    - Rice\n  - Top drawer\n    - Forks\n  - Kettle'],
+  ['capitals', 'KITCHEN\nPantry:\n  Rice\nTop drawer:\n  Forks\nKettle'],
+])('ends a room inside a room where %s do', (_, text) =>
+  expect(savedAs(text)).toEqual(['Pantry: Rice', 'Kitchen/Top drawer: Forks', 'Kitchen: Kettle']),
+);
+
+it.each([
+  ['Garage\n  Fridge\n    Beer\n  Shelf\n    Paint', ['Garage/Fridge: Beer', 'Garage/Shelf: Paint']],
+  ['Garage:\n- Fridge: beer, wine\n- Saw', ['Garage/Fridge: beer', 'Garage/Fridge: wine', 'Garage: Saw']],
+  ['## Garage\n### Fridge\n- Beer', ['Garage/Fridge: Beer']],
+  ['KITCHEN\nFridge:\n- Milk\nDrawer:\n- Forks', ['Refrigerator: Milk', 'Kitchen/Drawer: Forks']],
+  ['KITCHEN\nFridge:\nDoor:\n- Milk\nDrawer:\n- Kale', ['Refrigerator/Door: Milk', 'Refrigerator/Drawer: Kale']],
+  ['Garage:\nSaw\nFridge:\nMilk', ['Garage: Saw', 'Refrigerator: Milk']],
+])('tells whose fridge and whose drawer is meant in %j', (text, saved) => expect(savedAs(text)).toEqual(saved));
