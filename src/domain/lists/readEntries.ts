@@ -1,5 +1,5 @@
 import { nameKey } from '../text/plainText';
-import { type Entry, plainEntry } from './entry';
+import type { Entry } from './entry';
 import { refuseTooManyBytes, refuseTooManyLines } from './listSize';
 import { withAlignedColumnsAsMarkdown } from './markup/alignedColumns';
 import { withDrawnTablesAsMarkdown } from './markup/drawnTables';
@@ -16,7 +16,7 @@ import { withStrayLinesLeftOut } from './notes/strayLines';
 import { withTasksLeftOut } from './notes/tasks';
 import { withTitleLeftOut } from './notes/title';
 import { withWhereabouts } from './notes/whereabouts';
-import { findOutlineTitle, readOutlineLine } from './sharing/outline';
+import { findOutlineTitle, readOutline } from './sharing/readOutline';
 import type { TableContext } from './tables/columns';
 import { findDelimiter, findMarkdownTables, parseSheet } from './tables/findTables';
 import { withRoomsOutOfHeaders } from './tables/layouts';
@@ -81,22 +81,12 @@ function readNoteWithTables(written: readonly string[], context: TableContext): 
   return { entries: withHiddenTextKept(written, withWhereabouts(context.spaces, reviewed)), columns };
 }
 
-function readOutline(lines: readonly string[], titleAt: number, { spaces }: TableContext): ReadEntries {
-  // Its headings and title are not counted, so that as many items can come back as any other list brings.
-  refuseTooManyLines(lines.filter((line, at) => line.trim() && (lines[at - 1] || !line.endsWith(':'))).length - 1);
-  const entries = lines.flatMap((raw, at) => {
-    if (!raw.trim()) return [];
-    if (at === titleAt) return plainEntry(at + 1, raw.trim(), 'leftOut');
-    return (at > titleAt && readOutlineLine(raw, at + 1)) || readNote(spaces, [raw], at + 1);
-  });
-  return { entries, columns: [] };
-}
-
 function readByKind(text: string, context: TableContext): ReadEntries {
   const lines = linesOf(text);
   const titleAt = findOutlineTitle(lines);
   const delimiter = titleAt === 0 ? undefined : findDelimiter(context.spaces, lines);
-  if (!delimiter) return titleAt < 0 ? readNoteWithTables(lines, context) : readOutline(lines, titleAt, context);
+  if (!delimiter && titleAt >= 0) return { entries: readOutline(context.spaces, lines, titleAt), columns: [] };
+  if (!delimiter) return readNoteWithTables(lines, context);
   const rows = parseSheet(text.replace(/\r\n?/g, '\n'), delimiter);
   refuseTooManyLines(rows.length - 1);
   return readTable(withRoomsOutOfHeaders(context.spaces, rows), context);

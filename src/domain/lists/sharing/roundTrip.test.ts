@@ -116,6 +116,25 @@ it('writes an outline for people, which they may add to', () => {
   ]);
 });
 
+it.each([
+  ['• Knives x6\n• 4 x Ladles', ['Kitchen: Knives ×6', 'Kitchen: Ladles ×4']],
+  ['\nGARAGE\n- Saw', ['Garage: Saw']],
+  ['\nGARAGE\n• Saw', ['Garage: Saw']],
+  ['\nBlue box:\n• Napkins', ['Kitchen/Blue box: Napkins']],
+  ['\nBlue box:\n- Napkins', ['Kitchen/Blue box: Napkins']],
+  ['\nLapa:\n• Oar', ['Lapa: Oar']],
+  ['Whisk\n• Sieve', ['Kitchen: Whisk', 'Kitchen: Sieve']],
+])('reads %j beneath an outline as in any list', (added, saved) =>
+  expect(savedAs(`${writeOutline(HOME, 'Kitchen', HOME.items)}\n${added}`).slice(2)).toEqual(saved),
+);
+
+it('takes two outlines in one text, or part of one, letter for letter', () => {
+  const home = homeOf([{ name: '12 eggs', space: 'Blue box' }]);
+  const outline = writeOutline(home, 'Home', home.items);
+  expect(savedAs(`${outline}\n\n${outline}`)).toEqual(Array(2).fill('Blue box: 12 eggs'));
+  expect(savedAs(outline.replace('1 item', '9 items'))).toEqual(['Blue box: 12 eggs']);
+});
+
 it('writes a spreadsheet that Excel reads as UTF-8, with no formula in it', () => {
   expect(writeSpreadsheet(HOME).split('\r\n')).toEqual([
     '\ufeffName,Quantity,Space,Container,Category,Seasonal,Memo',
