@@ -42,6 +42,12 @@ it.each([
   ['Duracell x12', 'Duracell', 12],
   ['Boxes: 6', 'Boxes', 6],
   ['건전지 x100', '건전지', 100],
+  ['Boots (42)', 'Boots (42)', 1],
+  ['Jeans - 32', 'Jeans - 32', 1],
+  ['Dress (38)', 'Dress (38)', 1],
+  ['Jeans (3)', 'Jeans', 3],
+  ['Socks (30)', 'Socks', 30],
+  ['Shoes (30 pairs)', 'Shoes', 30],
   ['- [Tape](https://example.com/tape)', 'Tape', 1],
   ['- _Tape_', 'Tape', 1],
   ['- Tape', 'Tape', 1],
@@ -166,6 +172,7 @@ const TOO_MANY_LINES = 'A list can be at most 5,000 lines. Add it in parts.';
 
 it.each([
   [' \n', 'Type at least one item'],
+  ['Item,Room,Qty', 'This sheet has a header and no rows.'],
   ['https://example.com', 'Every line is left out. Tap one to make it an item.'],
   ['A\n'.repeat(5000), undefined],
   ['A\n'.repeat(5001), TOO_MANY_LINES],

@@ -76,6 +76,11 @@ const isAmountOfName = (counted: CountedName) =>
 const endsDescription = ({ name, count }: CountedName) =>
   name.includes(', ') && Number(count) > MOST_COUNTED_IN_SINGULAR && !wordsIn(name).some(isPlural);
 
+/** "Boots (42)" and "Dress - 38", unlike "Socks (30)". */
+const isSizeWorn = ({ name, count }: CountedName) =>
+  Number(count) > MOST_COUNTED_IN_SINGULAR &&
+  (namesAnyKind(name, 'shoes', 'trousers', 'shorts') || (namesAnyKind(name, 'clothes') && !endsInPlural(name)));
+
 const leading = (pattern: string) => new RegExp(`^${pattern}(?<name>\\S.*)$`, 'iu');
 const trailing = (pattern: string, flags = 'iu') => new RegExp(`^(?<name>.*?\\S)${pattern}$`, flags);
 const BREAK = '(?: [-–—=|]|[:,])';
@@ -97,14 +102,18 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [trailing(`${BREAK}? \\(?(?<count>${NUMBER}) ?${PIECES}\\)?`), ({ name }) => !namesAnyKind(name, 'puzzles')],
   [trailing(` ?[([][x×] ?(?<count>${NUMBER})[)\\]]`)],
   [trailing(`${BREAK}? [(-]?(?<count>${NUMBER}) ?[x×]\\)?`, 'u')],
-  [trailing(` ?[([](?<count>${SMALL_NUMBER}(?: \\p{L}+)?)[)\\]]`), isCountOrAmount],
+  [
+    trailing(` ?[([](?<count>${SMALL_NUMBER}(?: \\p{L}+)?)[)\\]]`),
+    (counted) => isCountOrAmount(counted) && !isSizeWorn(counted),
+  ],
   [trailing(`${BREAK}? ×(?<count>${NUMBER})`)],
   [trailing(`${BREAK}? [xｘ](?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'x')],
   [trailing(`${BREAK}? X(?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'X')],
   [trailing(`${BREAK}?(?: x | \\* ?| ?× ?|(?<=s) ?[.…]{3,40} ?(?=\\d\\d?$))(?<count>${NUMBER})`), followsNoSize],
   [
     trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}\\+?(?: \\p{L}+)?)`),
-    (counted) => followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted),
+    (counted) =>
+      followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted) && !isSizeWorn(counted),
   ],
   [trailing(` (?<count>${SMALL_NUMBER} \\p{L}+s)`), isAmountOfName],
   [leading(`(?<count>${SMALL_NUMBER})(?:\\+| [-–—])? (?=\\p{L})`), countsWhatFollows],
