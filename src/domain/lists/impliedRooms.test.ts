@@ -52,3 +52,28 @@ it('does not take a titled room’s box for one of that name in Storage', () => 
 it.each(['Cabin', 'Storage'])('takes a first space that the user has named %s as chosen', (spaceName) =>
   expect(savedAs('Kitchen drawer:\nFoil', { spaceName }, NEW_HOME)).toEqual([`${spaceName}/Kitchen drawer: Foil`]),
 );
+
+const HOME_WITH_BOXES = homeAfter(
+  'Garage:\nBlue tub:\nRope\nBig green thing:\nAxe\nShelf:\nOil\nKitchen:\nShelf:\nSalt',
+);
+
+it.each([
+  ['blue tub:\n- Saw', 'Garage/Blue tub'],
+  ['Item,Location\nSaw,Blue tub', 'Garage/Blue tub'],
+  ['Item,Location\nSaw,Big green thing', 'Garage/Big green thing'],
+  ['Shelf:\nSaw', 'Storage/Shelf'],
+  ['What is in the shed\n\nBlue tub:\nSaw', 'Shed/Blue tub'],
+  ['Den:\nBlue tub:\nSaw', 'Den/Blue tub'],
+])('reuses a container for %j only if no room is given and the home has one of that name', (text, place) =>
+  expect(savedAs(text, {}, HOME_WITH_BOXES).at(-1)).toBe(`${place}: Saw`),
+);
+
+it('makes a namesake of another room’s container in the space that is chosen', () =>
+  expect(savedAs('Blue tub:\nSaw', { spaceId: idOf('Veranda') }, HOME_WITH_BOXES).at(-1)).toBe(
+    'Veranda/Blue tub: Saw',
+  ));
+
+it('adds nothing when a list that gives a container a namesake is pasted again', () => {
+  const text = 'Blue tub:\nSaw\nDen:\nBlue tub:\nPen';
+  expect(itemsToAdd(previewOf(text, {}, homeAfter(text, {}, HOME_WITH_BOXES)))).toEqual([]);
+});
