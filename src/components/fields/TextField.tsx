@@ -54,6 +54,8 @@ export function TextField({ ref, label, error, note, before, after, limit, wraps
         {...(wraps && {
           multiline: true,
           scrollEnabled: false,
+          // A browser's text area submits on Enter only with this.
+          blurOnSubmit: !!input.onSubmitEditing,
           onChangeText: (text: string) => input.onChangeText?.(text.replace(/\n/g, ' ')),
         })}
         onFocus={onFocus}
