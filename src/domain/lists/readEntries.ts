@@ -92,8 +92,7 @@ function readByKind(text: string, context: TableContext): ReadEntries {
   return readTable(withRoomsOutOfHeaders(context.spaces, rows), context);
 }
 
-/** Reads a note, a sheet or a shared outline, or refuses one that is too long. */
-export function readEntries(text: string, context: TableContext): ReadEntries {
+function readAnew(text: string, context: TableContext): ReadEntries {
   refuseTooManyBytes(text);
   const { entries, columns } = readByKind(text.replace(/^\ufeff/, ''), context);
   // One line may hold many items.
@@ -102,4 +101,14 @@ export function readEntries(text: string, context: TableContext): ReadEntries {
     entries: entries.filter((entry) => nameKey(entry.text)).map(withPlaceholderLeftOut),
     columns: [...new Map(columns.map((column) => [column.key, column])).values()],
   };
+}
+
+let last: (TableContext & { text: string; read: ReadEntries }) | undefined;
+
+/** Reads a note, a sheet or a shared outline, or refuses one that is too long. Each correction asks for the last again. */
+export function readEntries(text: string, { spaces, meanings }: TableContext): ReadEntries {
+  if (last?.text !== text || last.spaces !== spaces || last.meanings !== meanings) {
+    last = { text, spaces, meanings, read: readAnew(text, { spaces, meanings }) };
+  }
+  return last.read;
 }
