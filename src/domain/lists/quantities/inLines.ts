@@ -76,10 +76,15 @@ const isAmountOfName = (counted: CountedName) =>
 const endsDescription = ({ name, count }: CountedName) =>
   name.includes(', ') && Number(count) > MOST_COUNTED_IN_SINGULAR && !wordsIn(name).some(isPlural);
 
-/** "Boots (42)" and "Dress - 38", unlike "Socks (30)". */
+/** "Boots (42)" and "Dress (38)", unlike "Socks (30)". */
 const isSizeWorn = ({ name, count }: CountedName) =>
-  Number(count) > MOST_COUNTED_IN_SINGULAR &&
-  (namesAnyKind(name, 'shoes', 'trousers', 'shorts') || (namesAnyKind(name, 'clothes') && !endsInPlural(name)));
+  /^(?:2[6-9]|[345]\d)$/.test(count) && namesAnyKind(name, 'shoes', 'trousers', 'shorts', 'dress', 'jacket');
+
+const ENDS_IN_PIECES = /\d ?(?:pcs?\.?|pieces)\)?$/i;
+
+/** "Socket set (40 pcs)" is one set. */
+const isMadeOfPieces = (name: string) =>
+  namesAnyKind(name, 'puzzles') || /\b(?:set|kit)$/i.test(name) || (/^lego /i.test(name) && !endsInPlural(name));
 
 const leading = (pattern: string) => new RegExp(`^${pattern}(?<name>\\S.*)$`, 'iu');
 const trailing = (pattern: string, flags = 'iu') => new RegExp(`^(?<name>.*?\\S)${pattern}$`, flags);
@@ -99,7 +104,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [leading(`(?<count>${ABOUT} ?${SMALL_NUMBER}) (?=\\p{L})`), ({ name }) => !MEASURE.test(name) && !/\d/.test(name)],
   [trailing(`(?:${BREAK} | \\()(?<count>${ABOUT} ?${SMALL_NUMBER}(?: \\p{L}+)?)\\)?`), isRoughCount],
   [trailing(`${BREAK}? \\(?(?:qty|quantity)[.:]? ?(?<count>${NUMBER})\\)?`)],
-  [trailing(`${BREAK}? \\(?(?<count>${NUMBER}) ?${PIECES}\\)?`), ({ name }) => !namesAnyKind(name, 'puzzles')],
+  [trailing(`${BREAK}? \\(?(?<count>${NUMBER}) ?${PIECES}\\)?`)],
   [trailing(` ?[([][x×] ?(?<count>${NUMBER})[)\\]]`)],
   [trailing(`${BREAK}? [(-]?(?<count>${NUMBER}) ?[x×]\\)?`, 'u')],
   [
@@ -112,8 +117,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [trailing(`${BREAK}?(?: x | \\* ?| ?× ?|(?<=s) ?[.…]{3,40} ?(?=\\d\\d?$))(?<count>${NUMBER})`), followsNoSize],
   [
     trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}\\+?(?: \\p{L}+)?)`),
-    (counted) =>
-      followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted) && !isSizeWorn(counted),
+    (counted) => followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted),
   ],
   [trailing(` (?<count>${SMALL_NUMBER} \\p{L}+s)`), isAmountOfName],
   [leading(`(?<count>${SMALL_NUMBER})(?:\\+| [-–—])? (?=\\p{L})`), countsWhatFollows],
@@ -146,7 +150,8 @@ export function splitQuantity(text: string): CountedName | undefined {
   if (inWords || !/[\d０-９]/.test(text)) return inWords;
   for (const [pattern, holds] of FORMS) {
     const { name, count } = pattern.exec(text)?.groups ?? {};
-    if (name && count && /\p{L}/u.test(name) && (holds?.({ name, count }) ?? true)) return { name, count };
+    if (!name || !count || !/\p{L}/u.test(name) || holds?.({ name, count }) === false) continue;
+    return ENDS_IN_PIECES.test(text) && isMadeOfPieces(name) ? undefined : { name, count };
   }
   return undefined;
 }
