@@ -30,7 +30,7 @@ it.each(['container', 'space'])('warns of what a row loses as a %s', (role) => {
 
 it('shows why a row is left out, and puts it back with its place and quantity', () => {
   const text = 'Item,Room,Qty,Status\nChairs,Kitchen,4,Sold';
-  expect(previewOf(text).leftOut.map(leftOutTextOf)).toEqual(['Chairs · Status: Sold']);
+  expect(previewOf(text).leftOut.map(leftOutTextOf)).toEqual(['Chairs · Kitchen · Status: Sold']);
   expect(savedAs(text, making(text, 'Chairs', 'item'))).toEqual(['Kitchen: Chairs ×4 {Status: Sold}']);
 });
 
@@ -51,12 +51,12 @@ it('parts a line that is made a container into its things, which can be correcte
 it('changes a place that stands in cells for all its rows', () => {
   const text = 'Item,Location\nSaw,Lakeside\nAxe,lakeside\nOar,Bay 2\nPot,Kitchen / Drawer';
   const places = rowsOf(previewOf(text)).filter(({ name }) => name);
-  expect(places.map(({ name, nameInCells }) => [name, nameInCells])).toEqual([
+  expect(places.map(({ name, namesInCells }) => [name, ...namesInCells])).toEqual([
     ['Lakeside', 'Lakeside'],
-    ['Storage', undefined],
+    ['Storage'],
     ['Bay 2', 'Bay 2'],
     ['Kitchen', 'Kitchen'],
-    ['Drawer', undefined],
+    ['Drawer', 'Drawer'],
   ]);
   const placeRoles = { [keyOfPlace('Lakeside')]: 'container', [keyOfPlace('Bay 2')]: 'space' };
   expect(savedAs(text, { placeRoles })).toEqual([
@@ -76,4 +76,23 @@ it.each([
   const home = homeAfter('Item,Qty,Notes\nForks,6,silver');
   expect(toCheck(text, {}, home).map(({ item }) => item.warning)).toEqual(warning ? [warning] : []);
   expect(toCheck(text, { addedAgain: { '1/Forks': true, '1/Forks x6': true } }, home)).toEqual([]);
+});
+
+it.each([
+  ['space', 'Lapa/Bin 2: Saw'],
+  ['container', 'Garage/Lapa › Bin 2: Saw'],
+])('makes a place in the middle of a path a %s', (role, saved) =>
+  expect(savedAs('Item,Location\nSaw,Garage / Lapa / Bin 2', { placeRoles: { [keyOfPlace('Lapa')]: role } })).toEqual([
+    saved,
+  ]),
+);
+
+it.each(['## Den\n- Pen\n## Shed\n- Saw', 'Den:\nPen\nShed:\nSaw', 'Item,Qty\nDen,\nPen,1\nShed,\nSaw,1'])(
+  'does not give the things of a room that is left out to the room before it: %j',
+  (text) => expect(savedAs(text, making(text, 'Shed', 'leftOut'))).toEqual(['Den: Pen', 'Storage: Saw']),
+);
+
+it('gives the things of an inner room that is left out to the room around it', () => {
+  const text = '## Kitchen\n### Pantry\n- Rice';
+  expect(savedAs(text, making(text, 'Pantry', 'leftOut'))).toEqual(['Kitchen: Rice']);
 });

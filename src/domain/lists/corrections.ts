@@ -1,5 +1,5 @@
 import { nameKey } from '../text/plainText';
-import { type Entry, isHeading, type KeyedEntry, type Role } from './entry';
+import { type Entry, isHeading, type KeyedEntry, type PlacePath, type Role } from './entry';
 import { splitRemark } from './itemFields';
 import type { Meaning } from './tables/labels';
 import { splitEnumeration } from './wording';
@@ -53,14 +53,22 @@ function withContentsParted(entry: KeyedEntry): KeyedEntry[] {
 /** Names of places are the user's text, and may be "constructor". */
 export const keyOfPlace = (name: string): string => `place ${nameKey(name)}`;
 
+/** A path starts at whatever in it was made a space. */
+function correctedPath({ names, startsWith }: PlacePath, placeRoles: Corrections['placeRoles']): PlacePath {
+  const roles = names.map((name) => placeRoles[keyOfPlace(name)]);
+  return {
+    names: names.slice(Math.max(0, roles.lastIndexOf('space'))),
+    startsWith: roles.includes('space') ? 'space' : (roles[0] ?? startsWith),
+  };
+}
+
 /** The entries with their keys, as the corrections part them and place them. */
 export function withCorrectedShapes(entries: readonly Entry[], { roles, placeRoles }: Corrections): KeyedEntry[] {
   return withKeys(entries).flatMap((entry) => {
     if (isHeading(entry)) return entry;
     const role = roles[entry.key] ?? entry.role;
-    const [outermost] = entry.place?.names ?? [];
-    if (!entry.place || outermost === undefined) return isHeading({ role }) ? withContentsParted(entry) : entry;
-    const names = role === 'container' ? [...entry.place.names, entry.text] : entry.place.names;
-    return { ...entry, place: { names, startsWith: placeRoles[keyOfPlace(outermost)] ?? entry.place.startsWith } };
+    if (!entry.place?.names[0]) return isHeading({ role }) ? withContentsParted(entry) : entry;
+    const { names, startsWith } = correctedPath(entry.place, placeRoles);
+    return { ...entry, place: { names: role === 'container' ? [...names, entry.text] : names, startsWith } };
   });
 }

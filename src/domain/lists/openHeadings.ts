@@ -124,8 +124,14 @@ export function trackHeadings(entries: readonly Entry[]) {
     return openHeading(entry, 'container', [entry.text]);
   }
 
-  /** A heading that is left out still ends the container before it. */
-  const openNameless = (entry: KeyedEntry) => openHeading(entry, 'container', []);
+  /** A heading that is left out still ends the container before it, or the room if it was read as one. */
+  const openNameless = (entry: KeyedEntry, readAs: Role) =>
+    openHeading(
+      entry,
+      'container',
+      [],
+      depthOf(entry, readAs === 'space' && !roomAround(entry) ? 'space' : 'container'),
+    );
 
   function placeOfItem(entry: KeyedEntry): NamedPlace {
     // An item that is written as a heading is not inside the section before it.

@@ -42,7 +42,10 @@ export function placeEntries(
       return headings.openContainer(entry, guessed.role === 'container' ? entry.place : undefined);
     if (entry.role === 'space') return headings.openSpace(entry, namesOfSpaceHeading(spaces, guessed), entries[at + 1]);
     const wasHeading = isHeading(guessed) || entry.endsContainer;
-    if (entry.role === 'leftOut') return wasHeading ? headings.openNameless(entry) : { entry, place: NOWHERE };
+    if (entry.role === 'leftOut')
+      return wasHeading
+        ? headings.openNameless(entry, isNoRoom ? 'container' : guessed.role)
+        : { entry, place: NOWHERE };
 
     const place = headings.placeOfItem(entry);
     if (headings.isInsideAside() && !roles[key]) entry.role = 'leftOut';

@@ -11,8 +11,8 @@ export interface PlaceRow {
   itemCount: number;
   /** The lines that named it. */
   headings: readonly KeyedEntry[];
-  /** Its name as the list's cells write it, if they gave it and it is inside no other that they name. */
-  nameInCells: string | undefined;
+  /** Its name as the list's cells write it, or the several names that a nested container's is made of. */
+  namesInCells: readonly string[];
   /** A line that was made this place and said more than a place can hold. */
   unkept: Pick<KeyedEntry, 'line' | 'warning'> | undefined;
 }
@@ -27,10 +27,10 @@ const distinct = <T>(list: readonly T[]) => [...new Set(list)];
 const itemRowsOf = (placements: readonly Placement[]) =>
   placements.flatMap(({ item }): PreviewRow | [] => (item ? { kind: 'item', id: item.entry.key, item } : []));
 
-function nameInCellOf(kind: PlaceRow['kind'], { entry, place }: Placement): string | undefined {
-  const [name] = entry.role === 'item' && !entry.isExact ? (entry.place?.names ?? []) : [];
-  const isSpace = name === place.space && !place.isSpaceImplied;
-  return isSpace === (kind === 'space') ? name : undefined;
+function namesInCellsOf(kind: PlaceRow['kind'], { entry, place }: Placement): readonly string[] {
+  const names = entry.role === 'item' && !entry.isExact ? (entry.place?.names ?? []) : [];
+  const firstContainerAt = Number(names[0] === place.space && !place.isSpaceImplied);
+  return kind === 'space' ? names.slice(0, firstContainerAt) : names.slice(firstContainerAt);
 }
 
 function unkeptOf({ line, role, quantity = '1', memo }: KeyedEntry) {
@@ -56,7 +56,7 @@ export function rowsOf({ placements, leftOut, drafts }: Preview): PreviewRow[] {
       isNew: newPlaces.has(record),
       itemCount: itemsToAdd({ placements: inside }).length,
       headings: distinct(headings),
-      nameInCells: inside.map((placement) => nameInCellOf(kind, placement)).find(Boolean),
+      namesInCells: inside.map((placement) => namesInCellsOf(kind, placement)).find(([name]) => name) ?? [],
       unkept: inside.flatMap(({ entry, item }) => (!item && entry.role === kind ? unkeptOf(entry) : []))[0],
     };
   }
@@ -96,6 +96,6 @@ export function summaryOf({ placements }: Preview): string {
   ].join(' · ');
 }
 
-/** With its memo, which often shows why: "Chairs · Status: Sold". */
-export const leftOutTextOf = ({ text, memo, warning }: KeyedEntry): string =>
-  [text, ...(memo && !warning ? memo.split('\n') : [])].join(' · ');
+/** With its place and memo, which tell it from a namesake and often show why: "Chairs · Kitchen · Status: Sold". */
+export const leftOutTextOf = ({ text, place, memo = '', warning }: KeyedEntry): string =>
+  [text, ...(warning ? [] : [place?.names.join(' › '), ...memo.split('\n')])].filter(Boolean).join(' · ');

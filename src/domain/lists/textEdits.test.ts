@@ -20,15 +20,41 @@ it.each([
   ['a namesake above is renamed', 'Den: Saw\nShed: Saw, Oil', 'Den: Old saw\nShed: Saw, Oil', 'Den: Old saw|Shed: Oil'],
   [
     'both ends change',
-    'Pen\nRug\nSaw\nOil',
-    'Ink\nPens\nRug\nSaw\nWax',
-    'Storage: Ink|Storage: Pens|Storage: Rug|Storage: Wax',
+    'Pen\nRug\nSaw\nMat\nOil',
+    'Ink\nPens\nRug\nSaw\nMat\nWax',
+    'Storage: Ink|Storage: Pens|Storage: Rug|Storage: Mat|Storage: Wax',
   ],
   ['the line itself is mended', 'Pen\nSaw', 'Pen\nSaws x2', 'Storage: Pen'],
+  ['the line is written anew', 'Pen\nSaw', 'Pen\nLadder', 'Storage: Pen'],
+  [
+    'the line gives way to two',
+    'Pen\nInk\nSaw',
+    'Pen\nInk\nLadder\nRope',
+    'Storage: Pen|Storage: Ink|Storage: Ladder|Storage: Rope',
+  ],
+  ['its row is removed', 'Item,Room\nOil,Den\nSaw,Shed\nSaw,Den', 'Item,Room\nOil,Den\nSaw,Den', 'Den: Oil|Den: Saw'],
+  ['a namesake’s row is put above', 'Item,Room\nSaw,Shed', 'Item,Room\nSaw,Den\nSaw,Shed', 'Den: Saw'],
+  ['another thing joins its line', 'Shed: Oil, Saw, Wax', 'Shed: Oil, Wax, Rope', 'Shed: Oil|Shed: Wax|Shed: Rope'],
+  ['it is mended as others move', 'Shed: Oil, Saw, Wax', 'Shed: Pen, Ink, Saws, Wax', 'Shed: Pen|Shed: Ink|Shed: Wax'],
   ['the line is removed', 'Shed:\nOil\nSaw\nWax', 'Shed:\nOil\nWax', 'Shed: Oil|Shed: Wax'],
 ])('keeps the last Saw, and nothing else, left out when %s', (_, before, edited, saved) => {
   const corrections = after({ roles: { [keyOf(before, 'Saw')]: 'leftOut' } }, before, edited);
   expect(savedAs(edited, corrections).join('|')).toBe(saved);
+});
+
+it.each([
+  [
+    ['Oil\nSaw', 'Oil\nRSaw', 'Oil\nRakeSaw', 'Oil\nRake\nSaw'],
+    ['Storage: Oil', 'Storage: Rake'],
+  ],
+  [
+    ['Oil\nSaw\nWax', 'OilSaw\nWax', 'Oil\nSaw\nWax'],
+    ['Storage: Oil', 'Storage: Wax'],
+  ],
+])('keeps Saw left out through the keystrokes %j', (texts, saved) => {
+  const start = { roles: { [keyOf(texts[0], 'Saw')]: 'leftOut' } };
+  const corrections = texts.slice(1).reduce((each, text, at) => after(each, texts[at], text), start);
+  expect(savedAs(texts.at(-1), corrections)).toEqual(saved);
 });
 
 it('keeps the role and the category of a line that is mended', () => {
@@ -58,5 +84,11 @@ it.each([40, 5001])('keeps the corrections when %i rows are added and taken away
   expect(savedAs(SHEET, after(after(CORRECTED, SHEET, longer), longer, SHEET))).toEqual(['Office: Desk']);
 });
 
-it('passes the correction of a lone line to no list that is pasted over it', () =>
-  expect(after({ roles: { [keyOf('Saw', 'Saw')]: 'leftOut' } }, 'Saw', 'Pen\nRug')).toEqual(NO_CORRECTIONS));
+it.each([
+  ['Saw', 'Pen\nRug'],
+  ['Box 3: Oil, Saw, Wax', 'Box 4: Pen, Ink, Rug'],
+  ['Item,Room\nSaw,Den', 'Item,Room\nPen,Den\nInk,Den\nRug,Den'],
+  ['Den:\nSaw\nShed:\nOil', 'Den:\nPen\nInk\nShed:\nRug'],
+])('passes no correction of the short list %j to one that is pasted over it', (text, other) =>
+  expect(after({ roles: { [keyOf(text, 'Saw')]: 'leftOut' } }, text, other).roles).toEqual({}),
+);

@@ -95,7 +95,7 @@ export function PreviewLine({ row, draftHome, onPress }: Props) {
       );
     default: {
       // The chosen place has nothing in the list to change.
-      const Frame = row.headings.length > 0 || row.nameInCells ? Touchable : View;
+      const Frame = row.headings.length + row.namesInCells.length > 0 ? Touchable : View;
       return (
         <Frame testID="preview-place" onPress={onPress} style={[styles.place, styles[row.kind]]}>
           <View style={shapes.row}>

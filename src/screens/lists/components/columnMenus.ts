@@ -1,7 +1,7 @@
 import type { IconName } from '../../../components/kit/Icon';
 import { showMenu } from '../../../components/sheets/dialogs';
 import type { Column } from '../../../domain/lists/tables/columns';
-import { type Meaning, MOST_COLUMNS } from '../../../domain/lists/tables/labels';
+import { givesPlace, type Meaning, MOST_COLUMNS } from '../../../domain/lists/tables/labels';
 import { quoted } from '../../../domain/text/plainText';
 import type { ListEditor } from '../hooks/useListForm';
 
@@ -24,7 +24,8 @@ function showMeaningMenu({ values, change }: ListEditor, { key, label }: Column)
     `What is ${quoted(label)}?`,
     (Object.keys(MEANINGS) as Meaning[]).map((meaning) => ({
       ...MEANINGS[meaning],
-      run: () => change({ meanings: { ...values.meanings, [key]: meaning } }),
+      run: () =>
+        change({ meanings: { ...values.meanings, [key]: meaning }, ...(givesPlace(meaning) && { placeRoles: {} }) }),
     })),
   );
 }

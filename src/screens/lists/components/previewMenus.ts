@@ -18,6 +18,7 @@ const ROLES = [
   { becomes: 'space', title: 'Make it a space', icon: 'home-outline' },
   { becomes: 'leftOut', title: 'Leave it out', icon: 'eye-off-outline' },
 ] as const;
+const [, AS_CONTAINER, AS_SPACE] = ROLES;
 
 const shortened = (text: string) => (lengthOf(text) > LIMITS.itemName ? `${cutTo(text, LIMITS.itemName)}…` : text);
 
@@ -59,18 +60,21 @@ function showLineMenu(editor: ListEditor, entry: KeyedEntry, shownAs: Role, item
   ]);
 }
 
-function showPlaceMenu({ values, change }: ListEditor, shownAs: PlaceRow['kind'], name: string): void {
-  const becomes = shownAs === 'space' ? 'container' : 'space';
-  const run = () => change({ placeRoles: { ...values.placeRoles, [keyOfPlace(name)]: becomes } });
-  const choices = ROLES.filter((role) => role.becomes === becomes).map(({ title, icon }) => ({ title, icon, run }));
-  showMenu(shortened(name), choices, 'This changes every line that names it.');
+function showPlaceMenu({ values, change }: ListEditor, { kind, name, namesInCells }: PlaceRow): void {
+  const { becomes, title, icon } = kind === 'space' ? AS_CONTAINER : AS_SPACE;
+  const choices = namesInCells.slice(0, MOST_HEADINGS_OFFERED).map((each) => ({
+    title: namesInCells.length > 1 ? `Make ${quoted(shortened(each))} a ${becomes}` : title,
+    icon,
+    run: () => change({ placeRoles: { ...values.placeRoles, [keyOfPlace(each)]: becomes } }),
+  }));
+  showMenu(name, choices, 'This changes every line that names it.');
 }
 
 export function showRowMenu(editor: ListEditor, row: PreviewRow): void {
   if (row.kind === 'leftOutTitle') return;
   if (row.kind === 'item') return showLineMenu(editor, row.item.entry, 'item', row.item);
   if (row.kind === 'leftOut') return showLineMenu(editor, row.entry, 'leftOut');
-  if (row.nameInCells && row.headings.length === 0) return showPlaceMenu(editor, row.kind, row.nameInCells);
+  if (row.headings.length === 0) return showPlaceMenu(editor, row);
   const lines = row.headings.slice(0, MOST_HEADINGS_OFFERED).map((heading) => ({
     title: titleOf(heading),
     icon: 'text' as const,
