@@ -29,14 +29,15 @@ const WHICH_DRAWER = new RegExp(
 );
 const BESIDE_A_LANDMARK =
   /^(?:under(?:neath)?|behind|above|inside|(?:on )?(?:top|left|right) of) (the |my |our )?(\p{L}+(?: \p{L}+)?)$/iu;
+const CLOSE_TO = 'over|above|below|behind|near|beside|next to|opposite';
+const BEFORE_LANDMARK = new RegExp(` (?:${CLOSE_TO}) `, 'i');
 /** What says where something is by a landmark, as a pattern. */
-export const NEAR = '(?:over|above|below|behind|near|beside|next to|opposite)';
-const BEFORE_LANDMARK = new RegExp(` ${NEAR} `, 'i');
+export const NEAR = `${CLOSE_TO}|by|under(?:neath)?|on top of`;
 /** A "top floor" is a storey. */
 const PART_OF_ROOM = new RegExp(
   `^(?:(?:${SIDE}|front|back|rear|far|north|south|east|west)[ -]){0,2}` +
     '(?:wall|side|end|corner|door|window(?: ?sill)?|counter(?:top)?)$|' +
-    '^(?:left|right|floor|ceiling|stairs|worktop|island|mantel(?:piece)?)$',
+    '^(?:left|right|floor|ceiling|eaves|stairs|worktop|island|mantel(?:piece)?)$',
   'i',
 );
 

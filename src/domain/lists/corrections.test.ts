@@ -96,3 +96,10 @@ it('gives the things of an inner room that is left out to the room around it', (
   const text = '## Kitchen\n### Pantry\n- Rice';
   expect(savedAs(text, making(text, 'Pantry', 'leftOut'))).toEqual(['Kitchen: Rice']);
 });
+
+it('leaves a description in the name of a line that is made a container', () => {
+  const text = 'Trunk - black, dented\nSaw';
+  expect(savedAs(text, making(text, 'Trunk - black, dented', 'container'))).toEqual([
+    'Storage/Trunk - black, dented: Saw',
+  ]);
+});

@@ -1,6 +1,7 @@
 import { nameKey } from '../text/plainText';
 import { type Entry, isHeading, type KeyedEntry, type PlacePath, type Role } from './entry';
 import { splitRemark } from './itemFields';
+import { areSeparateThings } from './notes/enumerations';
 import type { Meaning } from './tables/labels';
 import { splitEnumeration } from './wording';
 
@@ -35,7 +36,8 @@ export const KEY_OF_PART = /^part \d+ of /;
 function withContentsParted(entry: KeyedEntry): KeyedEntry[] {
   const [label, contents] = splitRemark(entry.text);
   const names = entry.place ? [] : splitEnumeration(contents);
-  if (names.length < 2) return [entry];
+  const listsThings = names.length > 1 && (entry.text.startsWith(`${label}:`) || areSeparateThings(names));
+  if (!listsThings) return [entry];
   const { line, indent, rank, key } = entry;
   return [
     { ...entry, text: label, holdsOnlyIndented: true },

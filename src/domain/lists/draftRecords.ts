@@ -86,7 +86,8 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedS
     const hasSpace = nameKey(spaceName) !== '';
     const space = hasSpace
       ? findSpace(spaceName, named.isExact)
-      : (byId(home.spaces).get(defaultPlace.spaceId) ?? findSpace(defaultSpaceName(defaultPlace), true));
+      : (byId(home.spaces).get(named.spaceId ?? defaultPlace.spaceId) ??
+        findSpace(defaultSpaceName(defaultPlace), true));
     if (nameKey(containerName)) return { space, container: findContainer(space.id, containerName), fullName };
     return { space, container: byId(home.containers).get((!hasSpace && defaultPlace.containerId) || ''), fullName };
   }

@@ -50,6 +50,8 @@ export interface KeyedEntry extends Entry {
 export interface NamedPlace {
   space?: string;
   spaceHeading?: KeyedEntry;
+  /** Where the list names no space: the one in which the home has this container. */
+  spaceId?: string;
   /** The space is a guess from a title or a container's name, and gives way to one that the user chooses. */
   isSpaceImplied?: boolean;
   containers: readonly string[];

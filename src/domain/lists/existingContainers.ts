@@ -1,30 +1,47 @@
-import { byId, groupBy } from '../records/recordLists';
+import { memoizeByObject } from '../memoize';
+import { groupBy } from '../records/recordLists';
+import type { Container } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import { nameKey } from '../text/plainText';
+import { namesNumberedContainer, namesSpot } from './containerNames';
+import { type DefaultPlace, defaultSpaceName } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
+import { readItemFields } from './itemFields';
 import { spaceCalled } from './placeNames';
 
-const keyOf = (names: readonly string[]) => nameKey(names.join(' › '));
+/** A home has one "Blue tub", where any room may have a "Shelf", a "Top drawer" or a "Box 1". */
+const isDistinctive = ({ name }: Container) => name.includes(' ') && !namesNumberedContainer(name) && !namesSpot(name);
 
-/** Finds the space of a container that the list gives no room, where the home and the list know just one of its name. */
-export function findExistingContainers(home: Snapshot, placed: readonly PlacedEntry[]) {
+const outermostOf = ({ containers: [name = ''] }: NamedPlace) => nameKey(name);
+
+/**
+ * A container that nothing gives a space is the home's own, if that holds one of its things already, or else if it is
+ * the only one of a distinctive name.
+ */
+export function withExistingContainers(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]) {
+  if (chosen.spaceId || chosen.spaceName) return placed;
+  const fallback = spaceCalled(home.spaces, defaultSpaceName(chosen));
   const containersByName = groupBy(home.containers, ({ name }) => nameKey(name));
-  const places = [...new Set(placed.map(({ place }) => place))];
-  const listedInRooms = new Set(places.flatMap(({ space, containers }) => (space ? keyOf(containers) : [])));
+  const roomless = groupBy(
+    placed.filter(({ place }) => !place.space && containersByName.has(outermostOf(place))),
+    ({ place }) => outermostOf(place),
+  );
+  if (roomless.size === 0) return placed;
+  const itemsByContainer = groupBy(home.items, ({ containerId }) => containerId);
 
-  function spaceOfContainer(names: readonly string[]): string | undefined {
-    const [container, namesake] = containersByName.get(keyOf(names)) ?? [];
-    const isTheOne = container && !namesake && !listedInRooms.has(keyOf(names));
-    return isTheOne ? byId(home.spaces).get(container.spaceId)?.name : undefined;
+  function findSpaceId(name: string, inside: readonly PlacedEntry[]): string | undefined {
+    const namesakes = containersByName.get(name) ?? [];
+    if (namesakes.some(({ spaceId }) => spaceId === fallback?.id)) return undefined;
+    const listed = new Set(inside.map(({ entry }) => nameKey(readItemFields(entry, '').name)));
+    const holdsListed = ({ id }: Container) => itemsByContainer.get(id)?.some((item) => listed.has(nameKey(item.name)));
+    return (namesakes.find(holdsListed) ?? (namesakes.length === 1 ? namesakes.find(isDistinctive) : undefined))
+      ?.spaceId;
   }
 
-  /** A location that could be a new space or a container is the container, if the home has it. */
-  function asContainer({ entry, place }: PlacedEntry): NamedPlace | undefined {
-    const { names = [], startsWith } = entry.place ?? {};
-    const isNewSpace = !!place.space && place.space === names[0] && !spaceCalled(home.spaces, place.space);
-    const space = startsWith === 'either' && isNewSpace && spaceOfContainer(names);
-    return space ? { ...place, space, containers: names } : undefined;
-  }
-
-  return { spaceOfContainer, asContainer };
+  const spaceIds = new Map([...roomless].map(([name, inside]) => [name, findSpaceId(name, inside)]));
+  const withSpace = memoizeByObject((place: NamedPlace): NamedPlace => {
+    const spaceId = !place.space && spaceIds.get(outermostOf(place));
+    return spaceId ? { ...place, spaceId, isSpaceImplied: true } : place;
+  });
+  return placed.map(({ entry, place }) => ({ entry, place: withSpace(place) }));
 }

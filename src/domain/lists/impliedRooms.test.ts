@@ -53,18 +53,19 @@ it.each(['Cabin', 'Storage'])('takes a first space that the user has named %s as
   expect(savedAs('Kitchen drawer:\nFoil', { spaceName }, NEW_HOME)).toEqual([`${spaceName}/Kitchen drawer: Foil`]),
 );
 
-const HOME_WITH_BOXES = homeAfter(
-  'Garage:\nBlue tub:\nRope\nBig green thing:\nAxe\nShelf:\nOil\nKitchen:\nShelf:\nSalt',
-);
+const HOME_WITH_BOXES = homeAfter('Garage:\nBlue tub:\nRope\nBox 1:\nAxe\nShelf:\nOil\nKitchen:\nShelf:\nSalt');
 
 it.each([
   ['blue tub:\n- Saw', 'Garage/Blue tub'],
   ['Item,Location\nSaw,Blue tub', 'Garage/Blue tub'],
-  ['Item,Location\nSaw,Big green thing', 'Garage/Big green thing'],
+  ['Blue tub:\n  Bag:\n    Saw', 'Garage/Blue tub › Bag'],
+  ['Box 1:\nSaw', 'Storage/Box 1'],
+  ['Box 1:\nAxe\nSaw', 'Garage/Box 1'],
+  ['Shelf:\nSalt\nSaw', 'Kitchen/Shelf'],
   ['Shelf:\nSaw', 'Storage/Shelf'],
   ['What is in the shed\n\nBlue tub:\nSaw', 'Shed/Blue tub'],
   ['Den:\nBlue tub:\nSaw', 'Den/Blue tub'],
-])('reuses a container for %j only if no room is given and the home has one of that name', (text, place) =>
+])('reuses a container for %j only if no room is given and it is surely the same', (text, place) =>
   expect(savedAs(text, {}, HOME_WITH_BOXES).at(-1)).toBe(`${place}: Saw`),
 );
 
@@ -73,7 +74,12 @@ it('makes a namesake of another room’s container in the space that is chosen',
     'Veranda/Blue tub: Saw',
   ));
 
-it('adds nothing when a list that gives a container a namesake is pasted again', () => {
-  const text = 'Blue tub:\nSaw\nDen:\nBlue tub:\nPen';
-  expect(itemsToAdd(previewOf(text, {}, homeAfter(text, {}, HOME_WITH_BOXES)))).toEqual([]);
-});
+it.each([
+  'Blue tub:\nSaw\nDen:\nBlue tub:\nPen',
+  'Item,Location\nMilk,Fridge\nJam,Fridge door',
+  'Item,Location\nMat,Hall\nKeys,Hall table',
+  'Basket of laundry:\nSocks',
+  'Top shelf of pantry:\nRice',
+])('adds nothing when %j is pasted again', (text) =>
+  expect(itemsToAdd(previewOf(text, {}, homeAfter(text, {}, HOME_WITH_BOXES)))).toEqual([]),
+);

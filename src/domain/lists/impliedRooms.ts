@@ -5,9 +5,9 @@ import { capitalized, nameKey } from '../text/plainText';
 import { namesNumberedContainer } from './containerNames';
 import { type DefaultPlace, defaultSpaceName } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
-import { findExistingContainers } from './existingContainers';
 import { spaceCalled } from './placeNames';
 import { roomOfContainer, roomOfTitle } from './roomsInPhrases';
+import { roomOfSpot } from './roomsOfSpots';
 import { namesAnyKind } from './wording';
 
 const LINES_OF_INTRODUCTION = 3;
@@ -42,7 +42,7 @@ function mayNameAnotherRoom({ spaceHeading, containerHeadings: [heading] }: Name
 const isSameRoom = (space: string, room: string): boolean =>
   nameKey(space).includes(nameKey(room)) || namesAnyKind(space, room.toLowerCase());
 
-/** Where neither the list's headings nor the user give a space, a title, the home or a container's name does. */
+/** Where neither the list's headings nor the user give a space, the room in a title or a container's name does. */
 export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]): PlacedEntry[] {
   const isChosen = !!(chosen.spaceId || chosen.spaceName);
   const roomOfList = isChosen ? undefined : roomOfWholeList(home.spaces, placed);
@@ -50,19 +50,20 @@ export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: r
   const inFallback = new Set(
     home.containers.flatMap(({ spaceId, name }) => (spaceId === fallback?.id ? nameKey(name) : [])),
   );
-  const roomOf = (container: string) =>
-    inFallback.has(nameKey(container)) ? undefined : roomOfContainer(home.spaces, container);
+  const roomOf = (container: string, read = roomOfContainer) =>
+    inFallback.has(nameKey(container)) ? undefined : read(home.spaces, container);
   // A box's label may only say where it came from.
   const likeliestRoomOf = memoizeByString(
     (container) =>
-      (namesNumberedContainer(container) ? (roomOfList ?? roomOf(container)) : (roomOf(container) ?? roomOfList)) ?? '',
+      (namesNumberedContainer(container) ? (roomOfList ?? roomOf(container)) : (roomOf(container) ?? roomOfList)) ??
+      roomOf(container, roomOfSpot) ??
+      '',
   );
 
-  const existing = findExistingContainers(home, placed);
   const withRoom = memoizeByObject((place: NamedPlace): NamedPlace => {
     const [container = ''] = place.containers;
     if (!place.space && !isChosen) {
-      const room = (!roomOfList && existing.spaceOfContainer(place.containers)) || likeliestRoomOf(container);
+      const room = likeliestRoomOf(container);
       return room ? { ...place, space: capitalized(room), isSpaceImplied: true } : place;
     }
     const room = mayNameAnotherRoom(place) && roomOf(container);
@@ -70,7 +71,5 @@ export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: r
       ? { ...place, space: capitalized(room), spaceHeading: undefined }
       : place;
   });
-  return placed.map((each) =>
-    each.entry.isExact ? each : { ...each, place: existing.asContainer(each) ?? withRoom(each.place) },
-  );
+  return placed.map(({ entry, place }) => ({ entry, place: entry.isExact ? place : withRoom(place) }));
 }

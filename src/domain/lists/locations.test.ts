@@ -21,6 +21,8 @@ it.each([
   ['Shelf 2 garage', 'Garage/Shelf 2 garage'],
   ['Attic over the garage', 'Attic over the garage'],
   ['Bedroom on the left', 'Bedroom on the left'],
+  ['Bathroom under the stairs', 'Bathroom under the stairs'],
+  ['Shed by the pool', 'Shed by the pool'],
   ['Bathroom on the first floor', 'Bathroom on the first floor'],
   ['Cupboard under the stairs', 'Cupboard under the stairs'],
 ])('reads %j as %s in a cell, as a heading and after a name', (location, place) =>
@@ -28,33 +30,43 @@ it.each([
 );
 
 it.each([
-  ['Garage back wall', 'Garage', 'Back wall'],
-  ['Kitchen counter', 'Kitchen', 'Counter'],
-  ['Dining room table', 'Dining room', 'Table'],
-  ['Garage fridge', 'Garage', 'Fridge'],
-  ['Fridge top shelf', 'Refrigerator', 'Top shelf'],
-  ['Attic box 3', 'Attic', 'Box 3'],
-  ['Top shelf of pantry', 'Pantry', 'Top shelf'],
-  ['Corner of the basement', 'Basement', 'Corner'],
-])('finds the room in %j, and keeps the whole name where it stands alone', (location, room, spot) => {
-  expect([inCell(location), asHeading(location)]).toEqual(Array(2).fill(`${room}/${location}: Vase`));
-  expect(afterName(location)).toBe(`${room}/${spot}: Vase`);
-});
-
-it.each(['Kitchen box 3', 'Bedroom 2nd floor', 'Back wall', 'In use', 'Shelf of garden tools'])(
-  'makes no room of the cell %j',
-  (location) => expect(inCell(location)).toBe(`Storage/${location}: Vase`),
+  ['Garage back wall', 'Garage'],
+  ['Kitchen counter', 'Kitchen'],
+  ['Dining room table', 'Dining room'],
+  ['Garage fridge', 'Garage'],
+  ['Fridge top shelf', 'Refrigerator'],
+  ['Attic box 3', 'Attic'],
+  ['Top shelf of pantry', 'Pantry'],
+  ['Corner of the basement', 'Basement'],
+])('finds the room in %j, and keeps the whole name', (location, room) =>
+  expect([inCell(location), asHeading(location)]).toEqual(Array(2).fill(`${room}/${location}: Vase`)),
 );
 
-it.each(['Office corner', 'Windowsill'])('leaves the heading %j in the room above it', (heading) =>
-  expect(savedAs(`Kitchen:\nPan\n${heading}:\nVase`)).toEqual(['Kitchen: Pan', `Kitchen/${heading}: Vase`]),
+it.each([
+  ['box in the garage under the workbench', 'Garage/Under the workbench › Box: Vase'],
+  ['kitchen wall', 'Storage: Vase - kitchen wall'],
+  ['kitchen (junk drawer)', 'Kitchen/Junk drawer: Vase'],
+])('reads %j after a name', (location, saved) => expect(afterName(location)).toBe(saved));
+
+it.each([
+  'Kitchen box 3',
+  'Bedroom 2nd floor',
+  'Back wall',
+  'In use',
+  'Shelf of garden tools',
+  'Under the laundry basket',
+])('makes no room of the cell %j', (location) => expect(inCell(location)).toBe(`Storage/${location}: Vase`));
+
+it.each(['Office corner', 'Windowsill', 'Patio table', 'Top of the fridge', 'Storage under sink'])(
+  'leaves the heading %j in the room above it',
+  (heading) =>
+    expect(savedAs(`Kitchen:\nPan\n${heading}:\nVase`)).toEqual(['Kitchen: Pan', `Kitchen/${heading}: Vase`]),
 );
 
-it('does not let a box with a room on its label hold the next box', () =>
-  expect(savedAs('Box 1 Kitchen:\nPan\nBox 2 Books:\nAtlas')).toEqual([
-    'Kitchen/Box 1 Kitchen: Pan',
-    'Storage/Box 2 Books: Atlas',
-  ]));
+it.each(['Box 1 Kitchen:\nPan\nBox 2 Shed:\nSaw', 'BOX 1 KITCHEN\nPan\nBOX 2 SHED\nSaw'])(
+  'takes a box with a room on its label for a box: %j',
+  (text) => expect(savedAs(text).join().toLowerCase()).toBe('kitchen/box 1 kitchen: pan,shed/box 2 shed: saw'),
+);
 
 it.each(['In the garage', 'Garage by the door', 'Garage back wall'])('reuses a space that is called %j', (name) => {
   const home = homeAfter(`Item\tLocation\nRake\t${name}`);

@@ -23,13 +23,13 @@ function depthOf({ indent, rank }: Entry, role: Role): number {
   return indent * (RANKS.bulleted + 1) + (role === 'space' ? Math.min(rank, RANKS.prominent) - 0.5 : rank);
 }
 
-/** Levels and indents show that one room is inside another. Capitals show it only of a pantry or a fridge. */
+/** Markdown levels, indents and bullets show that one room is inside another. So does "Pantry: rice" in a kitchen. */
 function standsInside(room: Entry, { text, rank, indent, holdsOnlyIndented }: Entry): boolean {
-  const isFoodStore = namesAnyKind(text, 'pantry', 'refrigerator');
-  if (room.rank < rank && (rank < RANKS.prominent || isFoodStore)) return true;
+  if (room.rank < rank && rank < RANKS.prominent) return true;
   if (!holdsOnlyIndented) return false;
   if (room.holdsOnlyIndented) return room.indent < indent;
-  return (room.rank < rank && rank === RANKS.bulleted) || (isFoodStore && /kitchen/i.test(room.text));
+  if (room.rank < rank && rank === RANKS.bulleted) return true;
+  return /kitchen/i.test(room.text) && namesAnyKind(text, 'pantry', 'refrigerator');
 }
 
 function follow(from: NamedPlace, path: PlacePath | undefined, entry: KeyedEntry): NamedPlace {
@@ -103,14 +103,14 @@ export function trackHeadings(entries: readonly Entry[]) {
   /** The garage's fridge is not the kitchen's. */
   function isSecondFridge(entry: Entry): boolean {
     const room = namesAnyKind(entry.text, 'refrigerator') && roomAround(entry);
-    return !!room && !/kitchen|pantry/i.test(room.text);
+    return !!room && namesAnyKind(room.text, 'garage', 'basement', 'shed', 'utility room', 'office');
   }
 
   function openSpace(entry: KeyedEntry, names: readonly string[], next: Entry | undefined): PlacedEntry {
     const isAbovePeer = next?.role === 'container' && next.rank === entry.rank && next.indent === entry.indent;
     if (isAbovePeer) roomsAbovePeers.add(entry);
     // A pantry inside the kitchen leaves the next heading of its level to the kitchen.
-    if (roomAround(entry) && (entry.rank < RANKS.prominent || !isAbovePeer)) {
+    if (roomAround(entry)) {
       return openHeading(entry, 'space', names, depthOf(entry, 'container'));
     }
     openHeading(entry, 'space', names.slice(0, 1));

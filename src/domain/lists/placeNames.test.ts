@@ -71,7 +71,8 @@ it.each([
   ['Garage\n  Fridge\n    Beer\n  Shelf\n    Paint', ['Garage/Fridge: Beer', 'Garage/Shelf: Paint']],
   ['Garage:\n- Fridge: beer, wine\n- Saw', ['Garage/Fridge: beer', 'Garage/Fridge: wine', 'Garage: Saw']],
   ['## Garage\n### Fridge\n- Beer', ['Garage/Fridge: Beer']],
-  ['KITCHEN\nFridge:\n- Milk\nDrawer:\n- Forks', ['Refrigerator: Milk', 'Kitchen/Drawer: Forks']],
-  ['KITCHEN\nFridge:\nDoor:\n- Milk\nDrawer:\n- Kale', ['Refrigerator/Door: Milk', 'Refrigerator/Drawer: Kale']],
+  ['BATHROOM\nSoap\nFridge:\nMilk', ['Bathroom: Soap', 'Refrigerator: Milk']],
+  ['# Our flat\n## Fridge\n- Milk', ['Refrigerator: Milk']],
+  ['KITCHEN\nFridge:\n- Milk\nDrawer:\n- Kale', ['Refrigerator: Milk', 'Refrigerator/Drawer: Kale']],
   ['Garage:\nSaw\nFridge:\nMilk', ['Garage: Saw', 'Refrigerator: Milk']],
 ])('tells whose fridge and whose drawer is meant in %j', (text, saved) => expect(savedAs(text)).toEqual(saved));

@@ -6,7 +6,7 @@ import { nameKey } from '../text/plainText';
 import { isAmong, type Thing, thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
 import { isSortOf, sameThingKey } from '../vocabulary/readName';
-import { namesContainer, namesNumberedContainer, namesSpot, opensWithBoxNumber } from './containerNames';
+import { namesContainer, namesNumberedContainer, namesSpot } from './containerNames';
 import {
   endsInPlural,
   holdsForMost,
@@ -63,7 +63,7 @@ export function namesSpace(spaces: readonly Space[], name: string): boolean {
   if (words.length > MOST_WORDS_IN_ROOM || (isPlural(words.at(-1)) && mentionsThing(name))) return false;
   if (spacesMeantBy(spaces, words.join(' ')).length > 0) return true;
   // In "3 yards of fabric", the yard is a length.
-  if (isSubjectLikeRoom(name) || /\byards? of /i.test(name) || opensWithBoxNumber(name)) return false;
+  if (isSubjectLikeRoom(name) || /\byards? of /i.test(name)) return false;
   return (nounOf(name)?.key === 'room' || roomOf(name) !== undefined) && !namesContainer(name);
 }
 

@@ -2,16 +2,20 @@ import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
 import { sameThingKey } from '../vocabulary/readName';
-import { namesContainer, namesPartOfRoom, namesPosition, NEAR } from './containerNames';
+import { namesContainer, namesPartOfRoom, namesPosition, NEAR, opensWithBoxNumber } from './containerNames';
 import { namesNothingButSpace, namesSpace, spaceCalled } from './placeNames';
 import { namesThing } from './wording';
 
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
 const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
 const ROOM_AND_LANDMARK = new RegExp(
-  `^(?<room>.+?) (?:(?<relation>${NEAR}|by|under(?:neath)?|on top of)|in|on) (?:the |my |our )?(?<landmark>.+)$`,
+  `^(?<room>.+?) (?:(?<relation>${NEAR})|in|on) (?:the |my |our )?(?<landmark>.+)$`,
   'i',
 );
+/** A "Storage shelf" may be in any room. */
+export const ANY_ROOM = /^(?:storage|utility)$/i;
+/** These tell one room or shed from another. */
+const WHICH_ONE = /room .*(?:left|right|side|end|stairs)$|^room |(?:pool|pond|gate|fence)$/i;
 const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const BEFORE_A_PLACE =
@@ -33,8 +37,8 @@ function splitBracketedSpot(spaces: readonly Space[], text: string): string[] | 
 /** "Garage by the door" and "Office on the desk", unlike "Attic over the garage" and "Bedroom on the left". */
 function splitAtLandmark(spaces: readonly Space[], text: string): string[] | undefined {
   const { room, relation, landmark } = ROOM_AND_LANDMARK.exec(text)?.groups ?? {};
-  if (!room || !landmark || /^room$/i.test(room) || !namesNothingButSpace(spaces, room)) return undefined;
-  if (/room$/i.test(room) && /(?:left|right|side|end)$/i.test(landmark)) return undefined;
+  if (!room || !landmark || ANY_ROOM.test(room) || WHICH_ONE.test(text) || !namesNothingButSpace(spaces, room))
+    return undefined;
   const isInside = namesPartOfRoom(landmark) || namesContainer(landmark) || (!!relation && namesThing(landmark));
   return isInside ? [room, capitalized(relation ? text.slice(room.length + 1) : landmark)] : undefined;
 }
@@ -63,7 +67,7 @@ export function spacePathOf(spaces: readonly Space[], heading: string): string[]
   const [first = '', ...containers] = splitPath(spaces, heading.replace(LABEL_OR_ITEM_COUNT, ''));
   const bare = BEFORE_A_PLACE.test(first) ? capitalized(first.replace(BEFORE_A_PLACE, '')) : first;
   const space = [bare.replace(AFTER_A_PLACE, ''), first].find(
-    (name) => nameKey(name) !== 'room' && namesSpace(spaces, name),
+    (name) => nameKey(name) !== 'room' && !opensWithBoxNumber(name) && namesSpace(spaces, name),
   );
   return space ? [space, ...containers] : [];
 }
@@ -75,7 +79,7 @@ export function namesPath(spaces: readonly Space[], name: string): boolean {
 }
 
 export const mayBePlace = (spaces: readonly Space[], name: string): boolean =>
-  namesContainer(name) || spacePathOf(spaces, name).length > 0;
+  namesContainer(name) || (opensWithBoxNumber(name) ? namesSpace(spaces, name) : spacePathOf(spaces, name).length > 0);
 
 export const roleOfHeading = (spaces: readonly Space[], heading: string) =>
   spacePathOf(spaces, heading).length > 0 ? 'space' : 'container';

@@ -10,6 +10,7 @@ import { findAlreadyThere, warningOfDifference } from './alreadyThere';
 import { type Corrections, NO_CORRECTIONS, withCorrectedShapes } from './corrections';
 import { createDrafts, type DefaultPlace, type FoundPlace, NO_CHOSEN_PLACE } from './draftRecords';
 import { isHeading, type KeyedEntry, type PlacedEntry } from './entry';
+import { withExistingContainers } from './existingContainers';
 import { withImpliedRooms } from './impliedRooms';
 import { readItemFields } from './itemFields';
 import { placeEntries } from './placeEntries';
@@ -51,11 +52,8 @@ export interface Preview {
 
 function buildPreview(home: Snapshot, form: ListForm): Preview {
   const { entries, columns } = readEntries(form.text, { spaces: home.spaces, meanings: form.meanings });
-  const placed = withImpliedRooms(
-    home,
-    form,
-    placeEntries(home.spaces, withCorrectedShapes(entries, form), form.roles),
-  );
+  const underHeadings = placeEntries(home.spaces, withCorrectedShapes(entries, form), form.roles);
+  const placed = withExistingContainers(home, form, withImpliedRooms(home, form, underHeadings));
   const spaceNames = new Set(placed.flatMap(({ place }) => place.space ?? []));
   const { drafts, findPlace, findCategory } = createDrafts(home, form, spaceNames);
   const findPlaceOnce = memoizeByObject(findPlace);

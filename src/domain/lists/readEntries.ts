@@ -26,7 +26,7 @@ const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 
 /** What people write in a place that holds nothing. An "Empty box" is a thing to own. */
 const SAYS_NOTHING_IS_THERE =
-  /^[([]?(?:empty(?: drawer| shelf| slot)?|nothing(?: yet| here)?|none|n\/a|tb[cd]|[.…?]+)[)\].]?$/i;
+  /^[([]?(?:empty(?: drawer| shelf| slot)?|nothing(?: yet| here)?|none|n\/a|tb[cd]|[.…?]+|<[^<>]*>)[)\].]?$/i;
 
 const withPlaceholderLeftOut = (entry: Entry): Entry =>
   entry.role === 'item' && !entry.isExact && SAYS_NOTHING_IS_THERE.test(entry.text)

@@ -2,55 +2,28 @@ import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { singular } from '../text/fold';
 import { isAmong, thingCalled } from '../vocabulary/lexicon';
-import {
-  isWordForFixture,
-  namesContainerOrAnyBox,
-  namesPartOfRoom,
-  namesPosition,
-  NEAR,
-  opensWithBoxNumber,
-} from './containerNames';
-import { MOST_WORDS_IN_ROOM, namesNothingButSpace, namesTopic, spacesMeantBy } from './placeNames';
-import { spacePathOf } from './placePaths';
-import { endsInPlural, namesAnyKind, wordsIn } from './wording';
+import { isWordForFixture, namesContainerOrAnyBox } from './containerNames';
+import { MOST_WORDS_IN_ROOM, namesNothingButSpace } from './placeNames';
+import { ANY_ROOM, spacePathOf, splitPath } from './placePaths';
+import { wordsIn } from './wording';
 
 const BETWEEN_PLACES = / (?:in|of) (?:the |my |our )?| on the |, /i;
-const BEFORE_A_LANDMARK = new RegExp(`^(?:${NEAR}|under(?:neath)?|(?:on )?top of) (?:the |my |our )?`, 'i');
-const MARK_ON_LABEL = / [-–—] | of (?:the )?|[(),/]|(?<=^\p{L}+ #?\d+) /u;
-/** A "Storage shelf" may be in any room. */
-const ANY_ROOM = /^(?:storage|utility)$/i;
+const MARK_ON_LABEL = / [-–—] |[(),/]|(?<=^\p{L}+ #?\d+) /u;
 const MOST_NOTES_ON_LABEL = 6;
 const AFTER_LAST_IN = /^.*\bin (?:the |my |our )?([\p{L}'’ ]{3,40})/iu;
 
 /** The room that a text opens with, and the rest: "guest room closet". Empty if it opens with none, or may name two. */
-function splitOpeningRoom(spaces: readonly Space[], text: string): string[] {
-  const words = / (?:and|&) /.test(text) || BEFORE_A_LANDMARK.test(text) ? [] : text.split(' ');
-  // "Fridge" is a room only in a home that has one, and "Bedroom 2nd" is about to say which floor.
-  const isRoom = (name: string) =>
-    (namesNothingButSpace(spaces, name) || spacesMeantBy(spaces, name).length > 0) && !/\d(?:st|nd|rd|th)$/.test(name);
+export function splitOpeningRoom(spaces: readonly Space[], text: string): string[] {
+  const words = / (?:and|&) /.test(text) ? [] : text.split(' ');
   const length = words
     .slice(0, MOST_WORDS_IN_ROOM)
     .findLastIndex(
       (word, at) =>
         (word.length === 1 || !isAmong('fillers', wordsIn(word)[0] ?? '')) &&
-        isRoom(words.slice(0, at + 1).join(' ')) &&
+        namesNothingButSpace(spaces, words.slice(0, at + 1).join(' ')) &&
         !words.slice(0, at).some((each) => isAmong('prepositions', each.toLowerCase())),
     );
   return length < 0 ? [] : [words.slice(0, length + 1).join(' '), words.slice(length + 1).join(' ')];
-}
-
-/** What stays in the room that it is named after, though it is no fixture: "back wall", "table", but not "chairs". */
-const staysInRoom = (name: string) =>
-  namesPartOfRoom(name) ||
-  (namesAnyKind(name, 'furniture', 'refrigerator') && !namesTopic(name) && !endsInPlural(name));
-
-/** "Kitchen counter", "Under the bathroom sink" and "Attic box 3", where "Kitchen box 3" may be anywhere. */
-function roomOfSpot(spaces: readonly Space[], name: string): string | undefined {
-  const landmark = name.replace(BEFORE_A_LANDMARK, '');
-  const [room = '', rest] = splitOpeningRoom(spaces, landmark);
-  if (!rest || ANY_ROOM.test(room)) return undefined;
-  const isStoredBox = opensWithBoxNumber(rest) && namesAnyKind(room, 'attic', 'basement', 'garage', 'shed');
-  return landmark !== name || isStoredBox || staysInRoom(rest) ? room : undefined;
 }
 
 /** The room and what is in it: "garage, top shelf", "top drawer in the study" or "kitchen drawer". Empty if no room. */
@@ -58,21 +31,18 @@ export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
   const names = text.split(BETWEEN_PLACES);
   const opensWithRoom = ([room = '', ...inside]: string[]) => inside.length > 0 && namesNothingButSpace(spaces, room);
   const fromOutside = [...names].reverse();
-  if (opensWithRoom(fromOutside)) return fromOutside;
+  if (opensWithRoom(fromOutside)) return fromOutside.flatMap((name, at) => (at ? name : splitPath(spaces, name)));
   if (opensWithRoom(names) && names.slice(1).every(namesContainerOrAnyBox)) return names;
   const path = spacePathOf(spaces, text);
   if (path.length > 0) return path;
-  const [room, rest = ''] = splitOpeningRoom(spaces, text);
-  const isInside = thingCalled(text) ? namesPartOfRoom(rest) : namesContainerOrAnyBox(text) || staysInRoom(rest);
-  return room && rest && isInside ? [room, rest] : [];
+  return namesContainerOrAnyBox(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
 }
 
 /** The one room on a label: "Tools (garage)", "Box 2 - Kitchen - heavy", "Suitcase, spare room wardrobe". */
 function roomOnLabel(spaces: readonly Space[], label: string): string | undefined {
   const [name = '', ...notes] = label.split(MARK_ON_LABEL, MOST_NOTES_ON_LABEL);
   const isOnlyBracketed = /^[^,/]* \([^()]+\)$/.test(label);
-  const isInRoom = namesContainerOrAnyBox(name) || namesPosition(name) || namesPartOfRoom(name);
-  const rooms = (isInRoom || isOnlyBracketed ? notes : []).flatMap((note) => {
+  const rooms = (namesContainerOrAnyBox(name) || isOnlyBracketed ? notes : []).flatMap((note) => {
     const [room, rest = ''] = splitOpeningRoom(spaces, note.trim());
     return room && (!rest || wordsIn(rest).map(singular).some(isWordForFixture)) ? room : [];
   });
@@ -101,4 +71,4 @@ export const roomOfTitle = (spaces: readonly Space[], title: string): string | u
 
 /** "Kitchen drawer", "Chest in the hall" and "Box 1 - Garage", unlike "Kitchen box". */
 export const roomOfContainer = (spaces: readonly Space[], name: string): string | undefined =>
-  roomSaidOutright(spaces, name) ?? roomBefore(spaces, name, isWordForFixture) ?? roomOfSpot(spaces, name);
+  roomSaidOutright(spaces, name) ?? roomBefore(spaces, name, isWordForFixture);

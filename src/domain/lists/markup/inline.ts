@@ -10,18 +10,22 @@ const WIKI_TARGET = /\[\[[^[\]|]{1,200}\\?\|/g;
 const FOOTNOTE = /\[\^[\w-]{1,30}\]|<sup>.{0,100}?<\/sup>| <[^<>\s]{1,300}>(?=`_)|(?<=`)__?/g;
 const EMPHASIS = /(?<![\p{L}\d*_])(\*{1,3}|_{1,3}|~~|`)(?=[^\s*_])(.{0,300}?[^\s*_])\1(?![\p{L}\d])/gu;
 const TAG_IN_TEXT = /<\/?(?:a|b|i|u|em|strong|sub)(?:\s[^<>]*)?>/gi;
-const BARE_TAGS =
-  'br|hr|p|h[1-6]|[uod]l|li|d[td]|t[rdh]|table|t(?:head|body|foot)|caption|div|span|font|center|small|big|code|pre|kbd|mark|' +
-  's|del|ins|strike|sup|abbr|cite|blockquote|details|summary|figure|figcaption|section|html|head|title|body';
-/** Another word in angle brackets is the user's: "Key <spare>". */
+/** These often close on another line, or not at all. */
+const LONE_TAGS =
+  'w?br|hr|img|p|h[1-6]|[uod]l|li|d[td]|t[rdh]|table|t(?:head|body|foot)|div|span|input|center|pre|blockquote|details|summary';
+/** Other words in angle brackets are the user's, unless they are closed or have a value: "Key <spare>", "Shirt <S>". */
 const TAG = new RegExp(
-  `<(?:\\/[a-z][a-z\\d]*|[a-z][a-z\\d]*(?:\\s[^<>=]*=[^<>]*| ?\\/)|(?:${BARE_TAGS})(?:\\s[^<>]*)?)>`,
+  String.raw`<(?:\/[a-z][a-z\d]*>|(?:${LONE_TAGS})(?:\s[^<>]*)?>|([a-z][a-z\d]{0,20})(?:(?:\s[^<>=]*=[^<>]*| ?\/)>|>(?=.{0,300}<\/\1>)))`,
   'gi',
 );
-/** A line that opens struck out is left out whole, but for a number with its correction after it. */
-const STRUCK_OUT_PART = /(?:(?<=[\p{L}\d,:)] ?)|(?<=^|\|) ?(?=~~\d+~~ ?\d))~~[^~]{1,100}~~/gu;
+const STRUCK_OUT = String.raw`~~(?=\S)[^~]{1,100}(?<=\S)~~`;
+/** One of several things, or words with their correction after them. A line that opens struck out is left out whole. */
+const STRUCK_OUT_PART = new RegExp(
+  String.raw`(?<=[,:] )${STRUCK_OUT}(?=,|$)|(?:(?<=(?:\p{L}{2}|\p{L} #?\d{1,3}|[,:)]) )|(?<=^ ?|\| ?)(?=~~\d+~~))${STRUCK_OUT}(?= [\p{L}\d×])`,
+  'gu',
+);
 const COMMENT = /<!--(.{0,300}?)-->/g;
-const LINK_TARGET = /(?<=\]\(|href=["']|\[)https?:\/\/(?:[^\s<>"'()[\]|]|\([^\s()]{0,100}\))+/g;
+const LINK_TARGET = /(?<=\]\(|href=["']|\[)(?:https?:\/\/|www\.)(?:[^\s<>"'()[\]|]|'\w|\([^\s()]{0,100}\))+/g;
 
 export const isStruckOut = (text: string): boolean => /^\s*[*[]{0,3}(?:~~|<(?:s|del|strike)>)/.test(text);
 

@@ -16,7 +16,7 @@ const LABEL_AND_CONTENTS =
   /^(.{1,60}?) ?(?:: |：)(.+)$|^(.{1,20}\d [-–—] [^,\d]{1,30}) [-–—] (\D.*,.+)$|^(.{1,60}?) (?:[-–—=→]|[-=]>) (.+)$/;
 
 /** Things in their own right, until several others are listed in them. */
-const OTHER_HOLDER = / kit$|^(?:\S+ ){0,2}(?:(?:\p{L}{3,8})?box|(?<!sleeping )bag|cooler|pencil case)$/iu;
+const OTHER_HOLDER = / kit$|^(?:\S+ ){0,2}(?:(?:\p{L}{3,8})?box|(?<!sleeping |tea |bean )bag|cooler|pencil case)$/iu;
 
 /** "Belt: Mission belt, iron buckle" is one belt, where "Belts: black belt, tan belt" are two. */
 function describesLabel(label: string, [first = '', ...others]: readonly string[]): boolean {

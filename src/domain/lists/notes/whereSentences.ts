@@ -9,8 +9,7 @@ const VERB = `(?:${IS}|${LIVES})(?: (?:up|down|out|over|back))?`;
 const PUT = `(?:I|we)(?:['’]ve| have| always| usually)? (?:put|keep|left|store|hid|packed|moved|${KEPT})`;
 const HAS = "(?:there is|there are|there['’]s|we have|we keep|(?:now |also )?(?:has|holds|contains))";
 const THINGS = '(?<things>.{1,120}?)';
-/** A bracket that opens in it closes in it. */
-const SAID = String.raw`(?<said>(?:[^(]|\([^()]{1,40}\)){1,80}?)`;
+const SAID = '(?<said>.{1,80}?)';
 
 /** With no remark or second clause after it. */
 const SAID_TO_THE_END = String.raw`(?!.* (?:[-–—]|is|are|(?<!next )to|into) )${SAID}\.?`;
@@ -46,7 +45,8 @@ export interface ThingsAndWhere {
 function splitByFirstOf(forms: readonly RegExp[], text: string) {
   for (const form of forms) {
     const { things, said } = form.exec(text)?.groups ?? {};
-    if (things && said) return [{ things, said }];
+    // The last bracket is the place's own if it opened there: "Tent - blue tub (attic)".
+    if (things && said) return [{ things, said: /\([^)]*$/.test(said) && text.endsWith(')') ? `${said})` : said }];
   }
   return [];
 }

@@ -1,13 +1,17 @@
 import type { Space } from '../../records/schemas';
-import { namesContainerOrAnyBox } from '../containerNames';
+import { PACKING_BOX } from '../containerNames';
 import { type Entry, plainEntry } from '../entry';
 import { refuseTooManyLines } from '../listSize';
+import { withHiddenTextKept } from '../markup/hiddenText';
 import { readNote } from '../notes/readNote';
-import { namesSpace } from '../placeNames';
+import { namesNothingButSpace, spaceCalled } from '../placeNames';
 
 const TITLE = / · ([\d,]+) items?$/;
 const HEADING = /^(?:“((?:[^”]|””)+)”|([^›]+?))(?: › (.+))?:$/;
 const ITEM = /^• (.+?)(?: ×(\d+))?$/;
+/** The app's own names may look like any count, but seldom like these. */
+const TYPED_COUNT = /^\d+ ?x | x ?\d+$/;
+const BOX_HEADING = new RegExp(`^(?:[^›]* )?${PACKING_BOX}(?: #?\\d+)?:$`, 'i');
 
 /** The title is the sign that the lines below it are to be taken letter for letter. */
 export const findOutlineTitle = (lines: readonly string[]): number =>
@@ -21,31 +25,35 @@ function isAddedTo([title = '', ...texts]: readonly string[]): boolean {
 }
 
 /** A line as `writeOutline` writes it, or nothing for one of another form. */
-function readOwnLine(spaces: readonly Space[], text: string, line: number, mayBeAdded: boolean): Entry | undefined {
-  const [, name, quantity = mayBeAdded ? undefined : '1'] = ITEM.exec(text) ?? [];
+function readOwnLine(text: string, line: number, mayBeAdded: boolean): Entry | undefined {
+  const [, name, count] = ITEM.exec(text) ?? [];
+  const quantity = count ?? (mayBeAdded && TYPED_COUNT.test(name ?? '') ? undefined : '1');
   if (name) return { ...plainEntry(line, name, 'item'), quantity, isExact: true };
   const [, inQuotes, space = inQuotes?.replaceAll('””', '”'), container] = HEADING.exec(text) ?? [];
   if (!space) return TITLE.test(text) ? plainEntry(line, text, 'leftOut') : undefined;
-  if (mayBeAdded && !container && namesContainerOrAnyBox(space) && !namesSpace(spaces, space)) return undefined;
   const place = { names: container ? [space, container] : [space], startsWith: 'space' } as const;
   return { ...plainEntry(line, text.slice(0, -1), 'space'), place, isExact: true };
 }
 
-/** Reads a shared list. What people have written before it or into it is read as a note. */
+/** Reads a shared list, and each line that people have written before it or into it by itself. */
 export function readOutline(spaces: readonly Space[], lines: readonly string[], titleAt: number): Entry[] {
   // Its headings and title are not counted, so that as many items can come back as any other list brings.
   refuseTooManyLines(lines.filter((line, at) => line.trim() && (lines[at - 1] || !line.endsWith(':'))).length - 1);
   const texts = lines.map((line) => line.trim());
   const mayBeAdded = isAddedTo(texts.slice(titleAt));
-  const ownEntries = texts.flatMap((text, at) => {
-    if (at === titleAt) return plainEntry(at + 1, text, 'leftOut');
-    return (at > titleAt && readOwnLine(spaces, text, at + 1, mayBeAdded)) || [];
+  return texts.flatMap((text, at) => {
+    const line = at + 1;
+    if (!text) return [];
+    if (at === titleAt) return plainEntry(line, text, 'leftOut');
+    const name = text.replace(/:$/, '');
+    if (mayBeAdded && at > titleAt && !texts[at - 1] && texts[line]) {
+      if (BOX_HEADING.test(text) && !spaceCalled(spaces, name)) return plainEntry(line, name, 'container');
+      if (/^\p{L}[^:]*$/u.test(text) && namesNothingButSpace(spaces, text)) return plainEntry(line, text, 'space');
+    }
+    const raws = lines.slice(at, line);
+    return (
+      (at > titleAt && readOwnLine(text, line, mayBeAdded)) ||
+      withHiddenTextKept(raws, readNote(spaces, raws, line), line)
+    );
   });
-  function noteBefore(nth: number): Entry[] {
-    const [start = 0, next] = [ownEntries[nth - 1]?.line, ownEntries[nth]];
-    const raws = lines.slice(start, next && next.line - 1);
-    const leadsTo = next?.role === 'item' && raws.includes('');
-    return raws.some(Boolean) ? readNote(spaces, raws, start + 1, { isBeside: false, leadsTo }) : [];
-  }
-  return [...ownEntries.flatMap((entry, nth) => [...noteBefore(nth), entry]), ...noteBefore(ownEntries.length)];
 }

@@ -122,17 +122,20 @@ it.each([
   ['\nGARAGE\n• Saw', ['Garage: Saw']],
   ['\nBlue box:\n• Napkins', ['Kitchen/Blue box: Napkins']],
   ['\nBlue box:\n- Napkins', ['Kitchen/Blue box: Napkins']],
+  ['\nWardrobe:\n• 12 eggs', ['Wardrobe: 12 eggs']],
+  ['Whisk\n\n• Sieve', ['Kitchen: Whisk', 'Kitchen: Sieve']],
+  ['Mugs ~~blue~~ red', ['Kitchen: Mugs red {Struck out: blue}']],
   ['\nLapa:\n• Oar', ['Lapa: Oar']],
   ['Whisk\n• Sieve', ['Kitchen: Whisk', 'Kitchen: Sieve']],
-])('reads %j beneath an outline as in any list', (added, saved) =>
+])('reads %j that was added to an outline', (added, saved) =>
   expect(savedAs(`${writeOutline(HOME, 'Kitchen', HOME.items)}\n${added}`).slice(2)).toEqual(saved),
 );
 
 it('takes two outlines in one text, or part of one, letter for letter', () => {
-  const home = homeOf([{ name: '12 eggs', space: 'Blue box' }]);
+  const home = homeOf([{ name: 'Tape x2', space: 'Blue box' }]);
   const outline = writeOutline(home, 'Home', home.items);
-  expect(savedAs(`${outline}\n\n${outline}`)).toEqual(Array(2).fill('Blue box: 12 eggs'));
-  expect(savedAs(outline.replace('1 item', '9 items'))).toEqual(['Blue box: 12 eggs']);
+  expect(savedAs(`${outline}\n\n${outline}`)).toEqual(Array(2).fill('Blue box: Tape x2'));
+  expect(savedAs(outline.replace('1 item', '9 items'))).toEqual(['Blue box: Tape x2']);
 });
 
 it('writes a spreadsheet that Excel reads as UTF-8, with no formula in it', () => {

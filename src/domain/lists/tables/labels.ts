@@ -76,12 +76,12 @@ export const givesPlace = (meaning: Meaning | undefined) => PLACE_MEANINGS.some(
 
 export const isNumeric = (cell: string): boolean => /^[-x×$€£]?[\d０-９][\d０-９.,]*$/.test(cell.trim());
 
-export const isTick = (cell: string): boolean => /^(?:y|yes|true|1|x|\[x\]|[✓✔✅☑☒]\ufe0f?)$/iu.test(cell);
+export const isTick = (cell: string): boolean => /^(?:y|yes|true|1|x|\[x\]|[✓✔✅☑]\ufe0f?)$/iu.test(cell);
 
-export const isNo = (cell: string): boolean => /^(?:n|no|false|0|[✗✘❌]\ufe0f?)$/iu.test(cell);
+export const isNo = (cell: string): boolean => /^(?:n|no|false|0|[✗✘❌⬜]\ufe0f?)$/iu.test(cell);
 
 /** A dash or an empty checkbox, which says as little as a blank. */
-export const saysNothing = (cell: string): boolean => /^(?:[-–—☐⬜]\ufe0f?|\[ ?\]|n\/a)$/iu.test(cell);
+export const saysNothing = (cell: string): boolean => /^(?:[-–—☐]|\[ ?\]|n\/a)$/i.test(cell);
 
 export const filledCellsOf = (cells: Cells): string[] =>
   cells.slice(0, MOST_COLUMNS).flatMap((cell) => cell.trim() || []);

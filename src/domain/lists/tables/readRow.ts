@@ -1,6 +1,12 @@
 import type { Space } from '../../records/schemas';
 import { capitalized, nameKey } from '../../text/plainText';
-import { mentionsContainerOrSpot, namesContainer, namesPartOfRoom, namesPosition } from '../containerNames';
+import {
+  mentionsContainerOrSpot,
+  namesContainer,
+  namesPartOfRoom,
+  namesPosition,
+  opensWithBoxNumber,
+} from '../containerNames';
 import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
 import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
@@ -15,7 +21,7 @@ import {
 } from '../placeNames';
 import { roleOfHeading, splitPath } from '../placePaths';
 import { isUnitOfMeasure } from '../quantities/units';
-import { roomOfContainer } from '../roomsInPhrases';
+import { roomOfSpot } from '../roomsOfSpots';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
@@ -56,15 +62,15 @@ function placeNameIn({ label, value }: Cell): string {
   return `${namesPlace ? capitalized(holder) : 'Box'} ${value}`;
 }
 
-/** "A3", "Blue bowl" and "Top left" are in a room, where "Lakeside" and "Dad's car" may be one. */
+/** "A3", "Blue bowl" and "Top left" are in a room, where "Lakeside", "Front door" and "Dad's car" may be one. */
 const isTooSmallForRoom = (spaces: readonly Space[], name: string) =>
   /\d/.test(name) ||
   (!mayBeRoom(name) &&
     (mentionsContainerOrSpot(name) ||
       namesPosition(name) ||
-      namesPartOfRoom(name) ||
+      (namesPartOfRoom(name) && !/door$/i.test(name)) ||
       namesOneThing(name) ||
-      !!roomOfContainer(spaces, name)));
+      !!roomOfSpot(spaces, name)));
 
 /** "In the garage" is the garage, where "In use" and "In the top drawer" stay as written. */
 function withoutInBeforeRoom(spaces: readonly Space[], name: string): string {
@@ -75,10 +81,13 @@ function withoutInBeforeRoom(spaces: readonly Space[], name: string): string {
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
   const placeCells = PLACE_MEANINGS.flatMap((meaning) => cellsMeaning(cells, meaning));
   const written = placeCells.flatMap((cell) => (isExact ? cell.value : splitPath(spaces, placeNameIn(cell))));
-  const names = isExact ? written : [...new Set(written.map((name) => withoutInBeforeRoom(spaces, name)))];
+  const names = isExact
+    ? written
+    : [...new Set(written.map((name, at) => (at ? name : withoutInBeforeRoom(spaces, name))))];
   const [meaning, first = ''] = [placeCells[0]?.meaning, names[0]];
   const isPath = names.length > placeCells.length;
-  if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpace(spaces, first))) {
+  const isRoom = opensWithBoxNumber(first) ? spaceCalled(spaces, first) : namesSpace(spaces, first);
+  if (meaning === 'space' || ((meaning === 'place' || isPath) && isRoom)) {
     return { names, startsWith: 'space' };
   }
   const isSpot = namesContainer(first) || (names.length === 1 && isTooSmallForRoom(spaces, first));
@@ -150,7 +159,8 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
     return [plainEntry(line, heading, first.meaning === 'space' ? 'space' : roleOfHeading(table.spaces, heading))];
   }
   const fields = { ...statedFieldsOf(cells, table), place: placeOf(cells, table), isExact: table.isExact };
-  if (names.length === 0) {
+  // Only a row that is one thing can be put back as that thing.
+  if (names.length === 0 || (isLeftOut && (names.length > 1 || cells.slice(0, 1).some(isTotal)))) {
     const row = plainEntry(line, textOfRow(written), 'leftOut');
     return [isLeftOut ? row : { ...row, ...fields, warning: 'This row has no name.' }];
   }

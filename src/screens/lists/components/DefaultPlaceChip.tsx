@@ -10,7 +10,8 @@ import type { ListEditor } from '../hooks/useListForm';
 /** Shows and changes where the items go that the list gives no space, or only implies one. It hides when there are none of those. */
 export function DefaultPlaceChip({ editor: { values, preview, change } }: { editor: ListEditor }) {
   const home = useHome((snapshot) => snapshot);
-  const isAllPlaced = preview.placements.length > 0 && preview.placements.every(({ place }) => place.space);
+  const isAllPlaced =
+    preview.placements.length > 0 && preview.placements.every(({ place }) => place.space ?? place.spaceId);
   if (isAllPlaced && !preview.placements.some(({ place }) => place.isSpaceImplied)) return null;
 
   const title = 'Items with no place go to';
