@@ -2,7 +2,7 @@ import { memoizeByObject, memoizeByString } from '../memoize';
 import type { Space } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import { capitalized, nameKey } from '../text/plainText';
-import { namesNumberedContainer } from './containerNames';
+import { namesNumberedContainer, saysWhere } from './containerNames';
 import { type DefaultPlace, defaultSpaceName } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
 import { spaceCalled } from './placeNames';
@@ -66,7 +66,8 @@ export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: r
       const room = likeliestRoomOf(container);
       return room ? { ...place, space: capitalized(room), isSpaceImplied: true } : place;
     }
-    const room = mayNameAnotherRoom(place) && roomOf(container);
+    const room =
+      mayNameAnotherRoom(place) && (roomOf(container) ?? (saysWhere(container) && roomOf(container, roomOfSpot)));
     return room && !isSameRoom(place.space ?? '', room)
       ? { ...place, space: capitalized(room), spaceHeading: undefined }
       : place;

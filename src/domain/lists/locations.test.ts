@@ -73,3 +73,14 @@ it.each(['In the garage', 'Garage by the door', 'Garage back wall'])('reuses a s
   const spaces = home.spaces.map((space) => (space.name === 'Garage' ? { ...space, name } : space));
   expect(inCell(name, { ...home, spaces })).toBe(`${name}: Vase`);
 });
+
+it.each([
+  ['Under the kitchen sink', 'Kitchen'],
+  ['Behind the garden tools', 'Shed'],
+  ['Nursery crib', 'Shed'],
+])('puts a paragraph headed %j after the shed’s in %s', (heading, space) =>
+  expect(savedAs(`Shed:\n- Rake\n\n${heading}:\n- Vase`).at(-1)).toBe(`${space}/${heading}: Vase`),
+);
+
+it('knows a box in capitals among others, with a remark after its number', () =>
+  expect(savedAs('BOX 1\nPan\nBOX 2 open first\nKettle\nBOX 3\nRug')[1]).toBe('Storage/BOX 2 open first: Kettle'));

@@ -36,7 +36,7 @@ function fridgeOfSpot(spaces: readonly Space[], name: string): string | undefine
   return fridge && spacesMeantBy(spaces, fridge).length > 0 && staysInRoom(spot) ? fridge : undefined;
 }
 
-/** The room that a spot is named after. It is a weaker sign than a heading, and counts only where there is none. */
+/** The room that a spot is named after. It is a weak sign, since a "Patio table" may be stored anywhere. */
 export const roomOfSpot = (spaces: readonly Space[], name: string): string | undefined =>
   name.length > LIMITS.itemName
     ? undefined

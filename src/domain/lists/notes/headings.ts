@@ -49,7 +49,7 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
     const isSure = leadsParagraph || note.hasNumberedContainers || (opensWithBoxNumber(text) && !note.opensAsPlainList);
     return isSure && !namesNumberedContainer(next.text);
   }
-  if (note.hasNumberedContainers && opensWithBoxNumber(text) && !/\d \p{Ll}/u.test(text))
+  if (note.hasNumberedContainers && opensWithBoxNumber(text) && !/^.\p{Ll}.*\d \p{Ll}/u.test(text))
     return !opensWithBoxNumber(next.text);
   if (note.hasLoneHeadings && opensParagraph && next.opensParagraph) return !(thingCalled(text) && namesOneThing(text));
   const standsOut = isInCapitals(text) && !isInCapitals(next.text);
