@@ -3,7 +3,7 @@ import type { KeyedEntry } from './entry';
 import { takeUntil } from './wording';
 
 /** With the whole line as it is written, which tells the office's lamp from the bedroom's. */
-export type WrittenEntry = KeyedEntry & { written: string };
+type WrittenEntry = KeyedEntry & { written: string };
 
 const MOST_MENDED_AT_ONCE = 20;
 const LONGEST_COMPARED = 200;
