@@ -28,6 +28,9 @@ export const test = base.extend({
 
 export const stored = async (page) => JSON.parse((await storedText(page)) || 'null');
 
+/** A row of Add several's preview. */
+export const previewLine = (app, text, id = 'preview-row') => app.byId(id).filter({ hasText: text });
+
 /** Makes the browser's storage refuse every write until it is switched back. */
 export const setWritesFailing = (page, failing) =>
   page.evaluate((on) => {

@@ -1,7 +1,6 @@
 import { homeAfter, itemsOf, STARTER_HOME } from '../tests/support/lists';
-import { expect, stored, test } from './app';
+import { expect, previewLine, stored, test } from './app';
 
-const line = (app, text, id = 'preview-row') => app.byId(id).filter({ hasText: text });
 const expectSaved = (page, items) => expect.poll(async () => itemsOf(await stored(page))).toMatchObject(items);
 
 async function enter(app, text, home = STARTER_HOME) {
@@ -14,21 +13,21 @@ test('a file starts with none of the corrections of the list that it replaces', 
   await enter(app, 'Item,Room,Notes\nLamp,Office,x');
   await app.tap('Columns, 3', /^Notes/, 'Left out');
   await expect(page.getByText('1 column left out.')).toBeVisible();
-  await line(app, 'Lamp').tap();
+  await previewLine(app, 'Lamp').tap();
   await app.tap('Leave it out');
   const chooser = page.waitForEvent('filechooser');
   await app.tap('Choose a file');
   const buffer = Buffer.from('Item,Room,Notes\nLamp,Den,serial 4411');
   await (await chooser).setFiles({ name: 'den.csv', mimeType: 'text/csv', buffer });
   await app.tap('Replace');
-  await expect(line(app, 'serial 4411')).toBeVisible();
+  await expect(previewLine(app, 'serial 4411')).toBeVisible();
   await app.tap('Save');
   await expectSaved(page, [{ name: 'Lamp', space: 'Den', memo: 'serial 4411' }]);
 });
 
 test('a list that is emptied leaves no draft', async ({ app, page }) => {
   await enter(app, 'Saw\nOil');
-  await line(app, 'Saw').tap();
+  await previewLine(app, 'Saw').tap();
   await app.tap('Leave it out');
   await app.field('Items').fill('');
   await app.tap('Back');
@@ -38,15 +37,15 @@ test('a list that is emptied leaves no draft', async ({ app, page }) => {
 
 test('a mended line keeps its role', async ({ app, page }) => {
   await enter(app, 'Saw\nOdds n ends\nGlue');
-  await line(app, 'Odds').tap();
+  await previewLine(app, 'Odds').tap();
   await app.tap('Make it a container');
-  await line(app, 'Odds', 'preview-place').tap();
+  await previewLine(app, 'Odds', 'preview-place').tap();
   await app.tap('Edit the line');
   await expect(app.field('Line 2')).toBeFocused();
   await page.keyboard.press('End');
   await page.keyboard.type(' box');
   await page.keyboard.press('Enter');
-  await expect(line(app, 'Odds n ends box', 'preview-place')).toBeVisible();
+  await expect(previewLine(app, 'Odds n ends box', 'preview-place')).toBeVisible();
   await app.tap('Save');
   await expectSaved(page, [{ name: 'Saw' }, { name: 'Glue', container: 'Odds n ends box' }]);
 });
@@ -58,10 +57,10 @@ for (const waitsForPreview of [true, false]) {
   }) => {
     const rest = `\nDen:\nSaw\n${Array.from({ length: 120 }, (_, at) => `Bolt M${at}`).join('\n')}`;
     await enter(app, `Shed:\nOil${rest}`);
-    await line(app, 'Saw').tap();
+    await previewLine(app, 'Saw').tap();
     await app.tap('Leave it out');
     await app.field('Items').fill(`Shed:\nOil\nSaw${rest}`);
-    if (waitsForPreview) await expect(line(app, 'Saw')).toBeVisible();
+    if (waitsForPreview) await expect(previewLine(app, 'Saw')).toBeVisible();
     await app.tap('Save');
     await expect
       .poll(async () => itemsOf(await stored(page)).filter(({ name }) => name === 'Saw'))
@@ -71,7 +70,7 @@ for (const waitsForPreview of [true, false]) {
 
 test('a place from a sheet’s cells is changed for all its rows', async ({ app, page }) => {
   await enter(app, 'Item,Location\nSaw,Lakeside\nAxe,Lakeside');
-  await line(app, 'Lakeside', 'preview-place').tap();
+  await previewLine(app, 'Lakeside', 'preview-place').tap();
   await app.tap('Make it a container');
   await expect(app.byId('preview-summary')).toHaveText('2 items · 1 space · 1 container');
   await app.tap('Save');
@@ -80,7 +79,7 @@ test('a place from a sheet’s cells is changed for all its rows', async ({ app,
 
 test('what will not be kept is under To check', async ({ app }) => {
   await enter(app, 'Item,Qty,Notes\nForks,12,\nToolbox,1,key under the mat\nSaw,1,', homeAfter('Forks x6'));
-  await line(app, 'Toolbox').tap();
+  await previewLine(app, 'Toolbox').tap();
   await app.tap('Make it a container', 'To check, 2');
   await expect(app.byId('preview-row')).toContainText(['Line 2: It is there as ×6, and stays so.']);
   await expect(app.byId('preview-place')).toContainText(['Line 3: A container cannot keep this line’s memo.']);

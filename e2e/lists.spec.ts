@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { sampleHome } from '../scripts/sampleHome';
 import { homeOf } from '../tests/support/homes';
 import { itemsOf, STARTER_HOME } from '../tests/support/lists';
-import { countTaps, expect, setWritesFailing, stored, test } from './app';
+import { countTaps, expect, previewLine, setWritesFailing, stored, test } from './app';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -22,7 +22,6 @@ async function paste(app, text) {
   await app.page.keyboard.press('ControlOrMeta+V');
 }
 
-const line = (app, text, id = 'preview-row') => app.byId(id).filter({ hasText: text });
 const savedItems = async (page) => itemsOf(await stored(page));
 
 test('a whole note takes one paste and three taps, and one Undo takes it back', async ({ app, page }) => {
@@ -73,9 +72,9 @@ test('in the empty app, a first space called Storage takes the boxes too', async
 test('corrections outlast an edit, a restart and a failed write', async ({ app, page }) => {
   await openAddSeveral(app);
   await app.field('Items').fill('Saw\nOdds\nOil\nhttps://example.com');
-  await line(app, 'Odds').tap();
+  await previewLine(app, 'Odds').tap();
   await app.tap('Make it a container');
-  await line(app, 'Saw').tap();
+  await previewLine(app, 'Saw').tap();
   await app.tap('Change category', 'Seasonal', 'Left out, 1');
   await app.byId('left-out-row').tap();
   await app.tap('Make it an item');
@@ -112,7 +111,7 @@ test('a faulty line deep in a long sheet is one tap away, and can be mended ther
   await app.tap('Save');
   await expect(app.button('To check, 1')).toHaveCount(0);
   await app.tap('Columns, 3', /^Brand/, 'Container');
-  await expect(line(app, 'Acme', 'preview-place')).toContainText('5,000 items');
+  await expect(previewLine(app, 'Acme', 'preview-place')).toContainText('5,000 items');
 });
 
 test('a list that is too long is refused, keeps its text and saves nothing', async ({ app, page }) => {

@@ -21,6 +21,14 @@ export const NO_CHOSEN_PLACE: DefaultPlace = { spaceId: '', containerId: null, s
 
 export const defaultSpaceName = ({ spaceName }: DefaultPlace): string => spaceName || 'Storage';
 
+export const isSpaceChosen = ({ spaceId, spaceName }: DefaultPlace): boolean => !!(spaceId || spaceName);
+
+/** The name keys of the containers in the space that takes what has no other. These stay there when listed again. */
+export function containersInDefaultSpace(home: Snapshot, chosen: DefaultPlace): ReadonlySet<string> {
+  const space = spaceCalled(home.spaces, defaultSpaceName(chosen));
+  return new Set(home.containers.flatMap(({ spaceId, name }) => (spaceId === space?.id ? nameKey(name) : [])));
+}
+
 export const problemWithSpaceName = (name: string): string | undefined =>
   SCHEMAS.spaces.shape.name.safeParse(nameKey(name) && name).error?.issues[0]?.message;
 

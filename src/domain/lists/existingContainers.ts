@@ -2,12 +2,12 @@ import { memoizeByObject } from '../memoize';
 import { groupBy } from '../records/recordLists';
 import type { Container } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
+import { itemsByContainer } from '../rules/placeGroups';
 import { nameKey } from '../text/plainText';
 import { namesNumberedContainer, namesSpot } from './containerNames';
-import { type DefaultPlace, defaultSpaceName } from './draftRecords';
+import { containersInDefaultSpace, type DefaultPlace, isSpaceChosen } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
 import { readItemFields } from './itemFields';
-import { spaceCalled } from './placeNames';
 
 /** A home has one "Blue tub", where any room may have a "Shelf", a "Top drawer" or a "Box 1". */
 const isDistinctive = ({ name }: Container) => name.includes(' ') && !namesNumberedContainer(name) && !namesSpot(name);
@@ -19,21 +19,23 @@ const outermostOf = ({ containers: [name = ''] }: NamedPlace) => nameKey(name);
  * the only one of a distinctive name.
  */
 export function withExistingContainers(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]) {
-  if (chosen.spaceId || chosen.spaceName) return placed;
-  const fallback = spaceCalled(home.spaces, defaultSpaceName(chosen));
+  if (isSpaceChosen(chosen)) return placed;
   const containersByName = groupBy(home.containers, ({ name }) => nameKey(name));
   const roomless = groupBy(
     placed.filter(({ place }) => !place.space && containersByName.has(outermostOf(place))),
     ({ place }) => outermostOf(place),
   );
   if (roomless.size === 0) return placed;
-  const itemsByContainer = groupBy(home.items, ({ containerId }) => containerId);
+  const inDefaultSpace = containersInDefaultSpace(home, chosen);
 
   function findSpaceId(name: string, inside: readonly PlacedEntry[]): string | undefined {
+    if (inDefaultSpace.has(name)) return undefined;
     const namesakes = containersByName.get(name) ?? [];
-    if (namesakes.some(({ spaceId }) => spaceId === fallback?.id)) return undefined;
     const listed = new Set(inside.map(({ entry }) => nameKey(readItemFields(entry, '').name)));
-    const holdsListed = ({ id }: Container) => itemsByContainer.get(id)?.some((item) => listed.has(nameKey(item.name)));
+    const holdsListed = ({ id }: Container) =>
+      itemsByContainer(home.items)
+        .get(id)
+        ?.some((item) => listed.has(nameKey(item.name)));
     return (namesakes.find(holdsListed) ?? (namesakes.length === 1 ? namesakes.find(isDistinctive) : undefined))
       ?.spaceId;
   }

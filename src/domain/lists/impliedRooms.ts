@@ -3,9 +3,8 @@ import type { Space } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import { capitalized, nameKey } from '../text/plainText';
 import { namesNumberedContainer, saysWhere } from './containerNames';
-import { type DefaultPlace, defaultSpaceName } from './draftRecords';
+import { containersInDefaultSpace, type DefaultPlace, isSpaceChosen } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
-import { spaceCalled } from './placeNames';
 import { roomOfContainer, roomOfTitle } from './roomsInPhrases';
 import { roomOfSpot } from './roomsOfSpots';
 import { namesAnyKind } from './wording';
@@ -44,14 +43,11 @@ const isSameRoom = (space: string, room: string): boolean =>
 
 /** Where neither the list's headings nor the user give a space, the room in a title or a container's name does. */
 export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]): PlacedEntry[] {
-  const isChosen = !!(chosen.spaceId || chosen.spaceName);
+  const isChosen = isSpaceChosen(chosen);
   const roomOfList = isChosen ? undefined : roomOfWholeList(home.spaces, placed);
-  const fallback = spaceCalled(home.spaces, defaultSpaceName(chosen));
-  const inFallback = new Set(
-    home.containers.flatMap(({ spaceId, name }) => (spaceId === fallback?.id ? nameKey(name) : [])),
-  );
+  const inDefaultSpace = containersInDefaultSpace(home, chosen);
   const roomOf = (container: string, read = roomOfContainer) =>
-    inFallback.has(nameKey(container)) ? undefined : read(home.spaces, container);
+    inDefaultSpace.has(nameKey(container)) ? undefined : read(home.spaces, container);
   // A box's label may only say where it came from.
   const likeliestRoomOf = memoizeByString(
     (container) =>

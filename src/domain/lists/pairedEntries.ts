@@ -2,7 +2,7 @@ import { groupBy } from '../records/recordLists';
 import type { KeyedEntry } from './entry';
 import { takeUntil } from './wording';
 
-/** With the whole line as it is written, which tells the office's lamp from the bedroom's. */
+/** With its text and its whole line as written, which tells the office's lamp from the bedroom's. */
 type WrittenEntry = KeyedEntry & { written: string };
 
 const MOST_MENDED_AT_ONCE = 20;
@@ -18,8 +18,6 @@ function isMended(before: string, after: string): boolean {
   return kept > Math.min(old.length, fresh.length) / 2;
 }
 
-const wholeOf = (entry: WrittenEntry | undefined) => entry && `${entry.text}\n${entry.written}`;
-
 /** The key after an edit for each key before it. The surest pairs are made first, so that namesakes keep their own. */
 export function findNewKeys(before: readonly WrittenEntry[], after: readonly WrittenEntry[]): Map<string, string> {
   const newKeys = new Map<string, string>();
@@ -33,16 +31,16 @@ export function findNewKeys(before: readonly WrittenEntry[], after: readonly Wri
   }
 
   function pairWhileUnchanged(entries: readonly WrittenEntry[], twins: readonly WrittenEntry[]): void {
-    takeUntil(entries, (entry, at) => wholeOf(entry) !== wholeOf(twins[at])).forEach((entry, at) =>
+    takeUntil(entries, (entry, at) => entry.written !== twins[at]?.written).forEach((entry, at) =>
       pair(entry, twins[at]),
     );
   }
 
   pairWhileUnchanged(before, after);
   pairWhileUnchanged(fromBottom(old), fromBottom(fresh));
-  for (const likenessOf of [wholeOf, ({ text }: WrittenEntry) => text]) {
-    const waiting = groupBy(fromBottom(fresh), likenessOf);
-    for (const entry of [...old]) pair(entry, waiting.get(likenessOf(entry))?.pop());
+  for (const likeness of ['written', 'text'] as const) {
+    const waiting = groupBy(fromBottom(fresh), (entry) => entry[likeness]);
+    for (const entry of [...old]) pair(entry, waiting.get(entry[likeness])?.pop());
   }
   // From the bottom, since a new line is often typed in front of an old one and then parted from it.
   for (const entry of Math.max(old.size, fresh.size) > MOST_MENDED_AT_ONCE ? [] : fromBottom(old)) {

@@ -28,27 +28,33 @@ export function placeEntries(
 ): PlacedEntry[] {
   const headings = trackHeadings(entries);
 
-  const placed = entries.map((guessed, at) => {
-    const { key } = guessed;
-    const sortsBox = guessed.role === 'space' && guessed.holdsOnlyIndented && headings.isInsideBox(guessed);
-    const isNoRoom = sortsBox || (guessed.role === 'space' && headings.isSecondFridge(guessed));
-    const entry = { ...guessed, role: roles[key] ?? (isNoRoom ? 'container' : guessed.role) };
-    if (sortsBox) entry.rank = RANKS.bulleted;
+  /** "Office" inside a box and "Fridge" inside the garage read as rooms, and are containers there. */
+  function asReadInPlace(guessed: KeyedEntry): KeyedEntry {
+    if (guessed.role !== 'space') return guessed;
+    const sortsBox = guessed.holdsOnlyIndented && headings.isInsideBox(guessed);
+    if (sortsBox) return { ...guessed, role: 'container', rank: RANKS.bulleted };
+    return headings.isSecondFridge(guessed) ? { ...guessed, role: 'container' } : guessed;
+  }
 
+  function placeContainer(entry: KeyedEntry, guessed: Entry): PlacedEntry {
+    if (isHeading(guessed)) return headings.openContainer(entry, guessed.role === 'space' ? undefined : entry.place);
     // A row with a place of its own heads no others.
-    const standsAlone = !isHeading(guessed) && !!entry.place?.names[0];
-    if (entry.role === 'container' && standsAlone) return { entry, place: headings.placeOfItem(entry) };
-    if (entry.role === 'container')
-      return headings.openContainer(entry, guessed.role === 'container' ? entry.place : undefined);
+    return entry.place?.names[0]
+      ? { entry, place: headings.placeOfItem(entry) }
+      : headings.openContainer(entry, undefined);
+  }
+
+  const placed = entries.map((guessed, at) => {
+    const read = asReadInPlace(guessed);
+    const entry = { ...read, role: roles[read.key] ?? read.role };
+    if (entry.role === 'container') return placeContainer(entry, guessed);
     if (entry.role === 'space') return headings.openSpace(entry, namesOfSpaceHeading(spaces, guessed), entries[at + 1]);
-    const wasHeading = isHeading(guessed) || entry.endsContainer;
+    const wasHeading = isHeading(read) || entry.endsContainer;
     if (entry.role === 'leftOut')
-      return wasHeading
-        ? headings.openNameless(entry, isNoRoom ? 'container' : guessed.role)
-        : { entry, place: NOWHERE };
+      return wasHeading ? headings.openNameless(entry, read.role) : { entry, place: NOWHERE };
 
     const place = headings.placeOfItem(entry);
-    if (headings.isInsideAside() && !roles[key]) entry.role = 'leftOut';
+    if (headings.isInsideAside() && !roles[entry.key]) entry.role = 'leftOut';
     return { entry, place };
   });
   return withSpacesAgreed(placed);

@@ -26,7 +26,10 @@ export function correctionsAfterEdit(
   function entriesOf(text: string) {
     const lines = linesOf(text);
     const entries = withKeys(readEntries(text, { spaces, meanings }).entries);
-    return entries.map((entry) => ({ ...entry, written: lines[entry.line - 1]?.slice(0, LIMITS.memo) ?? '' }));
+    return entries.map((entry) => ({
+      ...entry,
+      written: [entry.text, lines[entry.line - 1]?.slice(0, LIMITS.memo)].join('\n'),
+    }));
   }
   try {
     const newKeys = findNewKeys(entriesOf(before), entriesOf(after));

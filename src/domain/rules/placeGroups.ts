@@ -13,6 +13,10 @@ export interface PlaceGroup {
 
 export const itemsBySpace = memoizeByObject((items: readonly Item[]) => groupBy(items, ({ spaceId }) => spaceId));
 
+export const itemsByContainer = memoizeByObject((items: readonly Item[]) =>
+  groupBy(items, ({ containerId }) => containerId),
+);
+
 export const spacesInOrder = memoizeByObject((spaces: readonly Space[]) => [...spaces].sort(byOrder));
 
 export const containersIn = (containers: readonly Container[], spaceId: string) =>

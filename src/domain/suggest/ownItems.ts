@@ -1,6 +1,7 @@
 import { memoizeByObject, memoizeByString } from '../memoize';
 import { groupBy } from '../records/recordLists';
 import type { Item } from '../records/schemas';
+import { itemsByContainer } from '../rules/placeGroups';
 import { foldedName } from '../text/fold';
 import { prepareLexiconStep, stemsOf } from '../vocabulary/lexicon';
 import { type Reading, readingOf, readName, sameThingKey } from '../vocabulary/readName';
@@ -42,8 +43,6 @@ function candidatesFor(items: readonly Item[], { thing, head, parts }: Reading) 
   return candidatesAmong(items)(phrases?.map(({ key }) => key).join('|') ?? part?.key ?? '^$');
 }
 
-const byContainer = memoizeByObject((items: readonly Item[]) => groupBy(items, ({ containerId }) => containerId));
-
 /** The items that the home already has of this thing, under any of its names. */
 export const sameThings = (items: readonly Item[], name: string): readonly Item[] =>
   (name.trim() && candidatesFor(items, readName(name)).byThing.get(sameThingKey(name))) || NONE;
@@ -52,7 +51,7 @@ export const categorizedItemsOfSort = (items: readonly Item[], reading: Reading)
   (reading.head && candidatesFor(items, reading).bySort.get(sortKeyOf(reading))) ?? NONE;
 
 export const itemsInContainer = (items: readonly Item[], containerId: string): readonly Item[] =>
-  byContainer(items).get(containerId) ?? NONE;
+  itemsByContainer(items).get(containerId) ?? NONE;
 
 /** Reads the vocabulary and then the home's names, in steps that are short enough for idle moments. */
 export function* prepareNames(items: readonly Item[]): Generator<void> {

@@ -78,6 +78,10 @@ function withoutInBeforeRoom(spaces: readonly Space[], name: string): string {
   return room && !spaceCalled(spaces, name) && (namesSpace(spaces, room) || mayBeRoom(room)) ? capitalized(room) : name;
 }
 
+/** "Box 1 kitchen" is a box, unless the home has a space of that name. */
+const namesSpaceAndNoBox = (spaces: readonly Space[], name: string): boolean =>
+  opensWithBoxNumber(name) ? !!spaceCalled(spaces, name) : namesSpace(spaces, name);
+
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
   const placeCells = PLACE_MEANINGS.flatMap((meaning) => cellsMeaning(cells, meaning));
   const written = placeCells.flatMap((cell) => (isExact ? cell.value : splitPath(spaces, placeNameIn(cell))));
@@ -86,8 +90,7 @@ function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): P
     : [...new Set(written.map((name, at) => (at ? name : withoutInBeforeRoom(spaces, name))))];
   const [meaning, first = ''] = [placeCells[0]?.meaning, names[0]];
   const isPath = names.length > placeCells.length;
-  const isRoom = opensWithBoxNumber(first) ? spaceCalled(spaces, first) : namesSpace(spaces, first);
-  if (meaning === 'space' || ((meaning === 'place' || isPath) && isRoom)) {
+  if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpaceAndNoBox(spaces, first))) {
     return { names, startsWith: 'space' };
   }
   const isSpot = namesContainer(first) || (names.length === 1 && isTooSmallForRoom(spaces, first));
