@@ -84,3 +84,11 @@ it.each([
 
 it('knows a box in capitals among others, with a remark after its number', () =>
   expect(savedAs('BOX 1\nPan\nBOX 2 open first\nKettle\nBOX 3\nRug')[1]).toBe('Storage/BOX 2 open first: Kettle'));
+
+it.each(['Box 1 Kitchen / Shelf:\nVase', 'Item\tLocation\nVase\tBox 1 Kitchen / Shelf'])(
+  'finds a space that is named like a box in %j',
+  (text) => {
+    const home = homeAfter('Item\tRoom\nPan\tBox 1 Kitchen');
+    expect(savedAs(text, {}, home).at(-1)).toBe('Box 1 Kitchen/Shelf: Vase');
+  },
+);

@@ -6,7 +6,7 @@ import { nameKey } from '../text/plainText';
 import { isAmong, type Thing, thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
 import { isSortOf, sameThingKey } from '../vocabulary/readName';
-import { namesContainer, namesNumberedContainer, namesSpot } from './containerNames';
+import { namesContainer, namesNumberedContainer, namesSpot, opensWithBoxNumber } from './containerNames';
 import {
   endsInPlural,
   holdsForMost,
@@ -66,6 +66,10 @@ export function namesSpace(spaces: readonly Space[], name: string): boolean {
   if (isSubjectLikeRoom(name) || /\byards? of /i.test(name)) return false;
   return (nounOf(name)?.key === 'room' || roomOf(name) !== undefined) && !namesContainer(name);
 }
+
+/** "Box 1 kitchen" is a box, unless the home has a space of that name. */
+export const namesSpaceAndNoBox = (spaces: readonly Space[], name: string): boolean =>
+  opensWithBoxNumber(name) ? !!spaceCalled(spaces, name) : namesSpace(spaces, name);
 
 /** Unlike "Fridge" and "Toilet", which may be things in a list. A "Lounge" is hardly ever a sofa. */
 export function namesNothingButSpace(spaces: readonly Space[], name: string): boolean {

@@ -3,7 +3,7 @@ import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
 import { sameThingKey } from '../vocabulary/readName';
 import { namesContainer, namesPartOfRoom, namesPosition, NEAR, opensWithBoxNumber } from './containerNames';
-import { namesNothingButSpace, namesSpace, spaceCalled } from './placeNames';
+import { namesNothingButSpace, namesSpace, namesSpaceAndNoBox, spaceCalled } from './placeNames';
 import { namesThing } from './wording';
 
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
@@ -67,7 +67,7 @@ export function spacePathOf(spaces: readonly Space[], heading: string): string[]
   const [first = '', ...containers] = splitPath(spaces, heading.replace(LABEL_OR_ITEM_COUNT, ''));
   const bare = BEFORE_A_PLACE.test(first) ? capitalized(first.replace(BEFORE_A_PLACE, '')) : first;
   const space = [bare.replace(AFTER_A_PLACE, ''), first].find(
-    (name) => nameKey(name) !== 'room' && !opensWithBoxNumber(name) && namesSpace(spaces, name),
+    (name) => nameKey(name) !== 'room' && namesSpaceAndNoBox(spaces, name),
   );
   return space ? [space, ...containers] : [];
 }

@@ -1,12 +1,6 @@
 import type { Space } from '../../records/schemas';
 import { capitalized, nameKey } from '../../text/plainText';
-import {
-  mentionsContainerOrSpot,
-  namesContainer,
-  namesPartOfRoom,
-  namesPosition,
-  opensWithBoxNumber,
-} from '../containerNames';
+import { mentionsContainerOrSpot, namesContainer, namesPartOfRoom, namesPosition } from '../containerNames';
 import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
 import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
@@ -16,6 +10,7 @@ import {
   mayBeRoom,
   namesOneThing,
   namesSpace,
+  namesSpaceAndNoBox,
   namesTopic,
   spaceCalled,
 } from '../placeNames';
@@ -77,10 +72,6 @@ function withoutInBeforeRoom(spaces: readonly Space[], name: string): string {
   const [, room] = /^in (?:the |our )?(.+)/i.exec(name) ?? [];
   return room && !spaceCalled(spaces, name) && (namesSpace(spaces, room) || mayBeRoom(room)) ? capitalized(room) : name;
 }
-
-/** "Box 1 kitchen" is a box, unless the home has a space of that name. */
-const namesSpaceAndNoBox = (spaces: readonly Space[], name: string): boolean =>
-  opensWithBoxNumber(name) ? !!spaceCalled(spaces, name) : namesSpace(spaces, name);
 
 function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
   const placeCells = PLACE_MEANINGS.flatMap((meaning) => cellsMeaning(cells, meaning));
