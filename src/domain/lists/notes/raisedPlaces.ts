@@ -1,13 +1,12 @@
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesPosition } from '../containerNames';
+import { namesPosition } from '../containerNames';
 import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isPicture } from '../markup/bullets';
 import { isSurelyPlace, isTopicInCapitals, namesNothingButSpace } from '../placeNames';
 import { mayBePlace } from '../placePaths';
-import { endsInPlural, isInCapitals } from '../wording';
+import { isInCapitals, namesThing } from '../wording';
 import type { NoteLine } from './noteLines';
-import { mayHeadParagraph } from './survey';
 
 /** "Freezer" above "Top drawer" holds that drawer, and "Shelf 1" above "Left: paint" its left side. */
 function isAboveItsParts(spaces: readonly Space[], line: NoteLine, next: NoteLine | undefined): boolean {
@@ -20,15 +19,6 @@ function isAboveItsParts(spaces: readonly Space[], line: NoteLine, next: NoteLin
   const isSide = namesPosition(part) && (contents.includes(',') || next.endsInColon) && !splitRemark(line.text)[1];
   return (isShelf || isSide) && !namesNothingButSpace(spaces, line.text) && mayBePlace(spaces, line.text);
 }
-
-/** Alone above a note's first paragraph, "Freezer" holds all of it. "Moving boxes" is only its title. */
-const isAboveWholeNote = (spaces: readonly Space[], [first, second, third]: readonly NoteLine[]) =>
-  first?.rank === RANKS.plain &&
-  !!second?.opensParagraph &&
-  third?.opensParagraph === false &&
-  namesContainer(first.text) &&
-  !endsInPlural(first.text) &&
-  (/\bfreezer$/i.test(first.text) || mayHeadParagraph(spaces, first.text));
 
 /** The number in "1. Kitchen" and the picture in "📦 Box 1" are no bullets of the list beneath them. */
 function findPlacesWithOwnMarks(spaces: readonly Space[], lines: readonly NoteLine[]): NoteLine[] {
@@ -51,8 +41,9 @@ function findPlacesInChecklist(spaces: readonly Space[], lines: readonly NoteLin
   if (listed.some(({ bullet, indent }) => !bullet || indent !== listed[0]?.indent)) return [];
   const places = listed.filter(({ text }, at) => {
     const next = listed[at + 1]?.text;
+    const listsItsContents = text.includes(',') || namesThing(text.split(': ')[1] ?? '');
     return (
-      next && !text.includes(',') && (isSurelyPlace(spaces, text) || (isTopicInCapitals(text) && !isInCapitals(next)))
+      next && !listsItsContents && (isSurelyPlace(spaces, text) || (isTopicInCapitals(text) && !isInCapitals(next)))
     );
   });
   const headThings = places[0] === listed[0] && places.length <= listed.length / 2;
@@ -64,7 +55,6 @@ export function withPlacesRaised(spaces: readonly Space[], lines: readonly NoteL
   const raised = new Set([
     ...findPlacesWithOwnMarks(spaces, lines),
     ...lines.filter((line, at) => isAboveItsParts(spaces, line, lines[at + 1])),
-    ...(isAboveWholeNote(spaces, lines) ? lines.slice(0, 1) : []),
   ]);
   const inChecklist = new Set(findPlacesInChecklist(spaces, lines));
   return lines.map((line) => {

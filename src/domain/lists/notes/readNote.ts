@@ -10,6 +10,7 @@ import { itemEntries } from './enumerations';
 import { headingEntry, isAboveIndented, isHeadingLine } from './headings';
 import { isAllOneHeading, readHeadingWithItems } from './labelledLists';
 import { type NoteLine, readNoteLines } from './noteLines';
+import { withOpeningHolderRaised } from './openingHolder';
 import { findProse } from './prose';
 import { withPlacesRaised } from './raisedPlaces';
 import { hasSentenceWord } from './sentences';
@@ -19,7 +20,13 @@ import { surveyNote } from './survey';
 const [TABLE] = readNoteLines(['- row'], 1);
 
 /** What the lines around a line say about its marks. */
-const REWRITES = [withBoxLabelsMarked, withTrailingCountsMarked, withPlacesRaised, withBareFixturesMarked];
+const REWRITES = [
+  withBoxLabelsMarked,
+  withTrailingCountsMarked,
+  withPlacesRaised,
+  withOpeningHolderRaised,
+  withBareFixturesMarked,
+];
 
 const NO_TABLE = { isBeside: false, leadsTo: false };
 

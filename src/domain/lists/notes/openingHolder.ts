@@ -1,0 +1,46 @@
+import type { Space } from '../../records/schemas';
+import { thingCalled } from '../../vocabulary/lexicon';
+import { namesContainer, PACKING_BOX } from '../containerNames';
+import { RANKS } from '../entry';
+import { isSurelyPlace } from '../placeNames';
+import { endsInPlural, holdsForMost, mentionsThing, namesAnyKind } from '../wording';
+import { isBare, type NoteLine } from './noteLines';
+import { mayHeadParagraph } from './survey';
+
+const FEWEST_THINGS_INSIDE = 4;
+const LINES_THAT_SHOW_CONTENTS = 40;
+const SHARE_OF_OTHER_HOLDERS = 0.2;
+const HOLDER = new RegExp(
+  `^(?:(?<purpose>[\\p{L}'’ ]{1,30}) )?(?:(?<box>${PACKING_BOX})|(?<builtIn>cupboard|closet|drawer)|(?<freezer>freezer)|cabinet|shelf)$`,
+  'iu',
+);
+
+/** With a blank line beneath it, "Freezer" holds the whole note. "Moving boxes" is only its title. */
+const standsAloneAbove = (spaces: readonly Space[], { text }: NoteLine, [second, third]: readonly NoteLine[]) =>
+  !!second?.opensParagraph &&
+  third?.opensParagraph === false &&
+  !endsInPlural(text) &&
+  (/\bfreezer$/i.test(text) || mayHeadParagraph(spaces, text));
+
+/** "Medicine cabinet" above pills and "Blue bin" above hats hold them, where "Filing cabinet" above a printer does not. */
+function holdsWhatFollows(spaces: readonly Space[], { text }: NoteLine, following: readonly NoteLine[]): boolean {
+  const holder = HOLDER.exec(text)?.groups;
+  if (!holder || following.length < FEWEST_THINGS_INSIDE || !following.every(isBare)) return false;
+  const names = following.map((line) => line.text);
+  const isPeer = (name: string) =>
+    HOLDER.test(name) || isSurelyPlace(spaces, name) || namesAnyKind(name, 'furniture', 'rug', 'television');
+  if (names.some(isPeer) || holdsForMost(names, namesContainer, SHARE_OF_OTHER_HOLDERS)) return false;
+  if (holder.builtIn || (holder.box && !thingCalled(text))) return true;
+  const purpose = holder.freezer ? 'food' : (holder.purpose ?? '');
+  return holdsForMost(names.filter(mentionsThing), (name) => namesAnyKind(name, purpose));
+}
+
+/** A notes app takes the first line for the title, so people name the place there with no mark of a heading. */
+export function withOpeningHolderRaised(spaces: readonly Space[], lines: readonly NoteLine[]): readonly NoteLine[] {
+  const [first, ...following] = lines.slice(0, LINES_THAT_SHOW_CONTENTS);
+  const holdsAll =
+    first?.rank === RANKS.plain &&
+    namesContainer(first.text) &&
+    (standsAloneAbove(spaces, first, following) || holdsWhatFollows(spaces, first, following));
+  return holdsAll ? [{ ...first, rank: RANKS.prominent }, ...lines.slice(1)] : lines;
+}
