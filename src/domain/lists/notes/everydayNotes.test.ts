@@ -272,3 +272,12 @@ it.each(['Toolbox', 'Jewellery box', 'Cooler', 'Shoebox', 'Pencil case'])(
       'Garage: Bike',
     ]),
 );
+
+it.each(['Need', 'We need', 'Buy'])('leaves out a last paragraph that opens with %j', (heading) =>
+  expect(savedAs(`Fridge\neggs\nfeta\n\nFreezer\npeas\nbread\n\n${heading}\nonions\nrice`)).toEqual([
+    'Refrigerator: eggs',
+    'Refrigerator: feta',
+    'Refrigerator/Freezer: peas',
+    'Refrigerator/Freezer: bread',
+  ]),
+);

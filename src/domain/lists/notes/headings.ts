@@ -14,7 +14,7 @@ import { isSurelyPlace, isTopicInCapitals, namesNothingButSpace, namesOneThing, 
 import { mayBePlace, namesPath, roleOfHeading } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
 import { isInCapitals, namesThing } from '../wording';
-import { headsAside } from './asides';
+import { headsAside, headsErrands } from './asides';
 import type { NoteLine } from './noteLines';
 import { mayHeadParagraph, type Note } from './survey';
 
@@ -25,8 +25,6 @@ const ANNOUNCES_LOOSE_THINGS = new RegExp(
   `^(?:loose|unboxed|not (?:in )?(?:a )?(?:${PACKING_BOX}|boxed|bag)(?:e?s)?)(?: items| things)?$`,
   'i',
 );
-
-const ANNOUNCES_TASKS = /^to(?: buy|.?do)$/i;
 
 export const isNamelessHeading = (text: string): boolean =>
   (ANNOUNCES_LIST.test(text) && !mentionsContainerOrSpot(text) && !/ in /.test(text)) ||
@@ -56,7 +54,7 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   const isSetApart = leadsParagraph && note.hasParagraphs;
   if (isSetApart && note.hasLoneHeadings) return false;
   if (isSetApart)
-    return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text) || ANNOUNCES_TASKS.test(text);
+    return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text) || headsErrands(text);
   return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
 }
 

@@ -4,6 +4,7 @@ import { RANKS } from '../entry';
 import { isSurelyPlace, namesKindOf, namesOneThing, namesTopic } from '../placeNames';
 import { mayBePlace } from '../placePaths';
 import { holdsForMost, isInCapitals, namesAnyKind, NEARLY_ALL, takeUntil } from '../wording';
+import { headsErrands } from './asides';
 import { listsContents, surelyCountsOff } from './enumerations';
 import { isBare, type NoteLine } from './noteLines';
 
@@ -54,7 +55,8 @@ export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[])
     ),
   );
   const mayHead = (line: NoteLine) =>
-    mayHeadParagraph(spaces, line.text) || (openers.length > 1 && (namesTopic(line.text) || aboveTheirSorts.has(line)));
+    mayHeadParagraph(spaces, line.text) ||
+    (openers.length > 1 && (namesTopic(line.text) || aboveTheirSorts.has(line) || headsErrands(line.text)));
   // Between Markdown headings, a blank line is only spacing.
   const isMarkdown = holdsForMost(openers, ({ rank }) => rank < RANKS.prominent);
   const emptyHeadings = lines.filter(({ rank }, at) => rank < RANKS.prominent && rank === lines[at + 1]?.rank);
