@@ -92,3 +92,16 @@ it.each(['Box 1 Kitchen / Shelf:\nVase', 'Item\tLocation\nVase\tBox 1 Kitchen / 
     expect(savedAs(text, {}, home).at(-1)).toBe('Box 1 Kitchen/Shelf: Vase');
   },
 );
+
+it.each([
+  ['KITCHEN\nPan\nFRIDGE\nMilk\nJUNK DRAWER\nVase', 'Kitchen/Junk drawer'],
+  ['## Kitchen\n- Pan\n## Fridge\n- Milk\n## Cupboard\n- Vase', 'Kitchen/Cupboard'],
+  ['Kitchen:\nPan\nFridge:\nMilk\nDoor:\nJam\nUnder the sink:\nBleach\nTop drawer:\nVase', 'Kitchen/Top drawer'],
+  ['Kitchen:\nPan\nShed:\nSaw\nFridge:\nMilk\nCabinet:\nVase', 'Storage/Cabinet'],
+  ['Kitchen:\nPan\nFridge:\nMilk\nTop shelf:\nVase', 'Refrigerator/Top shelf'],
+  ['Kitchen:\n- Pantry: Rice\n- Top drawer: Vase', 'Kitchen/Top drawer'],
+  ['Garage:\nRake\nLoft above the door:\nVase', 'Garage/Loft above the door'],
+  ['Cellar boxes\n\nBox 1\nSkates\n\nBox 2\nVase', 'Cellar/Box 2'],
+  ['Kitchen boxes\n\nBox 1\nPan\n\nBox 2\nVase', 'Storage/Box 2'],
+  ['pens in desk\nmaps inside red suitcase\nVase inside blue box', 'Storage/Blue box'],
+])('puts the last thing of %j in %s', (text, place) => expect(savedAs(text).at(-1)).toBe(`${place}: Vase`));

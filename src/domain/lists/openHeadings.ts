@@ -17,6 +17,8 @@ interface OpenHeading extends PlacedEntry {
 
 export const NOWHERE: NamedPlace = { containers: [], containerHeadings: [] };
 const DEEPEST_NESTING = 6;
+const NEVER_IN_A_FRIDGE =
+  /\b(?:cupboard|cabinet|closet|counter|worktop|island|sink|oven|stove)s?\b|\b(?:junk|cutlery|utensil|silverware|knife|spice) (?:drawer|rack)\b/i;
 
 /** A space reaches over the headings of its own rank: after "Kitchen:", "Drawer:" is in the kitchen. */
 function depthOf({ indent, rank }: Entry, role: Role): number {
@@ -51,6 +53,7 @@ function follow(from: NamedPlace, path: PlacePath | undefined, entry: KeyedEntry
 /** Follows a list from top to bottom, and knows which headings are still above the line that it has reached. */
 export function trackHeadings(entries: readonly Entry[]) {
   const open: OpenHeading[] = [];
+  let kitchen: OpenHeading | undefined;
   const roomsAbovePeers = new Set<Entry>();
   const firstHeading = entries.find(({ rank }) => rank < RANKS.prominent);
 
@@ -64,7 +67,7 @@ export function trackHeadings(entries: readonly Entry[]) {
     startsWith: 'space' | 'container',
     names: readonly string[],
     depth = depthOf(entry, startsWith),
-  ): PlacedEntry {
+  ): OpenHeading {
     const hasEnded = ({ role, indent, holdsOnlyIndented }: Entry) =>
       role !== 'space' && !!holdsOnlyIndented && entry.indent <= indent;
     const outer = closeWhile((heading) => heading.depth >= depth || hasEnded(heading.entry));
@@ -106,6 +109,14 @@ export function trackHeadings(entries: readonly Entry[]) {
     return !!room && namesAnyKind(room.text, 'garage', 'basement', 'shed', 'utility room', 'office');
   }
 
+  /** A fridge has shelves and a door, but no cupboard. That is the kitchen's again, if the fridge came after it. */
+  function leaveFridgeFor({ text }: Entry): void {
+    const fridge = open.findLast(({ entry }) => entry.role === 'space');
+    if (!fridge || !NEVER_IN_A_FRIDGE.test(text) || !namesAnyKind(fridge.place.space ?? '', 'refrigerator')) return;
+    open.length = open.findIndex(({ entry }) => entry === fridge.entry);
+    if (kitchen && open.length === 0) open.push(kitchen);
+  }
+
   function openSpace(entry: KeyedEntry, names: readonly string[], next: Entry | undefined): PlacedEntry {
     const isAbovePeer = next?.role === 'container' && next.rank === entry.rank && next.indent === entry.indent;
     if (isAbovePeer) roomsAbovePeers.add(entry);
@@ -113,11 +124,13 @@ export function trackHeadings(entries: readonly Entry[]) {
     if (roomAround(entry)) {
       return openHeading(entry, 'space', names, depthOf(entry, 'container'));
     }
-    openHeading(entry, 'space', names.slice(0, 1));
+    const room = openHeading(entry, 'space', names.slice(0, 1));
+    if (!namesAnyKind(entry.text, 'refrigerator')) kitchen = /kitchen/i.test(entry.text) ? room : undefined;
     return openHeading(entry, 'container', names.slice(1));
   }
 
   function openContainer(entry: KeyedEntry, room: PlacePath | undefined): PlacedEntry {
+    leaveFridgeFor(entry);
     closeRoomLevelWith(entry);
     // A box that is told its room is there, whatever is above it.
     if (room?.startsWith === 'space') openHeading(entry, 'space', room.names);

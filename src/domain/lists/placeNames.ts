@@ -14,6 +14,7 @@ import {
   isPlural,
   isThing,
   mentionsThing,
+  namesAnyKind,
   NEARLY_ALL,
   nounOf,
   readOpening,
@@ -77,6 +78,9 @@ export function namesNothingButSpace(spaces: readonly Space[], name: string): bo
     isThing(part) && part.key !== 'laundry' && (part.owner?.role !== 'room' || part.key === 'toilet');
   return !subjectOf(name).some(mayBeThing) && namesSpace(spaces, name);
 }
+
+/** Boxes are kept there, where those named after a kitchen or a bedroom may only have come from it. */
+export const namesStoreroom = (room: string): boolean => namesAnyKind(room, 'attic', 'basement', 'garage', 'shed');
 
 /** As large as a room, though a list may also own it or file things under it: "Dad's car", "Outside", "At Mum's". */
 export const mayBeRoom = (name: string): boolean => LIKE_A_ROOM.test(name);

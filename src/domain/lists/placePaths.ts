@@ -15,7 +15,7 @@ const ROOM_AND_LANDMARK = new RegExp(
 /** A "Storage shelf" may be in any room. */
 export const ANY_ROOM = /^(?:storage|utility)$/i;
 /** These tell one room or shed from another. */
-const WHICH_ONE = /room .*(?:left|right|side|end|stairs)$|^room |(?:pool|pond|gate|fence)$/i;
+const WHICH_ONE = /room .*(?:left|right|side|end|stairs)$|^room |^loft (?:above|over) |(?:pool|pond|gate|fence)$/i;
 const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const BEFORE_A_PLACE =

@@ -3,7 +3,7 @@ import type { Space } from '../records/schemas';
 import { singular } from '../text/fold';
 import { isAmong, thingCalled } from '../vocabulary/lexicon';
 import { isWordForFixture, namesContainerOrAnyBox } from './containerNames';
-import { MOST_WORDS_IN_ROOM, namesNothingButSpace } from './placeNames';
+import { MOST_WORDS_IN_ROOM, namesNothingButSpace, namesStoreroom } from './placeNames';
 import { ANY_ROOM, spacePathOf, splitPath } from './placePaths';
 import { wordsIn } from './wording';
 
@@ -55,9 +55,13 @@ const roomSaidOutright = (spaces: readonly Space[], text: string): string | unde
   splitOpeningRoom(spaces, AFTER_LAST_IN.exec(text.slice(0, LIMITS.memo))?.[1]?.trim() ?? '')[0];
 
 /** The room that a name opens with, if the rest bears it out. */
-function roomBefore(spaces: readonly Space[], name: string, bearsOut: (stem: string) => boolean): string | undefined {
+function roomBefore(
+  spaces: readonly Space[],
+  name: string,
+  bearsOut: (stem: string, room: string) => boolean,
+): string | undefined {
   const [room = '', rest = ''] = splitOpeningRoom(spaces, name);
-  return !ANY_ROOM.test(room) && wordsIn(rest).map(singular).some(bearsOut) ? room : undefined;
+  return !ANY_ROOM.test(room) && wordsIn(rest).some((word) => bearsOut(singular(word), room)) ? room : undefined;
 }
 
 /** "Basement bins" and "Shed tool list" say where things are. "Garden tools" and "Kitchen boxes" only say which. */
@@ -66,7 +70,10 @@ export const roomOfTitle = (spaces: readonly Space[], title: string): string | u
   roomBefore(
     spaces,
     title,
-    (stem) => isWordForFixture(stem) || /^(?:inventory|content|list|bin|tub|tote|clean(?:out|up)|clearout)$/.test(stem),
+    (stem, room) =>
+      isWordForFixture(stem) ||
+      /^(?:inventory|content|list|bin|tub|tote|clean(?:out|up)|clearout)$/.test(stem) ||
+      (stem === 'box' && namesStoreroom(room)),
   );
 
 /** "Kitchen drawer", "Chest in the hall" and "Box 1 - Garage", unlike "Kitchen box". */

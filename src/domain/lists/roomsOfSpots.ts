@@ -1,7 +1,7 @@
 import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { namesFixture, namesPartOfRoom, namesPosition, NEAR, opensWithBoxNumber } from './containerNames';
-import { namesNothingButSpace, namesTopic, spacesMeantBy } from './placeNames';
+import { namesNothingButSpace, namesStoreroom, namesTopic, spacesMeantBy } from './placeNames';
 import { ANY_ROOM } from './placePaths';
 import { splitOpeningRoom } from './roomsInPhrases';
 import { endsInPlural, namesAnyKind } from './wording';
@@ -19,7 +19,7 @@ function roomBeforeSpot(spaces: readonly Space[], name: string): string | undefi
   const [room = '', rest = ''] = splitOpeningRoom(spaces, name.replace(BEFORE_A_LANDMARK, ''));
   // "Bedroom 2nd" is about to say which floor.
   if (!rest || ANY_ROOM.test(room) || /\d(?:st|nd|rd|th)$/.test(room)) return undefined;
-  const isStoredBox = opensWithBoxNumber(rest) && namesAnyKind(room, 'attic', 'basement', 'garage', 'shed');
+  const isStoredBox = opensWithBoxNumber(rest) && namesStoreroom(room);
   return isStoredBox || staysInRoom(rest) ? room : undefined;
 }
 
