@@ -11,6 +11,8 @@ export interface Mention {
   label: Label;
   fit: Fit;
   hasBrand: boolean;
+  /** In a memo, which of the thing's names it has. */
+  key?: string;
 }
 
 const mayBeSortOf = ({ senses }: Part, kind: Thing) => senses.some((sense) => allKindsOf(sense).has(kind));
@@ -54,7 +56,7 @@ function findMentions(index: SearchIndex, thing: Thing): readonly Mention[] {
     .map((label) => readMention(label, thing));
   for (const { key, isBrand } of thing.phrases.filter(({ owner }) => owner === thing)) {
     for (const label of labelsSpelling(index, key, (each) => !needsReading(each, thing))) {
-      mentions.push({ label, fit: FIT.mentionedThing, hasBrand: isBrand });
+      mentions.push({ label, fit: FIT.mentionedThing, hasBrand: isBrand, key });
     }
   }
   return mentions;

@@ -73,6 +73,11 @@ describe('other words', () => {
     ['attic', { name: 'Skis', space: 'Loft' }, 'Loft is also called attic'],
     ['flashlihgt', 'Torch', 'Also called flashlight'],
     ['torch', 'Red torch', undefined],
+    ['flashlight', { name: 'Bag', memo: 'has the torch' }, 'Memo: another word for flashlight'],
+    ['flashl', { name: 'Bag', memo: 'has the torch' }, 'Memo: another word for flashlight'],
+    ['batter', { name: 'Remote', memo: 'takes a battery' }, undefined],
+    ['batterie', { name: 'Remote', memo: 'takes a battery' }, undefined],
+    ['scisors', { name: 'Bag', memo: 'has the scissors' }, undefined],
     ['box #4', { name: 'Skis', container: 'Box 4' }, undefined],
     ['scisors', 'Scissors', undefined],
   ])('says why %s finds %j', (query, thing, reason) => {

@@ -7,8 +7,9 @@ import { weakerOf } from './wordFits';
 
 export type OnMatch = (label: Label, fit: Fit, reason?: string) => void;
 
-function explain({ label, hasBrand }: Mention, fit: Fit, name: string): string {
-  if (label.field === 'memo') return `Memo: another word for ${name}`;
+function explain({ label, hasBrand, key }: Mention, fit: Fit, phrase: Phrase): string | undefined {
+  const name = phrase.written;
+  if (label.field === 'memo') return key === phrase.key ? undefined : `Memo: another word for ${name}`;
   if (label.field !== 'name') return `${label.record.name} is also called ${name}`;
   if (fit === FIT.sameThing || fit === FIT.likelyThing) return hasBrand ? `A brand of ${name}` : `Also called ${name}`;
   return fit >= FIT.sortOfLikelyThing ? `Counts as ${name}` : `Related to ${name}`;
@@ -34,7 +35,7 @@ export function matchPhrase(index: SearchIndex, phrase: Phrase, bestFit: Fit, on
   for (const thing of phrase.senses) {
     for (const mention of mentionsOf(index, thing)) {
       const fit = fitThroughPhrase(phrase, thing, mention);
-      onMatch(mention.label, weakerOf(fit, bestFit), explain(mention, fit, phrase.written));
+      onMatch(mention.label, weakerOf(fit, bestFit), explain(mention, fit, phrase));
     }
   }
   const remedyFit = weakerOf(bestFit, FIT.likelyThing);
