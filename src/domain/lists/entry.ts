@@ -15,6 +15,7 @@ export interface StatedFields {
   category?: string;
   memo?: string;
   seasonal?: boolean;
+  floor?: string;
 }
 
 /** One line of a note or row of a table, with the reader's guess at what it is. */

@@ -27,6 +27,15 @@ const FEWEST_MEMBERS_OF_A_KIND = 8;
 const LIKE_A_ROOM =
   /^(?:in )?(?:the |my |our |\S+['’]s )?(?:car|van|truck|boat|trailer)$|^(?:outside|store|dining)$|\b(?:cabin|cottage|chalet|farmhouse)$|^(?:gazebo|pergola|sauna|stables?)$|^(?:(?:up|down)stairs|upper|lower|hall|kids['’]?) bath$|^(?:at )?(?:\S+ )?\S+['’]s (?:house|place)$|^at (?:\S+ )?\S+['’]s$/i;
 
+const FLOOR =
+  /^(?:(?:up|down)stairs|(?:ground|first|second|third|\d(?:st|nd|rd|th)|main|top|upper|lower|basement) (?:floor|level)|floor \d)$/i;
+const WHOLE_HOME = /^(?:(?:my|our|the|main) )?(?:home|house|apartment|flat)$|^(?:all items|(?:in|out)(?:side|doors))$/i;
+
+export const namesFloor = (name: string): boolean => FLOOR.test(name);
+
+/** "Home", "Upstairs" and "Outside" hold rooms. */
+export const namesLevelAboveRooms = (name: string): boolean => WHOLE_HOME.test(name) || FLOOR.test(name);
+
 /** The vocabulary's room for a name. A word of several senses ("Laundry") is one only when it stands alone. */
 function roomOf(name: string): Thing | undefined {
   const noun = nounOf(name);

@@ -3,11 +3,18 @@ import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
 import { sameThingKey } from '../vocabulary/readName';
 import { namesContainer, namesPartOfRoom, namesPosition, NEAR, opensWithBoxNumber } from './containerNames';
-import { namesNothingButSpace, namesSpace, namesSpaceAndNoBox, spaceCalled } from './placeNames';
+import {
+  namesFloor,
+  namesLevelAboveRooms,
+  namesNothingButSpace,
+  namesSpace,
+  namesSpaceAndNoBox,
+  spaceCalled,
+} from './placeNames';
 import { namesThing } from './wording';
 
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
-const LOOSE_SEPARATOR = /\/| [-–—] |[:,] /;
+const LOOSE_SEPARATOR = /\/|::| [-–—|] |[:,] /;
 const ROOM_AND_LANDMARK = new RegExp(
   `^(?<room>.+?) (?:(?<relation>${NEAR})|in|on) (?:the |my |our )?(?<landmark>.+)$`,
   'i',
@@ -16,7 +23,6 @@ const ROOM_AND_LANDMARK = new RegExp(
 export const ANY_ROOM = /^(?:storage|utility)$/i;
 /** These tell one room or shed from another. */
 const WHICH_ONE = /room .*(?:left|right|side|end|stairs)$|^room |^loft (?:above|over) |(?:pool|pond|gate|fence)$/i;
-const FLOOR = /^(?:(?:up|down)stairs|\w+ (?:floor|level))$/i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const BEFORE_A_PLACE =
   /^(?:(?:(?:things|stuff|items|everything|stored|kept|always) )?in |(?:from |for )?(?=the |my |our ))(?:the |my |our )?/i;
@@ -55,7 +61,8 @@ export function splitPath(spaces: readonly Space[], text: string): string[] {
   // After another mark, commas only list what is there: "Pantry: oils, sauces".
   const names = splitAt(LOOSE_SEPARATOR.exec(text)?.[0] ?? LOOSE_SEPARATOR);
   const [first = '', second = '', ...inside] = names;
-  if (FLOOR.test(first) && namesSpace(spaces, second)) return [`${first} ${second}`, ...inside];
+  if (namesFloor(first) && namesSpace(spaces, second)) return [`${first} ${second}`, ...inside];
+  if (namesLevelAboveRooms(first) && (namesFloor(second) || namesNothingButSpace(spaces, second))) return names;
   if (!namesSpace(spaces, first) || WHICH_ROOM.test(second)) return [text];
   // "Hall/Lobby" only names one room twice.
   return sameThingKey(first) === sameThingKey(second) ? [first, ...inside] : names;

@@ -1,5 +1,6 @@
 import { nameKey } from '../text/plainText';
 import type { Entry } from './entry';
+import { withRoomsOutOfFloors } from './floors';
 import { refuseTooManyBytes, refuseTooManyLines } from './listSize';
 import { withAlignedColumnsAsMarkdown } from './markup/alignedColumns';
 import { withDrawnTablesAsMarkdown } from './markup/drawnTables';
@@ -98,7 +99,10 @@ function readAnew(text: string, context: TableContext): ReadEntries {
   // One line may hold many items.
   refuseTooManyLines(entries.filter(({ role }) => role === 'item').length);
   return {
-    entries: entries.filter((entry) => nameKey(entry.text)).map(withPlaceholderLeftOut),
+    entries: withRoomsOutOfFloors(
+      context.spaces,
+      entries.filter((entry) => nameKey(entry.text)).map(withPlaceholderLeftOut),
+    ),
     columns: [...new Map(columns.map((column) => [column.key, column])).values()],
   };
 }

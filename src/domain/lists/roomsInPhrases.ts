@@ -5,7 +5,7 @@ import { isAmong, thingCalled } from '../vocabulary/lexicon';
 import { isWordForFixture, namesContainerOrAnyBox } from './containerNames';
 import { MOST_WORDS_IN_ROOM, namesNothingButSpace, namesStoreroom } from './placeNames';
 import { ANY_ROOM, spacePathOf, splitPath } from './placePaths';
-import { wordsIn } from './wording';
+import { takeUntil, wordsIn } from './wording';
 
 const BETWEEN_PLACES = / (?:in|of) (?:the |my |our )?| on the |, /i;
 const MARK_ON_LABEL = / [-–—] |[(),/]|(?<=^\p{L}+ #?\d+) /u;
@@ -15,14 +15,12 @@ const AFTER_LAST_IN = /^.*\bin (?:the |my |our )?([\p{L}'’ ]{3,40})/iu;
 /** The room that a text opens with, and the rest: "guest room closet". Empty if it opens with none, or may name two. */
 export function splitOpeningRoom(spaces: readonly Space[], text: string): string[] {
   const words = / (?:and|&) /.test(text) ? [] : text.split(' ');
-  const length = words
-    .slice(0, MOST_WORDS_IN_ROOM)
-    .findLastIndex(
-      (word, at) =>
-        (word.length === 1 || !isAmong('fillers', wordsIn(word)[0] ?? '')) &&
-        namesNothingButSpace(spaces, words.slice(0, at + 1).join(' ')) &&
-        !words.slice(0, at).some((each) => isAmong('prepositions', each.toLowerCase())),
-    );
+  const length = takeUntil(words.slice(0, MOST_WORDS_IN_ROOM), (word) => /^[/|>›»→]$/.test(word)).findLastIndex(
+    (word, at) =>
+      (word.length === 1 || !isAmong('fillers', wordsIn(word)[0] ?? '')) &&
+      namesNothingButSpace(spaces, words.slice(0, at + 1).join(' ')) &&
+      !words.slice(0, at).some((each) => isAmong('prepositions', each.toLowerCase())),
+  );
   return length < 0 ? [] : [words.slice(0, length + 1).join(' '), words.slice(length + 1).join(' ')];
 }
 

@@ -21,6 +21,7 @@ import {
   MOST_COLUMNS,
   NUMBER_LABEL,
   OPENING_ROWS,
+  PLACE_MEANINGS,
   usualMeaningOf,
 } from './labels';
 
@@ -81,6 +82,7 @@ export function meaningBesideUsualLabels(
     /^(?:portions|units)$/i.test(label) || (isPlural(label) && isAmount(label) && !/piece|sheet/i.test(label));
   if (countsAmounts && lacks('quantity') && holdsForMost(values, isNumeric)) return 'quantity';
   if (NO_WHEREABOUTS.test(label)) return undefined;
+  if (/^(?:home|section)$/i.test(label) && lacks(...PLACE_MEANINGS) && holdsPlaces(spaces, values)) return 'place';
   if (lacks('container') && holdsForMost(values, namesSpot)) return 'container';
   return lacks('space', 'place') && holdsForMost(values, (value) => namesNothingButSpace(spaces, value))
     ? 'place'
@@ -130,5 +132,7 @@ export const holdsPlaces = (spaces: readonly Space[], values: Cells): boolean =>
 export function meaningOfLabel(labels: Cells, values: Cells, at: number): Meaning | undefined {
   const label = labels[at] ?? '';
   const meaning = NUMBER_LABEL.test(label) ? 'quantity' : usualMeaningOf(label);
+  // Beside a room, an area is around it or a part of it.
+  if (/^(?:area|zone)$/i.test(label) && labels.some((other) => /^room$/i.test(other))) return 'place';
   return meaning && !isBelied(meaning, labels, values, at) ? meaning : undefined;
 }

@@ -37,7 +37,7 @@ const USUAL_LABELS = Object.entries({
     `(?:storage |moving |parent |which |in )?${HOLDER}(?: name| no| number| id| label| (?:or )?${HOLDER})?|` +
     'sub ?(?:location|folder)(?: level ?\\d)?|(?:\\w+ )?spot|position|(?:location|place) details?',
   place:
-    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+| \\d)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:which )?freezer|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?',
+    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+| \\d)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:which )?freezer|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?|(?:packed|lives|goes|located) in',
   quantity:
     '(?:item |total |current |stock )?(?:quantity|qty|count)(?: owned| ordered| packed| left| available| remaining| on hand| in stock)?|' +
     'amount|amt|nos|number|how many(?! years| months| days).*|pcs|(?:in )?stock|on hand|(?:no|number) of (?:items|pieces|units)|anzahl|menge|quantite|cantidad',
@@ -76,7 +76,7 @@ export const givesPlace = (meaning: Meaning | undefined) => PLACE_MEANINGS.some(
 
 export const isNumeric = (cell: string): boolean => /^[-x×$€£]?[\d０-９][\d０-９.,]*$/.test(cell.trim());
 
-export const isTick = (cell: string): boolean => /^(?:y|yes|true|1|x|\[x\]|[✓✔✅☑]\ufe0f?)$/iu.test(cell);
+export const isTick = (cell: string): boolean => /^(?:y|yes|true|checked|1|x|\[x\]|[✓✔✅☑]\ufe0f?)$/iu.test(cell);
 
 export const isNo = (cell: string): boolean => /^(?:n|no|false|0|[✗✘❌⬜]\ufe0f?)$/iu.test(cell);
 

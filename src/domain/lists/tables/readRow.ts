@@ -1,36 +1,15 @@
-import type { Space } from '../../records/schemas';
-import { capitalized, nameKey } from '../../text/plainText';
-import { mentionsContainerOrSpot, namesContainer, namesPartOfRoom, namesPosition } from '../containerNames';
-import { type Entry, type PlacePath, plainEntry, type StatedFields } from '../entry';
+import { nameKey } from '../../text/plainText';
+import { type Entry, plainEntry, type StatedFields } from '../entry';
 import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
-import {
-  isSurelyPlace,
-  isTopicInCapitals,
-  mayBeRoom,
-  namesOneThing,
-  namesSpace,
-  namesSpaceAndNoBox,
-  namesTopic,
-  spaceCalled,
-} from '../placeNames';
-import { roleOfHeading, splitPath } from '../placePaths';
+import { isSurelyPlace, isTopicInCapitals, namesTopic } from '../placeNames';
+import { roleOfHeading } from '../placePaths';
 import { isUnitOfMeasure } from '../quantities/units';
-import { roomOfSpot } from '../roomsOfSpots';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
-import type { Column } from './columns';
+import { type Cell, cellsMeaning, type Table } from './cells';
 import type { TableRow } from './findTables';
-import { isNo, isTick, type Meaning, namesItems, NUMBER_LABEL, PLACE_MEANINGS, usualMeaningOf } from './labels';
-
-interface Table {
-  spaces: readonly Space[];
-  columns: readonly Column[];
-  isExact: boolean;
-  /** Whether it opens with a heading alone in its row, above rows that say more. */
-  hasSections: boolean;
-  /** Whether most rows have more than a name, so that a name alone stands out. */
-  saysMoreOfMost: boolean;
-}
+import { isNo, isTick, type Meaning, namesItems } from './labels';
+import { floorOf, placeNameIn, placeOf, withLevelsAsDetails } from './placeCells';
 
 const TOTAL =
   /^(?:(?:grand|sub|estimated)[ -]?|(.{1,30}) (?:sub)?)?(?:totals?|summe)(?: (?:value|cost|items|weight|for .+))?:?$/i;
@@ -41,53 +20,8 @@ const TEMPLATE_EXAMPLE = /^\(?(?:e\.g\.?,?|example:|ex:) |\(example\)$/i;
 const NO_BELONGING =
   /^(?:entry type: folder|(?:have|own|owned): (?:n|no|false)|stat(?:us|e): (?:to buy|sold|donated|given away|disposed|wish ?list|wanted))$/i;
 
-/** A filled cell, with what its column says about it. */
-type Cell = Omit<Column, 'key'> & { value: string };
-
-const cellsMeaning = (cells: readonly Cell[], meaning: Meaning) => cells.filter((cell) => cell.meaning === meaning);
-
 export const textOfRow = ({ cells }: TableRow): string =>
   withSingleSpaces(cells.filter((cell) => cell.trim()).join(' · '));
-
-/** A 3 under "Box no.", or under no word for a place, is "Box 3". */
-function placeNameIn({ label, value }: Cell): string {
-  if (!/^#?\d+$/.test(value)) return withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
-  const namesPlace = usualMeaningOf(label) && !NUMBER_LABEL.test(label);
-  const [holder = ''] = label.replace(/^(?:which|in) /i, '').split(/(?<!^storage|^moving)[ #/]/i);
-  return `${namesPlace ? capitalized(holder) : 'Box'} ${value}`;
-}
-
-/** "A3", "Blue bowl" and "Top left" are in a room, where "Lakeside", "Front door" and "Dad's car" may be one. */
-const isTooSmallForRoom = (spaces: readonly Space[], name: string) =>
-  /\d/.test(name) ||
-  (!mayBeRoom(name) &&
-    (mentionsContainerOrSpot(name) ||
-      namesPosition(name) ||
-      (namesPartOfRoom(name) && !/door$/i.test(name)) ||
-      namesOneThing(name) ||
-      !!roomOfSpot(spaces, name)));
-
-/** "In the garage" is the garage, where "In use" and "In the top drawer" stay as written. */
-function withoutInBeforeRoom(spaces: readonly Space[], name: string): string {
-  const [, room] = /^in (?:the |our )?(.+)/i.exec(name) ?? [];
-  return room && !spaceCalled(spaces, name) && (namesSpace(spaces, room) || mayBeRoom(room)) ? capitalized(room) : name;
-}
-
-function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
-  const placeCells = PLACE_MEANINGS.flatMap((meaning) => cellsMeaning(cells, meaning));
-  const written = placeCells.flatMap((cell) => (isExact ? cell.value : splitPath(spaces, placeNameIn(cell))));
-  const names = isExact
-    ? written
-    : [...new Set(written.map((name, at) => (at ? name : withoutInBeforeRoom(spaces, name))))];
-  const [meaning, first = ''] = [placeCells[0]?.meaning, names[0]];
-  const isPath = names.length > placeCells.length;
-  if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpaceAndNoBox(spaces, first))) {
-    return { names, startsWith: 'space' };
-  }
-  const isSpot = namesContainer(first) || (names.length === 1 && isTooSmallForRoom(spaces, first));
-  const mayBeSpace = meaning === 'place' && !isSpot && !columns.some((column) => column.meaning === 'space');
-  return { names, startsWith: mayBeSpace ? 'either' : 'container' };
-}
 
 function statedFieldsOf(cells: readonly Cell[], { columns, isExact }: Table): StatedFields {
   const valueOf = (meaning: Meaning) => cellsMeaning(cells, meaning)[0]?.value ?? '';
@@ -101,6 +35,7 @@ function statedFieldsOf(cells: readonly Cell[], { columns, isExact }: Table): St
   return {
     quantity: quantity || (isExact ? '' : undefined),
     category: valueOf('category'),
+    floor: floorOf(cells),
     seasonal: season ? !isNo(season) : undefined,
     memo: [
       ...cellsMeaning(cells, 'memo').map(({ value }) => value),
@@ -135,8 +70,10 @@ const isNoBelonging = ({ isStruckOut }: TableRow, cells: readonly Cell[], [name 
 /** `written` is the row as it stands in the sheet, and `values` its cells tidied and filled in from above. */
 export function readRow(written: TableRow, values: readonly string[], table: Table): Entry[] {
   const { line } = written;
-  const cells = values.flatMap((value, at): Cell | [] =>
-    value ? { label: '', meaning: 'memo', ...table.columns[at], value } : [],
+  const cells = withLevelsAsDetails(
+    values.flatMap((value, at): Cell | [] =>
+      value ? { label: '', meaning: 'memo', ...table.columns[at], value } : [],
+    ),
   );
   const [first] = cells;
   const names = [

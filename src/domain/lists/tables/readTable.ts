@@ -23,6 +23,7 @@ import {
   usualMeaningOf,
 } from './labels';
 import { hasOwnLabels, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfPlaces } from './layouts';
+import { saysNoPlace } from './placeCells';
 import { readRow, textOfRow } from './readRow';
 import { withRoomColumnsAsRows } from './roomColumns';
 
@@ -31,7 +32,6 @@ export interface ReadEntries {
   columns: readonly Column[];
 }
 
-const NO_PLACE = /^(?:none|unknown|unassigned|tb[cd]|\?+)$/i;
 const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
 /** Homebox fills every field that was never set. */
 const UNSET_IN_HOMEBOX = /^(?:false|0|0\.00?|000-000|0001-\d\d-\d\d.*)$/i;
@@ -82,7 +82,7 @@ function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[]
   const columns = readColumns(header?.cells, isExact ? [] : written, context);
   const isUnset = (cell: string, at: number) =>
     saysNothing(cell) ||
-    (givesPlace(columns[at]?.meaning) && NO_PLACE.test(cell)) ||
+    (givesPlace(columns[at]?.meaning) && saysNoPlace(cell)) ||
     (columns[at]?.meaning === 'detail' && header?.cells[at]?.startsWith('HB.') && UNSET_IN_HOMEBOX.test(cell));
   // Before "n/a" is cleared, since it says that there is none and not "as above".
   if (!isExact) fillFromAbove(written, columns);

@@ -1,0 +1,52 @@
+import { expect, it } from 'vitest';
+
+import { homeAfter, previewOf, savedAs } from '../../../tests/support/lists';
+import { itemsToAdd } from './preview';
+
+const placesOf = (text, home) => savedAs(text, {}, home).map((saved) => saved.split(': ')[0]);
+
+it.each([
+  ['Home / Garage / Shelf', 'Garage/Shelf'],
+  ['House/Kitchen/Drawer', 'Kitchen/Drawer'],
+  ['My house > Office', 'Office'],
+  ['Home / First floor / Office / Desk', 'Office/Desk'],
+  ['Upstairs / Bedroom', 'Bedroom'],
+  ['Outside / Shed / Hooks', 'Shed/Hooks'],
+  ['Upstairs / Blue tub', 'Upstairs/Blue tub'],
+])('reads the path %j as %s in a cell and as a heading', (path, place) =>
+  expect([...placesOf(`Item\tLocation\nVase\t${path}`), ...placesOf(`${path}:\nVase`)]).toEqual([place, place]),
+);
+
+it.each([
+  ['Item,Location,Sublocation\nVase,House,Office', 'Office'],
+  ['Item,Primary Folder,Subfolder-level1,Subfolder-level2\nVase,Home,Office,Desk', 'Office/Desk'],
+  ['Item,Location,Room,Spot\nVase,Home,Office,Desk', 'Office/Desk'],
+  ['Item,Area,Room,Spot\nVase,Upstairs,Office,Desk', 'Office/Desk'],
+  ['Item,Area,Room\nVase,Garage,', 'Garage'],
+  ['Item,Room,Area\nVase,Kitchen,Under sink', 'Kitchen/Under sink'],
+  ['Item,Room,Location\nVase,Garage,Upper level', 'Garage/Upper level'],
+  ['Item,Location\nVase,Cabin / Kitchen', 'Cabin/Kitchen'],
+  ['Item,Location,Box\nVase,Home,Blue tub', 'Home/Blue tub'],
+  ['Lakeside / Kitchen / Drawer:\nVase', 'Storage/Lakeside / Kitchen / Drawer'],
+])('finds the room of %j', (text, place) => expect(placesOf(text)).toEqual([place]));
+
+const TWO_BATHROOMS = [
+  '## Upstairs\n### Bathroom\n- Towels\n## Downstairs\n### Kitchen\n- Pan\n### Bathroom\n- Soap',
+  'UPSTAIRS\nBathroom:\nTowels\nDOWNSTAIRS\nKitchen:\nPan\nBathroom:\nSoap',
+  'Item,Floor,Room\nTowels,Upstairs,Bathroom\nPan,Downstairs,Kitchen\nSoap,,Bathroom',
+  'Item,Area,Room\nTowels,Upstairs,Bathroom\nPan,Downstairs,Kitchen\nSoap,Downstairs,Bathroom',
+  'Item,Location\nTowels,Upstairs / Bathroom\nPan,Downstairs / Kitchen\nSoap,Home / Downstairs / Bathroom',
+];
+
+it.each(TWO_BATHROOMS)('tells two bathrooms apart by their floors, and knows them again: %j', (text) => {
+  expect(placesOf(text)).toEqual(['Upstairs bathroom', 'Kitchen', 'Downstairs bathroom']);
+  expect(itemsToAdd(previewOf(text, {}, homeAfter(text)))).toEqual([]);
+});
+
+it('names numbered floors, and keeps a kitchen that is listed under two in one piece', () =>
+  expect(placesOf('Item,Floor,Room\nComb,2,Bathroom\nSoap,Ground,Bathroom\nPan,Ground,Kitchen\nWok,2,Kitchen')).toEqual(
+    ['Floor 2 bathroom', 'Ground floor bathroom', 'Kitchen', 'Kitchen'],
+  ));
+
+it('uses the home’s own room on that floor', () =>
+  expect(placesOf('Upstairs / Bathroom:\nComb', homeAfter(TWO_BATHROOMS[0])).at(-1)).toBe('Upstairs bathroom'));

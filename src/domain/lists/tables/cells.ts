@@ -1,0 +1,20 @@
+import type { Space } from '../../records/schemas';
+import type { Column } from './columns';
+import type { Meaning } from './labels';
+
+/** What is known of the table that a row stands in. */
+export interface Table {
+  spaces: readonly Space[];
+  columns: readonly Column[];
+  isExact: boolean;
+  /** Whether it opens with a heading alone in its row, above rows that say more. */
+  hasSections: boolean;
+  /** Whether most rows have more than a name, so that a name alone stands out. */
+  saysMoreOfMost: boolean;
+}
+
+/** A filled cell, with what its column says about it. */
+export type Cell = Omit<Column, 'key'> & { value: string };
+
+export const cellsMeaning = (cells: readonly Cell[], meaning: Meaning) =>
+  cells.filter((cell) => cell.meaning === meaning);

@@ -1,0 +1,45 @@
+import { expect, it } from 'vitest';
+
+import { savedAs } from '../../../../tests/support/lists';
+
+it.each([
+  '(unspecified)',
+  '[none]',
+  'Not set',
+  '#N/A',
+  '#REF!',
+  'NULL',
+  '(blank)',
+  'No location',
+  'N.A.',
+  'not sure',
+  'TBA',
+  '--',
+])('makes no place of %j', (cell) => expect(savedAs(`Item,Location\nVase,${cell}`)).toEqual(['Storage: Vase']));
+
+it.each(['loose', 'No box', 'not in a bin', 'Unboxed'])('leaves a thing whose box is %j loose in its room', (cell) =>
+  expect(savedAs(`Item,Room,Box\nVase,Shed,${cell}`)).toEqual(['Shed: Vase']),
+);
+
+it.each([
+  ['1. Kitchen', 'Kitchen'],
+  ['02 - Garage', 'Garage'],
+  ['03_Attic', 'Attic'],
+  ['🍳 Kitchen', 'Kitchen'],
+  ['Garage 🚗', 'Garage'],
+  ['garage??', 'Garage'],
+  ['#garage', 'Garage'],
+  ['Garage | Shelf 1', 'Garage/Shelf 1'],
+  ['Garage::Shelf 1', 'Garage/Shelf 1'],
+  ['1. Blue box', 'Storage/1. Blue box'],
+  ['Bedroom 2', 'Bedroom 2'],
+])('reads the location %j as %s', (cell, place) =>
+  expect(savedAs(`Item,Location\nVase,${cell}`)).toEqual([`${place}: Vase`]),
+);
+
+it.each(['Packed in', 'Lives in', 'Home', 'Section'])('finds places under the label %j', (label) =>
+  expect(savedAs(`Item,${label},Qty\nVase,Blue tub,1\nRake,Shed,1`)).toEqual(['Storage/Blue tub: Vase', 'Shed: Rake']),
+);
+
+it('keeps a section that holds no places in the memo', () =>
+  expect(savedAs('Item,Section\nMilk,Dairy')).toEqual(['Storage: Milk {Section: Dairy}']));

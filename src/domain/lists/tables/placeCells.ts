@@ -1,0 +1,96 @@
+import { LIMITS } from '../../records/limits';
+import type { Space } from '../../records/schemas';
+import { capitalized } from '../../text/plainText';
+import {
+  mentionsContainerOrSpot,
+  namesContainer,
+  namesPartOfRoom,
+  namesPosition,
+  PACKING_BOX,
+} from '../containerNames';
+import type { PlacePath } from '../entry';
+import { withSingleSpaces } from '../markup/inline';
+import {
+  mayBeRoom,
+  namesFloor,
+  namesLevelAboveRooms,
+  namesOneThing,
+  namesSpace,
+  namesSpaceAndNoBox,
+  spaceCalled,
+} from '../placeNames';
+import { splitPath } from '../placePaths';
+import { roomOfSpot } from '../roomsOfSpots';
+import { type Cell, cellsMeaning, type Table } from './cells';
+import { NUMBER_LABEL, PLACE_MEANINGS, usualMeaningOf } from './labels';
+
+const ANY_PLACE = `(?:location|place|room|container|${PACKING_BOX})`;
+const NO_PLACE = new RegExp(
+  `^[([<]?(?:none|null|undefined|blank|n[./]?a\\.?|#n/a|#[a-z]+[!?]|tb[acd]|[-–—?]+|loose|not (?:set|sure|boxed)|unboxed|` +
+    `(?:not |un)(?:known|assigned|specified|sure)(?: ${ANY_PLACE})?|(?:no|not in a) ${ANY_PLACE})[)\\]>]?$`,
+  'i',
+);
+const PICTURE = String.raw`\p{Extended_Pictographic}[\ufe0f\u200d\p{Extended_Pictographic}]*`;
+const AROUND_A_ROOM = new RegExp(
+  String.raw`^(?:in (?:the |our )?|\d{1,2}(?:[.)_] ?| ?[-–] ?)(?=\p{L}{3})|${PICTURE} ?|#)| ?(?:${PICTURE}|\?+)$`,
+  'giu',
+);
+
+/** What people and their apps write where a thing has no place: "(unspecified)", "TBD", "no box". */
+export const saysNoPlace = (cell: string): boolean => NO_PLACE.test(cell);
+
+/** A 3 under "Box no.", or under no word for a place, is "Box 3". */
+export function placeNameIn({ label, value }: Cell): string {
+  if (!/^#?\d+$/.test(value)) return withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
+  const namesPlace = usualMeaningOf(label) && !NUMBER_LABEL.test(label);
+  const [holder = ''] = label.replace(/^(?:which|in) /i, '').split(/(?<!^storage|^moving)[ #/]/i);
+  return `${namesPlace ? capitalized(holder) : 'Box'} ${value}`;
+}
+
+/** "A3", "Blue bowl" and "Top left" are in a room, where "Lakeside", "Front door" and "Dad's car" may be one. */
+const isTooSmallForRoom = (spaces: readonly Space[], name: string) =>
+  /\d/.test(name) ||
+  (!mayBeRoom(name) &&
+    (mentionsContainerOrSpot(name) ||
+      namesPosition(name) ||
+      (namesPartOfRoom(name) && !/door$/i.test(name)) ||
+      namesOneThing(name) ||
+      !!roomOfSpot(spaces, name)));
+
+/** "In the garage", "2. Garage" and "Garage?" are the garage, where "In use" and "2. Blue box" stay as written. */
+function roomIn(spaces: readonly Space[], name: string): string {
+  const room = name.length > LIMITS.itemName ? name : name.replace(AROUND_A_ROOM, '');
+  const isRoom = room !== name && !spaceCalled(spaces, name) && (namesSpace(spaces, room) || mayBeRoom(room));
+  return isRoom ? capitalized(room) : name;
+}
+
+/** In a column before the room's, "Home" and "Upstairs" are around the room and no container in it. */
+export function withLevelsAsDetails(cells: readonly Cell[]): Cell[] {
+  const roomAt = cells.findIndex(({ meaning }) => meaning === 'space');
+  return cells.map((cell, at) =>
+    at < roomAt && cell.meaning === 'place' && namesLevelAboveRooms(cell.value) ? { ...cell, meaning: 'detail' } : cell,
+  );
+}
+
+/** "Upstairs", or "Floor 2" and "Ground floor" for a 2 and a "Ground" under Floor. */
+export function floorOf(cells: readonly Cell[]): string | undefined {
+  const names = cellsMeaning(cells, 'detail').flatMap(({ label, value }) => {
+    if (/^(?:floor|storey)$/i.test(label)) return [`Floor ${value}`, `${value} floor`, value].find(namesFloor) ?? value;
+    return /^(?:area|zone|level|location)$/i.test(label) && namesFloor(value) ? value : [];
+  });
+  return names[0];
+}
+
+export function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Table): PlacePath {
+  const placeCells = PLACE_MEANINGS.flatMap((meaning) => cellsMeaning(cells, meaning));
+  const written = placeCells.flatMap((cell) => (isExact ? cell.value : splitPath(spaces, placeNameIn(cell))));
+  const names = isExact ? written : [...new Set(written.map((name, at) => (at ? name : roomIn(spaces, name))))];
+  const [meaning, first = ''] = [placeCells[0]?.meaning, names[0]];
+  const isPath = names.length > placeCells.length;
+  if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpaceAndNoBox(spaces, first))) {
+    return { names, startsWith: 'space' };
+  }
+  const isSpot = namesContainer(first) || (names.length === 1 && isTooSmallForRoom(spaces, first));
+  const mayBeSpace = meaning === 'place' && !isSpot && !columns.some((column) => column.meaning === 'space');
+  return { names, startsWith: mayBeSpace ? 'either' : 'container' };
+}
