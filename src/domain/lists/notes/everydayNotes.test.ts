@@ -281,3 +281,12 @@ it.each(['Need', 'We need', 'Buy'])('leaves out a last paragraph that opens with
     'Refrigerator/Freezer: bread',
   ]),
 );
+
+it.each([
+  [
+    '## Bags\n\n- 3 [Silva Dry Bag 6L](https://example.com/a)',
+    'Storage/Bags: Silva Dry Bag 6L ×3 {https://example.com/a}',
+  ],
+  ['Pantry:\n- Rice\n\nCurrently out of stock (3 items)\nBeans, Flour, Sugar', 'Pantry: Rice'],
+  ['Pantry:\nRice\n\nCopyright © 2008', 'Pantry: Rice'],
+])('saves one item of the page %j', (text, saved) => expect(savedAs(text)).toEqual([saved]));

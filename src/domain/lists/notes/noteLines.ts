@@ -57,6 +57,8 @@ const UNDERLINE = /^([=~^*_-])\1{2,}\s*$/;
 /** A name in bold or as a link, with a sentence hard upon it. */
 const NAME_BEFORE_SENTENCE =
   /^(\*\*[^*]{1,80}[^*:]\*\*|\[[^[\]]{1,80}\]\([^()]*\))[.,]? (?=\p{Lu}\p{Ll}* (?:\p{Ll}\S* ){3})/u;
+/** Outside the link, a number is no part of the product's name. */
+const COUNT_BEFORE_LINK = /^(\d{1,2}) (?=\[\p{Lu}[^[\]]{1,100}\]\()/u;
 /** "Bin 2- hats, maps", unlike "two- and three-pin plugs". */
 const HYPHEN_AS_DASH = /(?<=\p{L}|\p{L} #?\d{1,3}\)?)- (?!and |or |to )(?=[^,]{1,60},)/u;
 const LINE_BREAK_AT_END = /(?:<br ?\/?>|[\\)*]| {2})$/;
@@ -72,6 +74,7 @@ function readMarks(raw: string, isLinkedThing: boolean): Omit<NoteLine, 'line' |
   const text = withoutMarkup(
     body
       .replace(NAME_BEFORE_SENTENCE, '$1 - ')
+      .replace(COUNT_BEFORE_LINK, '$1 × ')
       .replace(HYPHEN_AS_DASH, ' - ')
       .replace(/(?:\t ?| {3})[x×]?(?=\d[\d.,]{0,9}$)/, ' ×'),
   );
