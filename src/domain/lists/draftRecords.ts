@@ -11,7 +11,8 @@ import type { ListedSpace } from '../rules/lists';
 import { lengthOf, nameKey } from '../text/plainText';
 import type { NamedPlace } from './entry';
 import { splitOverflow } from './itemFields';
-import { spaceCalled, spacesMeantBy } from './placeNames';
+import { spaceCalled, spacesMeantBy, spaceSpelled } from './placeNames';
+import { spellingKeyOf } from './placeSpelling';
 import { isInCapitals, readOpening } from './wording';
 
 /** Where the items go that the list gives no place. In a home with no spaces, the user may type a `spaceName`. */
@@ -23,10 +24,10 @@ export const defaultSpaceName = ({ spaceName }: DefaultPlace): string => spaceNa
 
 export const isSpaceChosen = ({ spaceId, spaceName }: DefaultPlace): boolean => !!(spaceId || spaceName);
 
-/** The name keys of the containers in the space that takes what has no other. These stay there when listed again. */
+/** The spelling keys of the containers in the space that takes what has no other. These stay there when listed again. */
 export function containersInDefaultSpace(home: Snapshot, chosen: DefaultPlace): ReadonlySet<string> {
   const space = spaceCalled(home.spaces, defaultSpaceName(chosen));
-  return new Set(home.containers.flatMap(({ spaceId, name }) => (spaceId === space?.id ? nameKey(name) : [])));
+  return new Set(home.containers.flatMap(({ spaceId, name }) => (spaceId === space?.id ? spellingKeyOf(name) : [])));
 }
 
 export const problemWithSpaceName = (name: string): string | undefined =>
@@ -44,7 +45,7 @@ function withoutShouting(name: string): string {
   if (!isInCapitals(name) || name.length > LIMITS.itemName) return name;
   const initials = readOpening(name).parts.flatMap(({ written }) => written.match(/\p{Lu}{2,}/gu) ?? []);
   const lowered = name.replace(/[\p{L}\d'’]{2,}/gu, (word) =>
-    initials.includes(word) || /\d|\p{Ll}/u.test(word) ? word : word.toLowerCase(),
+    initials.includes(word) || /\d|\p{Ll}|^[B-DF-HJ-NP-TV-XZ]+$/u.test(word) ? word : word.toLowerCase(),
   );
   const calm = name.charAt(0) + lowered.slice(1);
   return nameKey(calm) === nameKey(name) ? calm : name;
@@ -66,22 +67,41 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedS
   const spaces = new Map<string, ListedSpace>();
   const containers = new Map(home.containers.map((container) => [uniqueKey(container), container]));
   const categories = new Map(home.categories.map((category) => [nameKey(category.name), category]));
+  const containersBySpelling = new Map(home.containers.map((each) => [uniqueKey(each, spellingKeyOf), each]));
+  const spacesBySpelling = new Map<string, ListedSpace>();
   // A list with both "Living room" and "Family room" means two rooms.
-  const takenSpaces = new Set([...listedSpaceNames].map((name) => spaceCalled(home.spaces, name)));
+  const takenSpaces = new Set<ListedSpace | undefined>(
+    [...listedSpaceNames].map((name) => spaceSpelled(home.spaces, name)),
+  );
 
   const drafted = <T>(list: T[], record: T): T => (list.push(record), record);
 
+  const draftSpace = (name: string) =>
+    drafted(drafts.spaces, { id: `space/${nameKey(name)}`, name, icon: guessSpaceIcon(name) });
+
+  const findSpaceMeant = (name: string) =>
+    getOrCreate(
+      spacesBySpelling,
+      spellingKeyOf(name),
+      () =>
+        spaceSpelled(home.spaces, name) ??
+        spacesMeantBy(home.spaces, name).find((space) => !takenSpaces.has(space)) ??
+        draftSpace(name),
+    );
+
   const findSpace = (name: string, isExact = false) =>
-    getOrCreate(spaces, nameKey(name), (key) => {
-      const meant = isExact ? [] : spacesMeantBy(home.spaces, name);
-      const existing = spaceCalled(home.spaces, name) ?? meant.find((space) => !takenSpaces.has(space));
-      takenSpaces.add(existing);
-      return existing ?? drafted(drafts.spaces, { id: `space/${key}`, name, icon: guessSpaceIcon(name) });
+    getOrCreate(spaces, nameKey(name), () => {
+      const space = spaceCalled(home.spaces, name) ?? (isExact ? draftSpace(name) : findSpaceMeant(name));
+      takenSpaces.add(space);
+      return space;
     });
 
-  function findContainer(spaceId: string, name: string): Container {
+  function findContainer(spaceId: string, name: string, isExact = false): Container {
     const container = { id: `container/${drafts.containers.length}`, spaceId, name };
-    return getOrCreate(containers, uniqueKey(container), () => drafted(drafts.containers, container));
+    const draft = () => drafted(drafts.containers, container);
+    return getOrCreate(containers, uniqueKey(container), () =>
+      isExact ? draft() : getOrCreate(containersBySpelling, uniqueKey(container, spellingKeyOf), draft),
+    );
   }
 
   function findPlace(named: NamedPlace): FoundPlace {
@@ -96,7 +116,8 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedS
       ? findSpace(spaceName, named.isExact)
       : (byId(home.spaces).get(named.spaceId ?? defaultPlace.spaceId) ??
         findSpace(defaultSpaceName(defaultPlace), true));
-    if (nameKey(containerName)) return { space, container: findContainer(space.id, containerName), fullName };
+    if (nameKey(containerName))
+      return { space, container: findContainer(space.id, containerName, named.isExact), fullName };
     return { space, container: byId(home.containers).get((!hasSpace && defaultPlace.containerId) || ''), fullName };
   }
 

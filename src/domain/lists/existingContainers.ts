@@ -8,11 +8,12 @@ import { namesNumberedContainer, namesSpot } from './containerNames';
 import { containersInDefaultSpace, type DefaultPlace, isSpaceChosen } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
 import { readItemFields } from './itemFields';
+import { spellingKeyOf } from './placeSpelling';
 
 /** A home has one "Blue tub", where any room may have a "Shelf", a "Top drawer" or a "Box 1". */
 const isDistinctive = ({ name }: Container) => name.includes(' ') && !namesNumberedContainer(name) && !namesSpot(name);
 
-const outermostOf = ({ containers: [name = ''] }: NamedPlace) => nameKey(name);
+const outermostOf = ({ containers: [name = ''] }: NamedPlace) => spellingKeyOf(name);
 
 /**
  * A container that nothing gives a space is the home's own, if that holds one of its things already, or else if it is
@@ -20,7 +21,7 @@ const outermostOf = ({ containers: [name = ''] }: NamedPlace) => nameKey(name);
  */
 export function withExistingContainers(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]) {
   if (isSpaceChosen(chosen)) return placed;
-  const containersByName = groupBy(home.containers, ({ name }) => nameKey(name));
+  const containersByName = groupBy(home.containers, ({ name }) => spellingKeyOf(name));
   const roomless = groupBy(
     placed.filter(({ place }) => !place.space && containersByName.has(outermostOf(place))),
     ({ place }) => outermostOf(place),

@@ -5,6 +5,7 @@ import { capitalized, nameKey } from '../text/plainText';
 import { namesNumberedContainer, saysWhere } from './containerNames';
 import { containersInDefaultSpace, type DefaultPlace, isSpaceChosen } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
+import { spellingKeyOf } from './placeSpelling';
 import { roomOfContainer, roomOfTitle } from './roomsInPhrases';
 import { roomOfSpot } from './roomsOfSpots';
 import { namesAnyKind } from './wording';
@@ -47,7 +48,7 @@ export function withImpliedRooms(home: Snapshot, chosen: DefaultPlace, placed: r
   const roomOfList = isChosen ? undefined : roomOfWholeList(home.spaces, placed);
   const inDefaultSpace = containersInDefaultSpace(home, chosen);
   const roomOf = (container: string, read = roomOfContainer) =>
-    inDefaultSpace.has(nameKey(container)) ? undefined : read(home.spaces, container);
+    inDefaultSpace.has(spellingKeyOf(container)) ? undefined : read(home.spaces, container);
   // A box's label may only say where it came from.
   const likeliestRoomOf = memoizeByString(
     (container) =>

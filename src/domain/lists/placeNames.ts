@@ -7,6 +7,7 @@ import { isAmong, type Thing, thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
 import { isSortOf, sameThingKey } from '../vocabulary/readName';
 import { namesContainer, namesNumberedContainer, namesSpot, opensWithBoxNumber } from './containerNames';
+import { spellingKeyOf } from './placeSpelling';
 import {
   endsInPlural,
   holdsForMost,
@@ -47,6 +48,10 @@ const spacesByName = memoizeByObject(
   (spaces: readonly Space[]) => new Map(spaces.map((space) => [nameKey(space.name), space])),
 );
 
+const spacesBySpelling = memoizeByObject(
+  (spaces: readonly Space[]) => new Map(spaces.map((space) => [spellingKeyOf(space.name), space])),
+);
+
 const spacesByMeaning = memoizeByObject((spaces: readonly Space[]) =>
   groupBy(spaces, ({ name }) => sameThingKey(name)),
 );
@@ -55,6 +60,10 @@ export function spaceCalled(spaces: readonly Space[], name: string): Space | und
   if (name.length > LIMITS.memo) return undefined;
   return spacesByName(spaces).get(nameKey(name)) ?? spacesByName(spaces).get(nameKey(name.normalize('NFKC')));
 }
+
+/** Living room, for "Livingroom" too. */
+export const spaceSpelled = (spaces: readonly Space[], name: string): Space | undefined =>
+  spaceCalled(spaces, name) ?? spacesBySpelling(spaces).get(spellingKeyOf(name));
 
 /** The spaces that this is another name for: Living room, for "Lounge". */
 export const spacesMeantBy = (spaces: readonly Space[], name: string): readonly Space[] =>
@@ -67,7 +76,7 @@ function isSubjectLikeRoom(name: string): boolean {
 }
 
 export function namesSpace(spaces: readonly Space[], name: string): boolean {
-  if (spaceCalled(spaces, name)) return true;
+  if (spaceSpelled(spaces, name)) return true;
   const words = wordsIn(name.split(' (', 1)[0] ?? '');
   // "Tools & utilities" lists things, though it ends in a word for a room.
   if (words.length > MOST_WORDS_IN_ROOM || (isPlural(words.at(-1)) && mentionsThing(name))) return false;

@@ -11,7 +11,7 @@ export function readCount(written: string): { quantity: number; hasUnit: boolean
 
 /** How a spreadsheet may write 12: "1.2E+01". */
 const SCIENTIFIC = /^\d(?:[.,]\d+)?E\+\d\d$/;
-const COUNT_WITH_WORDS = new RegExp(String.raw`^${ABOUT}? ?(\d{1,4})\+?(?: (\D*))?$`, 'i');
+const COUNT_WITH_WORDS = new RegExp(String.raw`^${ABOUT}? ?(\d{1,4})\+?(?: (\D*)| \(\d+ \p{L}[^()]*\))?$`, 'iu');
 
 /** Where the text is known to be a quantity, it may be a word or have words around it: "two", "~20", "10 tops". */
 export function readStatedCount(written: string): ReturnType<typeof readCount> {

@@ -16,6 +16,7 @@ import { isAmount } from '../quantities/units';
 import { holdsForMost, isPlural, mentionsThing, splitEnumeration } from '../wording';
 import {
   type Cells,
+  givesPlace,
   isNumeric,
   type Meaning,
   MOST_COLUMNS,
@@ -31,6 +32,7 @@ const NO_WHEREABOUTS =
 const SHARE_IN_ORDER = 0.7;
 const SHARE_OF_KNOWN_PLACES = 0.25;
 const CODE_LABEL = /^(?:id|label|code|ref\.?)$/i;
+const FORMER_PLACE = /^(?:old|previous|former|original|from) /i;
 const YES_OR_NO = /^(?:y|n|yes|no|true|false)$/i;
 
 /** The filled cells of each column, from the first rows. */
@@ -82,6 +84,7 @@ export function meaningBesideUsualLabels(
     /^(?:portions|units)$/i.test(label) || (isPlural(label) && isAmount(label) && !/piece|sheet/i.test(label));
   if (countsAmounts && lacks('quantity') && holdsForMost(values, isNumeric)) return 'quantity';
   if (NO_WHEREABOUTS.test(label)) return undefined;
+  if (/^furniture$/i.test(label) && !lacks('name') && holdsForMost(values, namesContainer)) return 'container';
   if (/^(?:home|section)$/i.test(label) && lacks(...PLACE_MEANINGS) && holdsPlaces(spaces, values)) return 'place';
   if (lacks('container') && holdsForMost(values, namesSpot)) return 'container';
   return lacks('space', 'place') && holdsForMost(values, (value) => namesNothingButSpace(spaces, value))
@@ -112,6 +115,8 @@ function isBelied(meaning: Meaning, labels: Cells, values: Cells, at: number): b
     return !holdsForMost(values, mentionsThing) && new Set(values).size < values.length;
   if (/^freezer$/i.test(label))
     return !holdsForMost(values, (value) => /\p{L}{4}/u.test(value) && !YES_OR_NO.test(value));
+  if (givesPlace(meaning) && FORMER_PLACE.test(label))
+    return labels.some((other) => !FORMER_PLACE.test(other) && usualMeaningOf(other) === meaning);
   if (/^storage$/i.test(label)) return holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
   return (meaning === 'quantity' || meaning === 'container') && holdsForMost(values, (value) => YES_OR_NO.test(value));
 }

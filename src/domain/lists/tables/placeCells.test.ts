@@ -43,3 +43,11 @@ it.each(['Packed in', 'Lives in', 'Home', 'Section'])('finds places under the la
 
 it('keeps a section that holds no places in the memo', () =>
   expect(savedAs('Item,Section\nMilk,Dairy')).toEqual(['Storage: Milk {Section: Dairy}']));
+
+it.each([
+  ['Item,Old location,New location\nVase,Den,Office', ['Office: Vase {Old location: Den}']],
+  ['Item,Original location\nVase,Office', ['Office: Vase']],
+  ['Item,Room,Furniture,Drawer\nSocks,Office,Dresser,2', ['Office/Dresser › Drawer 2: Socks']],
+  ['Item,Location\nVase,Office\nBike,Sold', ['Office: Vase']],
+  ['Item,Room,Qty\nCups,Office,6 (2 chipped)', ['Office: Cups ×6 {Quantity: 6 (2 chipped)}']],
+])('reads the sheet %j', (text, saved) => expect(savedAs(text)).toEqual(saved));

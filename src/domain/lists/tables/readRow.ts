@@ -18,7 +18,7 @@ const TEMPLATE_EXAMPLE = /^\(?(?:e\.g\.?,?|example:|ex:) |\(example\)$/i;
 
 /** Sortly lists its folders among its items. */
 const NO_BELONGING =
-  /^(?:entry type: folder|(?:have|own|owned): (?:n|no|false)|stat(?:us|e): (?:to buy|sold|donated|given away|disposed|wish ?list|wanted))$/i;
+  /^(?:entry type: folder|(?:have|own|owned): (?:n|no|false)|location: (?:sold|donated|given away)|stat(?:us|e): (?:to buy|sold|donated|given away|disposed|wish ?list|wanted))$/i;
 
 export const textOfRow = ({ cells }: TableRow): string =>
   withSingleSpaces(cells.filter((cell) => cell.trim()).join(' · '));
