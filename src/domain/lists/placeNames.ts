@@ -26,7 +26,7 @@ import {
 export const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
 const LIKE_A_ROOM =
-  /^(?:in )?(?:the |my |our |\S+['’]s )?(?:car|van|truck|boat|trailer)$|^(?:outside|store|dining)$|\b(?:cabin|cottage|chalet|farmhouse)$|^(?:gazebo|pergola|sauna|stables?)$|^(?:(?:up|down)stairs|upper|lower|hall|kids['’]?) bath$|^(?:at )?(?:\S+ )?\S+['’]s (?:house|place)$|^at (?:\S+ )?\S+['’]s$/i;
+  /^(?:in )?(?:the |my |our |\S+['’]s )?(?:car|van|truck|boat|trailer)$|^(?:outside|store|dining)$|\b(?:cabin|cottage|chalet|farmhouse)$|^(?:gazebo|pergola|sauna|stables?)$|^(?:(?:up|down)stairs|upper|lower|hall|kids['’]?) bath$|^(?:at )?(?:\S+ )?\S+['’]s (?:house|place)$|^(?:at )?(?:m[ou]m|dad|parent|gran(?:dma|dpa)?|nan)s['’]? (?:house|place)$|^at (?:\S+ )?\S+['’]s$/i;
 
 const FLOOR =
   /^(?:(?:up|down)stairs|(?:ground|first|second|third|\d(?:st|nd|rd|th)|main|top|upper|lower|basement) (?:floor|level)|floor \d)$/i;

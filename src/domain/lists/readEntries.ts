@@ -6,6 +6,7 @@ import { withAlignedColumnsAsMarkdown } from './markup/alignedColumns';
 import { withDrawnTablesAsMarkdown } from './markup/drawnTables';
 import { withHiddenTextKept } from './markup/hiddenText';
 import { withHtmlAsMarkdown } from './markup/html';
+import { withoutReplyMarks } from './markup/messages';
 import { withWikiAsMarkdown } from './markup/wikis';
 import { withSoleAsideKept } from './notes/asides';
 import { withLeadingCounts } from './notes/bareCounts';
@@ -82,12 +83,18 @@ function readNoteWithTables(written: readonly string[], context: TableContext): 
   return { entries: withHiddenTextKept(written, withWhereabouts(context.spaces, reviewed)), columns };
 }
 
-function readByKind(text: string, context: TableContext): ReadEntries {
-  const lines = linesOf(text);
+function readOutlineOrNote(written: readonly string[], context: TableContext): ReadEntries {
+  const lines = withoutReplyMarks(written);
   const titleAt = findOutlineTitle(lines);
-  const delimiter = titleAt === 0 ? undefined : findDelimiter(context.spaces, lines);
-  if (!delimiter && titleAt >= 0) return { entries: readOutline(context.spaces, lines, titleAt), columns: [] };
-  if (!delimiter) return readNoteWithTables(lines, context);
+  return titleAt < 0
+    ? readNoteWithTables(lines, context)
+    : { entries: readOutline(context.spaces, lines, titleAt), columns: [] };
+}
+
+function readByKind(text: string, context: TableContext): ReadEntries {
+  const written = linesOf(text);
+  const delimiter = findOutlineTitle(written) === 0 ? undefined : findDelimiter(context.spaces, written);
+  if (!delimiter) return readOutlineOrNote(written, context);
   const rows = parseSheet(text.replace(/\r\n?/g, '\n'), delimiter);
   refuseTooManyLines(rows.length - 1);
   return readTable(withRoomsOutOfHeaders(context.spaces, rows), context);

@@ -3,6 +3,7 @@ import type { Space } from '../../records/schemas';
 import { namesNumberedContainer, namesPosition } from '../containerNames';
 import type { Entry } from '../entry';
 import { splitRemark } from '../itemFields';
+import { refuseTooManyLines } from '../listSize';
 import { isSurelyPlace } from '../placeNames';
 import { mayBePlace } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
@@ -22,15 +23,20 @@ import type { Note } from './survey';
 
 const COUNT_OF_EACH = / \((\d{1,3}) (?:of )?each\)$/;
 const REMARK_ON_ALL = / [-–—] (?=\p{Lu}\S* \S+ \S+ )/u;
+const NAMES_THAT_SHOW_A_LIST = 200;
 const MOST_WORDS_IN_ENUMERATED_NAME = 5;
 
 export const isThingName = (name: string) =>
   wordsIn(splitRemark(name)[0]).length <= MOST_WORDS_IN_ENUMERATED_NAME && mentionsThing(name);
 
 /** Things side by side, unlike one thing and what is said of it: "Scarf, wool, green". */
-export const areSeparateThings = (names: readonly string[]): boolean =>
-  holdsForMost(names, isThingName) &&
-  holdsForMost(names, (name) => !isDescription(name) && !hasSentenceWord(name), NEARLY_ALL);
+export function areSeparateThings(names: readonly string[]): boolean {
+  const sample = names.slice(0, NAMES_THAT_SHOW_A_LIST);
+  return (
+    holdsForMost(sample, isThingName) &&
+    holdsForMost(sample, (name) => !isDescription(name) && !hasSentenceWord(name), NEARLY_ALL)
+  );
+}
 
 /** "Kitchen - table, bowls, skillet." is a list, however long it is and however it ends. */
 export function listsContents(spaces: readonly Space[], text: string): boolean {
@@ -91,6 +97,7 @@ export function itemEntries(line: NoteLine, previous: NoteLine | undefined, note
   if (!count && !countsOff(names, line, previous, note)) {
     return [{ ...line, text: line.text.replace(/\b[,;]$/, ''), role: 'item' }];
   }
+  refuseTooManyLines(names.length);
   // Each gets the remark, and enough of a long one to be told that it is cut.
   const ending = (count ? ` ×${count}` : '') + line.text.slice(listing.length, listing.length + 2 * LIMITS.memo);
   return names.map((name) => ({ ...line, text: name + ending, role: 'item' }));

@@ -88,7 +88,9 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
   if (isAboveIndented(line, next)) return true;
   if (line.rank === RANKS.bulleted || isSentences(line.text)) return false;
   const followsPlainLine = !line.opensParagraph && previous?.rank === RANKS.plain;
-  const leadsBullets = next.rank === RANKS.bulleted && (!followsPlainLine || namesContainer(line.text));
+  const endsIndentedLines = line.indent === previous?.indent && line.indent > next.indent + 1;
+  const leadsBullets =
+    next.rank === RANKS.bulleted && !endsIndentedLines && (!followsPlainLine || namesContainer(line.text));
   return (
     leadsBullets ||
     line.rank < Math.min(RANKS.plain, next.rank) ||

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import { mentionsContainerOrSpot, namesPosition } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
+import { refuseTooManyLines } from '../listSize';
 import { isSurelyPlace, namesTopic } from '../placeNames';
 import { LABELLED_AS_ROOM, mayBePlace, namesPath } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
@@ -62,6 +63,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
     isNamelessHeading(label);
   const hasSemicolons = hasColon && contents.includes('; ') && names.length > 2 && holdsForMost(names, namesThing);
   if (!surelyLeads && !hasSemicolons && !(leadsList && areSeparateThings(names))) return undefined;
+  refuseTooManyLines(names.length);
   // A topic sorts the things of the heading above it, where a box takes that heading's place.
   const rank = canHold || line.opensParagraph || line.rank < RANKS.plain ? line.rank : RANKS.bulleted;
   return [

@@ -7,6 +7,7 @@ const DATE = new RegExp(
   String.raw`^(?:(?:${DAY} )?${MONTH} (?:${DAY},? )?\d{4}|${MONTH} ${DAY}|\d{1,4}([-/.])\d\d?\1\d{2,4})$`,
   'i',
 );
+const TIME = /^\d\d?:[0-5]\d$/;
 const FIELD_OF_LETTERHEAD =
   /^(?:from|to|cc|owner|address|property|customer|insured|tenant|landlord|date of .{1,20}|(?:policy|job|claim) (?:no\.?|number|ref)): /i;
 const NEVER_A_THING =
@@ -14,12 +15,15 @@ const NEVER_A_THING =
 
 /** Leaves out what only says whose list it is and when: "Policy no: 4471", a date under the title, a place to sign. */
 export function withLetterheadLeftOut(entries: readonly Entry[]): readonly Entry[] {
-  const isDateOfList = (text: string, at: number) =>
-    (entries[at - 1]?.role === 'leftOut' || NEVER_A_THING.test(entries[at + 1]?.text ?? '')) && DATE.test(text);
+  const isAt = (at: number, pattern: RegExp) => pattern.test(entries[at]?.text ?? '');
+  const isDateOfList = (at: number) =>
+    isAt(at, TIME)
+      ? isAt(at - 1, DATE)
+      : isAt(at, DATE) && (entries[at - 1]?.role === 'leftOut' || isAt(at + 1, NEVER_A_THING) || isAt(at + 1, TIME));
   const isLetterhead = ({ role, rank, place, text }: Entry, at: number) =>
     role === 'item' &&
     rank === RANKS.plain &&
     !place &&
-    (NEVER_A_THING.test(text) || (at < MOST_LINES && (FIELD_OF_LETTERHEAD.test(text) || isDateOfList(text, at))));
+    (NEVER_A_THING.test(text) || (at < MOST_LINES && (FIELD_OF_LETTERHEAD.test(text) || isDateOfList(at))));
   return withLeftOut(entries, entries.filter(isLetterhead));
 }

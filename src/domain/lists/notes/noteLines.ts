@@ -6,6 +6,7 @@ import { lengthOfFrontMatter } from '../markup/frontMatter';
 import { isStruckOut, withoutMarkup, withSingleSpaces } from '../markup/inline';
 import { withOutlineNumbersIndented, withWordLevelsIndented } from '../markup/levels';
 import { findLinkedThings, isOnlyLinks } from '../markup/links';
+import { withoutChatMarks } from '../markup/messages';
 import { withBoxesNumbered, withoutLineLetters, withoutLineNumbers } from '../markup/numbering';
 import { holdsForMost } from '../wording';
 
@@ -28,6 +29,7 @@ export const isBare = ({ rank, endsInColon }: NoteLine): boolean => rank === RAN
 
 /** Marks whose sense only the whole note shows. */
 const REWRITES_OF_MARKS = [
+  withoutChatMarks,
   withWordLevelsIndented,
   withOutlineNumbersIndented,
   withBoxesNumbered,
@@ -41,8 +43,6 @@ const TAB_WIDTH = 4;
 /** An editor breaks lines at about this length or more. */
 const WRAPPED_LENGTH = 65;
 
-/** What a chat puts before each copied message: "[12/03/2024, 18:02] Sender: ". */
-const CHAT_STAMP = /^(?:\[[\d\s/.,:apm-]{12,28}\]|[\d/.]{6,10},? \d\d?:\d\d(?:\s[ap]m)? -) [^:]{1,40}: /i;
 const BULLET_OF_HEADING = /^[-*] (?=#{1,6} )/;
 const HASHES = /^(?:#{2,6}|#(?!\d))\s*/;
 /** Closing hashes, or an anchor. */
@@ -51,7 +51,7 @@ const BOLD_LINE = /^(\*\*|__|={2,6})[^*_=]+\1:?$|^(~|\*{3,5}) [^~*]+ \2$|^-{2,9}
 const ITALIC_NOTE = /^([*_])(?:[^\s*_]+ ){4,}[^\s*_]+\1$/;
 /** HTML, a quotation, a template's or LaTeX's code, an outliner's property, or what a footnote's mark means. */
 const NO_TEXT_OF_THE_LIST = /^(?:<[a-z/!]|> |\{[{%:]|\\[a-z]{3}|[\w-]+:: |\*+ ?= |\[\^?[\w-]+\]: )/i;
-const DRAWN_RULE = /^(?:[-–—_=*~^#+|\s\u2500-\u257f]*|`{3}\w*)$/;
+const DRAWN_RULE = /^(?:[-–—_=*~^#+|>\s\u2500-\u257f]*|`{3}\w*)$/;
 const UNDERLINES = '=-~^*_';
 const UNDERLINE = /^([=~^*_-])\1{2,}\s*$/;
 /** A name in bold or as a link, with a sentence hard upon it. */
@@ -64,7 +64,7 @@ const HYPHEN_AS_DASH = /(?<=\p{L}|\p{L} #?\d{1,3}\)?)- (?!and |or |to )(?=[^,]{1
 const LINE_BREAK_AT_END = /(?:<br ?\/?>|[\\)*]| {2})$/;
 
 function readMarks(raw: string, isLinkedThing: boolean): Omit<NoteLine, 'line' | 'opensParagraph'> {
-  const trimmed = raw.trim().replace(CHAT_STAMP, '').replace(BULLET_OF_HEADING, '');
+  const trimmed = raw.trim().replace(BULLET_OF_HEADING, '');
   const level = HASHES.exec(trimmed)?.[0].trim().length ?? 0;
   const isBold = BOLD_LINE.test(trimmed);
   const unframed = isBold ? trimmed.replace(/^[-*_=~[]+|[-*_=~\]]{1,9}(?=:?$)/g, '') : trimmed;

@@ -7,7 +7,7 @@ import { endsInPlural, holdsForMost, mentionsThing, namesAnyKind } from '../word
 import { isBare, type NoteLine } from './noteLines';
 import { mayHeadParagraph } from './survey';
 
-const FEWEST_THINGS_INSIDE = 4;
+const FEWEST_THINGS_INSIDE = 3;
 const LINES_THAT_SHOW_CONTENTS = 40;
 const SHARE_OF_OTHER_HOLDERS = 0.2;
 const HOLDER = new RegExp(

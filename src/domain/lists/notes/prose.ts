@@ -3,6 +3,7 @@ import type { Space } from '../../records/schemas';
 import { RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { holdsForMost, mentionsThing, splitEnumeration, wordsIn } from '../wording';
+import { findCorrespondence } from './correspondence';
 import { listsContents } from './enumerations';
 import { findLegend } from './legends';
 import type { NoteLine } from './noteLines';
@@ -21,11 +22,6 @@ const ABOUT_THE_LIST =
 const SAYS_WHERE_ALL_IS = /^(?:[Aa]ll|[Ee]verything)(?: is| kept)? in the \p{Ll}/u;
 const TALLY =
   /^(?:total (?:estimated )?(?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d|^total [$€£R][\d ,.]+$/i;
-
-const GREETING = /^(?:(?:hi|hello|hey|dear)(?: [^,]{0,25})?[,!]$|subject: )/i;
-const SIGN_OFF =
-  /^(?:(?:best |kind |warm )?regards|best wishes|(?:many )?thanks|thank you|yours (?:sincerely|faithfully|truly)|(?:speak|talk) soon|cheers|(?:lots of )?love(?:,? (?:m[ou]m|dad))?|sent from my .*)[\s,.!x]*$/i;
-const LINES_AROUND_A_MESSAGE = 4;
 
 /** "The water is off", unlike "The deeds are in the safe" and "Coat that is too small". */
 const STATES_A_FACT = /(?<!that|which|\bit) (?:is|are) (?!(?:\w+ )?(?:in|inside|on|under|behind|at|by|with) )/;
@@ -67,20 +63,6 @@ function isProse(
   return readsAsSentence(text, endsInColon, standsApart ? 1 : -Number(isListed));
 }
 
-/** How a message opens and closes, with the name beneath its last words. */
-function findGreetings(lines: readonly NoteLine[]): NoteLine[] {
-  const closing = lines.slice(-LINES_AROUND_A_MESSAGE);
-  const signOff = closing.findIndex(
-    ({ text, opensParagraph }) => SIGN_OFF.test(text) && (opensParagraph || /[,.!]/.test(text)),
-  );
-  return [
-    ...lines
-      .slice(0, LINES_AROUND_A_MESSAGE)
-      .filter(({ text }) => GREETING.test(text) && (text.includes(':') || !mentionsThing(text))),
-    ...(signOff < 0 ? [] : closing.slice(signOff).filter(({ text }) => !mentionsThing(text) || SIGN_OFF.test(text))),
-  ];
-}
-
 /** Set apart below a list, "truck is booked for nine" needs no full stop to be a sentence. */
 function findAfterword(lines: readonly NoteLine[]): NoteLine[] {
   const [above, last] = lines.slice(-2);
@@ -105,7 +87,7 @@ export function findProse(spaces: readonly Space[], lines: readonly NoteLine[], 
     ...lines.filter(({ text }) => TALLY.test(text)),
     ...findLegend(spaces, lines),
     ...findWishes(lines),
-    ...findGreetings(lines),
+    ...findCorrespondence(lines),
     ...findAfterword(lines),
   ]);
   const afterHeading = new Set(lines.filter((_, at) => (lines[at - 1]?.rank ?? 0) < RANKS.plain));

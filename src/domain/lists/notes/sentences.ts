@@ -2,13 +2,15 @@ import { isAmong } from '../../vocabulary/lexicon';
 import type { Part } from '../../vocabulary/parts';
 import { onlyDescribes } from '../../vocabulary/readName';
 import { splitRemark } from '../itemFields';
-import { isThing, readOpening, subjectOf, wordsIn } from '../wording';
+import { isThing, namesThing, readOpening, subjectOf, wordsIn } from '../wording';
 
 const FEWEST_WORDS_IN_SENTENCE = 4;
 export const MOST_WORDS_IN_NAME = 7;
 export const SENTENCE_END = /(?:(?<!\betc)[.!?。])["”)]?$/;
 const CLAUSE_OPENING = /^(?:\S+ (?:an?|the)|(?:\S+ )?(?:for|from|in|to|at|by|with)) /i;
 const PRONOUN = /^(?:It|They|This|These|There|Also)(?:['’]\p{L}+)? \p{Ll}/u;
+const BEFORE_RELATIVE_CLAUSE =
+  /^(?:(?!\b(?:I|we|you|it|this|there|here|is|are|was|were)\b).){1,60}?(?= (?:that|which) )/i;
 const JOINING_WORDS = ['a', 'an', 'and', 'or', 'other'];
 
 /** "we", "is", "where": the words that sentences have and names lack. */
@@ -30,6 +32,7 @@ export const isDescription = (text: string): boolean =>
 /** "Blue blanket that we got from Grandma" is about a thing, however it goes on. */
 export function opensWithThing(text: string): boolean {
   if (PRONOUN.test(text)) return false;
+  if (namesThing(BEFORE_RELATIVE_CLAUSE.exec(text)?.[0] ?? '')) return true;
   const opening = subjectOf(text).slice(0, 4);
   const first = opening.find((part) => isThing(part) || isSentenceWord(part));
   return first !== undefined && !isSentenceWord(first);

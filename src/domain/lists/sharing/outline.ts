@@ -3,8 +3,10 @@ import type { Snapshot } from '../../records/snapshot';
 import type { PlaceGroup } from '../../rules/placeGroups';
 import { counted, quoted } from '../../text/plainText';
 import { filledPlacesOf } from './filledPlaces';
+import { TYPED_COUNT } from './readOutline';
 
-const LIKE_A_QUANTITY = / ×\d+$/;
+/** A name that reads as a count is written with its own, even if that is one. */
+const LIKE_A_QUANTITY = new RegExp(` ×\\d+$|${TYPED_COUNT.source}`);
 const NEEDS_QUOTES = /^[•“]|›/;
 
 const onOneLine = (text: string) => text.replace(/[\n\r\u2028\u2029]/g, ' ');

@@ -10,7 +10,7 @@ const TITLE = / · ([\d,]+) items?$/;
 const HEADING = /^(?:“((?:[^”]|””)+)”|([^›]+?))(?: › (.+))?:$/;
 const ITEM = /^• (.+?)(?: ×(\d+))?$/;
 /** The app's own names may look like any count, but seldom like these. */
-const TYPED_COUNT = /^\d+ ?x | x ?\d+$/;
+export const TYPED_COUNT = /^\d+ ?x | x ?\d+$/;
 const BOX_HEADING = new RegExp(`^(?:[^›]* )?${PACKING_BOX}(?: #?\\d+)?:$`, 'i');
 
 /** The title is the sign that the lines below it are to be taken letter for letter. */

@@ -132,10 +132,14 @@ it.each([
 );
 
 it('takes two outlines in one text, or part of one, letter for letter', () => {
-  const home = homeOf([{ name: 'Tape x2', space: 'Blue box' }]);
-  const outline = writeOutline(home, 'Home', home.items);
+  const outline = 'Home · 1 item\n\nBlue box:\n• Tape x2';
   expect(savedAs(`${outline}\n\n${outline}`)).toEqual(Array(2).fill('Blue box: Tape x2'));
   expect(savedAs(outline.replace('1 item', '9 items'))).toEqual(['Blue box: Tape x2']);
+});
+
+it('keeps a name that reads as a count in an outline that is added to', () => {
+  const home = homeOf([{ name: 'Tape x2', space: 'Shed' }]);
+  expect(savedAs(`${writeOutline(home, 'Home', home.items)}\n• Saws x3`)).toEqual(['Shed: Tape x2', 'Shed: Saws ×3']);
 });
 
 it('writes a spreadsheet that Excel reads as UTF-8, with no formula in it', () => {

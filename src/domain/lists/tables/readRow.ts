@@ -1,5 +1,6 @@
 import { nameKey } from '../../text/plainText';
 import { type Entry, plainEntry, type StatedFields } from '../entry';
+import { refuseTooManyLines } from '../listSize';
 import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
 import { isSurelyPlace, isTopicInCapitals, namesTopic } from '../placeNames';
@@ -82,6 +83,7 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
       .join(' '),
     ...cellsMeaning(cells, 'contents').flatMap(({ value }) => splitEnumeration(value.replaceAll('\n', ';'))),
   ].filter(nameKey);
+  refuseTooManyLines(names.length);
 
   const isLeftOut = !table.isExact && isNoBelonging(written, cells, names);
   const isAlone = first && cells.length === 1 && table.columns.length > 1;
