@@ -186,3 +186,12 @@ it.each([
   [`Box 1: ${'mug, '.repeat(5001)}`, TOO_MANY_LINES],
   ['가'.repeat(700_000), 'A list can be at most 2 MB. Add it in parts.'],
 ])('names the problem %#', (text, problem) => expect(problemOf(previewOf(text))).toBe(problem));
+
+it.each([
+  ['2 bags rice', 'rice ×2 {Quantity: 2 bags}'],
+  ['6 rolls toilet paper', 'toilet paper ×6 {Quantity: 6 rolls}'],
+  ['1 bottle olive oil', 'olive oil {Quantity: 1 bottle}'],
+  ['1 bottle opener', 'bottle opener'],
+  ['2 box cutters', 'box cutters ×2'],
+  ['2 bags for shoes', 'bags for shoes ×2'],
+])('takes the packaging out of the name in %j', (line, saved) => expect(savedAs(line)).toEqual([`Storage: ${saved}`]));

@@ -105,3 +105,14 @@ it.each([
   ['Kitchen boxes\n\nBox 1\nPan\n\nBox 2\nVase', 'Storage/Box 2'],
   ['pens in desk\nmaps inside red suitcase\nVase inside blue box', 'Storage/Blue box'],
 ])('puts the last thing of %j in %s', (text, place) => expect(savedAs(text).at(-1)).toBe(`${place}: Vase`));
+
+it.each(['More kitchen', 'Kitchen pt 2', 'Back to the kitchen', 'Also in the kitchen'])(
+  'returns to the kitchen at %j',
+  (heading) => expect(savedAs(`Kitchen:\nPan\nShed:\nSaw\n${heading}:\nWok`).at(-1)).toBe('Kitchen: Wok'),
+);
+
+it('keeps a box’s contents before a run of boxes', () =>
+  expect(savedAs('Box 1 - mugs, plates\nBox 2 - pans, lids\nBox 3 - books\nBoxes 4-6 - toys').slice(-2)).toEqual([
+    'Storage/Box 3: books',
+    'Storage/Boxes 4-6: toys',
+  ]));

@@ -1,8 +1,11 @@
+import { groupBy } from '../records/recordLists';
 import type { Space } from '../records/schemas';
 import { nameKey } from '../text/plainText';
+import { namesNumberedContainer } from './containerNames';
 import { type Entry, isHeading, type KeyedEntry, type PlacedEntry, RANKS, type Role } from './entry';
 import { NOWHERE, trackHeadings } from './openHeadings';
 import { spacePathOf, splitPath } from './placePaths';
+import { spellingKeyOf } from './placeSpelling';
 
 function namesOfSpaceHeading(spaces: readonly Space[], guessed: Entry): readonly string[] {
   if (guessed.role === 'space' && guessed.place) return guessed.place.names;
@@ -17,6 +20,28 @@ function withSpacesAgreed(placed: readonly PlacedEntry[]): PlacedEntry[] {
     const [space = '', ...containers] = entry.place?.startsWith === 'either' ? entry.place.names : [];
     const isElsewhere = space !== place.space && spaceNames.has(nameKey(space));
     return { entry, place: isElsewhere ? { ...NOWHERE, space, containers } : place };
+  });
+}
+
+/** A sheet may give a box's room only once. Its other rows are in that room, unless two rooms have such a box. */
+function withBoxesAgreed(placed: readonly PlacedEntry[]): PlacedEntry[] {
+  const boxOf = ({
+    entry,
+    place: {
+      containers: [box = ''],
+    },
+  }: PlacedEntry) => (entry.place && !entry.isExact && namesNumberedContainer(box) ? spellingKeyOf(box) : '');
+  const spaceByBox = new Map<string, string | undefined>();
+  for (const [box, rows] of groupBy(
+    placed.filter(({ place }) => place.space),
+    boxOf,
+  )) {
+    const spaces = rows.map(({ place }) => place.space ?? '');
+    if (box && new Set(spaces.map(spellingKeyOf)).size === 1) spaceByBox.set(box, spaces[0]);
+  }
+  return placed.map((row) => {
+    const space = !row.place.space && spaceByBox.get(boxOf(row));
+    return space ? { ...row, place: { ...row.place, space } } : row;
   });
 }
 
@@ -57,5 +82,5 @@ export function placeEntries(
     if (headings.isInsideAside() && !roles[entry.key]) entry.role = 'leftOut';
     return { entry, place };
   });
-  return withSpacesAgreed(placed);
+  return withBoxesAgreed(withSpacesAgreed(placed));
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../records/limits';
-import { mentionsContainerOrSpot, namesPosition } from '../containerNames';
+import { mentionsContainerOrSpot, namesPosition, PACKING_BOX } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { refuseTooManyLines } from '../listSize';
 import { isSurelyPlace, namesTopic } from '../placeNames';
@@ -15,6 +15,8 @@ import type { Note } from './survey';
 /** "Box 3: mugs", "Box 3 - Kitchen - mugs, kettle" or "Box 3 - mugs". */
 const LABEL_AND_CONTENTS =
   /^(.{1,60}?) ?(?:: |：)(.+)$|^(.{1,20}\d [-–—] [^,\d]{1,30}) [-–—] (\D.*,.+)$|^(.{1,60}?) (?:[-–—=→]|[-=]>) (.+)$/;
+
+const RUN_OF_BOXES = new RegExp(`^${PACKING_BOX}(?:e?s)? \\d+ ?(?:[-–&]|and) ?\\d`, 'i');
 
 /** Things in their own right, until several others are listed in them. */
 const OTHER_HOLDER = / kit$|^(?:\S+ ){0,2}(?:(?:\p{L}{3,8})?box|(?<!sleeping |tea |bean )bag|cooler|pencil case)$/iu;
@@ -79,6 +81,10 @@ export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { sp
   if (!next || /(?::| [-–—]) .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
   if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;
   const [nextLabel = ''] = next.text.split(': ', 1);
-  const startsAnew = next.endsInColon || isSurelyPlace(spaces, nextLabel) || namesPath(spaces, nextLabel);
+  const startsAnew =
+    next.endsInColon ||
+    isSurelyPlace(spaces, nextLabel) ||
+    namesPath(spaces, nextLabel) ||
+    RUN_OF_BOXES.test(next.text);
   return !startsAnew && (next.rank === RANKS.bulleted || !next.opensParagraph);
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../records/limits';
+import { isAmong, thingCalled } from '../../vocabulary/lexicon';
 import { hasDigit, isNumber } from '../../vocabulary/parts';
 import { isOfKind, onlyDescribes } from '../../vocabulary/readName';
 import { isWordForHolder } from '../containerNames';
@@ -8,13 +9,14 @@ import {
   isThing,
   mentionsThing,
   namesAnyKind,
+  namesThing,
   NUMBER_WORDS,
   numberOfWord,
   readOpening,
   subjectOf,
   wordsIn,
 } from '../wording';
-import { ABOUT, isAmount, LENGTHS, MEASURE, PIECES } from './units';
+import { ABOUT, isAmount, LENGTHS, MEASURE, PACKAGING, PIECES } from './units';
 
 /** A name, and its quantity as written: "6", "2 pairs". */
 interface CountedName {
@@ -72,6 +74,13 @@ const isAmountOfName = (counted: CountedName) =>
   !/(?:\b(?:of|with|for|and|holds|set|carousel|cooler|fridge)|[&+])$/i.test(counted.name) &&
   !isWordForHolder(wordsIn(counted.name).at(-1) ?? '');
 
+/** "2 bags rice" and "1 bottle olive oil", unlike "1 bottle opener" and "2 bags leather". */
+function isPackOfName({ name, count }: CountedName): boolean {
+  const [number, unit = ''] = count.split(' ');
+  if (!PACKAGING.test(unit) || !namesThing(name) || isAmong('prepositions', wordsIn(name)[0] ?? '')) return false;
+  return isPlural(unit) || (number === '1' && namesAnyKind(name, 'food', 'drinks') && !thingCalled(`${unit} ${name}`));
+}
+
 /** "Jacket, black, 36" ends in a size. */
 const endsDescription = ({ name, count }: CountedName) =>
   name.includes(', ') && Number(count) > MOST_COUNTED_IN_SINGULAR && !wordsIn(name).some(isPlural);
@@ -120,6 +129,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
     (counted) => followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted),
   ],
   [trailing(` (?<count>${SMALL_NUMBER} \\p{L}+s)`), isAmountOfName],
+  [leading(`(?<count>${SMALL_NUMBER} \\p{Ll}+) (?!of )(?=\\p{L})`), isPackOfName],
   [leading(`(?<count>${SMALL_NUMBER})(?:\\+| [-–—])? (?=\\p{L})`), countsWhatFollows],
 ];
 

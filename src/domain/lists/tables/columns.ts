@@ -9,7 +9,7 @@ import {
   meaningOfValues,
   sampleColumns,
 } from './columnValues';
-import { type Cells, isNumeric, labelOf, type Meaning, namesItems } from './labels';
+import { type Cells, isNumeric, isWording, labelOf, type Meaning, namesItems } from './labels';
 import { findNameColumns } from './nameColumns';
 
 export interface Column {
@@ -29,7 +29,9 @@ const HELD_ONCE: readonly (Meaning | undefined)[] = ['name', 'space', 'quantity'
 
 /** What each column means: as the user said, or else by its label, or else by its values. */
 export function readColumns(header: Cells | undefined, rows: readonly Cells[], context: TableContext): Column[] {
-  const samples = sampleColumns(rows, header?.length);
+  // A template numbers its rows before they are used.
+  const used = rows.filter((cells) => cells.some(isWording));
+  const samples = sampleColumns(used.length > 0 ? used : rows, header?.length);
   const labels = samples.map((_, at) => labelOf(header?.[at] ?? ''));
   const labelled = samples.map((values, at) => meaningOfLabel(labels, values, at));
   // A row with a quantity and no box is one thing, even under "Items": "Rice, brown".

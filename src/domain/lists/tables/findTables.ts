@@ -6,7 +6,7 @@ import { isStruckOut, withoutMarkup } from '../markup/inline';
 import { isOwnHeader } from '../sharing/spreadsheet';
 import { holdsForMost, mentionsThing } from '../wording';
 import { meaningOfValues, sampleColumns } from './columnValues';
-import { type Cells, countUsualLabels, findUsualHeader, OPENING_ROWS, usualMeaningOf } from './labels';
+import { type Cells, countUsualLabels, findUsualHeader, namesItems, OPENING_ROWS, usualMeaningOf } from './labels';
 import { hasRowPerPlace, isGridOfThings, isRowOfPlaces } from './layouts';
 
 export interface TableRow {
@@ -72,10 +72,18 @@ function mayBeOneName(cells: Cells): boolean {
   return others.length === cells.length - 1 && holdsForMost(others, (cell) => /^ /.test(cell) || mentionsThing(cell));
 }
 
+/** A sheet of one column has no commas to show it, only its header and the marks around some cells. */
+function isOneQuotedColumn(lines: readonly string[]): boolean {
+  const rows = lines.map((line) => cellsOfLine(line, ','));
+  const isQuoted = rows.some(([cell], at) => cell !== lines[at]);
+  return isQuoted && rows.every(({ length }) => length === 1) && namesItems(usualMeaningOf(rows[0]?.[0] ?? ''));
+}
+
 /** What parts the cells, if the text is a sheet and not a note. */
 export function findDelimiter(spaces: readonly Space[], lines: readonly string[]): string | undefined {
   const opening = lines.filter((line) => /[^\s,;]/.test(line)).slice(0, OPENING_ROWS);
   if (isOwnHeader(opening[0]?.split(',') ?? [])) return ',';
+  if (isOneQuotedColumn(opening)) return ',';
   if (opening.some((line) => MARKDOWN_RULE.test(line))) return undefined;
   const scores = DELIMITERS.map((delimiter) => {
     const rows = opening.map((line) => cellsOfLine(line, delimiter));

@@ -80,6 +80,8 @@ export const isTick = (cell: string): boolean => /^(?:y|yes|true|checked|1|x|\[x
 
 export const isNo = (cell: string): boolean => /^(?:n|no|false|0|[✗✘❌⬜]\ufe0f?)$/iu.test(cell);
 
+export const isWording = (cell: string): boolean => /\p{L}/u.test(cell) && !isTick(cell) && !isNo(cell);
+
 /** A dash or an empty checkbox, which says as little as a blank. */
 export const saysNothing = (cell: string): boolean => /^(?:[-–—☐]|\[ ?\]|n\/a)$/i.test(cell);
 

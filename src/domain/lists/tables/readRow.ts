@@ -9,7 +9,7 @@ import { isUnitOfMeasure } from '../quantities/units';
 import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
 import { type Cell, cellsMeaning, type Table } from './cells';
 import type { TableRow } from './findTables';
-import { isNo, isTick, type Meaning, namesItems } from './labels';
+import { isNo, isTick, isWording, type Meaning, namesItems } from './labels';
 import { floorOf, placeNameIn, placeOf, withLevelsAsDetails } from './placeCells';
 
 const TOTAL =
@@ -95,7 +95,8 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
   // Only a row that is one thing can be put back as that thing.
   if (names.length === 0 || (isLeftOut && (names.length > 1 || cells.slice(0, 1).some(isTotal)))) {
     const row = plainEntry(line, textOfRow(written), 'leftOut');
-    return [isLeftOut ? row : { ...row, ...fields, warning: 'This row has no name.' }];
+    const isUnused = cells.every(({ meaning, value }) => meaning === 'detail' && !isWording(value));
+    return [isLeftOut || isUnused ? row : { ...row, ...fields, warning: 'This row has no name.' }];
   }
   const role = isLeftOut ? 'leftOut' : 'item';
   return names.map((name) => ({

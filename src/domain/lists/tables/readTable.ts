@@ -26,6 +26,7 @@ import { hasOwnLabels, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfP
 import { saysNoPlace } from './placeCells';
 import { readRow, textOfRow } from './readRow';
 import { withRoomColumnsAsRows } from './roomColumns';
+import { withRunOnCellsJoined } from './runOnCells';
 
 export interface ReadEntries {
   entries: readonly Entry[];
@@ -76,10 +77,12 @@ function fillFromAbove(rows: readonly string[][], columns: readonly Column[]): v
   }
 }
 
-function readUnderHeader(header: TableRow | undefined, rows: readonly TableRow[], context: TableContext): ReadEntries {
+function readUnderHeader(header: TableRow | undefined, lines: readonly TableRow[], context: TableContext): ReadEntries {
   const isExact = isOwnHeader(header?.cells ?? []);
-  const written = rows.map(({ cells }) => cells.map((cell) => withoutFormulaGuard(isExact ? cell : cell.trim())));
-  const columns = readColumns(header?.cells, isExact ? [] : written, context);
+  const cellsOf = ({ cells }: TableRow) => cells.map((cell) => withoutFormulaGuard(isExact ? cell : cell.trim()));
+  const columns = readColumns(header?.cells, isExact ? [] : lines.map(cellsOf), context);
+  const rows = isExact ? lines : withRunOnCellsJoined(context.spaces, lines, columns);
+  const written = rows.map(cellsOf);
   const isUnset = (cell: string, at: number) =>
     saysNothing(cell) ||
     (givesPlace(columns[at]?.meaning) && saysNoPlace(cell)) ||
@@ -157,7 +160,8 @@ export function readTable(written: readonly TableRow[], context: TableContext, h
       cells.map((cell) => plainEntry(line, withoutBullets(withSingleSpaces(cell)), 'item'));
     return { columns: [], entries: rows.flatMap(cellsOf) };
   }
-  const headerAt = usualAt < 0 && (hasHeader || hasOwnLabels(grid)) ? 0 : usualAt;
+  const isNamesLabelAlone = grid.every(({ length }) => length === 1) && namesItems(usualMeaningOf(grid[0]?.[0] ?? ''));
+  const headerAt = usualAt < 0 && (hasHeader || hasOwnLabels(grid) || isNamesLabelAlone) ? 0 : usualAt;
   const header = rows[headerAt];
   if (!header) return readWithoutHeader(rows, context);
   const sideBySide = splitSideBySide(header, rows);

@@ -1,0 +1,43 @@
+import type { Space } from '../../records/schemas';
+import { hasSentenceWord, readsAsRemark } from '../notes/sentences';
+import { isSurelyPlace } from '../placeNames';
+import type { Column } from './columns';
+import type { TableRow } from './findTables';
+import { givesPlace, namesItems } from './labels';
+
+/**
+ * A word processor copies the further lines of a row's last cell as lines of their own, with no tab. They are more things
+ * in that row's place, or more of its memo.
+ */
+export function withRunOnCellsJoined(
+  spaces: readonly Space[],
+  rows: readonly TableRow[],
+  columns: readonly Column[],
+): TableRow[] {
+  const last = columns.length - 1;
+  const meaning = columns[last]?.meaning;
+  const joined: TableRow[] = [];
+  for (const row of rows) {
+    const above = joined.at(-1);
+    const [text = ''] = row.cells;
+    const runsOn =
+      last > 0 &&
+      row.cells.length === 1 &&
+      !row.followsBlankRow &&
+      above?.cells[last] &&
+      !text.endsWith(':') &&
+      !isSurelyPlace(spaces, text);
+    if (runsOn && namesItems(meaning)) {
+      const places = columns
+        .slice(0, last)
+        .map((column, at) => (givesPlace(column.meaning) ? (above.cells[at] ?? '') : ''));
+      joined.push({ ...row, cells: [...places, text] });
+    } else if (runsOn && meaning === 'memo' && (readsAsRemark(text) || hasSentenceWord(text))) {
+      joined[joined.length - 1] = {
+        ...above,
+        cells: above.cells.map((cell, at) => (at === last ? `${cell}\n${text}` : cell)),
+      };
+    } else joined.push(row);
+  }
+  return joined;
+}
