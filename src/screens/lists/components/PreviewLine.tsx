@@ -18,6 +18,10 @@ import { shapes } from '../../../theme/shapes';
 const Warning = ({ line, warning }: Pick<KeyedEntry, 'line' | 'warning'>) =>
   warning ? <Text variant="detail" tone="danger">{`Line ${line}: ${warning}`}</Text> : null;
 
+/** The eye tells a space from a container by its icon and size. */
+const spokenTextOf = ({ kind, name, isNew, itemCount, unkept }: PlaceRow) =>
+  [name, isNew ? `new ${kind}` : kind, counted(itemCount, 'item'), unkept?.warning].filter(Boolean).join(', ');
+
 const PlaceContent = memo(function PlaceContent({ row: { kind, name, icon, isNew, itemCount } }: { row: PlaceRow }) {
   return (
     <>
@@ -97,7 +101,13 @@ export function PreviewLine({ row, draftHome, onPress }: Props) {
       // The chosen place has nothing in the list to change.
       const Frame = row.headings.length + row.namesInCells.length > 0 ? Touchable : View;
       return (
-        <Frame testID="preview-place" onPress={onPress} style={[styles.place, styles[row.kind]]}>
+        <Frame
+          testID="preview-place"
+          accessible
+          aria-label={spokenTextOf(row)}
+          onPress={onPress}
+          style={[styles.place, styles[row.kind]]}
+        >
           <View style={shapes.row}>
             <PlaceContent row={row} />
           </View>
