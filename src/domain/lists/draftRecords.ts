@@ -9,10 +9,11 @@ import { freshColor } from '../rules/categories';
 import type { Place } from '../rules/items';
 import type { ListedSpace } from '../rules/lists';
 import { lengthOf, nameKey } from '../text/plainText';
+import { containersBySpelling } from './containersBySpelling';
 import type { NamedPlace } from './entry';
 import { splitOverflow } from './itemFields';
 import { spaceCalled, spacesMeantBy, spaceSpelled } from './placeNames';
-import { spellingKeyOf } from './placeSpelling';
+import { spellingKeyInRoom, spellingKeyOf } from './placeSpelling';
 import { isInCapitals, readOpening } from './wording';
 
 /** Where the items go that the list gives no place. In a home with no spaces, the user may type a `spaceName`. */
@@ -67,7 +68,7 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedS
   const spaces = new Map<string, ListedSpace>();
   const containers = new Map(home.containers.map((container) => [uniqueKey(container), container]));
   const categories = new Map(home.categories.map((category) => [nameKey(category.name), category]));
-  const containersBySpelling = new Map(home.containers.map((each) => [uniqueKey(each, spellingKeyOf), each]));
+  const containersBySpace = new Map<string, Map<string, Container>>();
   const spacesBySpelling = new Map<string, ListedSpace>();
   // A list with both "Living room" and "Family room" means two rooms.
   const takenSpaces = new Set<ListedSpace | undefined>(
@@ -96,12 +97,14 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedS
       return space;
     });
 
-  function findContainer(spaceId: string, name: string, isExact = false): Container {
-    const container = { id: `container/${drafts.containers.length}`, spaceId, name };
+  function findContainer(space: ListedSpace, name: string, isExact = false): Container {
+    const container = { id: `container/${drafts.containers.length}`, spaceId: space.id, name };
     const draft = () => drafted(drafts.containers, container);
-    return getOrCreate(containers, uniqueKey(container), () =>
-      isExact ? draft() : getOrCreate(containersBySpelling, uniqueKey(container, spellingKeyOf), draft),
-    );
+    return getOrCreate(containers, uniqueKey(container), () => {
+      if (isExact) return draft();
+      const inSpace = getOrCreate(containersBySpace, space.id, () => containersBySpelling(home, space));
+      return getOrCreate(inSpace, spellingKeyInRoom(space.name, name), draft);
+    });
   }
 
   function findPlace(named: NamedPlace): FoundPlace {
@@ -117,7 +120,7 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedS
       : (byId(home.spaces).get(named.spaceId ?? defaultPlace.spaceId) ??
         findSpace(defaultSpaceName(defaultPlace), true));
     if (nameKey(containerName))
-      return { space, container: findContainer(space.id, containerName, named.isExact), fullName };
+      return { space, container: findContainer(space, containerName, named.isExact), fullName };
     return { space, container: byId(home.containers).get((!hasSpace && defaultPlace.containerId) || ''), fullName };
   }
 

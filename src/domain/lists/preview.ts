@@ -11,6 +11,7 @@ import { type Corrections, NO_CORRECTIONS, withCorrectedShapes } from './correct
 import { createDrafts, type DefaultPlace, type FoundPlace, NO_CHOSEN_PLACE } from './draftRecords';
 import { isHeading, type KeyedEntry, type PlacedEntry } from './entry';
 import { withExistingContainers } from './existingContainers';
+import { withHeadingsReadInHome } from './headingsInHome';
 import { withImpliedRooms } from './impliedRooms';
 import { readItemFields } from './itemFields';
 import { placeEntries } from './placeEntries';
@@ -52,7 +53,8 @@ export interface Preview {
 
 function buildPreview(home: Snapshot, form: ListForm): Preview {
   const { entries, columns } = readEntries(form.text, { spaces: home.spaces, meanings: form.meanings });
-  const underHeadings = placeEntries(home.spaces, withCorrectedShapes(entries, form), form.roles);
+  const corrected = withCorrectedShapes(withHeadingsReadInHome(home, form, entries), form);
+  const underHeadings = placeEntries(home.spaces, corrected, form.roles);
   const placed = withExistingContainers(home, form, withImpliedRooms(home, form, underHeadings));
   const spaceNames = new Set(placed.flatMap(({ place }) => place.space ?? []));
   const { drafts, findPlace, findCategory } = createDrafts(home, form, spaceNames);
