@@ -26,11 +26,15 @@ import {
 export const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
 const LIKE_A_ROOM =
-  /^(?:in )?(?:the |my |our |\S+['’]s )?(?:car|van|truck|boat|trailer)$|^(?:outside|store|dining)$|\b(?:cabin|cottage|chalet|farmhouse)$|^(?:gazebo|pergola|sauna|stables?)$|^(?:(?:up|down)stairs|upper|lower|hall|kids['’]?) bath$|^(?:at )?(?:\S+ )?\S+['’]s (?:house|place)$|^(?:at )?(?:m[ou]m|dad|parent|gran(?:dma|dpa)?|nan)s['’]? (?:house|place)$|^at (?:\S+ )?\S+['’]s$/i;
+  /^(?:in )?(?:the |my |our |\S+['’]s )?(?:car|van|truck|boat|trailer)$|^(?:outside|store|dining)$|^(?:gazebo|pergola|sauna|stables?)$|^(?:(?:up|down)stairs|upper|lower|hall|kids['’]?) bath$|^(?:at )?(?:\S+ )?\S+['’]s (?:house|place)$|^(?:at )?(?:m[ou]m|dad|parent|gran(?:dma|dpa)?|nan)s['’]? (?:house|place)$|^at (?:\S+ )?\S+['’]s$/i;
 
 const FLOOR =
   /^(?:(?:up|down)stairs|(?:ground|first|second|third|\d(?:st|nd|rd|th)|main|top|upper|lower|basement) (?:floor|level)|floor \d)$/i;
-const WHOLE_HOME = /^(?:(?:my|our|the|main) )?(?:home|house|apartment|flat)$|^(?:all items|(?:in|out)(?:side|doors))$/i;
+const WHOLE_HOME =
+  /^(?:(?:my|our|the|main) )?(?:home|house|apartment|flat)(?: inventory)?$|^(?:all items|inventory|(?:in|out)(?:side|doors))$/i;
+
+export const namesSecondHome = (name: string): boolean =>
+  /\b(?:cabin|cottage|chalet|farmhouse|(?:lake|beach|holiday|vacation) (?:house|home))$/i.test(name);
 
 export const namesFloor = (name: string): boolean => FLOOR.test(name);
 
@@ -101,7 +105,7 @@ export function namesNothingButSpace(spaces: readonly Space[], name: string): bo
 export const namesStoreroom = (room: string): boolean => namesAnyKind(room, 'attic', 'basement', 'garage', 'shed');
 
 /** As large as a room, though a list may also own it or file things under it: "Dad's car", "Outside", "At Mum's". */
-export const mayBeRoom = (name: string): boolean => LIKE_A_ROOM.test(name);
+export const mayBeRoom = (name: string): boolean => LIKE_A_ROOM.test(name) || namesSecondHome(name);
 
 /** A whole sort of things, such as people head a list with: "Clothes", "Baby stuff", but not "Cheese". */
 export function namesTopic(name: string): boolean {

@@ -11,6 +11,10 @@ export interface Table {
   hasSections: boolean;
   /** Whether most rows have more than a name, so that a name alone stands out. */
   saysMoreOfMost: boolean;
+  /** Whether rooms or boxes stand among the names, each above its things, with a subtotal or a remark beside it. */
+  hasGroupRows: boolean;
+  /** A table may start some way from the sheet's edge. */
+  firstColumnAt: number;
 }
 
 /** A filled cell, with what its column says about it. */

@@ -13,7 +13,7 @@ import { namesNothingButSpace } from '../placeNames';
 import { mayBePlace, spacePathOf } from '../placePaths';
 import { readCount } from '../quantities/counts';
 import { isAmount } from '../quantities/units';
-import { holdsForMost, isPlural, mentionsThing, splitEnumeration } from '../wording';
+import { holdsForMost, isPlural, mentionsThing, NEARLY_ALL, splitEnumeration } from '../wording';
 import {
   type Cells,
   givesPlace,
@@ -33,6 +33,7 @@ const SHARE_IN_ORDER = 0.7;
 const SHARE_OF_KNOWN_PLACES = 0.25;
 const CODE_LABEL = /^(?:id|label|code|ref\.?)$/i;
 const FORMER_PLACE = /^(?:old|previous|former|original|from) /i;
+const CODE = /^[A-Z]{1,4}[-_]?\d{2,}$/;
 const YES_OR_NO = /^(?:y|n|yes|no|true|false)$/i;
 
 /** The filled cells of each column, from the first rows. */
@@ -81,7 +82,8 @@ export function meaningBesideUsualLabels(
     (NUMBER_LABEL.test(label) || CODE_LABEL.test(label)) && listsContents && lacks('container', 'name');
   if (numbersBoxes || holdsForMost(values, namesNumberedContainer)) return 'container';
   const countsAmounts =
-    /^(?:portions|units)$/i.test(label) || (isPlural(label) && isAmount(label) && !/piece|sheet/i.test(label));
+    /^(?:portions|units|have|left|remaining|balance)$/i.test(label) ||
+    (isPlural(label) && isAmount(label) && !/piece|sheet/i.test(label));
   if (countsAmounts && lacks('quantity') && holdsForMost(values, isNumeric)) return 'quantity';
   if (NO_WHEREABOUTS.test(label)) return undefined;
   if (/^furniture$/i.test(label) && !lacks('name') && holdsForMost(values, namesContainer)) return 'container';
@@ -111,6 +113,8 @@ function isBelied(meaning: Meaning, labels: Cells, values: Cells, at: number): b
       (areLikeCodes && new Set(values).size === values.length)
     );
   }
+  if (meaning === 'name' && holdsForMost(values, (value) => CODE.test(value), NEARLY_ALL))
+    return labels.some((other) => /^(?:item )?description/i.test(other));
   if (/^name$/i.test(label) && labels.some((other) => /^item$/i.test(other)))
     return !holdsForMost(values, mentionsThing) && new Set(values).size < values.length;
   if (/^freezer$/i.test(label))

@@ -1,5 +1,6 @@
 import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
+import { namesNumberedContainer } from '../containerNames';
 import { holdsForMost } from '../wording';
 import {
   holdsPlaces,
@@ -33,7 +34,17 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
   const used = rows.filter((cells) => cells.some(isWording));
   const samples = sampleColumns(used.length > 0 ? used : rows, header?.length);
   const labels = samples.map((_, at) => labelOf(header?.[at] ?? ''));
-  const labelled = samples.map((values, at) => meaningOfLabel(labels, values, at));
+  const labelled = samples
+    .map((values, at) => meaningOfLabel(labels, values, at))
+    // Beside its contents, the name in a row is a box's.
+    .map((meaning, at, all) =>
+      meaning === 'name' &&
+      all.includes('contents') &&
+      !all.includes('container') &&
+      holdsForMost(samples[at] ?? [], namesNumberedContainer)
+        ? 'container'
+        : meaning,
+    );
   // A row with a quantity and no box is one thing, even under "Items": "Rice, brown".
   const hasThingPerRow = labelled.includes('quantity') && !labelled.includes('container');
   const meaningOfUnlabelled = (at: number) =>

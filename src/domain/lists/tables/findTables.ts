@@ -41,8 +41,13 @@ function splitIntoRows(text: string, delimiter: string): string[] {
   return rows.map((row) => row.replaceAll('\0', '\n'));
 }
 
+/** Copied cells keep a ditto mark bare, where two would pass for the ends of one cell. */
+const withDittoMarksQuoted = (text: string) =>
+  /(?:^|\t)"[^\t\n]/m.test(text) ? text : text.replace(/(?<=^|\t)"(?=\t|$)/gm, '""""');
+
 /** The filled rows of a sheet. A stray quotation mark would swallow the rows after it, so then each is parsed alone. */
-export function parseSheet(text: string, delimiter: string): TableRow[] {
+export function parseSheet(copied: string, delimiter: string): TableRow[] {
+  const text = delimiter === '\t' ? withDittoMarksQuoted(copied) : copied;
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   const rows = errors.length === 0 ? data : splitIntoRows(text, delimiter).map((row) => cellsOfLine(row, delimiter));
   let nextLine = 1;

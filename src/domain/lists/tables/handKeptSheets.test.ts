@@ -36,3 +36,43 @@ it('puts a box’s rows in the room that one of them gives, unless two rooms hav
       /Rag|Tie/.test(line),
     ),
   ).toEqual(['Shed/Box 1: Rag', 'Storage/Box 2: Tie']));
+
+const placesOf = (text) => savedAs(text).map((saved) => saved.replace(/ \{[^]*/, ''));
+
+it.each([
+  'Item\tQty\tValue\nKitchen\t\t$120\nPlates\t8\t$80\nGarage\t\t$0.00\nDrill\t1\t$90',
+  'Item\tQty\tNotes\nKITCHEN\t\tchecked in March\nPlates\t8\t\nGARAGE\t\t\nDrill\t1\t',
+  'Row Labels\tSum of Qty\nKitchen\t8\nPlates\t8\nGarage\t1\nDrill\t1\nGrand Total\t9',
+  '\tNo.\tDescription\tQty\n\tKitchen\t\t\n\t1\tPlates\t8\n\tGarage\t\t\n\t2\tDrill\t1',
+  'HB.location,HB.url,HB.name,HB.quantity\n,/location/a1,Kitchen,1\n,/location/a2,Garage,1\nKitchen,/item/b1,Plates,8\nGarage,/item/b2,Drill,1',
+  'Item No.\tRoom/Area of Item (e.g. Hall)\tDescription of Item\tItem Age (years)\tQty. of Item #\n1\tKitchen\tPlates\t3\t8\n2\tGarage\tDrill\t5\t1',
+  'Description,Quantity Lost,Room\nPlates,8,Kitchen\nDrill,1,Garage',
+  'Item,Have,Need,Room\nPlates,8,12,Kitchen\nDrill,1,1,Garage',
+  'Item,Room,Qty\nPlates,Kitchen,8\n,,\nTool,Brand,Room\nDrill,Acme,Garage',
+  'Item,Room,Qty\nPlates,Kitchen,8\nDrill,Garage,1\n,,\nRoom,Total value,\nKitchen,$120,\nGarage,$150,',
+  'Item,Description,Qty,Location\nK-001,Plates,8,Kitchen\nG-001,Drill,1,Garage',
+  'Entry Name,Quantity,Primary Folder,Subfolder-level1\nPlates,8,Home Inventory,Kitchen\nDrill,1,Home Inventory,Garage',
+  `Name,Qty,Room\nPlates,8,Kitchen (Rooms/Kitchen%20${'a1'.repeat(16)}.md)\nDrill,1,../Rooms/Garage%20${'b2'.repeat(16)}.md`,
+])('finds plates in the kitchen and a drill in the garage in %j', (text) =>
+  expect(placesOf(text)).toEqual(['Kitchen: Plates ×8', 'Garage: Drill']),
+);
+
+it.each([
+  'Item\tQty\tLocation\nBox 1\t\tShed\nSaw\t1\t\nRake\t1\t\nBox 2\t\tAttic\nTent\t1\t',
+  'Name,Items,Room,Item count\nBox 1,"Saw,Rake",Shed,2\nBox 2,Tent,Attic,1',
+  'Room\tBox\tItem\nShed\t1\tSaw\n"\t"\tRake\nAttic\t2\tTent',
+])('finds the boxes and their rooms in %j', (text) =>
+  expect(placesOf(text)).toEqual(['Shed/Box 1: Saw', 'Shed/Box 1: Rake', 'Attic/Box 2: Tent']),
+);
+
+it.each([
+  ['Room,Item\nDen,Pen\n,Ink\n,Rug\nShed,Saw\nShed,Axe', 'Den: Ink'],
+  ['Room,Item\nDen,Pen\nDen,Rug\n,Ink\n,Saw\n,Axe', 'Storage: Ink'],
+  ['Item,Location,Room\nPen,Home,Kitchen\nInk,Cottage,Kitchen', 'Cottage/Kitchen: Ink'],
+  ['Property,Room,Item\nMain house,Kitchen,Pen\nLake cabin,Kitchen,Ink', 'Lake cabin/Kitchen: Ink'],
+])('reads %j with %s', (text, saved) => expect(placesOf(text)).toContain(saved));
+
+it('does not repeat a maker that the name opens with', () =>
+  expect(
+    placesOf('Vintage,Wine,Producer,Quantity\n2019,Ridge Monte Bello,Ridge,6\n2022,Cloudy Bay Pinot,Cloudy Bay,2'),
+  ).toEqual(['Storage: Ridge Monte Bello ×6', 'Storage: Cloudy Bay Pinot ×2']));

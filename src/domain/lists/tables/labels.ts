@@ -26,26 +26,26 @@ export const OPENING_ROWS = 30;
 /** Over quantities, or over numbers that only tell rows or boxes apart. */
 export const NUMBER_LABEL = /^(?:#|number|n[or]\.?)$/i;
 
-const THING = '(?:item|thing|object|product|article|asset|ingredient|artikel|gegenstand|objet|articulo|objeto)';
+const THING = '(?:item|thing|object|product|article|asset|ingredient|artikel|gegenstand|oggetto|objet|articulo|objeto)';
 const HOLDER = `(?:container|${PACKING_BOX}|shelf|rack|drawer|compartment|cabinet|cupboard|closet|bag)`;
 const USUAL_LABELS = Object.entries({
-  name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|part|particulars|component|title|what(?: is it)?`,
+  name: `(?:(?:${THING}|entry|part|tool|food) )?name|(?:\\w+ )?item|name of item|${THING}|part|particulars|bezeichnung|omschrijving|component|title|what(?: is it)?`,
   contents: `(?:box )?contents?|${THING}s|${THING} \\d+|what(?:s| is) in(?:side)?(?: it| the \\w+)?|inhalt|contenu|contenido`,
   space:
-    '(?:room|space|area|zone)(?: name| area| locat(?:ion|ed))?|(?:location|destination|new|to) room|wh(?:ich|at) room.*|destination|raum|zimmer|habitacion',
+    '(?:room|space|area|zone)(?: name| area| locat(?:ion|ed))?(?: of item)?|(?:location|destination|new|to) room|wh(?:ich|at) room.*|destination|raum|zimmer|habitacion|kamer|stanza',
   container:
     `(?:storage |moving |parent |which |in )?${HOLDER}(?: name| no| number| id| label| (?:or )?${HOLDER})?|` +
     'sub ?(?:location|folder)(?: level ?\\d)?|(?:\\w+ )?spot|position|(?:location|place) details?',
   place:
     '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+| \\d)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:which )?freezer|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?|(?:packed|lives|goes|located) in',
   quantity:
-    '(?:item |total |current |stock )?(?:quantity|qty|count)(?: owned| ordered| packed| left| available| remaining| on hand| in stock)?|' +
-    'amount|amt|nos|number|how many(?! years| months| days).*|pcs|(?:in )?stock|on hand|(?:no|number) of (?:items|pieces|units)|anzahl|menge|quantite|cantidad',
+    '(?:item |total |current |stock )?(?:quantity|qty|count)(?: of items?| lost| claimed| owned| ordered| packed| left| available| remaining| on hand| in stock)?|' +
+    'amount|amt|nos|number|how many(?! years| months| days).*|pcs|(?:in )?stock|on hand|(?:no|number) of (?:items|pieces|units)|anzahl|menge|quantite|cantidad|aantal|quantita',
   category: '(?:item )?(?:category|categories)',
   seasonal: '(?:is )?seasonal',
-  memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description|details?)',
+  memo: '(?:item )?(?:memo|notes?|comments?|remarks?|desc|description(?: of item)?|details?)',
   detail:
-    'brand|maker?|manufacturer|(?:model|serial)(?: no| number)?|s ?n|(?:purchase |estimated )?(?:price|cost|value)|' +
+    'brand|maker?|manufacturer|(?:model|serial)(?: no| number)?|s ?n|(?:purchase |estimated |total )?(?:price|cost|value)|' +
     'purchased|purchase date|date (?:in|added|frozen|packed|purchased)|expiry|expires|use by|best before|bought|warranty|condition|colou?r|size|weight|packed|fragile|link|url|tags',
 }).map(([meaning, pattern]) => ({ meaning: meaning as Meaning, pattern: new RegExp(`^(?:${pattern})$`) }));
 

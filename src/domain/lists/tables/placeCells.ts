@@ -15,6 +15,7 @@ import {
   namesFloor,
   namesLevelAboveRooms,
   namesOneThing,
+  namesSecondHome,
   namesSpace,
   namesSpaceAndNoBox,
   spaceCalled,
@@ -30,6 +31,8 @@ const NO_PLACE = new RegExp(
     `(?:not |un)(?:known|assigned|specified|sure)(?: ${ANY_PLACE})?|(?:no|not in a) ${ANY_PLACE})[)\\]>]?$`,
   'i',
 );
+/** Notion exports a related page with its file's name, or as that name alone. */
+const NOTION_PAGE = /^(?:([^()]+) \((?!http)\S*[\da-f]{32}\S*\)|\S*\/([^\s/]+)%20[\da-f]{32}\.md)$/;
 const PICTURE = String.raw`\p{Extended_Pictographic}[\ufe0f\u200d\p{Extended_Pictographic}]*`;
 const AROUND_A_ROOM = new RegExp(
   String.raw`^(?:in (?:the |our )?|\d{1,2}(?:[.)_] ?| ?[-–] ?)(?=\p{L}{3})|${PICTURE} ?|#)| ?(?:${PICTURE}|\?+)$`,
@@ -41,6 +44,9 @@ export const saysNoPlace = (cell: string): boolean => NO_PLACE.test(cell);
 
 /** A 3 under "Box no.", or under no word for a place, is "Box 3". */
 export function placeNameIn({ label, value }: Cell): string {
+  const [, titled, encoded] = NOTION_PAGE.exec(value.slice(0, LIMITS.memo)) ?? [];
+  const page = titled ?? encoded?.replaceAll('%20', ' ');
+  if (page) return page;
   if (!/^#?\d+$/.test(value)) return withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
   const namesPlace = usualMeaningOf(label) && !NUMBER_LABEL.test(label);
   const [holder = ''] = label.replace(/^(?:which|in) /i, '').split(/(?<!^storage|^moving)[ #/]/i);
@@ -64,12 +70,14 @@ function roomIn(spaces: readonly Space[], name: string): string {
   return isRoom ? capitalized(room) : name;
 }
 
-/** In a column before the room's, "Home" and "Upstairs" are around the room and no container in it. */
-export function withLevelsAsDetails(cells: readonly Cell[]): Cell[] {
+/** Before the room's column, "Home" and "Upstairs" are no containers in the room, and a cottage holds its rooms. */
+export function withLevelsAroundRoom(cells: readonly Cell[]): Cell[] {
   const roomAt = cells.findIndex(({ meaning }) => meaning === 'space');
-  return cells.map((cell, at) =>
-    at < roomAt && cell.meaning === 'place' && namesLevelAboveRooms(cell.value) ? { ...cell, meaning: 'detail' } : cell,
-  );
+  return cells.map((cell, at): Cell => {
+    if (at >= roomAt || (cell.meaning !== 'place' && !/^(?:property|house|home)$/i.test(cell.label))) return cell;
+    if (namesSecondHome(cell.value)) return { ...cell, meaning: 'space' };
+    return namesLevelAboveRooms(cell.value) ? { ...cell, meaning: 'detail' } : cell;
+  });
 }
 
 /** "Upstairs", or "Floor 2" and "Ground floor" for a 2 and a "Ground" under Floor. */

@@ -3,26 +3,34 @@ import { type Entry, plainEntry, type StatedFields } from '../entry';
 import { refuseTooManyLines } from '../listSize';
 import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
-import { isSurelyPlace, isTopicInCapitals, namesTopic } from '../placeNames';
-import { roleOfHeading } from '../placePaths';
 import { isUnitOfMeasure } from '../quantities/units';
-import { mentionsThing, splitEnumeration, subjectOf } from '../wording';
+import { splitEnumeration, subjectOf } from '../wording';
 import { type Cell, cellsMeaning, type Table } from './cells';
 import type { TableRow } from './findTables';
-import { isNo, isTick, isWording, type Meaning, namesItems } from './labels';
-import { floorOf, placeNameIn, placeOf, withLevelsAsDetails } from './placeCells';
+import { readGroupRow } from './groupRows';
+import { isNo, isTick, isWording, type Meaning } from './labels';
+import { floorOf, placeOf, withLevelsAroundRoom } from './placeCells';
 
 const TOTAL =
   /^(?:(?:grand|sub|estimated)[ -]?|(.{1,30}) (?:sub)?)?(?:totals?|summe)(?: (?:value|cost|items|weight|for .+))?:?$/i;
 
 const TEMPLATE_EXAMPLE = /^\(?(?:e\.g\.?,?|example:|ex:) |\(example\)$/i;
 
-/** Sortly lists its folders among its items. */
+/** Sortly and Homebox list their places among their items. */
 const NO_BELONGING =
-  /^(?:entry type: folder|(?:have|own|owned): (?:n|no|false)|location: (?:sold|donated|given away)|stat(?:us|e): (?:to buy|sold|donated|given away|disposed|wish ?list|wanted))$/i;
+  /^(?:entry type: folder|url: \S*\/location\/[\w-]+|(?:have|own|owned): (?:n|no|false)|location: (?:sold|donated|given away)|stat(?:us|e): (?:to buy|sold|donated|given away|disposed|wish ?list|wanted))$/i;
 
 export const textOfRow = ({ cells }: TableRow): string =>
   withSingleSpaces(cells.filter((cell) => cell.trim()).join(' · '));
+
+/** A maker's column adds nothing to a name that has the maker in it. */
+function nameOf(cells: readonly Cell[]): string {
+  const [first = '', ...others] = cellsMeaning(cells, 'name').map(({ value }) => value);
+  return [first, ...others.filter((other) => !`${first} `.startsWith(`${other} `))].join(' ');
+}
+
+/** Beside several names, a quantity counts them all. */
+const withCountAsDetail = (cell: Cell): Cell => (cell.meaning === 'quantity' ? { ...cell, meaning: 'detail' } : cell);
 
 function statedFieldsOf(cells: readonly Cell[], { columns, isExact }: Table): StatedFields {
   const valueOf = (meaning: Meaning) => cellsMeaning(cells, meaning)[0]?.value ?? '';
@@ -45,17 +53,6 @@ function statedFieldsOf(cells: readonly Cell[], { columns, isExact }: Table): St
   };
 }
 
-/** A cell alone in its row heads the rows below, unless it is just an item with nothing more said about it. */
-function isSection({ meaning, value }: Cell, row: TableRow, { spaces, hasSections, saysMoreOfMost }: Table): boolean {
-  if (!namesItems(meaning)) return !!row.cells[0]?.trim() && /\p{L}/u.test(value);
-  if ((hasSections || row.followsBlankRow) && namesTopic(value)) return true;
-  return (
-    value.endsWith(':') ||
-    isSurelyPlace(spaces, value) ||
-    (isTopicInCapitals(value) && (saysMoreOfMost || mentionsThing(value)))
-  );
-}
-
 /** "Kitchen total", unlike "Colgate Total". */
 function isTotal({ value }: Cell): boolean {
   const [total, totalOf] = TOTAL.exec(value) ?? [];
@@ -71,27 +68,25 @@ const isNoBelonging = ({ isStruckOut }: TableRow, cells: readonly Cell[], [name 
 /** `written` is the row as it stands in the sheet, and `values` its cells tidied and filled in from above. */
 export function readRow(written: TableRow, values: readonly string[], table: Table): Entry[] {
   const { line } = written;
-  const cells = withLevelsAsDetails(
+  const cells = withLevelsAroundRoom(
     values.flatMap((value, at): Cell | [] =>
       value ? { label: '', meaning: 'memo', ...table.columns[at], value } : [],
     ),
   );
-  const [first] = cells;
   const names = [
-    cellsMeaning(cells, 'name')
-      .map(({ value }) => value)
-      .join(' '),
+    nameOf(cells),
     ...cellsMeaning(cells, 'contents').flatMap(({ value }) => splitEnumeration(value.replaceAll('\n', ';'))),
   ].filter(nameKey);
   refuseTooManyLines(names.length);
 
   const isLeftOut = !table.isExact && isNoBelonging(written, cells, names);
-  const isAlone = first && cells.length === 1 && table.columns.length > 1;
-  if (isAlone && !table.isExact && !isLeftOut && isSection(first, written, table)) {
-    const heading = placeNameIn(first).replace(/:$/, '');
-    return [plainEntry(line, heading, first.meaning === 'space' ? 'space' : roleOfHeading(table.spaces, heading))];
-  }
-  const fields = { ...statedFieldsOf(cells, table), place: placeOf(cells, table), isExact: table.isExact };
+  const heading = !table.isExact && !isLeftOut && readGroupRow(written, cells, table);
+  if (heading) return heading;
+  const fields = {
+    ...statedFieldsOf(names.length > 1 ? cells.map(withCountAsDetail) : cells, table),
+    place: placeOf(cells, table),
+    isExact: table.isExact,
+  };
   // Only a row that is one thing can be put back as that thing.
   if (names.length === 0 || (isLeftOut && (names.length > 1 || cells.slice(0, 1).some(isTotal)))) {
     const row = plainEntry(line, textOfRow(written), 'leftOut');

@@ -8,17 +8,17 @@ import { namesTopic } from '../placeNames';
 import { roleOfHeading } from '../placePaths';
 import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';
 import { holdsForMost } from '../wording';
+import { fillFromAbove } from './asAbove';
 import { type Column, readColumns, type TableContext } from './columns';
 import type { TableRow } from './findTables';
+import { hasOnlyRoomsAsNames, hasPlacesAmongNames } from './groupRows';
 import {
-  type Cells,
   countUsualLabels,
   filledCellsOf,
   findUsualHeader,
   givesPlace,
   MOST_COLUMNS,
   namesItems,
-  PLACE_MEANINGS,
   saysNothing,
   usualMeaningOf,
 } from './labels';
@@ -33,49 +33,15 @@ export interface ReadEntries {
   columns: readonly Column[];
 }
 
-const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
 /** Homebox fills every field that was never set. */
 const UNSET_IN_HOMEBOX = /^(?:false|0|0\.00?|000-000|0001-\d\d-\d\d.*)$/i;
-/** From the outside in: a new value in one ends what those after it carried down. */
-const CARRIED_DOWN = [...PLACE_MEANINGS, 'category'] as const;
 
 export const joinRead = (parts: readonly ReadEntries[]): ReadEntries => ({
   entries: parts.flatMap(({ entries }) => entries),
   columns: parts.flatMap(({ columns }) => columns),
 });
 
-/**
- * Whether a column's blanks mean "as above". People who write that way start with a value and never write it twice
- * running, and they put the column before the names or leave most of it blank.
- */
-function isWrittenOncePerGroup(values: Cells, standsBeforeNames: boolean): boolean {
-  const filled = values.filter(Boolean);
-  const repeats = values.some((value, at) => value && value === values[at - 1]);
-  return !repeats && (standsBeforeNames || (!!values[0] && filled.length > 1 && filled.length <= values.length / 2));
-}
-
-/** Changes the rows in place. */
-function fillFromAbove(rows: readonly string[][], columns: readonly Column[]): void {
-  const nameAt = columns.findIndex(({ meaning }) => namesItems(meaning));
-  const groupStarts = new Set<Cells>();
-  const carried = CARRIED_DOWN.flatMap((meaning) => columns.filter((column) => column.meaning === meaning));
-  for (const column of carried) {
-    const at = columns.indexOf(column);
-    const values = rows.map((cells) => cells[at] ?? '');
-    // After the names, a blank box or category is simply none.
-    const mayCarry = at < nameAt || (column === carried[0] && /space|place/.test(column.meaning));
-    const fillsBlanks = mayCarry && isWrittenOncePerGroup(values, at < nameAt);
-    let above = '';
-    for (const cells of rows) {
-      const value = cells[at] ?? '';
-      if (DITTO.test(value)) cells[at] = above;
-      else if (value || groupStarts.has(cells)) {
-        above = value;
-        groupStarts.add(cells);
-      } else if (fillsBlanks && cells[nameAt]) cells[at] = above;
-    }
-  }
-}
+const leftOutRow = (row: TableRow) => plainEntry(row.line, textOfRow(row), 'leftOut');
 
 function readUnderHeader(header: TableRow | undefined, lines: readonly TableRow[], context: TableContext): ReadEntries {
   const isExact = isOwnHeader(header?.cells ?? []);
@@ -83,17 +49,30 @@ function readUnderHeader(header: TableRow | undefined, lines: readonly TableRow[
   const columns = readColumns(header?.cells, isExact ? [] : lines.map(cellsOf), context);
   const rows = isExact ? lines : withRunOnCellsJoined(context.spaces, lines, columns);
   const written = rows.map(cellsOf);
+  const nameAt = columns.findIndex(({ meaning }) => meaning === 'name');
+  const names = isExact ? [] : written.flatMap((cells) => cells[nameAt] || []);
+  const isSummary = !columns.some(({ meaning }) => givesPlace(meaning)) && hasOnlyRoomsAsNames(context.spaces, names);
+  if (isSummary) return { columns, entries: rows.map(leftOutRow) };
+  const hasGroupRows = hasPlacesAmongNames(context.spaces, names);
   const isUnset = (cell: string, at: number) =>
     saysNothing(cell) ||
     (givesPlace(columns[at]?.meaning) && saysNoPlace(cell)) ||
     (columns[at]?.meaning === 'detail' && header?.cells[at]?.startsWith('HB.') && UNSET_IN_HOMEBOX.test(cell));
   // Before "n/a" is cleared, since it says that there is none and not "as above".
-  if (!isExact) fillFromAbove(written, columns);
+  if (!isExact && !hasGroupRows) fillFromAbove(written, columns);
   const values = isExact ? written : written.map((cells) => cells.map((cell, at) => (isUnset(cell, at) ? '' : cell)));
   const [opener = [], second = []] = values.slice(0, 2).map((cells) => cells.filter(Boolean));
   const hasSections = opener.length === 1 && second.length > 1 && opener.every(namesTopic);
   const saysMoreOfMost = holdsForMost(values, (cells) => cells.filter(Boolean).length > 1);
-  const table = { spaces: context.spaces, columns, isExact, hasSections, saysMoreOfMost };
+  const table = {
+    spaces: context.spaces,
+    columns,
+    isExact,
+    hasSections,
+    saysMoreOfMost,
+    hasGroupRows,
+    firstColumnAt: Math.max(0, header?.cells.findIndex((cell) => cell.trim()) ?? 0),
+  };
   return { columns, entries: rows.flatMap((row, at) => readRow(row, values[at] ?? [], table)) };
 }
 
@@ -110,7 +89,7 @@ function readAboveHeader(rows: readonly TableRow[], { spaces }: TableContext): E
   if (lines.some(isBulleted)) {
     return readNote(spaces, lines).map((entry) => ({ ...entry, line: rows[entry.line - 1]?.line ?? entry.line }));
   }
-  return rows.map((row) => plainEntry(row.line, textOfRow(row), 'leftOut'));
+  return rows.map(leftOutRow);
 }
 
 function readWithoutHeader(rows: readonly TableRow[], context: TableContext): ReadEntries {
@@ -170,7 +149,13 @@ export function readTable(written: readonly TableRow[], context: TableContext, h
   const headerText = textOfRow(header);
   const isHeaderAgain = (row: TableRow) =>
     row.cells[0] === header.cells[0] && (textOfRow(row) === headerText || countUsualLabels(row.cells) > 1);
-  const starts = rows.flatMap((row, at) => (row === header || isHeaderAgain(row) ? at : []));
+  const opensOtherTable = ({ cells, followsBlankRow }: TableRow, at: number) =>
+    (at === 0 || followsBlankRow) &&
+    countUsualLabels(cells) > 0 &&
+    holdsForMost(filledCellsOf(cells), (cell) => !!usualMeaningOf(cell));
+  const starts = rows.flatMap((row, at) =>
+    row === header || isHeaderAgain(row) || opensOtherTable(row, at) ? at : [],
+  );
 
   /** A cell alone above a header names that section. Above the only header it is more often the sheet's title. */
   function headingAbove(start: number | undefined): Entry[] {
