@@ -2,6 +2,7 @@ import { nameKey } from '../text/plainText';
 import { type Entry, isHeading, type KeyedEntry, type PlacePath, type Role } from './entry';
 import { splitRemark } from './itemFields';
 import { areSeparateThings } from './notes/enumerations';
+import { spellingKeyOf } from './placeSpelling';
 import type { Meaning } from './tables/labels';
 import { splitEnumeration } from './wording';
 
@@ -56,8 +57,11 @@ function withContentsParted(entry: KeyedEntry): KeyedEntry[] {
 export const keyOfPlace = (name: string): string => `place ${nameKey(name)}`;
 
 /** A path starts at whatever in it was made a space. */
-function correctedPath({ names, startsWith }: PlacePath, placeRoles: Corrections['placeRoles']): PlacePath {
-  const roles = names.map((name) => placeRoles[keyOfPlace(name)]);
+function correctedPath(
+  { names, startsWith }: PlacePath,
+  rolesBySpelling: ReadonlyMap<string, 'space' | 'container' | undefined>,
+): PlacePath {
+  const roles = rolesBySpelling.size > 0 ? names.map((name) => rolesBySpelling.get(spellingKeyOf(name))) : [];
   return {
     names: names.slice(Math.max(0, roles.lastIndexOf('space'))),
     startsWith: roles.includes('space') ? 'space' : (roles[0] ?? startsWith),
@@ -66,11 +70,14 @@ function correctedPath({ names, startsWith }: PlacePath, placeRoles: Corrections
 
 /** The entries with their keys, as the corrections part them and place them. */
 export function withCorrectedShapes(entries: readonly Entry[], { roles, placeRoles }: Corrections): KeyedEntry[] {
+  const rolesBySpelling = new Map(
+    Object.entries(placeRoles).map(([key, role]) => [spellingKeyOf(key.slice(keyOfPlace('').length)), role]),
+  );
   return withKeys(entries).flatMap((entry) => {
     if (isHeading(entry)) return entry;
     const role = roles[entry.key] ?? entry.role;
     if (!entry.place?.names[0]) return isHeading({ role }) ? withContentsParted(entry) : entry;
-    const { names, startsWith } = correctedPath(entry.place, placeRoles);
+    const { names, startsWith } = correctedPath(entry.place, rolesBySpelling);
     return { ...entry, place: { names: role === 'container' ? [...names, entry.text] : names, startsWith } };
   });
 }

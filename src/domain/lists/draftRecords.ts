@@ -63,7 +63,10 @@ function containerNameOf(names: readonly string[]): string {
 }
 
 /** Finds the home's places and categories by the names in a list, and drafts those that it lacks. */
-export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedSpaceNames: ReadonlySet<string>) {
+export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listed: readonly NamedPlace[]) {
+  const listedSpaceNames = new Set(listed.flatMap(({ space }) => space ?? []));
+  const nested = new Set(listed.flatMap(({ containers }) => containers.flatMap((name) => name.split(' › ')).slice(1)));
+  const nestedInList = new Set([...nested].map(spellingKeyOf));
   const drafts = { spaces: [] as ListedSpace[], containers: [] as Container[], categories: [] as Category[] };
   const spaces = new Map<string, ListedSpace>();
   const containers = new Map(home.containers.map((container) => [uniqueKey(container), container]));
@@ -102,7 +105,7 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listedS
     const draft = () => drafted(drafts.containers, container);
     return getOrCreate(containers, uniqueKey(container), () => {
       if (isExact) return draft();
-      const inSpace = getOrCreate(containersBySpace, space.id, () => containersBySpelling(home, space));
+      const inSpace = getOrCreate(containersBySpace, space.id, () => containersBySpelling(home, space, nestedInList));
       return getOrCreate(inSpace, spellingKeyInRoom(space.name, name), draft);
     });
   }

@@ -7,6 +7,8 @@ export const RANKS = { prominent: 7, plain: 8, bulleted: 9 } as const;
 export interface PlacePath {
   names: readonly string[];
   startsWith: 'space' | 'container' | 'either';
+  /** The first name is a whole cell of a column of spaces, so it is one even if it reads "Outside". */
+  isSpaceStated?: boolean;
 }
 
 /** What a table's row says about its item in cells of their own. */

@@ -50,3 +50,22 @@ it('names numbered floors, and keeps a kitchen that is listed under two in one p
 
 it('uses the home’s own room on that floor', () =>
   expect(placesOf('Upstairs / Bathroom:\nComb', homeAfter(TWO_BATHROOMS[0])).at(-1)).toBe('Upstairs bathroom'));
+
+it.each([
+  ['Item,Location\nPan,House / Kitchen\nWok,Flat / Kitchen', ['House/Kitchen', 'Flat/Kitchen']],
+  ['Item,Location\nSoap,Outside / Toilet\nComb,Inside / Toilet', ['Outside toilet', 'Inside toilet']],
+  ['Item,Location\nRug,Upstairs / Office\nPen,Downstairs / Office', ['Upstairs office', 'Downstairs office']],
+  ['Item,Room,Box\nRope,Outside,Shed', ['Outside/Shed']],
+  ['Item,Location\nJack,Outside / Car\nMaps,Car / Glovebox', ['Car', 'Car/Glovebox']],
+  ['Area,Room,Item\nHouse,Kitchen,Pan\nGarage,,Mower', ['Kitchen', 'Garage']],
+  ['Item,Room,Area\nPan,Kitchen,Downstairs', ['Kitchen']],
+  ['Area,Room,Item\nBasement,Laundry,Iron', ['Laundry']],
+  ['Item,Floor,Room\nRug,2nd,Bedroom\nBed,Second,Bedroom', ['Bedroom', 'Bedroom']],
+  ['# Upstairs\n## Bathroom\n- Comb\n# Downstairs\n- Rug\n# Bathroom\n- Soap', ['Bathroom', 'Downstairs', 'Bathroom']],
+  ['Middle floor - Bathroom:\nSoap', ['Middle floor Bathroom']],
+])('neither merges nor splits the places of %j', (text, places) => expect(placesOf(text)).toEqual(places));
+
+it('follows the user who says that the column of homes holds the spaces', () =>
+  expect(
+    savedAs('Location,Room,Item\nHouse,Kitchen,Pan', { meanings: { '0/location': 'space', '0/room': 'container' } }),
+  ).toEqual(['House/Kitchen: Pan']));

@@ -1,8 +1,15 @@
 import { groupBy } from '../records/recordLists';
 import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
-import { type Entry, isHeading } from './entry';
-import { namesFloor, namesLevelAboveRooms, namesNothingButSpace, namesSpaceAndNoBox, spaceCalled } from './placeNames';
+import { type Entry, isHeading, RANKS } from './entry';
+import {
+  namesFloor,
+  namesLevelAboveRooms,
+  namesNothingButSpace,
+  namesSpaceAndNoBox,
+  namesWholeHome,
+  spaceCalled,
+} from './placeNames';
 import { splitPath } from './placePaths';
 import { isInCapitals, namesAnyKind, takeUntil } from './wording';
 
@@ -14,40 +21,78 @@ interface RoomPath {
   hadLevels: boolean;
 }
 
+/** A kitchen under two floors' headings is more likely one that the list comes back to. */
 const ON_ANY_FLOOR = ['bathroom', 'toilet', 'bedroom', 'hallway', 'closet'];
+const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
-function readRoomPath(spaces: readonly Space[], entry: Entry, floorAbove: string | undefined): RoomPath | undefined {
-  const written = entry.place?.names ?? (isHeading(entry) ? splitPath(spaces, entry.text) : []);
-  const levels = takeUntil(written, (name) => !namesLevelAboveRooms(name));
-  const names = written.slice(levels.length);
-  if (entry.isExact || !names[0]) return undefined;
-  if (levels.length > 0) {
-    const isRoom = (entry.place ? namesSpaceAndNoBox : namesNothingButSpace)(spaces, names[0]);
-    return isRoom ? { names, floor: levels.findLast(namesFloor), hadLevels: true } : undefined;
-  }
-  const opensWithRoom = entry.place ? entry.place.startsWith !== 'container' : entry.role === 'space';
-  return floorAbove && opensWithRoom ? { names, floor: floorAbove, hadLevels: false } : undefined;
+/** Equal for "2nd floor", "Second floor" and "Floor 2". */
+const keyOfFloor = (floor: string) =>
+  /\d/.exec(floor)?.[0] ?? `${ORDINALS.findIndex((word) => nameKey(floor).startsWith(word)) + 1 || nameKey(floor)}`;
+
+/** Where levels or indents show what is on a floor, a heading level with it is not. */
+const endsFloor = (floor: Entry, heading: Entry) =>
+  floor.rank < RANKS.prominent
+    ? heading.rank <= floor.rank
+    : !!floor.holdsOnlyIndented && heading.indent <= floor.indent;
+
+/** For each entry, the floor that a heading or a column has given last. */
+function floorsAbove(entries: readonly Entry[]): (string | undefined)[] {
+  let source: Entry | undefined;
+  return entries.map((entry) => {
+    if (isHeading(entry) && namesFloor(entry.text)) return void (source = entry);
+    if (entry.floor) source = entry;
+    else if (source && isHeading(entry) && endsFloor(source, entry)) source = undefined;
+    return source?.floor ?? source?.text;
+  });
 }
 
-const nameOnFloor = (floor: string, room: string) =>
-  capitalized(
-    `${floor} ${isInCapitals(floor) ? room.toUpperCase() : room.replace(/^\p{Lu}\p{Ll}+$/u, (word) => word.toLowerCase())}`,
+function readRoomPaths(spaces: readonly Space[], entries: readonly Entry[]): (RoomPath | undefined)[] {
+  const written = entries.map((entry) =>
+    entry.isExact ? [] : (entry.place?.names ?? (isHeading(entry) ? splitPath(spaces, entry.text) : [])),
   );
+  const listedSpaces = new Set(
+    entries.flatMap(({ place }) => (place && place.startsWith !== 'container' ? nameKey(place.names[0] ?? '') : [])),
+  );
+  const hasTwoHomes =
+    new Set(written.flatMap(([first = '', second]) => (second && namesWholeHome(first) ? nameKey(first) : []))).size >
+    1;
+  const floors = floorsAbove(entries);
+
+  return entries.map(({ place, role }, at) => {
+    const path = written[at] ?? [];
+    const isLevel = (name: string) => namesLevelAboveRooms(name) && !(hasTwoHomes && namesWholeHome(name));
+    const levels = place?.isSpaceStated ? [] : takeUntil(path, (name) => !isLevel(name));
+    const names = path.slice(levels.length);
+    const [room] = names;
+    if (!room) return undefined;
+    if (levels.length === 0) {
+      const opensWithRoom = place ? place.startsWith !== 'container' : role === 'space';
+      return floors[at] && opensWithRoom ? { names, floor: floors[at], hadLevels: false } : undefined;
+    }
+    const isRoom = place
+      ? namesSpaceAndNoBox(spaces, room) || listedSpaces.has(nameKey(room))
+      : namesNothingButSpace(spaces, room);
+    return isRoom ? { names, floor: levels.findLast((name) => !namesWholeHome(name)), hadLevels: true } : undefined;
+  });
+}
+
+function nameOnFloor(floor: string, room: string): string {
+  const inSentence = /^\p{Lu}\P{Lu}+$/u.test(room) && !/['’]/.test(room) ? room.toLowerCase() : room;
+  return capitalized(`${floor} ${isInCapitals(floor) ? room.toUpperCase() : inSentence}`);
+}
 
 /** "Home / Garage" is the garage. A floor only joins a room's name to tell the bathroom upstairs from the one below. */
 export function withRoomsOutOfFloors(spaces: readonly Space[], entries: readonly Entry[]): readonly Entry[] {
-  let floorAbove: string | undefined;
-  const paths = entries.map((entry) => {
-    const headsFloor = isHeading(entry) && (namesFloor(entry.text) || /^basement$/i.test(entry.text));
-    floorAbove = headsFloor ? entry.text : (entry.floor ?? floorAbove);
-    return headsFloor ? undefined : readRoomPath(spaces, entry, floorAbove);
+  const paths = readRoomPaths(spaces, entries);
+  const onFloors = paths.flatMap((path) => {
+    const { names: [room = ''] = [], floor, hadLevels } = path ?? {};
+    return floor && (hadLevels || namesAnyKind(room, ...ON_ANY_FLOOR))
+      ? { room: nameKey(room), floor: keyOfFloor(floor) }
+      : [];
   });
-  const onFloors = paths.flatMap((path) =>
-    path?.floor ? { room: nameKey(path.names[0] ?? ''), floor: nameKey(path.floor) } : [],
-  );
   const onSeveralFloors = new Set(
     [...groupBy(onFloors, ({ room }) => room)].flatMap(([room, namesakes]) =>
-      namesakes.some(({ floor }) => floor !== namesakes[0]?.floor) && namesAnyKind(room, ...ON_ANY_FLOOR) ? room : [],
+      namesakes.some(({ floor }) => floor !== namesakes[0]?.floor) ? room : [],
     ),
   );
   return entries.map((entry, at) => {
@@ -55,10 +100,7 @@ export function withRoomsOutOfFloors(spaces: readonly Space[], entries: readonly
     const needsFloor = floor && (onSeveralFloors.has(nameKey(room)) || spaceCalled(spaces, nameOnFloor(floor, room)));
     if (!needsFloor && !hadLevels) return entry;
     const names = [needsFloor ? nameOnFloor(floor, room) : room, ...inside];
-    return {
-      ...entry,
-      role: isHeading(entry) && !entry.place ? 'space' : entry.role,
-      place: { names, startsWith: 'space' },
-    };
+    const role = isHeading(entry) && !entry.place ? 'space' : entry.role;
+    return { ...entry, role, place: { names, startsWith: 'space' } };
   });
 }

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { homeAfter, savedAs } from '../../../tests/support/lists';
+import { homeAfter, previewOf, savedAs } from '../../../tests/support/lists';
+import { itemsToAdd } from './preview';
 
 const HOME = homeAfter(
   [
@@ -24,13 +25,16 @@ it.each([
     'Storage\nwinter box\nSledge\nSki gloves\nCable bin\nCharger',
     ['Storage/Winter box: Sledge', 'Storage/Cable bin: Charger'],
   ],
-  ['Master bedroom\nDresser\nPerfume\nComb', ['Master bedroom/Dresser: Perfume', 'Master bedroom/Dresser: Comb']],
+  ['Master bedroom\nDresser\nPerfume\nMascara', ['Master bedroom/Dresser: Perfume']],
   ['Master bedroom\nRug\nDresser\nMascara\nComb', ['Master bedroom: Rug', 'Master bedroom/Dresser: Comb']],
 ])('takes the home’s own container in %j for a heading', (text, saved) => expect(added(text)).toEqual(saved));
 
 it.each([
   ['Master bedroom\nDresser\nBed', ['Master bedroom: Dresser', 'Master bedroom: Bed']],
   ['Master bedroom\nRug\nDresser\nLamp', ['Master bedroom: Rug', 'Master bedroom: Dresser', 'Master bedroom: Lamp']],
+  ['Storage:\n- Winter box\n- Mower', ['Storage: Winter box', 'Storage: Mower']],
+  ['Ladder\nWinter box\nMower', ['Storage: Ladder', 'Storage: Winter box', 'Storage: Mower']],
+  ['Box 7:\nCable bin\nHats', ['Storage/Box 7: Cable bin', 'Storage/Box 7: Hats']],
   ['Attic\nWinter box\nFan', ['Attic: Winter box', 'Attic: Fan']],
   ['Sledge\nWinter box', ['Storage: Sledge', 'Storage: Winter box']],
 ])('keeps a container’s namesake in %j as an item', (text, saved) => expect(added(text)).toEqual(saved));
@@ -47,9 +51,17 @@ it.each([
   ['Ski stuff\n- Goggles\n- Helmet', 'Winter box', 'Winter box'],
   ['Gloves:\nMittens\nHats:\nBeanie', 'Winter box', 'Winter box'],
   ['Winter box\nGoggles\nHelmet', 'Winter box', 'Winter box'],
+  ['Hats:\nBeanie\nTo buy:\nWax\nGloves:\nMittens', 'Winter box', 'Winter box'],
+  ['Cable bin\nGoggles', 'Winter box', 'Winter box'],
+  ['Sewing kit: needles, thread', 'Sewing kit', 'Sewing kit'],
   ['Goggles\nBox 7:\nHelmet', 'Winter box', 'Box 7'],
 ])('puts %j, opened from a container, in %s and %s', (text, ...containers) =>
   expect(added(text, IN_WINTER_BOX).map((saved) => saved.split(': ')[0])).toEqual(
     containers.map((name) => `Storage/${name}`),
   ),
 );
+
+it('adds nothing the second time when the list has a nested namesake of its own', () => {
+  const text = 'Item,Room,Box\nSaw,Garage,Bin 2\nAxe,Garage,Rack › Bin 2';
+  expect(itemsToAdd(previewOf(text, {}, homeAfter(text, {}, HOME)))).toEqual([]);
+});

@@ -99,6 +99,8 @@ it.each([
   ['Kitchen:\nPan\nFridge:\nMilk\nDoor:\nJam\nUnder the sink:\nBleach\nTop drawer:\nVase', 'Kitchen/Top drawer'],
   ['Kitchen:\nPan\nShed:\nSaw\nFridge:\nMilk\nCabinet:\nVase', 'Storage/Cabinet'],
   ['Kitchen:\nPan\nFridge:\nMilk\nTop shelf:\nVase', 'Refrigerator/Top shelf'],
+  ['Kitchen:\nPan\nFridge:\nOven meals:\nVase', 'Refrigerator/Oven meals'],
+  ['- Kitchen: top drawer\n- Forks\n- Vase', 'Kitchen/top drawer'],
   ['Kitchen:\n- Pantry: Rice\n- Top drawer: Vase', 'Kitchen/Top drawer'],
   ['Garage:\nRake\nLoft above the door:\nVase', 'Garage/Loft above the door'],
   ['Cellar boxes\n\nBox 1\nSkates\n\nBox 2\nVase', 'Cellar/Box 2'],

@@ -18,7 +18,7 @@ interface OpenHeading extends PlacedEntry {
 export const NOWHERE: NamedPlace = { containers: [], containerHeadings: [] };
 const DEEPEST_NESTING = 6;
 const NEVER_IN_A_FRIDGE =
-  /\b(?:cupboard|cabinet|closet|counter|worktop|island|sink|oven|stove)s?\b|\b(?:junk|cutlery|utensil|silverware|knife|spice) (?:drawer|rack)\b/i;
+  /\b(?:cupboard|cabinet|closet)s?\b|\b(?:counter|worktop|island|sink|oven|stove|(?:junk|cutlery|utensil|silverware|knife|spice) (?:drawer|rack))$/i;
 
 /** A space reaches over the headings of its own rank: after "Kitchen:", "Drawer:" is in the kitchen. */
 function depthOf({ indent, rank }: Entry, role: Role): number {

@@ -1,11 +1,14 @@
 import { groupBy } from '../records/recordLists';
 import type { Space } from '../records/schemas';
 import { nameKey } from '../text/plainText';
-import { namesNumberedContainer } from './containerNames';
+import { PACKING_BOX } from './containerNames';
 import { type Entry, isHeading, type KeyedEntry, type PlacedEntry, RANKS, type Role } from './entry';
 import { NOWHERE, trackHeadings } from './openHeadings';
 import { spacePathOf, splitPath } from './placePaths';
 import { spellingKeyOf } from './placeSpelling';
+
+/** Boxes are numbered through the whole home, and shelves room by room. */
+const NUMBERED_BOX = new RegExp(`^${PACKING_BOX} ?#?\\d+$`, 'i');
 
 function namesOfSpaceHeading(spaces: readonly Space[], guessed: Entry): readonly string[] {
   if (guessed.role === 'space' && guessed.place) return guessed.place.names;
@@ -30,7 +33,7 @@ function withBoxesAgreed(placed: readonly PlacedEntry[]): PlacedEntry[] {
     place: {
       containers: [box = ''],
     },
-  }: PlacedEntry) => (entry.place && !entry.isExact && namesNumberedContainer(box) ? spellingKeyOf(box) : '');
+  }: PlacedEntry) => (entry.place && !entry.isExact && NUMBERED_BOX.test(box) ? spellingKeyOf(box) : '');
   const spaceByBox = new Map<string, string | undefined>();
   for (const [box, rows] of groupBy(
     placed.filter(({ place }) => place.space),

@@ -25,7 +25,7 @@ export const ANY_ROOM = /^(?:storage|utility)$/i;
 const WHICH_ONE = /room .*(?:left|right|side|end|stairs)$|^room |^loft (?:above|over) |(?:pool|pond|gate|fence)$/i;
 const WHICH_ROOM = /^(?:main|master|primary|guest|spare|(?:up|down)stairs)$/i;
 const BEFORE_A_PLACE =
-  /^(?:(?:(?:things|stuff|items|everything|stored|kept|always|also|more) )?in |more |back to |(?:from |for )?(?=the |my |our ))(?:the |my |our )?/i;
+  /^(?:(?:(?:things|stuff|items|everything|stored|kept|always|also|more) )?in |more (?!storage)|back to |(?:from |for )?(?=the |my |our ))(?:the |my |our )?/i;
 const AFTER_A_PLACE =
   / (?:inventory|(?:check)?list|contents|stock|items|stuff|things|again|(?:part|pt\.?) \d|\(?cont(?:inued|['’]?d)?\.?\)?)$/i;
 export const LABELLED_AS_ROOM = /^(?:room|location|area): [^,]+$/i;

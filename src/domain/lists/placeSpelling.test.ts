@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { homeAfter, previewOf, savedAs } from '../../../tests/support/lists';
+import { keyOfPlace } from './corrections';
 import { itemsToAdd } from './preview';
 
 const sheetOf = (label, places) =>
@@ -20,7 +21,21 @@ it.each([
 });
 
 it('keeps places apart that only look alike', () => {
-  const boxes = ['Bin 12', 'Bin 1-2', 'Bin 1', 'Bin 10', 'Bin 1.05', 'Bin 1.5', 'Bin 1A', 'C books', 'C++ books'];
+  const boxes = [
+    'Bin 12',
+    'Bin 1-2',
+    'Bin 1',
+    'Bin 10',
+    'Bin 1.05',
+    'Bin 1.5',
+    'Bin 1A',
+    'On the desk',
+    'In the desk',
+    'Clothes 00',
+    'Clothes 0',
+    'C books',
+    'C++ books',
+  ];
   expect(placesOf(sheetOf('Box', boxes))).toEqual(boxes.map((box) => `Storage/${box}`));
 });
 
@@ -30,3 +45,8 @@ it('reuses the home’s places under another spelling of a heading', () =>
   ]));
 
 it('keeps a room’s initials in capitals', () => expect(placesOf(sheetOf('Room', ['MBR']))).toEqual(['MBR']));
+
+it('corrects all the spellings of a place at once', () =>
+  expect(
+    savedAs(sheetOf('Location', ['Unit 4', 'unit #4']), { placeRoles: { [keyOfPlace('Unit 4')]: 'space' } }),
+  ).toEqual(['Unit 4: Bolt M4', 'Unit 4: Bolt M5']));

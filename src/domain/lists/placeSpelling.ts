@@ -1,7 +1,7 @@
 import { LIMITS } from '../records/limits';
 import { nameKey } from '../text/plainText';
 
-const SAYS_NOTHING = /^(?:[io]n )?the |^in | no\.? ?(?=\d)|(?<![\d.,])0+(?=\d)/g;
+const SAYS_NOTHING = /^(?:in )?the |^on (?:the )?(?=shelf|rack|hook)| no\.? ?(?=\d)|(?<![\d.,])0+(?=[1-9])/g;
 /** Between two digits, a gap parts two numbers: "Bin 1-2" is not "Bin 12". */
 const GAP = /(?<!\d)[ #'’._-]|[ #'’._-](?!\d)/g;
 

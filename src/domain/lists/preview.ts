@@ -56,8 +56,11 @@ function buildPreview(home: Snapshot, form: ListForm): Preview {
   const corrected = withCorrectedShapes(withHeadingsReadInHome(home, form, entries), form);
   const underHeadings = placeEntries(home.spaces, corrected, form.roles);
   const placed = withExistingContainers(home, form, withImpliedRooms(home, form, underHeadings));
-  const spaceNames = new Set(placed.flatMap(({ place }) => place.space ?? []));
-  const { drafts, findPlace, findCategory } = createDrafts(home, form, spaceNames);
+  const { drafts, findPlace, findCategory } = createDrafts(
+    home,
+    form,
+    placed.map(({ place }) => place),
+  );
   const findPlaceOnce = memoizeByObject(findPlace);
 
   function readItem(entry: KeyedEntry, { space, container, fullName }: FoundPlace): PreviewItem | undefined {

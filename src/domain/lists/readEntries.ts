@@ -20,7 +20,7 @@ import { withTitleLeftOut } from './notes/title';
 import { withWhereabouts } from './notes/whereabouts';
 import { findOutlineTitle, readOutline } from './sharing/readOutline';
 import type { TableContext } from './tables/columns';
-import { findDelimiter, findMarkdownTables, parseSheet } from './tables/findTables';
+import { findDelimiter, findMarkdownTables, parseSheet, withOneColumnUnquoted } from './tables/findTables';
 import { withRoomsOutOfHeaders } from './tables/layouts';
 import { joinRead, type ReadEntries, readTable } from './tables/readTable';
 
@@ -84,7 +84,7 @@ function readNoteWithTables(written: readonly string[], context: TableContext): 
 }
 
 function readOutlineOrNote(written: readonly string[], context: TableContext): ReadEntries {
-  const lines = withoutReplyMarks(written);
+  const lines = withOneColumnUnquoted(withoutReplyMarks(written));
   const titleAt = findOutlineTitle(lines);
   return titleAt < 0
     ? readNoteWithTables(lines, context)

@@ -5,7 +5,7 @@ const MARKERS = [
   String.raw`\d{1,4}\)|\d{1,4}\.(?:\s|$|(?=\p{L}))|\(?(?:[a-zA-Z]|[ivx]{2,4})\)\s|(?:[a-z]|[ivx]{2,4})\.\s`,
   String.raw`[IVX]{1,4}\. (?![A-Z]\.)|(?:[A-Z]|[IVX]{2,4})\.\t`,
   String.raw`\[ ?[xX✓✔*~/?-]? ?\](?!\()|\([ xX]?\)|_{2,9} `,
-  String.raw`${SYMBOL}[\ufe0f\u200d\p{Emoji_Modifier}]*|\d\ufe0f?\u20e3|:[a-z_]{3,30}: `,
+  String.raw`${SYMBOL}[\ufe0f\u200d\p{Emoji_Modifier}]*|:[a-z_]{3,30}: `,
 ];
 const BULLETS = new RegExp(`^(?:(?:${MARKERS.join('|')})\\s*){1,8}`, 'u');
 

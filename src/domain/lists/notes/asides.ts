@@ -15,7 +15,7 @@ const TASKS = [
 ];
 const WANTED = [
   '(?:.* )?(?:to (?:buy|order|purchase|restock|acquire)|(?:shopping|wish) ?list|worth (?:getting|buying))',
-  'want(?:ed|s)?|desires.*|would like .*|(?:still |we )?need(?:ed)?|buy|(?:need )?to get|(?:next|future|planned) (?:upgrade|purchase)s?|planned(?: / .*)?',
+  'want(?:ed|s)?|desires.*|would like .*|still needed|(?:still |we )?need|buy|(?:need )?to get|(?:next|future|planned) (?:upgrade|purchase)s?|planned(?: / .*)?',
 ];
 const NOT_THERE = [
   'not (?:yet )?(?:bought|purchased)(?: yet)?|(?:currently )?(?:not in|out of) stock|(?:sold|donated|given away)(?:[ ,/].*)?|(?:took|taken) to (?:goodwill|charity|the (?:tip|dump|charity shop))|used up|thrown (?:out|away)|disposed(?: of)?|discarded|tossed|(?:previously|formerly) owned',
@@ -37,7 +37,7 @@ export function headsAside({ text, rank }: Pick<Entry, 'text' | 'rank'>): boolea
 
 /** These head a paragraph with no mark at all, where "Notes" and "References" may be its first thing. */
 export const headsErrands = (text: string): boolean =>
-  /^(?:(?:to )?buy|to.?do|(?:still |we )?need(?:ed)?|(?:currently )?out of stock(?: \(.{1,20}\))?)$/i.test(text);
+  /^(?:(?:to )?buy|to.?do|(?:still |we )?need|(?:currently )?out of stock(?: \(.{1,20}\))?)$/i.test(text);
 
 /** A note that is all a shopping list was pasted for its sake. */
 export function withSoleAsideKept(entries: readonly Entry[]): readonly Entry[] {

@@ -35,7 +35,6 @@ it.each([
   ],
   ['a page’s date and time', 'Garage contents\n10 January 2027\n15:42\n\nDrill\n2 x ladders'],
   ['a picture’s place', `${LIST}\n\ufffc`],
-  ['numbers on keys', 'Garage\n1\ufe0f\u20e3 Drill\n2\ufe0f\u20e3 2 x ladders'],
   [
     'words above a shared list',
     'Hi love, here is the list\nHere you go\n\nGarage · 2 items\n\nGarage:\n• Drill\n• ladders ×2',
@@ -51,3 +50,9 @@ it('keeps a long bullet that opens with a thing and goes on about it', () =>
 
 it('takes the last line of a toggle for no heading', () =>
   expect(previewOf('## Garage\n\n- Toolbox\n\n    Hammer\n\n    Pliers\n\n- Bike pump').leftOut).toEqual([]));
+
+it('keeps a list that follows a greeting on its line', () =>
+  expect(savedAs("Hi, here's the list: tent, stove, lantern, sleeping bags")).toHaveLength(4));
+
+it('leaves out the old list that is quoted beneath a new one', () =>
+  expect(savedAs(`${LIST}\n\n${quoted(`${LIST}\n- Mower\n- Rake\n- Hose`)}`)).toEqual(SAVED));

@@ -4,7 +4,7 @@ import type { NoteLine } from './noteLines';
 
 const MAIL_FIELD = /^(?:from|to|cc|sent|date|subject): /i;
 const OPENS_OLDER_MAIL = /^-* ?(?:begin )?(?:forwarded|original) message ?-*$|^On .{0,40}\d.{0,120} wrote$/i;
-const GREETING = /^(?:(?:hi|hello|hey|dear)(?: [^,]{0,25})?(?:[,!]$|, here(?: is| are|['’]s) )|subject: )/i;
+const GREETING = /^(?:(?:hi|hello|hey|dear)(?: [^,]{0,25})?(?:[,!]$|, here(?: is| are|['’]s) [^:]*$)|subject: )/i;
 const SIGN_OFF =
   /^(?:(?:best |kind |warm )?regards|best wishes|(?:many )?thanks|thank you|yours (?:sincerely|faithfully|truly)|(?:speak|talk) soon|cheers|(?:lots of )?love(?:,? (?:m[ou]m|dad))?|sent from my .*)[\s,.!x]*$/i;
 const PHONE_NUMBER = /^\+?\(?\d{3,5}\)?(?:[ -]\d{3,6}){1,3}$/;

@@ -23,7 +23,14 @@ it.each([
   'Freezer\nWashing machine\nDryer\nIron\nMop',
   'Blue tub\nRake\nRed tub\nSpade\nHose',
   'Desk drawer\nPens\nStapler',
+  'Egg carton\nGlue\nGlitter\nPipe cleaners',
 ])('keeps the first line of %j as an item', (text) => {
   expect(savedAs(text)).toHaveLength(text.split('\n').length);
   expect(placesOf(text)).toEqual(['Storage']);
 });
+
+it('leaves the other paragraphs their own headings', () =>
+  expect(placesOf('Hall closet\nCoats\nBoots\n\nCamping gear\nTent\nStove')).toEqual([
+    'Entrance/Hall closet',
+    'Storage/Camping gear',
+  ]));

@@ -26,12 +26,14 @@ const standsAloneAbove = (spaces: readonly Space[], { text }: NoteLine, [second,
 function holdsWhatFollows(spaces: readonly Space[], { text }: NoteLine, following: readonly NoteLine[]): boolean {
   const holder = HOLDER.exec(text)?.groups;
   if (!holder || following.length < FEWEST_THINGS_INSIDE || !following.every(isBare)) return false;
+  if (following.some(({ opensParagraph }, at) => opensParagraph && mentionsThing(following[at - 1]?.text ?? '')))
+    return false;
   const names = following.map((line) => line.text);
   const isPeer = (name: string) =>
     HOLDER.test(name) || isSurelyPlace(spaces, name) || namesAnyKind(name, 'furniture', 'rug', 'television');
   if (names.some(isPeer) || holdsForMost(names, namesContainer, SHARE_OF_OTHER_HOLDERS)) return false;
-  if (holder.builtIn || (holder.box && !thingCalled(text))) return true;
   const purpose = holder.freezer ? 'food' : (holder.purpose ?? '');
+  if (holder.builtIn || (holder.box && !thingCalled(text) && !mentionsThing(purpose))) return true;
   return holdsForMost(names.filter(mentionsThing), (name) => namesAnyKind(name, purpose));
 }
 

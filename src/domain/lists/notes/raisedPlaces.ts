@@ -5,7 +5,7 @@ import { splitRemark } from '../itemFields';
 import { isPicture } from '../markup/bullets';
 import { isSurelyPlace, isTopicInCapitals, namesNothingButSpace } from '../placeNames';
 import { mayBePlace } from '../placePaths';
-import { isInCapitals, namesThing } from '../wording';
+import { isInCapitals } from '../wording';
 import type { NoteLine } from './noteLines';
 
 /** "Freezer" above "Top drawer" holds that drawer, and "Shelf 1" above "Left: paint" its left side. */
@@ -41,7 +41,7 @@ function findPlacesInChecklist(spaces: readonly Space[], lines: readonly NoteLin
   if (listed.some(({ bullet, indent }) => !bullet || indent !== listed[0]?.indent)) return [];
   const places = listed.filter(({ text }, at) => {
     const next = listed[at + 1]?.text;
-    const listsItsContents = text.includes(',') || namesThing(text.split(': ')[1] ?? '');
+    const listsItsContents = text.includes(',') || (text.includes(': ') && !!next?.includes(': '));
     return (
       next && !listsItsContents && (isSurelyPlace(spaces, text) || (isTopicInCapitals(text) && !isInCapitals(next)))
     );

@@ -30,7 +30,7 @@ const PHRASES = [
   // "Keys - desk", "Keys kept in the desk", "Keys (desk)"
   String.raw`${THINGS}(?: (?:[-–—=|@→]|[-=]>) |: |(?:,|${IS}|,? ${KEPT}| also)? (?=${WITHIN} ${ARTICLE} )| \((?=.*\)$))${OF_IT}${SAID}[.)]?`,
   // "keys in desk"
-  String.raw`${THINGS}(?:${IS}|,? ${KEPT})? (?:in(?:side)? |on |(?=under |behind ))${SAID}\.?`,
+  String.raw`${THINGS}(?:${IS}|,? ${KEPT})? (?:in(?:side)? |on |(?=under ))${SAID}\.?`,
 ].map(toPattern);
 
 const PHRASE_IN_WORDS = new RegExp(`${IS} ${WITHIN} | and .* ${WITHIN} the `, 'i');

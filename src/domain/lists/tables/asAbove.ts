@@ -1,5 +1,5 @@
 import type { Column } from './columns';
-import { type Cells, namesItems, PLACE_MEANINGS } from './labels';
+import { AREA_LABEL, type Cells, namesItems, PLACE_MEANINGS } from './labels';
 
 const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
 /** From the outside in: a new value in one ends what those after it carried down. */
@@ -21,12 +21,17 @@ function isWrittenOncePerGroup(values: Cells, standsBeforeNames: boolean): boole
 export function fillFromAbove(rows: readonly string[][], columns: readonly Column[]): void {
   const nameAt = columns.findIndex(({ meaning }) => namesItems(meaning));
   const groupStarts = new Set<Cells>();
-  const carried = CARRIED_DOWN.flatMap((meaning) => columns.filter((column) => column.meaning === meaning));
+  const roomAt = columns.findIndex(({ meaning }) => meaning === 'space');
+  const carried = new Set([
+    ...columns.filter(({ label }, at) => at < roomAt && AREA_LABEL.test(label)),
+    ...CARRIED_DOWN.flatMap((meaning) => columns.filter((column) => column.meaning === meaning)),
+  ]);
+  const [outermost] = carried;
   for (const column of carried) {
     const at = columns.indexOf(column);
     const values = rows.map((cells) => cells[at] ?? '');
     // After the names, a blank box or category is simply none.
-    const mayCarry = at < nameAt || (column === carried[0] && /space|place/.test(column.meaning));
+    const mayCarry = at < nameAt || (column === outermost && /space|place/.test(column.meaning));
     const fillsBlanks = mayCarry && isWrittenOncePerGroup(values, at < nameAt);
     let above = '';
     for (const cells of rows) {

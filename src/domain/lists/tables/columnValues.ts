@@ -15,8 +15,8 @@ import { readCount } from '../quantities/counts';
 import { isAmount } from '../quantities/units';
 import { holdsForMost, isPlural, mentionsThing, NEARLY_ALL, splitEnumeration } from '../wording';
 import {
+  AREA_LABEL,
   type Cells,
-  givesPlace,
   isNumeric,
   type Meaning,
   MOST_COLUMNS,
@@ -32,7 +32,6 @@ const NO_WHEREABOUTS =
 const SHARE_IN_ORDER = 0.7;
 const SHARE_OF_KNOWN_PLACES = 0.25;
 const CODE_LABEL = /^(?:id|label|code|ref\.?)$/i;
-const FORMER_PLACE = /^(?:old|previous|former|original|from) /i;
 const CODE = /^[A-Z]{1,4}[-_]?\d{2,}$/;
 const YES_OR_NO = /^(?:y|n|yes|no|true|false)$/i;
 
@@ -87,7 +86,10 @@ export function meaningBesideUsualLabels(
   if (countsAmounts && lacks('quantity') && holdsForMost(values, isNumeric)) return 'quantity';
   if (NO_WHEREABOUTS.test(label)) return undefined;
   if (/^furniture$/i.test(label) && !lacks('name') && holdsForMost(values, namesContainer)) return 'container';
-  if (/^(?:home|section)$/i.test(label) && lacks(...PLACE_MEANINGS) && holdsPlaces(spaces, values)) return 'place';
+  if (/^(?:home|section)$/i.test(label) && lacks(...PLACE_MEANINGS) && holdsPlaces(spaces, values)) {
+    if (holdsForMost(values, (value) => mayBePlace(spaces, value), NEARLY_ALL)) return 'place';
+    if (!values.some((value) => namesNothingButSpace(spaces, value))) return 'container';
+  }
   if (lacks('container') && holdsForMost(values, namesSpot)) return 'container';
   return lacks('space', 'place') && holdsForMost(values, (value) => namesNothingButSpace(spaces, value))
     ? 'place'
@@ -119,8 +121,6 @@ function isBelied(meaning: Meaning, labels: Cells, values: Cells, at: number): b
     return !holdsForMost(values, mentionsThing) && new Set(values).size < values.length;
   if (/^freezer$/i.test(label))
     return !holdsForMost(values, (value) => /\p{L}{4}/u.test(value) && !YES_OR_NO.test(value));
-  if (givesPlace(meaning) && FORMER_PLACE.test(label))
-    return labels.some((other) => !FORMER_PLACE.test(other) && usualMeaningOf(other) === meaning);
   if (/^storage$/i.test(label)) return holdsForMost(values, (value) => /\d ?[GT]B/.test(value));
   return (meaning === 'quantity' || meaning === 'container') && holdsForMost(values, (value) => YES_OR_NO.test(value));
 }
@@ -141,7 +141,6 @@ export const holdsPlaces = (spaces: readonly Space[], values: Cells): boolean =>
 export function meaningOfLabel(labels: Cells, values: Cells, at: number): Meaning | undefined {
   const label = labels[at] ?? '';
   const meaning = NUMBER_LABEL.test(label) ? 'quantity' : usualMeaningOf(label);
-  // Beside a room, an area is around it or a part of it.
-  if (/^(?:area|zone)$/i.test(label) && labels.some((other) => /^room$/i.test(other))) return 'place';
+  if (AREA_LABEL.test(label) && labels.some((other) => /^room$/i.test(other))) return 'place';
   return meaning && !isBelied(meaning, labels, values, at) ? meaning : undefined;
 }

@@ -77,18 +77,19 @@ function mayBeOneName(cells: Cells): boolean {
   return others.length === cells.length - 1 && holdsForMost(others, (cell) => /^ /.test(cell) || mentionsThing(cell));
 }
 
-/** A sheet of one column has no commas to show it, only its header and the marks around some cells. */
-function isOneQuotedColumn(lines: readonly string[]): boolean {
-  const rows = lines.map((line) => cellsOfLine(line, ','));
-  const isQuoted = rows.some(([cell], at) => cell !== lines[at]);
-  return isQuoted && rows.every(({ length }) => length === 1) && namesItems(usualMeaningOf(rows[0]?.[0] ?? ''));
+/** A sheet of one column is a note, but for the marks around some of its cells. */
+export function withOneColumnUnquoted(lines: readonly string[]): readonly string[] {
+  const cellOf = (line: string) => {
+    const [cell = line, another] = line.startsWith('"') ? cellsOfLine(line, ',') : [];
+    return another === undefined ? cell : line;
+  };
+  return namesItems(usualMeaningOf(cellOf(lines[0] ?? ''))) ? lines.map(cellOf) : lines;
 }
 
 /** What parts the cells, if the text is a sheet and not a note. */
 export function findDelimiter(spaces: readonly Space[], lines: readonly string[]): string | undefined {
   const opening = lines.filter((line) => /[^\s,;]/.test(line)).slice(0, OPENING_ROWS);
   if (isOwnHeader(opening[0]?.split(',') ?? [])) return ',';
-  if (isOneQuotedColumn(opening)) return ',';
   if (opening.some((line) => MARKDOWN_RULE.test(line))) return undefined;
   const scores = DELIMITERS.map((delimiter) => {
     const rows = opening.map((line) => cellsOfLine(line, delimiter));

@@ -76,3 +76,14 @@ it('does not repeat a maker that the name opens with', () =>
   expect(
     placesOf('Vintage,Wine,Producer,Quantity\n2019,Ridge Monte Bello,Ridge,6\n2022,Cloudy Bay Pinot,Cloudy Bay,2'),
   ).toEqual(['Storage: Ridge Monte Bello ×6', 'Storage: Cloudy Bay Pinot ×2']));
+
+it.each([
+  ['Quantity\tItem\n2\tKettle\nTotal: 2', ['Storage: Kettle ×2']],
+  ['Box\tContents\n1\tbooks\n2\n3', ['Storage/Box 1: books']],
+  ['Room\tItem\nShed\tSaw\nSent from my iPhone', ['Shed: Saw']],
+  [
+    'Item,Notes\nKettle,new\nClothes that are too small',
+    ['Storage: Kettle {new}', 'Storage: Clothes that are too small'],
+  ],
+  ['Items\nKitchen:\n"Pans, iron"', ['Kitchen: Pans, iron']],
+])('takes no lone line of %j for part of a cell', (text, saved) => expect(savedAs(text)).toEqual(saved));

@@ -26,6 +26,9 @@ export const OPENING_ROWS = 30;
 /** Over quantities, or over numbers that only tell rows or boxes apart. */
 export const NUMBER_LABEL = /^(?:#|number|n[or]\.?)$/i;
 
+/** Beside a column of rooms, an area is around the room or a part of it. */
+export const AREA_LABEL = /^(?:area|zone)$/i;
+
 const THING = '(?:item|thing|object|product|article|asset|ingredient|artikel|gegenstand|oggetto|objet|articulo|objeto)';
 const HOLDER = `(?:container|${PACKING_BOX}|shelf|rack|drawer|compartment|cabinet|cupboard|closet|bag)`;
 const USUAL_LABELS = Object.entries({

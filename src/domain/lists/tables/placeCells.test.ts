@@ -33,6 +33,7 @@ it.each([
   ['Garage::Shelf 1', 'Garage/Shelf 1'],
   ['1. Blue box', 'Storage/1. Blue box'],
   ['Bedroom 2', 'Bedroom 2'],
+  ['2-car garage', '2-car garage'],
 ])('reads the location %j as %s', (cell, place) =>
   expect(savedAs(`Item,Location\nVase,${cell}`)).toEqual([`${place}: Vase`]),
 );
@@ -46,6 +47,8 @@ it('keeps a section that holds no places in the memo', () =>
 
 it.each([
   ['Item,Old location,New location\nVase,Den,Office', ['Office: Vase {Old location: Den}']],
+  ['Item,Old location,New location\nVase,Office,', ['Office: Vase']],
+  ['Section,Item\nKitchen,Pan\nClothes,Hat', ['Storage: Pan {Section: Kitchen}', 'Storage: Hat {Section: Clothes}']],
   ['Item,Original location\nVase,Office', ['Office: Vase']],
   ['Item,Room,Furniture,Drawer\nSocks,Office,Dresser,2', ['Office/Dresser › Drawer 2: Socks']],
   ['Item,Location\nVase,Office\nBike,Sold', ['Office: Vase']],

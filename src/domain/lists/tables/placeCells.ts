@@ -23,7 +23,7 @@ import {
 import { splitPath } from '../placePaths';
 import { roomOfSpot } from '../roomsOfSpots';
 import { type Cell, cellsMeaning, type Table } from './cells';
-import { NUMBER_LABEL, PLACE_MEANINGS, usualMeaningOf } from './labels';
+import { AREA_LABEL, givesPlace, type Meaning, NUMBER_LABEL, PLACE_MEANINGS, usualMeaningOf } from './labels';
 
 const ANY_PLACE = `(?:location|place|room|container|${PACKING_BOX})`;
 const NO_PLACE = new RegExp(
@@ -35,7 +35,7 @@ const NO_PLACE = new RegExp(
 const NOTION_PAGE = /^(?:([^()]+) \((?!http)\S*[\da-f]{32}\S*\)|\S*\/([^\s/]+)%20[\da-f]{32}\.md)$/;
 const PICTURE = String.raw`\p{Extended_Pictographic}[\ufe0f\u200d\p{Extended_Pictographic}]*`;
 const AROUND_A_ROOM = new RegExp(
-  String.raw`^(?:in (?:the |our )?|\d{1,2}(?:[.)_] ?| ?[-–] ?)(?=\p{L}{3})|${PICTURE} ?|#)| ?(?:${PICTURE}|\?+)$`,
+  String.raw`^(?:in (?:the |our )?|\d{1,2}(?:[.)_] ?| [-–] )(?=\p{L}{3})|${PICTURE} ?|#)| ?(?:${PICTURE}|\?+)$`,
   'giu',
 );
 
@@ -70,20 +70,37 @@ function roomIn(spaces: readonly Space[], name: string): string {
   return isRoom ? capitalized(room) : name;
 }
 
-/** Before the room's column, "Home" and "Upstairs" are no containers in the room, and a cottage holds its rooms. */
-export function withLevelsAroundRoom(cells: readonly Cell[]): Cell[] {
+const namesPartOrSpot = (name: string) => mentionsContainerOrSpot(name) || namesPartOfRoom(name) || namesPosition(name);
+
+/** Beside its room, a row's "Home", "Upstairs" or area is no container in that room, and a cottage holds the room. */
+function asReadBesideRoom(cell: Cell, standsBefore: boolean): Cell {
+  const isOfPlace = cell.meaning === 'place' || /^(?:property|house|home)$/i.test(cell.label);
+  if (isOfPlace && standsBefore && namesSecondHome(cell.value)) return { ...cell, meaning: 'space' };
+  const isAroundRoom = AREA_LABEL.test(cell.label)
+    ? !namesPartOrSpot(cell.value)
+    : standsBefore && namesLevelAboveRooms(cell.value);
+  return cell.meaning === 'place' && isAroundRoom ? { ...cell, meaning: 'detail' } : cell;
+}
+
+const isFormerPlace = ({ label, meaning }: Cell) =>
+  givesPlace(meaning) && /^(?:old|previous|former|original|from) /i.test(label);
+
+/** What a row's place cells mean beside each other. Where a thing was counts only until the row says where it is. */
+export function withPlaceCellsWeighed(written: readonly Cell[]): Cell[] {
+  const hasPresentPlace = (meaning: Meaning) =>
+    written.some((cell) => cell.meaning === meaning && !isFormerPlace(cell));
+  const cells = written.map((cell): Cell =>
+    isFormerPlace(cell) && hasPresentPlace(cell.meaning) ? { ...cell, meaning: 'detail' } : cell,
+  );
   const roomAt = cells.findIndex(({ meaning }) => meaning === 'space');
-  return cells.map((cell, at): Cell => {
-    if (at >= roomAt || (cell.meaning !== 'place' && !/^(?:property|house|home)$/i.test(cell.label))) return cell;
-    if (namesSecondHome(cell.value)) return { ...cell, meaning: 'space' };
-    return namesLevelAboveRooms(cell.value) ? { ...cell, meaning: 'detail' } : cell;
-  });
+  return roomAt < 0 ? cells : cells.map((cell, at) => asReadBesideRoom(cell, at < roomAt));
 }
 
 /** "Upstairs", or "Floor 2" and "Ground floor" for a 2 and a "Ground" under Floor. */
 export function floorOf(cells: readonly Cell[]): string | undefined {
   const names = cellsMeaning(cells, 'detail').flatMap(({ label, value }) => {
-    if (/^(?:floor|storey)$/i.test(label)) return [`Floor ${value}`, `${value} floor`, value].find(namesFloor) ?? value;
+    if (/^(?:floor|storey)$/i.test(label))
+      return [`Floor ${value}`, `${value} floor`, value].find(namesFloor) ?? (/^basement$/i.test(value) ? value : []);
     return /^(?:area|zone|level|location)$/i.test(label) && namesFloor(value) ? value : [];
   });
   return names[0];
@@ -96,7 +113,7 @@ export function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Ta
   const [meaning, first = ''] = [placeCells[0]?.meaning, names[0]];
   const isPath = names.length > placeCells.length;
   if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpaceAndNoBox(spaces, first))) {
-    return { names, startsWith: 'space' };
+    return { names, startsWith: 'space', isSpaceStated: meaning === 'space' && !isPath };
   }
   const isSpot = namesContainer(first) || (names.length === 1 && isTooSmallForRoom(spaces, first));
   const mayBeSpace = meaning === 'place' && !isSpot && !columns.some((column) => column.meaning === 'space');

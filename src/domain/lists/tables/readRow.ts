@@ -9,7 +9,7 @@ import { type Cell, cellsMeaning, type Table } from './cells';
 import type { TableRow } from './findTables';
 import { readGroupRow } from './groupRows';
 import { isNo, isTick, isWording, type Meaning } from './labels';
-import { floorOf, placeOf, withLevelsAroundRoom } from './placeCells';
+import { floorOf, placeOf, withPlaceCellsWeighed } from './placeCells';
 
 const TOTAL =
   /^(?:(?:grand|sub|estimated)[ -]?|(.{1,30}) (?:sub)?)?(?:totals?|summe)(?: (?:value|cost|items|weight|for .+))?:?$/i;
@@ -68,7 +68,7 @@ const isNoBelonging = ({ isStruckOut }: TableRow, cells: readonly Cell[], [name 
 /** `written` is the row as it stands in the sheet, and `values` its cells tidied and filled in from above. */
 export function readRow(written: TableRow, values: readonly string[], table: Table): Entry[] {
   const { line } = written;
-  const cells = withLevelsAroundRoom(
+  const cells = withPlaceCellsWeighed(
     values.flatMap((value, at): Cell | [] =>
       value ? { label: '', meaning: 'memo', ...table.columns[at], value } : [],
     ),

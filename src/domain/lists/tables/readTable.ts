@@ -139,8 +139,7 @@ export function readTable(written: readonly TableRow[], context: TableContext, h
       cells.map((cell) => plainEntry(line, withoutBullets(withSingleSpaces(cell)), 'item'));
     return { columns: [], entries: rows.flatMap(cellsOf) };
   }
-  const isNamesLabelAlone = grid.every(({ length }) => length === 1) && namesItems(usualMeaningOf(grid[0]?.[0] ?? ''));
-  const headerAt = usualAt < 0 && (hasHeader || hasOwnLabels(grid) || isNamesLabelAlone) ? 0 : usualAt;
+  const headerAt = usualAt < 0 && (hasHeader || hasOwnLabels(grid)) ? 0 : usualAt;
   const header = rows[headerAt];
   if (!header) return readWithoutHeader(rows, context);
   const sideBySide = splitSideBySide(header, rows);
