@@ -56,6 +56,8 @@ it.each([
   ['Item,Location\nSoap,Outside / Toilet\nComb,Inside / Toilet', ['Outside toilet', 'Inside toilet']],
   ['Item,Location\nRug,Upstairs / Office\nPen,Downstairs / Office', ['Upstairs office', 'Downstairs office']],
   ['Item,Room,Box\nRope,Outside,Shed', ['Outside/Shed']],
+  ['Item,Location\nBeer,Outside / Fridge', ['Outside/Fridge']],
+  ['Item,Room\nBed,1. Bedroom\nCot,2. Bedroom', ['1. Bedroom', '2. Bedroom']],
   ['Item,Location\nJack,Outside / Car\nMaps,Car / Glovebox', ['Car', 'Car/Glovebox']],
   ['Area,Room,Item\nHouse,Kitchen,Pan\nGarage,,Mower', ['Kitchen', 'Garage']],
   ['Item,Room,Area\nPan,Kitchen,Downstairs', ['Kitchen']],

@@ -72,7 +72,10 @@ function readRoomPaths(spaces: readonly Space[], entries: readonly Entry[]): (Ro
     const isRoom = place
       ? namesSpaceAndNoBox(spaces, room) || listedSpaces.has(nameKey(room))
       : namesNothingButSpace(spaces, room);
-    return isRoom ? { names, floor: levels.findLast((name) => !namesWholeHome(name)), hadLevels: true } : undefined;
+    const isSecondFridge = !levels.every(namesWholeHome) && namesAnyKind(room, 'refrigerator');
+    return isRoom && !isSecondFridge
+      ? { names, floor: levels.findLast((name) => !namesWholeHome(name)), hadLevels: true }
+      : undefined;
   });
 }
 

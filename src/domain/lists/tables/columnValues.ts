@@ -22,7 +22,6 @@ import {
   MOST_COLUMNS,
   NUMBER_LABEL,
   OPENING_ROWS,
-  PLACE_MEANINGS,
   usualMeaningOf,
 } from './labels';
 
@@ -85,8 +84,13 @@ export function meaningBesideUsualLabels(
     (isPlural(label) && isAmount(label) && !/piece|sheet/i.test(label));
   if (countsAmounts && lacks('quantity') && holdsForMost(values, isNumeric)) return 'quantity';
   if (NO_WHEREABOUTS.test(label)) return undefined;
-  if (/^furniture$/i.test(label) && !lacks('name') && holdsForMost(values, namesContainer)) return 'container';
-  if (/^(?:home|section)$/i.test(label) && lacks(...PLACE_MEANINGS) && holdsPlaces(spaces, values)) {
+  if (/^furniture$/i.test(label) && !lacks('name') && !lacks('container') && holdsForMost(values, namesContainer))
+    return 'container';
+  if (
+    /^(?:home|section|(?:packed|goes) in)$/i.test(label) &&
+    lacks('place', 'container') &&
+    holdsPlaces(spaces, values)
+  ) {
     if (holdsForMost(values, (value) => mayBePlace(spaces, value), NEARLY_ALL)) return 'place';
     if (!values.some((value) => namesNothingButSpace(spaces, value))) return 'container';
   }

@@ -79,6 +79,7 @@ it('does not repeat a maker that the name opens with', () =>
 
 it.each([
   ['Quantity\tItem\n2\tKettle\nTotal: 2', ['Storage: Kettle ×2']],
+  ['Room\tItem\nShed\tSaw\nElectronics\n\tTV', ['Shed: Saw', 'Electronics: TV']],
   ['Box\tContents\n1\tbooks\n2\n3', ['Storage/Box 1: books']],
   ['Room\tItem\nShed\tSaw\nSent from my iPhone', ['Shed: Saw']],
   [

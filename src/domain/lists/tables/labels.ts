@@ -40,7 +40,7 @@ const USUAL_LABELS = Object.entries({
     `(?:storage |moving |parent |which |in )?${HOLDER}(?: name| no| number| id| label| (?:or )?${HOLDER})?|` +
     'sub ?(?:location|folder)(?: level ?\\d)?|(?:\\w+ )?spot|position|(?:location|place) details?',
   place:
-    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+| \\d)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:which )?freezer|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?|(?:packed|lives|goes|located) in',
+    '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+| \\d)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:which )?freezer|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?|(?:lives|located) in',
   quantity:
     '(?:item |total |current |stock )?(?:quantity|qty|count)(?: of items?| lost| claimed| owned| ordered| packed| left| available| remaining| on hand| in stock)?|' +
     'amount|amt|nos|number|how many(?! years| months| days).*|pcs|(?:in )?stock|on hand|(?:no|number) of (?:items|pieces|units)|anzahl|menge|quantite|cantidad|aantal|quantita',

@@ -49,6 +49,7 @@ it.each([
   ['Item,Old location,New location\nVase,Den,Office', ['Office: Vase {Old location: Den}']],
   ['Item,Old location,New location\nVase,Office,', ['Office: Vase']],
   ['Section,Item\nKitchen,Pan\nClothes,Hat', ['Storage: Pan {Section: Kitchen}', 'Storage: Hat {Section: Clothes}']],
+  ['Item,Packed in\nVase,Bubble wrap', ['Storage: Vase {Packed in: Bubble wrap}']],
   ['Item,Original location\nVase,Office', ['Office: Vase']],
   ['Item,Room,Furniture,Drawer\nSocks,Office,Dresser,2', ['Office/Dresser › Drawer 2: Socks']],
   ['Item,Location\nVase,Office\nBike,Sold', ['Office: Vase']],

@@ -27,7 +27,7 @@ import { AREA_LABEL, givesPlace, type Meaning, NUMBER_LABEL, PLACE_MEANINGS, usu
 
 const ANY_PLACE = `(?:location|place|room|container|${PACKING_BOX})`;
 const NO_PLACE = new RegExp(
-  `^[([<]?(?:none|null|undefined|blank|n[./]?a\\.?|#n/a|#[a-z]+[!?]|tb[acd]|[-–—?]+|loose|not (?:set|sure|boxed)|unboxed|` +
+  `^[([<]?(?:none|null|undefined|blank|n[./]?a\\.?|#(?:n/a|ref!|value!|name\\?)|tb[acd]|[-–—?]+|loose|not (?:set|sure|boxed)|unboxed|` +
     `(?:not |un)(?:known|assigned|specified|sure)(?: ${ANY_PLACE})?|(?:no|not in a) ${ANY_PLACE})[)\\]>]?$`,
   'i',
 );
@@ -67,7 +67,8 @@ const isTooSmallForRoom = (spaces: readonly Space[], name: string) =>
 function roomIn(spaces: readonly Space[], name: string): string {
   const room = name.length > LIMITS.itemName ? name : name.replace(AROUND_A_ROOM, '');
   const isRoom = room !== name && !spaceCalled(spaces, name) && (namesSpace(spaces, room) || mayBeRoom(room));
-  return isRoom ? capitalized(room) : name;
+  // A number or a picture may be all that tells two bedrooms apart.
+  return isRoom && !(/^bedroom$/i.test(room) && !/^\p{L}/u.test(name)) ? capitalized(room) : name;
 }
 
 const namesPartOrSpot = (name: string) => mentionsContainerOrSpot(name) || namesPartOfRoom(name) || namesPosition(name);

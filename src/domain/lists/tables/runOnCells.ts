@@ -29,10 +29,11 @@ export function withRunOnCellsJoined(
   const last = columns.length - 1;
   const meaning = columns[last]?.meaning;
   const joined: TableRow[] = [];
-  for (const row of rows) {
+  for (const [nth, row] of rows.entries()) {
     const above = joined.at(-1);
     const [text = ''] = row.cells;
-    const runsOn = last > 0 && row.cells.length === 1 && !row.followsBlankRow && above?.cells[last];
+    const headsNext = rows[nth + 1]?.cells[0] === '';
+    const runsOn = last > 0 && row.cells.length === 1 && !row.followsBlankRow && !headsNext && above?.cells[last];
     if (runsOn && namesItems(meaning) && givesPlace(columns[0]?.meaning) && isOneMoreThing(spaces, text)) {
       const places = columns
         .slice(0, last)
