@@ -7,7 +7,7 @@ import { nameKey } from '../text/plainText';
 import { thingCalled } from '../vocabulary/lexicon';
 import { mentionsContainerOrSpot, namesContainerOrAnyBox } from './containerNames';
 import type { DefaultPlace } from './draftRecords';
-import { type Entry, isHeading, RANKS } from './entry';
+import { type Entry, isHeading, RANKS, withLeftOut } from './entry';
 import { splitAtHeadings } from './notes/sections';
 import { mayBeRoom, namesOneThing, spacesMeantBy, spaceSpelled } from './placeNames';
 import { spellingKeyOf } from './placeSpelling';
@@ -19,9 +19,10 @@ const isBareItem = ({ role, rank, place, quantity, isExact }: Entry) =>
 
 const nameKeysOf = memoizeByObject((items: readonly Item[]) => new Set(items.map(({ name }) => nameKey(name))));
 
+const namesHolder = (name: string) => mentionsContainerOrSpot(name) || namesContainerOrAnyBox(name);
+
 /** A "Dresser" may just be the first of the furniture, where nobody lists a "Winter box" as a thing. */
-const isOnlyPlace = ({ name }: Container) =>
-  (mentionsContainerOrSpot(name) || namesContainerOrAnyBox(name)) && !thingCalled(name);
+const isOnlyPlace = ({ name }: Container) => namesHolder(name) && !thingCalled(name);
 
 /** A bare line that names one of the home's containers heads the lines beneath it, unless it may be one more thing. */
 function withOwnContainersAsHeadings(
@@ -41,7 +42,13 @@ function withOwnContainersAsHeadings(
       const namesakes = (isBareItem(entry) && !entry.memo && containers.get(spellingKeyOf(entry.text))) || [];
       const [above, next] = [lines[at - 1], lines[at + 1]];
       const standsAboveItem = above?.line !== entry.line && next?.line === entry.line + 1 && isBareItem(next);
-      if (namesakes.length === 0 || !standsAboveItem || nameKeysOf(home.items).has(nameKey(entry.text))) return entry;
+      if (
+        namesakes.length === 0 ||
+        !standsAboveItem ||
+        containers.has(spellingKeyOf(next.text)) ||
+        nameKeysOf(home.items).has(nameKey(entry.text))
+      )
+        return entry;
       const mayOpen = hasHeading || above?.line !== entry.line - 1 || above.role !== 'item';
       const following = lines.slice(at + 1, at + 1 + (mayOpen ? LINES_THAT_SHOW_CONTENTS : 1));
       const heads = namesakes.some(
@@ -64,19 +71,15 @@ function withOwnContainersAsHeadings(
   });
 }
 
-/** A list for one container may have a title or topics. They only sort what goes in it, unless one is a place. */
-function withTopicsLeftOut(home: Snapshot, entries: readonly Entry[]): readonly Entry[] {
-  const ownNames = new Set(home.containers.map(({ name }) => spellingKeyOf(name)));
-  const isPlace = ({ role, text, holdsOnlyIndented }: Entry) =>
-    role === 'space' ||
-    mayBeRoom(text) ||
-    (namesOneThing(text) && !!holdsOnlyIndented) ||
-    /\d/.test(text) ||
-    mentionsContainerOrSpot(text) ||
-    namesContainerOrAnyBox(text) ||
-    ownNames.has(spellingKeyOf(text));
-  if (entries.filter(isHeading).some(isPlace)) return entries;
-  return entries.map((entry) => (isHeading(entry) ? { ...entry, role: 'leftOut', endsContainer: true } : entry));
+/** Above a list for one container, a lone heading that names no place and no one thing is its title. */
+function withTitleOfContainerLeftOut(home: Snapshot, entries: readonly Entry[]): readonly Entry[] {
+  const [title, another] = entries.filter(isHeading);
+  if (title?.role !== 'container' || another || title !== entries.find(({ role }) => role !== 'leftOut'))
+    return entries;
+  const { text } = title;
+  const isOwn = home.containers.some(({ name }) => spellingKeyOf(name) === spellingKeyOf(text));
+  const isPlaceOrThing = isOwn || /\d/.test(text) || namesHolder(text) || mayBeRoom(text) || namesOneThing(text);
+  return isPlaceOrThing ? entries : withLeftOut(entries, [title]);
 }
 
 /** What only the home's own containers, and the one that the list was opened from, show about its headings. */
@@ -86,5 +89,5 @@ export function withHeadingsReadInHome(
   entries: readonly Entry[],
 ): readonly Entry[] {
   const read = withOwnContainersAsHeadings(home, chosen, entries);
-  return chosen.containerId ? withTopicsLeftOut(home, read) : read;
+  return chosen.containerId ? withTitleOfContainerLeftOut(home, read) : read;
 }

@@ -33,6 +33,7 @@ it.each([
   ['Master bedroom\nDresser\nBed', ['Master bedroom: Dresser', 'Master bedroom: Bed']],
   ['Master bedroom\nRug\nDresser\nLamp', ['Master bedroom: Rug', 'Master bedroom: Dresser', 'Master bedroom: Lamp']],
   ['Storage:\n- Winter box\n- Mower', ['Storage: Winter box', 'Storage: Mower']],
+  ['Winter box\nCable bin', ['Storage: Winter box', 'Storage: Cable bin']],
   ['Ladder\nWinter box\nMower', ['Storage: Ladder', 'Storage: Winter box', 'Storage: Mower']],
   ['Box 7:\nCable bin\nHats', ['Storage/Box 7: Cable bin', 'Storage/Box 7: Hats']],
   ['Attic\nWinter box\nFan', ['Attic: Winter box', 'Attic: Fan']],
@@ -49,9 +50,8 @@ it.each([
 
 it.each([
   ['Ski stuff\n- Goggles\n- Helmet', 'Winter box', 'Winter box'],
-  ['Gloves:\nMittens\nHats:\nBeanie', 'Winter box', 'Winter box'],
+  ['Gloves:\nMittens\nHats:\nBeanie', 'Gloves', 'Hats'],
   ['Winter box\nGoggles\nHelmet', 'Winter box', 'Winter box'],
-  ['Hats:\nBeanie\nTo buy:\nWax\nGloves:\nMittens', 'Winter box', 'Winter box'],
   ['Cable bin\nGoggles', 'Winter box', 'Winter box'],
   ['Sewing kit: needles, thread', 'Sewing kit', 'Sewing kit'],
   ['Goggles\nBox 7:\nHelmet', 'Winter box', 'Box 7'],
