@@ -64,6 +64,10 @@ it.each([
   ['Area,Room,Item\nBasement,Laundry,Iron', ['Laundry']],
   ['Item,Floor,Room\nRug,2nd,Bedroom\nBed,Second,Bedroom', ['Bedroom', 'Bedroom']],
   ['# Upstairs\n## Bathroom\n- Comb\n# Downstairs\n- Rug\n# Bathroom\n- Soap', ['Bathroom', 'Downstairs', 'Bathroom']],
+  [
+    'Upstairs:\nBathroom:\nComb\nBasement:\nBathroom:\nSoap\nDownstairs:\nBathroom:\nMat',
+    ['Upstairs bathroom', 'Bathroom', 'Downstairs bathroom'],
+  ],
   ['Middle floor - Bathroom:\nSoap', ['Middle floor Bathroom']],
 ])('neither merges nor splits the places of %j', (text, places) => expect(placesOf(text)).toEqual(places));
 

@@ -4,6 +4,7 @@ import { capitalized, nameKey } from '../text/plainText';
 import { type Entry, isHeading, RANKS } from './entry';
 import {
   namesFloor,
+  namesFloorOrBasement,
   namesLevelAboveRooms,
   namesNothingButSpace,
   namesSpaceAndNoBox,
@@ -22,7 +23,7 @@ interface RoomPath {
 }
 
 /** A kitchen under two floors' headings is more likely one that the list comes back to. */
-const ON_ANY_FLOOR = ['bathroom', 'toilet', 'bedroom', 'hallway', 'closet'];
+const ON_ANY_FLOOR = ['bathroom', 'toilet', 'bedroom', 'hallway', 'closet', 'office'];
 const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
 /** Equal for "2nd floor", "Second floor" and "Floor 2". */
@@ -41,7 +42,8 @@ function floorsAbove(entries: readonly Entry[]): (string | undefined)[] {
   return entries.map((entry) => {
     if (isHeading(entry) && namesFloor(entry.text)) return void (source = entry);
     if (entry.floor) source = entry;
-    else if (source && isHeading(entry) && endsFloor(source, entry)) source = undefined;
+    else if (source && isHeading(entry) && (endsFloor(source, entry) || namesFloorOrBasement(entry.text)))
+      source = undefined;
     return source?.floor ?? source?.text;
   });
 }

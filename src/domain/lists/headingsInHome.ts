@@ -11,6 +11,7 @@ import { type Entry, isHeading, RANKS, withLeftOut } from './entry';
 import { splitAtHeadings } from './notes/sections';
 import { mayBeRoom, namesOneThing, spacesMeantBy, spaceSpelled } from './placeNames';
 import { spellingKeyOf } from './placeSpelling';
+import { namesAnyKind } from './wording';
 
 const LINES_THAT_SHOW_CONTENTS = 2;
 
@@ -51,11 +52,13 @@ function withOwnContainersAsHeadings(
         return entry;
       const mayOpen = hasHeading || above?.line !== entry.line - 1 || above.role !== 'item';
       const following = lines.slice(at + 1, at + 1 + (mayOpen ? LINES_THAT_SHOW_CONTENTS : 1));
-      const heads = namesakes.some(
-        (own) =>
-          (!spaceId || own.spaceId === spaceId) &&
-          ((mayOpen && isOnlyPlace(own)) || following.some((line) => holds(own, line))),
-      );
+      const heads =
+        !namesAnyKind(next.text, 'furniture') &&
+        namesakes.some(
+          (own) =>
+            (!spaceId || own.spaceId === spaceId) &&
+            ((mayOpen && isOnlyPlace(own)) || following.some((line) => holds(own, line))),
+        );
       hasHeading ||= heads;
       return heads ? { ...entry, role: 'container' } : entry;
     });

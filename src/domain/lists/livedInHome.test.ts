@@ -30,6 +30,10 @@ it.each([
 ])('takes the home’s own container in %j for a heading', (text, saved) => expect(added(text)).toEqual(saved));
 
 it.each([
+  [
+    'Master bedroom\nDresser\nBed\nMascara',
+    ['Master bedroom: Dresser', 'Master bedroom: Bed', 'Master bedroom: Mascara'],
+  ],
   ['Master bedroom\nDresser\nBed', ['Master bedroom: Dresser', 'Master bedroom: Bed']],
   ['Master bedroom\nRug\nDresser\nLamp', ['Master bedroom: Rug', 'Master bedroom: Dresser', 'Master bedroom: Lamp']],
   ['Storage:\n- Winter box\n- Mower', ['Storage: Winter box', 'Storage: Mower']],

@@ -34,9 +34,12 @@ const WHOLE_HOME = /^(?:(?:my|our|the|main) )?(?:home|house|apartment|flat)(?: i
 const IN_OR_OUT = /^(?:(?:in|out)(?:side|doors))$/i;
 
 export const namesSecondHome = (name: string): boolean =>
-  /\b(?:cabin|cottage|chalet|farmhouse|(?:lake|beach|holiday|vacation) (?:house|home))$/i.test(name);
+  /\b(?:cabin|cottage|chalet|farmhouse|(?:lake|beach|holiday|vacation|guest) (?:house|home))$/i.test(name);
 
 export const namesWholeHome = (name: string): boolean => WHOLE_HOME.test(name);
+
+/** A basement is a space, and may have rooms of its own too. */
+export const namesFloorOrBasement = (name: string): boolean => /^basement$/i.test(name) || namesFloor(name);
 
 export const namesFloor = (name: string): boolean => FLOOR.test(name);
 

@@ -22,7 +22,8 @@ import { findOutlineTitle, readOutline } from './sharing/readOutline';
 import type { TableContext } from './tables/columns';
 import { findDelimiter, findMarkdownTables, parseSheet, withOneColumnUnquoted } from './tables/findTables';
 import { withRoomsOutOfHeaders } from './tables/layouts';
-import { joinRead, type ReadEntries, readTable } from './tables/readTable';
+import { joinRead, readTable } from './tables/readTable';
+import type { ReadEntries } from './tables/readUnderHeader';
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 

@@ -9,11 +9,12 @@ const CARRIED_DOWN = [...PLACE_MEANINGS, 'category'] as const;
  * Whether a column's blanks mean "as above". People who write that way start with a value and seldom write it twice
  * running, and they put the column before the names or leave most of it blank.
  */
-function isWrittenOncePerGroup(values: Cells, standsBeforeNames: boolean): boolean {
+function isWrittenOncePerGroup(values: Cells, standsBeforeNames: boolean, holdsRooms: boolean): boolean {
   const filled = values.filter(Boolean);
-  const repeats = values.filter((value, at) => value && value === values[at - 1]).length;
+  const repeats = values.flatMap((value, at) => (value && value === values[at - 1] ? at : []));
   const blanksBetween = values.findLastIndex(Boolean) + 1 - filled.length;
-  if (repeats > 0) return standsBeforeNames && !!values[0] && blanksBetween > repeats;
+  const areSlips = blanksBetween > repeats.length && repeats.every((at) => values[at + 1] !== '');
+  if (repeats.length > 0) return standsBeforeNames && holdsRooms && !!values[0] && areSlips;
   return standsBeforeNames || (!!values[0] && filled.length > 1 && filled.length <= values.length / 2);
 }
 
@@ -31,8 +32,9 @@ export function fillFromAbove(rows: readonly string[][], columns: readonly Colum
     const at = columns.indexOf(column);
     const values = rows.map((cells) => cells[at] ?? '');
     // After the names, a blank box or category is simply none.
-    const mayCarry = at < nameAt || (column === outermost && /space|place/.test(column.meaning));
-    const fillsBlanks = mayCarry && isWrittenOncePerGroup(values, at < nameAt);
+    const holdsRooms = column === outermost && /space|place/.test(column.meaning);
+    const mayCarry = at < nameAt || holdsRooms;
+    const fillsBlanks = mayCarry && isWrittenOncePerGroup(values, at < nameAt, holdsRooms);
     let above = '';
     for (const cells of rows) {
       const value = cells[at] ?? '';

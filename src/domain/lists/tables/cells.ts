@@ -11,8 +11,8 @@ export interface Table {
   hasSections: boolean;
   /** Whether most rows have more than a name, so that a name alone stands out. */
   saysMoreOfMost: boolean;
-  /** Whether rooms or boxes stand among the names, each above its things, with a subtotal or a remark beside it. */
-  hasGroupRows: boolean;
+  /** The lines of rooms and boxes that stand among the names, with a subtotal or a remark beside them. */
+  groupLines: ReadonlySet<number>;
   /** A table may start some way from the sheet's edge. */
   firstColumnAt: number;
 }

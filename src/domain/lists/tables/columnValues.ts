@@ -31,7 +31,8 @@ const NO_WHEREABOUTS =
 const SHARE_IN_ORDER = 0.7;
 const SHARE_OF_KNOWN_PLACES = 0.25;
 const CODE_LABEL = /^(?:id|label|code|ref\.?)$/i;
-const CODE = /^[A-Z]{1,4}[-_]?\d{2,}$/;
+/** "K-001", unlike "CR2032". */
+const CODE = /^[A-Z]{1,4}[-_]?0\d+$/;
 const YES_OR_NO = /^(?:y|n|yes|no|true|false)$/i;
 
 /** The filled cells of each column, from the first rows. */
@@ -80,7 +81,8 @@ export function meaningBesideUsualLabels(
     (NUMBER_LABEL.test(label) || CODE_LABEL.test(label)) && listsContents && lacks('container', 'name');
   if (numbersBoxes || holdsForMost(values, namesNumberedContainer)) return 'container';
   const countsAmounts =
-    /^(?:portions|units|have|left|remaining|balance)$/i.test(label) ||
+    /^(?:portions|units|have|(?:quantity|qty\.?) (?:lost|claimed))$/i.test(label) ||
+    (/^left$/i.test(label) && !labels.some((other) => /^right$/i.test(other))) ||
     (isPlural(label) && isAmount(label) && !/piece|sheet/i.test(label));
   if (countsAmounts && lacks('quantity') && holdsForMost(values, isNumeric)) return 'quantity';
   if (NO_WHEREABOUTS.test(label)) return undefined;

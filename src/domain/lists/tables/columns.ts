@@ -41,7 +41,7 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
       meaning === 'name' &&
       all.includes('contents') &&
       !all.includes('container') &&
-      holdsForMost(samples[at] ?? [], namesNumberedContainer)
+      samples[at]?.every((name) => namesNumberedContainer(name))
         ? 'container'
         : meaning,
     );

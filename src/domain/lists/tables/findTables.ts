@@ -43,7 +43,7 @@ function splitIntoRows(text: string, delimiter: string): string[] {
 
 /** Copied cells keep a ditto mark bare, where two would pass for the ends of one cell. */
 const withDittoMarksQuoted = (text: string) =>
-  /(?:^|\t)"[^\t\n]/m.test(text) ? text : text.replace(/(?<=^|\t)"(?=\t|$)/gm, '""""');
+  /(?:^|\t)"[^\t\n]|[^\t\n\d]"(?:\t|$)/m.test(text) ? text : text.replace(/(?<=^|\t)"(?=\t|$)/gm, '""""');
 
 /** The filled rows of a sheet. A stray quotation mark would swallow the rows after it, so then each is parsed alone. */
 export function parseSheet(copied: string, delimiter: string): TableRow[] {

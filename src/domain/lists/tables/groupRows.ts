@@ -1,27 +1,53 @@
 import type { Space } from '../../records/schemas';
+import { namesNumberedContainer, opensWithBoxNumber } from '../containerNames';
 import { type Entry, plainEntry } from '../entry';
 import { isSurelyPlace, isTopicInCapitals, namesNothingButSpace, namesTopic } from '../placeNames';
 import { roleOfHeading } from '../placePaths';
-import { holdsForMost, mentionsThing } from '../wording';
+import { mentionsThing } from '../wording';
 import { type Cell, cellsMeaning, type Table } from './cells';
+import type { Column } from './columns';
 import type { TableRow } from './findTables';
-import { type Cells, givesPlace, isWording, namesItems } from './labels';
+import { type Cells, filledCellsOf, givesPlace, isNumeric, isWording, namesItems } from './labels';
 import { placeNameIn, placeOf } from './placeCells';
 
-const SHARE_OF_THINGS = 0.4;
+const namesGroup = (spaces: readonly Space[], name = '') =>
+  namesNothingButSpace(spaces, name) || (opensWithBoxNumber(name) && namesNumberedContainer(name));
 
-/** Whether a column of names opens with a room or a box and has more of them further down, with things between. */
-export function hasPlacesAmongNames(spaces: readonly Space[], names: Cells): boolean {
-  const isPlace = (name = '') => isSurelyPlace(spaces, name);
-  if (!isPlace(names[0]) || isPlace(names[1])) return false;
-  return names.slice(1).some((name) => isPlace(name)) && holdsForMost(names, (name) => !isPlace(name), SHARE_OF_THINGS);
+const amountIn = (cell = '') =>
+  isNumeric(cell) ? Number(cell.replace(/[^\d]/g, '')) / (/[.,]\d\d$/.test(cell) ? 100 : 1) : 0;
+
+/** Beside a room's name, a place is one that its rows lack. A number is zero or their sum, unless only they are counted. */
+function fitsGroup(columns: readonly Column[], group: Cells, members: readonly Cells[]): boolean {
+  const quantityAt = columns.findIndex(({ meaning }) => meaning === 'quantity');
+  const isUncounted = !group[quantityAt] && members.every((cells) => cells[quantityAt]);
+  const fitsColumn = ({ meaning }: Column, at: number) => {
+    if (givesPlace(meaning)) return !group[at] || members.every((cells) => !cells[at]);
+    const amount = isUncounted ? 0 : amountIn(group[at]);
+    return amount === 0 || Math.abs(amount - members.reduce((sum, cells) => sum + amountIn(cells[at]), 0)) < 1;
+  };
+  return members.length > 0 && columns.every(fitsColumn);
 }
 
-/** A summary at a sheet's foot has a row for each room. */
-export const hasOnlyRoomsAsNames = (spaces: readonly Space[], names: Cells): boolean =>
-  names.length > 1 &&
-  namesNothingButSpace(spaces, names[0] ?? '') &&
-  holdsForMost(names, (name) => namesNothingButSpace(spaces, name));
+/**
+ * The indexes of the rooms and boxes that stand among the names with a subtotal or a remark beside them. A table is laid
+ * out that way only if it opens with such a row and has another: "Shed" with a price of its own is a belonging.
+ */
+export function findGroupRows(
+  spaces: readonly Space[],
+  rows: readonly Cells[],
+  columns: readonly Column[],
+): Set<number> {
+  const nameAt = columns.findIndex(({ meaning }) => meaning === 'name');
+  const [opener = []] = rows;
+  if (filledCellsOf(opener).length < 2 || !namesGroup(spaces, opener[nameAt])) return new Set();
+  const starts = rows.flatMap((cells, at) => (namesGroup(spaces, cells[nameAt]) ? at : []));
+  const membersOf = (start: number, end: number | undefined) =>
+    rows.slice(start + 1, end).filter((cells) => !/\btotal/i.test(cells[nameAt] ?? ''));
+  const groups = starts.filter((start, nth) =>
+    fitsGroup(columns, rows[start] ?? [], membersOf(start, starts[nth + 1])),
+  );
+  return new Set(groups[0] === 0 && groups.length > 1 ? groups : []);
+}
 
 /** A cell alone in its row heads the rows below, unless it is just an item with nothing more said about it. */
 function headsRowsAlone(
@@ -44,7 +70,7 @@ export function readGroupRow(row: TableRow, cells: readonly Cell[], table: Table
   const isAlone = cells.length === 1 && table.columns.length > 1;
   const [cell] = isAlone ? cells : cellsMeaning(cells, 'name');
   if (!cell) return undefined;
-  const isAmongOthers = table.hasGroupRows && isSurelyPlace(table.spaces, cell.value);
+  const isAmongOthers = table.groupLines.has(row.line);
   if (!isAmongOthers && !(isAlone && headsRowsAlone(cell, row, table))) return undefined;
   const text = placeNameIn(cell).replace(/:$/, '');
   const heading = plainEntry(row.line, text, cell.meaning === 'space' ? 'space' : roleOfHeading(table.spaces, text));

@@ -40,7 +40,8 @@ it('puts a box’s rows in the room that one of them gives, unless two rooms hav
 const placesOf = (text) => savedAs(text).map((saved) => saved.replace(/ \{[^]*/, ''));
 
 it.each([
-  'Item\tQty\tValue\nKitchen\t\t$120\nPlates\t8\t$80\nGarage\t\t$0.00\nDrill\t1\t$90',
+  'Item\tQty\tValue\nKitchen\t\t$80.00\nPlates\t8\t$80\nGarage\t\t$0.00\nDrill\t1\t$90',
+  'Item\tQty\tPrice\nKitchen\t\t$80\nPlates\t8\t$10\nGarage\t\t$90\nDrill\t1\t$90',
   'Item\tQty\tNotes\nKITCHEN\t\tchecked in March\nPlates\t8\t\nGARAGE\t\t\nDrill\t1\t',
   'Row Labels\tSum of Qty\nKitchen\t8\nPlates\t8\nGarage\t1\nDrill\t1\nGrand Total\t9',
   '\tNo.\tDescription\tQty\n\tKitchen\t\t\n\t1\tPlates\t8\n\tGarage\t\t\n\t2\tDrill\t1',
@@ -50,6 +51,7 @@ it.each([
   'Item,Have,Need,Room\nPlates,8,12,Kitchen\nDrill,1,1,Garage',
   'Item,Room,Qty\nPlates,Kitchen,8\n,,\nTool,Brand,Room\nDrill,Acme,Garage',
   'Item,Room,Qty\nPlates,Kitchen,8\nDrill,Garage,1\n,,\nRoom,Total value,\nKitchen,$120,\nGarage,$150,',
+  'Colour,Room\nRed,Kitchen\nBlue,Garage\n,\nItem,Room,Qty\nPlates,Kitchen,8\nDrill,Garage,1',
   'Item,Description,Qty,Location\nK-001,Plates,8,Kitchen\nG-001,Drill,1,Garage',
   'Entry Name,Quantity,Primary Folder,Subfolder-level1\nPlates,8,Home Inventory,Kitchen\nDrill,1,Home Inventory,Garage',
   `Name,Qty,Room\nPlates,8,Kitchen (Rooms/Kitchen%20${'a1'.repeat(16)}.md)\nDrill,1,../Rooms/Garage%20${'b2'.repeat(16)}.md`,
@@ -69,7 +71,20 @@ it.each([
   ['Room,Item\nDen,Pen\n,Ink\n,Rug\nShed,Saw\nShed,Axe', 'Den: Ink'],
   ['Room,Item\nDen,Pen\nDen,Rug\n,Ink\n,Saw\n,Axe', 'Storage: Ink'],
   ['Item,Location,Room\nPen,Home,Kitchen\nInk,Cottage,Kitchen', 'Cottage/Kitchen: Ink'],
-  ['Property,Room,Item\nMain house,Kitchen,Pen\nLake cabin,Kitchen,Ink', 'Lake cabin/Kitchen: Ink'],
+  ['Area,Room,Item\nMain house,Kitchen,Pen\nGuest house,Kitchen,Ink', 'Guest house/Kitchen: Ink'],
+  ['Item,Location,Room\nPen,Cottage,Kitchen\nInk,Cottage,', 'Cottage: Ink'],
+  ['Item,Qty,Value\nGarden,,\nRake,2,10\nShed,1,500\nMower,1,300', 'Garden: Shed'],
+  ['Item,Value\nShed,900\nMower,300\nGreenhouse,500\nHoe,4', 'Storage: Shed'],
+  ['Item,Room,Notes\nBox 1,Attic,lights\nCrib,Attic,\nBox 2,Shed,paint\nMower,Shed,', 'Shed: Box 2'],
+  ['Item,Qty\nKitchen,\nKettle,1\nGarage,\nDrill,2\nAttic,', 'Garage: Drill ×2'],
+  ['Item,Location\nKitchen,\nPlates,Top cupboard\nBowls,same\nShed,\nSaw,Shelf', 'Kitchen/Top cupboard: Bowls'],
+  ['Item,Location,Notes\nPan,Kitchen,\n,,\nVase,Shelf,Fragile\nDrill,Garage,', 'Storage/Shelf: Vase'],
+  ['Room,Item\nDen,Pen\nDen,Rug\n,Ink\n,Map\nShed,Saw', 'Storage: Ink'],
+  ['Box,Item\n1,Plates\n1,Cups\n,Sofa\n,Bed\n2,Books', 'Storage: Sofa'],
+  ['Name,Contents,Room\nBox 1,Books,Attic\nBox 2,Toys,Attic\nSofa,,Garage', 'Garage: Sofa'],
+  ['Item,Quantity Lost,Quantity owned\nPlates,2,8', 'Storage: Plates ×8'],
+  ['Box,Contents,Qty\nBin 1,"Batteries, AA",24', 'Storage/Bin 1: Batteries, AA ×24'],
+  ['Item,Description,Qty\nCR2032,Coin battery,10\nCR2025,Coin battery,2', 'Storage: CR2025 ×2'],
 ])('reads %j with %s', (text, saved) => expect(placesOf(text)).toContain(saved));
 
 it('does not repeat a maker that the name opens with', () =>
@@ -88,3 +103,13 @@ it.each([
   ],
   ['Items\nKitchen:\n"Pans, iron"', ['Kitchen: Pans, iron']],
 ])('takes no lone line of %j for part of a cell', (text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it('takes the mark before a cell’s first line break for no ditto', () =>
+  expect(savedAs('Item\tRoom\tNotes\nSaw\tShed\t"\nsharp"\nAxe\tShed\t')).toEqual(['Shed: Saw {sharp}', 'Shed: Axe']));
+
+it('lists a second table’s header as left out, and keeps the rows under a header that only names their place', () => {
+  expect(previewOf('Item,Room,Qty\nPan,Den,1\n,,\nTool,Brand,Room\nSaw,Acme,Shed').leftOut).toMatchObject([
+    { text: 'Tool · Brand · Room' },
+  ]);
+  expect(savedAs('Pantry\tQty\tExpires\nRice\t1\t\n\nFreezer\tQty\tExpires\nPeas\t2\t').at(-1)).toMatch(/: Peas ×2$/);
+});

@@ -42,7 +42,7 @@ const USUAL_LABELS = Object.entries({
   place:
     '(?:storage |item |current |primary )?(?:location|place|folder)(?: name| path| in \\w+| \\d)?|(?!purchase|store )\\w+ location|where(?!.*(?:purchase|bought|buy|acquired|from))(?: \\w+){0,3}|storage(?: area)?|(?:which )?freezer|(?:lager|stand)?ort|emplacement|ubicacion|(?:stored|kept)(?: in| at)?|(?:lives|located) in',
   quantity:
-    '(?:item |total |current |stock )?(?:quantity|qty|count)(?: of items?| lost| claimed| owned| ordered| packed| left| available| remaining| on hand| in stock)?|' +
+    '(?:item |total |current |stock )?(?:quantity|qty|count)(?: of items?| owned| ordered| packed| left| available| remaining| on hand| in stock)?|' +
     'amount|amt|nos|number|how many(?! years| months| days).*|pcs|(?:in )?stock|on hand|(?:no|number) of (?:items|pieces|units)|anzahl|menge|quantite|cantidad|aantal|quantita',
   category: '(?:item )?(?:category|categories)',
   seasonal: '(?:is )?seasonal',
@@ -94,7 +94,10 @@ export const filledCellsOf = (cells: Cells): string[] =>
 export const isNumberAmongLabels = (cell: string): boolean => /^(?:0|(?:19|20)\d\d)$/.test(cell.trim());
 
 /** Labels that may just as well be a row's own place or thing. */
-const LIKE_A_VALUE = new RegExp(`^(?:storage |moving )?(?:(?!container)${HOLDER}|storage|stock|folder|freezer)$`, 'i');
+export const LIKE_A_VALUE = new RegExp(
+  `^(?:storage |moving )?(?:(?!container)${HOLDER}|storage|stock|folder|freezer)$`,
+  'i',
+);
 
 /** How many different things a row names by their usual labels. A row with a count or a price in it is no header. */
 export function countUsualLabels(cells: Cells): number {

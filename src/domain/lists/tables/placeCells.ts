@@ -12,7 +12,7 @@ import type { PlacePath } from '../entry';
 import { withSingleSpaces } from '../markup/inline';
 import {
   mayBeRoom,
-  namesFloor,
+  namesFloorOrBasement,
   namesLevelAboveRooms,
   namesOneThing,
   namesSecondHome,
@@ -75,12 +75,12 @@ const namesPartOrSpot = (name: string) => mentionsContainerOrSpot(name) || names
 
 /** Beside its room, a row's "Home", "Upstairs" or area is no container in that room, and a cottage holds the room. */
 function asReadBesideRoom(cell: Cell, standsBefore: boolean): Cell {
-  const isOfPlace = cell.meaning === 'place' || /^(?:property|house|home)$/i.test(cell.label);
-  if (isOfPlace && standsBefore && namesSecondHome(cell.value)) return { ...cell, meaning: 'space' };
+  if (cell.meaning !== 'place') return cell;
+  if (standsBefore && namesSecondHome(cell.value)) return { ...cell, meaning: 'space' };
   const isAroundRoom = AREA_LABEL.test(cell.label)
     ? !namesPartOrSpot(cell.value)
     : standsBefore && namesLevelAboveRooms(cell.value);
-  return cell.meaning === 'place' && isAroundRoom ? { ...cell, meaning: 'detail' } : cell;
+  return isAroundRoom ? { ...cell, meaning: 'detail' } : cell;
 }
 
 const isFormerPlace = ({ label, meaning }: Cell) =>
@@ -101,8 +101,8 @@ export function withPlaceCellsWeighed(written: readonly Cell[]): Cell[] {
 export function floorOf(cells: readonly Cell[]): string | undefined {
   const names = cellsMeaning(cells, 'detail').flatMap(({ label, value }) => {
     if (/^(?:floor|storey)$/i.test(label))
-      return [`Floor ${value}`, `${value} floor`, value].find(namesFloor) ?? (/^basement$/i.test(value) ? value : []);
-    return /^(?:area|zone|level|location)$/i.test(label) && namesFloor(value) ? value : [];
+      return [value, `Floor ${value}`, `${value} floor`].find(namesFloorOrBasement) ?? [];
+    return /^(?:area|zone|level|location)$/i.test(label) && namesFloorOrBasement(value) ? value : [];
   });
   return names[0];
 }
@@ -113,7 +113,11 @@ export function placeOf(cells: readonly Cell[], { spaces, columns, isExact }: Ta
   const names = isExact ? written : [...new Set(written.map((name, at) => (at ? name : roomIn(spaces, name))))];
   const [meaning, first = ''] = [placeCells[0]?.meaning, names[0]];
   const isPath = names.length > placeCells.length;
-  if (meaning === 'space' || ((meaning === 'place' || isPath) && namesSpaceAndNoBox(spaces, first))) {
+  if (
+    meaning === 'space' ||
+    (meaning === 'place' && namesSecondHome(first)) ||
+    ((meaning === 'place' || isPath) && namesSpaceAndNoBox(spaces, first))
+  ) {
     return { names, startsWith: 'space', isSpaceStated: meaning === 'space' && !isPath };
   }
   const isSpot = namesContainer(first) || (names.length === 1 && isTooSmallForRoom(spaces, first));

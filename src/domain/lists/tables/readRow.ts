@@ -29,6 +29,12 @@ function nameOf(cells: readonly Cell[]): string {
   return [first, ...others.filter((other) => !`${first} `.startsWith(`${other} `))].join(' ');
 }
 
+/** With 24 beside it, "Batteries, AA" is one thing. */
+function namesIn(contents: string, quantity: number): string[] {
+  const names = splitEnumeration(contents.replaceAll('\n', ';'));
+  return names.length === 2 && quantity > names.length ? [contents] : names;
+}
+
 /** Beside several names, a quantity counts them all. */
 const withCountAsDetail = (cell: Cell): Cell => (cell.meaning === 'quantity' ? { ...cell, meaning: 'detail' } : cell);
 
@@ -75,7 +81,9 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
   );
   const names = [
     nameOf(cells),
-    ...cellsMeaning(cells, 'contents').flatMap(({ value }) => splitEnumeration(value.replaceAll('\n', ';'))),
+    ...cellsMeaning(cells, 'contents').flatMap(({ value }) =>
+      namesIn(value, Number(cellsMeaning(cells, 'quantity')[0]?.value)),
+    ),
   ].filter(nameKey);
   refuseTooManyLines(names.length);
 

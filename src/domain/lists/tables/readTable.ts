@@ -4,37 +4,15 @@ import { isBulleted, withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
 import { readNote } from '../notes/readNote';
 import { namesList } from '../notes/title';
-import { namesTopic } from '../placeNames';
 import { roleOfHeading } from '../placePaths';
-import { isOwnHeader, withoutFormulaGuard } from '../sharing/spreadsheet';
-import { holdsForMost } from '../wording';
-import { fillFromAbove } from './asAbove';
-import { type Column, readColumns, type TableContext } from './columns';
+import type { TableContext } from './columns';
 import type { TableRow } from './findTables';
-import { hasOnlyRoomsAsNames, hasPlacesAmongNames } from './groupRows';
-import {
-  countUsualLabels,
-  filledCellsOf,
-  findUsualHeader,
-  givesPlace,
-  MOST_COLUMNS,
-  namesItems,
-  saysNothing,
-  usualMeaningOf,
-} from './labels';
+import { countUsualLabels, filledCellsOf, findUsualHeader, MOST_COLUMNS, namesItems, usualMeaningOf } from './labels';
 import { hasOwnLabels, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfPlaces } from './layouts';
-import { saysNoPlace } from './placeCells';
-import { readRow, textOfRow } from './readRow';
+import { headsOtherTable, headsSummary } from './otherTables';
+import { textOfRow } from './readRow';
+import { type ReadEntries, readUnderHeader } from './readUnderHeader';
 import { withRoomColumnsAsRows } from './roomColumns';
-import { withRunOnCellsJoined } from './runOnCells';
-
-export interface ReadEntries {
-  entries: readonly Entry[];
-  columns: readonly Column[];
-}
-
-/** Homebox fills every field that was never set. */
-const UNSET_IN_HOMEBOX = /^(?:false|0|0\.00?|000-000|0001-\d\d-\d\d.*)$/i;
 
 export const joinRead = (parts: readonly ReadEntries[]): ReadEntries => ({
   entries: parts.flatMap(({ entries }) => entries),
@@ -42,39 +20,6 @@ export const joinRead = (parts: readonly ReadEntries[]): ReadEntries => ({
 });
 
 const leftOutRow = (row: TableRow) => plainEntry(row.line, textOfRow(row), 'leftOut');
-
-function readUnderHeader(header: TableRow | undefined, lines: readonly TableRow[], context: TableContext): ReadEntries {
-  const isExact = isOwnHeader(header?.cells ?? []);
-  const cellsOf = ({ cells }: TableRow) => cells.map((cell) => withoutFormulaGuard(isExact ? cell : cell.trim()));
-  const columns = readColumns(header?.cells, isExact ? [] : lines.map(cellsOf), context);
-  const rows = isExact ? lines : withRunOnCellsJoined(context.spaces, lines, columns);
-  const written = rows.map(cellsOf);
-  const nameAt = columns.findIndex(({ meaning }) => meaning === 'name');
-  const names = isExact ? [] : written.flatMap((cells) => cells[nameAt] || []);
-  const isSummary = !columns.some(({ meaning }) => givesPlace(meaning)) && hasOnlyRoomsAsNames(context.spaces, names);
-  if (isSummary) return { columns, entries: rows.map(leftOutRow) };
-  const hasGroupRows = hasPlacesAmongNames(context.spaces, names);
-  const isUnset = (cell: string, at: number) =>
-    saysNothing(cell) ||
-    (givesPlace(columns[at]?.meaning) && saysNoPlace(cell)) ||
-    (columns[at]?.meaning === 'detail' && header?.cells[at]?.startsWith('HB.') && UNSET_IN_HOMEBOX.test(cell));
-  // Before "n/a" is cleared, since it says that there is none and not "as above".
-  if (!isExact && !hasGroupRows) fillFromAbove(written, columns);
-  const values = isExact ? written : written.map((cells) => cells.map((cell, at) => (isUnset(cell, at) ? '' : cell)));
-  const [opener = [], second = []] = values.slice(0, 2).map((cells) => cells.filter(Boolean));
-  const hasSections = opener.length === 1 && second.length > 1 && opener.every(namesTopic);
-  const saysMoreOfMost = holdsForMost(values, (cells) => cells.filter(Boolean).length > 1);
-  const table = {
-    spaces: context.spaces,
-    columns,
-    isExact,
-    hasSections,
-    saysMoreOfMost,
-    hasGroupRows,
-    firstColumnAt: Math.max(0, header?.cells.findIndex((cell) => cell.trim()) ?? 0),
-  };
-  return { columns, entries: rows.flatMap((row, at) => readRow(row, values[at] ?? [], table)) };
-}
 
 /** A column or a row that opens with a place and goes on with its things. */
 const readPlaceWithThings = (cells: readonly { line: number; cell?: string }[], { spaces }: TableContext): Entry[] =>
@@ -150,8 +95,8 @@ export function readTable(written: readonly TableRow[], context: TableContext, h
     row.cells[0] === header.cells[0] && (textOfRow(row) === headerText || countUsualLabels(row.cells) > 1);
   const opensOtherTable = ({ cells, followsBlankRow }: TableRow, at: number) =>
     (at === 0 || followsBlankRow) &&
-    countUsualLabels(cells) > 0 &&
-    holdsForMost(filledCellsOf(cells), (cell) => !!usualMeaningOf(cell));
+    cells.slice(1).join() !== header.cells.slice(1).join() &&
+    headsOtherTable(cells, at < headerAt);
   const starts = rows.flatMap((row, at) =>
     row === header || isHeaderAgain(row) || opensOtherTable(row, at) ? at : [],
   );
@@ -168,11 +113,17 @@ export function readTable(written: readonly TableRow[], context: TableContext, h
   const rowsBefore = (start: number | undefined, from: number) =>
     rows.slice(from, (start ?? rows.length) - headingAbove(start).length);
 
+  /** Another table's header is listed as left out, in case it is a row. */
+  function readFrom(start: number, end: number | undefined): ReadEntries[] {
+    const [top, body] = [rows[start], rowsBefore(end, start + 1)];
+    if (!top || top === header || isHeaderAgain(top)) return [readUnderHeader(top, body, context)];
+    const isSummary = headsSummary(top.cells);
+    const leftOut = { entries: (isSummary ? [top, ...body] : [top]).map(leftOutRow), columns: [] };
+    return isSummary ? [leftOut] : [leftOut, readUnderHeader(top, body, context)];
+  }
+
   return joinRead([
     { entries: readAboveHeader(rowsBefore(starts[0], 0), context), columns: [] },
-    ...starts.flatMap((at, nth) => [
-      { entries: headingAbove(at), columns: [] },
-      readUnderHeader(rows[at], rowsBefore(starts[nth + 1], at + 1), context),
-    ]),
+    ...starts.flatMap((at, nth) => [{ entries: headingAbove(at), columns: [] }, ...readFrom(at, starts[nth + 1])]),
   ]);
 }
