@@ -84,3 +84,19 @@ test('what will not be kept is under To check', async ({ app }) => {
   await expect(app.byId('preview-row')).toContainText(['Line 2: It is there as ×6, and stays so.']);
   await expect(app.byId('preview-place')).toContainText(['Line 3: A container cannot keep this line’s memo.']);
 });
+
+test('a list finds the rooms beneath its root and the home’s own box, and says what each place is', async ({
+  app,
+  page,
+}) => {
+  const sheet = 'HB.location,HB.name\nHome / Garage / box #01,Rope\nHome / Garage / box #01,Hooks\nHome / Office,Lamp';
+  await enter(app, sheet, homeAfter('Garage:\nBox 1:\nRope'));
+  await expect(app.button('Box 1, container, 1 item')).toBeVisible();
+  await expect(app.button('Office, new space, 1 item')).toBeVisible();
+  await app.tap('Save');
+  await expectSaved(page, [
+    { name: 'Rope', space: 'Garage', container: 'Box 1' },
+    { name: 'Hooks', space: 'Garage', container: 'Box 1' },
+    { name: 'Lamp', space: 'Office', container: null },
+  ]);
+});
