@@ -2,15 +2,8 @@ import { groupBy } from '../records/recordLists';
 import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
 import { type Entry, isHeading, RANKS } from './entry';
-import {
-  namesFloor,
-  namesFloorOrBasement,
-  namesLevelAboveRooms,
-  namesNothingButSpace,
-  namesSpaceAndNoBox,
-  namesWholeHome,
-  spaceCalled,
-} from './placeNames';
+import { namesFloor, namesFloorOrBasement, namesLevelAboveRooms, namesWholeHome } from './levelNames';
+import { namesNothingButSpace, namesSpaceAndNoBox, spaceCalled } from './placeNames';
 import { splitPath } from './placePaths';
 import { isInCapitals, namesAnyKind, takeUntil } from './wording';
 

@@ -28,17 +28,13 @@ function withSpacesAgreed(placed: readonly PlacedEntry[]): PlacedEntry[] {
 
 /** A sheet may give a box's room only once. Its other rows are in that room, unless two rooms have such a box. */
 function withBoxesAgreed(placed: readonly PlacedEntry[]): PlacedEntry[] {
-  const boxOf = ({
-    entry,
-    place: {
-      containers: [box = ''],
-    },
-  }: PlacedEntry) => (entry.place && !entry.isExact && NUMBERED_BOX.test(box) ? spellingKeyOf(box) : '');
+  function boxOf({ entry, place }: PlacedEntry): string {
+    const [box = ''] = place.containers;
+    return entry.place && !entry.isExact && NUMBERED_BOX.test(box) ? spellingKeyOf(box) : '';
+  }
+  const inRooms = placed.filter(({ place }) => place.space);
   const spaceByBox = new Map<string, string | undefined>();
-  for (const [box, rows] of groupBy(
-    placed.filter(({ place }) => place.space),
-    boxOf,
-  )) {
+  for (const [box, rows] of groupBy(inRooms, boxOf)) {
     const spaces = rows.map(({ place }) => place.space ?? '');
     if (box && new Set(spaces.map(spellingKeyOf)).size === 1) spaceByBox.set(box, spaces[0]);
   }

@@ -7,6 +7,7 @@ import { isAmong, type Thing, thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
 import { isSortOf, sameThingKey } from '../vocabulary/readName';
 import { namesContainer, namesNumberedContainer, namesSpot, opensWithBoxNumber } from './containerNames';
+import { namesSecondHome } from './levelNames';
 import { spellingKeyOf } from './placeSpelling';
 import {
   endsInPlural,
@@ -27,25 +28,6 @@ export const MOST_WORDS_IN_ROOM = 5;
 const FEWEST_MEMBERS_OF_A_KIND = 8;
 const LIKE_A_ROOM =
   /^(?:in )?(?:the |my |our |\S+['’]s )?(?:car|van|truck|boat|trailer)$|^(?:outside|store|dining)$|^(?:gazebo|pergola|sauna|stables?)$|^(?:(?:up|down)stairs|upper|lower|hall|kids['’]?) bath$|^(?:at )?(?:\S+ )?\S+['’]s (?:house|place)$|^(?:at )?(?:m[ou]m|dad|parent|gran(?:dma|dpa)?|nan)s['’]? (?:house|place)$|^at (?:\S+ )?\S+['’]s$/i;
-
-const FLOOR =
-  /^(?:(?:up|down)stairs|(?:ground|first|second|third|fourth|\d(?:st|nd|rd|th)|main|top|middle|bottom|upper|lower|garden|attic|basement) (?:floor|level)|floor \d)$/i;
-const WHOLE_HOME = /^(?:(?:my|our|the|main) )?(?:home|house|apartment|flat)(?: inventory)?$|^(?:all items|inventory)$/i;
-const IN_OR_OUT = /^(?:(?:in|out)(?:side|doors))$/i;
-
-export const namesSecondHome = (name: string): boolean =>
-  /\b(?:cabin|cottage|chalet|farmhouse|(?:lake|beach|holiday|vacation|guest) (?:house|home))$/i.test(name);
-
-export const namesWholeHome = (name: string): boolean => WHOLE_HOME.test(name);
-
-/** A basement is a space, and may have rooms of its own too. */
-export const namesFloorOrBasement = (name: string): boolean => /^basement$/i.test(name) || namesFloor(name);
-
-export const namesFloor = (name: string): boolean => FLOOR.test(name);
-
-/** "Home", "Upstairs" and "Outside" hold rooms. */
-export const namesLevelAboveRooms = (name: string): boolean =>
-  namesWholeHome(name) || namesFloor(name) || IN_OR_OUT.test(name);
 
 /** The vocabulary's room for a name. A word of several senses ("Laundry") is one only when it stands alone. */
 function roomOf(name: string): Thing | undefined {

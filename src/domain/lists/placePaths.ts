@@ -3,14 +3,8 @@ import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
 import { sameThingKey } from '../vocabulary/readName';
 import { namesContainer, namesPartOfRoom, namesPosition, NEAR, opensWithBoxNumber } from './containerNames';
-import {
-  namesFloor,
-  namesLevelAboveRooms,
-  namesNothingButSpace,
-  namesSpace,
-  namesSpaceAndNoBox,
-  spaceCalled,
-} from './placeNames';
+import { namesFloor, namesLevelAboveRooms } from './levelNames';
+import { namesNothingButSpace, namesSpace, namesSpaceAndNoBox, spaceCalled } from './placeNames';
 import { namesThing } from './wording';
 
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;

@@ -9,17 +9,9 @@ import {
   PACKING_BOX,
 } from '../containerNames';
 import type { PlacePath } from '../entry';
+import { namesFloorOrBasement, namesLevelAboveRooms, namesSecondHome } from '../levelNames';
 import { withSingleSpaces } from '../markup/inline';
-import {
-  mayBeRoom,
-  namesFloorOrBasement,
-  namesLevelAboveRooms,
-  namesOneThing,
-  namesSecondHome,
-  namesSpace,
-  namesSpaceAndNoBox,
-  spaceCalled,
-} from '../placeNames';
+import { mayBeRoom, namesOneThing, namesSpace, namesSpaceAndNoBox, spaceCalled } from '../placeNames';
 import { splitPath } from '../placePaths';
 import { roomOfSpot } from '../roomsOfSpots';
 import { type Cell, cellsMeaning, type Table } from './cells';
