@@ -5,7 +5,7 @@ const MAIL_FIELD = /^(?:from|to|cc|sent|date|subject): /i;
 const OPENS_OLDER_MAIL = /^-* ?(?:begin )?(?:forwarded|original) message ?-*$|^On .{0,40}\d.{0,120} wrote$/i;
 const GREETING = /^(?:(?:hi|hello|hey|dear)(?: [^,]{0,25})?(?:[,!]$|, here(?: is| are|['’]s) [^:]*$)|subject: )/i;
 const SIGN_OFF =
-  /^(?:(?:best |kind |warm )?regards|best wishes|(?:many )?thanks|thank you|yours (?:sincerely|faithfully|truly)|(?:speak|talk) soon|cheers|(?:lots of )?love(?:,? (?:m[ou]m|dad))?|sent from my .*)[\s,.!x]*$/i;
+  /^(?:(?:best |kind |warm )?regards|best wishes|(?:all the )?best(?=,)|(?:many )?thanks|thank you|yours (?:sincerely|faithfully|truly)|(?:speak|talk) soon|cheers|(?:lots of )?love(?:,? (?:m[ou]m|dad))?|sent from my .*)[\s,.!x]*$/i;
 const CHAT_NOTICE =
   /^(?:(?:image|video|audio|sticker|gif|document) omitted|(?:this message was|you) deleted(?: this message)?\.?)$/i;
 /** A plain "Thank you" may be a sort of card. */

@@ -290,3 +290,13 @@ it.each([
   ['Pantry:\n- Rice\n\nCurrently out of stock (3 items)\nBeans, Flour, Sugar', 'Pantry: Rice'],
   ['Pantry:\nRice\n\nCopyright © 2008', 'Pantry: Rice'],
 ])('saves one item of the page %j', (text, saved) => expect(savedAs(text)).toEqual([saved]));
+
+it.each([
+  ['Shed:\nJars, quart ....... 24\nFilters 16x25x1 ... 4', ['Shed: Jars, quart ×24', 'Shed: Filters 16x25x1 ×4']],
+  ['Shed:\nBox 1:\nSaw\nWithout box:\nSledge', ['Shed/Box 1: Saw', 'Shed: Sledge']],
+  ['Shed:\nSaw\n\nBest,\nAunt', ['Shed: Saw']],
+  [
+    'couch\nmattress\n\ngrey tote\n- hats\n\nblack tote\n- maps',
+    ['Storage: couch', 'Storage: mattress', 'Storage/grey tote: hats', 'Storage/black tote: maps'],
+  ],
+])('reads the note %j', (text, saved) => expect(savedAs(text)).toEqual(saved));

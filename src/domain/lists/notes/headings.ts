@@ -13,16 +13,16 @@ import { splitRemark } from '../itemFields';
 import { isSurelyPlace, isTopicInCapitals, namesNothingButSpace, namesOneThing, namesTopic } from '../placeNames';
 import { mayBePlace, namesPath, roleOfHeading } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
-import { isInCapitals, namesThing } from '../wording';
+import { endsInPlural, isInCapitals, namesThing } from '../wording';
 import { headsAside, headsErrands } from './asides';
 import type { NoteLine } from './noteLines';
-import { mayHeadParagraph, type Note } from './survey';
+import { mayHeadParagraph, namesLargeFurniture, type Note } from './survey';
 
 /** It only announces the lines of the place above it. */
 const ANNOUNCES_LIST =
   /^(?:the |full )?(?:contents?|contains|items|list|intro(?:duction)?|overview|about|contributing)$|^here(?:['’]s| is| are) | (?:the following|as follows)$/i;
 const ANNOUNCES_LOOSE_THINGS = new RegExp(
-  `^(?:loose|unboxed|not (?:in )?(?:a )?(?:${PACKING_BOX}|boxed|bag)(?:e?s)?)(?: items| things)?$`,
+  `^(?:loose|unboxed|(?:not (?:in )?|without |no )(?:a )?(?:${PACKING_BOX}|boxed|bag)(?:e?s)?)(?: items| things)?$`,
   'i',
 );
 
@@ -53,6 +53,15 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   const isSetApart = leadsParagraph && note.hasParagraphs;
   if (isSetApart && note.hasLoneHeadings) return false;
+  // A sofa above a mattress only opens a paragraph of large things.
+  if (
+    isSetApart &&
+    !standsOut &&
+    !mayHeadParagraph(note.spaces, text) &&
+    !endsInPlural(text) &&
+    [text, next.text].every(namesLargeFurniture)
+  )
+    return false;
   if (isSetApart)
     return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text) || headsErrands(text);
   return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));

@@ -34,10 +34,11 @@ export interface Note {
   opensAsPlainList: boolean;
 }
 
+export const namesLargeFurniture = (text: string): boolean => namesAnyKind(text, ...MORE_THING_THAN_PLACE);
+
 /** "Wardrobe" and "Under the bed" may head a paragraph, where "Bed" is just its first thing. */
 export const mayHeadParagraph = (spaces: readonly Space[], text: string): boolean =>
-  (mayBePlace(spaces, text) || opensWithBoxNumber(text)) &&
-  (saysWhere(text) || !namesAnyKind(text, ...MORE_THING_THAN_PLACE));
+  (mayBePlace(spaces, text) || opensWithBoxNumber(text)) && (saysWhere(text) || !namesLargeFurniture(text));
 
 const isAboveItsSorts = ({ text }: NoteLine, following: readonly NoteLine[]): boolean =>
   namesKindOf(

@@ -124,6 +124,7 @@ const FORMS: [RegExp, ((counted: CountedName) => boolean)?][] = [
   [trailing(`${BREAK}? [xｘ](?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'x')],
   [trailing(`${BREAK}? X(?<count>${NUMBER})`, 'u'), (counted) => !isModelNumber(counted, 'X')],
   [trailing(`${BREAK}?(?: x | \\* ?| ?× ?|(?<=s) ?[.…]{3,40} ?(?=\\d\\d?$))(?<count>${NUMBER})`), followsNoSize],
+  [trailing(` \\.{3,60} (?<count>${SMALL_NUMBER})`), ({ name }) => !/\bsize$/i.test(name)],
   [
     trailing(`(?:${BREAK} |(?= x ?\\d+ ) x ?)(?<count>${SMALL_NUMBER}\\+?(?: \\p{L}+)?)`),
     (counted) => followsNoSize(counted) && isCountOrAmount(counted) && !endsDescription(counted),
