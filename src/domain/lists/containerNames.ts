@@ -74,6 +74,10 @@ export const saysWhere = (text: string): boolean =>
 export const mentionsContainerOrSpot = (name: string): boolean =>
   namesContainer(name) || saysWhere(name) || subjectOf(name).some(holdsThings);
 
+/** Also a box that is a product of its own. */
+export const mentionsAnyHolder = (name: string): boolean =>
+  mentionsContainerOrSpot(name) || namesContainerOrAnyBox(name);
+
 /** "Top drawer" and "Under the sink" are never things in a list. */
 export function namesSpot(name: string): boolean {
   const [, article, holder] = BESIDE_A_LANDMARK.exec(name) ?? [];

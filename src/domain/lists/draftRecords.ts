@@ -8,8 +8,9 @@ import { uniqueKey } from '../records/uniqueNames';
 import { freshColor } from '../rules/categories';
 import type { Place } from '../rules/items';
 import type { ListedSpace } from '../rules/lists';
+import { containersBySpace } from '../rules/placeGroups';
 import { lengthOf, nameKey } from '../text/plainText';
-import { containersBySpelling } from './containersBySpelling';
+import { containersBySpelling } from './containersOfHome';
 import type { NamedPlace } from './entry';
 import { splitOverflow } from './itemFields';
 import { spaceCalled, spacesMeantBy, spaceSpelled } from './placeNames';
@@ -28,7 +29,8 @@ export const isSpaceChosen = ({ spaceId, spaceName }: DefaultPlace): boolean => 
 /** The spelling keys of the containers in the space that takes what has no other. These stay there when listed again. */
 export function containersInDefaultSpace(home: Snapshot, chosen: DefaultPlace): ReadonlySet<string> {
   const space = spaceCalled(home.spaces, defaultSpaceName(chosen));
-  return new Set(home.containers.flatMap(({ spaceId, name }) => (spaceId === space?.id ? spellingKeyOf(name) : [])));
+  const inSpace = space && containersBySpace(home.containers).get(space.id);
+  return new Set(inSpace?.map(({ name }) => spellingKeyOf(name)));
 }
 
 export const problemWithSpaceName = (name: string): string | undefined =>
@@ -71,7 +73,7 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listed:
   const spaces = new Map<string, ListedSpace>();
   const containers = new Map(home.containers.map((container) => [uniqueKey(container), container]));
   const categories = new Map(home.categories.map((category) => [nameKey(category.name), category]));
-  const containersBySpace = new Map<string, Map<string, Container>>();
+  const spellingsBySpace = new Map<string, Map<string, Container>>();
   const spacesBySpelling = new Map<string, ListedSpace>();
   // A list with both "Living room" and "Family room" means two rooms.
   const takenSpaces = new Set<ListedSpace | undefined>(
@@ -105,7 +107,7 @@ export function createDrafts(home: Snapshot, defaultPlace: DefaultPlace, listed:
     const draft = () => drafted(drafts.containers, container);
     return getOrCreate(containers, uniqueKey(container), () => {
       if (isExact) return draft();
-      const inSpace = getOrCreate(containersBySpace, space.id, () => containersBySpelling(home, space, nestedInList));
+      const inSpace = getOrCreate(spellingsBySpace, space.id, () => containersBySpelling(home, space, nestedInList));
       return getOrCreate(inSpace, spellingKeyInRoom(space.name, name), draft);
     });
   }

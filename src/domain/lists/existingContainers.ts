@@ -5,6 +5,7 @@ import type { Snapshot } from '../records/snapshot';
 import { itemsByContainer } from '../rules/placeGroups';
 import { nameKey } from '../text/plainText';
 import { namesNumberedContainer, namesSpot } from './containerNames';
+import { containersSpelled } from './containersOfHome';
 import { containersInDefaultSpace, type DefaultPlace, isSpaceChosen } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
 import { readItemFields } from './itemFields';
@@ -21,9 +22,9 @@ const outermostOf = ({ containers: [name = ''] }: NamedPlace) => spellingKeyOf(n
  */
 export function withExistingContainers(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]) {
   if (isSpaceChosen(chosen)) return placed;
-  const containersByName = groupBy(home.containers, ({ name }) => spellingKeyOf(name));
+  const namesakesOf = ({ containers: [name = ''] }: NamedPlace) => containersSpelled(home, name);
   const roomless = groupBy(
-    placed.filter(({ place }) => !place.space && containersByName.has(outermostOf(place))),
+    placed.filter(({ place }) => !place.space && namesakesOf(place).length > 0),
     ({ place }) => outermostOf(place),
   );
   if (roomless.size === 0) return placed;
@@ -31,7 +32,7 @@ export function withExistingContainers(home: Snapshot, chosen: DefaultPlace, pla
 
   function findSpaceId(name: string, inside: readonly PlacedEntry[]): string | undefined {
     if (inDefaultSpace.has(name)) return undefined;
-    const namesakes = containersByName.get(name) ?? [];
+    const namesakes = inside[0] ? namesakesOf(inside[0].place) : [];
     const listed = new Set(inside.map(({ entry }) => nameKey(readItemFields(entry, '').name)));
     const holdsListed = ({ id }: Container) =>
       itemsByContainer(home.items)

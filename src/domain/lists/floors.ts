@@ -48,14 +48,14 @@ function readRoomPaths(spaces: readonly Space[], entries: readonly Entry[]): (Ro
   const listedSpaces = new Set(
     entries.flatMap(({ place }) => (place && place.startsWith !== 'container' ? nameKey(place.names[0] ?? '') : [])),
   );
-  const hasTwoHomes =
-    new Set(written.flatMap(([first = '', second]) => (second && namesWholeHome(first) ? nameKey(first) : []))).size >
-    1;
+  const homes = new Set(
+    written.flatMap(([first = '', second]) => (second && namesWholeHome(first) ? nameKey(first) : [])),
+  );
+  const isLevel = (name: string) => namesLevelAboveRooms(name) && !(homes.size > 1 && namesWholeHome(name));
   const floors = floorsAbove(entries);
 
   return entries.map(({ place, role }, at) => {
     const path = written[at] ?? [];
-    const isLevel = (name: string) => namesLevelAboveRooms(name) && !(hasTwoHomes && namesWholeHome(name));
     const levels = place?.isSpaceStated ? [] : takeUntil(path, (name) => !isLevel(name));
     const names = path.slice(levels.length);
     const [room] = names;

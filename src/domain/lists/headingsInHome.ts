@@ -1,16 +1,12 @@
-import { memoizeByObject } from '../memoize';
-import { groupBy } from '../records/recordLists';
-import type { Container, Item } from '../records/schemas';
+import type { Container } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
-import { itemsByContainer } from '../rules/placeGroups';
-import { nameKey } from '../text/plainText';
 import { thingCalled } from '../vocabulary/lexicon';
-import { mentionsContainerOrSpot, namesContainerOrAnyBox } from './containerNames';
+import { mentionsAnyHolder } from './containerNames';
+import { containersSpelled, hasItemCalled } from './containersOfHome';
 import type { DefaultPlace } from './draftRecords';
 import { type Entry, isHeading, RANKS, withLeftOut } from './entry';
 import { splitAtHeadings } from './notes/sections';
 import { mayBeRoom, namesOneThing, spacesMeantBy, spaceSpelled } from './placeNames';
-import { spellingKeyOf } from './placeSpelling';
 import { namesAnyKind } from './wording';
 
 const LINES_THAT_SHOW_CONTENTS = 2;
@@ -18,12 +14,8 @@ const LINES_THAT_SHOW_CONTENTS = 2;
 const isBareItem = ({ role, rank, place, quantity, isExact }: Entry) =>
   role === 'item' && rank === RANKS.plain && !place && !quantity && !isExact;
 
-const nameKeysOf = memoizeByObject((items: readonly Item[]) => new Set(items.map(({ name }) => nameKey(name))));
-
-const namesHolder = (name: string) => mentionsContainerOrSpot(name) || namesContainerOrAnyBox(name);
-
 /** A "Dresser" may just be the first of the furniture, where nobody lists a "Winter box" as a thing. */
-const isOnlyPlace = ({ name }: Container) => namesHolder(name) && !thingCalled(name);
+const isOnlyPlace = ({ name }: Container) => mentionsAnyHolder(name) && !thingCalled(name);
 
 /** A bare line that names one of the home's containers heads the lines beneath it, unless it may be one more thing. */
 function withOwnContainersAsHeadings(
@@ -31,23 +23,21 @@ function withOwnContainersAsHeadings(
   chosen: DefaultPlace,
   entries: readonly Entry[],
 ): readonly Entry[] {
-  const candidates = home.containers.filter(({ id }) => !chosen.containerId || id === chosen.containerId);
-  if (candidates.length === 0) return entries;
-  const containers = groupBy(candidates, ({ name }) => spellingKeyOf(name));
-  const holds = ({ id }: Container, { text }: Entry) =>
-    nameKeysOf(itemsByContainer(home.items).get(id) ?? []).has(nameKey(text));
+  if (home.containers.length === 0) return entries;
+  const containersCalled = ({ text }: Entry) =>
+    containersSpelled(home, text).filter(({ id }) => !chosen.containerId || id === chosen.containerId);
 
   function readSection(lines: readonly Entry[], spaceId: string): Entry[] {
     let hasHeading = false;
     return lines.map((entry, at) => {
-      const namesakes = (isBareItem(entry) && !entry.memo && containers.get(spellingKeyOf(entry.text))) || [];
+      const namesakes = isBareItem(entry) && !entry.memo ? containersCalled(entry) : [];
       const [above, next] = [lines[at - 1], lines[at + 1]];
       const standsAboveItem = above?.line !== entry.line && next?.line === entry.line + 1 && isBareItem(next);
       if (
         namesakes.length === 0 ||
         !standsAboveItem ||
-        containers.has(spellingKeyOf(next.text)) ||
-        nameKeysOf(home.items).has(nameKey(entry.text))
+        containersCalled(next).length > 0 ||
+        hasItemCalled(home, entry.text)
       )
         return entry;
       const mayOpen = hasHeading || above?.line !== entry.line - 1 || above.role !== 'item';
@@ -57,7 +47,7 @@ function withOwnContainersAsHeadings(
         namesakes.some(
           (own) =>
             (!spaceId || own.spaceId === spaceId) &&
-            ((mayOpen && isOnlyPlace(own)) || following.some((line) => holds(own, line))),
+            ((mayOpen && isOnlyPlace(own)) || following.some(({ text }) => hasItemCalled(home, text, own))),
         );
       hasHeading ||= heads;
       return heads ? { ...entry, role: 'container' } : entry;
@@ -80,8 +70,8 @@ function withTitleOfContainerLeftOut(home: Snapshot, entries: readonly Entry[]):
   if (title?.role !== 'container' || another || title !== entries.find(({ role }) => role !== 'leftOut'))
     return entries;
   const { text } = title;
-  const isOwn = home.containers.some(({ name }) => spellingKeyOf(name) === spellingKeyOf(text));
-  const isPlaceOrThing = isOwn || /\d/.test(text) || namesHolder(text) || mayBeRoom(text) || namesOneThing(text);
+  const isOwn = containersSpelled(home, text).length > 0;
+  const isPlaceOrThing = isOwn || /\d/.test(text) || mentionsAnyHolder(text) || mayBeRoom(text) || namesOneThing(text);
   return isPlaceOrThing ? entries : withLeftOut(entries, [title]);
 }
 

@@ -18,7 +18,7 @@ import { withStrayLinesLeftOut } from './notes/strayLines';
 import { withTasksLeftOut } from './notes/tasks';
 import { withTitleLeftOut } from './notes/title';
 import { withWhereabouts } from './notes/whereabouts';
-import { findOutlineTitle, readOutline } from './sharing/readOutline';
+import { findOutlineTitle, isOutlineTitleAt, readOutline } from './sharing/readOutline';
 import type { TableContext } from './tables/columns';
 import { findDelimiter, findMarkdownTables, parseSheet, withOneColumnUnquoted } from './tables/findTables';
 import { withRoomsOutOfHeaders } from './tables/layouts';
@@ -94,7 +94,7 @@ function readOutlineOrNote(written: readonly string[], context: TableContext): R
 
 function readByKind(text: string, context: TableContext): ReadEntries {
   const written = linesOf(text);
-  const delimiter = findOutlineTitle(written) === 0 ? undefined : findDelimiter(context.spaces, written);
+  const delimiter = isOutlineTitleAt(written, 0) ? undefined : findDelimiter(context.spaces, written);
   if (!delimiter) return readOutlineOrNote(written, context);
   const rows = parseSheet(text.replace(/\r\n?/g, '\n'), delimiter);
   refuseTooManyLines(rows.length - 1);

@@ -17,6 +17,10 @@ export const itemsByContainer = memoizeByObject((items: readonly Item[]) =>
   groupBy(items, ({ containerId }) => containerId),
 );
 
+export const containersBySpace = memoizeByObject((containers: readonly Container[]) =>
+  groupBy(containers, ({ spaceId }) => spaceId),
+);
+
 export const spacesInOrder = memoizeByObject((spaces: readonly Space[]) => [...spaces].sort(byOrder));
 
 export const containersIn = (containers: readonly Container[], spaceId: string) =>

@@ -35,6 +35,10 @@ export const isAboveIndented = (line: NoteLine, next: NoteLine | undefined): boo
   line.rank >= RANKS.prominent &&
   (next?.indent ?? 0) > line.indent + (line.bullet && line.bullet !== next?.bullet ? 0 : 1);
 
+/** A sofa above a mattress only opens a paragraph of large things. */
+const opensLargeThings = (text: string, next: NoteLine) =>
+  !endsInPlural(text) && [text, next.text].every(namesLargeFurniture);
+
 /** Whether a line with no mark of a heading is one, by its words and by the line after it. */
 function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note: Note): boolean {
   const leadsParagraph = opensParagraph && !next.opensParagraph;
@@ -53,17 +57,10 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   const isSetApart = leadsParagraph && note.hasParagraphs;
   if (isSetApart && note.hasLoneHeadings) return false;
-  // A sofa above a mattress only opens a paragraph of large things.
-  if (
-    isSetApart &&
-    !standsOut &&
-    !mayHeadParagraph(note.spaces, text) &&
-    !endsInPlural(text) &&
-    [text, next.text].every(namesLargeFurniture)
-  )
-    return false;
-  if (isSetApart)
-    return standsOut || note.hasHeadedParagraphs || mayHeadParagraph(note.spaces, text) || headsErrands(text);
+  if (isSetApart) {
+    const isLikeTheOthers = note.hasHeadedParagraphs && !opensLargeThings(text, next);
+    return standsOut || isLikeTheOthers || mayHeadParagraph(note.spaces, text) || headsErrands(text);
+  }
   return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
 }
 

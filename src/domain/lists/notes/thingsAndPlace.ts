@@ -2,13 +2,7 @@ import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { capitalized } from '../../text/plainText';
 import { thingCalled } from '../../vocabulary/lexicon';
-import {
-  mentionsContainerOrSpot,
-  namesContainer,
-  namesContainerOrAnyBox,
-  namesSpot,
-  saysWhere,
-} from '../containerNames';
+import { mentionsAnyHolder, namesContainer, namesContainerOrAnyBox, namesSpot, saysWhere } from '../containerNames';
 import type { Entry, PlacePath } from '../entry';
 import { isSurelyPlace } from '../placeNames';
 import { isAmount } from '../quantities/units';
@@ -35,11 +29,7 @@ const saysHowMuch = (text: string) => /^\d/.test(text) || isAmount(text.replace(
 /** "desk", "in the blue jug" and "on hook", unlike "in good condition", "in oil" and "by Austen". */
 function pointsToSpot(said: string, where: string): boolean {
   if (/^by \p{Lu}/u.test(said)) return false;
-  if (
-    !saysHowMuch(where) &&
-    (mentionsContainerOrSpot(where) || namesContainerOrAnyBox(where) || / (?:folder|boot|bowl)$/i.test(where))
-  )
-    return true;
+  if (!saysHowMuch(where) && (mentionsAnyHolder(where) || / (?:folder|boot|bowl)$/i.test(where))) return true;
   const isObject = namesThing(where) && !namesAnyKind(where, 'food');
   return saysWhere(said) && (isObject || / (?:the|my|our|your|an?) /i.test(said));
 }

@@ -14,8 +14,11 @@ export const TYPED_COUNT = /^\d+ ?x | x ?\d+$/;
 const BOX_HEADING = new RegExp(`^(?:[^›]* )?${PACKING_BOX}(?: #?\\d+)?:$`, 'i');
 
 /** The title is the sign that the lines below it are to be taken letter for letter. */
+export const isOutlineTitleAt = (lines: readonly string[], at: number): boolean =>
+  TITLE.test(lines[at]?.trim() ?? '') && HEADING.test((lines[at + 1] || lines[at + 2] || '').trim());
+
 export const findOutlineTitle = (lines: readonly string[]): number =>
-  lines.findIndex((line, at) => TITLE.test(line.trim()) && HEADING.test((lines[at + 1] || lines[at + 2] || '').trim()));
+  lines.findIndex((_, at) => isOutlineTitleAt(lines, at));
 
 /** Whether there are more bullets than the titles count, so that some of them may be a person's. */
 function isAddedTo([title = '', ...texts]: readonly string[]): boolean {

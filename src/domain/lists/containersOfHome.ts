@@ -1,12 +1,26 @@
 import { memoizeByObject } from '../memoize';
 import { groupBy } from '../records/recordLists';
-import type { Container } from '../records/schemas';
+import type { Container, Item } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import type { ListedSpace } from '../rules/lists';
+import { containersBySpace, itemsByContainer } from '../rules/placeGroups';
+import { nameKey } from '../text/plainText';
 import { namesContainer, namesFixture } from './containerNames';
 import { spellingKeyInRoom, spellingKeyOf } from './placeSpelling';
 
-const containersBySpace = memoizeByObject((all: readonly Container[]) => groupBy(all, ({ spaceId }) => spaceId));
+const bySpelling = memoizeByObject((all: readonly Container[]) => groupBy(all, ({ name }) => spellingKeyOf(name)));
+
+/** The home's containers of this name, in any space and however it is spelled. */
+export const containersSpelled = (home: Snapshot, name: string): readonly Container[] =>
+  bySpelling(home.containers).get(spellingKeyOf(name)) ?? [];
+
+const nameKeysOf = memoizeByObject((items: readonly Item[]) => new Set(items.map(({ name }) => nameKey(name))));
+
+/** Whether the home has an item of this name, or has it in this container. */
+export function hasItemCalled(home: Snapshot, name: string, container?: Container): boolean {
+  const items = container ? itemsByContainer(home.items).get(container.id) : home.items;
+  return !!items && nameKeysOf(items).has(nameKey(name));
+}
 
 const innermostOf = ({ name }: Container) => name.split(' › ').at(-1) ?? '';
 
