@@ -51,6 +51,18 @@ export interface Preview {
   refusal?: string;
 }
 
+/** A place whose things are all elsewhere in the home would be made empty. */
+function withoutUnneededPlaces(drafts: Preview['drafts'], placements: readonly Placement[]): Preview['drafts'] {
+  const needed = new Set(
+    placements.flatMap(({ item, space, container }) => (item?.willBeAdded === false ? [] : [space, container])),
+  );
+  return {
+    ...drafts,
+    spaces: drafts.spaces.filter((space) => needed.has(space)),
+    containers: drafts.containers.filter((container) => needed.has(container)),
+  };
+}
+
 function buildPreview(home: Snapshot, form: ListForm): Preview {
   const { entries, columns } = readEntries(form.text, { spaces: home.spaces, meanings: form.meanings });
   const corrected = withCorrectedShapes(withHeadingsReadInHome(home, form, entries), form);
@@ -82,7 +94,7 @@ function buildPreview(home: Snapshot, form: ListForm): Preview {
   });
   const items = placements.flatMap(({ item }) => item ?? []);
   const alreadyThere = findAlreadyThere(
-    home.items,
+    home,
     items.map(({ fields }) => fields),
   );
   for (const item of items) {
@@ -90,7 +102,7 @@ function buildPreview(home: Snapshot, form: ListForm): Preview {
     if (!stored) continue;
     item.isAlreadyThere = true;
     item.willBeAdded = !!form.addedAgain[item.entry.key];
-    if (!item.willBeAdded) item.warning = warningOfDifference(item.fields, stored);
+    if (!item.willBeAdded) item.warning = warningOfDifference(home, item.fields, stored);
   }
   const used = new Set(
     placements.flatMap(({ entry, place }) => [entry, place.spaceHeading, ...place.containerHeadings]),
@@ -101,7 +113,7 @@ function buildPreview(home: Snapshot, form: ListForm): Preview {
     containers: [...home.containers, ...drafts.containers],
     categories: [...home.categories, ...drafts.categories],
   };
-  return { placements, leftOut, columns, drafts, draftHome };
+  return { placements, leftOut, columns, drafts: withoutUnneededPlaces(drafts, placements), draftHome };
 }
 
 /** What saving the form would do. */
