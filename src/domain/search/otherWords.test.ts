@@ -66,6 +66,17 @@ describe('other words', () => {
   });
 
   it.each([
+    ['batter', 'needs a charger', 'takes a battery'],
+    ['flashl', 'has the torch', 'has the flashlight'],
+  ])('ranks the memo that has %s as typed above one with another word', (query, other, typed) => {
+    const things = [
+      { name: 'Bag', memo: other },
+      { name: 'Remote', memo: typed },
+    ];
+    expect(resultsOf(answerIn(things, query))).toEqual(['Remote', 'Bag']);
+  });
+
+  it.each([
     ['flashlight', 'Torch', 'Also called flashlight'],
     ['vacuum', 'Dyson V8', 'A brand of vacuum'],
     ['tools', 'Hammer', 'Counts as tools'],

@@ -44,7 +44,9 @@ export function matchPhrase(index: SearchIndex, phrase: Phrase, bestFit: Fit, on
 
 /** Matches the names that start with the key: "flashl" for Torch. */
 export function matchHalfTyped(index: SearchIndex, key: string, onMatch: OnMatch): void {
-  for (const phrase of phrasesStartingWith(key)) matchPhrase(index, phrase, FIT.halfTypedThing, onMatch);
+  const weigh: OnMatch = (label, fit, reason) =>
+    onMatch(label, reason && label.field !== 'name' ? weakerOf(fit, FIT.halfTypedBesideName) : fit, reason);
+  for (const phrase of phrasesStartingWith(key)) matchPhrase(index, phrase, FIT.halfTypedThing, weigh);
 }
 
 /** A word and the others of its root, real or not: "hanging" gives "hang" and "hanger". */

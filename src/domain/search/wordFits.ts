@@ -17,7 +17,7 @@ export function fitInField({ field }: Label, fit: Fit): Fit {
   if (field === 'name') return fit;
   // Or "tent" would find all of the Storage-box contents.
   if (fit === FIT.insideWord) return field === 'category' ? FIT.none : FIT.fragment;
-  if (fit === FIT.startOfWord || fit === FIT.halfTypedThing) return FIT.startBesideName;
+  if (fit === FIT.startOfWord) return FIT.startBesideName;
   return weakerOf(fit, FIT.besideName);
 }
 
