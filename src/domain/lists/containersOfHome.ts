@@ -1,5 +1,5 @@
 import { memoizeByObject } from '../memoize';
-import { groupBy } from '../records/recordLists';
+import { findById, groupBy } from '../records/recordLists';
 import type { Container, Item } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import type { ListedSpace } from '../rules/lists';
@@ -8,11 +8,24 @@ import { nameKey } from '../text/plainText';
 import { namesContainer, namesFixture } from './containerNames';
 import { spellingKeyInRoom, spellingKeyOf } from './placeSpelling';
 
-const bySpelling = memoizeByObject((all: readonly Container[]) => groupBy(all, ({ name }) => spellingKeyOf(name)));
+const bySpelling = memoizeByObject(({ spaces, containers }: Snapshot) => {
+  const spellings = containers.flatMap((container) => {
+    const room = findById(spaces, container.spaceId)?.name ?? '';
+    const keys = [
+      spellingKeyOf(container.name),
+      spellingKeyInRoom(room, container.name),
+      spellingKeyOf(`${room} ${container.name}`),
+    ];
+    return [...new Set(keys)].map((key) => ({ key, container }));
+  });
+  return groupBy(spellings, ({ key }) => key);
+});
 
-/** The home's containers of this name, in any space and however it is spelled. */
+/** The home's containers of this name, in any space, however it is spelled, and with or without the space's name. */
 export const containersSpelled = (home: Snapshot, name: string): readonly Container[] =>
-  bySpelling(home.containers).get(spellingKeyOf(name)) ?? [];
+  bySpelling(home)
+    .get(spellingKeyOf(name))
+    ?.map(({ container }) => container) ?? [];
 
 const nameKeysOf = memoizeByObject((items: readonly Item[]) => new Set(items.map(({ name }) => nameKey(name))));
 

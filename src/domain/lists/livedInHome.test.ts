@@ -12,6 +12,8 @@ const HOME = homeAfter(
     'Rope,Garage,Metal shelf › Bin 2',
     'Paint,Garage,Shelf 1',
     'Oil,Garage,Cabinet › Top shelf',
+    'Twine,Shed,Shed shelf',
+    'Vice,Shed,Workbench',
   ].join('\n'),
 );
 const winterBox = HOME.containers.find(({ name }) => name === 'Winter box');
@@ -49,6 +51,9 @@ it.each([
   ['Garage shelf 1:\nPaint\nHooks', 'Garage/Shelf 1: Hooks'],
   ['Item;Location\nHooks;Shelf 1 (garage)', 'Garage/Shelf 1: Hooks'],
   ['Item;Room;Spot\nHooks;Garage;on the shelf 1', 'Garage/Shelf 1: Hooks'],
+  ['Shelf:\nTwine\nHooks', 'Shed/Shed shelf: Hooks'],
+  ['Shelf:\nHooks', 'Storage/Shelf: Hooks'],
+  ['Shed workbench\nVice\nHooks', 'Shed/Workbench: Hooks'],
   ['Garage:\nTop shelf:\nHooks', 'Garage/Top shelf: Hooks'],
 ])('finds the container of %j', (text, saved) => expect(added(text)).toEqual([saved]));
 
