@@ -8,7 +8,8 @@ import { namesNothingButSpace, namesSpace, namesSpaceAndNoBox, spaceCalled } fro
 import { namesThing } from './wording';
 
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
-const LOOSE_SEPARATOR = /\/|::| [-–—|] |[:,] /;
+const OUTSIDE_BRACKETS = String.raw`(?![^()]*\))`;
+const LOOSE_SEPARATOR = new RegExp(String.raw`(?:\/|::| [-–—|] |[:,] )${OUTSIDE_BRACKETS}`);
 const ROOM_AND_LANDMARK = new RegExp(
   `^(?<room>.+?) (?:(?<relation>${NEAR})|in|on) (?:the |my |our )?(?<landmark>.+)$`,
   'i',
@@ -45,15 +46,15 @@ function splitAtLandmark(spaces: readonly Space[], text: string): string[] | und
 
 /** A bare slash, dash or comma makes a path only after a space: "Garage/Shelf", but not "Hats/gloves". */
 export function splitPath(spaces: readonly Space[], text: string): string[] {
-  const splitAt = (separator: RegExp | string) =>
-    text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
+  const splitAt = (separator: RegExp) => text.split(separator).flatMap((name) => (nameKey(name) ? name.trim() : []));
   if (text.length > LIMITS.memo || text.includes('://') || spaceCalled(spaces, text)) return [text];
   const roomAndSpot = splitBracketedSpot(spaces, text);
   if (roomAndSpot) return roomAndSpot;
   if (PATH_SEPARATOR.test(text)) return splitAt(PATH_SEPARATOR);
   if (!LOOSE_SEPARATOR.test(text)) return splitAtLandmark(spaces, text) ?? splitAt(PATH_SEPARATOR);
   // After another mark, commas only list what is there: "Pantry: oils, sauces".
-  const names = splitAt(LOOSE_SEPARATOR.exec(text)?.[0] ?? LOOSE_SEPARATOR);
+  const [mark = ''] = LOOSE_SEPARATOR.exec(text) ?? [];
+  const names = splitAt(new RegExp(mark.replace('|', '\\|') + OUTSIDE_BRACKETS));
   const [first = '', second = '', ...inside] = names;
   if (namesFloor(first) && namesSpace(spaces, second)) return [`${first} ${second}`, ...inside];
   if (namesLevelAboveRooms(first) && (namesFloor(second) || namesNothingButSpace(spaces, second))) return names;

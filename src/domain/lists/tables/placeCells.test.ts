@@ -31,6 +31,8 @@ it.each([
   ['#garage', 'Garage'],
   ['Garage | Shelf 1', 'Garage/Shelf 1'],
   ['Garage::Shelf 1', 'Garage/Shelf 1'],
+  ['"Garage (shelf 2, left)"', 'Garage/shelf 2, left'],
+  ['"Garage, shelf (old, left)"', 'Garage/shelf (old, left)'],
   ['1. Blue box', 'Storage/1. Blue box'],
   ['Bedroom 2', 'Bedroom 2'],
   ['2-car garage', '2-car garage'],
