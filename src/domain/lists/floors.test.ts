@@ -68,6 +68,8 @@ it.each([
     'Upstairs:\nBathroom:\nComb\nBasement:\nBathroom:\nSoap\nDownstairs:\nBathroom:\nMat',
     ['Upstairs bathroom', 'Bathroom', 'Downstairs bathroom'],
   ],
+  ['Item,Location\nPan,Downstairs / Kitchen\nWok,Ground floor / Kitchen', ['Kitchen', 'Kitchen']],
+  ['Area,Room,Item\nGarage,Storage,Saw\nBasement,Storage,Fan', ['Garage storage', 'Basement storage']],
   ['Middle floor - Bathroom:\nSoap', ['Middle floor Bathroom']],
 ])('neither merges nor splits the places of %j', (text, places) => expect(placesOf(text)).toEqual(places));
 
@@ -75,3 +77,8 @@ it('follows the user who says that the column of homes holds the spaces', () =>
   expect(
     savedAs('Location,Room,Item\nHouse,Kitchen,Pan', { meanings: { '0/location': 'space', '0/room': 'container' } }),
   ).toEqual(['House/Kitchen: Pan']));
+
+it('follows the user who says that an area is a place in the room', () =>
+  expect(savedAs('Room,Area,Item\nGarage,Paint,Brush', { meanings: { '0/area': 'place' } })).toEqual([
+    'Garage/Paint: Brush',
+  ]));

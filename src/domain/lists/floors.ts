@@ -16,12 +16,16 @@ interface RoomPath {
 }
 
 /** A kitchen under two floors' headings is more likely one that the list comes back to. */
-const ON_ANY_FLOOR = ['bathroom', 'toilet', 'bedroom', 'hallway', 'closet', 'office'];
+const ON_ANY_FLOOR = ['bathroom', 'toilet', 'bedroom', 'hallway', 'closet', 'office', 'storage'];
 const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
-/** Equal for "2nd floor", "Second floor" and "Floor 2". */
-const keyOfFloor = (floor: string) =>
-  /\d/.exec(floor)?.[0] ?? `${ORDINALS.findIndex((word) => nameKey(floor).startsWith(word)) + 1 || nameKey(floor)}`;
+const SAME_FLOOR: Partial<Record<string, string>> = { ground: 'downstairs', upper: 'upstairs' };
+
+/** Equal for "2nd floor", "Second floor" and "Floor 2", and for "Ground floor" and "Downstairs". */
+function keyOfFloor(floor: string): string {
+  const key = nameKey(floor).replace(/ (?:floor|level)$/, '');
+  return /\d/.exec(key)?.[0] ?? `${ORDINALS.indexOf(key) + 1 || (SAME_FLOOR[key] ?? key)}`;
+}
 
 /** Where levels or indents show what is on a floor, a heading level with it is not. */
 const endsFloor = (floor: Entry, heading: Entry) =>

@@ -18,6 +18,8 @@ export interface Column {
   key: string;
   label: string;
   meaning: Meaning;
+  /** The user gave it this meaning, so no cell of it is read otherwise. */
+  isChosen?: boolean;
 }
 
 export interface TableContext {
@@ -80,5 +82,6 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
   return columns.map((column) => ({
     ...column,
     meaning: context.meanings[column.key] ?? (taken.includes(column.meaning) ? 'detail' : column.meaning),
+    isChosen: !!context.meanings[column.key],
   }));
 }

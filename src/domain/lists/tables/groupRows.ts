@@ -65,7 +65,7 @@ function headsRowsAlone(
   );
 }
 
-/** A row that heads those below it, with any remark beside it left out. Nothing for any other row. */
+/** A row that heads those below it, with any remark or subtotal beside it left out. Nothing for any other row. */
 export function readGroupRow(row: TableRow, cells: readonly Cell[], table: Table): Entry[] | undefined {
   const isAlone = cells.length === 1 && table.columns.length > 1;
   const [cell] = isAlone ? cells : cellsMeaning(cells, 'name');
@@ -77,11 +77,9 @@ export function readGroupRow(row: TableRow, cells: readonly Cell[], table: Table
   if (isAlone) return [heading];
   const place = heading.role === 'container' ? placeOf(cells, table) : undefined;
   const hasRoom = place?.startsWith === 'space';
-  const remarks = cells.filter(
-    (other) => other !== cell && isWording(other.value) && !(hasRoom && givesPlace(other.meaning)),
-  );
-  return [
-    hasRoom ? { ...heading, place } : heading,
-    ...remarks.map(({ value }) => plainEntry(row.line, value, 'leftOut')),
-  ];
+  const others = cells.filter((other) => other !== cell && !(hasRoom && givesPlace(other.meaning)));
+  const remarks = others.flatMap(({ value }) => (isWording(value) ? value : []));
+  const figures = others.flatMap(({ label, value }) => (isWording(value) ? [] : `${label}: ${value}`));
+  const leftOut = figures.length > 0 ? [...remarks, [text, ...figures].join(' · ')] : remarks;
+  return [hasRoom ? { ...heading, place } : heading, ...leftOut.map((each) => plainEntry(row.line, each, 'leftOut'))];
 }

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { previewOf, savedAs } from '../../../../tests/support/lists';
+import { keyOf, previewOf, savedAs } from '../../../../tests/support/lists';
 
 it.each([
   ['Item #,Room/area,Item/description\n1,Office,Sofa\n2,Shed,Saw\n3,,\n4,,\n5,,', 'Item #'],
@@ -113,3 +113,42 @@ it('lists a second table’s header as left out, and keeps the rows under a head
   ]);
   expect(savedAs('Pantry\tQty\tExpires\nRice\t1\t\n\nFreezer\tQty\tExpires\nPeas\t2\t').at(-1)).toMatch(/: Peas ×2$/);
 });
+
+it('lists a room’s subtotal as left out, and gives it back to a row that is made an item', () => {
+  const text = 'Item,Qty,Value\nKitchen,8,$80\nPlates,8,$80\nShed,2,$90\nSaw,2,$90';
+  expect(previewOf(text).leftOut.map((entry) => entry.text)).toEqual([
+    'Kitchen · Qty: 8 · Value: $80',
+    'Shed · Qty: 2 · Value: $90',
+  ]);
+  expect(savedAs(text, { roles: { [keyOf(text, 'Shed')]: 'item' } })).toContain('Kitchen: Shed ×2 {Value: $90}');
+});
+
+it.each([
+  'Kitchen,,Garage,\nTop drawer,Cupboard,Shelf 1,Blue bin\nForks,Plates,Paint,Rope',
+  'Kitchen\tKitchen\tGarage\tGarage\nTop drawer\tCupboard\tShelf 1\tBlue bin\nForks\tPlates\tPaint\tRope',
+])('reads the row of containers beneath the rooms of %j', (text) =>
+  expect(savedAs(text)).toEqual([
+    'Kitchen/Top drawer: Forks',
+    'Kitchen/Cupboard: Plates',
+    'Garage/Shelf 1: Paint',
+    'Garage/Blue bin: Rope',
+  ]),
+);
+
+it('keeps a first row of furniture as items where each room has one column', () =>
+  expect(savedAs('Office,Attic\nDesk,Trunk\nLamp,Fan')).toEqual([
+    'Office: Desk',
+    'Office: Lamp',
+    'Attic: Trunk',
+    'Attic: Fan',
+  ]));
+
+it.each([
+  ['Item,Room,Qty\nFuses,Den,4\n,Shed,8\n,Attic,1', ['Den: Fuses ×4', 'Shed: Fuses ×8', 'Attic: Fuses']],
+  ['Item,Room,Qty\nFuses,Den,4\n,Den,4', ['Den: Fuses ×4']],
+  ['Item,Room,Qty\nFuses,Den,4\n,Shed,', ['Den: Fuses ×4']],
+  ['Item,Room,Qty\nFuses,Den,4\n,Total,4', ['Den: Fuses ×4']],
+  ['Room,Item,Qty\nDen,Fuses,4\nShed,,8', ['Den: Fuses ×4']],
+])('gives a merged name only to rows with a place and a count of their own: %j', (text, saved) =>
+  expect(savedAs(text)).toEqual(saved),
+);

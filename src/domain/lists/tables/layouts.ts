@@ -1,5 +1,5 @@
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesNumberedContainer } from '../containerNames';
+import { mentionsAnyHolder, namesContainer, namesNumberedContainer, namesPosition } from '../containerNames';
 import { splitRemark } from '../itemFields';
 import { isSurelyPlace, namesNothingButSpace, namesOneThing, namesTopic } from '../placeNames';
 import { holdsForMost, mentionsThing, namesThing, NEARLY_ALL } from '../wording';
@@ -22,6 +22,14 @@ export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
   const labels = filledCellsOf(cells);
   const isPlace = (label: string) => namesNothingButSpace(spaces, label);
   return labels.length > 1 && (labels.every(namesNumberedContainer) || holdsForMost(labels, isPlace));
+}
+
+/** Beneath rooms that each span several columns, a row of nothing but containers is a second header. */
+export function hasContainersUnderRooms([rooms = [], containers = [], things]: readonly Cells[]): boolean {
+  const sharesRoom = (cell: string, at: number) =>
+    at > 0 && cell.trim() && ['', rooms[at - 1]].includes(rooms[at]?.trim());
+  const isHolder = (cell: string) => mentionsAnyHolder(cell) || namesPosition(cell);
+  return !!things && containers.some(sharesRoom) && holdsForMost(filledCellsOf(containers), isHolder, NEARLY_ALL);
 }
 
 /** A packing sheet with a column for each sort of thing or each bag. A column of categories or boxes is not one. */

@@ -11,7 +11,7 @@ import {
 import type { PlacePath } from '../entry';
 import { namesFloorOrBasement, namesLevelAboveRooms, namesSecondHome } from '../levelNames';
 import { withSingleSpaces } from '../markup/inline';
-import { mayBeRoom, namesOneThing, namesSpace, namesSpaceAndNoBox, spaceCalled } from '../placeNames';
+import { mayBeRoom, namesOneThing, namesSpace, namesSpaceAndNoBox, namesStoreroom, spaceCalled } from '../placeNames';
 import { splitPath } from '../placePaths';
 import { roomOfSpot } from '../roomsOfSpots';
 import { type Cell, cellsMeaning, type Table } from './cells';
@@ -67,7 +67,7 @@ const namesPartOrSpot = (name: string) => mentionsContainerOrSpot(name) || names
 
 /** Beside its room, a row's "Home", "Upstairs" or area is no container in that room, and a cottage holds the room. */
 function asReadBesideRoom(cell: Cell, standsBefore: boolean): Cell {
-  if (cell.meaning !== 'place') return cell;
+  if (cell.meaning !== 'place' || cell.isChosen) return cell;
   if (standsBefore && namesSecondHome(cell.value)) return { ...cell, meaning: 'space' };
   const isAroundRoom = AREA_LABEL.test(cell.label)
     ? !namesPartOrSpot(cell.value)
@@ -75,8 +75,8 @@ function asReadBesideRoom(cell: Cell, standsBefore: boolean): Cell {
   return isAroundRoom ? { ...cell, meaning: 'detail' } : cell;
 }
 
-const isFormerPlace = ({ label, meaning }: Cell) =>
-  givesPlace(meaning) && /^(?:old|previous|former|original|from) /i.test(label);
+const isFormerPlace = ({ label, meaning, isChosen }: Cell) =>
+  givesPlace(meaning) && !isChosen && /^(?:old|previous|former|original|from) /i.test(label);
 
 /** What a row's place cells mean beside each other. Where a thing was counts only until the row says where it is. */
 export function withPlaceCellsWeighed(written: readonly Cell[]): Cell[] {
@@ -89,11 +89,12 @@ export function withPlaceCellsWeighed(written: readonly Cell[]): Cell[] {
   return roomAt < 0 ? cells : cells.map((cell, at) => asReadBesideRoom(cell, at < roomAt));
 }
 
-/** "Upstairs", or "Floor 2" and "Ground floor" for a 2 and a "Ground" under Floor. */
+/** "Upstairs", "Floor 2" and "Ground floor" for a 2 and a "Ground" under Floor, or an area with rooms of its own. */
 export function floorOf(cells: readonly Cell[]): string | undefined {
   const names = cellsMeaning(cells, 'detail').flatMap(({ label, value }) => {
     if (/^(?:floor|storey)$/i.test(label))
       return [value, `Floor ${value}`, `${value} floor`].find(namesFloorOrBasement) ?? [];
+    if (AREA_LABEL.test(label) && namesStoreroom(value)) return value;
     return /^(?:area|zone|level|location)$/i.test(label) && namesFloorOrBasement(value) ? value : [];
   });
   return names[0];

@@ -88,13 +88,11 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
   refuseTooManyLines(names.length);
 
   const isLeftOut = !table.isExact && isNoBelonging(written, cells, names);
-  const heading = !table.isExact && !isLeftOut && readGroupRow(written, cells, table);
-  if (heading) return heading;
-  const fields = {
-    ...statedFieldsOf(names.length > 1 ? cells.map(withCountAsDetail) : cells, table),
-    place: placeOf(cells, table),
-    isExact: table.isExact,
-  };
+  const stated = statedFieldsOf(names.length > 1 ? cells.map(withCountAsDetail) : cells, table);
+  const [heading, ...remarks] = (!table.isExact && !isLeftOut && readGroupRow(written, cells, table)) || [];
+  // With its cells, in case the user makes it an item.
+  if (heading) return [remarks.length > 0 ? { ...stated, ...heading } : heading, ...remarks];
+  const fields = { ...stated, place: placeOf(cells, table), isExact: table.isExact };
   // Only a row that is one thing can be put back as that thing.
   if (names.length === 0 || (isLeftOut && (names.length > 1 || cells.slice(0, 1).some(isTotal)))) {
     const row = plainEntry(line, textOfRow(written), 'leftOut');

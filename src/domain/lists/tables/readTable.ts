@@ -1,15 +1,15 @@
 import { namesNumberedContainer } from '../containerNames';
 import { type Entry, plainEntry } from '../entry';
-import { isBulleted, withoutBullets } from '../markup/bullets';
-import { withSingleSpaces } from '../markup/inline';
+import { isBulleted } from '../markup/bullets';
 import { readNote } from '../notes/readNote';
 import { namesList } from '../notes/title';
 import { roleOfHeading } from '../placePaths';
 import type { TableContext } from './columns';
 import type { TableRow } from './findTables';
 import { countUsualLabels, filledCellsOf, findUsualHeader, MOST_COLUMNS, namesItems, usualMeaningOf } from './labels';
-import { hasOwnLabels, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfPlaces } from './layouts';
+import { hasOwnLabels } from './layouts';
 import { headsOtherTable, headsSummary } from './otherTables';
+import { readGrid } from './placeGrids';
 import { textOfRow } from './readRow';
 import { type ReadEntries, readUnderHeader } from './readUnderHeader';
 import { withRoomColumnsAsRows } from './roomColumns';
@@ -20,13 +20,6 @@ export const joinRead = (parts: readonly ReadEntries[]): ReadEntries => ({
 });
 
 const leftOutRow = (row: TableRow) => plainEntry(row.line, textOfRow(row), 'leftOut');
-
-/** A column or a row that opens with a place and goes on with its things. */
-const readPlaceWithThings = (cells: readonly { line: number; cell?: string }[], { spaces }: TableContext): Entry[] =>
-  cells.flatMap(({ line, cell = '' }, at) => {
-    const text = withSingleSpaces(cell);
-    return text ? plainEntry(line, text, at === 0 ? roleOfHeading(spaces, text) : 'item') : [];
-  });
 
 /** What stands above a header is its title, unless it is a note with bullets. */
 function readAboveHeader(rows: readonly TableRow[], { spaces }: TableContext): Entry[] {
@@ -66,24 +59,8 @@ export function readTable(written: readonly TableRow[], context: TableContext, h
   const isCaptionOfPicture = hasHeader && rows.length === 2 && first?.cells.join() === '';
   if (isCaptionOfPicture) return { columns: [], entries: readAboveHeader(rows, context) };
   const usualAt = findUsualHeader(hasHeader ? grid.slice(0, 1) : grid);
-  if (first && usualAt < 0 && (isRowOfPlaces(context.spaces, first.cells) || hasTopicColumns(grid))) {
-    const columnAt = (at: number) => rows.map(({ line, cells }) => ({ line, cell: cells[at] }));
-    const columns = first.cells.slice(0, MOST_COLUMNS).map((_, at) => columnAt(at));
-    return { columns: [], entries: columns.flatMap((column) => readPlaceWithThings(column, context)) };
-  }
-  if (usualAt < 0 && hasRowPerPlace(context.spaces, grid)) {
-    const read = ({ line, cells }: TableRow) =>
-      readPlaceWithThings(
-        cells.map((cell) => ({ line, cell })),
-        context,
-      );
-    return { columns: [], entries: rows.flatMap(read) };
-  }
-  if (usualAt < 0 && isGridOfThings(grid)) {
-    const cellsOf = ({ line, cells }: TableRow) =>
-      cells.map((cell) => plainEntry(line, withoutBullets(withSingleSpaces(cell)), 'item'));
-    return { columns: [], entries: rows.flatMap(cellsOf) };
-  }
+  const entriesOfGrid = usualAt < 0 && readGrid(context.spaces, rows);
+  if (entriesOfGrid) return { columns: [], entries: entriesOfGrid };
   const headerAt = usualAt < 0 && (hasHeader || hasOwnLabels(grid)) ? 0 : usualAt;
   const header = rows[headerAt];
   if (!header) return readWithoutHeader(rows, context);
