@@ -1,12 +1,7 @@
 import { type Entry, RANKS, withLeftOut } from '../entry';
+import { namesDate } from './dates';
 
 const MOST_LINES = 8;
-export const MONTH = String.raw`(?:(?:jan|feb)(?:r?uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|(?:sept?|oct|nov|dec)(?:ember|ober)?)\.?`;
-const DAY = String.raw`\d\d?(?:st|nd|rd|th)?(?: ?[-–] ?\d\d?)?`;
-const DATE = new RegExp(
-  String.raw`^(?:(?:${DAY} )?${MONTH} (?:${DAY},? )?\d{4}|${MONTH} ${DAY}|\d{1,4}([-/.])\d\d?\1\d{2,4})$`,
-  'i',
-);
 const TIME = /^\d\d?:[0-5]\d$/;
 const FIELD_OF_LETTERHEAD =
   /^(?:from|to|cc|owner|address|property|customer|insured|tenant|landlord|date of .{1,20}|(?:policy|job|claim) (?:no\.?|number|ref)): /i;
@@ -16,10 +11,11 @@ const NEVER_A_THING =
 /** Leaves out what only says whose list it is and when: "Policy no: 4471", a date under the title, a place to sign. */
 export function withLetterheadLeftOut(entries: readonly Entry[]): readonly Entry[] {
   const isAt = (at: number, pattern: RegExp) => pattern.test(entries[at]?.text ?? '');
+  const isDateAt = (at: number) => namesDate(entries[at]?.text ?? '');
   const isDateOfList = (at: number) =>
     isAt(at, TIME)
-      ? isAt(at - 1, DATE)
-      : isAt(at, DATE) && (entries[at - 1]?.role === 'leftOut' || isAt(at + 1, NEVER_A_THING) || isAt(at + 1, TIME));
+      ? isDateAt(at - 1)
+      : isDateAt(at) && (entries[at - 1]?.role === 'leftOut' || isAt(at + 1, NEVER_A_THING) || isAt(at + 1, TIME));
   const isLetterhead = ({ role, rank, place, text }: Entry, at: number) =>
     role === 'item' &&
     rank === RANKS.plain &&

@@ -5,6 +5,7 @@ import { headsAside } from './asides';
 import { withTrailingCountsMarked } from './bareCounts';
 import { withBareFixturesMarked } from './bareFixtures';
 import { withBoxLabelsMarked } from './boxLabels';
+import { withDateOffRoom } from './dates';
 import { withDetailsGathered } from './details';
 import { itemEntries } from './enumerations';
 import { headingEntry, isAboveIndented, isHeadingLine } from './headings';
@@ -53,7 +54,7 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
     spaces,
     lines.filter(({ isMarkup }) => !isMarkup),
     prose,
-  );
+  ).map((line) => withDateOffRoom(spaces, line));
   const listedLines = new Set(listed.flatMap((line) => [line, ...line.details]).map(({ line }) => line));
   const note = surveyNote(spaces, listed);
 

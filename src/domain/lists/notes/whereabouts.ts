@@ -15,13 +15,25 @@ import { type Section, splitAtHeadings } from './sections';
 import { readsAsSentence } from './sentences';
 import { withPlaceOfItsOwn } from './thingsAndPlace';
 import { standsAboveList } from './title';
+import { placesSeveralThings, withPlacesOfSentences } from './whereParagraphs';
 import { splitThingsFromWhere } from './whereSentences';
 
 const FEWEST_PLACED_LINES = 3;
+const IS_IN_THE = /^[^:(–—.]{1,60} (?:is|are) in the \p{Ll}[^.]{1,60}\.?$/u;
 const IN_THE_SPOT = /^(?:in|on|under|behind) (?:the|my|our) (\p{Ll}+(?: \p{Ll}+){0,2})$/u;
 
+/** "The bike is in the basement", as an item's line or a paragraph of its own. */
+function saysItsRoom(spaces: readonly Space[], entry: Entry): boolean {
+  const things = IS_IN_THE.test(entry.text) ? withPlaceOfItsOwn(spaces, entry) : [];
+  return (
+    things.length > 0 && things.every(({ text, place }) => place?.startsWith === 'space' && namesThingByNoun(text))
+  );
+}
+
 /** "Passports - top drawer", "China (in the hutch)" and "The will is in the safe" can be read no other way. */
-function saysItsSpot({ role, text, memo = '' }: Entry): boolean {
+function saysItsSpot(spaces: readonly Space[], entry: Entry): boolean {
+  const { role, text, memo = '' } = entry;
+  if (saysItsRoom(spaces, entry)) return true;
   if (role !== 'item') return false;
   if (!namesContainer(text) && namesSpot(memo.replace(/^in the |\.$/gi, ''))) return true;
   const [name, remark] = splitRemark(text);
@@ -34,7 +46,9 @@ function saysItsSpot({ role, text, memo = '' }: Entry): boolean {
 }
 
 const withSpots = (spaces: readonly Space[], entries: readonly Entry[]) =>
-  entries.flatMap((entry) => (saysItsSpot(entry) ? withPlaceOfItsOwn(spaces, entry) : entry));
+  entries.flatMap((entry) =>
+    saysItsSpot(spaces, entry) || placesSeveralThings(spaces, entry) ? withPlacesOfSentences(spaces, entry) : entry,
+  );
 
 /** Under a heading, "Towels (bathroom)" and "Rice - large jar" say which. Only a fixture or a numbered box says where. */
 function isSpotUnder(heading: Entry, { text, place }: Entry): boolean {
@@ -48,7 +62,7 @@ function isSpotUnder(heading: Entry, { text, place }: Entry): boolean {
 function readSection(spaces: readonly Space[], { heading, lines }: Section): readonly Entry[] {
   if (lines.some(({ role, place }) => role === 'item' && place)) return withSpots(spaces, lines);
   const placed = lines.flatMap((entry) => {
-    const read = withPlaceOfItsOwn(spaces, entry);
+    const read = withPlacesOfSentences(spaces, entry);
     return !heading || (entry.role === 'item' && read.every((each) => isSpotUnder(heading, each))) ? read : entry;
   });
   const items = placed.filter(({ role }) => role === 'item');

@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+
+import { previewOf, savedAs } from '../../../../tests/support/lists';
+
+it.each([
+  [
+    'The passports are in the desk. The tent is in the attic. Spare keys are in the kitchen drawer.',
+    ['Storage/Desk: passports', 'Attic: tent', 'Kitchen/Drawer: Spare keys'],
+  ],
+  [
+    'Shed:\nRake\n\nShoebox has chargers, stamps and the camera',
+    ['Shed: Rake', 'Shed/Shoebox: chargers', 'Shed/Shoebox: stamps', 'Shed/Shoebox: camera'],
+  ],
+  [
+    'Shed: saw, rake, axe\n\nThe deeds are in the cabinet in the study.',
+    ['Shed: saw', 'Shed: rake', 'Shed: axe', 'Study/Cabinet: deeds'],
+  ],
+])('reads the sentences of %j', (text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it('lists the sentences of a paragraph that place nothing as left out', () => {
+  const text = 'Cleared out the house today. The wardrobe has the duvet, yoga mats and my dresses.';
+  expect(savedAs(text)).toEqual(['duvet', 'yoga mats', 'dresses'].map((name) => `Storage/Wardrobe: ${name}`));
+  expect(previewOf(text).leftOut).toMatchObject([{ text: 'Cleared out the house today.' }]);
+});
+
+it('keeps a thing that only has parts', () =>
+  expect(savedAs('Rug\nSofa has cushions, a throw and a footstool')).toHaveLength(2));
+
+it.each([
+  ['Iron and fan are in the attic too', ['Attic: Iron {too}', 'Attic: fan {too}']],
+  ['Salt and pepper grinders are in the attic', ['Attic: Salt and pepper grinders']],
+  ['The medals went in the study', ['Study: medals']],
+  ['The heater is in the shed if you need it', ['Shed: heater {if you need it}']],
+])('reads %j among lines that say where things are', (line, saved) =>
+  expect(savedAs(`Skis are in the attic\nMaps are in the den\nPens are in the den\n${line}`).slice(3)).toEqual(saved),
+);
