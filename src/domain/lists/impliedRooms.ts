@@ -30,13 +30,16 @@ const ROOM_AS_PURPOSE = /^(?:garden|laundry|pantry|gym|office|utility)\b/i;
 
 /**
  * After "Attic", a "Nursery closet" or "Games in the den" that is written the same way is no part of the attic, nor is a
- * "Kitchen drawer" that opens a paragraph of its own.
+ * "Kitchen drawer" that opens a paragraph of its own, or follows an attic whose things are on its line or indented.
  */
 function mayNameAnotherRoom({ spaceHeading, containerHeadings: [heading] }: NamedPlace): boolean {
   if (!heading || heading.rank !== spaceHeading?.rank || heading.indent !== spaceHeading.indent) return false;
   const { text, endsContainer: opensParagraph } = heading;
   const mayOpenWithRoom = /^[\p{L} ]+$/u.test(text) && !ROOM_AS_PURPOSE.test(text);
-  return /\bcloset\b| in (?:the|my|our) /i.test(text) || (!!opensParagraph && mayOpenWithRoom);
+  return (
+    /\bcloset\b| in (?:the|my|our) /i.test(text) ||
+    (!!(opensParagraph || spaceHeading.holdsOnlyIndented) && mayOpenWithRoom)
+  );
 }
 
 const isSameRoom = (space: string, room: string): boolean =>

@@ -6,7 +6,7 @@ import { holdsForMost, namesThing, NEARLY_ALL, splitEnumeration } from '../wordi
 const MARKED_NUMBER = /^\(?(\d+)(?:\)| [-–—]|:) /;
 /** Before several things, "#1" is the number of their box. */
 const BARE_NUMBER = /^(?!#\d[^,]*,[^,]*,)[ *#]{0,4}(\d{1,4}) /;
-const TITLE_ABOUT_BOXES = new RegExp(String.raw`\b(${PACKING_BOX})e?s\b`, 'i');
+const TITLE_ABOUT_BOXES = new RegExp(String.raw`\b(${PACKING_BOX})(?:e?s| (?:list|inventory|index|contents))\b`, 'i');
 const LIST_NUMBER = /^(\d{1,3})[.)] /;
 const KEYCAP = /^(\s*)((?:\d\ufe0f?\u20e3){1,3}) ?/;
 const CAPITAL_LETTER = /^(\s*)([A-H])\. /;

@@ -300,3 +300,13 @@ it.each([
     ['Storage: couch', 'Storage: mattress', 'Storage/grey tote: hats', 'Storage/black tote: maps'],
   ],
 ])('reads the note %j', (text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it.each([
+  ['Laundry: iron, pegs\nBedroom wardrobe: coats, hats', 'Bedroom/Bedroom wardrobe: hats'],
+  ['Box list\n\n1. Kitchen - mugs, pans, scales\n2. Study - printer, files, globe', 'Study/Box 2 - Study: globe'],
+  ['Shed: mower, ladder, rake and the hose', 'Shed: hose'],
+  ['Shed:\nSaw\nNeed to rebuy:\nTwine', 'Shed: Saw'],
+])('ends %j with %s', (text, saved) => expect(savedAs(text).at(-1)).toBe(saved));
+
+it('leaves out whom a list was prepared for', () =>
+  expect(savedAs('Contents\nPrepared for the insurers, March 2024\n\nShed:\nSaw')).toEqual(['Shed: Saw']));
