@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import type { CorrectedList } from '../domain/lists/savedCorrections';
 import { derivedId } from '../domain/records/derivedId';
 import type { UnexportedWork } from '../domain/rules/unexportedWork';
 import { tellOtherTabs } from '../services/otherTabs';
@@ -14,6 +15,8 @@ interface DeviceNotes {
   folded?: Readonly<Record<string, boolean>>;
   /** The items that the user wants without a category. */
   leftUncategorized?: readonly string[];
+  /** The lists that were last saved with corrections. */
+  correctedLists?: readonly CorrectedList[];
   /** The fields that were changed in a form and not yet saved. */
   [draft: `draft-${string}`]: object | undefined;
 }

@@ -12,7 +12,7 @@ import { readItemFields } from './itemFields';
 import { spellingKeyOf } from './placeSpelling';
 
 /** A home has one "Blue tub", where any room may have a "Shelf", a "Top drawer" or a "Box 1". */
-const isDistinctive = (name: string) => name.includes(' ') && !namesNumberedContainer(name) && !namesSpot(name);
+const isDistinctive = ({ name }: Container) => name.includes(' ') && !namesNumberedContainer(name) && !namesSpot(name);
 
 const outermostOf = ({ containers: [name = ''] }: NamedPlace) => spellingKeyOf(name);
 
@@ -32,15 +32,14 @@ export function withExistingContainers(home: Snapshot, chosen: DefaultPlace, pla
 
   function findSpaceId(name: string, inside: readonly PlacedEntry[]): string | undefined {
     if (inDefaultSpace.has(name)) return undefined;
-    const [written = ''] = inside[0]?.place.containers ?? [];
-    const namesakes = containersSpelled(home, written);
+    const namesakes = inside[0] ? namesakesOf(inside[0].place) : [];
     const listed = new Set(inside.map(({ entry }) => nameKey(readItemFields(entry, '').name)));
     const holdsListed = ({ id }: Container) =>
       itemsByContainer(home.items)
         .get(id)
         ?.some((item) => listed.has(nameKey(item.name)));
-    const [only, another] = isDistinctive(written) ? namesakes : [];
-    return (namesakes.find(holdsListed) ?? (another ? undefined : only))?.spaceId;
+    return (namesakes.find(holdsListed) ?? (namesakes.length === 1 ? namesakes.find(isDistinctive) : undefined))
+      ?.spaceId;
   }
 
   const spaceIds = new Map([...roomless].map(([name, inside]) => [name, findSpaceId(name, inside)]));

@@ -1,3 +1,4 @@
+import type { Container } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import { thingCalled } from '../vocabulary/lexicon';
 import { mentionsAnyHolder } from './containerNames';
@@ -14,7 +15,7 @@ const isBareItem = ({ role, rank, place, quantity, isExact }: Entry) =>
   role === 'item' && rank === RANKS.plain && !place && !quantity && !isExact;
 
 /** A "Dresser" may just be the first of the furniture, where nobody lists a "Winter box" as a thing. */
-const isOnlyPlace = (name: string) => mentionsAnyHolder(name) && !thingCalled(name);
+const isOnlyPlace = ({ name }: Container) => mentionsAnyHolder(name) && !thingCalled(name);
 
 /** A bare line that names one of the home's containers heads the lines beneath it, unless it may be one more thing. */
 function withOwnContainersAsHeadings(
@@ -46,7 +47,7 @@ function withOwnContainersAsHeadings(
         namesakes.some(
           (own) =>
             (!spaceId || own.spaceId === spaceId) &&
-            ((mayOpen && isOnlyPlace(entry.text)) || following.some(({ text }) => hasItemCalled(home, text, own))),
+            ((mayOpen && isOnlyPlace(own)) || following.some(({ text }) => hasItemCalled(home, text, own))),
         );
       hasHeading ||= heads;
       return heads ? { ...entry, role: 'container' } : entry;

@@ -51,18 +51,6 @@ export interface Preview {
   refusal?: string;
 }
 
-/** A place whose things are all elsewhere in the home would be made empty. */
-function withoutUnneededPlaces(drafts: Preview['drafts'], placements: readonly Placement[]): Preview['drafts'] {
-  const needed = new Set(
-    placements.flatMap(({ item, space, container }) => (item?.willBeAdded === false ? [] : [space, container])),
-  );
-  return {
-    ...drafts,
-    spaces: drafts.spaces.filter((space) => needed.has(space)),
-    containers: drafts.containers.filter((container) => needed.has(container)),
-  };
-}
-
 function buildPreview(home: Snapshot, form: ListForm): Preview {
   const { entries, columns } = readEntries(form.text, { spaces: home.spaces, meanings: form.meanings });
   const corrected = withCorrectedShapes(withHeadingsReadInHome(home, form, entries), form);
@@ -94,7 +82,7 @@ function buildPreview(home: Snapshot, form: ListForm): Preview {
   });
   const items = placements.flatMap(({ item }) => item ?? []);
   const alreadyThere = findAlreadyThere(
-    home,
+    home.items,
     items.map(({ fields }) => fields),
   );
   for (const item of items) {
@@ -102,7 +90,7 @@ function buildPreview(home: Snapshot, form: ListForm): Preview {
     if (!stored) continue;
     item.isAlreadyThere = true;
     item.willBeAdded = !!form.addedAgain[item.entry.key];
-    if (!item.willBeAdded) item.warning = warningOfDifference(home, item.fields, stored);
+    if (!item.willBeAdded) item.warning = warningOfDifference(item.fields, stored);
   }
   const used = new Set(
     placements.flatMap(({ entry, place }) => [entry, place.spaceHeading, ...place.containerHeadings]),
@@ -113,7 +101,7 @@ function buildPreview(home: Snapshot, form: ListForm): Preview {
     containers: [...home.containers, ...drafts.containers],
     categories: [...home.categories, ...drafts.categories],
   };
-  return { placements, leftOut, columns, drafts: withoutUnneededPlaces(drafts, placements), draftHome };
+  return { placements, leftOut, columns, drafts, draftHome };
 }
 
 /** What saving the form would do. */

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { NO_CORRECTIONS } from '../../../domain/lists/corrections';
 import type { ListForm } from '../../../domain/lists/preview';
-import { correctionsAfterEdit } from '../../../domain/lists/textEdits';
+import { correctionsAfterEdit, isAnotherList } from '../../../domain/lists/textEdits';
+import { correctionsSavedWith } from '../../../store/correctedLists';
 import { currentHome } from '../../../store/home';
 
 /** A longer text is read when typing pauses, and not at every key. */
@@ -13,7 +13,10 @@ const PAUSE_MS = 400;
 export function useTextToRead(values: ListForm, change: (fields: Partial<ListForm>) => void) {
   const [textToRead, setTextToRead] = useState(values.text);
 
-  const correctionsFor = (text: string) => correctionsAfterEdit(currentHome().spaces, values, [textToRead, text]);
+  const correctionsFor = (text: string) =>
+    !textToRead.trim() || isAnotherList(textToRead, text)
+      ? correctionsSavedWith(text)
+      : correctionsAfterEdit(currentHome().spaces, values, [textToRead, text]);
 
   function readNow(text: string, corrections = correctionsFor(text)): void {
     change({ text, ...corrections });
@@ -32,6 +35,6 @@ export function useTextToRead(values: ListForm, change: (fields: Partial<ListFor
     textToRead,
     correctionsFor,
     editText: (text: string) => (text.length <= LONGEST_READ_AT_ONCE ? readNow(text) : change({ text })),
-    startAnotherList: (text: string) => readNow(text, NO_CORRECTIONS),
+    startAnotherList: (text: string) => readNow(text, correctionsSavedWith(text)),
   };
 }
