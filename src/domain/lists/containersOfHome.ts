@@ -1,31 +1,28 @@
 import { memoizeByObject } from '../memoize';
-import { findById, groupBy } from '../records/recordLists';
+import { groupBy } from '../records/recordLists';
 import type { Container, Item } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import type { ListedSpace } from '../rules/lists';
 import { containersBySpace, itemsByContainer } from '../rules/placeGroups';
 import { nameKey } from '../text/plainText';
 import { namesContainer, namesFixture } from './containerNames';
+import { spaceSpelled } from './placeNames';
 import { spellingKeyInRoom, spellingKeyOf } from './placeSpelling';
+import { splitOpeningRoom } from './roomsInPhrases';
 
-const bySpelling = memoizeByObject(({ spaces, containers }: Snapshot) => {
-  const spellings = containers.flatMap((container) => {
-    const room = findById(spaces, container.spaceId)?.name ?? '';
-    const keys = [
-      spellingKeyOf(container.name),
-      spellingKeyInRoom(room, container.name),
-      spellingKeyOf(`${room} ${container.name}`),
-    ];
-    return [...new Set(keys)].map((key) => ({ key, container }));
-  });
-  return groupBy(spellings, ({ key }) => key);
-});
+const bySpelling = memoizeByObject((all: readonly Container[]) => groupBy(all, ({ name }) => spellingKeyOf(name)));
 
-/** The home's containers of this name, in any space, however it is spelled, and with or without the space's name. */
+/** "Shed workbench" is the shed's Workbench, where a "Kitchen box" may be anywhere. */
+function fixturesInNamedRoom(home: Snapshot, name: string): readonly Container[] {
+  const [room, fixture = ''] = namesFixture(name) ? splitOpeningRoom(home.spaces, name) : [];
+  const space = room && spaceSpelled(home.spaces, room);
+  const namesakes = bySpelling(home.containers).get(spellingKeyOf(fixture)) ?? [];
+  return space ? namesakes.filter(({ spaceId }) => spaceId === space.id) : [];
+}
+
+/** The home's containers of this name, in any space and however it is spelled. */
 export const containersSpelled = (home: Snapshot, name: string): readonly Container[] =>
-  bySpelling(home)
-    .get(spellingKeyOf(name))
-    ?.map(({ container }) => container) ?? [];
+  bySpelling(home.containers).get(spellingKeyOf(name)) ?? fixturesInNamedRoom(home, name);
 
 const nameKeysOf = memoizeByObject((items: readonly Item[]) => new Set(items.map(({ name }) => nameKey(name))));
 

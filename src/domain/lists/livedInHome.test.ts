@@ -51,7 +51,6 @@ it.each([
   ['Garage shelf 1:\nPaint\nHooks', 'Garage/Shelf 1: Hooks'],
   ['Item;Location\nHooks;Shelf 1 (garage)', 'Garage/Shelf 1: Hooks'],
   ['Item;Room;Spot\nHooks;Garage;on the shelf 1', 'Garage/Shelf 1: Hooks'],
-  ['Shelf:\nTwine\nHooks', 'Shed/Shed shelf: Hooks'],
   ['Shelf:\nHooks', 'Storage/Shelf: Hooks'],
   ['Shed workbench\nVice\nHooks', 'Shed/Workbench: Hooks'],
   ['Garage:\nTop shelf:\nHooks', 'Garage/Top shelf: Hooks'],
