@@ -1,6 +1,6 @@
 import { allKindsOf, isAmong, thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
-import { nounOf, NUMBER_WORDS, subjectOf } from './wording';
+import { namesAnyKind, nounOf, NUMBER_WORDS, subjectOf } from './wording';
 
 const HOLDING_KINDS = [
   'storage box',
@@ -77,6 +77,10 @@ export const mentionsContainerOrSpot = (name: string): boolean =>
 /** Also a box that is a product of its own. */
 export const mentionsAnyHolder = (name: string): boolean =>
   mentionsContainerOrSpot(name) || namesContainerOrAnyBox(name);
+
+/** A box, a bag or a cupboard is there to hold things, where a sofa or a bed only may. */
+export const namesStorage = (name: string): boolean =>
+  namesFixture(name) || (mentionsAnyHolder(name) && !namesAnyKind(name, 'furniture'));
 
 /** "Top drawer" and "Under the sink" are never things in a list. */
 export function namesSpot(name: string): boolean {

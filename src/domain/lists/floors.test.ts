@@ -70,6 +70,15 @@ it.each([
   ],
   ['Item,Location\nPan,Downstairs / Kitchen\nWok,Ground floor / Kitchen', ['Kitchen', 'Kitchen']],
   ['Area,Room,Item\nGarage,Storage,Saw\nBasement,Storage,Fan', ['Garage storage', 'Basement storage']],
+  [
+    'Area,Room,Item\nHouse,Office,Pen\nShed,Shed,Saw\nHouse,Office,Ink\nAttic,Attic,Fan\nHouse,Office,Rug',
+    ['Office', 'Shed', 'Office', 'Attic', 'Office'],
+  ],
+  [
+    'Item,Location\nComb,Downstairs / Bathroom\nSoap,Ground floor / Bathroom\nMat,Upstairs / Bathroom',
+    ['Downstairs bathroom', 'Downstairs bathroom', 'Upstairs bathroom'],
+  ],
+  ['Room,Area,Item\nBedroom,Loft,Fan\nBedroom,Attic,Cot', ['Bedroom', 'Bedroom']],
   ['Middle floor - Bathroom:\nSoap', ['Middle floor Bathroom']],
 ])('neither merges nor splits the places of %j', (text, places) => expect(placesOf(text)).toEqual(places));
 

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../memoize';
 import { groupBy } from '../records/recordLists';
 import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
@@ -38,6 +39,8 @@ function floorsAbove(entries: readonly Entry[]): (string | undefined)[] {
   let source: Entry | undefined;
   return entries.map((entry) => {
     if (isHeading(entry) && namesFloor(entry.text)) return void (source = entry);
+    // A garage under Area is only its own row's.
+    if (entry.floor && !namesFloorOrBasement(entry.floor)) return entry.floor;
     if (entry.floor) source = entry;
     else if (source && isHeading(entry) && (endsFloor(source, entry) || namesFloorOrBasement(entry.text)))
       source = undefined;
@@ -97,8 +100,11 @@ export function withRoomsOutOfFloors(spaces: readonly Space[], entries: readonly
       namesakes.some(({ floor }) => floor !== namesakes[0]?.floor) ? room : [],
     ),
   );
+  const floorsByKey = new Map<string, string>();
+  const asFirstWritten = (floor: string) => getOrCreate(floorsByKey, keyOfFloor(floor), () => floor);
   return entries.map((entry, at) => {
-    const { names: [room = '', ...inside] = [], floor, hadLevels } = paths[at] ?? {};
+    const { names: [room = '', ...inside] = [], floor: written, hadLevels } = paths[at] ?? {};
+    const floor = written && asFirstWritten(written);
     const needsFloor = floor && (onSeveralFloors.has(nameKey(room)) || spaceCalled(spaces, nameOnFloor(floor, room)));
     if (!needsFloor && !hadLevels) return entry;
     const names = [needsFloor ? nameOnFloor(floor, room) : room, ...inside];

@@ -8,7 +8,7 @@ import { namesNothingButSpace, namesSpace, namesSpaceAndNoBox, spaceCalled } fro
 import { namesThing } from './wording';
 
 const PATH_SEPARATOR = / \/|(?<!\bw)\/ | ?(?:[›»→\\]|-?>) ?/;
-const OUTSIDE_BRACKETS = String.raw`(?![^()]*\))`;
+const OUTSIDE_BRACKETS = String.raw`(?<!\([^()]*)`;
 const LOOSE_SEPARATOR = new RegExp(String.raw`(?:\/|::| [-–—|] |[:,] )${OUTSIDE_BRACKETS}`);
 const ROOM_AND_LANDMARK = new RegExp(
   `^(?<room>.+?) (?:(?<relation>${NEAR})|in|on) (?:the |my |our )?(?<landmark>.+)$`,

@@ -72,7 +72,7 @@ export function splitEnumeration(text: string): string[] {
   const last = names.length > 1 ? (names.at(-1) ?? '') : '';
   const pair = last.split(/ (?:and|&) (?<! with .{0,40})(?![^(]{0,100}\))/);
   // "Salt and pepper set" and "leek and potato" are one thing each.
-  const isCounted = /^(?:an?|the|\d+) /.test(pair[1] ?? '') && pair.every(namesThing);
+  const isCounted = /^(?:an?|\d+) /.test(pair[1] ?? '') && pair.every(namesThing);
   const isTwoThings = pair.length === 2 && (isCounted || pair.every((name) => wordsIn(name).some(isPlural)));
-  return isTwoThings ? [...names.slice(0, -1), ...pair.map((name) => name.replace(/^the /, ''))] : names;
+  return isTwoThings ? [...names.slice(0, -1), ...pair] : names;
 }

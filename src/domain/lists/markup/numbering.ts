@@ -6,9 +6,8 @@ import { holdsForMost, namesThing, NEARLY_ALL, splitEnumeration } from '../wordi
 const MARKED_NUMBER = /^\(?(\d+)(?:\)| [-–—]|:) /;
 /** Before several things, "#1" is the number of their box. */
 const BARE_NUMBER = /^(?!#\d[^,]*,[^,]*,)[ *#]{0,4}(\d{1,4}) /;
-const TITLE_ABOUT_BOXES = new RegExp(String.raw`\b(${PACKING_BOX})(?:e?s| (?:list|inventory|index|contents))\b`, 'i');
+const TITLE_ABOUT_BOXES = new RegExp(String.raw`\b(${PACKING_BOX})(?:e?s|(?<=^(?:moving )?\w+) (?:list|index))\b`, 'i');
 const LIST_NUMBER = /^(\d{1,3})[.)] /;
-const KEYCAP = /^(\s*)((?:\d\ufe0f?\u20e3){1,3}) ?/;
 const CAPITAL_LETTER = /^(\s*)([A-H])\. /;
 /** So many quantities do not count up by chance. */
 const FEWEST_BARE_LINE_NUMBERS = 8;
@@ -33,14 +32,6 @@ export function withoutLineNumbers(raws: readonly string[]): readonly string[] {
   const inRun = new Set(bare.flatMap(({ at, isInRun }) => (isInRun ? at : [])));
   const countsUp = inRun.size >= Math.max(FEWEST_BARE_LINE_NUMBERS, bare.length * NEARLY_ALL);
   return countsUp ? raws.map((raw, at) => (inRun.has(at) ? raw.replace(BARE_NUMBER, '- ') : raw)) : raws;
-}
-
-/** Keycaps that count up number their lines. Any others may be quantities. */
-export function withoutKeycapNumbers(raws: readonly string[]): readonly string[] {
-  const numbers = raws.flatMap((raw) => KEYCAP.exec(raw)?.[2]?.replace(/\D/g, '') ?? []).map(Number);
-  const countsUp =
-    numbers.at(-1) !== 1 && numbers.every((number, at) => number === 1 || number - 1 === numbers[at - 1]);
-  return countsUp ? raws.map((raw) => raw.replace(KEYCAP, (_, indent: string) => `${indent}1. `)) : raws;
 }
 
 /** An initial is no list's letter, unless the letters run from A. */

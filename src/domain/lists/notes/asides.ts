@@ -14,7 +14,7 @@ const TASKS = [
   '(?:the |[1-9] )?(?:month|week|day|night)s? before',
 ];
 const WANTED = [
-  '(?:.* )?(?:to (?:(?:re-?)?buy|order|purchase|restock|acquire)|(?:shopping|wish) ?list|worth (?:getting|buying))',
+  '(?:.* )?(?:to (?:buy|order|purchase|restock|acquire)|(?:shopping|wish) ?list|worth (?:getting|buying))',
   'want(?:ed|s)?|desires.*|would like .*|still needed|(?:still |we )?need|buy|(?:need )?to get|(?:next|future|planned) (?:upgrade|purchase)s?|planned(?: / .*)?',
 ];
 const NOT_THERE = [

@@ -19,8 +19,11 @@ it.each([
 it.each([
   ['Storage unit 2014:\nSofa', 'Storage unit 2014: Sofa'],
   ['Bedroom 2 May 2024:\nSofa', 'Bedroom 2: Sofa'],
+  ['Bedroom 12 May 2024:\nSofa', 'Bedroom: Sofa'],
   ['Living room 3 Nov 2024:\nSofa', 'Living room: Sofa'],
   ['Taxes 2024:\nReceipts', 'Storage/Taxes 2024: Receipts'],
   ['Albums:\n- Garden 2019', 'Storage/Albums: Garden 2019'],
+  ['Albums:\nGarden June 2019', 'Storage/Albums: Garden June 2019'],
+  ['Attic:\nKitchen stuff 2019:\nPlates', 'Attic/Kitchen stuff 2019: Plates'],
   ['Refrigerator 2019', 'Storage: Refrigerator 2019'],
 ])('keeps a number that tells one from another in %j', (text, saved) => expect(savedAs(text)).toEqual([saved]));

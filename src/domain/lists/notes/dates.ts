@@ -12,16 +12,19 @@ const ONLY_DATE = new RegExp(`^(?:${DATE})$`, 'i');
 const SAYS_WHEN = '(?:as (?:of|at)|(?:last )?(?:updated|checked))';
 /** A "Storage unit 2014" has a number, and "Bedroom 2 May 2024" may be the second bedroom. */
 const DATE_AT_END = new RegExp(
-  String.raw`(?:,| [-–—])? \(?(?<!(?:unit|locker|^(?:bed|bath)?room) (?=\d))(?<when>(?:${SAYS_WHEN} )?(?:${DATE}|${DAY} ${MONTH}|20[0-3]\d)|${SAYS_WHEN} (?:${MONTH}|\d\d?[/.]\d\d?))\)?$`,
+  String.raw`(?:,| [-–—])? \(?(?<!(?:unit|locker|storage|^room) (?=\d)|^(?:bed|bath)room (?=[1-4] ))(?<when>(?:${SAYS_WHEN} )?(?:${DATE}|${DAY} ${MONTH}|20[0-3]\d)|${SAYS_WHEN} (?:${MONTH}|\d\d?[/.]\d\d?))\)?$`,
   'i',
 );
+const LABELS_BOX = / (?:stuff|things|items) /i;
 const LONGEST_DATED_ROOM = 80;
 
 export const namesDate = (text: string): boolean => ONLY_DATE.test(text);
 
 /** "Kitchen 2024" and "Pantry stock (as of 3 Nov)" head the home's own rooms. The date becomes a detail of the line. */
 export function withDateOffRoom<Line extends LineWithDetails>(spaces: readonly Space[], line: Line): Line {
-  const isCandidate = line.rank < RANKS.bulleted && line.text.length <= LONGEST_DATED_ROOM;
+  // Amid other lines, "Garden June 2019" is an album.
+  const mayHead = line.rank < RANKS.plain || (line.rank === RANKS.plain && (line.opensParagraph || line.endsInColon));
+  const isCandidate = mayHead && !LABELS_BOX.test(line.text) && line.text.length <= LONGEST_DATED_ROOM;
   const dated = isCandidate && !spaceCalled(spaces, line.text) && DATE_AT_END.exec(line.text);
   if (!dated) return line;
   const [room, inside] = spacePathOf(spaces, line.text.slice(0, dated.index));

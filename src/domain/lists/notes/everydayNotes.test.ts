@@ -304,8 +304,7 @@ it.each([
 it.each([
   ['Laundry: iron, pegs\nBedroom wardrobe: coats, hats', 'Bedroom/Bedroom wardrobe: hats'],
   ['Box list\n\n1. Kitchen - mugs, pans, scales\n2. Study - printer, files, globe', 'Study/Box 2 - Study: globe'],
-  ['Shed: mower, ladder, rake and the hose', 'Shed: hose'],
-  ['Shed:\nSaw\nNeed to rebuy:\nTwine', 'Shed: Saw'],
+  ['Toy box list:\n1. Cars, trucks\n2. Dolls, teddies', 'Storage: Dolls, teddies'],
 ])('ends %j with %s', (text, saved) => expect(savedAs(text).at(-1)).toBe(saved));
 
 it('leaves out whom a list was prepared for', () =>

@@ -7,7 +7,7 @@ import { isStruckOut, withoutMarkup, withSingleSpaces } from '../markup/inline';
 import { withOutlineNumbersIndented, withWordLevelsIndented } from '../markup/levels';
 import { findLinkedThings, isOnlyLinks } from '../markup/links';
 import { withoutChatMarks } from '../markup/messages';
-import { withBoxesNumbered, withoutKeycapNumbers, withoutLineLetters, withoutLineNumbers } from '../markup/numbering';
+import { withBoxesNumbered, withoutLineLetters, withoutLineNumbers } from '../markup/numbering';
 import { holdsForMost } from '../wording';
 
 /** A line of a note, with what its marks said about it. */
@@ -35,7 +35,6 @@ const REWRITES_OF_MARKS = [
   withBoxesNumbered,
   withoutLineNumbers,
   withoutLineLetters,
-  withoutKeycapNumbers,
   withHyphensSpaced,
   withBoldNamesBulleted,
 ];

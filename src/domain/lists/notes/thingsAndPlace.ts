@@ -2,15 +2,7 @@ import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { capitalized } from '../../text/plainText';
 import { thingCalled } from '../../vocabulary/lexicon';
-import {
-  mentionsAnyHolder,
-  namesContainer,
-  namesContainerOrAnyBox,
-  namesFixture,
-  namesSpot,
-  PACKING_BOX,
-  saysWhere,
-} from '../containerNames';
+import { mentionsAnyHolder, namesContainer, namesContainerOrAnyBox, namesSpot, saysWhere } from '../containerNames';
 import type { Entry, PlacePath } from '../entry';
 import { isSurelyPlace } from '../placeNames';
 import { isAmount } from '../quantities/units';
@@ -22,13 +14,12 @@ import { hasSentenceWord } from './sentences';
 import { splitThingsFromWhere, type ThingsAndWhere } from './whereSentences';
 
 const AND_BETWEEN_THINGS = /(?<=[^s]s|,.*) and | and (?=(?:the|an?|my|our|your|two|three|\d+) )/g;
-const BOX_OR_BAG = new RegExp(`(?:${PACKING_BOX}|bag|suitcase)$`, 'i');
 const NO_NAME = /^(?:it|they|them|this|these|those|the rest|everything(?: else)?)$/i;
 const ARTICLE = /^(?:the|an?|my|our|your) /i;
 const LEAD_IN = /^(?:(?:in|on|at|inside(?= (?:the|my|our) )) )?(?:(?:the|my|our) )?/i;
 /** What may follow a place without being part of it: "in the safe now", "to the loft in March". */
 const AFTERTHOUGHT = new RegExp(
-  String.raw`,? (?=(?:(?:for )?now|again|too|also|as well|today|yesterday|last (?:week|month|year)|in (?:${MONTH}|\d{4})|I think)$|(?:but|because|until|since|if) )`,
+  String.raw`,? (?=(?:(?:for )?now|again|today|yesterday|last (?:week|month|year)|in (?:${MONTH}|\d{4})|I think)$|(?:but|because|until|since|if) )`,
   'i',
 );
 
@@ -64,12 +55,12 @@ function placeOfRemark(spaces: readonly Space[], remark: string): PlacePath | un
   return place?.startsWith === 'space' || namesContainer(where) || namesSpot(opening) ? place : undefined;
 }
 
-/** "Iron and fan" and "fondue pot and punch bowl", unlike "salt and pepper grinders". */
+/** "Iron and fan" and "fondue pot and punch bowl", unlike "salt and pepper grinders" and "chicken and rice". */
 function partedAtAnd(name: string): string[] {
   const [first = '', second, third] = name.split(' and ', 3);
   const sharesNoNoun = !second?.includes(' ') || (first.includes(' ') && !!thingCalled(first));
   const areTwo = second && !third && sharesNoNoun && [first, second].every(namesThingByNoun) && !thingCalled(name);
-  return areTwo ? [first, second] : [name];
+  return areTwo && !namesAnyKind(first, 'food') ? [first, second] : [name];
 }
 
 /** "The deeds and my watch" are two things, where "salt and pepper grinders" are one. */
@@ -82,18 +73,12 @@ function namesIn(things: string, isSentence: boolean): string[] {
     .flatMap(partedAtAnd);
 }
 
-/** A sofa that "has" cushions is a thing, where a room, a box or a cupboard is only their place. */
-export const isOnlyPlace = ({ names, startsWith }: PlacePath): boolean =>
-  startsWith === 'space' || names.some((name) => namesFixture(name) || BOX_OR_BAG.test(name));
-
-function readSplit(spaces: readonly Space[], entry: Entry, split: ThingsAndWhere): Entry[] {
-  const { things, said, isSentence, mayNameParts } = split;
+function readSplit(spaces: readonly Space[], entry: Entry, { things, said, isSentence }: ThingsAndWhere): Entry[] {
   if (!/\p{L}/u.test(things) || (entry.role !== 'item' && !(isSentence && mentionsThing(things)))) return [];
-  const [where = '', ...afterthoughts] = said.split(AFTERTHOUGHT);
+  const [where = '', ...afterthoughts] = said.replace(/,? (?:too|also|as well)$/, '').split(AFTERTHOUGHT);
   const place = readPlace(spaces, where);
-  if (!place || (mayNameParts && !isOnlyPlace(place))) return [];
   const memo = [afterthoughts.join(' '), entry.memo].filter(Boolean).join('\n');
-  return namesIn(things, isSentence).map((text) => ({ ...entry, role: 'item', text, place, memo }));
+  return place ? namesIn(things, isSentence).map((text) => ({ ...entry, role: 'item', text, place, memo })) : [];
 }
 
 /** The things in a line with the place that it, or a remark beneath it, gives them. Or else the line as it is. */

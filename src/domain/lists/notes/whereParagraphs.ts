@@ -1,12 +1,11 @@
 import type { Space } from '../../records/schemas';
+import { namesStorage } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
-import { holdsForMost, namesThing, wordsIn } from '../wording';
-import { hasSentenceWord } from './sentences';
-import { isOnlyPlace, withPlaceOfItsOwn } from './thingsAndPlace';
+import { holdsForMost, namesThing } from '../wording';
+import { withPlaceOfItsOwn } from './thingsAndPlace';
 
-const BETWEEN_SENTENCES = /(?<=(?:\p{Ll}{3}|\d)[.!]) (?=\p{Lu})/u;
+const BETWEEN_SENTENCES = /(?<=(?:\p{Ll}{3}|\p{Lu}{2}|\d)[.!]) (?=\p{Lu})/u;
 const LONGEST_PARAGRAPH = 2000;
-const MOST_WORDS_IN_BARE_NAME = 3;
 const FEWEST_PLACED_THINGS = 3;
 
 const hasPlace = ({ place }: Entry) => place !== undefined;
@@ -20,20 +19,18 @@ function readSentences(spaces: readonly Space[], entry: Entry): Entry[][] {
     .map((text) => withPlaceOfItsOwn(spaces, { ...entry, text, role: 'leftOut', isProse: true }));
 }
 
-/** In "Drill. The bits are in the shed." the first words would be lost as a remark. */
-const isBareName = ({ text, place }: Entry) =>
-  !place && namesThing(text) && !hasSentenceWord(text) && wordsIn(text).length <= MOST_WORDS_IN_BARE_NAME;
-
-/** As `withPlaceOfItsOwn`, but a line of several sentences may give several places. */
+/** As `withPlaceOfItsOwn`, but a line may give several places. "Old drill. The bits are in the shed." stays one item. */
 export function withPlacesOfSentences(spaces: readonly Space[], entry: Entry): Entry[] {
   const parted = BETWEEN_SENTENCES.test(entry.text) ? readSentences(spaces, entry).flat() : [];
-  return parted.some(hasPlace) && !parted.slice(0, 1).some(isBareName) ? parted : withPlaceOfItsOwn(spaces, entry);
+  return parted.filter(hasPlace).length > (entry.isProse ? 0 : 1) ? parted : withPlaceOfItsOwn(spaces, entry);
 }
 
 /** Whether a line does little but say in sentences where three or more things are, which it then does in any note. */
 export function placesSeveralThings(spaces: readonly Space[], entry: Entry): boolean {
   const sentences = /,|[.!] /.test(entry.text) ? readSentences(spaces, entry) : [];
-  const things = sentences.flat().filter(({ place }) => place && isOnlyPlace(place));
+  const things = sentences
+    .flat()
+    .filter(({ place }) => place?.startsWith === 'space' || place?.names.some(namesStorage));
   return (
     things.length >= FEWEST_PLACED_THINGS &&
     holdsForMost(things, ({ text }) => namesThing(text)) &&

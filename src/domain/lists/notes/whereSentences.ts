@@ -4,8 +4,7 @@ const NEARBY = '(?:above|below|beside|next to|by|on top of|at the (?:back|bottom
 const ARTICLE = '(?:the|my|our)';
 const KEPT = '(?:kept|stored|located|hidden|stashed)';
 const IS = `(?<!that|which) (?:is|are)(?: (?:all|also|always|now|probably|still|usually))?(?: (?:${KEPT}|packed|hanging|sitting))?`;
-const LIVES =
-  '(?<!that|which) (?:lives|goes|went|hangs|sits|belongs|can be found)|(?<=s|they) (?:live|go|hang|sit|belong)';
+const LIVES = '(?<!that|which) (?:lives|goes|hangs|sits|belongs|can be found)|(?<=s|they) (?:live|go|hang|sit|belong)';
 const VERB = `(?:${IS}|${LIVES})(?: (?:up|down|out|over|back))?`;
 const PUT = `(?:I|we)(?:['’]ve| have| always| usually)? (?:put|keep|left|store|hid|packed|moved|${KEPT})`;
 const HAS = "(?:there is|there are|there['’]s|we have|we keep|(?:now |also )?(?:has|holds|contains))";
@@ -34,11 +33,6 @@ const PHRASES = [
   String.raw`${THINGS}(?:${IS}|,? ${KEPT})? (?:in(?:side)? |on |(?=under ))${SAID}\.?`,
 ].map(toPattern);
 
-/** "Shoebox has cables, stamps and the camera" */
-const BARE_NAME_HAS = toPattern(
-  String.raw`(?<said>[^,:(]{1,40}?) (?:now |also )?(?:has|holds|contains) (?<things>[^,]{1,60}, .{1,240}?)\.?`,
-);
-
 const PHRASE_IN_WORDS = new RegExp(`${IS} ${WITHIN} | and .* ${WITHIN} the `, 'i');
 
 export interface ThingsAndWhere {
@@ -46,8 +40,6 @@ export interface ThingsAndWhere {
   /** What is said of their place, as written: "in the desk". */
   said: string;
   isSentence: boolean;
-  /** What is said to have the things may be a thing with its parts: "Sofa has cushions, a cover". */
-  mayNameParts?: boolean;
 }
 
 function splitByFirstOf(forms: readonly RegExp[], text: string) {
@@ -62,6 +54,5 @@ function splitByFirstOf(forms: readonly RegExp[], text: string) {
 /** A line parted by its wording alone, as a sentence and as a phrase. Whether either gives a place is left to judge. */
 export const splitThingsFromWhere = (text: string): ThingsAndWhere[] => [
   ...splitByFirstOf(SENTENCES, text).map((split) => ({ ...split, isSentence: true })),
-  ...splitByFirstOf([BARE_NAME_HAS], text).map((split) => ({ ...split, isSentence: true, mayNameParts: true })),
   ...splitByFirstOf(PHRASES, text).map((split) => ({ ...split, isSentence: PHRASE_IN_WORDS.test(text) })),
 ];

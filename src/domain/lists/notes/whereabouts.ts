@@ -22,18 +22,17 @@ const FEWEST_PLACED_LINES = 3;
 const IS_IN_THE = /^[^:(–—.]{1,60} (?:is|are) in the \p{Ll}[^.]{1,60}\.?$/u;
 const IN_THE_SPOT = /^(?:in|on|under|behind) (?:the|my|our) (\p{Ll}+(?: \p{Ll}+){0,2})$/u;
 
-/** "The bike is in the basement", as an item's line or a paragraph of its own. */
+/** "The bike is in the basement", unlike "I think the bike is in the basement" and "The boxes are in the basement". */
 function saysItsRoom(spaces: readonly Space[], entry: Entry): boolean {
-  const things = IS_IN_THE.test(entry.text) ? withPlaceOfItsOwn(spaces, entry) : [];
+  const isPlainThingInRoom = ({ text, place }: Entry) =>
+    place?.startsWith === 'space' && namesThingByNoun(text) && !namesContainer(text) && !/ the /.test(text);
   return (
-    things.length > 0 && things.every(({ text, place }) => place?.startsWith === 'space' && namesThingByNoun(text))
+    entry.role === 'item' && IS_IN_THE.test(entry.text) && withPlaceOfItsOwn(spaces, entry).every(isPlainThingInRoom)
   );
 }
 
 /** "Passports - top drawer", "China (in the hutch)" and "The will is in the safe" can be read no other way. */
-function saysItsSpot(spaces: readonly Space[], entry: Entry): boolean {
-  const { role, text, memo = '' } = entry;
-  if (saysItsRoom(spaces, entry)) return true;
+function saysItsSpot({ role, text, memo = '' }: Entry): boolean {
   if (role !== 'item') return false;
   if (!namesContainer(text) && namesSpot(memo.replace(/^in the |\.$/gi, ''))) return true;
   const [name, remark] = splitRemark(text);
@@ -47,7 +46,9 @@ function saysItsSpot(spaces: readonly Space[], entry: Entry): boolean {
 
 const withSpots = (spaces: readonly Space[], entries: readonly Entry[]) =>
   entries.flatMap((entry) =>
-    saysItsSpot(spaces, entry) || placesSeveralThings(spaces, entry) ? withPlacesOfSentences(spaces, entry) : entry,
+    saysItsSpot(entry) || saysItsRoom(spaces, entry) || placesSeveralThings(spaces, entry)
+      ? withPlacesOfSentences(spaces, entry)
+      : entry,
   );
 
 /** Under a heading, "Towels (bathroom)" and "Rice - large jar" say which. Only a fixture or a numbered box says where. */

@@ -1,5 +1,5 @@
 import type { Column } from './columns';
-import { AREA_LABEL, type Cells, givesPlace, isNumeric, namesItems, PLACE_MEANINGS } from './labels';
+import { AREA_LABEL, type Cells, namesItems, PLACE_MEANINGS } from './labels';
 
 const DITTO = /^(?:["〃”^]|''|ditto|same(?: as above)?|as above)$/i;
 /** From the outside in: a new value in one ends what those after it carried down. */
@@ -18,25 +18,8 @@ function isWrittenOncePerGroup(values: Cells, standsBeforeNames: boolean, holdsR
   return standsBeforeNames || (!!values[0] && filled.length > 1 && filled.length <= values.length / 2);
 }
 
-/** A name that is merged over several rows stands in the first. Each of the others has its own place and count. */
-function fillMergedNames(rows: readonly string[][], columns: readonly Column[]): void {
-  const [nameAt = -1, quantityAt = -1] = ['name', 'quantity'].map((each) =>
-    columns.findIndex(({ meaning }) => meaning === each),
-  );
-  const placeIn = (cells: Cells) =>
-    columns.flatMap(({ meaning }, at) => (at > nameAt && givesPlace(meaning) && cells[at]) || []).join();
-  const isCountedInPlace = (cells: Cells) => isNumeric(cells[quantityAt] ?? '') && placeIn(cells) !== '';
-  rows.forEach((cells, nth) => {
-    const above = rows[nth - 1] ?? [];
-    const isMerged =
-      cells[nameAt] === '' && [above, cells].every(isCountedInPlace) && placeIn(cells) !== placeIn(above);
-    if (isMerged && !cells.some((cell) => /total/i.test(cell))) cells[nameAt] = above[nameAt] ?? '';
-  });
-}
-
 /** Changes the rows in place. */
 export function fillFromAbove(rows: readonly string[][], columns: readonly Column[]): void {
-  fillMergedNames(rows, columns);
   const nameAt = columns.findIndex(({ meaning }) => namesItems(meaning));
   const groupStarts = new Set<Cells>();
   const roomAt = columns.findIndex(({ meaning }) => meaning === 'space');

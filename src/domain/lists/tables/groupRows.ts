@@ -79,7 +79,9 @@ export function readGroupRow(row: TableRow, cells: readonly Cell[], table: Table
   const hasRoom = place?.startsWith === 'space';
   const others = cells.filter((other) => other !== cell && !(hasRoom && givesPlace(other.meaning)));
   const remarks = others.flatMap(({ value }) => (isWording(value) ? value : []));
-  const figures = others.flatMap(({ label, value }) => (isWording(value) ? [] : `${label}: ${value}`));
+  const figures = others.flatMap(({ label, value }) =>
+    isWording(value) || !/[1-9]/.test(value) ? [] : `${label}: ${value}`,
+  );
   const leftOut = figures.length > 0 ? [...remarks, [text, ...figures].join(' · ')] : remarks;
   return [hasRoom ? { ...heading, place } : heading, ...leftOut.map((each) => plainEntry(row.line, each, 'leftOut'))];
 }

@@ -1,5 +1,5 @@
 import type { Space } from '../../records/schemas';
-import { mentionsAnyHolder, namesContainer, namesNumberedContainer, namesPosition } from '../containerNames';
+import { namesContainer, namesNumberedContainer, namesPosition, namesSpot, namesStorage } from '../containerNames';
 import { splitRemark } from '../itemFields';
 import { isSurelyPlace, namesNothingButSpace, namesOneThing, namesTopic } from '../placeNames';
 import { holdsForMost, mentionsThing, namesThing, NEARLY_ALL } from '../wording';
@@ -28,8 +28,14 @@ export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
 export function hasContainersUnderRooms([rooms = [], containers = [], things]: readonly Cells[]): boolean {
   const sharesRoom = (cell: string, at: number) =>
     at > 0 && cell.trim() && ['', rooms[at - 1]].includes(rooms[at]?.trim());
-  const isHolder = (cell: string) => mentionsAnyHolder(cell) || namesPosition(cell);
-  return !!things && containers.some(sharesRoom) && holdsForMost(filledCellsOf(containers), isHolder, NEARLY_ALL);
+  const isNeverThing = (cell: string) => namesSpot(cell) || namesNumberedContainer(cell) || namesPosition(cell);
+  const names = filledCellsOf(containers);
+  return (
+    !!things &&
+    containers.some(sharesRoom) &&
+    names.some(isNeverThing) &&
+    holdsForMost(names, (name) => isNeverThing(name) || namesStorage(name), NEARLY_ALL)
+  );
 }
 
 /** A packing sheet with a column for each sort of thing or each bag. A column of categories or boxes is not one. */

@@ -33,6 +33,7 @@ it.each([
   ['Garage::Shelf 1', 'Garage/Shelf 1'],
   ['"Garage (shelf 2, left)"', 'Garage/shelf 2, left'],
   ['"Garage, shelf (old, left)"', 'Garage/shelf (old, left)'],
+  ['Garage - a) shelf', 'Garage/a) shelf'],
   ['1. Blue box', 'Storage/1. Blue box'],
   ['Bedroom 2', 'Bedroom 2'],
   ['2-car garage', '2-car garage'],

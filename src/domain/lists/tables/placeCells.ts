@@ -91,10 +91,12 @@ export function withPlaceCellsWeighed(written: readonly Cell[]): Cell[] {
 
 /** "Upstairs", "Floor 2" and "Ground floor" for a 2 and a "Ground" under Floor, or an area with rooms of its own. */
 export function floorOf(cells: readonly Cell[]): string | undefined {
-  const names = cellsMeaning(cells, 'detail').flatMap(({ label, value }) => {
+  const roomAt = cells.findIndex(({ meaning }) => meaning === 'space');
+  const names = cells.flatMap(({ label, meaning, value }, at) => {
+    if (meaning !== 'detail') return [];
     if (/^(?:floor|storey)$/i.test(label))
       return [value, `Floor ${value}`, `${value} floor`].find(namesFloorOrBasement) ?? [];
-    if (AREA_LABEL.test(label) && namesStoreroom(value)) return value;
+    if (at < roomAt && AREA_LABEL.test(label) && namesStoreroom(value)) return value;
     return /^(?:area|zone|level|location)$/i.test(label) && namesFloorOrBasement(value) ? value : [];
   });
   return names[0];

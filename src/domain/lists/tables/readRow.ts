@@ -90,7 +90,7 @@ export function readRow(written: TableRow, values: readonly string[], table: Tab
   const isLeftOut = !table.isExact && isNoBelonging(written, cells, names);
   const stated = statedFieldsOf(names.length > 1 ? cells.map(withCountAsDetail) : cells, table);
   const [heading, ...remarks] = (!table.isExact && !isLeftOut && readGroupRow(written, cells, table)) || [];
-  // With its cells, in case the user makes it an item.
+  // It keeps what is left out beside it, in case the user makes it an item.
   if (heading) return [remarks.length > 0 ? { ...stated, ...heading } : heading, ...remarks];
   const fields = { ...stated, place: placeOf(cells, table), isExact: table.isExact };
   // Only a row that is one thing can be put back as that thing.
