@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { CorrectedList } from '../domain/lists/savedCorrections';
+import type { SavedCorrections } from '../domain/lists/savedCorrections';
 import { derivedId } from '../domain/records/derivedId';
 import type { UnexportedWork } from '../domain/rules/unexportedWork';
 import { tellOtherTabs } from '../services/otherTabs';
@@ -15,8 +15,8 @@ interface DeviceNotes {
   folded?: Readonly<Record<string, boolean>>;
   /** The items that the user wants without a category. */
   leftUncategorized?: readonly string[];
-  /** The lists that were last saved with corrections. */
-  correctedLists?: readonly CorrectedList[];
+  /** How the last lists were corrected in Add several. */
+  listCorrections?: readonly SavedCorrections[];
   /** The fields that were changed in a form and not yet saved. */
   [draft: `draft-${string}`]: object | undefined;
 }

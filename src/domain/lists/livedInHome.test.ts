@@ -51,7 +51,7 @@ it.each([
   ['Garage shelf 1:\nPaint\nHooks', 'Garage/Shelf 1: Hooks'],
   ['Item;Location\nHooks;Shelf 1 (garage)', 'Garage/Shelf 1: Hooks'],
   ['Item;Room;Spot\nHooks;Garage;on the shelf 1', 'Garage/Shelf 1: Hooks'],
-  ['Shelf:\nHooks', 'Storage/Shelf: Hooks'],
+  ['Shelf:\nTwine', 'Storage/Shelf: Twine'],
   ['Shed workbench\nVice\nHooks', 'Shed/Workbench: Hooks'],
   ['Garage:\nTop shelf:\nHooks', 'Garage/Top shelf: Hooks'],
 ])('finds the container of %j', (text, saved) => expect(added(text)).toEqual([saved]));

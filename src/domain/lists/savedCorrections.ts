@@ -1,39 +1,50 @@
-import type { Space } from '../records/schemas';
+import { derivedId } from '../records/derivedId';
+import { LIST_BYTES } from '../records/limits';
+import { isSamePlace, type Place } from '../rules/items';
 import { type Corrections, NO_CORRECTIONS } from './corrections';
-import { correctionsAfterEdit, filledLinesOf } from './textEdits';
-import { holdsForMost } from './wording';
+import { linesOf } from './readEntries';
 
-/** A saved list, with the corrections that decided what its items are and where. */
-export type CorrectedList = Pick<Corrections, 'roles' | 'meanings' | 'placeRoles'> & { text: string };
+type ListInPlace = Place & { text: string };
 
-const MOST_REMEMBERED = 3;
-
-/** Whether a text has most of a saved list's lines, as the same note does after some months. */
-function comesBackIn(text: string): (list: CorrectedList) => boolean {
-  const lines = filledLinesOf(text);
-  return (list) => holdsForMost([...filledLinesOf(list.text)], (line) => lines.has(line));
+/** The corrections that decided what a saved list's items are and where, and what it was added to. */
+export interface SavedCorrections extends Place {
+  fingerprint: string;
+  corrections: Pick<Corrections, 'roles' | 'meanings' | 'placeRoles'>;
 }
+
+const MOST_LISTS_KEPT = 20;
+
+/** Only the very same lines count: in a list that is merely alike, "left out" would drop a thing that is wanted. */
+const fingerprintOf = (text: string) =>
+  derivedId(
+    linesOf(text)
+      .flatMap((line) => line.trim() || [])
+      .join('\n'),
+  );
+
+const countOf = (...records: readonly object[]) => records.flatMap((record) => Object.keys(record)).length;
 
 /** The newest first. A list takes the place of its earlier self, and is only kept if it was corrected. */
-export function withListRemembered(
-  remembered: readonly CorrectedList[],
-  { text, roles, meanings, placeRoles }: CorrectedList,
-): CorrectedList[] {
-  const isCorrected = Object.keys({ ...roles, ...meanings, ...placeRoles }).length > 0;
-  const isEarlierSelf = comesBackIn(text);
-  const others = remembered.filter((list) => !isEarlierSelf(list));
-  return (isCorrected ? [{ text, roles, meanings, placeRoles }, ...others] : others).slice(0, MOST_REMEMBERED);
+export function withCorrectionsSaved(
+  saved: readonly SavedCorrections[],
+  list: ListInPlace & Corrections,
+): SavedCorrections[] {
+  const { text, spaceId, containerId, roles, meanings, placeRoles } = list;
+  const fingerprint = fingerprintOf(text);
+  const own = { fingerprint, spaceId, containerId, corrections: { roles, meanings, placeRoles } };
+  const others = saved.filter((each) => each.fingerprint !== fingerprint);
+  return (countOf(roles, meanings, placeRoles) > 0 ? [own, ...others] : others).slice(0, MOST_LISTS_KEPT);
 }
 
-/** What a newly pasted text starts with: the corrections that it was saved with before, or none. */
+/** What a list was saved with before, unless it has corrections of its own by now or is meant for another place. */
 export function recallCorrections(
-  spaces: readonly Space[],
-  remembered: readonly CorrectedList[],
-  pasted: string,
-): Corrections {
-  const list = remembered.find(comesBackIn(pasted));
-  if (!list) return NO_CORRECTIONS;
-  const { text, ...saved } = list;
-  const corrections = { ...NO_CORRECTIONS, ...saved };
-  return { ...corrections, ...correctionsAfterEdit(spaces, corrections, [text, pasted]) };
+  saved: readonly SavedCorrections[],
+  list: ListInPlace & Corrections,
+): Corrections | undefined {
+  const { text, spaceId, roles, meanings, placeRoles, categoryIds, addedAgain } = list;
+  const isCorrected = countOf(roles, meanings, placeRoles, categoryIds, addedAgain) > 0;
+  if (saved.length === 0 || isCorrected || text.length > LIST_BYTES) return undefined;
+  const fingerprint = fingerprintOf(text);
+  const own = saved.find((each) => each.fingerprint === fingerprint && (!spaceId || isSamePlace(each, list)));
+  return own && { ...NO_CORRECTIONS, ...own.corrections };
 }

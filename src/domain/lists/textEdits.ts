@@ -5,10 +5,10 @@ import { type Corrections, KEY_OF_PART, NO_CORRECTIONS, withKeys } from './corre
 import { findNewKeys } from './pairedEntries';
 import { linesOf, readEntries } from './readEntries';
 
-export const filledLinesOf = (text: string) => new Set(linesOf(text).flatMap((line) => line.trim() || []));
+const filledLinesOf = (text: string) => new Set(linesOf(text).flatMap((line) => line.trim() || []));
 
 /** An edit changes, parts or joins a line, or leaves most of the shorter text's lines as they were. */
-export function isAnotherList(before: string, after: string): boolean {
+function isAnotherList(before: string, after: string): boolean {
   const [old, fresh] = [filledLinesOf(before), filledLinesOf(after)];
   const kept = [...fresh].filter((line) => old.has(line)).length;
   const changesOneLine = old.size + fresh.size - 2 * kept <= 3;

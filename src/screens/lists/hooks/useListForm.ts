@@ -15,15 +15,14 @@ import type { Place } from '../../../domain/rules/items';
 import { useForm } from '../../../hooks/useForm';
 import { useVocabulary } from '../../../hooks/useVocabulary';
 import { addList } from '../../../store/actions/lists';
-import { rememberList } from '../../../store/correctedLists';
 import { leaveUncategorized } from '../../../store/deviceNotes';
 import { currentHome, type Outcome, useHome } from '../../../store/home';
+import { keepCorrectionsOf } from '../../../store/listCorrections';
 import { spotlight } from '../../../store/spotlight';
 import { useTextToRead } from './useTextToRead';
 
-/** Points out the new items, which are the last in the home, and notes what the user chose for the list and for them. */
-function followUp(list: ListForm, added: readonly PreviewItem[]): void {
-  rememberList(list);
+/** Points the new items out, and notes those for which the user chose no category. They are the last in the home. */
+function followUp(added: readonly PreviewItem[]): void {
   const { items } = currentHome();
   const ids = items.slice(items.length - added.length).map(({ id }) => id);
   spotlight(ids);
@@ -58,15 +57,17 @@ export function useListForm(chosenPlace: Place | undefined) {
   );
 
   async function saveList(values: ListForm): Promise<Outcome> {
-    const corrected = values.text === text ? values : { ...values, ...correctionsFor(values.text) };
-    const latest = corrected === values ? preview : previewList(home, corrected);
+    const asTyped = values.text === text ? values : { ...values, ...correctionsFor(values.text) };
+    const latest = asTyped === values ? preview : previewList(home, asTyped);
     const problem = problemOf(latest);
     if (problem) return { ok: false, errors: { text: problem } };
     const list = listToSave(latest);
     setHomeBeforeSave(home);
     const outcome = await addList(list);
-    if (outcome.ok) followUp(corrected, itemsToAdd(latest));
-    else setHomeBeforeSave(undefined);
+    if (outcome.ok) {
+      followUp(itemsToAdd(latest));
+      keepCorrectionsOf(asTyped);
+    } else setHomeBeforeSave(undefined);
     return outcome;
   }
 

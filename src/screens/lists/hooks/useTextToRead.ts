@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { type Corrections, NO_CORRECTIONS } from '../../../domain/lists/corrections';
 import type { ListForm } from '../../../domain/lists/preview';
-import { correctionsAfterEdit, isAnotherList } from '../../../domain/lists/textEdits';
-import { correctionsSavedWith } from '../../../store/correctedLists';
+import { correctionsAfterEdit } from '../../../domain/lists/textEdits';
 import { currentHome } from '../../../store/home';
+import { earlierCorrectionsOf } from '../../../store/listCorrections';
 
 /** A longer text is read when typing pauses, and not at every key. */
 const LONGEST_READ_AT_ONCE = 1000;
@@ -13,10 +14,11 @@ const PAUSE_MS = 400;
 export function useTextToRead(values: ListForm, change: (fields: Partial<ListForm>) => void) {
   const [textToRead, setTextToRead] = useState(values.text);
 
+  const orEarlier = (text: string, carried: Partial<Corrections>) =>
+    earlierCorrectionsOf({ ...values, ...carried, text }) ?? carried;
+
   const correctionsFor = (text: string) =>
-    !textToRead.trim() || isAnotherList(textToRead, text)
-      ? correctionsSavedWith(text)
-      : correctionsAfterEdit(currentHome().spaces, values, [textToRead, text]);
+    orEarlier(text, correctionsAfterEdit(currentHome().spaces, values, [textToRead, text]));
 
   function readNow(text: string, corrections = correctionsFor(text)): void {
     change({ text, ...corrections });
@@ -35,6 +37,6 @@ export function useTextToRead(values: ListForm, change: (fields: Partial<ListFor
     textToRead,
     correctionsFor,
     editText: (text: string) => (text.length <= LONGEST_READ_AT_ONCE ? readNow(text) : change({ text })),
-    startAnotherList: (text: string) => readNow(text, correctionsSavedWith(text)),
+    startAnotherList: (text: string) => readNow(text, orEarlier(text, NO_CORRECTIONS)),
   };
 }
