@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { previewOf, savedAs } from '../../../../tests/support/lists';
+import { homeAfter, previewOf, savedAs } from '../../../../tests/support/lists';
 
 it.each([
   [
@@ -38,4 +38,13 @@ it.each([
 it.each(['All the boxes are in the garage.', 'I think the ladder is in the shed.'])(
   'takes no item from %j above a list',
   (line) => expect(savedAs(`${line}\n\nDen:\n- Rug\n- Lamp`)).toEqual(['Den: Rug', 'Den: Lamp']),
+);
+
+it.each(['The lapa has the chairs, a table and the tongs.', 'The bike is in the lapa'])(
+  'reads %j the same once the list has made that space',
+  (line) => {
+    const text = `${line}\n\n| Item | Room |\n|---|---|\n| Saw | Lapa |`;
+    const home = homeAfter(text);
+    expect(homeAfter(text, {}, home)).toBe(home);
+  },
 );

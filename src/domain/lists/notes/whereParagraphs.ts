@@ -1,14 +1,20 @@
 import type { Space } from '../../records/schemas';
 import { namesStorage } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
+import { namesSpace } from '../placeNames';
 import { holdsForMost, namesThing } from '../wording';
 import { withPlaceOfItsOwn } from './thingsAndPlace';
 
 const BETWEEN_SENTENCES = /(?<=(?:\p{Ll}{3}|\p{Lu}{2}|\d)[.!]) (?=\p{Lu})/u;
 const LONGEST_PARAGRAPH = 2000;
 const FEWEST_PLACED_THINGS = 3;
+const NO_SPACES: readonly Space[] = [];
 
 const hasPlace = ({ place }: Entry) => place !== undefined;
+
+/** By the vocabulary alone, or a space that the list itself makes would change how it reads a second time. */
+export const isInKnownRoom = ({ place }: Entry): boolean =>
+  place?.startsWith === 'space' && namesSpace(NO_SPACES, place.names[0] ?? '');
 
 /** Each sentence of a line as the things that it places, or else as left out. */
 function readSentences(spaces: readonly Space[], entry: Entry): Entry[][] {
@@ -30,7 +36,10 @@ export function placesSeveralThings(spaces: readonly Space[], entry: Entry): boo
   const sentences = /,|[.!] /.test(entry.text) ? readSentences(spaces, entry) : [];
   const things = sentences
     .flat()
-    .filter(({ place }) => place?.startsWith === 'space' || place?.names.some(namesStorage));
+    .filter(
+      (thing) =>
+        isInKnownRoom(thing) || (thing.place?.startsWith === 'container' && thing.place.names.some(namesStorage)),
+    );
   return (
     things.length >= FEWEST_PLACED_THINGS &&
     holdsForMost(things, ({ text }) => namesThing(text)) &&

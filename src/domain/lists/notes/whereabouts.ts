@@ -15,7 +15,7 @@ import { type Section, splitAtHeadings } from './sections';
 import { readsAsSentence } from './sentences';
 import { withPlaceOfItsOwn } from './thingsAndPlace';
 import { standsAboveList } from './title';
-import { placesSeveralThings, withPlacesOfSentences } from './whereParagraphs';
+import { isInKnownRoom, placesSeveralThings, withPlacesOfSentences } from './whereParagraphs';
 import { splitThingsFromWhere } from './whereSentences';
 
 const FEWEST_PLACED_LINES = 3;
@@ -24,8 +24,8 @@ const IN_THE_SPOT = /^(?:in|on|under|behind) (?:the|my|our) (\p{Ll}+(?: \p{Ll}+)
 
 /** "The bike is in the basement", unlike "I think the bike is in the basement" and "The boxes are in the basement". */
 function saysItsRoom(spaces: readonly Space[], entry: Entry): boolean {
-  const isPlainThingInRoom = ({ text, place }: Entry) =>
-    place?.startsWith === 'space' && namesThingByNoun(text) && !namesContainer(text) && !/ the /.test(text);
+  const isPlainThingInRoom = (thing: Entry) =>
+    isInKnownRoom(thing) && namesThingByNoun(thing.text) && !namesContainer(thing.text) && !/ the /.test(thing.text);
   return (
     entry.role === 'item' && IS_IN_THE.test(entry.text) && withPlaceOfItsOwn(spaces, entry).every(isPlainThingInRoom)
   );
