@@ -39,3 +39,7 @@ export const savedAs = (...given) =>
       .filter(Boolean)
       .join(' '),
   );
+
+/** What a line is saved as in a note whose other lines say where things are. */
+export const savedAmongWhereabouts = (line) =>
+  savedAs(`Skis are in the attic\nMaps are in the den\nPens are in the den\n${line}`).slice(3);

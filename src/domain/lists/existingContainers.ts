@@ -22,7 +22,7 @@ const outermostOf = ({ containers: [name = ''] }: NamedPlace) => spellingKeyOf(n
  */
 export function withExistingContainers(home: Snapshot, chosen: DefaultPlace, placed: readonly PlacedEntry[]) {
   if (isSpaceChosen(chosen)) return placed;
-  const namesakesOf = ({ containers: [name = ''] }: NamedPlace) => containersSpelled(home, name);
+  const namesakesOf = memoizeByObject(({ containers: [name = ''] }: NamedPlace) => containersSpelled(home, name));
   const roomless = groupBy(
     placed.filter(({ place }) => !place.space && namesakesOf(place).length > 0),
     ({ place }) => outermostOf(place),

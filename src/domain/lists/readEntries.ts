@@ -38,6 +38,8 @@ const withPlaceholderLeftOut = (entry: Entry): Entry =>
 
 export const linesOf = (text: string): string[] => text.split(LINE_BREAK);
 
+export const filledLinesOf = (text: string): string[] => linesOf(text).flatMap((line) => line.trim() || []);
+
 export const withLineReplaced = (text: string, line: number, replacement: string): string =>
   linesOf(text)
     .map((raw, at) => (at + 1 === line ? replacement : raw))

@@ -3,13 +3,11 @@ import { Refusal } from '../records/refusal';
 import type { Space } from '../records/schemas';
 import { type Corrections, KEY_OF_PART, NO_CORRECTIONS, withKeys } from './corrections';
 import { findNewKeys } from './pairedEntries';
-import { linesOf, readEntries } from './readEntries';
-
-const filledLinesOf = (text: string) => new Set(linesOf(text).flatMap((line) => line.trim() || []));
+import { filledLinesOf, linesOf, readEntries } from './readEntries';
 
 /** An edit changes, parts or joins a line, or leaves most of the shorter text's lines as they were. */
 function isAnotherList(before: string, after: string): boolean {
-  const [old, fresh] = [filledLinesOf(before), filledLinesOf(after)];
+  const [old, fresh] = [new Set(filledLinesOf(before)), new Set(filledLinesOf(after))];
   const kept = [...fresh].filter((line) => old.has(line)).length;
   const changesOneLine = old.size + fresh.size - 2 * kept <= 3;
   return fresh.size === 0 || !(changesOneLine || kept > Math.min(old.size, fresh.size) / 2);

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { homeAfter, previewOf, savedAs } from '../../../../tests/support/lists';
+import { homeAfter, previewOf, savedAmongWhereabouts, savedAs } from '../../../../tests/support/lists';
 
 it.each([
   [
@@ -32,7 +32,7 @@ it.each([
   ['Chicken and rice is in the cellar', ['Cellar: Chicken and rice']],
   ['The heater is in the shed if you need it', ['Shed: heater {if you need it}']],
 ])('reads %j among lines that say where things are', (line, saved) =>
-  expect(savedAs(`Skis are in the attic\nMaps are in the den\nPens are in the den\n${line}`).slice(3)).toEqual(saved),
+  expect(savedAmongWhereabouts(line)).toEqual(saved),
 );
 
 it.each(['All the boxes are in the garage.', 'I think the ladder is in the shed.'])(

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { savedAs } from '../../../../tests/support/lists';
+import { savedAmongWhereabouts, savedAs } from '../../../../tests/support/lists';
 
 it.each([
   ['keys in hall drawer', ['Entrance/Drawer: keys']],
@@ -14,7 +14,7 @@ it.each([
   ['Emma - by Austen', ['Storage: Emma - by Austen']],
   ['tuna in oil', ['Storage: tuna in oil']],
 ])('reads %j among lines that say where things are', (line, saved) =>
-  expect(savedAs(`Skis are in the attic\nMaps are in the den\nPens are in the den\n${line}`).slice(3)).toEqual(saved),
+  expect(savedAmongWhereabouts(line)).toEqual(saved),
 );
 
 it.each([
@@ -79,9 +79,7 @@ it.each([
   ['Board games are down in the basement', 'Basement: Board games'],
   ['Collar stays in the top drawer', 'Storage/Top drawer: Collar stays'],
   ['Pokemon Go in the top drawer', 'Storage/Top drawer: Pokemon Go'],
-])('keeps the verb of %j out of the name', (line, saved) =>
-  expect(savedAs(`Skis are in the attic\nMaps are in the den\nPens are in the den\n${line}`).slice(3)).toEqual([saved]),
-);
+])('keeps the verb of %j out of the name', (line, saved) => expect(savedAmongWhereabouts(line)).toEqual([saved]));
 
 it.each([
   ['I moved the tent to the loft in March', 'Loft: tent {in March}'],
@@ -96,9 +94,7 @@ it.each([
   ['Camera\n  in the original box', 'Storage: Camera {in the original box}'],
   ['Camera\n  in a leather case', 'Storage: Camera {in a leather case}'],
   ['Lamp\n  for the bedroom', 'Storage: Lamp {for the bedroom}'],
-])('takes only the place from %j', (line, saved) =>
-  expect(savedAs(`Skis are in the attic\nMaps are in the den\nPens are in the den\n${line}`).slice(3)).toEqual([saved]),
-);
+])('takes only the place from %j', (line, saved) => expect(savedAmongWhereabouts(line)).toEqual([saved]));
 
 it.each([
   ['Passports\n  In the top drawer', ['Storage/Top drawer: Passports {In the top drawer}']],
