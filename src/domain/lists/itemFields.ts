@@ -15,6 +15,7 @@ const BAR_BEFORE_FIGURES = / \| (?=[^|]{0,200}\| )(?=.{0,200}\d)/;
 const COUNT_THEN_REMARK = /\(([x×]\d+|\d+[x×]|\d+ \p{L}+)[,;] ([^()]+)\)$/u;
 const REMARK_THEN_COUNT = /\(([^()]{1,100})[,;] ([x×]\d+|\d+[x×]|\d+ \p{L}+)\)$/u;
 const COUNT_IN_THE_MIDDLE = /(\((?:[x×]\d+|\d+[x×])\)|s [x×]\d{1,2}),? (?=[\p{L}(]|(?<=\) )\d)/u;
+const COMMA_AFTER_COUNT = /(?<= [x×] ?\d{1,2}), /;
 const ADDRESS_OR_PRICE_AT_END =
   /(?: [-–—@|]|[:,])? [(<]?(https?:\/\/[^\s()<>]+|(?<=[-–—@|:,] |\()~?[$€£]\d[\d,.]{0,9}(?: each)?)[)>]?$/;
 
@@ -57,6 +58,7 @@ function splitLine(text: string): { name: string; count?: string; remark?: strin
     splitAt(text, DASH),
     splitRemark(text),
     splitAt(unbracketed, DASH),
+    splitAt(text, COMMA_AFTER_COUNT),
     splitAt(text, LAST_BAR),
   ]) {
     const counted = remark && splitQuantity(lead);

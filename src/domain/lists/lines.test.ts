@@ -195,3 +195,21 @@ it.each([
   ['2 box cutters', 'box cutters ×2'],
   ['2 bags for shoes', 'bags for shoes ×2'],
 ])('takes the packaging out of the name in %j', (line, saved) => expect(savedAs(line)).toEqual([`Storage: ${saved}`]));
+
+it.each([
+  '12 string guitar',
+  '6 bottle wine rack',
+  '4 pot plant stand',
+  'Guitar (12 string)',
+  'Wine rack (12 bottle)',
+  'Tarp 8 x 10, blue',
+  'ThinkPad x220, old',
+])('keeps the size in %j', (line) => expect(savedAs(line)).toEqual([`Storage: ${line}`]));
+
+it.each([
+  ['Rice x2, opened', 'Rice ×2 {opened}'],
+  ['Tuna x 6, expires 2027', 'Tuna ×6 {expires 2027}'],
+  ['Lentils ×2, 50 % left', 'Lentils ×2 {50 % left}'],
+  ['Tuna (6 can)', 'Tuna ×6 {Quantity: 6 can}'],
+  ['Fairy lights (3 strings)', 'Fairy lights ×3 {Quantity: 3 strings}'],
+])('finds the count in %j', (line, saved) => expect(savedAs(line)).toEqual([`Storage: ${saved}`]));

@@ -56,23 +56,33 @@ function isSizeOrModel({ name, count }: CountedName): boolean {
 function countsWhatFollows({ name, count }: CountedName): boolean {
   if (isSizeOrModel({ name, count })) return false;
   const words = wordsIn(name.split(/[,:(]| (?:[-–—]|for|with) /)[0] ?? '');
-  if (count === '1' || isAmount(words[0])) return true;
+  // "2 can tuna" and "2 pair socks" are amounts, and "12 can cooler" is a size.
+  const fitsAmount = words[1] === 'of' || words.some(isPlural) || namesAnyKind(name, 'food', 'drinks');
+  if (count === '1' || (isAmount(words[0]) && fitsAmount)) return true;
   if (words.some(isPlural)) return mentionsThing(name) || /^\p{Ll}| \p{Ll}+s\b/u.test(name);
   const [only, ...others] = subjectOf(name).filter((part) => !onlyDescribes(part) || hasDigit(part.key));
   return only !== undefined && others.length === 0 && isThing(only) && Number(count) <= MOST_COUNTED_IN_SINGULAR;
 }
 
-function isCountOrAmount(counted: CountedName): boolean {
-  const [, unit] = counted.count.split(' ');
-  return unit ? isAmount(unit) && !/^(?:pack|piece|sheet)$/i.test(unit) : true;
+const holdsSoMany = (name: string) =>
+  /\b(?:carousel|cooler|fridge)$/i.test(name) || isWordForHolder(wordsIn(name).at(-1) ?? '');
+
+/** "Tuna (6 can)", unlike "Guitar (6 string)" and "Wine rack (6 bottle)". */
+function isCountOrAmount({ name, count }: CountedName): boolean {
+  const [number, unit] = count.split(' ');
+  if (!unit) return true;
+  const isSize =
+    /^(?:pack|piece|sheet)$/i.test(unit) ||
+    (number !== '1' && (/^string$/i.test(unit) || (/^(?:bottle|can|jar)$/i.test(unit) && holdsSoMany(name))));
+  return isAmount(unit) && !isSize;
 }
 
 /** "Tuna 12 cans", unlike "Wine rack 12 bottles" and "Puzzle 500 pieces". */
 const isAmountOfName = (counted: CountedName) =>
   isCountOrAmount(counted) &&
   !/ (?:pieces|sheets)$/i.test(counted.count) &&
-  !/(?:\b(?:of|with|for|and|holds|set|carousel|cooler|fridge)|[&+])$/i.test(counted.name) &&
-  !isWordForHolder(wordsIn(counted.name).at(-1) ?? '');
+  !/(?:\b(?:of|with|for|and|holds|set)|[&+])$/i.test(counted.name) &&
+  !holdsSoMany(counted.name);
 
 /** "2 bags rice" and "1 bottle olive oil", unlike "1 bottle opener" and "2 bags leather". */
 function isPackOfName({ name, count }: CountedName): boolean {
