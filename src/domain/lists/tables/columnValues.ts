@@ -65,6 +65,9 @@ export function meaningOfValues(spaces: readonly Space[], samples: readonly Cell
   return holdsForMost(values, namesContainer) ? 'container' : undefined;
 }
 
+export const holdsRooms = (spaces: readonly Space[], values: Cells): boolean =>
+  holdsForMost(values, (value) => namesNothingButSpace(spaces, value));
+
 const usualMeaningsIn = memoizeByObject((labels: Cells) => new Set(labels.map(usualMeaningOf)));
 
 /** What a column with a label of its own holds, if the usual ones lack that. "Skeins" count yarn, "Blades" no fans. */
@@ -97,9 +100,7 @@ export function meaningBesideUsualLabels(
     if (!values.some((value) => namesNothingButSpace(spaces, value))) return 'container';
   }
   if (lacks('container') && holdsForMost(values, namesSpot)) return 'container';
-  return lacks('space', 'place') && holdsForMost(values, (value) => namesNothingButSpace(spaces, value))
-    ? 'place'
-    : undefined;
+  return lacks('space', 'place') && holdsRooms(spaces, values) ? 'place' : undefined;
 }
 
 /** Where each row is another numbered box, the texts beside them may list what they hold, unlike "Lamp, brass". */

@@ -4,6 +4,7 @@ import { namesNumberedContainer } from '../containerNames';
 import { holdsForMost } from '../wording';
 import {
   holdsPlaces,
+  holdsRooms,
   listsContentsOfBoxes,
   meaningBesideUsualLabels,
   meaningOfLabel,
@@ -55,6 +56,11 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
       : meaningOfValues(context.spaces, samples, at);
   const isWhereFrom = (at: number) =>
     /^where$/i.test(labels[at] ?? '') && !holdsPlaces(context.spaces, samples[at] ?? []);
+  // Of "Stored in" and "Location", the one with the rooms is the outer, whichever comes first.
+  const isBeforeItsRooms = (at: number, all: readonly (Meaning | undefined)[]) =>
+    holdsRooms(context.spaces, samples[all.indexOf('place', at + 1)] ?? []) &&
+    !holdsRooms(context.spaces, samples[at] ?? []) &&
+    holdsPlaces(context.spaces, samples[at] ?? []);
   const meanings = labelled
     .map((meaning, at) => meaning ?? meaningOfUnlabelled(at))
     // "Item #" numbers the rows, and an "Amount" of $40 is a price.
@@ -64,6 +70,7 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
     .map((meaning, at, all) =>
       meaning === 'place' && all.indexOf(meaning) < at && isWhereFrom(at) ? undefined : meaning,
     )
+    .map((meaning, at, all) => (meaning === 'place' && isBeforeItsRooms(at, all) ? 'container' : meaning))
     .map((meaning, _, all) => (meaning === 'contents' && all.includes('name') ? undefined : meaning))
     .map((meaning) => (meaning === 'contents' && hasThingPerRow ? 'name' : meaning));
   if (!meanings.some(namesItems)) {

@@ -58,3 +58,14 @@ it.each([
   ['Item,Location\nVase,Office\nBike,Sold', ['Office: Vase']],
   ['Item,Room,Qty\nCups,Office,6 (2 chipped)', ['Office: Cups ×6 {Quantity: 6 (2 chipped)}']],
 ])('reads the sheet %j', (text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it.each(['Item,Stored in,Location\nLights,Red tote,Garage', 'Item,Location,Stored in\nLights,Garage,Red tote'])(
+  'takes the column of rooms for the outer one in %j',
+  (text) => expect(savedAs(text)).toEqual(['Garage/Red tote: Lights']),
+);
+
+it('drops the bullet of a row that heads others', () =>
+  expect(savedAs('Box\tItem\tQty\n• Top shelf\t\t\n\tLamp\t2\n\tRope\t1')).toEqual([
+    'Storage/Top shelf: Lamp ×2',
+    'Storage/Top shelf: Rope',
+  ]));

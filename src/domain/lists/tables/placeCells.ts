@@ -25,6 +25,8 @@ const NO_PLACE = new RegExp(
 );
 /** Notion exports a related page with its file's name, or as that name alone. */
 const NOTION_PAGE = /^(?:([^()]+) \((?!http)\S*[\da-f]{32}\S*\)|\S*\/([^\s/]+)%20[\da-f]{32}\.md)$/;
+/** A number or a picture before a name may be all that tells two boxes apart, so only a plain bullet goes. */
+const BULLET_OR_FULL_STOP = /^[-–*•·] |(?<=\p{L}{3})\.$/gu;
 const PICTURE = String.raw`\p{Extended_Pictographic}[\ufe0f\u200d\p{Extended_Pictographic}]*`;
 const AROUND_A_ROOM = new RegExp(
   String.raw`^(?:in (?:the |our )?|\d{1,2}(?:[.)_] ?| [-–] )(?=\p{L}{3})|${PICTURE} ?|#)| ?(?:${PICTURE}|\?+)$`,
@@ -39,7 +41,7 @@ export function placeNameIn({ label, value }: Cell): string {
   const [, titled, encoded] = NOTION_PAGE.exec(value.slice(0, LIMITS.memo)) ?? [];
   const page = titled ?? encoded?.replaceAll('%20', ' ');
   if (page) return page;
-  if (!/^#?\d+$/.test(value)) return withSingleSpaces(value).replace(/(?<=\p{L}{3})\.$/u, '');
+  if (!/^#?\d+$/.test(value)) return withSingleSpaces(value).replace(BULLET_OR_FULL_STOP, '');
   const namesPlace = usualMeaningOf(label) && !NUMBER_LABEL.test(label);
   const [holder = ''] = label.replace(/^(?:which|in) /i, '').split(/(?<!^storage|^moving)[ #/]/i);
   return `${namesPlace ? capitalized(holder) : 'Box'} ${value}`;
