@@ -18,8 +18,16 @@ const HOLDING_KINDS = [
 export const PACKING_BOX = '(?:box|bin|tub|tote|crate|carton)';
 const BOX = `(?:${PACKING_BOX}|bag|chest)`;
 const ENDS_IN_BOX = new RegExp(`(?:^|(?<!sleeping|tea|bean) )${BOX}$`, 'i');
-const BOX_AND_NUMBER = new RegExp(`^(?:${BOX}|shelf|drawer) #?\\d+(?:[ ,/]|$)`, 'i');
-const NUMBER_IN_WORDS = new RegExp(`^${BOX} (?:${NUMBER_WORDS.join('|')})$`, 'i');
+/** "Box 3" or "shelf #2", as a pattern. */
+export const NUMBERED_HOLDER = `(?:${BOX}|shelf|drawer) #?\\d+`;
+const BOX_AND_NUMBER = new RegExp(`^${NUMBERED_HOLDER}(?:[ ,/]|$)`, 'i');
+const NUMBERED_BY_WORD_OR_LETTER = new RegExp(
+  `^(?:${BOX}|shelf|drawer|cabinet|cupboard) (?:${NUMBER_WORDS.join('|')}|[a-z])$`,
+  'i',
+);
+const OTHER_HOLDER =
+  /^(?:\p{L}{3,8}box|basket|binder|bucket|caddy|cart|case|cooler|file|folder|hamper|organi[sz]er|pocket|pouch|sack|tin|tray|trolley|unit)$/u;
+const LAST_WORD_OF_NAME = /^(?:(?!(?:in|on|for|with|of) )[\p{L}\d'’-]+ ){0,3}(\p{L}+)$/u;
 const SIDE = '(?:top|bottom|middle|upper|lower|left|right)';
 const POSITION = new RegExp(`^(?:(?:${SIDE}|front|back)[ -]?){1,2}(?: side| corner)?$|^(?:floor|door)$`, 'i');
 const WHICH_DRAWER = new RegExp(
@@ -61,6 +69,14 @@ export function namesContainer(name: string): boolean {
 /** Also where the whole is a product of its own, which a list may only count among its things: "Lunch box". */
 export const namesContainerOrAnyBox = (name: string): boolean => namesContainer(name) || ENDS_IN_BOX.test(name);
 
+/** A "Tool cabinet" or a "Biscuit tin" is a thing to own, until a list shows that others are in it. */
+export function mayHoldThings(name: string): boolean {
+  const [, word = ''] = LAST_WORD_OF_NAME.exec(name.toLowerCase()) ?? [];
+  return (
+    OTHER_HOLDER.test(word) || isWordForFixture(word) || namesContainerOrAnyBox(name) || namesNumberedContainer(name)
+  );
+}
+
 /** "Top" and "Back left" say which part of the place above them. */
 export const namesPosition = (name: string): boolean => POSITION.test(name);
 
@@ -94,7 +110,9 @@ export function namesSpot(name: string): boolean {
 
 export function namesNumberedContainer(name: string): boolean {
   const [, noun] = /^([\p{L} ]{2,30}) #?(?:[A-Z]?\d{1,3}(?: of \d+|\/\d+)?|[A-Z])(?:$| [-–—(])/u.exec(name) ?? [];
-  return noun ? namesContainer(name) || ENDS_IN_BOX.test(noun) : NUMBER_IN_WORDS.test(name);
+  // "Mugs are in box 4" and "Fan in the attic box 2" only end in one.
+  if (/ (?:is|are|[io]n the) /.test(noun ?? '')) return false;
+  return noun ? namesContainer(name) || ENDS_IN_BOX.test(noun) : NUMBERED_BY_WORD_OR_LETTER.test(name);
 }
 
 /** "Shelf 2" and "Bag 2 age 4". */

@@ -9,7 +9,7 @@ import {
   RANKS,
   type Role,
 } from './entry';
-import { namesAnyKind } from './wording';
+import { isInCapitals, namesAnyKind } from './wording';
 
 interface OpenHeading extends PlacedEntry {
   depth: number;
@@ -55,6 +55,7 @@ export function trackHeadings(entries: readonly Entry[]) {
   const open: OpenHeading[] = [];
   let kitchen: OpenHeading | undefined;
   const roomsAbovePeers = new Set<Entry>();
+  const withThingsOfTheirOwn = new Set<Entry | undefined>();
   const firstHeading = entries.find(({ rank }) => rank < RANKS.prominent);
 
   function closeWhile(hasEnded: (heading: OpenHeading) => boolean): NamedPlace {
@@ -89,6 +90,14 @@ export function trackHeadings(entries: readonly Entry[]) {
     const room = open[at]?.entry;
     const showsLevels = room && (rank < RANKS.prominent || room.holdsOnlyIndented);
     if (showsLevels && !roomsAbovePeers.has(room) && !mentionsContainerOrSpot(text)) open.length = at;
+  }
+
+  /** "BOX 1" is inside the "SHELF" that it stands right beneath, and level with one that has listed its things. */
+  function closeFilledPeerOf({ text, rank, indent }: Entry): void {
+    const above = open.at(-1)?.entry;
+    if (above?.role !== 'container' || !withThingsOfTheirOwn.has(above) || above.indent !== indent) return;
+    const areAlike = rank === RANKS.plain && above.rank === RANKS.prominent && isInCapitals(above.text);
+    if (areAlike && isInCapitals(text)) open.pop();
   }
 
   /** An aside takes in what its level or indent puts beneath it, unless it is the note's title. */
@@ -132,6 +141,7 @@ export function trackHeadings(entries: readonly Entry[]) {
   function openContainer(entry: KeyedEntry, room: PlacePath | undefined): PlacedEntry {
     leaveFridgeFor(entry);
     closeRoomLevelWith(entry);
+    closeFilledPeerOf(entry);
     // A box that is told its room is there, whatever is above it.
     if (room?.startsWith === 'space') openHeading(entry, 'space', room.names);
     return openHeading(entry, 'container', [entry.text]);
@@ -152,6 +162,7 @@ export function trackHeadings(entries: readonly Entry[]) {
     const outer = closeWhile(({ entry: { indent, holdsOnlyIndented } }) =>
       holdsOnlyIndented ? entry.indent <= indent : entry.indent < indent - 1,
     );
+    withThingsOfTheirOwn.add(open.at(-1)?.entry);
     return follow(outer, entry.place, entry);
   }
 

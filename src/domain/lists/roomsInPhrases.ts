@@ -2,7 +2,7 @@ import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { singular } from '../text/fold';
 import { isAmong, thingCalled } from '../vocabulary/lexicon';
-import { isWordForFixture, namesContainerOrAnyBox } from './containerNames';
+import { isWordForFixture, mayHoldThings, namesContainerOrAnyBox } from './containerNames';
 import { MOST_WORDS_IN_ROOM, namesNothingButSpace, namesStoreroom } from './placeNames';
 import { ANY_ROOM, spacePathOf, splitPath } from './placePaths';
 import { takeUntil, wordsIn } from './wording';
@@ -30,10 +30,10 @@ export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
   const opensWithRoom = ([room = '', ...inside]: string[]) => inside.length > 0 && namesNothingButSpace(spaces, room);
   const fromOutside = [...names].reverse();
   if (opensWithRoom(fromOutside)) return fromOutside.flatMap((name, at) => (at ? name : splitPath(spaces, name)));
-  if (opensWithRoom(names) && names.slice(1).every(namesContainerOrAnyBox)) return names;
+  if (opensWithRoom(names) && names.slice(1).every(mayHoldThings)) return names;
   const path = spacePathOf(spaces, text);
   if (path.length > 0) return path;
-  return namesContainerOrAnyBox(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
+  return mayHoldThings(text) && !thingCalled(text) ? splitOpeningRoom(spaces, text).filter(Boolean) : [];
 }
 
 /** The one room on a label: "Tools (garage)", "Box 2 - Kitchen - heavy", "Suitcase, spare room wardrobe". */

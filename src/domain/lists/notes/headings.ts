@@ -1,6 +1,7 @@
 import { LIMITS } from '../../records/limits';
 import { thingCalled } from '../../vocabulary/lexicon';
 import {
+  mayHoldThings,
   mentionsContainerOrSpot,
   namesContainer,
   namesNumberedContainer,
@@ -13,7 +14,7 @@ import { splitRemark } from '../itemFields';
 import { isSurelyPlace, isTopicInCapitals, namesNothingButSpace, namesOneThing, namesTopic } from '../placeNames';
 import { mayBePlace, namesPath, roleOfHeading } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
-import { endsInPlural, isInCapitals, namesThing } from '../wording';
+import { endsInPlural, isInCapitals, namesAnyKind, namesThing } from '../wording';
 import { headsAside, headsErrands } from './asides';
 import type { NoteLine } from './noteLines';
 import { mayHeadParagraph, namesLargeFurniture, type Note } from './survey';
@@ -39,29 +40,39 @@ export const isAboveIndented = (line: NoteLine, next: NoteLine | undefined): boo
 const opensLargeThings = (text: string, next: NoteLine) =>
   !endsInPlural(text) && [text, next.text].every(namesLargeFurniture);
 
+/** A fridge above a microwave is owned, where one above milk holds it. */
+const opensAppliances = (text: string, next: NoteLine) =>
+  namesAnyKind(text, 'refrigerator', 'freezer') &&
+  namesAnyKind(next.text, 'appliances', 'furniture') &&
+  !namesContainer(next.text);
+
 /** Whether a line with no mark of a heading is one, by its words and by the line after it. */
 function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note: Note): boolean {
   const leadsParagraph = opensParagraph && !next.opensParagraph;
+  const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   // In the midst of a plain list, "Total Gym" and "IKEA KALLAX" are two more things.
   const isAmidThings = note.opensAsPlainList && !opensParagraph && /^(?!.*room).* /i.test(text) && !namesTopic(text);
   if (namesNothingButSpace(note.spaces, text)) return !isAmidThings;
   if (namesPath(note.spaces, text)) return true;
+  if (opensAppliances(text, next)) return false;
   if (namesSpot(text)) return !namesSpot(next.text);
   if (namesNumberedContainer(text)) {
-    const isSure = leadsParagraph || note.hasNumberedContainers || (opensWithBoxNumber(text) && !note.opensAsPlainList);
+    const isSure =
+      leadsParagraph || standsOut || note.hasNumberedContainers || (opensWithBoxNumber(text) && !note.opensAsPlainList);
     return isSure && !namesNumberedContainer(next.text);
   }
   if (note.hasNumberedContainers && opensWithBoxNumber(text) && !/^.\p{Ll}.*\d \p{Ll}/u.test(text))
     return !opensWithBoxNumber(next.text);
   if (note.hasLoneHeadings && opensParagraph && next.opensParagraph) return !(thingCalled(text) && namesOneThing(text));
-  const standsOut = isInCapitals(text) && !isInCapitals(next.text);
   const isSetApart = leadsParagraph && note.hasParagraphs;
   if (isSetApart && note.hasLoneHeadings) return false;
   if (isSetApart) {
     const isLikeTheOthers = note.hasHeadedParagraphs && !opensLargeThings(text, next);
     return standsOut || isLikeTheOthers || mayHeadParagraph(note.spaces, text) || headsErrands(text);
   }
-  return standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || isTopicInCapitals(text));
+  return (
+    standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || mayHoldThings(text) || isTopicInCapitals(text))
+  );
 }
 
 /** The blank line beneath a heading opens no paragraph of its own, nor does one between a bare room and a thing. */
@@ -75,6 +86,10 @@ function isFirstUnderHeading(
   const mayHead = mayHeadParagraph(spaces, text) || namesTopic(text);
   return !mayHead && namesThing(text) && namesNothingButSpace(spaces, previous.text);
 }
+
+/** "Back wall" right beneath "Garage" follows no other thing. "Rented, 10x10" there is said of the garage. */
+const isNameBeneathHeading = ({ text }: NoteLine, previous: NoteLine, { spaces }: Note) =>
+  !/[\d,.(]/.test(text) && (previous.endsInColon || namesNothingButSpace(spaces, previous.text));
 
 const isSentences = (text: string) => text.length > LIMITS.containerName && /\p{Ll}{2}\.(?: |$)/u.test(text);
 
@@ -93,10 +108,11 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
     return false;
   if (isAboveIndented(line, next)) return true;
   if (line.rank === RANKS.bulleted || isSentences(line.text)) return false;
-  const followsPlainLine = !line.opensParagraph && previous?.rank === RANKS.plain;
+  const followsPlainLine =
+    !line.opensParagraph && previous?.rank === RANKS.plain && !isNameBeneathHeading(line, previous, note);
   const endsIndentedLines = line.indent === previous?.indent && line.indent > next.indent + 1;
   const leadsBullets =
-    next.rank === RANKS.bulleted && !endsIndentedLines && (!followsPlainLine || namesContainer(line.text));
+    next.rank === RANKS.bulleted && !endsIndentedLines && (!followsPlainLine || mayHoldThings(line.text));
   return (
     leadsBullets ||
     line.rank < Math.min(RANKS.plain, next.rank) ||

@@ -1,5 +1,12 @@
 import { LIMITS } from '../../records/limits';
-import { mentionsContainerOrSpot, namesPosition, PACKING_BOX } from '../containerNames';
+import {
+  mayHoldThings,
+  mentionsContainerOrSpot,
+  namesPartOfRoom,
+  namesPosition,
+  PACKING_BOX,
+  saysWhere,
+} from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { refuseTooManyLines } from '../listSize';
 import { isSurelyPlace, namesTopic } from '../placeNames';
@@ -17,9 +24,6 @@ const LABEL_AND_CONTENTS =
   /^(.{1,60}?) ?(?:: |：)(.+)$|^(.{1,20}\d [-–—] [^,\d]{1,30}) [-–—] (\D.*,.+)$|^(.{1,60}?) (?:[-–—=→]|[-=]>) (.+)$/;
 
 const RUN_OF_BOXES = new RegExp(`^${PACKING_BOX}(?:e?s)? \\d+ ?(?:[-–&]|and) ?\\d`, 'i');
-
-/** Things in their own right, until several others are listed in them. */
-const OTHER_HOLDER = / kit$|^(?:\S+ ){0,2}(?:(?:\p{L}{3,8})?box|(?<!sleeping |tea |bean )bag|cooler|pencil case)$/iu;
 
 /** "Belt: Mission belt, iron buckle" is one belt, where "Belts: black belt, tan belt" are two. */
 function describesLabel(label: string, [first = '', ...others]: readonly string[]): boolean {
@@ -39,7 +43,8 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
   const hasColon = /[:：]/.test(line.text.charAt(label.length));
   const canHold =
     mayBePlace(note.spaces, label) ||
-    (names.length > 1 && (hasColon ? OTHER_HOLDER : / kit$/i).test(label)) ||
+    (names.length > 1 &&
+      (/ kit$/i.test(label) || (hasColon && (mayHoldThings(label) || namesPartOfRoom(label) || saysWhere(label))))) ||
     (namesPosition(label) && (names.length > 1 || note.hasLabelledPlaces));
   const { thing } = readOpening(label);
   const isTopic =

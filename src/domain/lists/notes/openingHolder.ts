@@ -15,12 +15,25 @@ const HOLDER = new RegExp(
   'iu',
 );
 
-/** With a blank line beneath it, "Freezer" holds the whole note. "Moving boxes" is only its title. */
-const standsAloneAbove = (spaces: readonly Space[], { text }: NoteLine, [second, third]: readonly NoteLine[]) =>
-  !!second?.opensParagraph &&
-  third?.opensParagraph === false &&
-  !endsInPlural(text) &&
-  (/\bfreezer$/i.test(text) || mayHeadParagraph(spaces, text));
+/**
+ * With a blank line beneath it, "Freezer" holds the whole note. "Moving boxes" is only its title, and "Box 1" is the first
+ * of several where another heading is set apart in the same way.
+ */
+function standsAloneAbove(spaces: readonly Space[], first: NoteLine, following: readonly NoteLine[]): boolean {
+  const isPeer = ({ text, rank, opensParagraph, endsInColon }: NoteLine, at: number) =>
+    opensParagraph &&
+    rank === RANKS.plain &&
+    following[at + 1]?.opensParagraph &&
+    endsInColon === first.endsInColon &&
+    (endsInColon || mayHeadParagraph(spaces, text));
+  return (
+    !!following[0]?.opensParagraph &&
+    following[1]?.opensParagraph === false &&
+    !endsInPlural(first.text) &&
+    (/\bfreezer$/i.test(first.text) || mayHeadParagraph(spaces, first.text)) &&
+    !following.some(isPeer)
+  );
+}
 
 /** "Medicine cabinet" above pills and "Blue bin" above hats hold them, where "Filing cabinet" above a printer does not. */
 function holdsWhatFollows(spaces: readonly Space[], { text }: NoteLine, following: readonly NoteLine[]): boolean {

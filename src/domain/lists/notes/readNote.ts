@@ -15,19 +15,17 @@ import { withOpeningHolderRaised } from './openingHolder';
 import { findProse } from './prose';
 import { withPlacesRaised } from './raisedPlaces';
 import { hasSentenceWord } from './sentences';
-import { surveyNote } from './survey';
+import { type Note, surveyNote } from './survey';
+import { isListOfWhereabouts, isOneMoreWhereabout } from './whereLists';
 
 /** A table stands to the line above it as a bulleted list does. */
 const [TABLE] = readNoteLines(['- row'], 1);
 
-/** What the lines around a line say about its marks. */
-const REWRITES = [
-  withBoxLabelsMarked,
-  withTrailingCountsMarked,
-  withPlacesRaised,
-  withOpeningHolderRaised,
-  withBareFixturesMarked,
-];
+type Rewrite = (spaces: readonly Space[], lines: readonly NoteLine[]) => readonly NoteLine[];
+
+/** What the lines around a line say about its marks, and which unmarked lines they show to be headings. */
+const MARKS: Rewrite[] = [withBoxLabelsMarked, withTrailingCountsMarked];
+const HEADINGS: Rewrite[] = [withPlacesRaised, withOpeningHolderRaised, withBareFixturesMarked];
 
 const NO_TABLE = { isBeside: false, leadsTo: false };
 
@@ -43,12 +41,25 @@ const isAmidPlainLines = (line: NoteLine, previous: NoteLine | undefined) =>
 const leadsNextList = (line: NoteLine, previous: NoteLine | undefined) =>
   line.endsInColon && (line.opensParagraph ? previous?.rank === RANKS.bulleted : isAmidPlainLines(line, previous));
 
+/** A line as a heading, with any items that it lists. Nothing if it heads none. */
+function readHeading(line: NoteLine, hasDetails: boolean, [previous, next]: (NoteLine | undefined)[], note: Note) {
+  // A heading with nothing but details beneath it names a thing.
+  const holdsNothing = !next || (next.rank <= line.rank && next.indent <= line.indent);
+  const isLikeOtherThings = note.hasThingsAsHeadings && line.rank < RANKS.prominent && !hasSentenceWord(line.text);
+  const mayBeThing = (hasDetails || isLikeOtherThings) && !headsAside(line);
+  const isThing = mayBeThing && holdsNothing && !isSurelyPlace(note.spaces, line.text);
+  const heading =
+    !isThing && isHeadingLine(line, previous, next, note) && headingEntry(line, isAboveIndented(line, next), note);
+  const withItems = heading && isAllOneHeading(line, next, note) ? undefined : readHeadingWithItems(line, note);
+  return withItems ?? (heading && [heading]);
+}
+
 /** Reads lines of a note, the first of which has the number `firstLine`. */
 export function readNote(spaces: readonly Space[], raws: readonly string[], firstLine = 1, table = NO_TABLE) {
-  const lines = REWRITES.reduce<readonly NoteLine[]>(
-    (read, rewrite) => rewrite(spaces, read),
-    readNoteLines(raws, firstLine),
-  );
+  const written = readNoteLines(raws, firstLine);
+  const listsWhereabouts = isListOfWhereabouts(spaces, written);
+  const rewrites = listsWhereabouts ? MARKS : [...MARKS, ...HEADINGS];
+  const lines = rewrites.reduce<readonly NoteLine[]>((read, rewrite) => rewrite(spaces, read), written);
   const prose = findProse(spaces, lines, table.isBeside);
   const listed = withDetailsGathered(
     spaces,
@@ -61,15 +72,8 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
   const entries = listed.flatMap(({ details, ...line }, at): Entry[] => {
     const previous = listed[at - 1];
     const next = listed[at + 1] ?? (table.leadsTo ? TABLE : undefined);
-    // A heading with nothing but details beneath it names a thing.
-    const holdsNothing = !next || (next.rank <= line.rank && next.indent <= line.indent);
-    const isLikeOtherThings = note.hasThingsAsHeadings && line.rank < RANKS.prominent && !hasSentenceWord(line.text);
-    const mayBeThing = (details.length > 0 || isLikeOtherThings) && !headsAside(line);
-    const isThing = mayBeThing && holdsNothing && !isSurelyPlace(spaces, line.text);
-    const heading =
-      !isThing && isHeadingLine(line, previous, next, note) && headingEntry(line, isAboveIndented(line, next), note);
-    const withItems = heading && isAllOneHeading(line, next, note) ? undefined : readHeadingWithItems(line, note);
-    const headed = withItems ?? (heading && [heading]);
+    const mayHead = !listsWhereabouts || !isOneMoreWhereabout(spaces, line, next);
+    const headed = mayHead && readHeading(line, details.length > 0, [previous, next], note);
     if (headed) return [...headed, ...details.map(leftOut)];
     const memo = details.flatMap(({ text }) => (text === `Quantity: ${line.quantity}` ? [] : text)).join('\n');
     return itemEntries(line, previous, note).map((item) => ({ ...item, memo }));

@@ -1,7 +1,10 @@
+import { NUMBERED_HOLDER } from '../containerNames';
+
 const WITHIN = '(?:in|inside|on|under|underneath|behind)';
 /** Without a verb, these are as often part of a name: "Stand by Me". */
 const NEARBY = '(?:above|below|beside|next to|by|on top of|at the (?:back|bottom|front|top) of)';
-const ARTICLE = '(?:the|my|our)';
+/** What shows that a place follows: "the desk", "box 3". */
+const THE_PLACE = `(?:the |my |our |(?:[a-z]+ )?${NUMBERED_HOLDER})`;
 const KEPT = '(?:kept|stored|located|hidden|stashed)';
 const IS = `(?<!that|which) (?:is|are)(?: (?:all|also|always|now|probably|still|usually))?(?: (?:${KEPT}|packed|hanging|sitting))?`;
 const LIVES = '(?<!that|which) (?:lives|goes|hangs|sits|belongs|can be found)|(?<=s|they) (?:live|go|hang|sit|belong)';
@@ -23,12 +26,12 @@ const SENTENCES = [
   // "We keep the fuses in the hall", "Moved the fan to the loft"
   String.raw`(?!.* (?:is|are) )(?:${PUT}|moved) ${THINGS} (?:(?<=moved .*)(?:in)?to |(?=${WITHIN} ))${SAID_TO_THE_END}`,
   // "The keys live in the desk", "The ladder is next to the freezer"
-  String.raw`(?<things>[^:(–—|=]{1,120}?)(?<! -| - .*)(?:, (?:it|they))?${VERB} (?:in an? |(?=(?:${WITHIN}|${NEARBY}) ${ARTICLE} ))${SAID_TO_THE_END}`,
+  String.raw`(?<things>[^:(–—|=]{1,120}?)(?<! -| - .*)(?:, (?:it|they))?${VERB} (?:in an? |(?=(?:${WITHIN}|${NEARBY}) ${THE_PLACE}))${SAID_TO_THE_END}`,
 ].map(toPattern);
 
 const PHRASES = [
   // "Keys - desk", "Keys kept in the desk", "Keys (desk)"
-  String.raw`${THINGS}(?: (?:[-–—=|@→]|[-=]>) |: |(?:,|${IS}|,? ${KEPT}| also)? (?=${WITHIN} ${ARTICLE} )| \((?=.*\)$))${OF_IT}${SAID}[.)]?`,
+  String.raw`${THINGS}(?: (?:[-–—=|@→]|[-=]>) |: |(?:,|${IS}|,? ${KEPT}| also)? (?=${WITHIN} ${THE_PLACE})| \((?=.*\)$))${OF_IT}${SAID}[.)]?`,
   // "keys in desk"
   String.raw`${THINGS}(?:${IS}|,? ${KEPT})? (?:in(?:side)? |on |(?=under ))${SAID}\.?`,
 ].map(toPattern);

@@ -20,7 +20,8 @@ import { splitThingsFromWhere } from './whereSentences';
 
 const FEWEST_PLACED_LINES = 3;
 const IS_IN_THE = /^[^:(–—.]{1,60} (?:is|are) in the \p{Ll}[^.]{1,60}\.?$/u;
-const IN_THE_SPOT = /^(?:in|on|under|behind) (?:the|my|our) (\p{Ll}+(?: \p{Ll}+){0,2})$/u;
+const IN_THE_SPOT =
+  /^(?:in|on|under|behind) (?:(?:the|my|our) |(?=\S+ #?\d))(\p{Ll}+(?: \p{Ll}+){0,2}|\p{L}+ #?\d{1,3})$/u;
 
 /** "The bike is in the basement", unlike "I think the bike is in the basement" and "The boxes are in the basement". */
 function saysItsRoom(spaces: readonly Space[], entry: Entry): boolean {

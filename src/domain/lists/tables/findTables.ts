@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 
 import type { Space } from '../../records/schemas';
-import { isBulleted } from '../markup/bullets';
+import { isBulleted, withoutBullets } from '../markup/bullets';
 import { isStruckOut, withoutMarkup } from '../markup/inline';
+import { saysWhereThingIs } from '../notes/whereLists';
 import { isOwnHeader } from '../sharing/spreadsheet';
 import { holdsForMost, mentionsThing } from '../wording';
 import { meaningOfValues, sampleColumns } from './columnValues';
@@ -58,6 +59,10 @@ export function parseSheet(copied: string, delimiter: string): TableRow[] {
   });
 }
 
+/** The comma in "Maps - study, top drawer" parts no cells. */
+const listWhereabouts = (spaces: readonly Space[], lines: readonly string[]) =>
+  holdsForMost(lines, (line) => !line.includes('\t') && saysWhereThingIs(spaces, withoutBullets(line)));
+
 /** "Scarf, wool, green" is one name, so commas make a table with no header only where the lines are clearly rows. */
 function looksLikeRows(spaces: readonly Space[], lines: readonly string[], delimiter: string): boolean {
   if (delimiter === '\t') return holdsForMost(lines, (line) => !isBulleted(line) && /\S *\t/.test(line.trimEnd()));
@@ -68,6 +73,7 @@ function looksLikeRows(spaces: readonly Space[], lines: readonly string[], delim
   const fullRows = rows.filter(({ length }) => length === width);
   if (width < 2 || fullRows.length < Math.max(2, rows.length - 1)) return false;
   const isTyped = !holdsForMost(fullRows, ([, ...cells]) => cells.some((cell) => /^\S/.test(cell)) || !cells.join(''));
+  if (isTyped && listWhereabouts(spaces, lines)) return false;
   return !isTyped || sampleColumns(fullRows).some((_, at, samples) => at > 0 && meaningOfValues(spaces, samples, at));
 }
 
@@ -97,7 +103,9 @@ export function findDelimiter(spaces: readonly Space[], lines: readonly string[]
     const labels = countUsualLabels(rows[at] ?? []);
     if (labels === 0) return Number(isRowOfPlaces(spaces, rows[0] ?? []) && rows[1]?.length === rows[0]?.length);
     if (rows.length === 1 && !mayBeOneName(rows[0] ?? [])) return labels;
-    return labels > 1 ? labels : Number(holdsForMost(rows.slice(at + 1), ({ length }) => length === rows[at]?.length));
+    if (labels > 1) return labels;
+    const areEven = holdsForMost(rows.slice(at + 1), ({ length }) => length === rows[at]?.length);
+    return Number(areEven && !listWhereabouts(spaces, opening.slice(at, at + 1)));
   });
   const best = Math.max(...scores);
   if (best) return DELIMITERS[scores.indexOf(best)];

@@ -1,0 +1,71 @@
+import { describe, expect, it } from 'vitest';
+
+import { savedAs } from '../../../../tests/support/lists';
+
+const LAYOUTS = {
+  'a colon': (name) => `${name}:\n- Pliers\n- Tape`,
+  'one line': (name) => `${name}: Pliers, Tape`,
+  capitals: (name) => `${name.toUpperCase()}\nPliers\nTape`,
+  'bullets beneath': (name) => `${name}\n- Pliers\n- Tape`,
+  'an indent': (name) => `${name}\n  Pliers\n  Tape`,
+  'a bullet of its own': (name) => `- ${name}\n  - Pliers\n  - Tape`,
+};
+
+describe.each([
+  'Tool chest',
+  'Tool cabinet',
+  'Biscuit tin',
+  'Red folder',
+  'Wire rack',
+  'Dog basket',
+  'Tub b',
+  'Cabinet two',
+])('%s', (name) =>
+  it.each(Object.keys(LAYOUTS))('is a container and no item with %s', (layout) => {
+    for (const room of ['Shed:\n', 'Shed\n', '# Shed\n\n'])
+      expect(savedAs(room + LAYOUTS[layout](name)).map((item) => item.toLowerCase())).toEqual(
+        ['pliers', 'tape'].map((thing) => `shed/${name.toLowerCase()}: ${thing}`),
+      );
+  }),
+);
+
+it.each([
+  ['Shed:\nTool chest\nBiscuit tin\nRake', ['Shed: Tool chest', 'Shed: Biscuit tin', 'Shed: Rake']],
+  ['Pencil case: blue, leather', ['Storage: Pencil case: blue, leather']],
+  ['Shed\nRented, 10x10\n- Rake', ['Shed: Rented, 10x10', 'Shed: Rake']],
+])('makes no container in %j', (text, saved) => expect(savedAs(text)).toEqual(saved));
+
+it.each([
+  ['Counter: kettle, toaster', 'Counter'],
+  ['Behind the water tank: kettle, toaster', 'Behind the water tank'],
+  ['Small appliances\n- kettle\n- toaster', 'Small appliances'],
+  ['- Pots and gadgets\n  - kettle\n  - toaster', 'Pots and gadgets'],
+])('reads %j beneath a room as a place in it', (lines, name) =>
+  expect(savedAs(`Kitchen:\n${lines}`)).toEqual([`Kitchen/${name}: kettle`, `Kitchen/${name}: toaster`]),
+);
+
+it.each([
+  'DRESSER\nWatch\nRings\nBOX 1\nPlates\nBowls',
+  'DRESSER\n\nWatch\nRings\n\nBOX 1\n\nPlates\nBowls',
+  'Dresser:\n\nWatch\nRings\n\nBox 1:\n\nPlates\nBowls',
+  'Dresser\n\n- Watch\n- Rings\n\nBox 1\n\n- Plates\n- Bowls',
+])('keeps containers that are written alike side by side in %j', (text) =>
+  expect(savedAs(text).map((item) => item.toLowerCase())).toEqual([
+    'storage/dresser: watch',
+    'storage/dresser: rings',
+    'storage/box 1: plates',
+    'storage/box 1: bowls',
+  ]),
+);
+
+it('nests boxes that stand right beneath a shelf in capitals', () =>
+  expect(savedAs('TOP SHELF\nBOX 1\nPlates\nBOX 2\nBowls').map((item) => item.toLowerCase())).toEqual([
+    'storage/top shelf › box 1: plates',
+    'storage/top shelf › box 2: bowls',
+  ]));
+
+it.each(['Kitchen', 'Kitchen:', '# Kitchen'])('owns a fridge that opens the appliances under %j', (heading) => {
+  const above = `${heading.replace('Kitchen', 'Den')}\n\nSofa\nTV\n\n${heading}\n\n`;
+  expect(savedAs(`${above}Refrigerator\nMicrowave`).slice(2)).toEqual(['Kitchen: Refrigerator', 'Kitchen: Microwave']);
+  expect(savedAs(`${above}Refrigerator\nMilk`).slice(2)).toEqual(['Refrigerator: Milk']);
+});
