@@ -50,6 +50,12 @@ function follow(from: NamedPlace, path: PlacePath | undefined, entry: KeyedEntry
   };
 }
 
+/** A sheet carries a box down to the rows that it heads, which puts no second box inside it. */
+function withoutRepeatOf({ containers }: NamedPlace, path: PlacePath): PlacePath {
+  const repeats = path.startsWith !== 'space' && path.names[0] === containers.at(-1);
+  return repeats ? { names: path.names.slice(1), startsWith: 'container' } : path;
+}
+
 /** Follows a list from top to bottom, and knows which headings are still above the line that it has reached. */
 export function trackHeadings(entries: readonly Entry[]) {
   const open: OpenHeading[] = [];
@@ -163,7 +169,7 @@ export function trackHeadings(entries: readonly Entry[]) {
       holdsOnlyIndented ? entry.indent <= indent : entry.indent < indent - 1,
     );
     withThingsOfTheirOwn.add(open.at(-1)?.entry);
-    return follow(outer, entry.place, entry);
+    return follow(outer, entry.place && withoutRepeatOf(outer, entry.place), entry);
   }
 
   return { openSpace, openContainer, openNameless, placeOfItem, isInsideBox, isSecondFridge, isInsideAside };

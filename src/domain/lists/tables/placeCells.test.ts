@@ -64,8 +64,11 @@ it.each(['Item,Stored in,Location\nLights,Red tote,Garage', 'Item,Location,Store
   (text) => expect(savedAs(text)).toEqual(['Garage/Red tote: Lights']),
 );
 
-it('drops the bullet of a row that heads others', () =>
-  expect(savedAs('Box\tItem\tQty\n• Top shelf\t\t\n\tLamp\t2\n\tRope\t1')).toEqual([
-    'Storage/Top shelf: Lamp ×2',
-    'Storage/Top shelf: Rope',
-  ]));
+it.each(['Box\tItem\tQty\nTop shelf', 'Location\tItem\tQty\nTop shelf', 'Box\tItem\tQty\n• Top shelf'])(
+  'makes one container of a cell that heads the rows below in %j',
+  (opening) =>
+    expect(savedAs(`${opening}\t\t\n\tLamp\t2\n\tRope\t1`)).toEqual([
+      'Storage/Top shelf: Lamp ×2',
+      'Storage/Top shelf: Rope',
+    ]),
+);
