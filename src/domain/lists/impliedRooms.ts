@@ -25,8 +25,8 @@ function roomOfWholeList(spaces: readonly Space[], placed: readonly PlacedEntry[
   return isOnlyRoom ? rooms.slice(0, LINES_OF_INTRODUCTION).find(Boolean) : undefined;
 }
 
-/** These may say what a shelf is for, wherever it is. */
-const ROOM_AS_PURPOSE = /^(?:garden|laundry|pantry|gym|office|utility)\b/i;
+/** These may say what a shelf is for or where it once was, wherever it is. */
+const ROOM_AS_PURPOSE = /^(?:old|garden|laundry|pantry|gym|office|utility)\b/i;
 
 /**
  * After "Attic", a "Nursery closet" or "Games in the den" that is written the same way is no part of the attic, nor is a

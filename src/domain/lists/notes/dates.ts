@@ -20,6 +20,9 @@ const LONGEST_DATED_ROOM = 80;
 
 export const namesDate = (text: string): boolean => ONLY_DATE.test(text);
 
+export const namesDayAndDate = (text: string): boolean =>
+  /^(?:mon|tues|wednes|thurs|fri|satur|sun)day,? .{0,20}\d,? .{0,10}\d{4}$/i.test(text);
+
 /** "Kitchen 2024" and "Pantry stock (as of 3 Nov)" head the home's own rooms. The date becomes a detail of the line. */
 export function withDateOffRoom<Line extends LineWithDetails>(spaces: readonly Space[], line: Line): Line {
   // Amid other lines, "Garden June 2019" is an album.

@@ -21,7 +21,7 @@ import { mayHeadParagraph, namesLargeFurniture, type Note } from './survey';
 
 /** It only announces the lines of the place above it. */
 const ANNOUNCES_LIST =
-  /^(?:the |full )?(?:contents?|contains|items|list|intro(?:duction)?|overview|about|contributing)$|^here(?:['’]s| is| are) | (?:the following|as follows)$/i;
+  /^(?:the |full )?(?:contents?|contains|items|list|intro(?:duction)?|overview|about|contributing)$|^(?:(?:so|ok|and|now),? )?here(?:['’]s| is| are) | (?:the following|as follows)$/i;
 const ANNOUNCES_LOOSE_THINGS = new RegExp(
   `^(?:loose|unboxed|(?:not (?:in )?|without |no )(?:a )?(?:${PACKING_BOX}|boxed|bag)(?:e?s)?)(?: items| things)?$`,
   'i',

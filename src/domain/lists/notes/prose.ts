@@ -21,7 +21,7 @@ const ABOUT_THE_LIST =
   /^\**(?:(?:last )?(?:created|updated|edited|checked|revised)\b.{0,20}\d|(?:notes?|to.?do|nb|ps|tip|date|source|author|prepared by|purpose|next [\w ]{0,12}update|total[\w ]{0,10}): |(?:see|as of) |in case (?!of).*(?:is|are|gets?|goes) |\[(?:add|list|item|other)\b.*\]$|[\d +]{3,80}= ?\d+$|prepared (?:by|for) [^:]{1,80} \d{4}$|page \d+ of \d+$|(?:copyright )?© ?\d{4})/i;
 const SAYS_WHERE_ALL_IS = /^(?:[Aa]ll|[Ee]verything)(?: is| kept)? in the \p{Ll}/u;
 const TALLY =
-  /^(?:total (?:estimated )?(?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d|^total [$€£R][\d ,.]+$/i;
+  /^(?:total (?:estimated )?(?:cost|weight|value|price)|number of (?:things|items))\b\W{1,4}\d|^total [$€£R][\d ,.]+$|^(?:sub|grand )?total: ~?[$€£]?\d/i;
 
 /** "The water is off", unlike "The deeds are in the safe" and "Coat that is too small". */
 const STATES_A_FACT = /(?<!that|which|\bit) (?:is|are) (?!(?:\w+ )?(?:in|inside|on|under|behind|at|by|with) )/;

@@ -1,10 +1,12 @@
-import { namesContainer } from '../containerNames';
+import { mentionsAnyHolder, namesContainer } from '../containerNames';
 import { type Entry, isHeading, RANKS, withLeftOut } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isPicture } from '../markup/bullets';
-import { namesKindOf, namesTopic } from '../placeNames';
+import { mayBeRoom, namesKindOf, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
-import { holdsForMost, isPlural, mentionsThing, namesThing, wordsIn } from '../wording';
+import { holdsForMost, isPlural, mentionsThing, namesThing, takeUntil, wordsIn } from '../wording';
+import { namesDayAndDate } from './dates';
+import { isLong } from './sentences';
 
 const NAMES_A_LIST =
   /\b(?:inventory|household contents|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
@@ -62,10 +64,24 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   );
 }
 
+/** A place has its things beneath it, where a title has a few words about them first. */
+function isAboveIntroduction(first: Entry, entries: readonly Entry[]): boolean {
+  const below = entries.slice(entries.indexOf(first) + 1);
+  const hasPeer = below.some((entry) => isHeading(entry) && entry.rank <= first.rank && entry.indent <= first.indent);
+  const mayBePlace = first.role === 'space' || !!first.place || mentionsAnyHolder(first.text) || mayBeRoom(first.text);
+  const isIntroduced = takeUntil(below, ({ role }) => role !== 'leftOut').some(
+    ({ isProse, text }) => isProse && isLong(text),
+  );
+  return first.role === 'container' && !mayBePlace && !hasPeer && isIntroduced;
+}
+
 function findTitle(entries: readonly Entry[]): readonly Entry[] {
-  const [first, second, ...rest] = entries.filter(({ role }) => role !== 'leftOut');
-  if (!first || !second || !isTitle(first, [second, ...rest])) return [];
-  return second.role === 'item' && namesList(second.text) && isTitle(second, rest) ? [first, second] : [first];
+  const kept = entries.filter(({ role }) => role !== 'leftOut');
+  const dateline = kept.slice(0, 1).filter(({ text }) => namesDayAndDate(text));
+  const [first, second, ...rest] = kept.slice(dateline.length);
+  if (!first || !second || !(isTitle(first, [second, ...rest]) || isAboveIntroduction(first, entries))) return dateline;
+  const hasSubtitle = second.role === 'item' && namesList(second.text) && isTitle(second, rest);
+  return [...dateline, first, ...(hasSubtitle ? [second] : [])];
 }
 
 /** Leaves out the first line if it names the whole list and not a place in it. */
