@@ -28,6 +28,7 @@ const NUMBERED_BY_WORD_OR_LETTER = new RegExp(
 const OTHER_HOLDER =
   /^(?:\p{L}{3,8}box|basket|binder|bucket|caddy|cart|case|cooler|file|folder|hamper|organi[sz]er|pocket|pouch|sack|tin|tray|trolley|unit)$/u;
 const LAST_WORD_OF_NAME = /^(?:(?!(?:in|on|for|with|of) )[\p{L}\d'’-]+ ){0,3}(\p{L}+)$/u;
+const BEFORE_WHERE_IT_IS = / (?:\(|[-–—] |in the )/i;
 const SIDE = '(?:top|bottom|middle|upper|lower|left|right)';
 const POSITION = new RegExp(`^(?:(?:${SIDE}|front|back)[ -]?){1,2}(?: side| corner)?$|^(?:floor|door)$`, 'i');
 const WHICH_DRAWER = new RegExp(
@@ -66,14 +67,18 @@ export function namesContainer(name: string): boolean {
   return noun !== undefined && holdsThings(noun);
 }
 
-/** Also where the whole is a product of its own, which a list may only count among its things: "Lunch box". */
-export const namesContainerOrAnyBox = (name: string): boolean => namesContainer(name) || ENDS_IN_BOX.test(name);
+const lastWordOf = (name: string) => LAST_WORD_OF_NAME.exec(name.toLowerCase())?.[1] ?? '';
 
-/** A "Tool cabinet" or a "Biscuit tin" is a thing to own, until a list shows that others are in it. */
-export function mayHoldThings(name: string): boolean {
-  const [, word = ''] = LAST_WORD_OF_NAME.exec(name.toLowerCase()) ?? [];
+/** A "Tool cabinet" or a "Biscuit tin (attic)" is a thing to own, until a list shows that others are in it. */
+export function mayHoldThings(label: string): boolean {
+  const [name = ''] = label.split(BEFORE_WHERE_IT_IS, 1);
+  const word = lastWordOf(name);
   return (
-    OTHER_HOLDER.test(word) || isWordForFixture(word) || namesContainerOrAnyBox(name) || namesNumberedContainer(name)
+    OTHER_HOLDER.test(word) ||
+    isWordForFixture(word) ||
+    ENDS_IN_BOX.test(name) ||
+    namesContainer(label) ||
+    namesNumberedContainer(label)
   );
 }
 
@@ -91,12 +96,16 @@ export const mentionsContainerOrSpot = (name: string): boolean =>
   namesContainer(name) || saysWhere(name) || subjectOf(name).some(holdsThings);
 
 /** Also a box that is a product of its own. */
-export const mentionsAnyHolder = (name: string): boolean =>
-  mentionsContainerOrSpot(name) || namesContainerOrAnyBox(name);
+export const mentionsAnyHolder = (name: string): boolean => mentionsContainerOrSpot(name) || mayHoldThings(name);
 
 /** A box, a bag or a cupboard is there to hold things, where a sofa or a bed only may. */
 export const namesStorage = (name: string): boolean =>
-  namesFixture(name) || (mentionsAnyHolder(name) && !namesAnyKind(name, 'furniture'));
+  namesFixture(name) ||
+  isWordForFixture(lastWordOf(name)) ||
+  (mentionsAnyHolder(name) && !namesAnyKind(name, 'furniture'));
+
+/** "Blue bin" and "Filing cabinet", unlike "Bin liners" and "Sofa". */
+export const namesOnlyStorage = (name: string): boolean => mayHoldThings(name) && namesStorage(name);
 
 /** "Top drawer" and "Under the sink" are never things in a list. */
 export function namesSpot(name: string): boolean {

@@ -2,7 +2,16 @@ import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
 import { sameThingKey } from '../vocabulary/readName';
-import { namesContainer, namesPartOfRoom, namesPosition, NEAR, opensWithBoxNumber } from './containerNames';
+import {
+  mayHoldThings,
+  namesContainer,
+  namesNumberedContainer,
+  namesPartOfRoom,
+  namesPosition,
+  namesSpot,
+  NEAR,
+  opensWithBoxNumber,
+} from './containerNames';
 import { namesFloor, namesLevelAboveRooms } from './levelNames';
 import { namesNothingButSpace, namesSpace, namesSpaceAndNoBox, spaceCalled } from './placeNames';
 import { namesThing } from './wording';
@@ -31,7 +40,7 @@ const LABEL_OR_ITEM_COUNT =
 function splitBracketedSpot(spaces: readonly Space[], text: string): string[] | undefined {
   const [, room, spot] = /^([^()]+) \((\p{L}[^()]+)\)$/u.exec(text) ?? [];
   if (!room || !spot || LOOSE_SEPARATOR.test(room)) return undefined;
-  const isSpot = namesContainer(spot) || (namesPosition(spot) && spot.includes(' '));
+  const isSpot = mayHoldThings(spot) || (namesPosition(spot) && spot.includes(' '));
   return isSpot && namesNothingButSpace(spaces, room) ? [room, spot] : undefined;
 }
 
@@ -74,10 +83,22 @@ export function spacePathOf(spaces: readonly Space[], heading: string): string[]
   return space ? [space, ...containers] : [];
 }
 
+/** "Shed - top shelf" and "Attic - Box 2", unlike "Shed - wheelbarrow" and "Attic - wardrobe". */
+export function namesSpotAfterDash(spaces: readonly Space[], name: string): boolean {
+  const [, room, spot = ''] = /^([^,:]{1,40}?) [-–—] ([^,:]{1,40})$/.exec(name) ?? [];
+  return (
+    !!room &&
+    (namesSpot(spot) || namesNumberedContainer(spot)) &&
+    !/ [-–—] /.test(spot) &&
+    namesNothingButSpace(spaces, room)
+  );
+}
+
 /** "Garage / Shelf 2" and "Room: Garage", unlike "Fridge / freezer magnets". */
 export function namesPath(spaces: readonly Space[], name: string): boolean {
+  if (namesSpotAfterDash(spaces, name)) return true;
   const [space, ...inside] = / [/>›] /.test(name) || LABELLED_AS_ROOM.test(name) ? spacePathOf(spaces, name) : [];
-  return !!space && namesNothingButSpace(spaces, space) && inside.every(namesContainer);
+  return !!space && namesNothingButSpace(spaces, space) && inside.every(mayHoldThings);
 }
 
 export const mayBePlace = (spaces: readonly Space[], name: string): boolean =>

@@ -2,7 +2,7 @@ import { LIMITS } from '../records/limits';
 import type { Space } from '../records/schemas';
 import { singular } from '../text/fold';
 import { isAmong, thingCalled } from '../vocabulary/lexicon';
-import { isWordForFixture, mayHoldThings, namesContainerOrAnyBox } from './containerNames';
+import { isWordForFixture, mayHoldThings } from './containerNames';
 import { MOST_WORDS_IN_ROOM, namesNothingButSpace, namesStoreroom } from './placeNames';
 import { ANY_ROOM, spacePathOf, splitPath } from './placePaths';
 import { takeUntil, wordsIn } from './wording';
@@ -40,7 +40,7 @@ export function pathFromRoom(spaces: readonly Space[], text: string): string[] {
 function roomOnLabel(spaces: readonly Space[], label: string): string | undefined {
   const [name = '', ...notes] = label.split(MARK_ON_LABEL, MOST_NOTES_ON_LABEL);
   const isOnlyBracketed = /^[^,/]* \([^()]+\)$/.test(label);
-  const rooms = (namesContainerOrAnyBox(name) || isOnlyBracketed ? notes : []).flatMap((note) => {
+  const rooms = (mayHoldThings(name) || isOnlyBracketed ? notes : []).flatMap((note) => {
     const [room, rest = ''] = splitOpeningRoom(spaces, note.trim());
     return room && (!rest || wordsIn(rest).map(singular).some(isWordForFixture)) ? room : [];
   });

@@ -1,8 +1,8 @@
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesNumberedContainer } from '../containerNames';
+import { namesContainer, namesNumberedContainer, namesOnlyStorage, namesSpot } from '../containerNames';
 import { isSurelyPlace, namesNothingButSpace } from '../placeNames';
 import { namesPath } from '../placePaths';
-import { holdsForMost, splitEnumeration } from '../wording';
+import { holdsForMost, mentionsThing, splitEnumeration } from '../wording';
 import { areSeparateThings, listsContents, namesThingByNoun } from './enumerations';
 import type { NoteLine } from './noteLines';
 
@@ -14,7 +14,7 @@ const STEP_OF_PATH = / (?:[-–—/>›→]|->) /;
 const MOST_STEPS_OF_PATH = 5;
 const BEFORE_NEXT_LABEL = /[.;] (?=[^.,;:]{1,30}(?::| [-–—]) )/;
 const LONGEST_RUN_ON_LINE = 5000;
-const BOX_ROOM_AND_CONTENTS = /^([^:]{1,20}): ([^,:]{1,30}?)(?::| [-–—]) (.+)$/;
+const TWO_LABELS_AND_CONTENTS = /^([^:]{1,20}): ([^,:]{1,30}?)(?::| [-–—]) (.+)$/;
 
 /** Rewrites "Box 1 hats, maps" and "#1 hats, maps" as "Box 1: hats, maps", where several lines are so. */
 function withColonsAfterNumbers(lines: readonly NoteLine[]): readonly NoteLine[] {
@@ -53,11 +53,19 @@ function withColonsAfterPaths(spaces: readonly Space[], lines: readonly NoteLine
   return lines.map((line, at) => (read[at] ? { ...line, text: `${read[at].path}: ${read[at].things}` } : line));
 }
 
-/** Rewrites "Box 1: Kitchen - pans" as "Box 1 - Kitchen: pans". */
+/** Rewrites "Box 1: Kitchen - pans" as "Box 1 - Kitchen: pans", and "Kitchen: Top drawer: pens" with a path. */
 function withRoomInLabel(spaces: readonly Space[], line: NoteLine): NoteLine {
-  const [, box = '', room = '', contents] = BOX_ROOM_AND_CONTENTS.exec(line.text) ?? [];
-  const hasRoom = contents && namesNumberedContainer(box) && namesNothingButSpace(spaces, room);
-  return hasRoom ? { ...line, text: `${box} - ${room}: ${contents}` } : line;
+  const [, first = '', second = '', contents] = TWO_LABELS_AND_CONTENTS.exec(line.text) ?? [];
+  if (!contents) return line;
+  if (namesNumberedContainer(first) && namesNothingButSpace(spaces, second))
+    return { ...line, text: `${first} - ${second}: ${contents}` };
+  const isSpot =
+    namesSpot(second) ||
+    namesNumberedContainer(second) ||
+    (namesOnlyStorage(second) && line.text.includes(`${second}:`));
+  const isPath =
+    isSpot && namesNothingButSpace(spaces, first) && holdsForMost(splitEnumeration(contents), mentionsThing);
+  return isPath ? { ...line, text: `${first} / ${second}: ${contents}` } : line;
 }
 
 /** Rewrites "Box 1 holds towels" as "Box 1: towels". "Box 1 has water damage" lists nothing. */

@@ -69,3 +69,34 @@ it.each(['Kitchen', 'Kitchen:', '# Kitchen'])('owns a fridge that opens the appl
   expect(savedAs(`${above}Refrigerator\nMicrowave`).slice(2)).toEqual(['Kitchen: Refrigerator', 'Kitchen: Microwave']);
   expect(savedAs(`${above}Refrigerator\nMilk`).slice(2)).toEqual(['Refrigerator: Milk']);
 });
+
+it.each([
+  ['Shed (tool chest):\nSaw\nFile', 'Shed/tool chest'],
+  ['Tool chest - Shed:\nSaw\nFile', 'Shed/Tool chest - Shed'],
+  ['Tool chest in the shed: Saw, File', 'Shed/Tool chest in the shed'],
+  ['Shed: Top drawer: Saw, File', 'Shed/Top drawer'],
+  ['Shed: Box 2 - Saw, File', 'Shed/Box 2'],
+  ['Shed - Box 2\n\nSaw\nFile', 'Shed/Box 2'],
+  ['Shed - top cupboard\n\nSaw\nFile', 'Shed/top cupboard'],
+])('finds the room and the holder in %j', (text, place) =>
+  expect(savedAs(text)).toEqual([`${place}: Saw`, `${place}: File`]),
+);
+
+it('takes no list of cupboards with their contents for one of whereabouts', () =>
+  expect(
+    savedAs(
+      'Chest in the attic: quilts, hat box\nWardrobe in the den: coats, sewing box\nCabinet in the shed: oil, tool bag',
+    ),
+  ).toEqual([
+    'Attic/Chest in the attic: quilts',
+    'Attic/Chest in the attic: hat box',
+    'Den/Wardrobe in the den: coats',
+    'Den/Wardrobe in the den: sewing box',
+    'Shed/Cabinet in the shed: oil',
+    'Shed/Cabinet in the shed: tool bag',
+  ]));
+
+it('leaves an old kitchen cabinet in the garage', () =>
+  expect(savedAs('Garage: mower, bikes\nOld kitchen cabinet: paint, nails').at(-1)).toBe(
+    'Garage/Old kitchen cabinet: nails',
+  ));

@@ -10,7 +10,7 @@ import {
 import { type Entry, RANKS } from '../entry';
 import { refuseTooManyLines } from '../listSize';
 import { isSurelyPlace, namesTopic } from '../placeNames';
-import { LABELLED_AS_ROOM, mayBePlace, namesPath } from '../placePaths';
+import { LABELLED_AS_ROOM, mayBePlace, namesPath, namesSpotAfterDash } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
@@ -44,7 +44,9 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
   const canHold =
     mayBePlace(note.spaces, label) ||
     (names.length > 1 &&
-      (/ kit$/i.test(label) || (hasColon && (mayHoldThings(label) || namesPartOfRoom(label) || saysWhere(label))))) ||
+      (/ kit$/i.test(label) ||
+        ((hasColon || note.hasLabelledPlaces) &&
+          (mayHoldThings(label) || namesPartOfRoom(label) || saysWhere(label))))) ||
     (namesPosition(label) && (names.length > 1 || note.hasLabelledPlaces));
   const { thing } = readOpening(label);
   const isTopic =
@@ -81,7 +83,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
 
 /** In "Box 3: Books" above a list of its own, what follows the colon is part of the box's name. */
 export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { spaces }: Note): boolean {
-  if (LABELLED_AS_ROOM.test(line.text)) return true;
+  if (LABELLED_AS_ROOM.test(line.text) || (next && namesSpotAfterDash(spaces, line.text))) return true;
   if (line.rank < RANKS.plain && next?.rank === RANKS.bulleted) return true;
   if (!next || /(?::| [-–—]) .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
   if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;

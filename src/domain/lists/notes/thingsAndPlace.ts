@@ -2,7 +2,7 @@ import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
 import { capitalized } from '../../text/plainText';
 import { thingCalled } from '../../vocabulary/lexicon';
-import { mentionsAnyHolder, namesContainer, namesContainerOrAnyBox, namesSpot, saysWhere } from '../containerNames';
+import { mayHoldThings, mentionsAnyHolder, namesContainer, namesSpot, saysWhere } from '../containerNames';
 import type { Entry, PlacePath } from '../entry';
 import { isSurelyPlace } from '../placeNames';
 import { isAmount } from '../quantities/units';
@@ -29,7 +29,7 @@ const saysHowMuch = (text: string) => /^\d/.test(text) || isAmount(text.replace(
 /** "desk", "in the blue jug" and "on hook", unlike "in good condition", "in oil" and "by Austen". */
 function pointsToSpot(said: string, where: string): boolean {
   if (/^by \p{Lu}/u.test(said)) return false;
-  if (!saysHowMuch(where) && (mentionsAnyHolder(where) || / (?:folder|boot|bowl)$/i.test(where))) return true;
+  if (!saysHowMuch(where) && (mentionsAnyHolder(where) || / (?:boot|bowl)$/i.test(where))) return true;
   const isObject = namesThing(where) && !namesAnyKind(where, 'food');
   return saysWhere(said) && (isObject || / (?:the|my|our|your|an?) /i.test(said));
 }
@@ -51,7 +51,7 @@ function placeOfRemark(spaces: readonly Space[], remark: string): PlacePath | un
   const isPlace = saysWhere(opening)
     ? / (?:the|my|our) /.test(opening) && !saysHowMuch(where) && !hasSentenceWord(where)
     : !/^(?:for|from) /i.test(opening) && isSurelyPlace(spaces, opening);
-  const place = isPlace ? readPlace(spaces, others.every(namesContainerOrAnyBox) ? said : opening) : undefined;
+  const place = isPlace ? readPlace(spaces, others.every(mayHoldThings) ? said : opening) : undefined;
   return place?.startsWith === 'space' || namesContainer(where) || namesSpot(opening) ? place : undefined;
 }
 

@@ -1,6 +1,6 @@
 import type { Space } from '../../records/schemas';
-import { namesStorage } from '../containerNames';
-import { plainEntry, RANKS } from '../entry';
+import { mentionsAnyHolder, namesPartOfRoom, namesPosition, namesStorage } from '../containerNames';
+import { type PlacePath, plainEntry, RANKS } from '../entry';
 import { isSurelyPlace } from '../placeNames';
 import { holdsForMost, NEARLY_ALL } from '../wording';
 import { isAboveIndented } from './headings';
@@ -9,11 +9,19 @@ import { withPlaceOfItsOwn } from './thingsAndPlace';
 
 const LINES_THAT_SHOW_THE_LAYOUT = 20;
 
+const isSpotInRoom = (name: string) =>
+  !name.includes(',') && (mentionsAnyHolder(name) || namesPosition(name) || namesPartOfRoom(name));
+
+/** "Chest in the attic: quilts, maps" reads as a path too, but its end is no spot. */
+const isPlain = ({ names, startsWith }: PlacePath) =>
+  startsWith === 'space'
+    ? names.slice(1).every(isSpotInRoom)
+    : names.every((name) => namesStorage(name) && !/: /.test(name));
+
 /** "Curtains - attic, gray tote", unlike "Box 2 - attic", which may head what is in it. */
 export const saysWhereThingIs = (spaces: readonly Space[], line: string): boolean =>
   withPlaceOfItsOwn(spaces, plainEntry(0, line, 'item')).some(
-    ({ text, place }) =>
-      (place?.startsWith === 'space' || place?.names.some(namesStorage)) && !isSurelyPlace(spaces, text),
+    ({ text, place }) => place && isPlain(place) && !isSurelyPlace(spaces, text),
   );
 
 /** Whether nearly every line, below what may be a title, gives a thing and then its place. */

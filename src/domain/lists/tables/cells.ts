@@ -9,6 +9,8 @@ export interface Table {
   isExact: boolean;
   /** Whether it opens with a heading alone in its row, above rows that say more. */
   hasSections: boolean;
+  /** Whether a box or a cupboard that is alone in its row heads those below. */
+  hasRowsOfHolders: boolean;
   /** Whether most rows have more than a name, so that a name alone stands out. */
   saysMoreOfMost: boolean;
   /** The lines of rooms and boxes that stand among the names, with a subtotal or a remark beside them. */

@@ -7,7 +7,15 @@ import { saysWhereThingIs } from '../notes/whereLists';
 import { isOwnHeader } from '../sharing/spreadsheet';
 import { holdsForMost, mentionsThing } from '../wording';
 import { meaningOfValues, sampleColumns } from './columnValues';
-import { type Cells, countUsualLabels, findUsualHeader, namesItems, OPENING_ROWS, usualMeaningOf } from './labels';
+import {
+  type Cells,
+  countUsualLabels,
+  filledCellsOf,
+  findUsualHeader,
+  namesItems,
+  OPENING_ROWS,
+  usualMeaningOf,
+} from './labels';
 import { hasRowPerPlace, isGridOfThings, isRowOfPlaces } from './layouts';
 
 export interface TableRow {
@@ -92,6 +100,11 @@ export function withOneColumnUnquoted(lines: readonly string[]): readonly string
   return namesItems(usualMeaningOf(cellOf(lines[0] ?? ''))) ? lines.map(cellOf) : lines;
 }
 
+/** A title may stand above it, in a row that is as wide. */
+function opensWithRowOfPlaces(spaces: readonly Space[], [first = [], second = []]: readonly Cells[]): boolean {
+  return second.length === first.length && isRowOfPlaces(spaces, filledCellsOf(first).length === 1 ? second : first);
+}
+
 /** What parts the cells, if the text is a sheet and not a note. */
 export function findDelimiter(spaces: readonly Space[], lines: readonly string[]): string | undefined {
   const opening = lines.filter((line) => /[^\s,;]/.test(line)).slice(0, OPENING_ROWS);
@@ -101,7 +114,7 @@ export function findDelimiter(spaces: readonly Space[], lines: readonly string[]
     const rows = opening.map((line) => cellsOfLine(line, delimiter));
     const at = findUsualHeader(rows);
     const labels = countUsualLabels(rows[at] ?? []);
-    if (labels === 0) return Number(isRowOfPlaces(spaces, rows[0] ?? []) && rows[1]?.length === rows[0]?.length);
+    if (labels === 0) return Number(opensWithRowOfPlaces(spaces, rows));
     if (rows.length === 1 && !mayBeOneName(rows[0] ?? [])) return labels;
     if (labels > 1) return labels;
     const areEven = holdsForMost(rows.slice(at + 1), ({ length }) => length === rows[at]?.length);

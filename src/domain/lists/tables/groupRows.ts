@@ -1,13 +1,13 @@
 import type { Space } from '../../records/schemas';
-import { namesNumberedContainer, opensWithBoxNumber } from '../containerNames';
+import { namesNumberedContainer, namesOnlyStorage, opensWithBoxNumber } from '../containerNames';
 import { type Entry, plainEntry } from '../entry';
 import { isSurelyPlace, isTopicInCapitals, namesNothingButSpace, namesTopic } from '../placeNames';
-import { roleOfHeading } from '../placePaths';
-import { mentionsThing } from '../wording';
+import { namesPath, roleOfHeading } from '../placePaths';
+import { holdsForMost, mentionsThing, NEARLY_ALL, takeUntil } from '../wording';
 import { type Cell, cellsMeaning, type Table } from './cells';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
-import { type Cells, filledCellsOf, givesPlace, isNumeric, isWording, namesItems } from './labels';
+import { type Cells, filledCellsOf, givesPlace, isNumeric, isWording, namesItems, OPENING_ROWS } from './labels';
 import { placeNameIn, placeOf } from './placeCells';
 
 const namesGroup = (spaces: readonly Space[], name = '') =>
@@ -49,17 +49,28 @@ export function findGroupRows(
   return new Set(groups[0] === 0 && groups.length > 1 ? groups : []);
 }
 
+/** Whether a "Blue bin" stands alone above the first full row and another further down, where hardly any other thing does. */
+export function opensWithRowOfHolder(spaces: readonly Space[], rows: readonly Cells[]): boolean {
+  const filled = rows.slice(0, OPENING_ROWS).map(filledCellsOf);
+  const [opener = ''] = takeUntil(filled, ({ length }) => length > 1).at(-1) ?? [];
+  const things = filled.filter(([name = '']) => !namesOnlyStorage(name) && !isSurelyPlace(spaces, name));
+  const holders = filled.filter(([name = '', more]) => !more && namesOnlyStorage(name));
+  return namesOnlyStorage(opener) && holders.length > 1 && holdsForMost(things, ({ length }) => length > 1, NEARLY_ALL);
+}
+
 /** A cell alone in its row heads the rows below, unless it is just an item with nothing more said about it. */
 function headsRowsAlone(
   { meaning, value }: Cell,
   row: TableRow,
-  { spaces, hasSections, saysMoreOfMost, firstColumnAt }: Table,
+  { spaces, hasSections, hasRowsOfHolders, saysMoreOfMost, firstColumnAt }: Table,
 ): boolean {
   if (!namesItems(meaning))
     return row.cells.slice(0, firstColumnAt + 1).some((cell) => cell.trim()) && /\p{L}/u.test(value);
   if ((hasSections || row.followsBlankRow) && namesTopic(value)) return true;
+  if (hasRowsOfHolders && namesOnlyStorage(value)) return true;
   return (
     value.endsWith(':') ||
+    namesPath(spaces, value) ||
     isSurelyPlace(spaces, value) ||
     (isTopicInCapitals(value) && (saysMoreOfMost || mentionsThing(value)))
   );

@@ -1,5 +1,12 @@
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesNumberedContainer, namesPosition, namesSpot, namesStorage } from '../containerNames';
+import {
+  namesContainer,
+  namesNumberedContainer,
+  namesOnlyStorage,
+  namesPosition,
+  namesSpot,
+  namesStorage,
+} from '../containerNames';
 import { splitRemark } from '../itemFields';
 import { isSurelyPlace, namesNothingButSpace, namesOneThing, namesTopic } from '../placeNames';
 import { holdsForMost, mentionsThing, namesThing, NEARLY_ALL } from '../wording';
@@ -21,7 +28,9 @@ import {
 export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
   const labels = filledCellsOf(cells);
   const isPlace = (label: string) => namesNothingButSpace(spaces, label);
-  return labels.length > 1 && (labels.every(namesNumberedContainer) || holdsForMost(labels, isPlace));
+  const areHolders =
+    labels.every(namesOnlyStorage) && labels.some((label) => namesNumberedContainer(label) || namesSpot(label));
+  return labels.length > 1 && (areHolders || holdsForMost(labels, isPlace));
 }
 
 /** Beneath rooms that each span several columns, a row of nothing but containers is a second header. */

@@ -4,8 +4,9 @@ import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
 import { roleOfHeading } from '../placePaths';
 import type { TableRow } from './findTables';
-import { MOST_COLUMNS } from './labels';
+import { filledCellsOf, MOST_COLUMNS } from './labels';
 import { hasContainersUnderRooms, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfPlaces } from './layouts';
+import { textOfRow } from './readRow';
 
 /** A column or a row that opens with a place, or with a room and a container, and goes on with its things. */
 const readPlaceWithThings = (
@@ -23,6 +24,12 @@ const readPlaceWithThings = (
 export function readGrid(spaces: readonly Space[], rows: readonly TableRow[]): Entry[] | undefined {
   const grid = rows.map(({ cells }) => cells);
   const [top = []] = grid;
+  const [title] = rows;
+  if (title && filledCellsOf(top).length === 1 && isRowOfPlaces(spaces, grid[1] ?? [])) {
+    const text = textOfRow(title);
+    const role = roleOfHeading(spaces, text) === 'space' ? 'space' : 'leftOut';
+    return [plainEntry(title.line, text, role), ...(readGrid(spaces, rows.slice(1)) ?? [])];
+  }
   const hasRooms = isRowOfPlaces(spaces, top);
   if (hasRooms || hasTopicColumns(grid)) {
     const headings = hasRooms && hasContainersUnderRooms(grid) ? 2 : 1;

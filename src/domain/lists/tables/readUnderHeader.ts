@@ -5,7 +5,7 @@ import { holdsForMost } from '../wording';
 import { fillFromAbove } from './asAbove';
 import { type Column, readColumns, type TableContext } from './columns';
 import type { TableRow } from './findTables';
-import { findGroupRows } from './groupRows';
+import { findGroupRows, opensWithRowOfHolder } from './groupRows';
 import { givesPlace, saysNothing } from './labels';
 import { saysNoPlace } from './placeCells';
 import { readRow } from './readRow';
@@ -50,6 +50,7 @@ export function readUnderHeader(
     columns,
     isExact,
     hasSections,
+    hasRowsOfHolders: opensWithRowOfHolder(context.spaces, values),
     saysMoreOfMost,
     groupLines: new Set(rows.flatMap(({ line }, at) => (groupRows.has(at) ? line : []))),
     firstColumnAt: Math.max(0, header?.cells.findIndex((cell) => cell.trim()) ?? 0),
