@@ -40,6 +40,7 @@ export function PreviewSummary({ editor, concerns, concern, onChooseConcern }: P
       <Text variant="detail">
         {newPlaces > 0 && `${counted(newPlaces, 'new place')}. `}
         {leftOutColumns > 0 && `${counted(leftOutColumns, 'column')} left out. `}
+        {editor.hasEarlierCorrections && 'Corrected as you last saved it. '}
         Tap a line to change it.
       </Text>
       <View style={shapes.wrap}>
@@ -55,6 +56,7 @@ export function PreviewSummary({ editor, concerns, concern, onChooseConcern }: P
         {preview.columns.length > 0 && (
           <Chip label="Columns" icon="table" count={preview.columns.length} onPress={() => showColumnsMenu(editor)} />
         )}
+        {editor.hasEarlierCorrections && <Chip label="Drop corrections" icon="undo" onPress={editor.dropCorrections} />}
       </View>
     </View>
   );

@@ -38,7 +38,7 @@ export function useListForm(chosenPlace: Place | undefined) {
   const [homeBeforeSave, setHomeBeforeSave] = useState<Snapshot>();
   const home = useHome((snapshot) => homeBeforeSave ?? snapshot);
 
-  const { textToRead: text, correctionsFor, editText, startAnotherList } = useTextToRead(form.values, form.change);
+  const { textToRead: text, correctionsFor, ...textEditing } = useTextToRead(form.values, form.change);
   const { spaceId, containerId, spaceName, roles, categoryIds, addedAgain, meanings, placeRoles } = form.values;
   const preview = useMemo(
     () =>
@@ -75,8 +75,7 @@ export function useListForm(chosenPlace: Place | undefined) {
     preview,
     values: form.values,
     change: form.change,
-    editText,
-    startAnotherList,
+    ...textEditing,
     error: form.errors.text ?? preview.refusal,
     save: () => form.submit(({ to }) => saveList(to), leave),
   };

@@ -13,16 +13,28 @@ const PAUSE_MS = 400;
 /** The text that the preview shows and the corrections refer to, which may be behind the typed one. */
 export function useTextToRead(values: ListForm, change: (fields: Partial<ListForm>) => void) {
   const [textToRead, setTextToRead] = useState(values.text);
+  const [hasEarlierCorrections, setHasEarlierCorrections] = useState(false);
 
-  const orEarlier = (text: string, carried: Partial<Corrections>) =>
-    earlierCorrectionsOf({ ...values, ...carried, text }) ?? carried;
+  const carriedTo = (text: string) => correctionsAfterEdit(currentHome().spaces, values, [textToRead, text]);
 
-  const correctionsFor = (text: string) =>
-    orEarlier(text, correctionsAfterEdit(currentHome().spaces, values, [textToRead, text]));
+  const earlierFor = (text: string, carried: Partial<Corrections>) =>
+    earlierCorrectionsOf({ ...values, ...carried, text });
 
-  function readNow(text: string, corrections = correctionsFor(text)): void {
-    change({ text, ...corrections });
+  function correctionsFor(text: string): Partial<Corrections> {
+    const carried = carriedTo(text);
+    return earlierFor(text, carried) ?? carried;
+  }
+
+  function readNow(text: string, carried = carriedTo(text)): void {
+    const earlier = earlierFor(text, carried);
+    change({ text, ...(earlier ?? carried) });
     setTextToRead(text);
+    setHasEarlierCorrections((had) => !!earlier || (had && carried !== NO_CORRECTIONS));
+  }
+
+  function dropCorrections(): void {
+    change(NO_CORRECTIONS);
+    setHasEarlierCorrections(false);
   }
 
   const readAfterPause = useEffectEvent(readNow);
@@ -37,6 +49,8 @@ export function useTextToRead(values: ListForm, change: (fields: Partial<ListFor
     textToRead,
     correctionsFor,
     editText: (text: string) => (text.length <= LONGEST_READ_AT_ONCE ? readNow(text) : change({ text })),
-    startAnotherList: (text: string) => readNow(text, orEarlier(text, NO_CORRECTIONS)),
+    startAnotherList: (text: string) => readNow(text, NO_CORRECTIONS),
+    hasEarlierCorrections,
+    dropCorrections,
   };
 }
