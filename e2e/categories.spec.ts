@@ -88,6 +88,14 @@ test('duplicates are gathered into one place with Undo; the page adds items and 
   expect((await stored(page)).plans[0].categoryId).toBe(home.items[0].categoryId);
 });
 
+test('duplicates that one item cannot hold are not offered to be gathered', async ({ app }) => {
+  const twice = (name, quantity) => ['Desk', 'Den'].map((space) => ({ name, space, quantity, category: 'Stationery' }));
+  await app.open(homeOf([...twice('Paper clips', 500), ...twice('Scissors', 1)]));
+  await app.tap('Stationery, 4', /^See all/);
+  await expect(app.button('Gather Scissors')).toBeVisible();
+  await expect(app.button('Gather Paper clips')).toHaveCount(0);
+});
+
 test('Categorize can be finished, keeps a chosen None, and comes back only for new things', async ({ app }) => {
   const inBox = (name) => ({ name, container: 'Box' });
   await app.open(homeOf([inBox('Zorblax'), inBox('Quux'), 'Stapler', 'Whisk', 'Bacon', 'Eggs', 'Cheddar', 'Blorp']));

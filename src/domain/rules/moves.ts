@@ -16,7 +16,7 @@ export const mergeItems =
     const items = ids.map((id) => requireRecord(home, 'items', id));
     const name = quoted(items[0]?.name ?? '');
     const quantity = totalQuantity(items);
-    if (quantity > LIMITS.quantity)
+    if (!fitInOneItem(items))
       throw new Refusal(`Can’t add ${name} together: an item holds at most ${LIMITS.quantity}.`);
     const memo = [...new Set(items.map((item) => item.memo.trim()))].filter(Boolean).join('\n');
     if (lengthOf(memo) > LIMITS.memo)
@@ -35,6 +35,8 @@ export const mergeItems =
   };
 
 export const totalQuantity = (items: readonly Item[]): number => items.reduce((sum, { quantity }) => sum + quantity, 0);
+
+export const fitInOneItem = (items: readonly Item[]): boolean => totalQuantity(items) <= LIMITS.quantity;
 
 /** Makes an item of its own, `partId`, out of some of an item's quantity. */
 const splitItem =

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { boxWithSameNumber, isBox, nextBoxName } from './packing';
+import { item } from '../../../tests/support/homes';
+import { boxWithSameNumber, isBox, nextBoxName, twinsOnArrival } from './packing';
 
 const containers = (...names) => names.map((name) => ({ name }));
 
@@ -35,4 +36,16 @@ it('tells boxes from what is part of the house', () => {
     'Next to the bins',
   ];
   expect([...boxes, ...fixed].filter((name) => isBox({ name }))).toEqual(boxes);
+});
+
+it.each([
+  [[499], 1],
+  [[500], 0],
+  [[250, 249], 2],
+  [[250, 250], 0],
+])('beside 500 screws, offers to add %j together only if one item holds them all', (quantities, offered) => {
+  const there = item('there', 'shed', { name: 'Screws', quantity: 500 });
+  const others = quantities.map((quantity, at) => item(`other ${at}`, 'attic', { name: 'Screws', quantity }));
+  const moved = others.map((other) => ({ ...other, spaceId: 'shed' }));
+  expect(twinsOnArrival([there, ...others], moved)).toHaveLength(offered);
 });

@@ -2,6 +2,7 @@ import { memoizeByObject } from '../memoize';
 import { byId, groupBy } from '../records/recordLists';
 import type { Container, Item } from '../records/schemas';
 import { isSamePlace } from '../rules/items';
+import { fitInOneItem } from '../rules/moves';
 import { fold, foldedName, wordsOf } from '../text/fold';
 import { thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
@@ -60,13 +61,19 @@ export function boxWithSameNumber(containers: readonly Container[], name: string
   );
 }
 
-/** Takes items as they would be after a move, and pairs each that would arrive beside the same thing with that thing. */
+/**
+ * Takes items as they would be after a move, and pairs each that would arrive beside the same thing with that thing, as
+ * long as one item can hold them all.
+ */
 export function twinsOnArrival(items: readonly Item[], moved: readonly Item[]): [arriving: Item, twin: Item][] {
   const arriving = moved.filter((item) => !isSamePlace(item, byId(items).get(item.id) ?? item));
-  return arriving.flatMap((item) => {
+  const pairs = arriving.flatMap((item): [Item, Item][] => {
     const twin = sameThings(items, item.name).find(
       (other) => isSamePlace(other, item) && !byId(arriving).has(other.id),
     );
     return twin ? [[item, twin]] : [];
   });
+  return [...groupBy(pairs, ([, twin]) => twin)].flatMap(([twin, own]) =>
+    fitInOneItem([twin, ...own.map(([item]) => item)]) ? own : [],
+  );
 }

@@ -12,6 +12,7 @@ import { ContainerMenuButton } from '../../components/moving/ContainerMenuButton
 import { builtInKeyOf, clearOutPlanFor, viewsOf } from '../../domain/listings/categoryViews';
 import { findById } from '../../domain/records/recordLists';
 import { inCategory, listedCategories } from '../../domain/rules/categories';
+import { fitInOneItem } from '../../domain/rules/moves';
 import { counted } from '../../domain/text/plainText';
 import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
@@ -35,7 +36,7 @@ export function CategoryScreen({ navigation, route }: RouteProps<'Category'>) {
         {view.action === 'select' && (
           <Button kind="link" label="Select" aria-label={`Select all in ${title}`} onPress={select} />
         )}
-        {view.action === 'gather' && (
+        {view.action === 'gather' && fitInOneItem(inside) && (
           <Button kind="link" label="Gather" aria-label={`Gather ${title}`} onPress={() => askToGather(inside)} />
         )}
         {container && <ContainerMenuButton container={container} />}
