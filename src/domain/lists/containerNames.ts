@@ -21,12 +21,17 @@ const ENDS_IN_BOX = new RegExp(`(?:^|(?<!sleeping|tea|bean) )${BOX}$`, 'i');
 /** "Box 3" or "shelf #2", as a pattern. */
 export const NUMBERED_HOLDER = `(?:${BOX}|shelf|drawer) #?\\d+`;
 const BOX_AND_NUMBER = new RegExp(`^${NUMBERED_HOLDER}(?:[ ,/]|$)`, 'i');
+/** "Mugs are in box 4", "Fan in the attic box 2". */
+const THING_IN_NUMBERED_HOLDER = new RegExp(
+  `^[\\p{L} ]{1,30} (?:is|are|[io]n the) [\\p{L} ]{0,30}${NUMBERED_HOLDER}`,
+  'iu',
+);
 const NUMBERED_BY_WORD_OR_LETTER = new RegExp(
   `^(?:${BOX}|shelf|drawer|cabinet|cupboard) (?:${NUMBER_WORDS.join('|')}|[a-z])$`,
   'i',
 );
 const OTHER_HOLDER =
-  /^(?:\p{L}{3,8}box|basket|binder|bucket|caddy|cart|case|cooler|file|folder|hamper|organi[sz]er|pocket|pouch|sack|tin|tray|trolley|unit)$/u;
+  /^(?:(?!boom|juke)\p{L}{3,8}box|basket|binder|bucket|caddy|cart|case|cooler|file|folder|hamper|organi[sz]er|pocket|pouch|sack|tin|tray|trolley)$/u;
 const LAST_WORD_OF_NAME = /^(?:(?!(?:in|on|for|with|of) )[\p{L}\d'’-]+ ){0,3}(\p{L}+)$/u;
 const BEFORE_WHERE_IT_IS = / (?:\(|[-–—] |in the )/i;
 const SIDE = '(?:top|bottom|middle|upper|lower|left|right)';
@@ -69,17 +74,14 @@ export function namesContainer(name: string): boolean {
 
 const lastWordOf = (name: string) => LAST_WORD_OF_NAME.exec(name.toLowerCase())?.[1] ?? '';
 
-/** A "Tool cabinet" or a "Biscuit tin (attic)" is a thing to own, until a list shows that others are in it. */
+/** By its last word, even where the whole is a product: "Blue bin", "Filing cabinet", "Shelf 2". */
+export const namesBoxOrCupboard = (name: string): boolean =>
+  ENDS_IN_BOX.test(name) || isWordForFixture(lastWordOf(name)) || namesNumberedContainer(name);
+
+/** The widest test, for a line that is already shown to have things in it: also "Biscuit tin (attic)" and "Red folder". */
 export function mayHoldThings(label: string): boolean {
   const [name = ''] = label.split(BEFORE_WHERE_IT_IS, 1);
-  const word = lastWordOf(name);
-  return (
-    OTHER_HOLDER.test(word) ||
-    isWordForFixture(word) ||
-    ENDS_IN_BOX.test(name) ||
-    namesContainer(label) ||
-    namesNumberedContainer(label)
-  );
+  return namesContainer(label) || namesBoxOrCupboard(name) || OTHER_HOLDER.test(lastWordOf(name));
 }
 
 /** "Top" and "Back left" say which part of the place above them. */
@@ -100,12 +102,7 @@ export const mentionsAnyHolder = (name: string): boolean => mentionsContainerOrS
 
 /** A box, a bag or a cupboard is there to hold things, where a sofa or a bed only may. */
 export const namesStorage = (name: string): boolean =>
-  namesFixture(name) ||
-  isWordForFixture(lastWordOf(name)) ||
-  (mentionsAnyHolder(name) && !namesAnyKind(name, 'furniture'));
-
-/** "Blue bin" and "Filing cabinet", unlike "Bin liners" and "Sofa". */
-export const namesOnlyStorage = (name: string): boolean => mayHoldThings(name) && namesStorage(name);
+  namesFixture(name) || namesBoxOrCupboard(name) || (mentionsAnyHolder(name) && !namesAnyKind(name, 'furniture'));
 
 /** "Top drawer" and "Under the sink" are never things in a list. */
 export function namesSpot(name: string): boolean {
@@ -119,8 +116,7 @@ export function namesSpot(name: string): boolean {
 
 export function namesNumberedContainer(name: string): boolean {
   const [, noun] = /^([\p{L} ]{2,30}) #?(?:[A-Z]?\d{1,3}(?: of \d+|\/\d+)?|[A-Z])(?:$| [-–—(])/u.exec(name) ?? [];
-  // "Mugs are in box 4" and "Fan in the attic box 2" only end in one.
-  if (/ (?:is|are|[io]n the) /.test(noun ?? '')) return false;
+  if (THING_IN_NUMBERED_HOLDER.test(name)) return false;
   return noun ? namesContainer(name) || ENDS_IN_BOX.test(noun) : NUMBERED_BY_WORD_OR_LETTER.test(name);
 }
 

@@ -29,6 +29,7 @@ export interface Entry extends StatedFields {
   indent: number;
   rank: number;
   bullet?: string;
+  endsInColon?: boolean;
   place?: PlacePath;
   /** A heading that ends where the indentation beneath it does. */
   holdsOnlyIndented?: boolean;

@@ -4,6 +4,7 @@ import { cutTo, lengthOf, nameKey, quoted } from '../text/plainText';
 import type { Entry } from './entry';
 import { readStatedCount } from './quantities/counts';
 import { splitQuantity } from './quantities/inLines';
+import { namesThing, subjectOf } from './wording';
 
 const REMARK = / [([]| (?:[-–—]|--) |[:;] |\. (?<=\p{L}{4}\. )/u;
 const SENTENCE = /^(?:(?:\S+ ){3}|\p{Lu}\S* ).*[.!?]$/u;
@@ -15,7 +16,7 @@ const BAR_BEFORE_FIGURES = / \| (?=[^|]{0,200}\| )(?=.{0,200}\d)/;
 const COUNT_THEN_REMARK = /\(([x×]\d+|\d+[x×]|\d+ \p{L}+)[,;] ([^()]+)\)$/u;
 const REMARK_THEN_COUNT = /\(([^()]{1,100})[,;] ([x×]\d+|\d+[x×]|\d+ \p{L}+)\)$/u;
 const COUNT_IN_THE_MIDDLE = /(\((?:[x×]\d+|\d+[x×])\)|s [x×]\d{1,2}),? (?=[\p{L}(]|(?<=\) )\d)/u;
-const COMMA_AFTER_COUNT = /(?<= [x×] ?\d{1,2}), /;
+const COMMA_AFTER_COUNT = /(?<=\D [x×] ?\d{1,2}), /;
 const ADDRESS_OR_PRICE_AT_END =
   /(?: [-–—@|]|[:,])? [(<]?(https?:\/\/[^\s()<>]+|(?<=[-–—@|:,] |\()~?[$€£]\d[\d,.]{0,9}(?: each)?)[)>]?$/;
 
@@ -40,6 +41,14 @@ export function splitOverflow(text: string, limit: number): [string, string] {
   return [text.slice(0, end).trim(), text.slice(end).trim()];
 }
 
+/** "Rice x2, opened" has a remark, where "Pillow x2, duvet" has a second thing and "ThinkPad x13, old" a model. */
+function splitAfterCount(text: string): [string, string] {
+  const [counted, remark] = splitAt(text, COMMA_AFTER_COUNT);
+  return remark && (namesThing(remark) || subjectOf(counted).some(({ isBrand }) => isBrand))
+    ? [text, '']
+    : [counted, remark];
+}
+
 /** A quantity may also stand before a remark: "Batteries x4 (for the clock)". A sentence is no part of a name. */
 function splitLine(text: string): { name: string; count?: string; remark?: string } {
   const [tail, addressOrPrice] = (text.length <= LIMITS.memo && ADDRESS_OR_PRICE_AT_END.exec(text)) || [];
@@ -58,7 +67,7 @@ function splitLine(text: string): { name: string; count?: string; remark?: strin
     splitAt(text, DASH),
     splitRemark(text),
     splitAt(unbracketed, DASH),
-    splitAt(text, COMMA_AFTER_COUNT),
+    splitAfterCount(text),
     splitAt(text, LAST_BAR),
   ]) {
     const counted = remark && splitQuantity(lead);

@@ -203,6 +203,10 @@ it.each([
   'Guitar (12 string)',
   'Wine rack (12 bottle)',
   'Tarp 8 x 10, blue',
+  'Screws M4 x 20',
+  'Screws #8 x 2, brass',
+  'ThinkPad x13, gen 2',
+  'Pillow x2, duvet',
   'ThinkPad x220, old',
 ])('keeps the size in %j', (line) => expect(savedAs(line)).toEqual([`Storage: ${line}`]));
 
@@ -210,6 +214,14 @@ it.each([
   ['Rice x2, opened', 'Rice ×2 {opened}'],
   ['Tuna x 6, expires 2027', 'Tuna ×6 {expires 2027}'],
   ['Lentils ×2, 50 % left', 'Lentils ×2 {50 % left}'],
+  ['3 can paint', 'can paint ×3'],
   ['Tuna (6 can)', 'Tuna ×6 {Quantity: 6 can}'],
   ['Fairy lights (3 strings)', 'Fairy lights ×3 {Quantity: 3 strings}'],
 ])('finds the count in %j', (line, saved) => expect(savedAs(line)).toEqual([`Storage: ${saved}`]));
+
+it('parts a line whose names are all counted, also in a plain list', () =>
+  expect(read('Rug\nLamp\nForks x6, knives x6, spoons x4').slice(2)).toEqual([
+    ['Forks', 6],
+    ['knives', 6],
+    ['spoons', 4],
+  ]));

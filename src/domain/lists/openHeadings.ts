@@ -1,4 +1,4 @@
-import { mentionsContainerOrSpot, namesContainer, namesNumberedContainer } from './containerNames';
+import { mentionsContainerOrSpot, namesContainer, namesFixture, namesNumberedContainer } from './containerNames';
 import {
   type Entry,
   isHeading,
@@ -98,12 +98,13 @@ export function trackHeadings(entries: readonly Entry[]) {
     if (showsLevels && !roomsAbovePeers.has(room) && !mentionsContainerOrSpot(text)) open.length = at;
   }
 
-  /** "BOX 1" is inside the "SHELF" that it stands right beneath, and level with one that has listed its things. */
+  /** "BOX 1" is level with a "DRESSER" that has listed its things. A "DRAWER 1" is in it, and a box is on a "SHELF". */
   function closeFilledPeerOf({ text, rank, indent }: Entry): void {
     const above = open.at(-1)?.entry;
     if (above?.role !== 'container' || !withThingsOfTheirOwn.has(above) || above.indent !== indent) return;
     const areAlike = rank === RANKS.plain && above.rank === RANKS.prominent && isInCapitals(above.text);
-    if (areAlike && isInCapitals(text)) open.pop();
+    const fitsInside = namesFixture(text) || /shel[fv]|rack/i.test(above.text);
+    if (areAlike && isInCapitals(text) && !fitsInside) open.pop();
   }
 
   /** An aside takes in what its level or indent puts beneath it, unless it is the note's title. */

@@ -96,7 +96,6 @@ export function namesSpotAfterDash(spaces: readonly Space[], name: string): bool
 
 /** "Garage / Shelf 2" and "Room: Garage", unlike "Fridge / freezer magnets". */
 export function namesPath(spaces: readonly Space[], name: string): boolean {
-  if (namesSpotAfterDash(spaces, name)) return true;
   const [space, ...inside] = / [/>›] /.test(name) || LABELLED_AS_ROOM.test(name) ? spacePathOf(spaces, name) : [];
   return !!space && namesNothingButSpace(spaces, space) && inside.every(mayHoldThings);
 }

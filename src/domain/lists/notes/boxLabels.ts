@@ -1,5 +1,5 @@
 import type { Space } from '../../records/schemas';
-import { namesContainer, namesNumberedContainer, namesOnlyStorage, namesSpot } from '../containerNames';
+import { namesBoxOrCupboard, namesContainer, namesNumberedContainer, namesSpot } from '../containerNames';
 import { isSurelyPlace, namesNothingButSpace } from '../placeNames';
 import { namesPath } from '../placePaths';
 import { holdsForMost, mentionsThing, splitEnumeration } from '../wording';
@@ -62,7 +62,7 @@ function withRoomInLabel(spaces: readonly Space[], line: NoteLine): NoteLine {
   const isSpot =
     namesSpot(second) ||
     namesNumberedContainer(second) ||
-    (namesOnlyStorage(second) && line.text.includes(`${second}:`));
+    (namesBoxOrCupboard(second) && line.text.includes(`${second}:`));
   const isPath =
     isSpot && namesNothingButSpace(spaces, first) && holdsForMost(splitEnumeration(contents), mentionsThing);
   return isPath ? { ...line, text: `${first} / ${second}: ${contents}` } : line;

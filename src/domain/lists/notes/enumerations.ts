@@ -79,6 +79,7 @@ function areTwoThings([first = '', second = '']: readonly string[], note: Note):
 function countsOff(names: readonly string[], line: NoteLine, previous: NoteLine | undefined, note: Note): boolean {
   if (names.length < 2 || names.some((name) => name.includes(': ')) || !areSeparateThings(names)) return false;
   if (names.length === 2) return areTwoThings(names, note);
+  if (names.every(splitQuantity)) return true;
   const above = previous?.text ?? '';
   // Nobody describes a thing without spaces after the commas.
   if (!/[,;] /.test(line.text) || (line.bullet && namesNumberedContainer(above))) return true;

@@ -1,10 +1,13 @@
 import { LIMITS } from '../../records/limits';
+import type { Space } from '../../records/schemas';
 import { thingCalled } from '../../vocabulary/lexicon';
 import {
   mayHoldThings,
   mentionsContainerOrSpot,
+  namesBoxOrCupboard,
   namesContainer,
   namesNumberedContainer,
+  namesPartOfRoom,
   namesSpot,
   opensWithBoxNumber,
   PACKING_BOX,
@@ -12,7 +15,7 @@ import {
 import { type Entry, RANKS } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isSurelyPlace, isTopicInCapitals, namesNothingButSpace, namesOneThing, namesTopic } from '../placeNames';
-import { mayBePlace, namesPath, roleOfHeading } from '../placePaths';
+import { mayBePlace, namesPath, namesSpotAfterDash, roleOfHeading } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, isInCapitals, namesAnyKind, namesThing } from '../wording';
 import { headsAside, headsErrands } from './asides';
@@ -40,9 +43,17 @@ export const isAboveIndented = (line: NoteLine, next: NoteLine | undefined): boo
 const opensLargeThings = (text: string, next: NoteLine) =>
   !endsInPlural(text) && [text, next.text].every(namesLargeFurniture);
 
+/** "Shed - top shelf" heads its paragraph. After a thing it says where that is, and in a run of its like it lists a box. */
+export const headsSpotOfRoom = (
+  spaces: readonly Space[],
+  line: Pick<NoteLine, 'text' | 'opensParagraph'>,
+  next: NoteLine | undefined,
+): boolean =>
+  line.opensParagraph && !!next && namesSpotAfterDash(spaces, line.text) && !namesSpotAfterDash(spaces, next.text);
+
 /** A fridge above a microwave is owned, where one above milk holds it. */
 const opensAppliances = (text: string, next: NoteLine) =>
-  namesAnyKind(text, 'refrigerator', 'freezer') &&
+  namesAnyKind(text, 'refrigerator') &&
   namesAnyKind(next.text, 'appliances', 'furniture') &&
   !namesContainer(next.text);
 
@@ -54,6 +65,7 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
   const isAmidThings = note.opensAsPlainList && !opensParagraph && /^(?!.*room).* /i.test(text) && !namesTopic(text);
   if (namesNothingButSpace(note.spaces, text)) return !isAmidThings;
   if (namesPath(note.spaces, text)) return true;
+  if (headsSpotOfRoom(note.spaces, { text, opensParagraph }, next)) return true;
   if (opensAppliances(text, next)) return false;
   if (namesSpot(text)) return !namesSpot(next.text);
   if (namesNumberedContainer(text)) {
@@ -71,7 +83,7 @@ function readsAsHeading({ text, opensParagraph }: NoteLine, next: NoteLine, note
     return standsOut || isLikeTheOthers || mayHeadParagraph(note.spaces, text) || headsErrands(text);
   }
   return (
-    standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || mayHoldThings(text) || isTopicInCapitals(text))
+    standsOut && !isAmidThings && (mayBePlace(note.spaces, text) || namesBoxOrCupboard(text) || isTopicInCapitals(text))
   );
 }
 
@@ -87,9 +99,10 @@ function isFirstUnderHeading(
   return !mayHead && namesThing(text) && namesNothingButSpace(spaces, previous.text);
 }
 
-/** "Back wall" right beneath "Garage" follows no other thing. "Rented, 10x10" there is said of the garage. */
-const isNameBeneathHeading = ({ text }: NoteLine, previous: NoteLine, { spaces }: Note) =>
-  !/[\d,.(]/.test(text) && (previous.endsInColon || namesNothingButSpace(spaces, previous.text));
+/** "Back wall" and "Tools" right beneath "Garage" follow no other thing, and sort the room's. "Bike" there is a thing. */
+const dividesRoomAbove = ({ text }: NoteLine, previous: NoteLine, { spaces }: Note) =>
+  namesNothingButSpace(spaces, previous.text) &&
+  (mayHoldThings(text) || namesPartOfRoom(text) || (namesTopic(text) && endsInPlural(text)));
 
 const isSentences = (text: string) => text.length > LIMITS.containerName && /\p{Ll}{2}\.(?: |$)/u.test(text);
 
@@ -109,10 +122,10 @@ export function isHeadingLine(line: NoteLine, previous: NoteLine | undefined, ne
   if (isAboveIndented(line, next)) return true;
   if (line.rank === RANKS.bulleted || isSentences(line.text)) return false;
   const followsPlainLine =
-    !line.opensParagraph && previous?.rank === RANKS.plain && !isNameBeneathHeading(line, previous, note);
+    !line.opensParagraph && previous?.rank === RANKS.plain && !dividesRoomAbove(line, previous, note);
   const endsIndentedLines = line.indent === previous?.indent && line.indent > next.indent + 1;
   const leadsBullets =
-    next.rank === RANKS.bulleted && !endsIndentedLines && (!followsPlainLine || mayHoldThings(line.text));
+    next.rank === RANKS.bulleted && !endsIndentedLines && (!followsPlainLine || namesContainer(line.text));
   return (
     leadsBullets ||
     line.rank < Math.min(RANKS.plain, next.rank) ||

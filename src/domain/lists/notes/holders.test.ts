@@ -5,7 +5,6 @@ import { savedAs } from '../../../../tests/support/lists';
 const LAYOUTS = {
   'a colon': (name) => `${name}:\n- Pliers\n- Tape`,
   'one line': (name) => `${name}: Pliers, Tape`,
-  capitals: (name) => `${name.toUpperCase()}\nPliers\nTape`,
   'bullets beneath': (name) => `${name}\n- Pliers\n- Tape`,
   'an indent': (name) => `${name}\n  Pliers\n  Tape`,
   'a bullet of its own': (name) => `- ${name}\n  - Pliers\n  - Tape`,
@@ -100,3 +99,23 @@ it('leaves an old kitchen cabinet in the garage', () =>
   expect(savedAs('Garage: mower, bikes\nOld kitchen cabinet: paint, nails').at(-1)).toBe(
     'Garage/Old kitchen cabinet: nails',
   ));
+
+it.each(['TOOL CHEST', 'TOOL CABINET', 'WIRE RACK', 'SHELF C'])('makes a container of %s above plain lines', (name) =>
+  expect(savedAs(`Shed:\n\n${name}\n\nPliers\nTape`).map((item) => item.toLowerCase())).toEqual(
+    ['pliers', 'tape'].map((thing) => `shed/${name.toLowerCase()}: ${thing}`),
+  ),
+);
+
+it.each([
+  ['Box 1:\nFragile\n- Plates', 'Storage/Box 1: Plates'],
+  ['Garage\nBike\n- helmet\nDrill', 'Garage: Drill'],
+  ['Garage\nTent\nCooler\n- missing lid\nStove', 'Garage: Stove'],
+  ['Garage\nLadder\nYETI COOLER\nTent', 'Garage: Tent'],
+  ['DESK\nlaptop\nDRAWER 1\npens', 'Storage/Desk › Drawer 1: pens'],
+  ['Linen closet\n\ntowels\nsheets\n\nTop shelf\n\nrugs\npillows', 'Storage/Linen closet › Top shelf: pillows'],
+  ['Blue bin\n\nhats\ngloves\n\nRed bin\n\ntoys\nbooks', 'Storage/Red bin: books'],
+  ['Shelf in the garage #1\ndrill\nShelf in the garage #2\ntape', 'Garage/Shelf in the garage #2: tape'],
+  ['Lights\nAttic - top shelf\n\nDrill', 'Storage: Drill'],
+  ['- Kitchen\n- Foil - top drawer\n- Pans - bottom drawer\n- Pegs - top drawer', 'Kitchen/Top drawer: Pegs'],
+  ['Box 1 - attic\nBox 2 - garage\nBox 3 - shed', 'Shed: Box 3'],
+])('puts the last line of %j where it stands', (text, saved) => expect(savedAs(text).at(-1)).toBe(saved));

@@ -2,6 +2,7 @@ import { LIMITS } from '../../records/limits';
 import {
   mayHoldThings,
   mentionsContainerOrSpot,
+  namesNumberedContainer,
   namesPartOfRoom,
   namesPosition,
   PACKING_BOX,
@@ -9,12 +10,12 @@ import {
 } from '../containerNames';
 import { type Entry, RANKS } from '../entry';
 import { refuseTooManyLines } from '../listSize';
-import { isSurelyPlace, namesTopic } from '../placeNames';
-import { LABELLED_AS_ROOM, mayBePlace, namesPath, namesSpotAfterDash } from '../placePaths';
+import { isSurelyPlace, namesNothingButSpace, namesTopic } from '../placeNames';
+import { LABELLED_AS_ROOM, mayBePlace, namesPath } from '../placePaths';
 import { splitQuantity } from '../quantities/inLines';
 import { endsInPlural, holdsForMost, isPlural, namesThing, readOpening, splitEnumeration, wordsIn } from '../wording';
 import { areSeparateThings, isThingName } from './enumerations';
-import { headingEntry, isAboveIndented, isNamelessHeading } from './headings';
+import { headingEntry, headsSpotOfRoom, isAboveIndented, isNamelessHeading } from './headings';
 import type { NoteLine } from './noteLines';
 import { isDescription } from './sentences';
 import type { Note } from './survey';
@@ -37,8 +38,10 @@ function describesLabel(label: string, [first = '', ...others]: readonly string[
 export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | undefined {
   const [label, contents] = LABEL_AND_CONTENTS.exec(line.text)?.slice(1).filter(Boolean) ?? [];
   if (!label || !contents || splitQuantity(label) || splitQuantity(line.text)?.name === label) return undefined;
-  // "Box 1 -> Attic" says where the box is.
+  // "Box 1 -> Attic" and "Box 1 - attic" say where the box is.
   if (/^ (?:→|[-=]>) /.test(line.text.slice(label.length)) && isSurelyPlace(note.spaces, contents)) return undefined;
+  if (namesNumberedContainer(label) && namesNothingButSpace(note.spaces, contents) && !contents.includes(','))
+    return undefined;
   const names = splitEnumeration(contents);
   const hasColon = /[:：]/.test(line.text.charAt(label.length));
   const canHold =
@@ -83,7 +86,7 @@ export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | unde
 
 /** In "Box 3: Books" above a list of its own, what follows the colon is part of the box's name. */
 export function isAllOneHeading(line: NoteLine, next: NoteLine | undefined, { spaces }: Note): boolean {
-  if (LABELLED_AS_ROOM.test(line.text) || (next && namesSpotAfterDash(spaces, line.text))) return true;
+  if (LABELLED_AS_ROOM.test(line.text) || headsSpotOfRoom(spaces, line, next)) return true;
   if (line.rank < RANKS.plain && next?.rank === RANKS.bulleted) return true;
   if (!next || /(?::| [-–—]) .*,/.test(line.text.slice(0, LIMITS.memo))) return false;
   if (line.rank < RANKS.prominent || isAboveIndented(line, next)) return true;

@@ -1,9 +1,9 @@
 import type { Space } from '../../records/schemas';
 import { thingCalled } from '../../vocabulary/lexicon';
-import { namesContainer, PACKING_BOX } from '../containerNames';
+import { isWordForFixture, namesContainer, PACKING_BOX } from '../containerNames';
 import { RANKS } from '../entry';
 import { isSurelyPlace } from '../placeNames';
-import { endsInPlural, holdsForMost, mentionsThing, namesAnyKind } from '../wording';
+import { endsInPlural, holdsForMost, mentionsThing, namesAnyKind, wordsIn } from '../wording';
 import { isBare, type NoteLine } from './noteLines';
 import { mayHeadParagraph } from './survey';
 
@@ -15,6 +15,11 @@ const HOLDER = new RegExp(
   'iu',
 );
 
+const SHELF_OR_DRAWER = /\b(?:shelf|drawer|basket)\b/i;
+
+const isPartOf = (whole: string, part: string) =>
+  wordsIn(whole).some(isWordForFixture) && !SHELF_OR_DRAWER.test(whole) && SHELF_OR_DRAWER.test(part);
+
 /**
  * With a blank line beneath it, "Freezer" holds the whole note. "Moving boxes" is only its title, and "Box 1" is the first
  * of several where another heading is set apart in the same way.
@@ -25,7 +30,8 @@ function standsAloneAbove(spaces: readonly Space[], first: NoteLine, following: 
     rank === RANKS.plain &&
     following[at + 1]?.opensParagraph &&
     endsInColon === first.endsInColon &&
-    (endsInColon || mayHeadParagraph(spaces, text));
+    (endsInColon || mayHeadParagraph(spaces, text)) &&
+    !isPartOf(first.text, text);
   return (
     !!following[0]?.opensParagraph &&
     following[1]?.opensParagraph === false &&

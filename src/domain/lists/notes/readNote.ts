@@ -16,7 +16,7 @@ import { findProse } from './prose';
 import { withPlacesRaised } from './raisedPlaces';
 import { hasSentenceWord } from './sentences';
 import { type Note, surveyNote } from './survey';
-import { isListOfWhereabouts, isOneMoreWhereabout } from './whereLists';
+import { findListedWhereabouts } from './whereLists';
 
 /** A table stands to the line above it as a bulleted list does. */
 const [TABLE] = readNoteLines(['- row'], 1);
@@ -26,6 +26,9 @@ type Rewrite = (spaces: readonly Space[], lines: readonly NoteLine[]) => readonl
 /** What the lines around a line say about its marks, and which unmarked lines they show to be headings. */
 const MARKS: Rewrite[] = [withBoxLabelsMarked, withTrailingCountsMarked];
 const HEADINGS: Rewrite[] = [withPlacesRaised, withOpeningHolderRaised, withBareFixturesMarked];
+
+const rewritten = (spaces: readonly Space[], lines: readonly NoteLine[], rewrites: readonly Rewrite[]) =>
+  rewrites.reduce((read, rewrite) => rewrite(spaces, read), lines);
 
 const NO_TABLE = { isBeside: false, leadsTo: false };
 
@@ -42,7 +45,12 @@ const leadsNextList = (line: NoteLine, previous: NoteLine | undefined) =>
   line.endsInColon && (line.opensParagraph ? previous?.rank === RANKS.bulleted : isAmidPlainLines(line, previous));
 
 /** A line as a heading, with any items that it lists. Nothing if it heads none. */
-function readHeading(line: NoteLine, hasDetails: boolean, [previous, next]: (NoteLine | undefined)[], note: Note) {
+function readHeading(
+  line: NoteLine,
+  hasDetails: boolean,
+  { previous, next }: Partial<Record<'previous' | 'next', NoteLine>>,
+  note: Note,
+) {
   // A heading with nothing but details beneath it names a thing.
   const holdsNothing = !next || (next.rank <= line.rank && next.indent <= line.indent);
   const isLikeOtherThings = note.hasThingsAsHeadings && line.rank < RANKS.prominent && !hasSentenceWord(line.text);
@@ -56,10 +64,10 @@ function readHeading(line: NoteLine, hasDetails: boolean, [previous, next]: (Not
 
 /** Reads lines of a note, the first of which has the number `firstLine`. */
 export function readNote(spaces: readonly Space[], raws: readonly string[], firstLine = 1, table = NO_TABLE) {
-  const written = readNoteLines(raws, firstLine);
-  const listsWhereabouts = isListOfWhereabouts(spaces, written);
-  const rewrites = listsWhereabouts ? MARKS : [...MARKS, ...HEADINGS];
-  const lines = rewrites.reduce<readonly NoteLine[]>((read, rewrite) => rewrite(spaces, read), written);
+  const marked = rewritten(spaces, readNoteLines(raws, firstLine), MARKS);
+  const whereabouts = findListedWhereabouts(spaces, marked);
+  const raised = rewritten(spaces, marked, HEADINGS);
+  const lines = marked.map((line, at) => (whereabouts.has(line.line) ? line : (raised[at] ?? line)));
   const prose = findProse(spaces, lines, table.isBeside);
   const listed = withDetailsGathered(
     spaces,
@@ -72,8 +80,7 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
   const entries = listed.flatMap(({ details, ...line }, at): Entry[] => {
     const previous = listed[at - 1];
     const next = listed[at + 1] ?? (table.leadsTo ? TABLE : undefined);
-    const mayHead = !listsWhereabouts || !isOneMoreWhereabout(spaces, line, next);
-    const headed = mayHead && readHeading(line, details.length > 0, [previous, next], note);
+    const headed = !whereabouts.has(line.line) && readHeading(line, details.length > 0, { previous, next }, note);
     if (headed) return [...headed, ...details.map(leftOut)];
     const memo = details.flatMap(({ text }) => (text === `Quantity: ${line.quantity}` ? [] : text)).join('\n');
     return itemEntries(line, previous, note).map((item) => ({ ...item, memo }));

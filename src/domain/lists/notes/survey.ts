@@ -1,5 +1,5 @@
 import type { Space } from '../../records/schemas';
-import { namesNumberedContainer, opensWithBoxNumber, saysWhere } from '../containerNames';
+import { namesBoxOrCupboard, namesNumberedContainer, opensWithBoxNumber, saysWhere } from '../containerNames';
 import { RANKS } from '../entry';
 import { isSurelyPlace, namesKindOf, namesOneThing, namesTopic } from '../placeNames';
 import { mayBePlace } from '../placePaths';
@@ -61,14 +61,22 @@ export function surveyNote(spaces: readonly Space[], lines: readonly NoteLine[])
   // Between Markdown headings, a blank line is only spacing.
   const isMarkdown = holdsForMost(openers, ({ rank }) => rank < RANKS.prominent);
   const emptyHeadings = lines.filter(({ rank }, at) => rank < RANKS.prominent && rank === lines[at + 1]?.rank);
-  const belowLoneLine = new Set(
-    lines.filter((_, at) => lines[at - 1]?.opensParagraph && lines[at - 1]?.rank === RANKS.plain),
+  const loneLinesAbove = new Map(
+    lines.flatMap((line, at) => {
+      const above = lines[at - 1];
+      return above?.opensParagraph && above.rank === RANKS.plain ? [[line, above.text] as const] : [];
+    }),
   );
+  // "hats" may head a paragraph, but not one that stands beneath a "Blue bin".
+  const isFirstThingUnderLoneLine = (line: NoteLine) => {
+    const above = loneLinesAbove.get(line);
+    return (
+      !!above && isUnmarked(line) && !(namesBoxOrCupboard(above) ? mayHeadParagraph(spaces, line.text) : mayHead(line))
+    );
+  };
   return {
     spaces,
-    hasLoneHeadings:
-      openers.length > 1 &&
-      holdsForMost(openers, (line) => belowLoneLine.has(line) && isUnmarked(line) && !mayHead(line)),
+    hasLoneHeadings: openers.length > 1 && holdsForMost(openers, isFirstThingUnderLoneLine),
     hasLabelledLists:
       lines.length > 1 && holdsForMost(lines, ({ text }) => /^[^:,]{1,40}(?::| [-–—]) [^,]+,/.test(text)),
     hasLabelledPlaces: lines.filter(({ text }) => listsContents(spaces, text)).length > 1,

@@ -68,11 +68,11 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
 function isAboveIntroduction(first: Entry, entries: readonly Entry[]): boolean {
   const below = entries.slice(entries.indexOf(first) + 1);
   const hasPeer = below.some((entry) => isHeading(entry) && entry.rank <= first.rank && entry.indent <= first.indent);
-  const mayBePlace = first.role === 'space' || !!first.place || mentionsAnyHolder(first.text) || mayBeRoom(first.text);
+  const mayBePlace = !!first.place || mentionsAnyHolder(first.text) || mayBeRoom(first.text);
   const isIntroduced = takeUntil(below, ({ role }) => role !== 'leftOut').some(
     ({ isProse, text }) => isProse && isLong(text),
   );
-  return first.role === 'container' && !mayBePlace && !hasPeer && isIntroduced;
+  return first.role === 'container' && !first.endsInColon && !mayBePlace && !hasPeer && isIntroduced;
 }
 
 function findTitle(entries: readonly Entry[]): readonly Entry[] {

@@ -24,15 +24,18 @@ export const saysWhereThingIs = (spaces: readonly Space[], line: string): boolea
     ({ text, place }) => place && isPlain(place) && !isSurelyPlace(spaces, text),
   );
 
-/** Whether nearly every line, below what may be a title, gives a thing and then its place. */
-export function isListOfWhereabouts(spaces: readonly Space[], lines: readonly NoteLine[]): boolean {
-  const sample = lines.slice(1, 1 + LINES_THAT_SHOW_THE_LAYOUT);
-  return sample.length > 1 && holdsForMost(sample, ({ text }) => saysWhereThingIs(spaces, text), NEARLY_ALL);
-}
+const showsThatItHeads = (line: NoteLine, next: NoteLine | undefined) =>
+  line.rank < RANKS.plain || line.endsInColon || (!line.bullet && !!next?.bullet) || isAboveIndented(line, next);
 
-/** In such a list, "Mugs in box 4" and "Cake tins: attic" head nothing, unless a mark or the next line shows that they do. */
-export function isOneMoreWhereabout(spaces: readonly Space[], line: NoteLine, next: NoteLine | undefined): boolean {
-  const leadsBullets = !line.bullet && !!next?.bullet;
-  const isMarked = line.rank < RANKS.plain || line.endsInColon || leadsBullets || isAboveIndented(line, next);
-  return !isMarked && saysWhereThingIs(spaces, line.text);
+/**
+ * The numbers of the lines that give a thing and then its place, in a note that is little else below its first line.
+ * There, "Mugs in box 4" and "Cake tins: attic" head nothing.
+ */
+export function findListedWhereabouts(spaces: readonly Space[], lines: readonly NoteLine[]): Set<number> {
+  const saysWhere = ({ text }: NoteLine) => saysWhereThingIs(spaces, text);
+  const sample = lines.slice(1, 1 + LINES_THAT_SHOW_THE_LAYOUT);
+  const listed = sample.length > 1 && holdsForMost(sample, saysWhere, NEARLY_ALL) ? lines : [];
+  return new Set(
+    listed.flatMap((line, at) => (!showsThatItHeads(line, lines[at + 1]) && saysWhere(line) ? line.line : [])),
+  );
 }

@@ -30,7 +30,7 @@ const SMALL_NUMBER = String.raw`(?:0|[1-9]\d{0,2})`;
 /** The number before these is one of two: "2 or 3 towels", "2 lamps + 8 bulbs". */
 const SECOND_NUMBER = /^(?:x|to|or|and|by|of)(?!\p{L})| (?:[+&]|and) \d+ /iu;
 const MOST_COUNTED_IN_SINGULAR = 24;
-const ENDS_IN_SIZE = new RegExp(String.raw`(?:(?:^|[ (x×])[\d.,/]{1,9} ?(?:${LENGTHS})?|\bsize)$`, 'i');
+const ENDS_IN_SIZE = new RegExp(String.raw`(?:(?:^|[ (x×])[m#]?[\d.,/]{1,9} ?(?:${LENGTHS})?|\bsize)$`, 'i');
 
 const followsNoSize = ({ name }: CountedName) => !ENDS_IN_SIZE.test(name);
 
@@ -52,29 +52,30 @@ function isSizeOrModel({ name, count }: CountedName): boolean {
   return isPartOfName || isUnroundedHundreds || MEASURE.test(name) || SECOND_NUMBER.test(name);
 }
 
+const holdsSoMany = (name: string) =>
+  /\b(?:carousel|cooler|fridge)$/i.test(name) || isWordForHolder(wordsIn(name).at(-1) ?? '');
+
+/** "6 string" of a guitar and "12 bottle" of a wine rack, unlike "6 can" of tuna and "3 strings" of lights. */
+const givesSizeOf = (name: string, unit = '') =>
+  !/^of /.test(name) &&
+  !endsInPlural(name) &&
+  (/^string$/i.test(unit) || (/^(?:bottle|can|jar|pot)$/i.test(unit) && holdsSoMany(name)));
+
 /** "12 eggs" and "2 cans of soup", unlike "7 Wonders", "6 drawer dresser", "501 jeans" and "550 cord". */
 function countsWhatFollows({ name, count }: CountedName): boolean {
   if (isSizeOrModel({ name, count })) return false;
   const words = wordsIn(name.split(/[,:(]| (?:[-–—]|for|with) /)[0] ?? '');
-  // "2 can tuna" and "2 pair socks" are amounts, and "12 can cooler" is a size.
-  const fitsAmount = words[1] === 'of' || words.some(isPlural) || namesAnyKind(name, 'food', 'drinks');
-  if (count === '1' || (isAmount(words[0]) && fitsAmount)) return true;
+  if (count === '1' || (isAmount(words[0]) && !givesSizeOf(words.slice(1).join(' '), words[0]))) return true;
   if (words.some(isPlural)) return mentionsThing(name) || /^\p{Ll}| \p{Ll}+s\b/u.test(name);
   const [only, ...others] = subjectOf(name).filter((part) => !onlyDescribes(part) || hasDigit(part.key));
   return only !== undefined && others.length === 0 && isThing(only) && Number(count) <= MOST_COUNTED_IN_SINGULAR;
 }
 
-const holdsSoMany = (name: string) =>
-  /\b(?:carousel|cooler|fridge)$/i.test(name) || isWordForHolder(wordsIn(name).at(-1) ?? '');
-
-/** "Tuna (6 can)", unlike "Guitar (6 string)" and "Wine rack (6 bottle)". */
 function isCountOrAmount({ name, count }: CountedName): boolean {
   const [number, unit] = count.split(' ');
-  if (!unit) return true;
-  const isSize =
-    /^(?:pack|piece|sheet)$/i.test(unit) ||
-    (number !== '1' && (/^string$/i.test(unit) || (/^(?:bottle|can|jar)$/i.test(unit) && holdsSoMany(name))));
-  return isAmount(unit) && !isSize;
+  return (
+    !unit || (isAmount(unit) && !/^(?:pack|piece|sheet)$/i.test(unit) && (number === '1' || !givesSizeOf(name, unit)))
+  );
 }
 
 /** "Tuna 12 cans", unlike "Wine rack 12 bottles" and "Puzzle 500 pieces". */

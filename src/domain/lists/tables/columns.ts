@@ -1,6 +1,7 @@
 import type { Space } from '../../records/schemas';
 import { nameKey } from '../../text/plainText';
 import { namesNumberedContainer } from '../containerNames';
+import { spacePathOf } from '../placePaths';
 import { holdsForMost } from '../wording';
 import {
   holdsPlaces,
@@ -57,10 +58,11 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
   const isWhereFrom = (at: number) =>
     /^where$/i.test(labels[at] ?? '') && !holdsPlaces(context.spaces, samples[at] ?? []);
   // Of "Stored in" and "Location", the one with the rooms is the outer, whichever comes first.
-  const isBeforeItsRooms = (at: number, all: readonly (Meaning | undefined)[]) =>
-    holdsRooms(context.spaces, samples[all.indexOf('place', at + 1)] ?? []) &&
-    !holdsRooms(context.spaces, samples[at] ?? []) &&
-    holdsPlaces(context.spaces, samples[at] ?? []);
+  const roomsAt = labels.findLastIndex(
+    (label, at) => /^(?:location|place|where)$/i.test(label) && holdsRooms(context.spaces, samples[at] ?? []),
+  );
+  const isInsideRooms = (values: Cells = []) =>
+    holdsPlaces(context.spaces, values) && values.every((value) => spacePathOf(context.spaces, value).length === 0);
   const meanings = labelled
     .map((meaning, at) => meaning ?? meaningOfUnlabelled(at))
     // "Item #" numbers the rows, and an "Amount" of $40 is a price.
@@ -70,7 +72,7 @@ export function readColumns(header: Cells | undefined, rows: readonly Cells[], c
     .map((meaning, at, all) =>
       meaning === 'place' && all.indexOf(meaning) < at && isWhereFrom(at) ? undefined : meaning,
     )
-    .map((meaning, at, all) => (meaning === 'place' && isBeforeItsRooms(at, all) ? 'container' : meaning))
+    .map((meaning, at) => (meaning === 'place' && at < roomsAt && isInsideRooms(samples[at]) ? 'container' : meaning))
     .map((meaning, _, all) => (meaning === 'contents' && all.includes('name') ? undefined : meaning))
     .map((meaning) => (meaning === 'contents' && hasThingPerRow ? 'name' : meaning));
   if (!meanings.some(namesItems)) {

@@ -7,16 +7,8 @@ import { saysWhereThingIs } from '../notes/whereLists';
 import { isOwnHeader } from '../sharing/spreadsheet';
 import { holdsForMost, mentionsThing } from '../wording';
 import { meaningOfValues, sampleColumns } from './columnValues';
-import {
-  type Cells,
-  countUsualLabels,
-  filledCellsOf,
-  findUsualHeader,
-  namesItems,
-  OPENING_ROWS,
-  usualMeaningOf,
-} from './labels';
-import { hasRowPerPlace, isGridOfThings, isRowOfPlaces } from './layouts';
+import { type Cells, countUsualLabels, findUsualHeader, namesItems, OPENING_ROWS, usualMeaningOf } from './labels';
+import { findRowOfPlaces, hasRowPerPlace, isGridOfThings } from './layouts';
 
 export interface TableRow {
   line: number;
@@ -68,8 +60,8 @@ export function parseSheet(copied: string, delimiter: string): TableRow[] {
 }
 
 /** The comma in "Maps - study, top drawer" parts no cells. */
-const listWhereabouts = (spaces: readonly Space[], lines: readonly string[]) =>
-  holdsForMost(lines, (line) => !line.includes('\t') && saysWhereThingIs(spaces, withoutBullets(line)));
+const isThingAndItsPlace = (spaces: readonly Space[], line = '') =>
+  /^[^,;\t]{1,120} (?:[-–—=→] |\()[^\t]*$/.test(line) && saysWhereThingIs(spaces, withoutBullets(line));
 
 /** "Scarf, wool, green" is one name, so commas make a table with no header only where the lines are clearly rows. */
 function looksLikeRows(spaces: readonly Space[], lines: readonly string[], delimiter: string): boolean {
@@ -81,7 +73,7 @@ function looksLikeRows(spaces: readonly Space[], lines: readonly string[], delim
   const fullRows = rows.filter(({ length }) => length === width);
   if (width < 2 || fullRows.length < Math.max(2, rows.length - 1)) return false;
   const isTyped = !holdsForMost(fullRows, ([, ...cells]) => cells.some((cell) => /^\S/.test(cell)) || !cells.join(''));
-  if (isTyped && listWhereabouts(spaces, lines)) return false;
+  if (isTyped && holdsForMost(lines, (line) => isThingAndItsPlace(spaces, line))) return false;
   return !isTyped || sampleColumns(fullRows).some((_, at, samples) => at > 0 && meaningOfValues(spaces, samples, at));
 }
 
@@ -100,11 +92,6 @@ export function withOneColumnUnquoted(lines: readonly string[]): readonly string
   return namesItems(usualMeaningOf(cellOf(lines[0] ?? ''))) ? lines.map(cellOf) : lines;
 }
 
-/** A title may stand above it, in a row that is as wide. */
-function opensWithRowOfPlaces(spaces: readonly Space[], [first = [], second = []]: readonly Cells[]): boolean {
-  return second.length === first.length && isRowOfPlaces(spaces, filledCellsOf(first).length === 1 ? second : first);
-}
-
 /** What parts the cells, if the text is a sheet and not a note. */
 export function findDelimiter(spaces: readonly Space[], lines: readonly string[]): string | undefined {
   const opening = lines.filter((line) => /[^\s,;]/.test(line)).slice(0, OPENING_ROWS);
@@ -114,11 +101,11 @@ export function findDelimiter(spaces: readonly Space[], lines: readonly string[]
     const rows = opening.map((line) => cellsOfLine(line, delimiter));
     const at = findUsualHeader(rows);
     const labels = countUsualLabels(rows[at] ?? []);
-    if (labels === 0) return Number(opensWithRowOfPlaces(spaces, rows));
+    if (labels === 0) return Number(rows[1]?.length === rows[0]?.length && findRowOfPlaces(spaces, rows) >= 0);
     if (rows.length === 1 && !mayBeOneName(rows[0] ?? [])) return labels;
     if (labels > 1) return labels;
     const areEven = holdsForMost(rows.slice(at + 1), ({ length }) => length === rows[at]?.length);
-    return Number(areEven && !listWhereabouts(spaces, opening.slice(at, at + 1)));
+    return Number(areEven && !isThingAndItsPlace(spaces, opening[at]));
   });
   const best = Math.max(...scores);
   if (best) return DELIMITERS[scores.indexOf(best)];

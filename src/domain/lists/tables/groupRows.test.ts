@@ -29,3 +29,12 @@ it('reads a column for each room below a title', () =>
     'Kitchen: Mug',
     'Garage: Saw',
   ]));
+
+it.each([
+  ['Item,Qty\nBox 1,\nPlates,8\nTool chest,\nMugs,6', 'Storage/Box 1: Mugs ×6'],
+  ['Item,Qty\nDen,\nBookcase,\nSofa,1\nLoft,\nWardrobe,\nBed,1', 'Loft: Bed'],
+  ['Item,Room\nTool bag,\nDrill,Garage\nTool chest,', 'Storage: Tool chest'],
+  ['Tackle box,Shelf 2\nRods,Rafters\nWaders,Hook', 'Storage/Hook: Waders'],
+  ['Tool chest,Shelf 1\nDrill,Shelf 2', 'Storage/Shelf 2: Drill'],
+  ['Home inventory,,\nKitchen,Pantry,Rice\nKitchen,Drawer,Forks\nGarage,Shelf,Drill', 'Garage/Shelf: Drill'],
+])('takes no thing in %j for the head of other rows', (sheet, saved) => expect(savedAs(sheet).at(-1)).toBe(saved));

@@ -1,9 +1,9 @@
 import type { Space } from '../../records/schemas';
-import { namesNumberedContainer, namesOnlyStorage, opensWithBoxNumber } from '../containerNames';
+import { namesBoxOrCupboard, namesNumberedContainer, opensWithBoxNumber } from '../containerNames';
 import { type Entry, plainEntry } from '../entry';
 import { isSurelyPlace, isTopicInCapitals, namesNothingButSpace, namesTopic } from '../placeNames';
 import { namesPath, roleOfHeading } from '../placePaths';
-import { holdsForMost, mentionsThing, NEARLY_ALL, takeUntil } from '../wording';
+import { holdsForMost, mentionsThing, namesAnyKind, NEARLY_ALL, takeUntil } from '../wording';
 import { type Cell, cellsMeaning, type Table } from './cells';
 import type { Column } from './columns';
 import type { TableRow } from './findTables';
@@ -49,13 +49,31 @@ export function findGroupRows(
   return new Set(groups[0] === 0 && groups.length > 1 ? groups : []);
 }
 
-/** Whether a "Blue bin" stands alone above the first full row and another further down, where hardly any other thing does. */
-export function opensWithRowOfHolder(spaces: readonly Space[], rows: readonly Cells[]): boolean {
+/**
+ * Whether a "Blue bin" stands alone above the first full row and another box further down, each above small things, in a
+ * table where hardly any other thing stands alone. "Box 1" shows nothing, since it heads its rows in any table.
+ */
+export function opensWithRowOfHolder(
+  spaces: readonly Space[],
+  rows: readonly Cells[],
+  columns: readonly Column[],
+): boolean {
   const filled = rows.slice(0, OPENING_ROWS).map(filledCellsOf);
-  const [opener = ''] = takeUntil(filled, ({ length }) => length > 1).at(-1) ?? [];
-  const things = filled.filter(([name = '']) => !namesOnlyStorage(name) && !isSurelyPlace(spaces, name));
-  const holders = filled.filter(([name = '', more]) => !more && namesOnlyStorage(name));
-  return namesOnlyStorage(opener) && holders.length > 1 && holdsForMost(things, ({ length }) => length > 1, NEARLY_ALL);
+  const isHolderRow = ([name = '', more]: Cells) => !more && namesBoxOrCupboard(name);
+  const opener = takeUntil(filled, ({ length }) => length > 1).at(-1) ?? [];
+  if (
+    !isHolderRow(opener) ||
+    isSurelyPlace(spaces, opener[0] ?? '') ||
+    columns.some(({ meaning }) => givesPlace(meaning))
+  )
+    return false;
+  const beneathHolders = filled.filter((_, at) => isHolderRow(filled[at - 1] ?? []));
+  const things = filled.filter((cells) => !isHolderRow(cells) && !isSurelyPlace(spaces, cells[0] ?? ''));
+  return (
+    beneathHolders.length > 1 &&
+    beneathHolders.every(([name = '', more]) => more && !namesAnyKind(name, 'furniture')) &&
+    holdsForMost(things, ({ length }) => length > 1, NEARLY_ALL)
+  );
 }
 
 /** A cell alone in its row heads the rows below, unless it is just an item with nothing more said about it. */
@@ -67,7 +85,7 @@ function headsRowsAlone(
   if (!namesItems(meaning))
     return row.cells.slice(0, firstColumnAt + 1).some((cell) => cell.trim()) && /\p{L}/u.test(value);
   if ((hasSections || row.followsBlankRow) && namesTopic(value)) return true;
-  if (hasRowsOfHolders && namesOnlyStorage(value)) return true;
+  if (hasRowsOfHolders && namesBoxOrCupboard(value)) return true;
   return (
     value.endsWith(':') ||
     namesPath(spaces, value) ||

@@ -1,8 +1,8 @@
 import type { Space } from '../../records/schemas';
 import {
+  namesBoxOrCupboard,
   namesContainer,
   namesNumberedContainer,
-  namesOnlyStorage,
   namesPosition,
   namesSpot,
   namesStorage,
@@ -24,13 +24,27 @@ import {
   usualMeaningOf,
 } from './labels';
 
-/** A sheet with a column for each room or box, and its things beneath. */
+/** Nothing but numbered boxes, or mostly rooms. */
 export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
   const labels = filledCellsOf(cells);
   const isPlace = (label: string) => namesNothingButSpace(spaces, label);
-  const areHolders =
-    labels.every(namesOnlyStorage) && labels.some((label) => namesNumberedContainer(label) || namesSpot(label));
-  return labels.length > 1 && (areHolders || holdsForMost(labels, isPlace));
+  return labels.length > 1 && (labels.every(namesNumberedContainer) || holdsForMost(labels, isPlace));
+}
+
+/** In a sheet with a column for each room or box, the index of the row that names them: 0, or 1 below a title. Else -1. */
+export function findRowOfPlaces(spaces: readonly Space[], rows: readonly Cells[]): number {
+  const at = filledCellsOf(rows[0] ?? []).length === 1 ? 1 : 0;
+  const labels = filledCellsOf(rows[at] ?? []);
+  if (labels.length < 2) return -1;
+  if (at === 0 && isRowOfPlaces(spaces, labels)) return 0;
+  // "Toolbox, Shelf 1" may be the first row of a sheet with no header, which then has more places beneath it.
+  const sure = labels.filter((label) => isSurelyPlace(spaces, label));
+  const areHolders = labels.every(namesBoxOrCupboard) && sure.length >= (labels.length > 2 ? 1 : 2);
+  const holdsPlaces = (values: Cells) =>
+    holdsForMost(values, (value) => isSurelyPlace(spaces, value) || namesContainer(value));
+  const isHeader =
+    (areHolders || isRowOfPlaces(spaces, labels)) && !sampleColumns(rows.slice(at + 1)).some(holdsPlaces);
+  return isHeader ? at : -1;
 }
 
 /** Beneath rooms that each span several columns, a row of nothing but containers is a second header. */

@@ -72,3 +72,9 @@ it.each(['Box\tItem\tQty\nTop shelf', 'Location\tItem\tQty\nTop shelf', 'Box\tIt
       'Storage/Top shelf: Rope',
     ]),
 );
+
+it.each([
+  ['Item,Location,Previous location\nDrill,Shelf 1,Basement', 'Storage/Shelf 1: Drill {Previous location: Basement}'],
+  ['Drill, 2, Garage - Shelf 1\nTent, 3, Attic - Box 3', 'Garage/Shelf 1: Drill ×2'],
+  ['Fuses, Kitchen (top drawer)\nMaps, Den (top shelf)\nPens, Den (top drawer)', 'Kitchen/top drawer: Fuses'],
+])('keeps the columns of %j as they stand', (text, saved) => expect(savedAs(text)[0]).toBe(saved));

@@ -4,8 +4,8 @@ import { withoutBullets } from '../markup/bullets';
 import { withSingleSpaces } from '../markup/inline';
 import { roleOfHeading } from '../placePaths';
 import type { TableRow } from './findTables';
-import { filledCellsOf, MOST_COLUMNS } from './labels';
-import { hasContainersUnderRooms, hasRowPerPlace, hasTopicColumns, isGridOfThings, isRowOfPlaces } from './layouts';
+import { MOST_COLUMNS } from './labels';
+import { findRowOfPlaces, hasContainersUnderRooms, hasRowPerPlace, hasTopicColumns, isGridOfThings } from './layouts';
 import { textOfRow } from './readRow';
 
 /** A column or a row that opens with a place, or with a room and a container, and goes on with its things. */
@@ -20,17 +20,20 @@ const readPlaceWithThings = (
     return plainEntry(line, text, at >= headings ? 'item' : at === 0 ? roleOfHeading(spaces, text) : 'container');
   });
 
+/** Above its columns, a room holds them. */
+function readTitle(spaces: readonly Space[], row: TableRow): Entry {
+  const text = textOfRow(row);
+  return plainEntry(row.line, text, roleOfHeading(spaces, text) === 'space' ? 'space' : 'leftOut');
+}
+
 /** Reads a sheet whose cells are all places and things, with no labels. Nothing for any other. */
 export function readGrid(spaces: readonly Space[], rows: readonly TableRow[]): Entry[] | undefined {
   const grid = rows.map(({ cells }) => cells);
   const [top = []] = grid;
-  const [title] = rows;
-  if (title && filledCellsOf(top).length === 1 && isRowOfPlaces(spaces, grid[1] ?? [])) {
-    const text = textOfRow(title);
-    const role = roleOfHeading(spaces, text) === 'space' ? 'space' : 'leftOut';
-    return [plainEntry(title.line, text, role), ...(readGrid(spaces, rows.slice(1)) ?? [])];
-  }
-  const hasRooms = isRowOfPlaces(spaces, top);
+  const placesAt = findRowOfPlaces(spaces, grid);
+  if (placesAt > 0)
+    return [...rows.slice(0, 1).map((row) => readTitle(spaces, row)), ...(readGrid(spaces, rows.slice(1)) ?? [])];
+  const hasRooms = placesAt === 0;
   if (hasRooms || hasTopicColumns(grid)) {
     const headings = hasRooms && hasContainersUnderRooms(grid) ? 2 : 1;
     const columnAt = (at: number) => rows.map(({ line, cells }) => ({ line, cell: cells[at] }));

@@ -50,7 +50,7 @@ export function readUnderHeader(
     columns,
     isExact,
     hasSections,
-    hasRowsOfHolders: opensWithRowOfHolder(context.spaces, values),
+    hasRowsOfHolders: opensWithRowOfHolder(context.spaces, values, columns),
     saysMoreOfMost,
     groupLines: new Set(rows.flatMap(({ line }, at) => (groupRows.has(at) ? line : []))),
     firstColumnAt: Math.max(0, header?.cells.findIndex((cell) => cell.trim()) ?? 0),
