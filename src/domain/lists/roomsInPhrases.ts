@@ -70,7 +70,7 @@ export const roomOfTitle = (spaces: readonly Space[], title: string): string | u
     title,
     (stem, room) =>
       isWordForFixture(stem) ||
-      /^(?:inventory|content|list|bin|tub|tote|clean(?:out|up)|clearout)$/.test(stem) ||
+      /^(?:inventory|content|list|stock|bin|tub|tote|clean(?:out|up)|clearout)$/.test(stem) ||
       (stem === 'box' && namesStoreroom(room)),
   );
 

@@ -119,3 +119,8 @@ it.each([
   ['- Kitchen\n- Foil - top drawer\n- Pans - bottom drawer\n- Pegs - top drawer', 'Kitchen/Top drawer: Pegs'],
   ['Box 1 - attic\nBox 2 - garage\nBox 3 - shed', 'Shed: Box 3'],
 ])('puts the last line of %j where it stands', (text, saved) => expect(savedAs(text).at(-1)).toBe(saved));
+
+it('takes a paragraph’s first line for its place if it only says where', () =>
+  expect(
+    savedAs('Shed\nRake\n\nOn the hooks\nSpade\n\nIn the biscuit tin\nSeeds\n\nOn the Road\nDune').slice(1, 3),
+  ).toEqual(['Shed/On the hooks: Spade', 'Shed/In the biscuit tin: Seeds']));

@@ -9,6 +9,8 @@ import { listsContents, surelyCountsOff } from './enumerations';
 import { isBare, type NoteLine } from './noteLines';
 
 const MORE_THING_THAN_PLACE = ['sofa', 'chair', 'bed', 'mattress', 'dining table', 'coffee table', 'freezer'];
+/** "On the hooks", unlike the book "On the Road". */
+const ONLY_SAYS_WHERE = /^(?:[Ii]n(?:side)?|[Oo]n|[Uu]nder|[Bb]ehind) (?:the|my|our)(?: \p{Ll}+){1,3}$/u;
 /** A note that has headings shows one within this many lines. */
 const OPENING_LINES = 5;
 const LINES_THAT_SHOW_A_KIND = 4;
@@ -38,7 +40,8 @@ export const namesLargeFurniture = (text: string): boolean => namesAnyKind(text,
 
 /** "Wardrobe" and "Under the bed" may head a paragraph, where "Bed" is just its first thing. */
 export const mayHeadParagraph = (spaces: readonly Space[], text: string): boolean =>
-  (mayBePlace(spaces, text) || opensWithBoxNumber(text)) && (saysWhere(text) || !namesLargeFurniture(text));
+  (mayBePlace(spaces, text) || opensWithBoxNumber(text) || ONLY_SAYS_WHERE.test(text)) &&
+  (saysWhere(text) || !namesLargeFurniture(text));
 
 const isAboveItsSorts = ({ text }: NoteLine, following: readonly NoteLine[]): boolean =>
   namesKindOf(

@@ -21,3 +21,11 @@ it.each([
   [`# Shed\n\n${INTRODUCTION}\n\n- Saw`, 'Shed: Saw'],
   [`# Woodwork\n\n${INTRODUCTION}\n\n- Saw\n\n# Painting\n\n- Roller`, 'Storage/Woodwork: Saw'],
 ])('keeps a place that has an introduction in %j', (text, saved) => expect(savedAs(text)[0]).toBe(saved));
+
+it.each([
+  ['Things in the loft\n\nFan\nCot', 'Loft'],
+  ['Stuff in our garage\n\nFan\nCot', 'Garage'],
+  ['Pantry stock,\nUpdated 3 Nov,\nItem,Qty\nFan,1\nCot,1', 'Pantry'],
+])('takes the room from the title of %j', (text, room) =>
+  expect(savedAs(text)).toEqual([`${room}: Fan`, `${room}: Cot`]),
+);

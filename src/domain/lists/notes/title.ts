@@ -2,7 +2,7 @@ import { mentionsAnyHolder, namesContainer } from '../containerNames';
 import { type Entry, isHeading, RANKS, withLeftOut } from '../entry';
 import { splitRemark } from '../itemFields';
 import { isPicture } from '../markup/bullets';
-import { mayBeRoom, namesKindOf, namesTopic } from '../placeNames';
+import { mayBeRoom, namesKindOf, namesNothingButSpace, namesTopic } from '../placeNames';
 import { splitQuantity } from '../quantities/inLines';
 import { holdsForMost, isPlural, mentionsThing, namesThing, takeUntil, wordsIn } from '../wording';
 import { namesDayAndDate } from './dates';
@@ -11,6 +11,7 @@ import { isLong } from './sentences';
 const NAMES_A_LIST =
   /\b(?:inventory|household contents|(?:check|pack)?list)\b(?! (?!of|for)[a-z]{3})|^(?:where|what)\b|^(?:item )?(?:names?|items?)$/i;
 const SAYS_WHAT_IS_LISTED = /\b(?:stuff|things) (?:to|for) (?!the )\S+ \S|\b(?:I|we) (?:have|own)$/i;
+const THINGS_IN_A_PLACE = /^(?:things|stuff|items|everything) in (?:the|my|our) (.{1,40})$/i;
 const NAMES_BELONGINGS = /\b(?:collection|belongings|possessions|packing|everything|all|stock|my|our|I|we)\b/i;
 
 const FEWEST_SORTS_UNDER_TITLE = 6;
@@ -18,6 +19,8 @@ const MOST_WORDS_IN_FIRST_THING = 3;
 const SHARE_OF_PLACED_ROWS = 0.25;
 
 export const namesList = (text: string): boolean => NAMES_A_LIST.test(text);
+
+const namesThingsInRoom = (text: string) => namesNothingButSpace([], THINGS_IN_A_PLACE.exec(text)?.[1] ?? '');
 
 /** Above a blank line, "Toy rotation" and "Baby stuff for next time" are about things without being one. */
 export function standsAboveList({ text, line, quantity }: Entry, next: Entry | undefined): boolean {
@@ -44,7 +47,7 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   // A picture before the title is no bullet of the list.
   const isPictured = isPicture(first.bullet) && first.role === 'item' && next && isHeading(next);
   if (!next || first.role === 'space' || first.place || (first.rank === RANKS.bulleted && !isPictured)) return false;
-  if (namesList(first.text)) return true;
+  if (namesList(first.text) || (first.role === 'item' && namesThingsInRoom(first.text))) return true;
   // "Moving boxes" is about containers, where "Hall cupboard" is one.
   const isAboutContainers = namesContainer(first.text);
   if (isAboutContainers && !wordsIn(first.text).some(isPlural)) return false;

@@ -7,7 +7,7 @@ const OTHERS = [
   ['Maps', 'study, top drawer', 'Study/Top drawer: Maps'],
   ['Bunting', 'garage, box 2', 'Garage/Box 2: Bunting'],
 ];
-const WORDINGS = ['$1 - $2', '$1: $2', '$1 = $2', '$1 → $2', '$1 ($2)'];
+const WORDINGS = ['$1 - $2', '$1: $2', '$1 = $2', '$1 → $2', '$1 ($2)', '$1 ..... $2'];
 
 describe.each([
   ['Curtains', 'basement, gray tote', 'Basement/Gray tote: Curtains'],
@@ -36,6 +36,7 @@ it.each([
   ['Mugs are in box 4', 'Storage/Box 4: Mugs'],
   ['Mugs in box 4', 'Storage/Box 4: Mugs'],
   ['Speakers are in box 3 in the shed', 'Shed/Box 3: Speakers'],
+  ['Cookbooks in box B in the loft', 'Loft/Box B: Cookbooks'],
   ['Cords in bin 5 in the garage', 'Garage/Bin 5: Cords'],
   ['Paint is on shelf 2 in the garage', 'Garage/Shelf 2: Paint'],
   ['Skates are in banana box 1 in the loft', 'Loft/Banana box 1: Skates'],

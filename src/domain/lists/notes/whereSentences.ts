@@ -1,16 +1,17 @@
-import { NUMBERED_HOLDER } from '../containerNames';
+import { NUMBERED_HOLDER, PACKING_BOX } from '../containerNames';
 
 const WITHIN = '(?:in|inside|on|under|underneath|behind)';
 /** Without a verb, these are as often part of a name: "Stand by Me". */
 const NEARBY = '(?:above|below|beside|next to|by|on top of|at the (?:back|bottom|front|top) of)';
 /** What shows that a place follows: "the desk", "box 3". */
-const THE_PLACE = `(?:the |my |our |(?:[a-z]+ )?${NUMBERED_HOLDER})`;
+const THE_PLACE = `(?:the |my |our |(?:[a-z]+ )?${NUMBERED_HOLDER}|${PACKING_BOX} [a-z](?:[ ,.]|$))`;
 const KEPT = '(?:kept|stored|located|hidden|stashed)';
 const IS = `(?<!that|which) (?:is|are)(?: (?:all|also|always|now|probably|still|usually))?(?: (?:${KEPT}|packed|hanging|sitting))?`;
 const LIVES = '(?<!that|which) (?:lives|goes|hangs|sits|belongs|can be found)|(?<=s|they) (?:live|go|hang|sit|belong)';
 const VERB = `(?:${IS}|${LIVES})(?: (?:up|down|out|over|back))?`;
 const PUT = `(?:I|we)(?:['’]ve| have| always| usually)? (?:put|keep|left|store|hid|packed|moved|${KEPT})`;
 const HAS = "(?:there is|there are|there['’]s|we have|we keep|(?:now |also )?(?:has|holds|contains))";
+export const MARK_BEFORE_PLACE = String.raw`(?:[-–—=|@→]|[-=]>|\.{3,60})`;
 const THINGS = '(?<things>.{1,120}?)';
 const SAID = '(?<said>.{1,80}?)';
 
@@ -31,7 +32,7 @@ const SENTENCES = [
 
 const PHRASES = [
   // "Keys - desk", "Keys kept in the desk", "Keys (desk)"
-  String.raw`${THINGS}(?: (?:[-–—=|@→]|[-=]>) |: |(?:,|${IS}|,? ${KEPT}| also)? (?=${WITHIN} ${THE_PLACE})| \((?=.*\)$))${OF_IT}${SAID}[.)]?`,
+  String.raw`${THINGS}(?: ${MARK_BEFORE_PLACE} |: |(?:,|${IS}|,? ${KEPT}| also)? (?=${WITHIN} ${THE_PLACE})| \((?=.*\)$))${OF_IT}${SAID}[.)]?`,
   // "keys in desk"
   String.raw`${THINGS}(?:${IS}|,? ${KEPT})? (?:in(?:side)? |on |(?=under ))${SAID}\.?`,
 ].map(toPattern);

@@ -4,6 +4,7 @@ import type { Space } from '../../records/schemas';
 import { isBulleted, withoutBullets } from '../markup/bullets';
 import { isStruckOut, withoutMarkup } from '../markup/inline';
 import { saysWhereThingIs } from '../notes/whereLists';
+import { MARK_BEFORE_PLACE } from '../notes/whereSentences';
 import { isOwnHeader } from '../sharing/spreadsheet';
 import { holdsForMost, mentionsThing } from '../wording';
 import { meaningOfValues, sampleColumns } from './columnValues';
@@ -22,6 +23,7 @@ export const NO_ROW = '|';
 
 const LONGEST_QUOTED_CELL = 2000;
 const DELIMITERS = ['\t', ',', ';'];
+const MARK_IN_FIRST_CELL = new RegExp(String.raw`^[^,;\t]{1,120} (?:${MARK_BEFORE_PLACE} |\()[^\t]*$`);
 const MARKDOWN_RULE = /^(?=.*\|)(?=.*-)[\s|:+-]+$/;
 
 /** Nothing, or the fence around a sheet that was copied from a chat. */
@@ -61,7 +63,7 @@ export function parseSheet(copied: string, delimiter: string): TableRow[] {
 
 /** The comma in "Maps - study, top drawer" parts no cells. */
 const isThingAndItsPlace = (spaces: readonly Space[], line = '') =>
-  /^[^,;\t]{1,120} (?:[-–—=→] |\()[^\t]*$/.test(line) && saysWhereThingIs(spaces, withoutBullets(line));
+  MARK_IN_FIRST_CELL.test(line) && saysWhereThingIs(spaces, withoutBullets(line));
 
 /** "Scarf, wool, green" is one name, so commas make a table with no header only where the lines are clearly rows. */
 function looksLikeRows(spaces: readonly Space[], lines: readonly string[], delimiter: string): boolean {
