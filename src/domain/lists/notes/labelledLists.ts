@@ -1,4 +1,5 @@
 import { LIMITS } from '../../records/limits';
+import type { Space } from '../../records/schemas';
 import {
   mayHoldThings,
   mentionsContainerOrSpot,
@@ -34,22 +35,24 @@ function describesLabel(label: string, [first = '', ...others]: readonly string[
   );
 }
 
+/** "Skis -> Attic" and "Box 1 - attic" give a place, and no contents. */
+const saysWhereLabelIs = (spaces: readonly Space[], text: string, label: string, contents: string) =>
+  /^ (?:→|[-=]>) /.test(text.slice(label.length))
+    ? isSurelyPlace(spaces, contents)
+    : namesNumberedContainer(label) && !contents.includes(',') && namesNothingButSpace(spaces, contents);
+
 /** "Box 3: mugs, kettle" is a heading with its items, unlike "Fuses: 6" and "Scarf: wool, green". */
 export function readHeadingWithItems(line: NoteLine, note: Note): Entry[] | undefined {
   const [label, contents] = LABEL_AND_CONTENTS.exec(line.text)?.slice(1).filter(Boolean) ?? [];
   if (!label || !contents || splitQuantity(label) || splitQuantity(line.text)?.name === label) return undefined;
-  // "Box 1 -> Attic" and "Box 1 - attic" say where the box is.
-  if (/^ (?:→|[-=]>) /.test(line.text.slice(label.length)) && isSurelyPlace(note.spaces, contents)) return undefined;
-  if (namesNumberedContainer(label) && namesNothingButSpace(note.spaces, contents) && !contents.includes(','))
-    return undefined;
+  if (saysWhereLabelIs(note.spaces, line.text, label, contents)) return undefined;
   const names = splitEnumeration(contents);
   const hasColon = /[:：]/.test(line.text.charAt(label.length));
+  const mayHoldSeveral = mayHoldThings(label) || namesPartOfRoom(label) || saysWhere(label);
+  const holdsSeveral = / kit$/i.test(label) || (mayHoldSeveral && (hasColon || note.hasLabelledPlaces));
   const canHold =
     mayBePlace(note.spaces, label) ||
-    (names.length > 1 &&
-      (/ kit$/i.test(label) ||
-        ((hasColon || note.hasLabelledPlaces) &&
-          (mayHoldThings(label) || namesPartOfRoom(label) || saysWhere(label))))) ||
+    (names.length > 1 && holdsSeveral) ||
     (namesPosition(label) && (names.length > 1 || note.hasLabelledPlaces));
   const { thing } = readOpening(label);
   const isTopic =

@@ -23,8 +23,9 @@ const [TABLE] = readNoteLines(['- row'], 1);
 
 type Rewrite = (spaces: readonly Space[], lines: readonly NoteLine[]) => readonly NoteLine[];
 
-/** What the lines around a line say about its marks, and which unmarked lines they show to be headings. */
+/** What the lines around a line say about its marks. */
 const MARKS: Rewrite[] = [withBoxLabelsMarked, withTrailingCountsMarked];
+/** Which unmarked lines they show to be headings. These give line for line. */
 const HEADINGS: Rewrite[] = [withPlacesRaised, withOpeningHolderRaised, withBareFixturesMarked];
 
 const rewritten = (spaces: readonly Space[], lines: readonly NoteLine[], rewrites: readonly Rewrite[]) =>
