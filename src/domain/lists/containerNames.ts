@@ -116,9 +116,12 @@ export function namesSpot(name: string): boolean {
 
 export function namesNumberedContainer(name: string): boolean {
   const [, noun] = /^([\p{L} ]{2,30}) #?(?:[A-Z]?\d{1,3}(?: of \d+|\/\d+)?|[A-Z])(?:$| [-–—(])/u.exec(name) ?? [];
-  if (THING_IN_NUMBERED_HOLDER.test(name)) return false;
-  return noun ? namesContainer(name) || ENDS_IN_BOX.test(noun) : NUMBERED_BY_WORD_OR_LETTER.test(name);
+  if (!noun) return NUMBERED_BY_WORD_OR_LETTER.test(name);
+  return !THING_IN_NUMBERED_HOLDER.test(name) && (namesContainer(name) || ENDS_IN_BOX.test(noun));
 }
+
+/** "Box 2" and "Top drawer" need no mark of a heading. */
+export const isSurelyContainer = (name: string): boolean => namesNumberedContainer(name) || namesSpot(name);
 
 /** "Shelf 2" and "Bag 2 age 4". */
 export const opensWithBoxNumber = (name: string): boolean => BOX_AND_NUMBER.test(name);

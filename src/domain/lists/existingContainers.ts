@@ -4,7 +4,7 @@ import type { Container } from '../records/schemas';
 import type { Snapshot } from '../records/snapshot';
 import { itemsByContainer } from '../rules/placeGroups';
 import { nameKey } from '../text/plainText';
-import { namesNumberedContainer, namesSpot } from './containerNames';
+import { isSurelyContainer } from './containerNames';
 import { containersSpelled } from './containersOfHome';
 import { containersInDefaultSpace, type DefaultPlace, isSpaceChosen } from './draftRecords';
 import type { NamedPlace, PlacedEntry } from './entry';
@@ -12,7 +12,7 @@ import { readItemFields } from './itemFields';
 import { spellingKeyOf } from './placeSpelling';
 
 /** A home has one "Blue tub", where any room may have a "Shelf", a "Top drawer" or a "Box 1". */
-const isDistinctive = ({ name }: Container) => name.includes(' ') && !namesNumberedContainer(name) && !namesSpot(name);
+const isDistinctive = ({ name }: Container) => name.includes(' ') && !isSurelyContainer(name);
 
 const outermostOf = ({ containers: [name = ''] }: NamedPlace) => spellingKeyOf(name);
 

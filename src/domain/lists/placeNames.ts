@@ -6,7 +6,7 @@ import { nameKey } from '../text/plainText';
 import { isAmong, type Thing, thingCalled } from '../vocabulary/lexicon';
 import type { Part } from '../vocabulary/parts';
 import { isSortOf, sameThingKey } from '../vocabulary/readName';
-import { namesContainer, namesNumberedContainer, namesSpot, opensWithBoxNumber } from './containerNames';
+import { isSurelyContainer, namesContainer, opensWithBoxNumber } from './containerNames';
 import { namesSecondHome } from './levelNames';
 import { spellingKeyOf } from './placeSpelling';
 import {
@@ -124,4 +124,4 @@ export function isTopicInCapitals(name: string): boolean {
 
 /** Whether a name is a place even with nothing to mark it as a heading. */
 export const isSurelyPlace = (spaces: readonly Space[], name: string): boolean =>
-  namesNumberedContainer(name) || namesSpot(name) || namesNothingButSpace(spaces, name);
+  isSurelyContainer(name) || namesNothingButSpace(spaces, name);

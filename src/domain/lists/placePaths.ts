@@ -3,12 +3,11 @@ import type { Space } from '../records/schemas';
 import { capitalized, nameKey } from '../text/plainText';
 import { sameThingKey } from '../vocabulary/readName';
 import {
+  isSurelyContainer,
   mayHoldThings,
   namesContainer,
-  namesNumberedContainer,
   namesPartOfRoom,
   namesPosition,
-  namesSpot,
   NEAR,
   opensWithBoxNumber,
 } from './containerNames';
@@ -86,12 +85,7 @@ export function spacePathOf(spaces: readonly Space[], heading: string): string[]
 /** "Shed - top shelf" and "Attic - Box 2", unlike "Shed - wheelbarrow" and "Attic - wardrobe". */
 export function namesSpotAfterDash(spaces: readonly Space[], name: string): boolean {
   const [, room, spot = ''] = /^([^,:]{1,40}?) [-–—] ([^,:]{1,40})$/.exec(name) ?? [];
-  return (
-    !!room &&
-    (namesSpot(spot) || namesNumberedContainer(spot)) &&
-    !/ [-–—] /.test(spot) &&
-    namesNothingButSpace(spaces, room)
-  );
+  return !!room && isSurelyContainer(spot) && !/ [-–—] /.test(spot) && namesNothingButSpace(spaces, room);
 }
 
 /** "Garage / Shelf 2" and "Room: Garage", unlike "Fridge / freezer magnets". */

@@ -1,5 +1,5 @@
 import type { Space } from '../../records/schemas';
-import { namesBoxOrCupboard, namesContainer, namesNumberedContainer, namesSpot } from '../containerNames';
+import { isSurelyContainer, namesBoxOrCupboard, namesContainer, namesNumberedContainer } from '../containerNames';
 import { isSurelyPlace, namesNothingButSpace } from '../placeNames';
 import { namesPath } from '../placePaths';
 import { holdsForMost, mentionsThing, splitEnumeration } from '../wording';
@@ -59,10 +59,7 @@ function withRoomInLabel(spaces: readonly Space[], line: NoteLine): NoteLine {
   if (!contents) return line;
   if (namesNumberedContainer(first) && namesNothingButSpace(spaces, second))
     return { ...line, text: `${first} - ${second}: ${contents}` };
-  const isSpot =
-    namesSpot(second) ||
-    namesNumberedContainer(second) ||
-    (namesBoxOrCupboard(second) && line.text.includes(`${second}:`));
+  const isSpot = isSurelyContainer(second) || (namesBoxOrCupboard(second) && line.text.includes(`${second}:`));
   const isPath =
     isSpot && namesNothingButSpace(spaces, first) && holdsForMost(splitEnumeration(contents), mentionsThing);
   return isPath ? { ...line, text: `${first} / ${second}: ${contents}` } : line;

@@ -1,4 +1,4 @@
-import { mayHoldThings, mentionsContainerOrSpot, namesPartOfRoom, namesSpot } from '../containerNames';
+import { mentionsAnyHolder, namesPartOfRoom, namesSpot } from '../containerNames';
 import { type Entry, isHeading, RANKS } from '../entry';
 import { namesOneThing } from '../placeNames';
 import { isPlural, mentionsThing, namesAnyKind, readOpening, subjectOf, takeUntil, wordsIn } from '../wording';
@@ -13,8 +13,7 @@ function namesOwnedThing({ text, line, rank, indent, holdsOnlyIndented }: Entry,
   if (!thing || thing.isTheme || thing.members.length > MOST_SORTS_OF_ONE_THING || !namesOneThing(text)) return false;
   if (
     namesAnyKind(text, 'freezer', 'refrigerator') ||
-    mayHoldThings(text) ||
-    mentionsContainerOrSpot(text) ||
+    mentionsAnyHolder(text) ||
     namesSpot(text) ||
     namesPartOfRoom(wordsIn(text).at(-1) ?? '') ||
     /^(?:for|per|\S+s (?:and|&)) /i.test(text)

@@ -49,7 +49,8 @@ const leadsNextList = (line: NoteLine, previous: NoteLine | undefined) =>
 function readHeading(
   line: NoteLine,
   hasDetails: boolean,
-  { previous, next }: Partial<Record<'previous' | 'next', NoteLine>>,
+  previous: NoteLine | undefined,
+  next: NoteLine | undefined,
   note: Note,
 ) {
   // A heading with nothing but details beneath it names a thing.
@@ -81,7 +82,7 @@ export function readNote(spaces: readonly Space[], raws: readonly string[], firs
   const entries = listed.flatMap(({ details, ...line }, at): Entry[] => {
     const previous = listed[at - 1];
     const next = listed[at + 1] ?? (table.leadsTo ? TABLE : undefined);
-    const headed = !whereabouts.has(line.line) && readHeading(line, details.length > 0, { previous, next }, note);
+    const headed = !whereabouts.has(line.line) && readHeading(line, details.length > 0, previous, next, note);
     if (headed) return [...headed, ...details.map(leftOut)];
     const memo = details.flatMap(({ text }) => (text === `Quantity: ${line.quantity}` ? [] : text)).join('\n');
     return itemEntries(line, previous, note).map((item) => ({ ...item, memo }));

@@ -42,6 +42,9 @@ function namesSubjectOfList({ text, line }: Entry, rest: readonly Entry[]): bool
   );
 }
 
+const hasPeer = (first: Entry, rest: readonly Entry[]) =>
+  rest.some((entry) => isHeading(entry) && entry.rank <= first.rank && entry.indent <= first.indent);
+
 function isTitle(first: Entry, rest: readonly Entry[]): boolean {
   const [next] = rest;
   // A picture before the title is no bullet of the list.
@@ -57,25 +60,21 @@ function isTitle(first: Entry, rest: readonly Entry[]): boolean {
     return isAboveHeading || namesSubjectOfList(first, rest);
   }
   if (holdsForMost(rest, ({ place }) => !!place?.names[0], SHARE_OF_PLACED_ROWS) && !rest.some(isHeading)) return true;
-  const headings = rest.filter(isHeading);
-  const hasPeer = headings.some(({ rank, indent }) => rank <= first.rank && indent <= first.indent);
   return (
-    !hasPeer &&
+    !hasPeer(first, rest) &&
     (isHeading(next) ||
       SAYS_WHAT_IS_LISTED.test(first.text) ||
-      (first.rank === 1 && (headings.length > 0 || NAMES_BELONGINGS.test(first.text))))
+      (first.rank === 1 && (rest.some(isHeading) || NAMES_BELONGINGS.test(first.text))))
   );
 }
 
 /** A place has its things beneath it, where a title has a few words about them first. */
 function isAboveIntroduction(first: Entry, entries: readonly Entry[]): boolean {
+  if (first.role !== 'container' || first.endsInColon) return false;
   const below = entries.slice(entries.indexOf(first) + 1);
-  const hasPeer = below.some((entry) => isHeading(entry) && entry.rank <= first.rank && entry.indent <= first.indent);
   const mayBePlace = !!first.place || mentionsAnyHolder(first.text) || mayBeRoom(first.text);
-  const isIntroduced = takeUntil(below, ({ role }) => role !== 'leftOut').some(
-    ({ isProse, text }) => isProse && isLong(text),
-  );
-  return first.role === 'container' && !first.endsInColon && !mayBePlace && !hasPeer && isIntroduced;
+  const introduction = takeUntil(below, ({ role }) => role !== 'leftOut');
+  return !mayBePlace && !hasPeer(first, below) && introduction.some(({ isProse, text }) => isProse && isLong(text));
 }
 
 function findTitle(entries: readonly Entry[]): readonly Entry[] {

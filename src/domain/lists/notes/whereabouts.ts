@@ -1,12 +1,6 @@
 import { LIMITS } from '../../records/limits';
 import type { Space } from '../../records/schemas';
-import {
-  mentionsContainerOrSpot,
-  namesContainer,
-  namesFixture,
-  namesNumberedContainer,
-  namesSpot,
-} from '../containerNames';
+import { isSurelyContainer, mentionsContainerOrSpot, namesContainer, namesFixture, namesSpot } from '../containerNames';
 import { type Entry, isHeading, withLeftOut } from '../entry';
 import { splitRemark } from '../itemFields';
 import { holdsForMost } from '../wording';
@@ -56,7 +50,7 @@ const withSpots = (spaces: readonly Space[], entries: readonly Entry[]) =>
 function isSpotUnder(heading: Entry, { text, place }: Entry): boolean {
   const [name] = place?.startsWith === 'container' ? place.names : [];
   if (!name) return false;
-  const isSpot = namesFixture(name) || namesNumberedContainer(name) || namesSpot(name) || /\bsafe$/i.test(name);
+  const isSpot = namesFixture(name) || isSurelyContainer(name) || /\bsafe$/i.test(name);
   const fitsInside = namesThingByNoun(text) && !namesContainer(text);
   return isSpot && fitsInside && (heading.role === 'space' || !mentionsContainerOrSpot(heading.text));
 }

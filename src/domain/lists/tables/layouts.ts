@@ -1,16 +1,16 @@
 import type { Space } from '../../records/schemas';
 import {
+  isSurelyContainer,
   namesBoxOrCupboard,
   namesContainer,
   namesNumberedContainer,
   namesPosition,
-  namesSpot,
   namesStorage,
 } from '../containerNames';
 import { splitRemark } from '../itemFields';
 import { isSurelyPlace, namesNothingButSpace, namesOneThing, namesTopic } from '../placeNames';
 import { holdsForMost, mentionsThing, namesThing, NEARLY_ALL } from '../wording';
-import { sampleColumns } from './columnValues';
+import { holdsRooms, sampleColumns } from './columnValues';
 import type { TableRow } from './findTables';
 import {
   type Cells,
@@ -27,8 +27,7 @@ import {
 /** Nothing but numbered boxes, or mostly rooms. */
 export function isRowOfPlaces(spaces: readonly Space[], cells: Cells): boolean {
   const labels = filledCellsOf(cells);
-  const isPlace = (label: string) => namesNothingButSpace(spaces, label);
-  return labels.length > 1 && (labels.every(namesNumberedContainer) || holdsForMost(labels, isPlace));
+  return labels.length > 1 && (labels.every(namesNumberedContainer) || holdsRooms(spaces, labels));
 }
 
 /** In a sheet with a column for each room or box, the index of the row that names them: 0, or 1 below a title. Else -1. */
@@ -36,14 +35,14 @@ export function findRowOfPlaces(spaces: readonly Space[], rows: readonly Cells[]
   const at = filledCellsOf(rows[0] ?? []).length === 1 ? 1 : 0;
   const labels = filledCellsOf(rows[at] ?? []);
   if (labels.length < 2) return -1;
-  if (at === 0 && isRowOfPlaces(spaces, labels)) return 0;
+  const arePlaces = isRowOfPlaces(spaces, labels);
+  if (at === 0 && arePlaces) return 0;
   // "Toolbox, Shelf 1" may be the first row of a sheet with no header, which then has more places beneath it.
   const sure = labels.filter((label) => isSurelyPlace(spaces, label));
   const areHolders = labels.every(namesBoxOrCupboard) && sure.length >= (labels.length > 2 ? 1 : 2);
-  const holdsPlaces = (values: Cells) =>
+  const listsMorePlaces = (values: Cells) =>
     holdsForMost(values, (value) => isSurelyPlace(spaces, value) || namesContainer(value));
-  const isHeader =
-    (areHolders || isRowOfPlaces(spaces, labels)) && !sampleColumns(rows.slice(at + 1)).some(holdsPlaces);
+  const isHeader = (areHolders || arePlaces) && !sampleColumns(rows.slice(at + 1)).some(listsMorePlaces);
   return isHeader ? at : -1;
 }
 
@@ -51,7 +50,7 @@ export function findRowOfPlaces(spaces: readonly Space[], rows: readonly Cells[]
 export function hasContainersUnderRooms([rooms = [], containers = [], things]: readonly Cells[]): boolean {
   const sharesRoom = (cell: string, at: number) =>
     at > 0 && cell.trim() && ['', rooms[at - 1]].includes(rooms[at]?.trim());
-  const isNeverThing = (cell: string) => namesSpot(cell) || namesNumberedContainer(cell) || namesPosition(cell);
+  const isNeverThing = (cell: string) => isSurelyContainer(cell) || namesPosition(cell);
   const names = filledCellsOf(containers);
   return (
     !!things &&
